@@ -1,0 +1,88 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const TESTS = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
+
+/** Which workspaces each one may import. Tests may import any. */
+const MAY_IMPORT = {
+  'packages/core': [],
+  'packages/foods': ['core'],
+  'packages/replica': ['core'],
+  'packages/transfer': ['core', 'foods'],
+  'apps/server': ['core', 'foods', 'transfer'],
+  'apps/mobile': ['core', 'foods', 'replica', 'transfer'],
+  'apps/cli': ['core', 'foods', 'replica', 'transfer', 'server'],
+};
+
+const importDirections = Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
+  files: [`${folder}/src/**`],
+  ignores: TESTS,
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      {
+        patterns: [
+          {
+            regex: `^@carb-diary/(?!(${allowed.join('|')})/)`,
+            message: `${folder} may import only: ${allowed.join(', ') || 'no other workspace'}.`,
+          },
+          {
+            regex: '(\\.\\./)+(packages|apps|core|foods|replica|transfer|server|mobile|cli)/(.+/)?src/',
+            message: 'Import another workspace by its name.',
+          },
+          { regex: '^@carb-diary/core/samples$', message: 'Sample records are for tests.' },
+          { regex: '^lucide-react-native$', allowTypeImports: true, message: 'Import one icon by its path.' },
+          ...(folder.startsWith('packages/') || folder === 'apps/mobile'
+            ? [{ regex: '^node:', message: 'This code also runs on phones.' }]
+            : []),
+        ],
+      },
+    ],
+  },
+}));
+
+export default defineConfig(
+  globalIgnores(['**/dist', '**/generated', '**/.expo', '**/.cache', 'test-results']),
+  { files: ['apps/mobile/**'], extends: [expo] },
+  {
+    files: ['apps/mobile/**'],
+    // tsc checks imports, far faster than these do.
+    rules: Object.fromEntries(
+      [
+        'namespace',
+        'named',
+        'default',
+        'export',
+        'no-unresolved',
+        'no-named-as-default',
+        'no-named-as-default-member',
+        'no-duplicates',
+      ].map((rule) => [`import/${rule}`, 'off']),
+    ),
+  },
+  typescript.configs.recommended,
+  {
+    files: ['**/*.{js,mjs,cjs}'],
+    languageOptions: { globals: globals.node },
+    rules: { 'no-undef': 'error', '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
+    rules: {
+      eqeqeq: 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+    },
+  },
+  {
+    files: ['{packages,apps}/*/src/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+  importDirections,
+);

@@ -1,0 +1,82 @@
+import { totalCarbs } from './carbs';
+import { momentOf, type Moment } from './days';
+import type { Draft, Meal, MealType } from './meal';
+import { mealTypeAt } from './meal-type';
+import type { Person } from './person';
+import type { NewId, Unstamped } from './record';
+
+export interface Device {
+  id: string;
+  name: string;
+}
+
+export type OpenDraft = Unstamped<Draft>;
+
+export function newDraft(
+  person: Pick<Person, 'id' | 'fibreInCarbs'>,
+  device: Device,
+  newId: NewId,
+  now: Date,
+): OpenDraft {
+  return {
+    kind: 'draft',
+    id: newId(),
+    mealId: newId(),
+    editsVersion: null,
+    personId: person.id,
+    type: null,
+    moment: null,
+    items: [],
+    line: '',
+    note: null,
+    hypo: false,
+    fibreInCarbs: person.fibreInCarbs,
+    deviceId: device.id,
+    deviceName: device.name,
+    startedAt: now.toISOString(),
+  };
+}
+
+/** A draft that edits a saved meal, with that meal's snapshots and convention. */
+export function draftEditing(meal: Meal, device: Device, newId: NewId, now: Date): OpenDraft {
+  const { personId, fibreInCarbs, type, items, note, hypo, eatenAt, day, offsetMinutes } = meal;
+  return {
+    ...newDraft({ id: personId, fibreInCarbs }, device, newId, now),
+    mealId: meal.id,
+    editsVersion: meal.updatedAt,
+    moment: { eatenAt, day, offsetMinutes },
+    type,
+    items,
+    note,
+    hypo,
+  };
+}
+
+export function draftMoment(draft: OpenDraft, now: Date): Moment {
+  return draft.moment ?? momentOf(now);
+}
+
+export function draftType(draft: OpenDraft, now: Date): MealType {
+  return draft.type ?? mealTypeAt(draftMoment(draft, now));
+}
+
+/** `edited` is the meal as now stored: it keeps the device that logged it and any newer app's fields. */
+export function mealFromDraft(draft: OpenDraft, now: Date, edited: Meal | null = null): Unstamped<Meal> {
+  const note = draft.note?.trim() ?? '';
+  return {
+    deviceId: draft.deviceId,
+    deviceName: draft.deviceName,
+    ...edited,
+    ...(draft.editsVersion === null ? {} : { updatedAt: draft.editsVersion }),
+    ...draftMoment(draft, now),
+    kind: 'meal',
+    id: draft.mealId,
+    personId: draft.personId,
+    type: draftType(draft, now),
+    items: draft.items,
+    totalCarbs: totalCarbs(draft.items),
+    note: note === '' ? null : note,
+    hypo: draft.hypo,
+    fibreInCarbs: draft.fibreInCarbs,
+  };
+}

@@ -1,0 +1,44 @@
+import type { Day } from '@carb-diary/core/days';
+import type { FoodRecord } from '@carb-diary/core/food';
+import type { Draft, Meal } from '@carb-diary/core/meal';
+import type { Person } from '@carb-diary/core/person';
+import type { DiaryRecord, RecordKind, RecordOf, Unstamped } from '@carb-diary/core/record';
+
+export type Write = { put: Unstamped<DiaryRecord> } | { remove: { kind: RecordKind; id: string } };
+
+export interface DayTotal {
+  day: Day;
+  carbs: number;
+}
+
+/** `sync` stands for the outbox, the conflicts and the progress of syncing. */
+export type ReplicaTopic = RecordKind | 'sync';
+
+/** One account's records on this device. Screens read and write nothing else. */
+export interface Replica {
+  /**
+   * Stamps, validates and commits the records with their outbox entries, all or none. Removing a
+   * person removes their meals and drafts. Putting a removed meal or food back undoes its removal.
+   */
+  write(writes: readonly Write[]): Promise<void>;
+  get<Kind extends RecordKind>(kind: Kind, id: string): Promise<RecordOf<Kind> | null>;
+  /** Oldest first. */
+  persons(): Promise<Person[]>;
+  /** Personal and shared. */
+  foods(): Promise<FoodRecord[]>;
+  /** Every device's, newest first. */
+  drafts(personId: string): Promise<Draft[]>;
+  /** Both days included, in the order eaten. */
+  meals(personId: string, from: Day, to: Day): Promise<Meal[]>;
+  /** Newest first. */
+  recentMeals(personId: string, limit: number): Promise<Meal[]>;
+  /** Newest first: meals whose items or note hold every word, whatever the case and accents. */
+  searchMeals(personId: string, text: string, limit: number): Promise<Meal[]>;
+  countMeals(personId: string): Promise<number>;
+  /** In order, and only the days that have a meal. */
+  dayTotals(personId: string, from: Day, to: Day): Promise<DayTotal[]>;
+  /** Every record of a kind, a page at a time, in order of id. */
+  page<Kind extends RecordKind>(kind: Kind, afterId: string | null, limit: number): Promise<RecordOf<Kind>[]>;
+  /** Called after each commit, local or pulled. Returns the way to stop listening. */
+  subscribe(listener: (topics: ReadonlySet<ReplicaTopic>) => void): () => void;
+}

@@ -1,0 +1,24 @@
+import { Command } from 'commander';
+import { version } from '../package.json';
+
+const program = new Command('carb-diary')
+  .description('A carbohydrate counter and food diary for families.')
+  .version(version)
+  .showHelpAfterError('Add --help to see the usage.');
+
+// Each command imports its heavy code inside its action, so that the others start quickly.
+const COMMANDS: ((program: Command) => void)[] = [];
+for (const register of COMMANDS) register(program);
+
+// A reader such as `head` may close the pipe before the output ends.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') throw error;
+  process.exit();
+});
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  console.error(`error: ${error instanceof Error ? error.message : String(error)}`);
+  process.exitCode = 1;
+}

@@ -1,0 +1,6 @@
+import type { Account } from '@carb-diary/core/account';
+
+/** What a route behind the sign-in check can rely on: `c.get('account')` is an active account. */
+export interface ApiEnv {
+  Variables: { account: Account };
+}

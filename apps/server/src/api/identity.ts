@@ -1,0 +1,50 @@
+import type { Invitation, SessionGrant, SignInKind } from '@carb-diary/core/account-api';
+import type { SignInFinish, SignInStart } from '@carb-diary/core/account-forms';
+import type { Language } from '@carb-diary/core/language';
+import type { StoredAccount } from './account-store';
+
+export interface IdentifiedUser {
+  authUserId: string;
+  email: string;
+  emailVerified: boolean;
+  /** The provider's own session, where it keeps one, so that signing out can end it too. */
+  providerSessionId: string | null;
+}
+
+/**
+ * Proves who someone is: our own passwords, or WorkOS. Whether they may come in is decided above it.
+ * When its service fails, it throws the refusal `service-unavailable`.
+ */
+export interface Identity {
+  kind: SignInKind;
+  sendsMail: boolean;
+  /** The hosted page's address. The return address has already been checked. */
+  signInUrl(request: SignInStart): Promise<string>;
+  /** Null when the code is unknown, used, expired or not this verifier's. */
+  exchange(request: SignInFinish): Promise<IdentifiedUser | null>;
+  /** Replaces any earlier invitation of this account. */
+  invite(account: StoredAccount, language: Language): Promise<Invitation>;
+  endSession(providerSessionId: string): Promise<void>;
+  /** Erases what the provider holds about a deleted account. Can be repeated. */
+  forget(account: StoredAccount): Promise<void>;
+  /** Absent where the provider keeps the passwords. */
+  passwords?: Passwords;
+}
+
+export interface Passwords {
+  matches(accountId: string, password: string): Promise<boolean>;
+  set(accountId: string, password: string): Promise<void>;
+}
+
+/** Remembers who is signed in on a device: bearer tokens at home, Appwrite's sessions in the cloud. */
+export interface Sessions {
+  open(user: IdentifiedUser): Promise<SessionGrant>;
+  /** The `authUserId` of the request's live session. Runs on every request. */
+  userOf(request: Request): Promise<string | null>;
+  /** Ends the request's session, if it has one, and returns its `providerSessionId`. */
+  close(request: Request): Promise<string | null>;
+  /** Ends a user's sessions, but for the one that `except` carries. */
+  closeAll(authUserId: string, except?: Request): Promise<void>;
+  /** Ends a deleted user's sessions and erases whatever else is held about them. Can be repeated. */
+  forget(authUserId: string): Promise<void>;
+}

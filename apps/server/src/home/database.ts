@@ -1,0 +1,47 @@
+import { closeSync, mkdirSync, openSync } from 'node:fs';
+import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { ACCOUNT_TABLES } from './account-tables';
+
+export type HomeDatabase = Sqlite.Database;
+
+/** Migration N is at index N − 1. Add to the end, and never edit one that has shipped. */
+const MIGRATIONS = [ACCOUNT_TABLES];
+
+export function databasePath(dataFolder: string): string {
+  return join(dataFolder, 'carb-diary.sqlite');
+}
+
+/** Opens a data folder's database, creating both when they are missing. Several processes may hold it. */
+export function openHomeDatabase(dataFolder: string): HomeDatabase {
+  // Health data: only the server's own user may read it. SQLite gives its side files the same mode.
+  mkdirSync(dataFolder, { recursive: true, mode: 0o700 });
+  closeSync(openSync(databasePath(dataFolder), 'a', 0o600));
+  return openDatabase(databasePath(dataFolder));
+}
+
+/** Opens and migrates a database file, or `:memory:`. */
+export function openDatabase(path: string): HomeDatabase {
+  const database = new Sqlite(path);
+  database.pragma('journal_mode = WAL');
+  // A write is on the disk before it is acknowledged, so that it survives a power cut.
+  database.pragma('synchronous = FULL');
+  database.pragma('foreign_keys = ON');
+  // What is deleted is overwritten, not left in free pages.
+  database.pragma('secure_delete = ON');
+  if (versionOf(database) !== MIGRATIONS.length) database.transaction(migrate).immediate(database);
+  return database;
+}
+
+function versionOf(database: HomeDatabase): number {
+  return database.pragma('user_version', { simple: true }) as number;
+}
+
+function migrate(database: HomeDatabase): void {
+  const version = versionOf(database);
+  if (version > MIGRATIONS.length) {
+    throw new Error(`${database.name} was written by a newer Carb Diary. Update before opening it.`);
+  }
+  for (const migration of MIGRATIONS.slice(version)) database.exec(migration);
+  database.pragma(`user_version = ${MIGRATIONS.length}`);
+}

@@ -1,0 +1,86 @@
+import { targetDifference } from '@carb-diary/core/carbs';
+import { daysBetween, daysEnding, type Day } from '@carb-diary/core/days';
+import { scale, sumTenths } from '@carb-diary/core/decimal';
+import { MEAL_TYPES, type Meal, type MealType } from '@carb-diary/core/meal';
+import type { Targets } from '@carb-diary/core/person';
+import { groupBy } from './group-by';
+
+/** Both days are included. */
+export interface Period {
+  from: Day;
+  to: Day;
+}
+
+export interface DaySummary {
+  day: Day;
+  /** In the order given. */
+  meals: Meal[];
+  /** Hypo treatments included. Null when nothing was logged: a gap, not a zero. */
+  carbs: number | null;
+  /** The part of `carbs` that treated a hypo. */
+  hypoCarbs: number;
+}
+
+export interface MealTypeSummary {
+  type: MealType;
+  /** Hypo treatments are left out of this and of the average. */
+  count: number;
+  average: number | null;
+  target: number | null;
+  /** The average less the target, where there are both. */
+  difference: number | null;
+}
+
+export interface DiarySummary {
+  /** Every day of the period, in order. */
+  days: DaySummary[];
+  loggedDays: number;
+  /** Over the logged days only. */
+  dailyAverage: number | null;
+  /** In the order of the day. */
+  byType: MealTypeSummary[];
+  hypos: { count: number; carbs: number; average: number | null };
+  /** The fibre convention that the meals were counted by. Null when there is no meal. */
+  fibre: 'included' | 'excluded' | 'mixed' | null;
+}
+
+function carbsOf(meals: readonly Meal[]): number {
+  return sumTenths(meals.map((meal) => meal.totalCarbs));
+}
+
+function averageOver(meals: readonly Meal[], count: number): number | null {
+  return count === 0 ? null : scale(carbsOf(meals), 1, count, 1);
+}
+
+function summarizeDay(day: Day, meals: Meal[]): DaySummary {
+  const hypoCarbs = carbsOf(meals.filter((meal) => meal.hypo));
+  return { day, meals, carbs: meals.length === 0 ? null : carbsOf(meals), hypoCarbs };
+}
+
+function summarizeType(type: MealType, meals: readonly Meal[], target: number | null): MealTypeSummary {
+  const ofType = meals.filter((meal) => meal.type === type && !meal.hypo);
+  const average = averageOver(ofType, ofType.length);
+  const difference = average === null || target === null ? null : targetDifference(average, target);
+  return { type, count: ofType.length, average, target, difference };
+}
+
+function conventionOf(meals: readonly Meal[]): DiarySummary['fibre'] {
+  if (meals.length === 0) return null;
+  if (meals.every((meal) => meal.fibreInCarbs)) return 'included';
+  return meals.some((meal) => meal.fibreInCarbs) ? 'mixed' : 'excluded';
+}
+
+/** One person's meals over a period. Meals outside it are ignored. */
+export function summarizeDiary(meals: readonly Meal[], { from, to }: Period, targets: Targets): DiarySummary {
+  const inPeriod = meals.filter((meal) => meal.day >= from && meal.day <= to);
+  const byDay = groupBy(inPeriod, (meal) => meal.day);
+  const hypos = inPeriod.filter((meal) => meal.hypo);
+  return {
+    days: daysEnding(to, daysBetween(from, to) + 1).map((day) => summarizeDay(day, byDay.get(day) ?? [])),
+    loggedDays: byDay.size,
+    dailyAverage: averageOver(inPeriod, byDay.size),
+    byType: MEAL_TYPES.map((type) => summarizeType(type, inPeriod, targets[type])),
+    hypos: { count: hypos.length, carbs: carbsOf(hypos), average: averageOver(hypos, hypos.length) },
+    fibre: conventionOf(inPeriod),
+  };
+}

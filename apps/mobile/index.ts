@@ -1,0 +1,2 @@
+import './src/platform/plural-rules';
+import 'expo-router/entry';

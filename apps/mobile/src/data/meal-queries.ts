@@ -1,0 +1,32 @@
+import type { Day } from '@carb-diary/core/days';
+import type { Meal } from '@carb-diary/core/meal';
+import type { DayTotal } from '@carb-diary/replica/replica';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useReplica } from './diary-provider';
+
+/** About a month of meals: habits follow what is eaten now, and cost the same in any year. */
+const RECENT_MEALS = 150;
+
+export function useMeals(personId: string, from: Day, to: Day): UseQueryResult<Meal[]> {
+  const replica = useReplica();
+  return useQuery({
+    queryKey: ['meal', 'between', personId, from, to],
+    queryFn: () => replica.meals(personId, from, to),
+  });
+}
+
+export function useDayTotals(personId: string, from: Day, to: Day): UseQueryResult<DayTotal[]> {
+  const replica = useReplica();
+  return useQuery({
+    queryKey: ['meal', 'totals', personId, from, to],
+    queryFn: () => replica.dayTotals(personId, from, to),
+  });
+}
+
+export function useRecentMeals(personId: string): UseQueryResult<Meal[]> {
+  const replica = useReplica();
+  return useQuery({
+    queryKey: ['meal', 'recent', personId],
+    queryFn: () => replica.recentMeals(personId, RECENT_MEALS),
+  });
+}

@@ -1,0 +1,53 @@
+import FigtreeMedium from '@expo-google-fonts/figtree/500Medium/Figtree_500Medium.ttf';
+import FigtreeSemiBold from '@expo-google-fonts/figtree/600SemiBold/Figtree_600SemiBold.ttf';
+import FigtreeExtraBold from '@expo-google-fonts/figtree/800ExtraBold/Figtree_800ExtraBold.ttf';
+import { useFonts } from 'expo-font';
+import { DefaultTheme, Slot, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { usePreferencesRead } from '@/data/preferences';
+import { LanguageProvider } from '@/i18n/language';
+import { font } from './theme';
+import { ToastHost } from './toast';
+import { AccentProvider, useTheme } from './use-theme';
+
+const FONTS = {
+  [font.regular]: FigtreeMedium,
+  [font.strong]: FigtreeSemiBold,
+  [font.heavy]: FigtreeExtraBold,
+};
+
+function Ground({ ready }: { ready: boolean }): ReactNode {
+  const { ground, scheme } = useTheme();
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: scheme === 'dark',
+      colors: { ...DefaultTheme.colors, background: ground },
+    }),
+    [ground, scheme],
+  );
+  return (
+    <ThemeProvider value={navigationTheme}>
+      <View style={{ flex: 1, backgroundColor: ground }}>
+        <StatusBar style="auto" />
+        {ready && <Slot />}
+        <ToastHost />
+      </View>
+    </ThemeProvider>
+  );
+}
+
+/** What every route has, signed in or not: fonts, language, theme and toasts. */
+export function AppRoot(): ReactNode {
+  const [fontsLoaded, fontError] = useFonts(FONTS);
+  const preferencesRead = usePreferencesRead();
+  return (
+    <LanguageProvider>
+      <AccentProvider>
+        <Ground ready={preferencesRead && (fontsLoaded || fontError !== null)} />
+      </AccentProvider>
+    </LanguageProvider>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { Chip, ChipStrip } from './chip';
+import { Field } from './field';
+import type { Glyph } from './icon';
+import { Row } from './layout';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  glyph?: Glyph;
+}
+
+interface Props<Value> {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+  /** One line that scrolls, instead of wrapping. */
+  scroll?: boolean;
+  /** Leave the label to screen readers. */
+  hideLabel?: boolean;
+  hint?: string;
+  error?: string;
+}
+
+/** One of a few values, as chips. */
+export function Choice<Value>({ options, value, onChange, scroll, ...field }: Props<Value>): ReactNode {
+  const group = (
+    <Row role="radiogroup" aria-label={field.label} wrap={!scroll}>
+      {options.map((option, index) => (
+        <Chip
+          key={index}
+          role="radio"
+          aria-checked={option.value === value}
+          selected={option.value === value}
+          label={option.label}
+          glyph={option.glyph}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </Row>
+  );
+  return <Field {...field}>{scroll ? <ChipStrip>{group}</ChipStrip> : group}</Field>;
+}

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { IconTile, type Glyph } from './icon';
+import { Column } from './layout';
+import { Text } from './text';
+import { space } from './theme';
+
+interface Props {
+  glyph: Glyph;
+  title: string;
+  /** What to do next. */
+  message?: string;
+  /** Buttons. */
+  children?: ReactNode;
+}
+
+const styles = StyleSheet.create({
+  state: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: space.xl,
+    paddingHorizontal: space.lg,
+  },
+  words: { maxWidth: 320 },
+});
+
+export function EmptyState({ glyph, title, message, children }: Props): ReactNode {
+  return (
+    <Column gap="lg" style={styles.state}>
+      <IconTile glyph={glyph} size={72} />
+      <Column gap="xs" style={styles.words}>
+        <Text variant="heading" center>
+          {title}
+        </Text>
+        {message ? (
+          <Text variant="small" tone="muted" center>
+            {message}
+          </Text>
+        ) : null}
+      </Column>
+      {children}
+    </Column>
+  );
+}

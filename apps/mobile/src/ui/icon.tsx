@@ -1,0 +1,45 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { radius, type Tone } from './theme';
+import { useTheme } from './use-theme';
+
+/** Imported one by one: `import Plus from 'lucide-react-native/icons/plus'`. */
+export type Glyph = LucideIcon;
+
+interface Props {
+  glyph: Glyph;
+  size?: number;
+  tone?: Tone;
+}
+
+/** Decoration only: whatever holds it carries the name. */
+export function Icon({ glyph: Drawing, size = 22, tone = 'text' }: Props): ReactNode {
+  const color = useTheme()[tone];
+  return (
+    <View aria-hidden>
+      <Drawing size={size} color={color} strokeWidth={2} />
+    </View>
+  );
+}
+
+/** An icon on a wash of the accent, to lead a row or an empty state. */
+export function IconTile({ glyph, size = 40, tone = 'accent' }: Props): ReactNode {
+  const theme = useTheme();
+  const washes: Partial<Record<Tone, string>> = {
+    accent: theme.accentWash,
+    caution: theme.cautionWash,
+    danger: theme.dangerWash,
+  };
+  const tile = {
+    width: size,
+    height: size,
+    borderRadius: size > 48 ? radius.round : radius.control,
+    backgroundColor: washes[tone] ?? theme.sunken,
+  };
+  return (
+    <View style={[tile, { alignItems: 'center', justifyContent: 'center' }]}>
+      <Icon glyph={glyph} size={size / 2} tone={tone} />
+    </View>
+  );
+}

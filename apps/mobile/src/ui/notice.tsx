@@ -1,0 +1,49 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon, type Glyph } from './icon';
+import { Column, Row } from './layout';
+import { Text } from './text';
+import { radius, space } from './theme';
+import { useTheme } from './use-theme';
+
+const KINDS = {
+  info: { fill: 'accentWash', tone: 'accent', glyph: Info },
+  caution: { fill: 'cautionWash', tone: 'caution', glyph: TriangleAlert },
+  error: { fill: 'dangerWash', tone: 'danger', glyph: CircleAlert },
+} as const;
+
+interface Props {
+  kind?: keyof typeof KINDS;
+  glyph?: Glyph;
+  title?: string;
+  message: string;
+  /** Compact buttons. */
+  children?: ReactNode;
+  testID?: string;
+}
+
+const styles = StyleSheet.create({
+  notice: { padding: space.md, borderRadius: radius.group },
+  words: { alignItems: 'flex-start' },
+});
+
+/** Something to know or to settle, in the flow of a screen. */
+export function Notice({ kind = 'info', glyph, title, message, children, testID }: Props): ReactNode {
+  const theme = useTheme();
+  const look = KINDS[kind];
+  return (
+    <Column gap="sm" testID={testID} style={[styles.notice, { backgroundColor: theme[look.fill] }]}>
+      <Row style={styles.words} role={kind === 'info' ? 'status' : 'alert'}>
+        <Icon glyph={glyph ?? look.glyph} size={20} tone={look.tone} />
+        <Column grow>
+          {title ? <Text variant="label">{title}</Text> : null}
+          <Text variant="small">{message}</Text>
+        </Column>
+      </Row>
+      {children ? <Row wrap>{children}</Row> : null}
+    </Column>
+  );
+}

@@ -1,0 +1,91 @@
+import { router } from 'expo-router';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { commonStrings } from '@/i18n/common-strings';
+import { useStrings } from '@/i18n/strings';
+import { IconButton } from './button';
+import { Row } from './layout';
+import { Text } from './text';
+import { CONTENT_WIDTH, space } from './theme';
+import { useTheme } from './use-theme';
+
+export interface ScreenProps {
+  header?: ReactNode;
+  /** The main action: it stays in reach of the thumb, above the keyboard. */
+  footer?: ReactNode;
+  /** False when the content is a list that scrolls by itself. */
+  scroll?: boolean;
+  /** The tab bar below already keeps clear of the home bar. */
+  aboveTabs?: boolean;
+  children: ReactNode;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center', paddingHorizontal: space.lg },
+  content: { flexGrow: 1, gap: space.lg, paddingTop: space.xs, paddingBottom: space.lg },
+  list: { flex: 1, gap: space.md, paddingTop: space.xs },
+  footer: { gap: space.sm, paddingVertical: space.sm },
+  header: { minHeight: 56 },
+  back: { marginLeft: -space.sm },
+});
+
+/** Every screen's frame: safe areas, the keyboard, and a column that stays narrow on a tablet. */
+export function Screen({ header, footer, scroll = true, aboveTabs, children }: ScreenProps): ReactNode {
+  const theme = useTheme();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const insets = {
+    paddingTop: top,
+    paddingRight: right,
+    paddingBottom: aboveTabs ? 0 : bottom,
+    paddingLeft: left,
+  };
+  return (
+    // Android draws edge to edge and no longer resizes the window, so it needs the padding too.
+    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: theme.ground }]}>
+      <View style={[styles.fill, insets]}>
+        {header && <View style={styles.column}>{header}</View>}
+        {scroll ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.column, styles.content]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.column, styles.list]}>{children}</View>
+        )}
+        {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** Also right after a reload or a link, when there is no screen to go back to. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+interface HeaderProps {
+  title: string;
+  /** Null where there is nothing to go back to. */
+  onBack?: (() => void) | null;
+  /** Icon buttons. */
+  children?: ReactNode;
+}
+
+export function Header({ title, onBack = goBack, children }: HeaderProps): ReactNode {
+  const t = useStrings(commonStrings);
+  return (
+    <Row gap="xs" style={styles.header}>
+      {onBack && <IconButton label={t.back} glyph={ArrowLeft} onPress={onBack} style={styles.back} />}
+      <Text variant="heading" role="heading" numberOfLines={2} style={styles.fill}>
+        {title}
+      </Text>
+      {children}
+    </Row>
+  );
+}

@@ -1,0 +1,95 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Field, type FieldProps } from './field';
+import { Icon, type Glyph } from './icon';
+import { Row } from './layout';
+import { Text } from './text';
+import { font, radius, space } from './theme';
+import { useTheme } from './use-theme';
+
+export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
+  ref?: Ref<TextInput>;
+  glyph?: Glyph;
+  /** Shown after the text: "g". */
+  unit?: string;
+  /** A button at the end of the box. */
+  accessory?: ReactNode;
+  /** For the one number that a screen is about. */
+  large?: boolean;
+}
+
+const styles = StyleSheet.create({
+  box: { minHeight: 50, borderRadius: radius.control, borderWidth: 1, paddingLeft: space.md },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 48,
+    paddingVertical: space.md,
+    paddingHorizontal: 0,
+    fontFamily: font.regular,
+    fontSize: 17,
+    // The box shows the focus instead.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  large: { fontFamily: font.heavy, fontSize: 28, paddingVertical: space.sm },
+  unit: { flexShrink: 0 },
+});
+
+/** For a number, pass `inputMode="decimal"` and read the text with core's `parseTypedNumber`. */
+export function TextField({
+  label,
+  hideLabel,
+  hint,
+  error,
+  style,
+  glyph,
+  unit,
+  accessory,
+  large,
+  onFocus,
+  onBlur,
+  ...input
+}: TextFieldProps): ReactNode {
+  const theme = useTheme();
+  const [focused, setFocused] = useState(false);
+  const borderColor = error ? theme.danger : focused ? theme.accent : theme.border;
+  const box = {
+    borderColor,
+    backgroundColor: theme.surface,
+    paddingRight: accessory ? 2 : space.md,
+    boxShadow: focused ? `inset 0 0 0 1px ${borderColor}` : undefined,
+  };
+  return (
+    <Field {...{ label, hideLabel, hint, error, style }}>
+      <Row style={[styles.box, box]}>
+        {glyph && <Icon glyph={glyph} size={20} tone="muted" />}
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          accessibilityHint={error ?? hint}
+          maxFontSizeMultiplier={large ? 1.4 : 2}
+          placeholderTextColor={theme.muted}
+          selectionColor={theme.accent}
+          keyboardAppearance={theme.scheme}
+          style={[styles.input, large && styles.large, { color: theme.text }]}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          {...input}
+        />
+        {unit ? (
+          <Text tone="muted" style={styles.unit}>
+            {unit}
+          </Text>
+        ) : null}
+        {accessory}
+      </Row>
+    </Field>
+  );
+}

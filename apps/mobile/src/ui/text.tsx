@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { font, type Tone } from './theme';
+import { useTheme } from './use-theme';
+
+export const textStyles = StyleSheet.create({
+  title: { fontFamily: font.heavy, fontSize: 28, lineHeight: 34, letterSpacing: -0.4 },
+  heading: { fontFamily: font.heavy, fontSize: 20, lineHeight: 26, letterSpacing: -0.2 },
+  body: { fontFamily: font.regular, fontSize: 17, lineHeight: 23 },
+  strong: { fontFamily: font.strong, fontSize: 17, lineHeight: 23 },
+  small: { fontFamily: font.regular, fontSize: 15, lineHeight: 20 },
+  label: { fontFamily: font.strong, fontSize: 15, lineHeight: 20 },
+  caption: { fontFamily: font.regular, fontSize: 13, lineHeight: 18 },
+});
+
+interface Props extends TextProps {
+  variant?: keyof typeof textStyles;
+  tone?: Tone;
+  center?: boolean;
+}
+
+const base = StyleSheet.create({ text: { flexShrink: 1 }, center: { textAlign: 'center' } });
+
+export function Text({ variant = 'body', tone = 'text', center, style, ...props }: Props): ReactNode {
+  const color = useTheme()[tone];
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      style={[base.text, textStyles[variant], { color }, center && base.center, style]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,15 @@
+// What a web app must do for itself. On a phone the store installs and updates the app.
+
+/** Lets the app open with no network, and fetches new versions as they appear. */
+export function install(): void {}
+
+/** Asks the browser not to evict the diary when the disk runs low. */
+export function keepStorage(): void {}
+
+/** Calls back once a new version is downloaded. Returns the way to stop listening. */
+export function onUpdateReady(_listener: () => void): () => void {
+  return () => {};
+}
+
+/** Restarts in the downloaded version, if there is one: it resolves only when there is none. */
+export async function restartIfUpdated(): Promise<void> {}

@@ -1,0 +1,48 @@
+import { isInForeground, onForegroundChange } from './foreground';
+
+const UPDATE_CHECK_MS = 3_600_000;
+
+/** Missing in development, where nothing builds it, and on a page that is not served securely. */
+const workers = __DEV__ ? undefined : (navigator.serviceWorker as ServiceWorkerContainer | undefined);
+
+export function install(): void {
+  if (!workers) return;
+  // Both fail when the server is out of reach, and the next start or check tries again.
+  workers.register('/service-worker.js').catch(() => {});
+  const check = (): void => {
+    if (isInForeground()) workers.ready.then((registration) => registration.update()).catch(() => {});
+  };
+  onForegroundChange(check);
+  setInterval(check, UPDATE_CHECK_MS);
+}
+
+export function keepStorage(): void {
+  void navigator.storage.persist();
+}
+
+export function onUpdateReady(listener: () => void): () => void {
+  const listening = new AbortController();
+  const { signal } = listening;
+  void workers?.ready.then((registration) => {
+    const look = (): void => {
+      if (registration.waiting && !signal.aborted) listener();
+      registration.installing?.addEventListener('statechange', look, { signal });
+    };
+    registration.addEventListener('updatefound', look, { signal });
+    look();
+  });
+  return () => listening.abort();
+}
+
+/** Only the tab that holds the databases may call this: activating drops the old version's files. */
+export async function restartIfUpdated(): Promise<void> {
+  const registration = await workers?.getRegistration();
+  const waiting = registration?.active && registration.waiting;
+  if (!waiting) return;
+  await new Promise((resolve) => {
+    waiting.addEventListener('statechange', resolve);
+    waiting.postMessage({ type: 'SKIP_WAITING' });
+  });
+  location.reload();
+  await new Promise(() => {});
+}

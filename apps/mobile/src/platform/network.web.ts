@@ -1,0 +1,12 @@
+export function isOnline(): boolean {
+  return navigator.onLine;
+}
+
+export function onNetworkChange(listener: () => void): () => void {
+  addEventListener('online', listener);
+  addEventListener('offline', listener);
+  return () => {
+    removeEventListener('online', listener);
+    removeEventListener('offline', listener);
+  };
+}

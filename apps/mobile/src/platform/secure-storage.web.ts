@@ -1,0 +1,13 @@
+// A browser has no keychain. The origin's own storage is as private as the diary that sits beside it.
+
+export async function readSecret(key: string): Promise<string | null> {
+  return localStorage.getItem(key);
+}
+
+export async function writeSecret(key: string, value: string): Promise<void> {
+  localStorage.setItem(key, value);
+}
+
+export async function removeSecret(key: string): Promise<void> {
+  localStorage.removeItem(key);
+}

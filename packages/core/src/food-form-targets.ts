@@ -1,0 +1,19 @@
+import type { Food, FoodRecord, FoodSource } from './food';
+import type { FoodFormTarget } from './food-form-values';
+import type { FoodDetails } from './food-label';
+import type { Unstamped } from './record';
+
+type Scope = FoodRecord['scope'];
+
+export function newFood(id: string, scope: Scope, source: FoodSource, details: FoodDetails): FoodFormTarget {
+  const { name, brand, barcode, category, nutrition, portions } = details;
+  const fields = { name, brand, barcode, category, nutrition, portions };
+  return { ...fields, kind: 'food', id, scope, source, overrides: null, hidden: false, recipe: null };
+}
+
+/** A copy that stands in for a table or shared food, for one member or for everyone. */
+export function correctionOf(food: Food, id: string, scope: Scope): Unstamped<FoodRecord> {
+  // A shared food is a record, whose stamp is not the copy's.
+  const { format, updatedAt, ...fields }: Food & Partial<Pick<FoodRecord, 'format' | 'updatedAt'>> = food;
+  return { ...fields, kind: 'food', id, scope, overrides: food.id, hidden: false, recipe: null };
+}

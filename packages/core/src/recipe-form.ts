@@ -1,0 +1,88 @@
+import { array, mixed, object, type ObjectSchema } from 'yup';
+import { scale } from './decimal';
+import type { Food, FoodRecord } from './food';
+import { amountProblem, nameProblem, typedField } from './food-form-schema';
+import { numberText } from './food-form-values';
+import { SERVING_PORTION_ID, servingPortion } from './food-label';
+import type { Language } from './language';
+import { LIMITS } from './limits';
+import type { FoodItem } from './meal';
+import { recipeCarbs, recipeNutrition } from './recipe';
+import type { Unstamped } from './record';
+import { parseTypedNumber } from './typed-number';
+
+export const MAX_SERVINGS = 200;
+
+/** The recipe editor as typed. It needs the cooked weight, the servings or both. */
+export interface RecipeFormValues {
+  name: string;
+  ingredients: FoodItem[];
+  weight: string;
+  servings: string;
+}
+
+/** Besides the food form's own. */
+export type RecipeFormProblem =
+  'noIngredients' | 'tooManyIngredients' | 'noYield' | 'lighterThanCarbs' | 'servingsRange';
+
+function weightProblem(text: string, form: RecipeFormValues): string | null {
+  if (text.trim() === '') return form.servings.trim() === '' ? 'noYield' : null;
+  const weight = parseTypedNumber(text).value ?? 0;
+  return amountProblem(text) ?? (weight < recipeCarbs(form.ingredients, false) ? 'lighterThanCarbs' : null);
+}
+
+function servingsProblem(text: string): string | null {
+  const { value, problem } = parseTypedNumber(text);
+  if (problem) return problem === 'empty' ? null : problem;
+  return value < 1 || value > MAX_SERVINGS ? 'servingsRange' : null;
+}
+
+export const recipeFormSchema: ObjectSchema<RecipeFormValues> = object({
+  name: typedField((text) => nameProblem(text, '')),
+  ingredients: array(mixed<FoodItem>().required())
+    .required()
+    .min(1, 'noIngredients')
+    .max(LIMITS.itemsPerMeal, 'tooManyIngredients'),
+  weight: typedField(weightProblem),
+  servings: typedField(servingsProblem),
+});
+
+export function recipeFormValues(food: FoodRecord, language: Language): RecipeFormValues {
+  const { per, unit } = food.nutrition;
+  const serving = food.portions.find(({ id }) => id === SERVING_PORTION_ID);
+  const servings = unit === 'serving' ? per : serving ? scale(per, 1, serving.size, 2) : null;
+  return {
+    name: food.name,
+    ingredients: food.recipe?.ingredients ?? [],
+    weight: numberText(unit === 'serving' ? null : per, language),
+    servings: numberText(servings, language),
+  };
+}
+
+/** `values` must have passed `recipeFormSchema`. `target` is the recipe being edited, or a new id. */
+export function foodFromRecipe(
+  { name, ingredients, ...typed }: RecipeFormValues,
+  target: FoodRecord | Pick<FoodRecord, 'id' | 'scope'>,
+  foodOf: (id: string) => Food | null,
+  language: Language,
+): Unstamped<FoodRecord> {
+  const weight = parseTypedNumber(typed.weight).value;
+  const servings = parseTypedNumber(typed.servings).value;
+  const made = weight
+    ? { per: weight, unit: 'g' as const }
+    : { per: servings ?? 1, unit: 'serving' as const };
+  return {
+    kind: 'food',
+    source: 'recipe',
+    brand: null,
+    barcode: null,
+    category: 'dish',
+    overrides: null,
+    hidden: false,
+    ...target,
+    name: name.trim(),
+    nutrition: recipeNutrition(ingredients, made, foodOf),
+    portions: weight && servings ? [servingPortion(scale(weight, 1, servings, 6), language)] : [],
+    recipe: { ingredients },
+  };
+}

@@ -1,0 +1,1 @@
+export { PersonFormScreen as default } from '@/features/persons/person-form-screen';

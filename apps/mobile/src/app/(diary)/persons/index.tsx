@@ -1,0 +1,1 @@
+export { PersonPickerScreen as default } from '@/features/persons/person-picker-screen';

@@ -1,0 +1,95 @@
+import { MEAL_TYPES } from '@carb-diary/core/meal';
+import { EXCHANGE_SIZES } from '@carb-diary/core/person';
+import type { PersonForm } from '@carb-diary/core/person-form';
+import type { ReactNode } from 'react';
+import { Controller, type Control } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { useFormat } from '@/i18n/language';
+import { useStrings } from '@/i18n/strings';
+import { Choice } from '@/ui/choice';
+import { MEAL_TYPE_GLYPHS } from '@/ui/food-glyphs';
+import { FormField } from '@/ui/form-field';
+import { Row } from '@/ui/layout';
+import { Section } from '@/ui/list';
+import { ColorChoice } from './color-choice';
+import { personStrings } from './strings';
+
+const styles = StyleSheet.create({
+  targets: { alignItems: 'flex-start' },
+  target: { flexGrow: 1, flexBasis: '40%' },
+});
+
+export function PersonFields({
+  control,
+  isNew,
+}: {
+  control: Control<PersonForm>;
+  isNew: boolean;
+}): ReactNode {
+  const t = useStrings(personStrings);
+  const format = useFormat();
+  const conventions = [false, true].map((value) => ({ value, label: format.words.convention(value) }));
+  const exchanges = [null, ...EXCHANGE_SIZES].map((value) => ({
+    value,
+    label: value === null ? t.noExchanges : format.grams(value),
+  }));
+  return (
+    <>
+      <FormField
+        control={control}
+        name="name"
+        label={t.name}
+        autoFocus={isNew}
+        autoCapitalize="words"
+        autoComplete="off"
+      />
+      <Controller
+        control={control}
+        name="color"
+        render={({ field }) => <ColorChoice value={field.value} onChange={field.onChange} />}
+      />
+      <Section title={t.targets} hint={t.targetsHelp}>
+        <Row gap="md" wrap style={styles.targets}>
+          {MEAL_TYPES.map((type) => (
+            <FormField
+              key={type}
+              control={control}
+              name={`targets.${type}`}
+              label={format.words.mealType[type]}
+              glyph={MEAL_TYPE_GLYPHS[type]}
+              unit="g"
+              inputMode="decimal"
+              style={styles.target}
+            />
+          ))}
+        </Row>
+      </Section>
+      <Controller
+        control={control}
+        name="fibreInCarbs"
+        render={({ field }) => (
+          <Choice
+            label={t.fibre}
+            hint={t.fibreHelp}
+            options={conventions}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="exchangeGrams"
+        render={({ field }) => (
+          <Choice
+            label={t.exchanges}
+            hint={t.exchangesHelp}
+            options={exchanges}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+    </>
+  );
+}

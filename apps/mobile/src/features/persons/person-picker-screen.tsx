@@ -1,0 +1,74 @@
+import { LIMITS } from '@carb-diary/core/limits';
+import type { Person } from '@carb-diary/core/person';
+import { router } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import Settings from 'lucide-react-native/icons/settings';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+import { usePersons, useSelectedPerson, useSelectPerson } from '@/data/persons';
+import { navigationStrings } from '@/features/navigation/strings';
+import { useStrings } from '@/i18n/strings';
+import { Button, IconButton } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { Group } from '@/ui/list';
+import { Notice } from '@/ui/notice';
+import { goBack, Header, Screen } from '@/ui/screen';
+import { PersonRow } from './person-row';
+import { personStrings } from './strings';
+
+export function PersonPickerScreen(): ReactNode {
+  const t = useStrings(personStrings);
+  const { settings } = useStrings(navigationStrings);
+  const persons = usePersons();
+  const selected = useSelectedPerson();
+  const selectPerson = useSelectPerson();
+
+  const open = (person: Person): void => {
+    selectPerson(person.id);
+    router.dismissTo('/');
+  };
+  const header = (
+    <Header title={t.pickerTitle} onBack={selected && goBack}>
+      {/* With nobody selected there are no tabs, yet signing out and restoring must stay in reach. */}
+      {!selected && (
+        <IconButton label={settings} glyph={Settings} onPress={() => router.push('/preferences')} />
+      )}
+    </Header>
+  );
+  const footer =
+    persons.length < LIMITS.personsPerAccount ? (
+      <Button
+        kind={persons.length === 0 ? 'primary' : 'secondary'}
+        glyph={Plus}
+        label={t.add}
+        onPress={() => router.push('/persons/new')}
+      />
+    ) : (
+      <Notice message={t.tooMany(LIMITS.personsPerAccount)} />
+    );
+  return (
+    <Screen header={header} footer={footer}>
+      {persons.length === 0 ? (
+        <EmptyState glyph={Users} title={t.firstTitle} message={t.firstHelp} />
+      ) : (
+        <Group>
+          {persons.map((person) => (
+            <PersonRow
+              key={person.id}
+              person={person}
+              onPress={() => open(person)}
+              accessory={
+                <IconButton
+                  label={t.edit(person.name)}
+                  glyph={Pencil}
+                  onPress={() => router.push(`/persons/${person.id}`)}
+                />
+              }
+            />
+          ))}
+        </Group>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import type { Person } from '@carb-diary/core/person';
+import type { ReactNode } from 'react';
+import { useToday } from '@/data/clock';
+import { useDayTotals } from '@/data/meal-queries';
+import { useStrings } from '@/i18n/strings';
+import { Avatar } from '@/ui/avatar';
+import { CarbFigure } from '@/ui/carb-figure';
+import { ListRow } from '@/ui/list';
+import { Text } from '@/ui/text';
+import { personStrings } from './strings';
+
+interface Props {
+  person: Person;
+  onPress: () => void;
+  accessory?: ReactNode;
+}
+
+/** A person with today's total. */
+export function PersonRow({ person, onPress, accessory }: Props): ReactNode {
+  const t = useStrings(personStrings);
+  const today = useToday();
+  const totals = useDayTotals(person.id, today, today);
+  const grams = totals.isSuccess ? (totals.data[0]?.carbs ?? 0) : undefined;
+  return (
+    <ListRow
+      testID="person"
+      title={person.name}
+      leading={<Avatar person={person} size={52} />}
+      onPress={onPress}
+      accessory={accessory}
+    >
+      <Text variant="small" tone="muted">
+        <CarbFigure grams={grams} />
+        {t.today}
+      </Text>
+    </ListRow>
+  );
+}

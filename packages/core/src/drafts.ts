@@ -1,5 +1,6 @@
 import { totalCarbs } from './carbs';
 import { momentOf, type Moment } from './days';
+import { recounted } from './items';
 import type { Draft, Meal, MealType } from './meal';
 import { mealTypeAt } from './meal-type';
 import type { Person } from './person';
@@ -79,4 +80,28 @@ export function mealFromDraft(draft: OpenDraft, now: Date, edited: Meal | null =
     hypo: draft.hypo,
     fibreInCarbs: draft.fibreInCarbs,
   };
+}
+
+export function isEmptyDraft({ items, line, note }: OpenDraft): boolean {
+  return items.length === 0 && line.trim() === '' && !note;
+}
+
+/** Ready for the next meal. A device reuses its draft, so that saving leaves no tombstone behind. */
+export function emptied(draft: OpenDraft, newId: NewId): OpenDraft {
+  return {
+    ...draft,
+    mealId: newId(),
+    type: null,
+    moment: null,
+    items: [],
+    line: '',
+    note: null,
+    hypo: false,
+  };
+}
+
+/** A new meal follows the person's convention until it is saved; an edit keeps its meal's. */
+export function inConvention(draft: OpenDraft, fibreInCarbs: boolean): OpenDraft {
+  if (draft.editsVersion !== null || draft.fibreInCarbs === fibreInCarbs) return draft;
+  return { ...draft, fibreInCarbs, items: draft.items.map((item) => recounted(item, fibreInCarbs)) };
 }

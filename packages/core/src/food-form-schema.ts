@@ -13,18 +13,11 @@ import {
 } from './food-form-values';
 import type { FoodDetails, Label } from './food-label';
 import { LIMITS } from './limits';
-import { parseTypedNumber } from './typed-number';
+import { numberProblem, problemMessage, type NumberRule } from './number-schema';
 
-/** The message of each error is one of these. */
+/** The form's own problems, besides those of any field (`FieldProblem`). */
 export type FoodFormProblem =
-  | 'required'
-  | 'notANumber'
-  | 'ambiguous'
-  | 'nameTooLong'
-  | 'brandTooLong'
-  | 'labelTooLong'
   | 'barcodeDigits'
-  | 'amountRange'
   | 'overWeight'
   | 'overServing'
   | 'overEnergy'
@@ -57,11 +50,7 @@ export function excessOverWeight(label: Label): number {
 }
 
 /** `original` is allowed its own excess: tables publish rounded figures, which do not always add up. */
-function nutrientProblem(
-  nutrient: Nutrient,
-  values: FoodFormValues,
-  original: Label,
-): FoodFormProblem | null {
+function nutrientProblem(nutrient: Nutrient, values: FoodFormValues, original: Label): string | null {
   const { value, problem } = parseNutrient(nutrient, values[nutrient]);
   if (problem === 'empty') return nutrient === 'carbs' ? 'required' : null;
   if (problem) return problem;
@@ -78,16 +67,23 @@ function nutrientProblem(
   return nutrient === 'fibre' ? 'fibreOverCarbs' : 'overCarbs';
 }
 
-export function amountProblem(text: string): FoodFormProblem | null {
-  const { value, problem } = parseTypedNumber(text);
-  if (problem) return problem === 'empty' ? 'required' : problem;
-  return value < LIMITS.minAmount || value > LIMITS.maxAmount ? 'amountRange' : null;
+export function ruleProblem(text: string, rule: NumberRule): string | null {
+  const problem = numberProblem(text, rule);
+  return problem && problemMessage(problem);
 }
 
-export function nameProblem(text: string, original: string): FoodFormProblem | null {
-  const name = text.trim();
-  if (name === '') return 'required';
-  return name.length > LIMITS.typedFoodName && name !== original.trim() ? 'nameTooLong' : null;
+export function amountProblem(text: string): string | null {
+  return ruleProblem(text, { min: LIMITS.minAmount, max: LIMITS.maxAmount });
+}
+
+function lengthProblem(text: string, limit: number): string | null {
+  return text.trim().length > limit ? problemMessage({ code: 'tooLong', limit }) : null;
+}
+
+/** A table's long name passes for as long as it is not retyped. */
+export function nameProblem(text: string, original: string): string | null {
+  if (text.trim() === '') return 'required';
+  return text.trim() === original.trim() ? null : lengthProblem(text, LIMITS.typedFoodName);
 }
 
 /** A typed field, checked with the object that it is in and the whole form. */
@@ -102,7 +98,7 @@ export function typedField<Parent, Form = Parent>(
     });
 }
 
-function portionField(problemOf: (text: string) => FoodFormProblem | null): StringSchema<string> {
+function portionField(problemOf: (text: string) => string | null): StringSchema<string> {
   return typedField<PortionValues, FoodFormValues>((text, row, form) =>
     isBlankPortion(row) || isWeightless(form) ? null : problemOf(text),
   );
@@ -114,7 +110,7 @@ export function foodFormSchema(original: FoodDetails): ObjectSchema<FoodFormValu
     typedField<FoodFormValues>((_, form) => nutrientProblem(name, form, original.nutrition));
   return object({
     name: typedField((text) => nameProblem(text, original.name)),
-    brand: typedField((text) => (text.trim().length > LIMITS.brand ? 'brandTooLong' : null)),
+    brand: typedField((text) => lengthProblem(text, LIMITS.brand)),
     barcode: typedField((text) => (text.trim() === '' || parseBarcode(text) ? null : 'barcodeDigits')),
     category: mixed<Category>().required().oneOf(CATEGORIES),
     perServing: boolean().required(),
@@ -135,10 +131,9 @@ export function foodFormSchema(original: FoodDetails): ObjectSchema<FoodFormValu
     portions: array(
       object({
         portionId: string().defined().nullable(),
-        label: portionField((text) => {
-          if (text.trim() === '') return 'required';
-          return text.trim().length > LIMITS.portionLabel ? 'labelTooLong' : null;
-        }),
+        label: portionField((text) =>
+          text.trim() === '' ? 'required' : lengthProblem(text, LIMITS.portionLabel),
+        ),
         size: portionField(amountProblem),
       }),
     )

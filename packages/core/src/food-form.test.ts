@@ -36,8 +36,8 @@ describe('refuses, on the field at fault', () => {
   test.each([
     [{ carbs: '' }, { carbs: 'required' }],
     [{ name: '  ' }, { name: 'required' }],
-    [{ name: 'x'.repeat(81) }, { name: 'nameTooLong' }],
-    [{ brand: 'x'.repeat(81) }, { brand: 'brandTooLong' }],
+    [{ name: 'x'.repeat(81) }, { name: 'tooLong:80' }],
+    [{ brand: 'x'.repeat(81) }, { brand: 'tooLong:80' }],
     [{ barcode: '1234567' }, { barcode: 'barcodeDigits' }],
     [{ sugars: '30' }, { sugars: 'overCarbs' }],
     [{ polyols: '21' }, { polyols: 'overCarbs' }],
@@ -51,7 +51,7 @@ describe('refuses, on the field at fault', () => {
     [{ perServing: true, servingSize: '1,250' }, { servingSize: 'ambiguous' }],
     [{ perServing: true, carbs: '1001' }, { carbs: 'overServing' }],
     [{ state: 'unanswered' }, { state: 'stateUnanswered' }],
-    [{ portions: [portion('slice', '5001')] }, { 'portions[0].size': 'amountRange' }],
+    [{ portions: [portion('slice', '5001')] }, { 'portions[0].size': 'tooLarge:5000' }],
     [{ portions: [portion('', '30')] }, { 'portions[0].label': 'required' }],
     [{ portions: Array(31).fill(portion('slice', '30')) }, { portions: 'tooManyPortions' }],
   ])('%j', (typed, expected) => {
@@ -131,7 +131,7 @@ describe('a correction of a table food', () => {
 
   test('is held to the rules for what is typed', () => {
     expect(problems({ name: 'y'.repeat(81), carbs: '50' }, correction)).toEqual({
-      name: 'nameTooLong',
+      name: 'tooLong:80',
       sugars: 'overCarbs',
     });
   });

@@ -1,7 +1,7 @@
 import { array, mixed, object, type ObjectSchema } from 'yup';
 import { scale } from './decimal';
 import type { Food, FoodRecord } from './food';
-import { amountProblem, nameProblem, typedField } from './food-form-schema';
+import { amountProblem, nameProblem, ruleProblem, typedField } from './food-form-schema';
 import { numberText } from './food-form-values';
 import { SERVING_PORTION_ID, servingPortion } from './food-label';
 import type { Language } from './language';
@@ -11,7 +11,7 @@ import { recipeCarbs, recipeNutrition } from './recipe';
 import type { Unstamped } from './record';
 import { parseTypedNumber } from './typed-number';
 
-export const MAX_SERVINGS = 200;
+const MAX_SERVINGS = 200;
 
 /** The recipe editor as typed. It needs the cooked weight, the servings or both. */
 export interface RecipeFormValues {
@@ -22,19 +22,12 @@ export interface RecipeFormValues {
 }
 
 /** Besides the food form's own. */
-export type RecipeFormProblem =
-  'noIngredients' | 'tooManyIngredients' | 'noYield' | 'lighterThanCarbs' | 'servingsRange';
+export type RecipeFormProblem = 'noIngredients' | 'tooManyIngredients' | 'noYield' | 'lighterThanCarbs';
 
 function weightProblem(text: string, form: RecipeFormValues): string | null {
   if (text.trim() === '') return form.servings.trim() === '' ? 'noYield' : null;
   const weight = parseTypedNumber(text).value ?? 0;
   return amountProblem(text) ?? (weight < recipeCarbs(form.ingredients, false) ? 'lighterThanCarbs' : null);
-}
-
-function servingsProblem(text: string): string | null {
-  const { value, problem } = parseTypedNumber(text);
-  if (problem) return problem === 'empty' ? null : problem;
-  return value < 1 || value > MAX_SERVINGS ? 'servingsRange' : null;
 }
 
 export const recipeFormSchema: ObjectSchema<RecipeFormValues> = object({
@@ -44,7 +37,7 @@ export const recipeFormSchema: ObjectSchema<RecipeFormValues> = object({
     .min(1, 'noIngredients')
     .max(LIMITS.itemsPerMeal, 'tooManyIngredients'),
   weight: typedField(weightProblem),
-  servings: typedField(servingsProblem),
+  servings: typedField((text) => ruleProblem(text, { min: 1, max: MAX_SERVINGS, optional: true })),
 });
 
 export function recipeFormValues(food: FoodRecord, language: Language): RecipeFormValues {

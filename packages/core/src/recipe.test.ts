@@ -54,7 +54,7 @@ test.each([
   [{}, 'noYield'],
   [{ weight: '100' }, 'lighterThanCarbs'],
   [{ weight: '1,250' }, 'ambiguous'],
-  [{ servings: '0' }, 'servingsRange'],
+  [{ servings: '0' }, 'tooSmall:1'],
   [{ servings: '2', ingredients: [] }, 'noIngredients'],
 ])('refuses %j', (typed, problem) => {
   expect(() => recipeFormSchema.validateSync(form(typed))).toThrow(problem);

@@ -1,0 +1,62 @@
+import type { Language } from '@carb-diary/core/language';
+import type { Caution, LookupFailure, ProductSource } from './product';
+
+export const SOURCE_NAMES: Record<ProductSource, string> = {
+  openfoodfacts: 'Open Food Facts',
+  upcitemdb: 'UPCitemdb',
+};
+
+interface LookupWords {
+  failure: Record<LookupFailure, string>;
+  caution: Record<Caution, string>;
+  credit: Record<ProductSource, string>;
+}
+
+/** Shared by the app and the command. */
+export const LOOKUP_WORDS: Record<Language, LookupWords> = {
+  en: {
+    failure: {
+      notFound: 'No product was found for this barcode.',
+      rateLimited: 'The lookup service has had too many requests for now.',
+      timeout: 'The lookup service took too long to answer.',
+      unreachable: 'Looking up a barcode needs a connection.',
+      badReply: 'The lookup service is not working at the moment.',
+    },
+    caution: {
+      fibreUncertain:
+        'This may be a North American label: it is not certain whether its carbohydrate includes fibre.',
+      stateUncertain:
+        'The pack speaks of a cooked, uncooked or drained weight, and the figures may be for either.',
+      preparedOnly: 'The only figures found are for the prepared product, so they were left out.',
+      implausible: 'Some figures found cannot be right, so they were left out.',
+      nutrientsUnavailable: 'Open Food Facts, which has the nutrients, did not answer.',
+    },
+    credit: {
+      openfoodfacts:
+        'Data from Open Food Facts contributors (openfoodfacts.org), under the Open Database License.',
+      upcitemdb: 'Name from UPCitemdb (upcitemdb.com).',
+    },
+  },
+  fr: {
+    failure: {
+      notFound: 'Aucun produit trouvé pour ce code-barres.',
+      rateLimited: 'Le service de recherche a reçu trop de demandes pour le moment.',
+      timeout: 'Le service de recherche a mis trop de temps à répondre.',
+      unreachable: 'La recherche d’un code-barres nécessite une connexion.',
+      badReply: 'Le service de recherche ne fonctionne pas pour le moment.',
+    },
+    caution: {
+      fibreUncertain:
+        'L’étiquette est peut-être nord-américaine : on ne sait pas si ses glucides comprennent les fibres.',
+      stateUncertain:
+        'L’emballage mentionne un poids cuit, cru ou égoutté, et on ne sait pas auquel les valeurs se rapportent.',
+      preparedOnly: 'Les seules valeurs trouvées concernent le produit préparé : elles ont été écartées.',
+      implausible: 'Certaines valeurs trouvées sont impossibles : elles ont été écartées.',
+      nutrientsUnavailable: 'Open Food Facts, qui fournit les nutriments, n’a pas répondu.',
+    },
+    credit: {
+      openfoodfacts: 'Données des contributeurs d’Open Food Facts (openfoodfacts.org), sous licence ODbL.',
+      upcitemdb: 'Nom fourni par UPCitemdb (upcitemdb.com).',
+    },
+  },
+};

@@ -1,0 +1,77 @@
+import type { Category, Portion } from '@carb-diary/core/food';
+import { servingPortion } from '@carb-diary/core/food-label';
+import type { Language } from '@carb-diary/core/language';
+import { LIMITS } from '@carb-diary/core/limits';
+import { figureOf, textOf, textsOf, type Fields } from './loose-json';
+import { offLabel } from './off-label';
+import type { Product } from './product';
+import { statedAmount, type StatedAmount } from './stated-amount';
+
+export const OFF_FIELDS = [
+  'code',
+  'product_name',
+  'product_name_en',
+  'product_name_fr',
+  'brands',
+  'categories_tags',
+  'countries_tags',
+  'quantity',
+  'product_quantity',
+  'serving_size',
+  'serving_quantity',
+  'nutrition_data_per',
+  'nutriments',
+];
+
+/** The first that a product has wins. A product carries every ancestor of its own category. */
+const CATEGORY_TAGS: [Category, string[]][] = [
+  ['dish', ['meals', 'sandwiches']],
+  ['sweet', ['sweet-snacks', 'sweet-spreads', 'frozen-desserts', 'sweeteners']],
+  ['dairy', ['dairies']],
+  ['drink', ['beverages']],
+  ['bread', ['breads']],
+  ['starch', ['cereals-and-potatoes', 'legumes']],
+  ['fruit', ['fruits-based-foods']],
+  ['vegetable', ['vegetables-based-foods']],
+];
+
+const PACK_WORDS: Record<Language, { packet: string; piece: string }> = {
+  en: { packet: 'whole pack', piece: 'one of the pack' },
+  fr: { packet: 'emballage entier', piece: 'unité du lot' },
+};
+
+function portionsOf(serving: StatedAmount, pack: StatedAmount, unit: string, language: Language): Portion[] {
+  // "2 x 25 g" does not say whether the serving is one of them or both.
+  const servingSize = serving.unit === unit && !serving.oneOfSeveral ? serving.size : null;
+  const portions = servingSize === null ? [] : [servingPortion(servingSize, language)];
+  if (pack.unit === unit && pack.size !== null && pack.size !== servingSize) {
+    const kind = pack.oneOfSeveral ? 'piece' : 'packet';
+    portions.push({ id: 'pack', label: PACK_WORDS[language][kind], size: pack.size, kind });
+  }
+  return portions;
+}
+
+/** Reads a `product` of Open Food Facts' API, in the schema that has `nutriments`. */
+export function offProduct(product: Fields, barcode: string, language: Language): Product {
+  const tags = textsOf(product.categories_tags);
+  const serving = statedAmount(textOf(product.serving_size), figureOf(product.serving_quantity));
+  const pack = statedAmount(textOf(product.quantity), figureOf(product.product_quantity));
+  // Ice cream is sold by the litre and labelled by weight.
+  const unit = serving.unit ?? (tags.includes('en:frozen-desserts') ? null : pack.unit) ?? 'g';
+  const { label, cautions } = offLabel(product, barcode, serving, unit);
+  const stateUncertain = serving.namesState || pack.namesState;
+  const names = [`product_name_${language}`, 'product_name', 'product_name_en', 'product_name_fr'];
+  const [category] = CATEGORY_TAGS.find(([, own]) => own.some((tag) => tags.includes(`en:${tag}`))) ?? [];
+  return {
+    source: 'openfoodfacts',
+    food: {
+      name: names.map((key) => textOf(product[key], LIMITS.typedFoodName)).find(Boolean) ?? '',
+      brand: textOf(textOf(product.brands).split(',')[0], LIMITS.brand) || null,
+      barcode,
+      category: category ?? (unit === 'ml' && tags.length === 0 ? 'drink' : 'other'),
+      nutrition: label,
+      portions: stateUncertain ? [] : portionsOf(serving, pack, label.unit, language),
+    },
+    cautions: stateUncertain ? [...cautions, 'stateUncertain'] : cautions,
+  };
+}

@@ -1,0 +1,30 @@
+import type { FoodDetails } from '@carb-diary/core/food-label';
+import type { Language } from '@carb-diary/core/language';
+
+export type ProductSource = 'openfoodfacts' | 'upcitemdb';
+
+/** What the user must settle against the pack. */
+export type Caution =
+  /** It is not certain whether the carbohydrate includes fibre. */
+  | 'fibreUncertain'
+  /** The pack gives dry and cooked, or net and drained weights, and the figures may be for either. */
+  | 'stateUncertain'
+  /** The only figures are for the product once prepared, so they were left out. */
+  | 'preparedOnly'
+  /** Figures that cannot be true were left out. */
+  | 'implausible'
+  /** Open Food Facts did not answer, so asking again may bring the nutrients. */
+  | 'nutrientsUnavailable';
+
+export interface Product {
+  source: ProductSource;
+  food: FoodDetails;
+  cautions: Caution[];
+}
+
+export type LookupFailure = 'notFound' | 'rateLimited' | 'timeout' | 'unreachable' | 'badReply';
+
+export type LookupResult =
+  { product: Product; failure?: never } | { product?: never; failure: LookupFailure };
+
+export type Lookup = (barcode: string, language: Language) => Promise<LookupResult>;

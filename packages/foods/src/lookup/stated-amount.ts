@@ -1,0 +1,73 @@
+import { scale } from '@carb-diary/core/decimal';
+import { LIMITS } from '@carb-diary/core/limits';
+import { parseTypedNumber } from '@carb-diary/core/typed-number';
+
+type Unit = 'g' | 'ml';
+
+/** What a pack's size or a serving's, typed as free text, says for certain. */
+export interface StatedAmount {
+  unit: Unit | null;
+  /** Null unless the text gives exactly one metric amount. */
+  size: number | null;
+  /** The size is that of one of several: "4 x 125 g". */
+  oneOfSeveral: boolean;
+  /** It speaks of a cooked, uncooked, drained or made-up food. */
+  namesState: boolean;
+}
+
+const UNITS: Record<string, [Unit, number]> = {
+  g: ['g', 1],
+  gr: ['g', 1],
+  gram: ['g', 1],
+  gramme: ['g', 1],
+  kg: ['g', 1000],
+  ml: ['ml', 1],
+  cl: ['ml', 10],
+  dl: ['ml', 100],
+  l: ['ml', 1000],
+  litre: ['ml', 1000],
+  liter: ['ml', 1000],
+};
+
+const AMOUNT = new RegExp(
+  `((?:\\b\\d (?=\\d{3}))?[\\d.,/]*\\d) ?(${Object.keys(UNITS).join('|')})s?(?![a-z])`,
+  'g',
+);
+const SEVERAL = /\d ?[x×*] ?\d|[gl] ?[x×*] ?\d/;
+const US_VOLUME = /fl\.? ?oz/;
+// English, French, German, Spanish, Italian and Dutch, without accents.
+const STATE =
+  /cooked|drained|prepared|reconstitu|made up|\b(dry|raw|cuite?s?|crue?s?|secs?|seches?)\b|cuisson|egoutt|prepar[ea]|gekocht|zubereitet|abtropf|cocid|escurrid|\bcott[oaie]\b|\bcrud[oaie]|sgocciol|gekookt|uitlek|bereid/;
+
+/** `computed` is the service's own reading of the text, which must not contradict ours. */
+export function statedAmount(typed: string, computed: number | null): StatedAmount {
+  const text = typed
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '');
+  const amounts = [...text.matchAll(AMOUNT)].map(([, digits = '', name = '']) => {
+    const [unit, factor] = UNITS[name] ?? ['g', 1];
+    const { value } = parseTypedNumber(digits);
+    return { unit, size: value === undefined ? null : scale(value, factor, 1, 3) };
+  });
+  const [first] = amounts;
+  const oneOfSeveral = SEVERAL.test(text);
+  const namesState = STATE.test(text);
+  if (!first) return { unit: US_VOLUME.test(text) ? 'ml' : null, size: null, oneOfSeveral, namesState };
+
+  const { size } = first;
+  const oneUnit = amounts.every(({ unit }) => unit === first.unit);
+  const certain =
+    size !== null &&
+    size >= LIMITS.minAmount &&
+    size <= LIMITS.maxAmount &&
+    oneUnit &&
+    amounts.every((amount) => amount.size === size) &&
+    (oneOfSeveral || !computed || Math.abs(computed - size) <= size * 0.02);
+  return {
+    unit: oneUnit ? first.unit : null,
+    size: certain && !namesState ? size : null,
+    oneOfSeveral,
+    namesState,
+  };
+}

@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 import { version } from '../package.json';
+import { registerLookup } from './commands/lookup';
 
 const program = new Command('carb-diary')
   .description('A carbohydrate counter and food diary for families.')
@@ -7,7 +8,7 @@ const program = new Command('carb-diary')
   .showHelpAfterError('Add --help to see the usage.');
 
 // Each command imports its heavy code inside its action, so that the others start quickly.
-const COMMANDS: ((program: Command) => void)[] = [];
+const COMMANDS: ((program: Command) => void)[] = [registerLookup];
 for (const register of COMMANDS) register(program);
 
 // A reader such as `head` may close the pipe before the output ends.

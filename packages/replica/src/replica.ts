@@ -4,7 +4,11 @@ import type { Draft, Meal } from '@carb-diary/core/meal';
 import type { Person } from '@carb-diary/core/person';
 import type { DiaryRecord, RecordKind, RecordOf, Unstamped } from '@carb-diary/core/record';
 
-export type Write = { put: Unstamped<DiaryRecord> } | { remove: { kind: RecordKind; id: string } };
+export type Write =
+  | { put: Unstamped<DiaryRecord> }
+  /** From a backup: it keeps its `updatedAt` if its id is new here, and else edits what is held. */
+  | { restore: DiaryRecord }
+  | { remove: { kind: RecordKind; id: string } };
 
 export interface DayTotal {
   day: Day;
@@ -19,9 +23,15 @@ export interface Replica {
   /**
    * Stamps, validates and commits the records with their outbox entries, all or none. Removing a
    * person removes their meals and drafts. Putting a removed meal or food back undoes its removal.
+   * Rejects with a `ReplicaError`.
    */
   write(writes: readonly Write[]): Promise<void>;
   get<Kind extends RecordKind>(kind: Kind, id: string): Promise<RecordOf<Kind> | null>;
+  /** An id that this device has never held is absent from the map. */
+  lookup<Kind extends RecordKind>(
+    kind: Kind,
+    ids: readonly string[],
+  ): Promise<Map<string, RecordOf<Kind> | 'removed'>>;
   /** Oldest first. */
   persons(): Promise<Person[]>;
   /** Personal and shared. */
@@ -39,6 +49,9 @@ export interface Replica {
   dayTotals(personId: string, from: Day, to: Day): Promise<DayTotal[]>;
   /** Every record of a kind, a page at a time, in order of id. */
   page<Kind extends RecordKind>(kind: Kind, afterId: string | null, limit: number): Promise<RecordOf<Kind>[]>;
+  /** A JSON value that stays on this device and is erased with the account's data. Null when absent. */
+  localValue(key: string): Promise<unknown>;
+  setLocalValue(key: string, value: unknown): Promise<void>;
   /** Called after each commit, local or pulled. Returns the way to stop listening. */
   subscribe(listener: (topics: ReadonlySet<ReplicaTopic>) => void): () => void;
 }

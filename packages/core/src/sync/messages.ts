@@ -1,0 +1,80 @@
+import type { RecordProblem } from '../record-schemas';
+import type { Entry } from './entry';
+
+export const SYNC_PATH = '/api/sync';
+
+export const SYNC_LIMITS = {
+  /** Above the largest meal or recipe that the schemas accept, with room for newer fields. */
+  recordBytes: 128_000,
+  /** One record with the losers of its conflicts. */
+  entryBytes: 1_000_000,
+  versions: 20,
+  /** A page of either direction ends here, but always holds one entry. */
+  pageBytes: 1_000_000,
+  pullRecords: 500,
+} as const;
+
+export function jsonBytes(value: unknown): number {
+  return new TextEncoder().encode(JSON.stringify(value)).length;
+}
+
+/** As many of the first items as fit in a page. */
+export function firstPage<Item>(items: readonly Item[]): Item[] {
+  let bytes = 0;
+  const end = items.findIndex(
+    (item, index) => (bytes += jsonBytes(item)) > SYNC_LIMITS.pageBytes && index > 0,
+  );
+  return items.slice(0, end === -1 ? undefined : end);
+}
+
+/** How far a device has read a feed of changes, which the store numbers in commit order. */
+export interface Cursor {
+  /** It has every change up to this number. */
+  done: number;
+  /** While it catches up, newest first: it also has those from `before` to `top`. */
+  pass: { top: number; before: number } | null;
+}
+
+export interface Cursors {
+  own: Cursor;
+  shared: Cursor;
+}
+
+export const START: Cursors = { own: { done: 0, pass: null }, shared: { done: 0, pass: null } };
+
+export interface SyncRequest {
+  /** The app's `RECORD_FORMAT`. The server answers 426 to one that is too old. */
+  format: number;
+  /** Whose database this is. The server answers 401 to another account's session. */
+  accountId: string;
+  /** Null before the first reply. */
+  epoch: string | null;
+  cursors: Cursors;
+  changes: Entry[];
+}
+
+export type Refusal =
+  | ({ reason: 'invalid' } & RecordProblem)
+  | { reason: 'notPermitted' | 'personLimit' | 'personDeleted' | 'tooLarge' | 'serverTooOld' };
+
+export interface SyncPage {
+  type: 'page';
+  epoch: string;
+  /** By entry key. Every other change of the request is stored. */
+  refused: Record<string, Refusal>;
+  entries: Entry[];
+  cursors: Cursors;
+  /** The device now has the account's whole diary. */
+  complete: boolean;
+  /** Ask again at once. */
+  more: boolean;
+}
+
+/** The server was restored from a backup and stored nothing: send everything again. */
+export interface SyncReset {
+  type: 'reset';
+  epoch: string;
+  mayShare: boolean;
+}
+
+export type SyncReply = SyncPage | SyncReset;

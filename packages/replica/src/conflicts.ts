@@ -1,0 +1,57 @@
+import type { DiaryRecord } from '@carb-diary/core/record';
+import { entryKey, versionId, type EntryName } from '@carb-diary/core/sync/entry';
+import { distinctVersions } from '@carb-diary/core/sync/merge';
+import type { Database } from './database';
+import { personKeysNeeded, takePen, writeVersion, type Author } from './local-writes';
+import { ALL_RECORDS, selectSlots, Slots } from './slots';
+
+export interface ConflictChoice {
+  /** Null for a deletion. */
+  record: DiaryRecord | null;
+  updatedAt: string;
+  /** Written on this device. */
+  mine: boolean;
+}
+
+export interface Conflict extends EntryName {
+  /** The first won, and is what the diary shows. */
+  choices: ConflictChoice[];
+  /** What settling replaces. A version that arrives after this was read is offered in its turn. */
+  versionIds: string[];
+}
+
+/** Records that two devices changed at once. They change under the topic `sync`. */
+export interface Conflicts {
+  list(): Promise<Conflict[]>;
+  /** Keeps one choice and drops the others, on every device. */
+  settle(conflict: Conflict, keep: ConflictChoice): Promise<void>;
+}
+
+export function openConflicts(database: Database, author: Author): Conflicts {
+  return {
+    list: () =>
+      database.read(async (sql) =>
+        (await selectSlots(sql, `${ALL_RECORDS} WHERE conflicted = 1 ORDER BY key`)).map(({ entry }) => ({
+          kind: entry.kind,
+          id: entry.id,
+          shared: entry.shared,
+          versionIds: entry.versions.map(versionId),
+          choices: distinctVersions(entry).map(({ record, updatedAt, writer }) => ({
+            record,
+            updatedAt,
+            mine: writer === author.writer,
+          })),
+        })),
+      ),
+
+    settle: (conflict, { record }) =>
+      database.transact(async (tx) => {
+        const slots = new Slots(tx);
+        await slots.load([entryKey(conflict), ...personKeysNeeded(record)]);
+        const { versions } = slots.get(conflict).entry;
+        const replaced = versions.filter((version) => conflict.versionIds.includes(versionId(version)));
+        writeVersion(slots, conflict, record, replaced, await takePen(tx, author));
+        await slots.save();
+      }),
+  };
+}

@@ -1,0 +1,49 @@
+import { ReplicaError } from './replica-error';
+import type { SqlDriver } from './sql-driver';
+
+/** A database's `user_version` is how many of these it has run. Add to the end; never edit one. */
+const MIGRATIONS = [
+  `CREATE TABLE records (
+     key TEXT PRIMARY KEY,
+     kind TEXT NOT NULL,
+     id TEXT NOT NULL,
+     shared INTEGER NOT NULL,
+     person_id TEXT,
+     day TEXT,
+     eaten_at TEXT,
+     carbs REAL,
+     conflicted INTEGER NOT NULL,
+     words TEXT,
+     seen TEXT NOT NULL,
+     versions TEXT NOT NULL,
+     body TEXT
+   );
+   CREATE INDEX live_records ON records (kind, id) WHERE body IS NOT NULL;
+   CREATE INDEX meals_by_day ON records (person_id, day, eaten_at, carbs) WHERE day IS NOT NULL;
+   CREATE INDEX meals_by_time ON records (person_id, eaten_at, words) WHERE eaten_at IS NOT NULL;
+   CREATE INDEX drafts ON records (person_id) WHERE kind = 'draft' AND person_id IS NOT NULL;
+   CREATE INDEX conflicts ON records (key) WHERE conflicted = 1;
+
+   CREATE TABLE outbox (
+     key TEXT PRIMARY KEY,
+     kind TEXT NOT NULL,
+     id TEXT NOT NULL,
+     turn INTEGER NOT NULL,
+     refusal TEXT,
+     base TEXT NOT NULL
+   );
+   CREATE INDEX outbox_order ON outbox (kind = 'person', turn) WHERE refusal IS NULL;
+
+   CREATE TABLE stranded_meals (id TEXT PRIMARY KEY, person_name TEXT, body TEXT NOT NULL);
+
+   CREATE TABLE state (name TEXT PRIMARY KEY, value TEXT NOT NULL);`,
+];
+
+/** Runs inside a transaction, so an interrupted update leaves the database as it was. */
+export async function migrate(sql: SqlDriver): Promise<void> {
+  const [row] = await sql.all<{ user_version: number }>('PRAGMA user_version');
+  const done = row?.user_version ?? 0;
+  if (done > MIGRATIONS.length) throw new ReplicaError({ code: 'newerDatabase' });
+  if (done === MIGRATIONS.length) return;
+  await sql.exec(`${MIGRATIONS.slice(done).join('\n')} PRAGMA user_version = ${MIGRATIONS.length};`);
+}

@@ -1,0 +1,57 @@
+import type { NewId } from '@carb-diary/core/record';
+import { openConflicts, type Conflicts } from './conflicts';
+import { queueDatabase, readState, writeState } from './database';
+import { openExchange, type Exchange } from './exchange';
+import { applyWrites } from './local-writes';
+import { migrate } from './migrations';
+import { openOutbox, type Outbox } from './outbox';
+import { replicaQueries } from './queries';
+import type { Replica } from './replica';
+import type { SqlDriver } from './sql-driver';
+import { openStrandedMeals, type StrandedMeals } from './stranded-meals';
+
+export interface ReplicaOptions {
+  newId: NewId;
+  now?: () => Date;
+  random?: () => number;
+}
+
+/** A replica with what syncing and the screens about syncing need. */
+export interface DeviceReplica extends Replica {
+  outbox: Outbox;
+  conflicts: Conflicts;
+  stranded: StrandedMeals;
+  exchange: Exchange;
+  /** Waits for the work under way, then closes the driver. */
+  close(): Promise<void>;
+}
+
+/** Creates or migrates the database. When it rejects, the driver is still the caller's to close. */
+export async function openReplica(driver: SqlDriver, options: ReplicaOptions): Promise<DeviceReplica> {
+  const { newId, now = (): Date => new Date(), random = Math.random } = options;
+  const database = queueDatabase(driver);
+  // "Saved" must outlast a flat battery, and what is erased must leave the file.
+  await database.read((sql) => sql.exec('PRAGMA synchronous = FULL; PRAGMA secure_delete = ON;'));
+  const writer = await database.transact(async ({ sql }) => {
+    await migrate(sql);
+    const stored = await readState<string>(sql, 'writer');
+    if (stored !== null) return stored;
+    const made = newId();
+    await writeState(sql, 'writer', made);
+    return made;
+  });
+  const author = { writer, now, random };
+
+  return {
+    ...replicaQueries(database),
+    write: (writes) => database.transact((tx) => applyWrites(tx, writes, author)),
+    localValue: (key) => database.read((sql) => readState(sql, `local:${key}`)),
+    setLocalValue: (key, value) => database.transact(({ sql }) => writeState(sql, `local:${key}`, value)),
+    subscribe: database.subscribe,
+    outbox: openOutbox(database, author),
+    conflicts: openConflicts(database, author),
+    stranded: openStrandedMeals(database, author),
+    exchange: openExchange(database, now),
+    close: () => database.read((sql) => sql.close()),
+  };
+}

@@ -1,0 +1,84 @@
+import { fold } from '@carb-diary/core/fold';
+import type { DiaryRecord, RecordKind, RecordOf } from '@carb-diary/core/record';
+import { entryKey, possibleNames } from '@carb-diary/core/sync/entry';
+import { IN_LIST, type Database } from './database';
+import type { DayTotal, Replica } from './replica';
+import type { SqlValue } from './sql-driver';
+
+export function parseBodies<R extends DiaryRecord>(rows: readonly { body: string }[]): R[] {
+  return rows.map(({ body }) => JSON.parse(body) as R);
+}
+
+const LIVE = 'kind = ? AND body IS NOT NULL';
+/** A personal food hides a shared one that has its id. */
+const UNHIDDEN = `(shared = 0 OR NOT EXISTS
+  (SELECT 1 FROM records own WHERE own.key = 'food:' || records.id AND own.body IS NOT NULL))`;
+const IN_DAYS = 'person_id = ? AND day BETWEEN ? AND ?';
+const MEALS = 'person_id = ? AND eaten_at IS NOT NULL';
+
+export function replicaQueries(
+  database: Database,
+): Omit<Replica, 'write' | 'subscribe' | 'localValue' | 'setLocalValue'> {
+  function select<R extends DiaryRecord>(where: string, values: SqlValue[]): Promise<R[]> {
+    return database.read(async (sql) =>
+      parseBodies<R>(await sql.all(`SELECT body FROM records WHERE ${where}`, values)),
+    );
+  }
+
+  function lookup<Kind extends RecordKind>(
+    kind: Kind,
+    ids: readonly string[],
+  ): Promise<Map<string, RecordOf<Kind> | 'removed'>> {
+    const keys = ids.flatMap((id) => possibleNames(kind, id)).map(entryKey);
+    return database.read(async (sql) => {
+      // Of two foods with one id the last is kept: one that is not removed, and then the personal one.
+      const rows = await sql.all<{ id: string; body: string | null }>(
+        `SELECT id, body FROM records WHERE key ${IN_LIST} ORDER BY body IS NOT NULL, shared DESC`,
+        [JSON.stringify(keys)],
+      );
+      return new Map(
+        rows.map(({ id, body }) => [id, body === null ? 'removed' : (JSON.parse(body) as RecordOf<Kind>)]),
+      );
+    });
+  }
+
+  return {
+    lookup,
+    async get(kind, id) {
+      const record = (await lookup(kind, [id])).get(id);
+      return record === undefined || record === 'removed' ? null : record;
+    },
+    persons: () => select(`${LIVE} ORDER BY json_extract(body, '$.createdAt'), id`, ['person']),
+    foods: () => select(`${LIVE} AND ${UNHIDDEN} ORDER BY id`, ['food']),
+    drafts: (personId) =>
+      select(`kind = 'draft' AND person_id = ? ORDER BY json_extract(body, '$.updatedAt') DESC`, [personId]),
+    meals: (personId, from, to) => select(`${IN_DAYS} ORDER BY day, eaten_at, id`, [personId, from, to]),
+    recentMeals: (personId, limit) => select(`${MEALS} ORDER BY eaten_at DESC LIMIT ?`, [personId, limit]),
+    searchMeals(personId, text, limit) {
+      const words = [
+        ...new Set(
+          fold(text)
+            .split(/[\s'’]+/)
+            .filter(Boolean),
+        ),
+      ];
+      const holdsAll = words.map(() => 'AND instr(words, ?)').join(' ');
+      return select(`${MEALS} ${holdsAll} ORDER BY eaten_at DESC LIMIT ?`, [personId, ...words, limit]);
+    },
+    async countMeals(personId) {
+      const count = 'SELECT count(*) AS count FROM records WHERE person_id = ? AND day IS NOT NULL';
+      const [row] = await database.read((sql) => sql.all<{ count: number }>(count, [personId]));
+      return row?.count ?? 0;
+    },
+    dayTotals: (personId, from, to) =>
+      database.read((sql) =>
+        // Summed in whole tenths, which is exact.
+        sql.all<DayTotal>(
+          `SELECT day, sum(round(carbs * 10)) / 10.0 AS carbs FROM records WHERE ${IN_DAYS} GROUP BY day ORDER BY day`,
+          [personId, from, to],
+        ),
+      ),
+    page: (kind, afterId, limit) =>
+      select(`${LIVE} AND id > ? AND ${UNHIDDEN} ORDER BY id LIMIT ?`, [kind, afterId ?? '', limit]),
+  };
+}

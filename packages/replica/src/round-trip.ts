@@ -1,0 +1,44 @@
+import { apiErrorCode } from '@carb-diary/core/api-errors';
+import type { ApiTransport } from '@carb-diary/core/api-transport';
+import { RECORD_FORMAT } from '@carb-diary/core/record';
+import { SYNC_PATH, type SyncReply, type SyncRequest } from '@carb-diary/core/sync/messages';
+import type { Exchange, Position } from './exchange';
+
+/** Why a sync failed. None of them takes anything out of the outbox. */
+export type Setback =
+  | 'offline'
+  /** It answered, but is busy, failing or not our server at all. */
+  | 'server-error'
+  | 'storage-error'
+  | 'signed-out'
+  | 'disabled'
+  | 'update-required';
+
+/** By our own code, not the status: the app locks or erases data on these, and a proxy says 403 too. */
+function setbackOf(body: unknown): Setback {
+  const code = apiErrorCode(body);
+  if (code === 'unauthenticated') return 'signed-out';
+  if (code === 'account-disabled') return 'disabled';
+  return code === 'update-required' ? code : 'server-error';
+}
+
+/** Sends one batch of the outbox and applies one page of changes. Rejects when storage fails. */
+export async function roundTrip(
+  exchange: Exchange,
+  accountId: string,
+  transport: ApiTransport,
+): Promise<Setback | { position: Position; more: boolean }> {
+  const batch = await exchange.nextBatch();
+  const { epoch, cursors } = batch.position;
+  const changes = batch.changes.map(({ entry }) => entry);
+  const body: SyncRequest = { format: RECORD_FORMAT, accountId, epoch, cursors, changes };
+  const answer = await transport({ method: 'POST', path: SYNC_PATH, body }).catch(() => null);
+  if (!answer) return 'offline';
+  const reply = answer.body as SyncReply | null;
+  // A hotel's sign-in page also answers 200.
+  if (answer.status !== 200 || (reply?.type !== 'page' && reply?.type !== 'reset')) {
+    return setbackOf(answer.body);
+  }
+  const position = await exchange.apply(batch, reply);
+  return { position, more: reply.type === 'reset' || reply.more || !position.complete };
+}

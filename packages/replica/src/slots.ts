@@ -1,0 +1,148 @@
+import { fold } from '@carb-diary/core/fold';
+import type { DiaryRecord, RecordKind } from '@carb-diary/core/record';
+import {
+  currentRecord,
+  emptyEntry,
+  entryKey,
+  isDeletedPerson,
+  personKey,
+  personOf,
+  type Entry,
+  type EntryName,
+  type Version,
+} from '@carb-diary/core/sync/entry';
+import { distinctVersions } from '@carb-diary/core/sync/merge';
+import type { Refusal } from '@carb-diary/core/sync/messages';
+import { IN_LIST, insertRows, type Transaction } from './database';
+import type { SqlDriver, SqlValue } from './sql-driver';
+
+/** A record's place in the outbox. It has one however often it was written since. */
+export interface Unsent {
+  /** Changes with each write, so that a reply clears only what its request carried. */
+  turn: number;
+  /** What the server is known to have, which is what discarding goes back to. */
+  base: Entry;
+  refusal: Refusal | null;
+}
+
+/** A record's row and its outbox row, which are always read and written together. */
+export interface Slot {
+  entry: Entry;
+  unsent: Unsent | null;
+}
+
+interface SlotRow {
+  kind: RecordKind;
+  id: string;
+  shared: number;
+  seen: string;
+  /** The winner's record is left out, since it is `body`. */
+  versions: string;
+  body: string | null;
+  turn: number | null;
+  base: string | null;
+  refusal: string | null;
+}
+
+function slotOf(row: SlotRow): Slot {
+  const versions = JSON.parse(row.versions) as Version[];
+  const [winner] = versions;
+  // A lost body fails to parse here. It must never read as a deletion.
+  if (winner && winner.record !== null) winner.record = JSON.parse(row.body ?? '') as DiaryRecord;
+  const seen = JSON.parse(row.seen) as Entry['seen'];
+  const entry = { kind: row.kind, id: row.id, shared: row.shared === 1, seen, versions };
+  if (row.turn === null) return { entry, unsent: null };
+  const base = JSON.parse(row.base ?? '') as Entry | null;
+  const refusal = JSON.parse(row.refusal ?? 'null') as Refusal | null;
+  return { entry, unsent: { turn: row.turn, base: base ?? entry, refusal } };
+}
+
+const COLUMNS = 'r.kind, r.id, shared, seen, versions, body, turn, base, refusal';
+export const ALL_RECORDS = 'records r LEFT JOIN outbox o USING (key)';
+export const UNSENT_RECORDS = 'outbox o CROSS JOIN records r USING (key)';
+
+/** `from` starts with one of the two joins above. */
+export async function selectSlots(sql: SqlDriver, from: string, values: SqlValue[] = []): Promise<Slot[]> {
+  return (await sql.all<SlotRow>(`SELECT ${COLUMNS} FROM ${from}`, values)).map(slotOf);
+}
+
+function recordRow(entry: Entry): SqlValue[] {
+  const [winner, ...losers] = entry.versions;
+  const record = currentRecord(entry);
+  const meal = record?.kind === 'meal' ? record : null;
+  return [
+    entryKey(entry),
+    entry.kind,
+    entry.id,
+    Number(entry.shared),
+    winner ? personOf(winner) : null,
+    meal?.day ?? null,
+    meal?.eatenAt ?? null,
+    meal?.totalCarbs ?? null,
+    Number(distinctVersions(entry).length > 1),
+    meal && fold([...meal.items.map((item) => item.name), meal.note ?? ''].join(' ')),
+    JSON.stringify(entry.seen),
+    JSON.stringify(record ? [{ ...winner, record: undefined }, ...losers] : entry.versions),
+    record && JSON.stringify(record),
+  ];
+}
+
+function outboxRow({ entry, unsent }: Slot): SqlValue[][] {
+  if (!unsent) return [];
+  const refusal = unsent.refusal && JSON.stringify(unsent.refusal);
+  return [[entryKey(entry), entry.kind, entry.id, unsent.turn, refusal, JSON.stringify(unsent.base)]];
+}
+
+/** The slots that a transaction works on: read in one statement, changed in memory, saved in a few. */
+export class Slots {
+  private readonly tx: Transaction;
+  private readonly stored = new Map<string, Slot>();
+  private readonly changed = new Map<string, Slot>();
+
+  constructor(tx: Transaction) {
+    this.tx = tx;
+  }
+
+  async load(keys: readonly string[]): Promise<void> {
+    if (keys.length === 0) return;
+    await this.select(`${ALL_RECORDS} WHERE key ${IN_LIST}`, [JSON.stringify([...new Set(keys)])]);
+  }
+
+  async select(from: string, values: SqlValue[] = []): Promise<Slot[]> {
+    const slots = await selectSlots(this.tx.sql, from, values);
+    for (const slot of slots) this.stored.set(entryKey(slot.entry), slot);
+    return slots;
+  }
+
+  get(name: EntryName): Slot {
+    const key = entryKey(name);
+    return this.changed.get(key) ?? this.stored.get(key) ?? { entry: emptyEntry(name), unsent: null };
+  }
+
+  set(slot: Slot): void {
+    this.changed.set(entryKey(slot.entry), slot);
+  }
+
+  isDeleted(personId: string): boolean {
+    const slot = this.changed.get(personKey(personId)) ?? this.stored.get(personKey(personId));
+    return slot !== undefined && isDeletedPerson(slot.entry);
+  }
+
+  async save(): Promise<void> {
+    const { sql, topics } = this.tx;
+    const records: SqlValue[][] = [];
+    const sent: string[] = [];
+    for (const [key, { entry, unsent }] of this.changed) {
+      const stored = this.stored.get(key);
+      if (entry !== stored?.entry) {
+        records.push(recordRow(entry));
+        topics.add(entry.kind);
+      }
+      if (stored?.unsent && !unsent) sent.push(key);
+      if (entry.kind !== 'draft') topics.add('sync');
+    }
+    await insertRows(sql, 'INSERT OR REPLACE INTO records', records);
+    await insertRows(sql, 'INSERT OR REPLACE INTO outbox', [...this.changed.values()].flatMap(outboxRow));
+    if (sent.length > 0) await sql.run(`DELETE FROM outbox WHERE key ${IN_LIST}`, [JSON.stringify(sent)]);
+  }
+}

@@ -1,0 +1,207 @@
+import type { ApiReply, ApiTransport } from '@carb-diary/core/api-transport';
+import type { Exchange, Position } from './exchange';
+import type { DeviceReplica } from './open-replica';
+import { roundTrip, type Setback } from './round-trip';
+
+export type SyncStatus = 'idle' | 'syncing' | Setback;
+
+export interface SyncState {
+  /** A poll that finds nothing stays `idle`, and a retry keeps its setback, so nothing flickers. */
+  status: SyncStatus;
+  /** ISO instant at which this device last had all of the account's diary. */
+  lastSyncedAt: string | null;
+  /** False until a first sync, or a long catch-up, has ended: totals are not final until then. */
+  complete: boolean;
+  /** From 0 to 1 while not complete. */
+  progress: number;
+}
+
+export interface SyncLoop {
+  /** The same object until something in it changes, as `useSyncExternalStore` needs. */
+  state(): SyncState;
+  subscribe(listener: () => void): () => void;
+  /**
+   * Syncs at once: on reconnecting, on coming to the foreground, after signing in again. Resolves,
+   * never rejecting, when nothing is left to send or fetch or when an attempt has failed.
+   */
+  syncNow(): Promise<SyncState>;
+  /** Polls until the returned function is called: for as long as the diary is on screen. */
+  watch(): () => void;
+  /** Ends all syncing. A reply that is still on its way is ignored. */
+  stop(): void;
+}
+
+export interface SyncLoopOptions {
+  replica: Pick<DeviceReplica, 'exchange' | 'subscribe'>;
+  accountId: string;
+  transport: ApiTransport;
+  /** Between polls while watched. */
+  pollMs?: number;
+  random?: () => number;
+  /** Returns the way to cancel it. */
+  setTimer?: (callback: () => void, ms: number) => () => void;
+}
+
+const POLL_MS = 5_000;
+/** Drafts are written on every edit, so they wait for the next few. */
+const DRAFT_DELAY_MS = 10_000;
+const FIRST_RETRY_MS = 1_000;
+const LONGEST_RETRY_MS = 60_000;
+/** Past the 30 s for which a cloud Function may run, with time for a full page on a slow line. */
+const TIMEOUT_MS = 60_000;
+/** Retrying cannot mend these. They last until `syncNow`. */
+const HALTS: readonly SyncStatus[] = ['signed-out', 'disabled', 'update-required'];
+
+function systemTimer(callback: () => void, ms: number): () => void {
+  const timer = setTimeout(callback, ms);
+  return () => clearTimeout(timer);
+}
+
+function shown({ lastSyncedAt, complete, cursors }: Position): Omit<SyncState, 'status'> {
+  const { done, pass } = cursors.own;
+  const share = pass ? (pass.top - pass.before) / (pass.top - done) : Number(done > 0);
+  return { lastSyncedAt, complete, progress: complete ? 1 : share };
+}
+
+class Loop implements SyncLoop {
+  private readonly options: Required<SyncLoopOptions>;
+  private readonly exchange: Exchange;
+  private readonly listeners = new Set<() => void>();
+  private readonly unsubscribe: () => void;
+  private current: SyncState;
+  private running: Promise<SyncState> | null = null;
+  private askedAgain = false;
+  private failures = 0;
+  private watchers = 0;
+  private stopped = false;
+  private cancelWait: (() => void) | null = null;
+  private abandonRequest: (() => void) | null = null;
+
+  constructor(options: SyncLoopOptions, position: Position) {
+    const { pollMs = POLL_MS, random = Math.random, setTimer = systemTimer } = options;
+    this.options = { ...options, pollMs, random, setTimer };
+    this.exchange = options.replica.exchange;
+    this.current = { status: 'idle', ...shown(position) };
+    // Whoever reads or writes next meets the same storage failure, and shows it.
+    this.unsubscribe = options.replica.subscribe(() => void this.onCommit().catch(() => undefined));
+  }
+
+  state = (): SyncState => this.current;
+
+  subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
+  };
+
+  syncNow = (): Promise<SyncState> => {
+    this.askedAgain = true;
+    this.clearWait();
+    this.running ??= Promise.resolve().then(() => this.run());
+    return this.running;
+  };
+
+  watch = (): (() => void) => {
+    this.watchers += 1;
+    if (this.watchers === 1 && !this.isHalted()) void this.syncNow();
+    let watching = true;
+    return () => {
+      if (watching) this.watchers -= 1;
+      watching = false;
+    };
+  };
+
+  stop = (): void => {
+    this.stopped = true;
+    this.unsubscribe();
+    this.clearWait();
+    this.abandonRequest?.();
+  };
+
+  private isHalted(): boolean {
+    return this.stopped || HALTS.includes(this.current.status);
+  }
+
+  private update(change: Partial<SyncState>): void {
+    const next = { ...this.current, ...change };
+    if (JSON.stringify(next) === JSON.stringify(this.current)) return;
+    this.current = next;
+    for (const listener of this.listeners) listener();
+  }
+
+  private clearWait(): void {
+    this.cancelWait?.();
+    this.cancelWait = null;
+  }
+
+  private wait(ms: number, isWanted = (): boolean => true): void {
+    this.cancelWait = this.options.setTimer(() => {
+      this.cancelWait = null;
+      if (isWanted()) void this.syncNow();
+      else void this.onCommit().catch(() => undefined);
+    }, ms);
+  }
+
+  private async onCommit(): Promise<void> {
+    if (this.running || this.stopped) return;
+    const waiting = await this.exchange.waiting();
+    if (this.running) return;
+    if (this.isHalted()) {
+      const { complete, progress } = shown(await this.exchange.position());
+      this.update({ complete, progress });
+    } else if (waiting === 'changes') void this.syncNow();
+    else if (waiting === 'drafts' && !this.cancelWait) this.wait(DRAFT_DELAY_MS);
+  }
+
+  private readonly send: ApiTransport = (request) =>
+    new Promise<ApiReply>((resolve, reject) => {
+      if (this.stopped) return reject(new Error('Sync has stopped'));
+      const cancel = this.options.setTimer(() => this.abandonRequest?.(), TIMEOUT_MS);
+      this.abandonRequest = () => {
+        cancel();
+        reject(new Error('No reply'));
+      };
+      void (async () => this.options.transport(request))().then(resolve, reject).finally(cancel);
+    });
+
+  /** Round trips until nothing is left. Null when they all went well. */
+  private async drain(): Promise<Setback | null> {
+    for (;;) {
+      this.askedAgain = false;
+      if (this.current.status === 'idle') {
+        const isBusy = !this.current.complete || (await this.exchange.waiting()) === 'changes';
+        if (isBusy) this.update({ status: 'syncing' });
+      }
+      const trip = await roundTrip(this.exchange, this.options.accountId, this.send);
+      if (typeof trip === 'string') return trip;
+      this.failures = 0;
+      const more = trip.more || (await this.exchange.waiting()) === 'changes';
+      this.update({ ...shown(trip.position), status: more ? 'syncing' : 'idle' });
+      if (!more) return null;
+    }
+  }
+
+  private async run(): Promise<SyncState> {
+    let setback: Setback | null = null;
+    while (this.askedAgain && !this.stopped) {
+      setback = await this.drain().catch(() => 'storage-error' as const);
+      if (setback && !this.stopped) this.update({ status: setback });
+    }
+    this.running = null;
+    if (this.isHalted()) return this.current;
+    if (setback) {
+      const ceiling = Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** this.failures++);
+      this.wait(ceiling * (0.5 + this.options.random() / 2));
+    } else {
+      if (this.watchers > 0) this.wait(this.options.pollMs, () => this.watchers > 0);
+      await this.onCommit().catch(() => undefined);
+    }
+    return this.current;
+  }
+}
+
+/** Syncs at once, then after each save, while watched, and after a failure for as long as it takes. */
+export async function startSyncLoop(options: SyncLoopOptions): Promise<SyncLoop> {
+  const loop = new Loop(options, await options.replica.exchange.position());
+  void loop.syncNow();
+  return loop;
+}

@@ -2,11 +2,12 @@ import { closeSync, mkdirSync, openSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { ACCOUNT_TABLES } from './account-tables';
+import { RECORD_TABLES } from './sqlite-record-store';
 
 export type HomeDatabase = Sqlite.Database;
 
 /** Migration N is at index N − 1. Add to the end, and never edit one that has shipped. */
-const MIGRATIONS = [ACCOUNT_TABLES];
+const MIGRATIONS = [ACCOUNT_TABLES, RECORD_TABLES];
 
 export function databasePath(dataFolder: string): string {
   return join(dataFolder, 'carb-diary.sqlite');

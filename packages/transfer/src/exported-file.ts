@@ -1,0 +1,13 @@
+export interface ExportedFile {
+  /** The file's bytes in order. They are never joined, which would double the memory. */
+  chunks: Uint8Array[];
+  extension: 'csv' | 'json' | 'json.gz';
+  mimeType: string;
+  meals: number;
+  /** False when the file is past what an import accepts. */
+  importable: boolean;
+}
+
+export function byteLength(chunks: readonly Uint8Array[]): number {
+  return chunks.reduce((length, chunk) => length + chunk.length, 0);
+}

@@ -1,0 +1,39 @@
+import type { Person } from '@carb-diary/core/person';
+import type { DiaryRecord, RecordKind, RecordOf } from '@carb-diary/core/record';
+
+export type StoreWrite = { restore: DiaryRecord } | { remove: { kind: RecordKind; id: string } };
+
+/** What export and import need of the device's database. The replica is one. */
+export interface RecordStore {
+  persons(): Promise<Person[]>;
+  page<Kind extends RecordKind>(kind: Kind, afterId: string | null, limit: number): Promise<RecordOf<Kind>[]>;
+  lookup<Kind extends RecordKind>(
+    kind: Kind,
+    ids: readonly string[],
+  ): Promise<Map<string, RecordOf<Kind> | 'removed'>>;
+  write(writes: readonly StoreWrite[]): Promise<void>;
+  localValue(key: string): Promise<unknown>;
+  setLocalValue(key: string, value: unknown): Promise<void>;
+}
+
+/** The live record, `removed`, or undefined for an id that the diary never held. */
+export type Held = DiaryRecord | 'removed' | undefined;
+
+export type RecordKey = Pick<DiaryRecord, 'kind' | 'id'>;
+
+/** What the diary holds under each key, with one query for each kind. */
+export async function lookUp(
+  store: RecordStore,
+  keys: readonly RecordKey[],
+): Promise<(key: RecordKey) => Held> {
+  const found = new Map<RecordKind, Map<string, Held>>();
+  for (const kind of new Set(keys.map((key) => key.kind))) {
+    const ids = keys.filter((key) => key.kind === kind).map((key) => key.id);
+    found.set(kind, await store.lookup(kind, ids));
+  }
+  return ({ kind, id }) => found.get(kind)?.get(id);
+}
+
+export function isLive(held: Held): held is DiaryRecord {
+  return typeof held === 'object';
+}

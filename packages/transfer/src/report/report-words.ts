@@ -1,0 +1,78 @@
+import type { Language } from '@carb-diary/core/language';
+import { plural } from '@carb-diary/core/words';
+
+const en = {
+  title: 'Carbohydrate diary',
+  period: (from: string, to: string) => `${from} to ${to}`,
+  dailyAverage: 'Daily average',
+  overLoggedDays: 'over the days logged',
+  daysLogged: 'Days logged',
+  outOf: (days: number) => `out of ${days}`,
+  hypos: 'Hypo treatments',
+  onAverage: (carbs: string) => `${carbs} on average`,
+  chartTitle: 'Carbohydrate per day (g)',
+  meals: 'Meals',
+  nothingLogged: 'Nothing logged',
+  byType: 'Average per meal',
+  meal: 'Meal',
+  count: 'Logged',
+  average: 'Average',
+  target: 'Current target',
+  difference: 'Difference',
+  howToRead: 'How these figures are counted',
+  fibre: {
+    included: 'Fibre is included in carbohydrate, as on US and Canadian labels.',
+    excluded: 'Fibre is excluded from carbohydrate, as on European labels.',
+    mixed: 'Fibre is included in some meals and excluded from others. Each meal says which.',
+  },
+  rules: [
+    'Totals count what was eaten, without leftovers.',
+    'A day with nothing logged is left out of the averages.',
+    'Hypo treatments count in the day’s total, but not in the averages per meal.',
+  ],
+  exchange: (grams: string) => `One exchange is ${grams}.`,
+  exchanges: (figure: string, count: number) => `${figure} ${plural('en', count, 'exchange', 'exchanges')}`,
+  madeOn: (day: string) => `Made with Carb Diary on ${day}.`,
+  dayByDay: 'Day by day',
+  ofWhichHypo: (carbs: string) => `including ${carbs} for hypos`,
+  unconverted: '* Fibre unknown: the figure is the label’s own, which follows the other convention.',
+};
+
+const fr: typeof en = {
+  title: 'Journal des glucides',
+  period: (from, to) => `Du ${from} au ${to}`,
+  dailyAverage: 'Moyenne par jour',
+  overLoggedDays: 'sur les jours renseignés',
+  daysLogged: 'Jours renseignés',
+  outOf: (days) => `sur ${days}`,
+  hypos: 'Resucrages',
+  onAverage: (carbs) => `${carbs} en moyenne`,
+  chartTitle: 'Glucides par jour (g)',
+  meals: 'Repas',
+  nothingLogged: 'Rien de noté',
+  byType: 'Moyenne par repas',
+  meal: 'Repas',
+  count: 'Nombre',
+  average: 'Moyenne',
+  target: 'Objectif actuel',
+  difference: 'Écart',
+  howToRead: 'Comment ces chiffres sont comptés',
+  fibre: {
+    included: 'Les glucides comprennent les fibres, comme sur les étiquettes américaines et canadiennes.',
+    excluded: 'Les glucides sont comptés hors fibres, comme sur les étiquettes européennes.',
+    mixed: 'Certains repas comprennent les fibres, d’autres non. Chaque repas le précise.',
+  },
+  rules: [
+    'Les totaux comptent ce qui a été mangé, sans les restes.',
+    'Un jour où rien n’est noté n’entre pas dans les moyennes.',
+    'Les resucrages comptent dans le total du jour, mais pas dans les moyennes par repas.',
+  ],
+  exchange: (grams) => `Un équivalent vaut ${grams}.`,
+  exchanges: (figure, count) => `${figure} ${plural('fr', count, 'équivalent', 'équivalents')}`,
+  madeOn: (day) => `Établi avec Carb Diary le ${day}.`,
+  dayByDay: 'Jour par jour',
+  ofWhichHypo: (carbs) => `dont ${carbs} de resucrage`,
+  unconverted: '* Fibres inconnues\u00a0: le chiffre est celui de l’étiquette, qui suit l’autre convention.',
+};
+
+export const REPORT_WORDS: Record<Language, typeof en> = { en, fr };

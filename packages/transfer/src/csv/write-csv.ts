@@ -1,0 +1,111 @@
+import { wallTime, type Day } from '@carb-diary/core/days';
+import { directItem } from '@carb-diary/core/items';
+import type { Language } from '@carb-diary/core/language';
+import { LIMITS } from '@carb-diary/core/limits';
+import type { FoodItem, Meal, MealItem } from '@carb-diary/core/meal';
+import type { Person } from '@carb-diary/core/person';
+import { WORDS } from '@carb-diary/core/words';
+import { strToU8 } from 'fflate';
+import Papa from 'papaparse';
+import { byteLength, type ExportedFile } from '../exported-file';
+import { eachInSlices, inBatches, stage, type OnProgress } from '../slices';
+import { guardText } from './cell-text';
+import { CSV_COLUMNS, CSV_HEADERS, CSV_WORDS, type CsvColumn } from './columns';
+
+export interface MealReader {
+  dayTotals(personId: string, from: Day, to: Day): Promise<{ day: Day }[]>;
+  meals(personId: string, from: Day, to: Day): Promise<Meal[]>;
+}
+
+type Value = string | number | boolean | null | undefined;
+type Row = Partial<Record<CsvColumn, Value>>;
+
+const DAYS_A_QUERY = 15;
+
+/** Without it Excel reads UTF-8 as Windows-1252. */
+const BYTE_ORDER_MARK = '\ufeff';
+
+/** Excel splits a CSV and reads its decimals the way its own language does. */
+const DIALECTS: Record<Language, { delimiter: string; decimalMark: string }> = {
+  en: { delimiter: ',', decimalMark: '.' },
+  fr: { delimiter: ';', decimalMark: ',' },
+};
+
+function foodCells({ basis, measure, count, category, foodId }: FoodItem, language: Language): Row {
+  return {
+    unit: basis.unit === 'serving' ? CSV_WORDS[language].serving : basis.unit,
+    count,
+    portion: measure.label,
+    measure: measure.kind,
+    measureSize: measure.size,
+    estimate: measure.estimate,
+    labelPer: basis.per,
+    labelCarbs: basis.carbs,
+    labelSugars: basis.sugars,
+    labelFibre: basis.fibre,
+    labelFibreCounted: basis.fibreInCarbs,
+    category: WORDS[language].category[category],
+    foodId,
+  };
+}
+
+function mealRows(meal: Meal, person: Person, language: Language): Row[] {
+  const time = wallTime(meal);
+  const items: MealItem[] = meal.items.length > 0 ? meal.items : [directItem('none', 0)];
+  return items.map((item, index) => ({
+    person: person.name,
+    date: meal.day,
+    time,
+    meal: WORDS[language].mealType[meal.type],
+    food: item.name,
+    served: item.served,
+    eaten: item.eaten,
+    carbs: item.carbs,
+    hypo: meal.hypo,
+    fibreCounted: meal.fibreInCarbs,
+    note: index === 0 ? meal.note : null,
+    device: meal.deviceName,
+    offset: meal.offsetMinutes,
+    instant: meal.eatenAt,
+    mealId: meal.id,
+    ...(item.kind === 'food' ? foodCells(item, language) : {}),
+  }));
+}
+
+function cellText(column: CsvColumn, value: Value, language: Language): string {
+  if (typeof value === 'number') return String(value).replace('.', DIALECTS[language].decimalMark);
+  if (typeof value === 'boolean') return value ? CSV_WORDS[language].yes : CSV_WORDS[language].no;
+  return column === 'date' || column === 'time' ? (value ?? '') : guardText(value ?? '');
+}
+
+function csvLines(rows: string[][], language: Language): string {
+  return `${Papa.unparse(rows, { delimiter: DIALECTS[language].delimiter })}\r\n`;
+}
+
+/** Every saved meal of these persons, one row an item, for a spreadsheet in that language. */
+export async function csvOfDiaries(
+  store: MealReader,
+  persons: readonly Person[],
+  language: Language,
+  onProgress?: OnProgress,
+): Promise<ExportedFile> {
+  const header = CSV_COLUMNS.map((column) => CSV_HEADERS[column][language]);
+  const chunks = [strToU8(BYTE_ORDER_MARK + csvLines([header], language))];
+  const written = { meals: 0, rows: 1 };
+  for (const [index, person] of persons.entries()) {
+    const days = (await store.dayTotals(person.id, '0000-01-01', '9999-12-31')).map(({ day }) => day);
+    const writeDays = async (batch: Day[]): Promise<void> => {
+      const meals = await store.meals(person.id, batch[0] ?? '', batch.at(-1) ?? '');
+      const rows = meals
+        .flatMap((meal) => mealRows(meal, person, language))
+        .map((row) => CSV_COLUMNS.map((column) => cellText(column, row[column], language)));
+      chunks.push(strToU8(csvLines(rows, language)));
+      written.meals += meals.length;
+      written.rows += rows.length;
+    };
+    const progress = stage(onProgress, index / persons.length, (index + 1) / persons.length);
+    await eachInSlices(inBatches(days, DAYS_A_QUERY), writeDays, progress);
+  }
+  const importable = written.rows <= LIMITS.importRows && byteLength(chunks) <= LIMITS.importBytes;
+  return { chunks, extension: 'csv', mimeType: 'text/csv', meals: written.meals, importable };
+}

@@ -1,0 +1,60 @@
+import type { Language } from '@carb-diary/core/language';
+import type { Person } from '@carb-diary/core/person';
+import type { DiaryRecord } from '@carb-diary/core/record';
+import type { OnProgress } from '../slices';
+import type { DateOrder, DateQuestion } from './cell-dates';
+import type { RowProblem } from './problems';
+
+export type Source = 'backup' | 'csv' | 'cronometer' | 'myfitnesspal' | 'mysugr';
+
+/** Someone whose meals are in the file. */
+export interface Owner {
+  /** What the file's meals have as their `personId`. */
+  key: string;
+  /** Null when the file does not say. */
+  name: string | null;
+  /** Their own record, in a backup. */
+  person: Person | null;
+}
+
+export interface ReadOptions {
+  /** The answer to the file's `dateQuestion`. */
+  dateOrder?: DateOrder;
+  /** MyFitnessPal only: whether the foods logged there had fibre in their carbohydrate. */
+  sourceIncludesFibre?: boolean;
+  /** The convention to count an owner's meals by, where they have none of their own. */
+  fibreInCarbs: (ownerKey: string) => boolean;
+  language: Language;
+  now: Date;
+}
+
+export interface FileRecord {
+  row: number;
+  record: DiaryRecord;
+  /** False when the id only tells this meal from the file's others, and must be made unique to a person. */
+  ownId: boolean;
+}
+
+export interface FileContent {
+  /** Foods, then meals, then drafts. Persons are in `owners`. */
+  records: FileRecord[];
+  problems: RowProblem[];
+  /** Meals that had no time, and were given a usual one. */
+  untimed: number;
+}
+
+/** A file that has been recognised, and what must be asked before it can be read. */
+export interface DiaryFile {
+  source: Source;
+  owners: Owner[];
+  dateQuestion: DateQuestion | null;
+  read(options: ReadOptions, onProgress?: OnProgress): Promise<FileContent>;
+}
+
+export const SOURCE_NAMES: Record<Source, string> = {
+  backup: 'Carb Diary',
+  csv: 'Carb Diary',
+  cronometer: 'Cronometer',
+  myfitnesspal: 'MyFitnessPal',
+  mysugr: 'mySugr',
+};

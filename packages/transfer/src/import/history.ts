@@ -1,0 +1,78 @@
+import type { DiaryRecord } from '@carb-diary/core/record';
+import type { RecordKey, RecordStore } from '../record-store';
+import type { Source } from './diary-file';
+
+const LIST_KEY = 'imports';
+const IMPORTS_KEPT = 20;
+
+/** An import made on this device. The states ending in "-ing" outlast a job only when it was interrupted. */
+export interface PastImport {
+  id: string;
+  source: Source;
+  fileName: string;
+  personIds: string[];
+  /** ISO instant. */
+  at: string;
+  meals: number;
+  foods: number;
+  /** How many pieces its log has at most. */
+  pieces: number;
+  state: 'importing' | 'done' | 'undoing' | 'undone' | 'redoing';
+}
+
+/** One record that an import wrote. */
+export interface LogLine extends RecordKey {
+  /** What it replaced. */
+  before: DiaryRecord | null;
+  /** What an undo took out, for a redo to put back. */
+  undone?: DiaryRecord;
+}
+
+export async function readPiece(store: RecordStore, importId: string, piece: number): Promise<LogLine[]> {
+  return ((await store.localValue(`${LIST_KEY}/${importId}/${piece}`)) ?? []) as LogLine[];
+}
+
+export function writePiece(
+  store: RecordStore,
+  importId: string,
+  piece: number,
+  lines: LogLine[] | null,
+): Promise<void> {
+  return store.setLocalValue(`${LIST_KEY}/${importId}/${piece}`, lines);
+}
+
+export function piecesOf({ pieces }: Pick<PastImport, 'pieces'>): number[] {
+  return Array.from({ length: pieces }, (_, piece) => piece);
+}
+
+async function readList(store: RecordStore): Promise<PastImport[]> {
+  return ((await store.localValue(LIST_KEY)) ?? []) as PastImport[];
+}
+
+export async function savePastImport(store: RecordStore, entry: PastImport): Promise<PastImport> {
+  const others = (await readList(store)).filter(({ id }) => id !== entry.id);
+  await store.setLocalValue(
+    LIST_KEY,
+    [entry, ...others].sort((a, b) => b.at.localeCompare(a.at)),
+  );
+  return entry;
+}
+
+export async function forgetImport(store: RecordStore, entry: PastImport): Promise<void> {
+  for (const piece of piecesOf(entry)) await writePiece(store, entry.id, piece, null);
+  await store.setLocalValue(
+    LIST_KEY,
+    (await readList(store)).filter(({ id }) => id !== entry.id),
+  );
+}
+
+/** Newest first. The oldest are forgotten, and so is a deleted person's, since its log may hold their meals. */
+export async function pastImports(store: RecordStore): Promise<PastImport[]> {
+  const kept: PastImport[] = [];
+  for (const entry of await readList(store)) {
+    const persons = await store.lookup('person', entry.personIds);
+    if (kept.length < IMPORTS_KEPT && ![...persons.values()].includes('removed')) kept.push(entry);
+    else await forgetImport(store, entry);
+  }
+  return kept;
+}

@@ -1,0 +1,179 @@
+import { totalCarbs } from '@carb-diary/core/carbs';
+import { wallTime } from '@carb-diary/core/days';
+import { recounted } from '@carb-diary/core/items';
+import { LIMITS } from '@carb-diary/core/limits';
+import type { Meal } from '@carb-diary/core/meal';
+import type { Person } from '@carb-diary/core/person';
+import type { DiaryRecord } from '@carb-diary/core/record';
+import isEqual from 'fast-deep-equal';
+import { isLive, lookUp, type Held, type RecordKey, type RecordStore } from '../record-store';
+import { eachInSlices, inBatches, stage, type OnProgress } from '../slices';
+import { derivedId } from './derived-id';
+import type { DiaryFile, FileRecord, ReadOptions, Source } from './diary-file';
+import { ImportError, type RowProblem } from './problems';
+
+const BATCH = 80;
+
+export interface Change {
+  record: DiaryRecord;
+  /** The diary's own version, which this would replace. */
+  before: DiaryRecord | null;
+}
+
+/** What an import would do. Making it changes nothing. */
+export interface ImportPlan {
+  /** The same for the same file and persons, so that a second run completes the first. */
+  importId: string;
+  source: Source;
+  /** Those whose diaries it goes into. */
+  persons: Person[];
+  /** Persons come first. */
+  additions: Change[];
+  /** In the diary already, with other content. They stay as they are unless the user says otherwise. */
+  differing: Change[];
+  /** How many are in the diary already, just as in the file. */
+  known: number;
+  /** How many of the additions were once in the diary, and were deleted. */
+  returning: number;
+  untimed: number;
+  /** In order of row. */
+  problems: RowProblem[];
+}
+
+export interface Answers extends Omit<ReadOptions, 'fibreInCarbs'> {
+  /** For each owner's key, the person in the account or to be added to it. */
+  persons: ReadonlyMap<string, Person>;
+}
+
+export function sameRecord(a: DiaryRecord, b: DiaryRecord): boolean {
+  return isEqual(a, { ...b, updatedAt: a.updatedAt });
+}
+
+/** A table holds less than a record does, so only what is counted is compared. */
+function countsTheSame(held: Meal, read: Meal): boolean {
+  const sameConvention = held.fibreInCarbs === read.fibreInCarbs;
+  const items = sameConvention ? read.items : read.items.map((item) => recounted(item, held.fibreInCarbs));
+  return (
+    held.day === read.day &&
+    held.type === read.type &&
+    held.hypo === read.hypo &&
+    held.totalCarbs === totalCarbs(items)
+  );
+}
+
+function titleOf(record: DiaryRecord): string {
+  if (record.kind === 'meal') return `${record.day} ${wallTime(record)}`;
+  return record.kind === 'draft' ? record.startedAt.slice(0, 10) : record.name;
+}
+
+class Planner {
+  /** Meals that had to take another id, for the drafts that edit them. */
+  private readonly mealIds = new Map<string, string>();
+
+  constructor(
+    private readonly plan: ImportPlan,
+    private readonly persons: Answers['persons'],
+  ) {}
+
+  /** The ids that the diary may hold a record under: the file's own, and one made for its new person. */
+  keysOf({ record, ownId }: FileRecord): RecordKey[] {
+    const { kind, id } = record;
+    if (kind === 'food' || kind === 'person') return [{ kind, id }];
+    const personId = this.personIdOf(record);
+    if (ownId && personId === record.personId) return [{ kind, id }];
+    const derived = { kind, id: derivedId(personId, id) };
+    return ownId ? [{ kind, id }, derived] : [derived];
+  }
+
+  add({ row, record: read }: FileRecord, keys: readonly RecordKey[], heldAt: (key: RecordKey) => Held): void {
+    const key = this.chosenKey(read, keys, heldAt);
+    const record = this.placed(read, key.id);
+    const held = heldAt(key);
+    // A draft that is gone was saved or discarded since.
+    if (isLive(held) ? this.isSame(held, record) : held === 'removed' && record.kind === 'draft') {
+      this.plan.known += 1;
+    } else if (isLive(held)) {
+      this.plan.differing.push({ record, before: held });
+      this.plan.problems.push({ row, code: 'differs', value: titleOf(record) });
+    } else {
+      this.plan.additions.push({ record, before: null });
+      if (held === 'removed') this.plan.returning += 1;
+    }
+  }
+
+  /** The file's own id is kept, unless another person's record has it or had it. */
+  private chosenKey(
+    record: DiaryRecord,
+    [own = record, derived]: readonly RecordKey[],
+    heldAt: (key: RecordKey) => Held,
+  ): RecordKey {
+    if (!derived) return own;
+    const held = heldAt(own);
+    const isTheirs = isLive(held) && 'personId' in held && held.personId === this.personIdOf(record);
+    return isTheirs || (held === undefined && heldAt(derived) === undefined) ? own : derived;
+  }
+
+  private placed(record: DiaryRecord, id: string): DiaryRecord {
+    if (record.kind === 'food' || record.kind === 'person') return record;
+    const personId = this.personIdOf(record);
+    if (record.kind === 'draft') {
+      const moved = this.mealIds.get(record.mealId) ?? derivedId(personId, record.mealId);
+      return { ...record, id, personId, mealId: personId === record.personId ? record.mealId : moved };
+    }
+    if (this.plan.source !== 'backup') return { ...record, id, personId, importId: this.plan.importId };
+    this.mealIds.set(record.id, id);
+    return { ...record, id, personId };
+  }
+
+  private isSame(held: DiaryRecord, record: DiaryRecord): boolean {
+    // A food that is shared here stays as its administrator has it.
+    if (held.kind === 'food' && held.scope === 'shared') return true;
+    const isFromTable = this.plan.source !== 'backup' && held.kind === 'meal' && record.kind === 'meal';
+    return isFromTable ? countsTheSame(held, record) : sameRecord(held, record);
+  }
+
+  private personIdOf(record: DiaryRecord): string {
+    const person = 'personId' in record ? this.persons.get(record.personId) : undefined;
+    if (!person) throw new Error('Every owner of a file needs a person before it is planned');
+    return person.id;
+  }
+}
+
+export async function planImport(
+  file: DiaryFile,
+  answers: Answers,
+  store: RecordStore,
+  onProgress?: OnProgress,
+): Promise<ImportPlan> {
+  const persons = [...new Map([...answers.persons.values()].map((person) => [person.id, person])).values()];
+  const existing = await store.persons();
+  const newPersons = persons.filter(({ id }) => !existing.some((person) => person.id === id));
+  if (existing.length + newPersons.length > LIMITS.personsPerAccount) throw new ImportError('tooManyPersons');
+
+  const fibreInCarbs = (key: string): boolean => answers.persons.get(key)?.fibreInCarbs ?? false;
+  const { records, problems, untimed } = await file.read(
+    { ...answers, fibreInCarbs },
+    stage(onProgress, 0, 0.7),
+  );
+  const ends = [records[0], records.at(-1)].map((end) => end?.record.id ?? '');
+  const plan: ImportPlan = {
+    importId: derivedId(file.source, records.length, ...ends, ...persons.map(({ id }) => id)),
+    source: file.source,
+    persons,
+    additions: newPersons.map((record) => ({ record, before: null })),
+    differing: [],
+    known: 0,
+    returning: 0,
+    untimed,
+    problems: [...problems],
+  };
+  const planner = new Planner(plan, answers.persons);
+  const planBatch = async (batch: FileRecord[]): Promise<void> => {
+    const keys = batch.map((read) => planner.keysOf(read));
+    const heldAt = await lookUp(store, keys.flat());
+    batch.forEach((read, index) => planner.add(read, keys[index] ?? [], heldAt));
+  };
+  await eachInSlices(inBatches(records, BATCH), planBatch, stage(onProgress, 0.7, 1));
+  plan.problems.sort((a, b) => a.row - b.row);
+  return plan;
+}

@@ -1,0 +1,62 @@
+import type { FoodUnit } from '@carb-diary/core/food';
+import { LIMITS } from '@carb-diary/core/limits';
+import type { Measure } from '@carb-diary/core/meal';
+import { UNIT_MEASURE } from '@carb-diary/core/measures';
+import type { TableSource } from '../table-source';
+import { loggedItem } from './logged-item';
+import { namedMeal } from './meal-names';
+
+const HEADERS = {
+  date: ['Day', 'Date'],
+  time: ['Time'],
+  group: ['Group'],
+  food: ['Food Name'],
+  amount: ['Amount'],
+  carbs: ['Carbs (g)'],
+  fibre: ['Fiber (g)', 'Fibre (g)'],
+  sugars: ['Sugars (g)'],
+};
+
+// Cronometer writes two decimals, so three digits after a mark are thousands.
+const AMOUNT = /^(\d{1,3}(?:[., ]\d{3})?|\d{4,5})(?:[.,](\d{1,2}))?(?![\d.,/])\s*(.+)$/;
+
+interface Amount {
+  per: number;
+  unit: FoodUnit;
+  measure: Measure;
+}
+
+/** "150.00 g" is a weight, and "1.00 full recipe" a count of portions with none. */
+function readAmount(text: string): Amount {
+  const [, whole = '', decimals = '', rest = ''] = AMOUNT.exec(text) ?? [];
+  const count = Number(`${whole.replace(/\D/g, '')}.${decimals}`);
+  const isCounted = count > 0 && !/^0\D/.test(whole);
+  const unit = rest.toLowerCase();
+  if (isCounted && (unit === 'g' || unit === 'ml')) return { per: count, unit, measure: UNIT_MEASURE };
+  const label = (isCounted ? rest : text).slice(0, LIMITS.portionLabel);
+  const measure: Measure = label === '' ? UNIT_MEASURE : { kind: 'portion', size: 1, label };
+  return { per: isCounted ? count : 1, unit: 'serving', measure };
+}
+
+/** The "Food & Recipe Entries" export. `Net Carbs` is not read: it also takes polyols off. */
+export const CRONOMETER: TableSource<keyof typeof HEADERS> = {
+  source: 'cronometer',
+  headers: HEADERS,
+  signature: ['food', 'amount'],
+  figures: ['carbs', 'fibre', 'sugars'],
+  meal: (cells) => ({ ...namedMeal(cells.text('group')), food: cells.text('food') }),
+  item(cells, { name, fibreInCarbs }) {
+    const { per, unit, measure } = readAmount(cells.text('amount'));
+    const figures = {
+      carbs: cells.carbs('carbs', name),
+      fibre: cells.number('fibre'),
+      sugars: cells.number('sugars'),
+    };
+    return loggedItem(
+      name || 'Cronometer',
+      { per, unit, ...figures, fibreInCarbs: true },
+      fibreInCarbs,
+      measure,
+    );
+  },
+};

@@ -1,0 +1,59 @@
+import { scale } from '@carb-diary/core/decimal';
+import { directItem } from '@carb-diary/core/items';
+import { LIMITS } from '@carb-diary/core/limits';
+import { fold } from '../fold';
+import { ImportError, RowRefusal } from '../problems';
+import type { TableSource } from '../table-source';
+import { mealTypeNamed } from './meal-names';
+
+// The English, German and Danish headers are those of real exports. The others are model-written.
+const HEADERS = {
+  date: ['Date', 'Datum', 'Dato', 'Fecha', 'Data'],
+  time: ['Time', 'Heure', 'Zeit', 'Tid', 'Hora', 'Ora', 'Tijd'],
+  tags: ['Tags', 'Tag', 'Étiquettes', 'Balises', 'Etiquetas'],
+  carbs: /(factor|faktor|facteur|fattore|fator)\d+$/,
+  food: /^(mealdescription|mahlzeitbeschreibung|maltidsbeskriv|descriptions?d(u|es?)repas|descripcion.*comida|descrizion.*past|maaltijd.*schrijving)/,
+  note: ['Note', 'Notes', 'Notiz', 'Notat', 'Remarque', 'Nota', 'Notitie'],
+  zone: ['Timezone', 'Fuseau horaire', 'Zeitzone', 'Tidszone'],
+};
+
+const FACTOR = /(\d+(?:[.,]\d+)?)\D*$/;
+const IN_GRAMS = /(^|[^a-z])(g|gram[a-z]*)[^a-z]+fa[a-z]+[^a-z]+$/i;
+const ZONE = /^(?:gmt|utc)?([+-])(\d{1,2}):?(\d{2})?$/i;
+
+/** "(Broteinheiten, Faktor 12)" counts in units of 12 g. Grams are grams, whatever factor is set beside them. */
+function gramsPerUnit(header: string): number {
+  const factor = IN_GRAMS.test(header) ? 1 : Number(FACTOR.exec(header)?.[1]?.replace(',', '.'));
+  if (!(factor > 0)) throw new ImportError('unknownFormat');
+  return factor;
+}
+
+function offsetOf(zone: string): number | undefined {
+  const [, sign, hours, minutes = '0'] = ZONE.exec(zone) ?? [];
+  const offset = Number(hours) * 60 + Number(minutes);
+  if (!(offset <= 14 * 60)) return undefined;
+  return sign === '-' ? 0 - offset : offset;
+}
+
+/** The figure is the user's own count, so it is taken as it is, by the person's convention. */
+export const MYSUGR: TableSource<keyof typeof HEADERS> = {
+  source: 'mysugr',
+  headers: HEADERS,
+  signature: ['carbs'],
+  figures: ['carbs'],
+  meal(cells, time) {
+    const tags = cells.text('tags').split(/[,;]/);
+    const type = tags.map(mealTypeNamed).find(Boolean) ?? null;
+    const food = cells.text('food');
+    // Most rows are glucose readings, which also carry a meal's tag. A described meal is reported.
+    if (cells.given('carbs') === '' && food === '') return null;
+    const hypo = tags.some((tag) => /^(sensationd|sensacionde|sensazionedi)?(hypo|hipo|ipo)/.test(fold(tag)));
+    const offsetMinutes = offsetOf(cells.text('zone'));
+    return { group: `${time} ${hypo}`, type, hypo, food, notes: [cells.text('note')], offsetMinutes };
+  },
+  item(cells, { name, carbsHeader }) {
+    const grams = scale(cells.carbs('carbs', name), gramsPerUnit(carbsHeader), 1, 2);
+    if (grams > LIMITS.directCarbs) throw new RowRefusal('tooMuchCarbs', cells.text('carbs'));
+    return directItem('item', grams, name);
+  },
+};

@@ -1,0 +1,41 @@
+import type { Meal, MealItem, MealType } from '@carb-diary/core/meal';
+import type { Cells } from './cells';
+import type { ReadOptions, Source } from './diary-file';
+import type { RowProblemCode } from './problems';
+
+/** What a row says about its meal. */
+export interface MealFacts extends Partial<
+  Pick<Meal, 'id' | 'hypo' | 'fibreInCarbs' | 'offsetMinutes' | 'eatenAt' | 'deviceName'>
+> {
+  /** Rows of one day and one group, close in time, are one meal. */
+  group: string;
+  /** Null when only the time can tell. */
+  type: MealType | null;
+  notes: string[];
+  /** The name of the row's food, or empty. */
+  food: string;
+}
+
+export interface ItemContext extends Pick<ReadOptions, 'sourceIncludesFibre'> {
+  /** The row's food, within the limit on names. */
+  name: string;
+  /** The meal's convention. */
+  fibreInCarbs: boolean;
+  /** The header of the carbohydrate column. */
+  carbsHeader: string;
+  warn(code: RowProblemCode, value: string): void;
+}
+
+/** One app's export. Its methods throw a `RowRefusal` for a row that they cannot read. */
+export interface TableSource<Column extends string = string> {
+  source: Source;
+  /** For each column, the headers that it goes by. The first names it in messages. */
+  headers: Record<Column, readonly string[] | RegExp>;
+  /** A header row with all of these is this app's. */
+  signature: readonly Column[];
+  /** Columns of figures, which show the file's decimal mark. */
+  figures: readonly Column[];
+  /** Null for a row that is about something else, such as a glucose reading. */
+  meal(cells: Cells<Column>, time: string | null): MealFacts | null;
+  item(cells: Cells<Column>, context: ItemContext): MealItem;
+}

@@ -1,6 +1,10 @@
 import { Command } from 'commander';
 import { version } from '../package.json';
+import { registerBackup } from './commands/backup';
 import { registerLookup } from './commands/lookup';
+import { registerResetPassword } from './commands/reset-password';
+import { registerRestore } from './commands/restore';
+import { registerServe } from './commands/serve';
 
 const program = new Command('carb-diary')
   .description('A carbohydrate counter and food diary for families.')
@@ -8,7 +12,13 @@ const program = new Command('carb-diary')
   .showHelpAfterError('Add --help to see the usage.');
 
 // Each command imports its heavy code inside its action, so that the others start quickly.
-const COMMANDS: ((program: Command) => void)[] = [registerLookup];
+const COMMANDS: ((program: Command) => void)[] = [
+  registerServe,
+  registerBackup,
+  registerRestore,
+  registerResetPassword,
+  registerLookup,
+];
 for (const register of COMMANDS) register(program);
 
 // A reader such as `head` may close the pipe before the output ends.

@@ -1,7 +1,8 @@
 export const ROLES = ['member', 'admin'] as const;
 export type Role = (typeof ROLES)[number];
 
-export type AccountStatus = 'invited' | 'active' | 'deactivated';
+export const ACCOUNT_STATUSES = ['invited', 'active', 'deactivated'] as const;
+export type AccountStatus = (typeof ACCOUNT_STATUSES)[number];
 
 export interface Account {
   id: string;

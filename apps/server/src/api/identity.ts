@@ -18,7 +18,7 @@ export interface IdentifiedUser {
 export interface Identity {
   kind: SignInKind;
   sendsMail: boolean;
-  /** The hosted page's address. The return address has already been checked. */
+  /** The hosted page's address, which may be relative to this server. The return address has already been checked. */
   signInUrl(request: SignInStart): Promise<string>;
   /** Null when the code is unknown, used, expired or not this verifier's. */
   exchange(request: SignInFinish): Promise<IdentifiedUser | null>;

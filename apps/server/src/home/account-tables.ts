@@ -1,7 +1,7 @@
 /** Tokens are kept as their SHA-256, so a copy of the database opens no session and no link. */
 export const ACCOUNT_TABLES = `
-  CREATE TABLE server (id TEXT NOT NULL) STRICT;
-  INSERT INTO server VALUES (lower(hex(randomblob(16))));
+  CREATE TABLE server (id TEXT NOT NULL, last_origin TEXT) STRICT;
+  INSERT INTO server (id) VALUES (lower(hex(randomblob(16))));
 
   CREATE TABLE accounts (
     id TEXT PRIMARY KEY,

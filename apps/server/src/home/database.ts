@@ -1,4 +1,4 @@
-import { closeSync, mkdirSync, openSync } from 'node:fs';
+import { closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { ACCOUNT_TABLES } from './account-tables';
@@ -19,6 +19,22 @@ export function openHomeDatabase(dataFolder: string): HomeDatabase {
   mkdirSync(dataFolder, { recursive: true, mode: 0o700 });
   closeSync(openSync(databasePath(dataFolder), 'a', 0o600));
   return openDatabase(databasePath(dataFolder));
+}
+
+/** For a command that would only be misleading on a mistyped, and so empty, folder. */
+export async function withExistingDatabase<Result>(
+  dataFolder: string,
+  work: (database: HomeDatabase) => Promise<Result>,
+): Promise<Result> {
+  if (!existsSync(databasePath(dataFolder))) {
+    throw new Error(`${dataFolder} holds no server data. Name the server's folder with --data.`);
+  }
+  const database = openHomeDatabase(dataFolder);
+  try {
+    return await work(database);
+  } finally {
+    database.close();
+  }
 }
 
 /** Opens and migrates a database file, or `:memory:`. */

@@ -1,0 +1,27 @@
+import type { Lookup } from '@carb-diary/foods/lookup/product';
+import type { Context } from 'hono';
+import type { AccountStore } from './account-store';
+import type { Identity, Sessions } from './identity';
+import type { RecordStore } from './sync/record-store';
+
+/** What only the host knows about a request. */
+export interface ApiHost {
+  /** The origin by which the caller reaches this server. */
+  originOf(c: Context): string;
+  /** The caller's network address, for rate limits. */
+  clientOf(c: Context): string;
+  /** Whether a sign-in code may be sent to this address. The phone app's own scheme always may. */
+  allowsReturnTo(redirectUri: string, c: Context): boolean;
+}
+
+/** All that a host supplies to run the API. */
+export interface ApiServices {
+  accounts: AccountStore;
+  records: RecordStore;
+  identity: Identity;
+  sessions: Sessions;
+  host: ApiHost;
+  lookup: Lookup;
+  /** For each account. A guest's address gets a tenth of it. */
+  requestsPerMinute?: number;
+}

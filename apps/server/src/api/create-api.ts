@@ -1,0 +1,70 @@
+import { LIMITS } from '@carb-diary/core/limits';
+import { Hono, type MiddlewareHandler } from 'hono';
+import { accountRoutes } from './account-routes';
+import { publicAccount } from './accounts';
+import type { ApiEnv } from './api-env';
+import type { ApiServices } from './api-services';
+import { limitBody } from './limit-body';
+import { lookupRoutes } from './lookup/lookup-routes';
+import { RateLimit } from './rate-limit';
+import { Refusal } from './refusal';
+import { refusalReply } from './refusal-reply';
+import { signInRoutes } from './sign-in-routes';
+import { syncRoutes } from './sync/sync-routes';
+import { userRoutes } from './user-routes';
+
+const REQUESTS_PER_MINUTE = 6000;
+
+/** The whole API, for either host. */
+export function createApi(services: ApiServices): Hono<ApiEnv> {
+  const { accounts, sessions, host, requestsPerMinute = REQUESTS_PER_MINUTE } = services;
+  const accountRequests = new RateLimit(requestsPerMinute, 1);
+  const guestRequests = new RateLimit(Math.ceil(requestsPerMinute / 10), 1);
+
+  const limitGuests: MiddlewareHandler = async (c, next) => {
+    await guestRequests.take(host.clientOf(c));
+    await next();
+  };
+
+  const requireAccount: MiddlewareHandler<ApiEnv> = async (c, next) => {
+    const authUserId = await sessions.userOf(c.req.raw);
+    const account = authUserId === null ? null : await accounts.byAuthUserId(authUserId);
+    if (!account) {
+      await guestRequests.take(host.clientOf(c));
+      throw new Refusal('unauthenticated');
+    }
+    if (account.status !== 'active') throw new Refusal('account-disabled');
+    await accountRequests.take(account.id);
+    c.set('account', publicAccount(account));
+    await next();
+  };
+
+  // A slow upload must not outlive its account, so the body arrives before the session is checked.
+  const awaitBody: MiddlewareHandler = async (c, next) => {
+    await c.req.text().catch(() => {
+      throw new Refusal('invalid-request');
+    });
+    await next();
+  };
+
+  return (
+    new Hono<ApiEnv>()
+      .onError(refusalReply)
+      .use('/api/*', (c, next) => {
+        c.header('Cache-Control', 'no-store');
+        return next();
+      })
+      .on(['POST', 'PUT', 'PATCH', 'DELETE'], '/api/*', limitBody(LIMITS.requestBytes), awaitBody)
+      .get('/api/health', (c) => c.json({ status: 'ok' }))
+      .route('/', signInRoutes(services, limitGuests))
+      // Every route below is closed to guests and to deactivated accounts.
+      .use('/api/*', requireAccount)
+      .route('/', accountRoutes(services))
+      .route('/', userRoutes(services))
+      .route('/', syncRoutes(services.records))
+      .route('/', lookupRoutes(services.lookup))
+      .all('/api/*', () => {
+        throw new Refusal('not-found');
+      })
+  );
+}

@@ -1,0 +1,58 @@
+import {
+  ACCOUNT_PATHS,
+  APP_CALLBACK_URI,
+  type ServerInfo,
+  type SignedIn,
+  type SignInPage,
+} from '@carb-diary/core/account-api';
+import { signInFinishSchema, signInStartSchema } from '@carb-diary/core/account-forms';
+import { Hono, type MiddlewareHandler } from 'hono';
+import { admit, publicAccount } from './accounts';
+import type { ApiServices } from './api-services';
+import { logFailure } from './log-failure';
+import { readBody } from './read-body';
+import { Refusal } from './refusal';
+
+/** The routes that are open to guests. */
+export function signInRoutes(
+  { accounts, identity, sessions, host }: ApiServices,
+  limit: MiddlewareHandler,
+): Hono {
+  return new Hono()
+    .get(ACCOUNT_PATHS.server, limit, async (c) =>
+      c.json({
+        product: 'carb-diary',
+        id: await accounts.serverId(),
+        signIn: identity.kind,
+        sendsMail: identity.sendsMail,
+      } satisfies ServerInfo),
+    )
+
+    .post(ACCOUNT_PATHS.signInStart, limit, async (c) => {
+      const request = await readBody(c, signInStartSchema);
+      if (request.redirectUri !== APP_CALLBACK_URI && !host.allowsReturnTo(request.redirectUri, c)) {
+        throw new Refusal('invalid-request', { field: 'redirectUri' });
+      }
+      const url = new URL(await identity.signInUrl(request), host.originOf(c));
+      return c.json({ url: url.href } satisfies SignInPage);
+    })
+
+    .post(ACCOUNT_PATHS.signInFinish, limit, async (c) => {
+      const user = await identity.exchange(await readBody(c, signInFinishSchema));
+      if (!user) throw new Refusal('invalid-code');
+      const account = await admit(accounts, user);
+      return c.json({
+        account: publicAccount(account),
+        session: await sessions.open(user),
+      } satisfies SignedIn);
+    })
+
+    .post(ACCOUNT_PATHS.signOut, limit, async (c) => {
+      const providerSessionId = await sessions.close(c.req.raw);
+      // Our own session has ended, which is what guards the diary, so this cannot fail the sign-out.
+      if (providerSessionId) {
+        await identity.endSession(providerSessionId).catch((error) => logFailure('Signing out', error));
+      }
+      return c.json({});
+    });
+}

@@ -1,0 +1,33 @@
+import { createReadStream, createWriteStream } from 'node:fs';
+import { rename, rm } from 'node:fs/promises';
+import { createInterface } from 'node:readline';
+import { pipeline } from 'node:stream/promises';
+import { createGunzip, createGzip } from 'node:zlib';
+
+// A backup is gzipped JSON Lines. Gzip's checksum reveals a damaged or shortened file.
+
+/** The file appears only once it is whole and on the disk, so a failure leaves an older one intact. */
+export async function writeLines(file: string, values: AsyncIterable<unknown>): Promise<void> {
+  const unfinished = `${file}.${process.pid}.part`;
+  async function* lines(): AsyncGenerator<string> {
+    for await (const value of values) yield `${JSON.stringify(value)}\n`;
+  }
+  try {
+    await pipeline(lines, createGzip(), createWriteStream(unfinished, { mode: 0o600, flush: true }));
+    await rename(unfinished, file);
+  } finally {
+    await rm(unfinished, { force: true });
+  }
+}
+
+export async function* readLines(file: string): AsyncGenerator<unknown> {
+  const source = createReadStream(file);
+  const input = source.pipe(createGunzip());
+  source.on('error', (error) => input.destroy(error));
+  try {
+    for await (const line of createInterface({ input })) yield JSON.parse(line);
+  } finally {
+    source.destroy();
+    input.destroy();
+  }
+}

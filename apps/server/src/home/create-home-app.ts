@@ -1,0 +1,66 @@
+import type { Lookup } from '@carb-diary/foods/lookup/product';
+import { Hono } from 'hono';
+import { cors } from 'hono/cors';
+import { createApi } from '../api/create-api';
+import { refusalReply } from '../api/refusal-reply';
+import type { HomeDatabase } from './database';
+import { smtpMailer, type MailSettings } from './mailer';
+import { hostedPages, refusalPage } from './pages/hosted-pages';
+import { passwordIdentity } from './password/password-identity';
+import type { PasswordServices } from './password/password-services';
+import { SqlitePasswords } from './password/sqlite-passwords';
+import { Tickets } from './password/tickets';
+import { securityHeaders } from './security-headers';
+import type { Site } from './site';
+import { sqliteAccountStore } from './sqlite-account-store';
+import { sqliteRecordStore } from './sqlite-record-store';
+import { sqliteSessions } from './sqlite-sessions';
+import { webApp } from './web-app';
+
+export interface HomeAppSettings {
+  /** The exported web app. Without it, only the API and the hosted pages are served. */
+  webRoot?: string;
+  lookup: Lookup;
+  mail?: MailSettings;
+  requestsPerMinute?: number;
+}
+
+/** All that the home server answers: the API, the hosted sign-in pages and the web app. */
+export function createHomeApp(database: HomeDatabase, site: Site, settings: HomeAppSettings): Hono {
+  const services: PasswordServices = {
+    accounts: sqliteAccountStore(database),
+    sessions: sqliteSessions(database),
+    passwords: new SqlitePasswords(database),
+    tickets: new Tickets(database),
+    mailer: settings.mail ? smtpMailer(settings.mail) : null,
+    site,
+  };
+
+  const app = new Hono()
+    .onError((error, c) => (c.req.path.startsWith('/api/') ? refusalReply(error, c) : refusalPage(error, c)))
+    .use(securityHeaders(site))
+    .use((c, next) => {
+      // A supervisor or a proxy asks this in plain HTTP, by any name, and learns nothing else.
+      if (c.req.path !== '/api/health') site.check(c);
+      return next();
+    });
+  if (site.settings.development) {
+    app.use('/api/*', cors({ origin: (origin, c) => (site.trusts(origin, c) ? origin : null) }));
+  }
+
+  app.route(
+    '/',
+    createApi({
+      accounts: services.accounts,
+      sessions: services.sessions,
+      records: sqliteRecordStore(database),
+      identity: passwordIdentity(services),
+      host: site,
+      lookup: settings.lookup,
+      requestsPerMinute: settings.requestsPerMinute,
+    }),
+  );
+  app.route('/', hostedPages(services, settings.webRoot));
+  if (settings.webRoot) app.route('/', webApp(settings.webRoot));
+  return app;
+}

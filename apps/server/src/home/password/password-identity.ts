@@ -1,0 +1,41 @@
+import type { Identity } from '../../api/identity';
+import { sha256 } from '../tokens';
+import { pageAddress, passwordLink } from './links';
+import type { PasswordServices } from './password-services';
+import { TICKET_LIFETIMES } from './tickets';
+
+/** The home server as its own identity provider. A user's id with it is their account's id. */
+export function passwordIdentity({ accounts, passwords, tickets, mailer, site }: PasswordServices): Identity {
+  return {
+    kind: 'password',
+    sendsMail: mailer !== null,
+    passwords,
+
+    signInUrl: async (request) => pageAddress('sign-in', tickets.issue('sign-in', request)),
+
+    async exchange({ code, codeVerifier }) {
+      const grant = tickets.redeem('code', code);
+      if (grant?.codeChallenge !== sha256(codeVerifier)) return null;
+      const account = await accounts.byId(grant.accountId);
+      return (
+        account && {
+          authUserId: account.id,
+          email: account.email,
+          emailVerified: true,
+          providerSessionId: null,
+        }
+      );
+    },
+
+    async invite(account, language) {
+      const link = passwordLink(tickets, site.origin, 'invitation', account.id);
+      const expiresAt = new Date(Date.now() + TICKET_LIFETIMES.invitation).toISOString();
+      const sent = await mailer?.sendLink('invitation', account, link, language);
+      return sent ? { delivery: 'email', expiresAt } : { delivery: 'link', link, expiresAt };
+    },
+
+    // It keeps no session of its own, and an account's password and tickets are deleted with its row.
+    endSession: async () => {},
+    forget: async () => {},
+  };
+}

@@ -1,0 +1,113 @@
+// `node scripts/build.mjs [tables] [cli] [web]` brings dist/ up to date. A step reruns only when the
+// content of its inputs has changed. Packages are imported late, since they may not be installed yet.
+import { createHash } from 'node:crypto';
+import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { join, resolve } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { ensureInstalled, ROOT, run } from './install.mjs';
+
+const STAMPS = join(ROOT, '.cache/build');
+const NOT_AN_INPUT =
+  /^(node_modules|dist|test|android|ios|expo-env\.d\.ts|\..*)$|\.(test\.tsx?|tsbuildinfo)$/;
+
+const STEPS = {
+  tables: {
+    label: 'the food tables',
+    inputs: ['packages/core', 'packages/foods'],
+    output: 'packages/foods/generated',
+    optionalInput: process.env.CARB_DIARY_CIQUAL,
+    make: () => run(process.execPath, ['--import', 'tsx', 'packages/foods/scripts/build-tables.ts']),
+  },
+  cli: {
+    label: 'the command',
+    inputs: ['packages', 'apps/server', 'apps/cli'],
+    output: 'dist/cli',
+    make: bundleCommand,
+  },
+  web: {
+    label: 'the web app',
+    inputs: ['packages', 'apps/mobile'],
+    output: 'dist/web',
+    make: (output) => run(process.execPath, ['apps/mobile/scripts/export-web.mjs', output]),
+  },
+};
+
+async function bundleCommand(outdir) {
+  const esbuild = await import('esbuild');
+  rmSync(outdir, { recursive: true, force: true });
+  await esbuild.build({
+    absWorkingDir: ROOT,
+    entryPoints: ['apps/cli/src/main.ts'],
+    outdir,
+    bundle: true,
+    splitting: true,
+    format: 'esm',
+    platform: 'node',
+    target: 'node20.19',
+    external: ['better-sqlite3'],
+    // Bundled CommonJS packages still `require` Node's own modules.
+    banner: {
+      js: "#!/usr/bin/env node\nimport { createRequire as requireFrom } from 'node:module';\nconst require = requireFrom(import.meta.url);",
+    },
+    logLevel: 'warning',
+  });
+}
+
+function fingerprint({ inputs, optionalInput, output }) {
+  const hash = createHash('sha256');
+  const add = (path) => {
+    if (path === output) return;
+    const file = resolve(ROOT, path);
+    if (!statSync(file).isDirectory()) return hash.update(`${path}\0`).update(readFileSync(file));
+    for (const name of readdirSync(file).sort()) if (!NOT_AN_INPUT.test(name)) add(`${path}/${name}`);
+  };
+  ['package-lock.json', 'scripts/build.mjs', ...inputs].forEach(add);
+  if (optionalInput) add(optionalInput);
+  return hash.digest('hex');
+}
+
+function isCurrent(name) {
+  const stamp = join(STAMPS, name);
+  return (
+    existsSync(join(ROOT, STEPS[name].output)) &&
+    existsSync(stamp) &&
+    readFileSync(stamp, 'utf8') === fingerprint(STEPS[name])
+  );
+}
+
+async function rebuild(name) {
+  const step = STEPS[name];
+  const stamp = join(STAMPS, name);
+  const { lock } = await import('proper-lockfile');
+  mkdirSync(STAMPS, { recursive: true });
+  // Two commands started together must not write the same files: the second waits for the first.
+  const release = await lock(stamp, {
+    realpath: false,
+    stale: 30_000,
+    retries: { forever: true, maxTimeout: 1000 },
+  });
+  try {
+    if (isCurrent(name)) return;
+    console.error(`Building ${step.label}…`);
+    const built = fingerprint(step);
+    rmSync(stamp, { force: true });
+    await step.make(join(ROOT, step.output));
+    writeFileSync(stamp, built);
+  } finally {
+    await release();
+  }
+}
+
+/** Installs, then builds the steps named and the tables that they embed. */
+export async function build(names = Object.keys(STEPS)) {
+  await ensureInstalled();
+  for (const name of new Set(['tables', ...names])) {
+    if (!(name in STEPS))
+      throw new Error(`There is no step "${name}". Try: ${Object.keys(STEPS).join(', ')}.`);
+    if (!isCurrent(name)) await rebuild(name);
+  }
+}
+
+if (process.argv[1] === fileURLToPath(import.meta.url)) {
+  await build(process.argv.length > 2 ? process.argv.slice(2) : undefined);
+}

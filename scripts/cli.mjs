@@ -1,0 +1,14 @@
+// `npm run -s cli -- ARGS`: builds what is stale, then runs the command in this process.
+import { build } from './build.mjs';
+
+const serves = process.argv[2] === 'serve' && !process.argv.some((word) => ['--help', '-h'].includes(word));
+try {
+  await build(serves ? ['cli', 'web'] : ['cli']);
+} catch (error) {
+  console.error(`error: ${error.message}`);
+  process.exit(1);
+}
+
+// npm runs scripts at the project's root, while the user's paths are relative to where they typed.
+if (['cli', 'start'].includes(process.env.npm_lifecycle_event)) process.chdir(process.env.INIT_CWD ?? '.');
+await import('../dist/cli/main.js');

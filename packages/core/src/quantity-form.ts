@@ -1,6 +1,7 @@
-import { object, type ObjectSchema } from 'yup';
+import { object, ValidationError } from 'yup';
 import { add, round, scale } from './decimal';
 import type { FoodUnit } from './food';
+import type { Quantity } from './items';
 import { LIMITS } from './limits';
 import type { MealItem, Measure } from './meal';
 import { measuredAmount } from './measures';
@@ -29,9 +30,22 @@ export function validNumber(text: string, rule: NumberRule): number | null {
   return numberProblem(text, rule) ? null : (parseTypedNumber(text, rule).value ?? null);
 }
 
-/** The same amount in another measure: 60 g is 2 slices of 30 g. */
-export function convertedCount(count: number, from: Measure, to: Measure): number {
-  return scale(measuredAmount(from, count), 1, to.size, 2);
+/** More than this many portions, or fewer grams, is not what someone has just typed on purpose. */
+const LARGEST_COUNT = 12;
+
+/**
+ * The count after another measure is chosen. A number that was just typed stays when it suits the
+ * new measure, since people type "2" and then tap "slice". Otherwise the amount stays: 60 g is 2 slices.
+ */
+export function countInMeasure(
+  { measure, count }: Quantity,
+  to: Measure,
+  unit: FoodUnit,
+  justTyped: boolean,
+): number {
+  const sameSort = isCounted(measure, unit) === isCounted(to, unit);
+  const suits = sameSort || isCounted(to, unit) === count <= LARGEST_COUNT;
+  return justTyped && suits ? count : scale(measuredAmount(measure, count), 1, to.size, 6);
 }
 
 /** One tap of a stepper: halves up to 2, then whole numbers. */
@@ -71,10 +85,21 @@ export interface QuantityForm {
   left: string;
 }
 
-/** `served` is null while the count is not valid, so nothing limits what is left yet. */
-export function quantitySchema(rule: NumberRule, served: number | null): ObjectSchema<QuantityForm> {
-  return object({
+/** Each field's problem. `served` is null while the count is not valid. */
+export function quantityProblems(
+  form: QuantityForm,
+  rule: NumberRule,
+  served: number | null,
+): Partial<QuantityForm> {
+  const schema = object({
     count: typedNumberSchema(rule),
     left: typedNumberSchema(leftRule(served ?? LIMITS.maxAmount)),
   });
+  try {
+    schema.validateSync(form, { abortEarly: false });
+    return {};
+  } catch (error) {
+    if (!ValidationError.isError(error)) throw error;
+    return Object.fromEntries(error.inner.map(({ path, message }) => [path, message]));
+  }
 }

@@ -27,7 +27,7 @@ const styles = StyleSheet.create({
   column: { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center', paddingHorizontal: space.lg },
   content: { flexGrow: 1, gap: space.lg, paddingTop: space.xs, paddingBottom: space.lg },
   list: { flex: 1, gap: space.md, paddingTop: space.xs },
-  footer: { gap: space.sm, paddingVertical: space.sm },
+  footer: { flexShrink: 1, gap: space.sm, paddingVertical: space.sm },
   header: { minHeight: 56 },
   back: { marginLeft: -space.sm },
 });
@@ -49,6 +49,7 @@ export function Screen({ header, footer, scroll = true, aboveTabs, children }: S
         {header && <View style={styles.column}>{header}</View>}
         {scroll ? (
           <ScrollView
+            style={styles.fill}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.column, styles.content]}
           >

@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
 });
 
 /** Above the tab bar and the main action, so that it never covers the next tap or the person's name. */
-const CLEARANCE = 132;
+const CLEARANCE = 196;
 
 export function ToastHost(): ReactNode {
   const { toast } = useToast();

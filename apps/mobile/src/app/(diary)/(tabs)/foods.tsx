@@ -1,0 +1,1 @@
+export { FoodsScreen as default } from '@/features/food-search/foods-screen';

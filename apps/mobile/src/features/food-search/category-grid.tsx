@@ -1,0 +1,63 @@
+import { CATEGORIES, type Category } from '@carb-diary/core/food';
+import List from 'lucide-react-native/icons/list';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useFormat } from '@/i18n/language';
+import { useStrings } from '@/i18n/strings';
+import { CATEGORY_GLYPHS } from '@/ui/food-glyphs';
+import { IconTile } from '@/ui/icon';
+import { Row } from '@/ui/layout';
+import { Section } from '@/ui/list';
+import { Text } from '@/ui/text';
+import { radius, space } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+import { useTheme } from '@/ui/use-theme';
+import { searchStrings } from './strings';
+
+const styles = StyleSheet.create({
+  grid: { alignItems: 'stretch' },
+  tile: {
+    flexGrow: 1,
+    flexBasis: '45%',
+    minHeight: 76,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: space.sm,
+    paddingLeft: space.md,
+    paddingRight: space.xs,
+    borderRadius: radius.group,
+  },
+});
+
+/** Null opens every food. */
+export function CategoryGrid({
+  onOpen,
+  children,
+}: {
+  onOpen: (category: Category | null) => void;
+  children?: ReactNode;
+}): ReactNode {
+  const t = useStrings(searchStrings);
+  const { words } = useFormat();
+  const { surface } = useTheme();
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ gap: space.lg }}>
+      {children}
+      <Section title={t.browse}>
+        <Row wrap style={styles.grid}>
+          {[...CATEGORIES, null].map((category) => (
+            <Touchable
+              key={category ?? 'all'}
+              style={[styles.tile, { backgroundColor: surface }]}
+              onPress={() => onOpen(category)}
+            >
+              <IconTile glyph={category ? CATEGORY_GLYPHS[category] : List} />
+              <Text variant="label">{category ? words.category[category] : t.allFoods}</Text>
+            </Touchable>
+          ))}
+        </Row>
+      </Section>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,41 @@
+import { plural } from '@carb-diary/core/words';
+import { defineStrings } from '@/i18n/strings';
+
+export const searchStrings = defineStrings({
+  en: {
+    search: 'Search foods',
+    category: 'Category',
+    all: 'All',
+    allFoods: 'All foods',
+    browse: 'Browse by category',
+    sort: 'Sort',
+    sorts: { best: 'Best match', name: 'Name', carbs: 'Carbohydrate' },
+    count: (count: number) => `${count} ${plural('en', count, 'food', 'foods')}`,
+    per: (amount: string) => `per ${amount}`,
+    scopes: { personal: 'Personal', shared: 'Shared' },
+    unconverted: 'Fibre unknown',
+    scan: 'Scan',
+    newFood: 'New personal food',
+    nothingTitle: 'No food matches',
+    nothingHelp: 'Try another word, or copy the figures from its label.',
+    create: (name: string) => `Create “${name}”`,
+  },
+  fr: {
+    search: 'Chercher un aliment',
+    category: 'Catégorie',
+    all: 'Tout',
+    allFoods: 'Tous les aliments',
+    browse: 'Parcourir par catégorie',
+    sort: 'Trier',
+    sorts: { best: 'Pertinence', name: 'Nom', carbs: 'Glucides' },
+    count: (count) => `${count} ${plural('fr', count, 'aliment', 'aliments')}`,
+    per: (amount) => `pour ${amount}`,
+    scopes: { personal: 'Personnel', shared: 'Partagé' },
+    unconverted: 'Fibres inconnues',
+    scan: 'Scanner',
+    newFood: 'Nouvel aliment',
+    nothingTitle: 'Aucun aliment trouvé',
+    nothingHelp: 'Essayez un autre mot, ou recopiez les chiffres de son étiquette.',
+    create: (name) => `Créer « ${name} »`,
+  },
+});

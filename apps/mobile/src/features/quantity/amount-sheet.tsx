@@ -1,0 +1,211 @@
+import type { FoodUnit } from '@carb-diary/core/food';
+import type { MealItem } from '@carb-diary/core/meal';
+import { isCounted, stepCount } from '@carb-diary/core/quantity-form';
+import type { SecondLook } from '@carb-diary/core/second-look';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
+import { commonStrings } from '@/i18n/common-strings';
+import { useFormat } from '@/i18n/language';
+import { useStrings } from '@/i18n/strings';
+import { useProblemText } from '@/i18n/use-problem-text';
+import { Button, IconButton } from '@/ui/button';
+import { CarbFigure } from '@/ui/carb-figure';
+import { Column, Row } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import { TextField } from '@/ui/text-field';
+import { radius, space } from '@/ui/theme';
+import { useTheme } from '@/ui/use-theme';
+import { LeftoverFields } from './leftover-fields';
+import { quantityStrings } from './strings';
+import type { AmountForm } from './use-amount-form';
+
+export interface AmountActions<Item> {
+  onConfirm: (item: Item) => void;
+  /** A second way to confirm, such as adding and staying to pick another food. */
+  alternative?: { label: string; onConfirm: (item: Item) => void };
+  onRemove?: () => void;
+  onClose: () => void;
+  /** Icon buttons beside the title. */
+  actions?: ReactNode;
+  /** The item is already in a meal, so some of it may have been left. */
+  leftovers?: boolean;
+}
+
+interface Props<Item extends MealItem> extends AmountActions<Item> {
+  form: AmountForm<Item>;
+  unit: FoodUnit;
+  title: string;
+  subtitle: string;
+  amountLabel: string;
+  /** Shown in the field, after the number. */
+  measureName?: string;
+  isNew: boolean;
+  secondLook: (item: Item) => SecondLook | null;
+  children?: ReactNode;
+}
+
+const styles = StyleSheet.create({
+  readout: {
+    justifyContent: 'space-between',
+    borderRadius: radius.group,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+  amount: { alignItems: 'flex-start' },
+  stepper: { width: 52, height: 54 },
+  grow: { flex: 1 },
+  button: { flexGrow: 1, flexShrink: 1 },
+});
+
+/** The quantity editor: a number, its carbohydrate live, and a second look at an odd amount. */
+export function AmountSheet<Item extends MealItem>(props: Props<Item>): ReactNode {
+  const { form, unit, alternative, onRemove } = props;
+  const { item, measure, count, problems } = form;
+  const t = useStrings(quantityStrings);
+  const common = useStrings(commonStrings);
+  const format = useFormat();
+  const problemText = useProblemText();
+  const theme = useTheme();
+  const input = useRef<TextInput>(null);
+  const confirmed = useRef(false);
+  const [submitted, setSubmitted] = useState(false);
+  const [doubt, setDoubt] = useState<{ served: number; look: SecondLook; then: (item: Item) => void } | null>(
+    null,
+  );
+
+  const finish = (then: (item: Item) => void): void => {
+    if (!item || confirmed.current) return;
+    confirmed.current = true;
+    then(item);
+  };
+  const submit = (then = props.onConfirm): void => {
+    setSubmitted(true);
+    const look = item && props.secondLook(item);
+    if (item && look) setDoubt({ served: item.served, look, then });
+    else finish(then);
+  };
+  // Half-typed text such as "0" or "1/" is not a mistake until it is submitted.
+  const errorOf = (problem?: string): string | undefined =>
+    problem && (submitted || problem.startsWith('tooLarge')) ? problemText(problem) : undefined;
+  const focusAmount = (): void => {
+    input.current?.focus();
+    // A phone's field may never have lost the focus. Browsers select on focus, and lack this method.
+    input.current?.setSelection?.(0, form.text.length);
+  };
+  // Another measure brings another number, selected for typing over.
+  const onMeasureChange = useEffectEvent(focusAmount);
+  useEffect(() => onMeasureChange(), [measure]);
+  const stepper = (direction: 1 | -1): ReactNode =>
+    isCounted(measure, unit) && (
+      <IconButton
+        kind="neutral"
+        label={direction === 1 ? t.more : t.fewer}
+        glyph={direction === 1 ? Plus : Minus}
+        style={styles.stepper}
+        onPress={() => form.setQuantity({ measure, count: stepCount(count ?? 0.5, direction) })}
+      />
+    );
+
+  // The question goes by itself once the amount is changed. Its button is not where "Add" was.
+  const footer =
+    doubt && doubt.served === item?.served ? (
+      <Notice
+        kind="caution"
+        title={t.secondLook(format.amount(doubt.served, unit))}
+        message={t.because[doubt.look.reason](format.amount(doubt.look.usual ?? 0, unit))}
+      >
+        <Button
+          compact
+          kind="neutral"
+          label={t.yes(format.amount(doubt.served, unit))}
+          onPress={() => finish(doubt.then)}
+        />
+        <Button
+          compact
+          label={common.edit}
+          style={styles.button}
+          onPress={() => {
+            setDoubt(null);
+            focusAmount();
+          }}
+        />
+      </Notice>
+    ) : (
+      <Row style={{ alignItems: 'stretch' }}>
+        {onRemove && (
+          <IconButton kind="danger" label={t.remove} glyph={Trash} style={{ width: 52 }} onPress={onRemove} />
+        )}
+        {alternative && (
+          <Button
+            kind="secondary"
+            label={alternative.label}
+            style={styles.button}
+            onPress={() => submit(alternative.onConfirm)}
+          />
+        )}
+        <Button label={props.isNew ? t.add : common.done} style={{ flexGrow: 1 }} onPress={() => submit()} />
+      </Row>
+    );
+
+  return (
+    <Sheet
+      title={props.title}
+      subtitle={props.subtitle}
+      actions={props.actions}
+      footer={footer}
+      onClose={props.onClose}
+      onShow={focusAmount}
+    >
+      <Column gap="sm">
+        <Row
+          testID="amount-readout"
+          aria-live="polite"
+          style={[styles.readout, { backgroundColor: theme.accentWash }]}
+        >
+          <CarbFigure grams={item?.carbs} size="large" tone="accent" />
+          <Text variant="small" style={{ textAlign: 'right' }}>
+            {item?.kind === 'food' && format.quantity(item)}
+            {item && item.eaten < item.served && `\n${t.eatenOf(format.amount(item.eaten, unit))}`}
+          </Text>
+        </Row>
+        <Row style={styles.amount}>
+          {stepper(-1)}
+          <TextField
+            ref={input}
+            large
+            hideLabel
+            selectTextOnFocus
+            label={props.amountLabel}
+            inputMode="decimal"
+            enterKeyHint="done"
+            autoComplete="off"
+            submitBehavior="submit"
+            unit={props.measureName}
+            value={form.text}
+            error={errorOf(problems.count)}
+            style={styles.grow}
+            onChangeText={form.type}
+            onSubmitEditing={() => submit()}
+          />
+          {stepper(1)}
+        </Row>
+      </Column>
+      {props.children}
+      {props.leftovers && (
+        <LeftoverFields
+          leftover={form.leftover}
+          unit={unit === 'serving' ? format.words.servings(2) : unit}
+          hint={measure.kind === 'whole' ? t.leftOfWhole : undefined}
+          error={errorOf(problems.left)}
+          onChange={form.setLeftover}
+          onSubmitEditing={() => submit()}
+        />
+      )}
+    </Sheet>
+  );
+}

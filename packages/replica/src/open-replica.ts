@@ -31,7 +31,10 @@ export async function openReplica(driver: SqlDriver, options: ReplicaOptions): P
   const { newId, now = (): Date => new Date(), random = Math.random } = options;
   const database = queueDatabase(driver);
   // "Saved" must outlast a flat battery, and what is erased must leave the file.
-  await database.read((sql) => sql.exec('PRAGMA synchronous = FULL; PRAGMA secure_delete = ON;'));
+  // The web's file system has no room for temporary files.
+  await database.read((sql) =>
+    sql.exec('PRAGMA synchronous = FULL; PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY;'),
+  );
   const writer = await database.transact(async ({ sql }) => {
     await migrate(sql);
     const stored = await readState<string>(sql, 'writer');

@@ -76,7 +76,6 @@ export function readUsda(): UsdaRow[] {
       const figure = (column: number): number | null => (fields[column] ? Number(fields[column]) : null);
       const sodiumMg = figure(15);
       const name = longName.replace(/\s+/g, ' ').trim();
-      const branded = /\b[A-Z]{3,}/.test(name.replace('USDA', ''));
       return {
         code,
         name,
@@ -91,7 +90,7 @@ export function readUsda(): UsdaRow[] {
           polyols: null,
           salt: sodiumMg === null ? null : scale(sodiumMg, 2.5, 1000, 4),
         },
-        cost: (SPECIAL_GROUPS.has(group) ? 50 : 0) + (branded ? 10 : 0),
+        special: SPECIAL_GROUPS.has(group),
         refusePercent: Number(description[5]),
         ...readMeasures(
           [48, 50].map((column) => ({ grams: Number(fields[column]), text: fields[column + 1] ?? '' })),

@@ -53,8 +53,8 @@ export interface TableRow {
   name: string;
   category: Category;
   figures: Record<Nutrient, Figure>;
-  /** How far down search results it goes, beside rows that match as well. */
-  cost?: number;
+  /** Seldom what a short query means, as a baby food is. */
+  special?: boolean;
   portions?: (PortionLabel & { grams: number })[];
   density?: number;
 }
@@ -80,6 +80,11 @@ export function readFigures(
   if (values.carbs === null) throw new Error('A food needs a carbohydrate figure.');
   return { nutrition: { ...basis, ...values, carbs: values.carbs }, ...(published ? { published } : {}) };
 }
+
+// What sends a row down the results, beside rows that match as well. Tables write brands in capitals.
+const SPECIAL_COST = 50;
+const BRAND_COST = 10;
+const BRAND = /\b(?!USDA|UHT)[A-Z]{3,}/;
 
 export interface PackBuilder {
   add(row: TableRow): void;
@@ -111,7 +116,7 @@ export function packBuilder(
     return place;
   };
   return {
-    add({ code, name, category, figures, cost = 0, portions = [], density }) {
+    add({ code, name, category, figures, special, portions = [], density }) {
       const id = `${table.source}-${code}`;
       const { nutrition } = readFigures(figures, { per: 100, unit: 'g', fibreInCarbs: table.fibreInCarbs });
       pack.ids.push(id);
@@ -119,7 +124,7 @@ export function packBuilder(
       pack.categories += String(CATEGORIES.indexOf(category));
       pack.figures.push(NUTRIENTS.map((nutrient) => figures[nutrient] ?? '').join('|'));
       pack.otherCarbs.push(convertedCarbs(nutrition, !table.fibreInCarbs));
-      pack.costs.push(cost);
+      pack.costs.push((special ? SPECIAL_COST : 0) + (BRAND.test(name) ? BRAND_COST : 0));
       pack.portions.push(portions.flatMap(({ grams, ...label }) => [placeOf(label), grams]));
       if (density) pack.densities[id] = density;
       phrases.push(phraseOf(name));

@@ -1,0 +1,172 @@
+import { hasValidCheckDigit, parseBarcode } from '@carb-diary/core/barcode';
+import { CATEGORIES, type Category, type Food, type Portion } from '@carb-diary/core/food';
+import { servingPortion } from '@carb-diary/core/food-label';
+import { LIMITS } from '@carb-diary/core/limits';
+import type { OnProgress } from '@carb-diary/core/slices';
+import { parseTypedNumber } from '@carb-diary/core/typed-number';
+import { WORDS } from '@carb-diary/core/words';
+import { fold, stem, wordsOf } from '../search/words';
+import { readFigures } from '../tables/pack';
+import { headerWords } from './columns';
+import { rowFigures } from './figures';
+import type { ListLayout } from './list-layout';
+import { RowError, type RowProblem } from './problems';
+import { cleanText, takeRows, type Table } from './table-rows';
+
+export type ListedFood = Pick<
+  Food,
+  'name' | 'brand' | 'barcode' | 'category' | 'nutrition' | 'portions' | 'published'
+>;
+
+/** Two foods with the same key are the same food, within a list and from one import to the next. */
+export function listedFoodKey({ name, brand }: Pick<Food, 'name' | 'brand'>): string {
+  return `${name.toLowerCase()}\n${brand?.toLowerCase() ?? ''}`;
+}
+
+const OTHER_CATEGORY_WORDS: Partial<Record<Category, string>> = {
+  starch: 'starches cereal grain pasta rice riz',
+  bread: 'bakery boulangerie viennoiserie',
+  dairy: 'laitier lait milk cheese fromage',
+  sweet: 'sucrerie dessert confiserie cake gateau biscuit',
+  drink: 'beverage',
+  dish: 'meal',
+};
+
+const CATEGORY_BY_WORD = new Map(
+  CATEGORIES.flatMap((category) =>
+    wordsOf(
+      [
+        category,
+        WORDS.en.category[category],
+        WORDS.fr.category[category],
+        OTHER_CATEGORY_WORDS[category] ?? '',
+      ].join(' '),
+    )
+      .filter((word) => word !== 'produits')
+      .map((word) => [stem(word), category] as const),
+  ),
+);
+
+function categoryOf(cell = ''): Category {
+  return (
+    wordsOf(cell)
+      .map((word) => CATEGORY_BY_WORD.get(stem(word)))
+      .find(Boolean) ?? 'other'
+  );
+}
+
+interface Serving {
+  label: string;
+  /** Null when the list gives it only in words. */
+  size: number | null;
+  unit: 'g' | 'ml';
+}
+
+const AMOUNT = /\(?(?<![\d/x×.,-]\s?)(\d[\d.,]*)\s?(g|ml)\b\)?/i;
+
+function servingOf(cells: readonly string[], { headers }: Table, layout: ListLayout): Serving {
+  const words = cleanText(cells[layout.portion]);
+  const weight = cleanText(cells[layout.weight]);
+  const unitCell = fold(cells[layout.unit] ?? '');
+  const [, digitsInWords, unitInWords] = AMOUNT.exec(words) ?? [];
+  const countedInUnit = /^(g|ml)$/.test(unitCell) && /^[\d.,]+$/.test(words) ? words : undefined;
+  const digits = weight === '' ? (digitsInWords ?? countedInUnit) : weight.replace(/\s?(g|ml)$/i, '');
+  const weightHeader = headers[layout.weight] ?? '';
+  const unitWords =
+    weight === '' ? (unitInWords ?? unitCell) : `${weight} ${headerWords(weightHeader)} ${unitCell}`;
+  const label = cleanText(
+    countedInUnit ? '' : words.replace(AMOUNT, '').replace(/^1 (?!\d)|[\s,=–-]+$/g, ''),
+  );
+  const unit = /ml\b/i.test(unitWords) ? 'ml' : 'g';
+  // Ounces and the like are not weights that this reads.
+  if (digits === undefined || /^[-–]?$/.test(digits) || /\b(oz|lb|kg|cl)\b/.test(unitWords))
+    return { label, size: null, unit };
+
+  const { value, problem } = parseTypedNumber(digits);
+  const cell =
+    weight === ''
+      ? { column: headers[layout.portion] ?? '', value: words }
+      : { column: weightHeader, value: weight };
+  if (problem === 'ambiguous') throw new RowError({ code: problem, ...cell });
+  if (problem || value < LIMITS.minAmount) throw new RowError({ code: 'notANumber', ...cell });
+  if (value > LIMITS.maxAmount) throw new RowError({ code: 'tooLarge', ...cell });
+  return { label, size: value, unit };
+}
+
+function portionOf({ label }: Serving, size: number, layout: ListLayout): Portion {
+  const portion = servingPortion(size, layout.language);
+  if (/^1?$/.test(label)) return portion;
+  // A label takes a count before it, so "2 slices" cannot be one as it stands.
+  const shown = /^[\d½¼¾⅓⅔]/.test(label) ? `${portion.label} (${label})` : label;
+  return { ...portion, label: shown.slice(0, LIMITS.portionLabel) };
+}
+
+/** A spreadsheet drops the leading zero of a UPC that it takes for a number. */
+function barcodeOf(cell: string): string | null {
+  const digits = parseBarcode(cell.replace(/^'|^="|"$/g, ''));
+  return digits && digits.length < 12 && digits.length > 8 && hasValidCheckDigit(digits)
+    ? digits.padStart(12, '0')
+    : digits;
+}
+
+function foodOf(name: string, cells: readonly string[], table: Table, layout: ListLayout): ListedFood {
+  const { basis, fibreInCarbs } = layout;
+  const serving = servingOf(cells, table, layout);
+  const inMl = fold(cells[layout.unit] ?? '') === 'ml';
+  const amount =
+    basis !== 'portion'
+      ? { per: basis.amount, unit: inMl ? ('ml' as const) : basis.unit }
+      : serving.size === null
+        ? { per: 1, unit: 'serving' as const }
+        : { per: serving.size, unit: serving.unit };
+  const quoted = { ...amount, fibreInCarbs };
+  // A glass in ml cannot be weighed against figures per 100 g.
+  const size = amount.unit === 'serving' ? 1 : serving.unit === amount.unit ? serving.size : null;
+  return {
+    name,
+    brand: cleanText(cells[layout.brand]).slice(0, LIMITS.brand) || null,
+    barcode: barcodeOf(cells[layout.barcode] ?? ''),
+    category: categoryOf(cells[layout.category]),
+    ...readFigures(rowFigures(cells, layout.figures, quoted), quoted),
+    portions:
+      size === null || (amount.unit === 'serving' && serving.label === '')
+        ? []
+        : [portionOf(serving, size, layout)],
+  };
+}
+
+export interface FoodList {
+  foods: ListedFood[];
+  problems: RowProblem[];
+}
+
+export async function readFoodList(
+  tables: readonly { table: Table; layout: ListLayout }[],
+  onProgress?: OnProgress,
+): Promise<FoodList> {
+  const list: FoodList = { foods: [], problems: [] };
+  const firstRows = new Map<string, number>();
+  for (const [done, { table, layout }] of tables.entries()) {
+    await takeRows(
+      table,
+      layout.name,
+      (name, { cells, number }) => {
+        if (/^((grand|sous|sub)[ -]?)?tota(l|ls|ux)( general)?\W*$/.test(fold(name)))
+          throw new RowError({ code: 'total' });
+        const food = foodOf(name, cells, table, layout);
+        const firstRow = firstRows.get(listedFoodKey(food));
+        if (firstRow) throw new RowError({ code: 'repeated', firstRow });
+        firstRows.set(listedFoodKey(food), number);
+        list.foods.push(food);
+        const value = cells[layout.barcode];
+        if (value && value !== '-' && !food.barcode)
+          throw new RowError({ code: 'badBarcode', column: '', value });
+      },
+      list.problems,
+      (share) => onProgress?.((done + share) / tables.length),
+    );
+  }
+  return tables.length > 1
+    ? list
+    : { ...list, problems: list.problems.map((one) => ({ ...one, sheet: '' })) };
+}

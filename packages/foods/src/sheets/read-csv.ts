@@ -1,0 +1,78 @@
+import type { OnProgress } from '@carb-diary/core/slices';
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { chardet } from 'jschardet';
+import Papa from 'papaparse';
+import { rowCollector } from './row-collector';
+import { SheetError, type Sheet, type SheetRow } from './sheet';
+
+/** What spreadsheets write. */
+const ENCODINGS = ['utf-8', 'windows-1252', 'utf-16'];
+const SLICE_CHARACTERS = 100_000;
+const SAMPLE_CHARACTERS = 20_000;
+
+/** Papa's own guess takes the comma for a French list under a title: "Pomme, crue;11,6". */
+function separatorOf(text: string): string {
+  const sample = text.slice(0, SAMPLE_CHARACTERS);
+  const stated = /^"?sep=(.)/.exec(sample)?.[1];
+  if (stated) return stated;
+  const lines = sample.replace(/"[^"]*"|(?<=\d),(?=\d)|, /g, '').split('\n');
+  const linesWith = (separator: string): number => lines.filter((line) => line.includes(separator)).length;
+  return [';', '\t', '|'].reduce((best, next) => (linesWith(next) > linesWith(best) ? next : best), ',');
+}
+
+/** A last line with no line end, and fewer cells than any of the lines before it. */
+function cutRow(text: string, rows: readonly SheetRow[]): SheetRow | null {
+  const last = rows.at(-1);
+  const before = rows.slice(-21, -1);
+  if (!last || before.length === 0 || text.endsWith('\n')) return null;
+  const table = before.slice(
+    Math.max(
+      0,
+      before.findIndex(({ cells }) => cells.length > 1),
+    ),
+  );
+  return table.every(({ cells }) => cells.length > last.cells.length) ? last : null;
+}
+
+export async function readCsv(bytes: Uint8Array, onProgress?: OnProgress): Promise<Sheet> {
+  const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: bytes.length });
+  if (!encoding) throw new SheetError({ code: 'notASpreadsheet' });
+  const text = legacyHookDecode(bytes, encoding).replace(/\r\n?/g, '\n');
+  if (/^\s*(<[?!a-z]|[{[]\s*["{])/i.test(text)) throw new SheetError({ code: 'notASpreadsheet' });
+
+  const rows: SheetRow[] = [];
+  const collect = rowCollector();
+  let number = 0;
+  function take({ data, errors }: Papa.ParseResult<string[]>): void {
+    // An error past the last row is in a line that the next slice completes.
+    const error = errors.find(({ row = 0 }) => row < data.length);
+    if (error) {
+      const code = error.code === 'MissingQuotes' && !text.endsWith('\n') ? 'cutShort' : 'badQuotes';
+      throw new SheetError({ code, row: number + (error.row ?? 0) + 1 });
+    }
+    for (const cells of data) collect(rows, { number: ++number, cells: cells.map((cell) => cell.trim()) });
+  }
+
+  await new Promise<void>((resolve, reject) => {
+    // Papa slices a string as it does a file, which its types do not say.
+    Papa.parse<string[]>(text as unknown as Papa.LocalFile, {
+      delimiter: separatorOf(text),
+      newline: '\n',
+      chunkSize: SLICE_CHARACTERS,
+      chunk(result, parser) {
+        parser.pause();
+        try {
+          take(result);
+          onProgress?.(result.meta.cursor / text.length);
+          setTimeout(() => parser.resume(), 0);
+        } catch (error) {
+          reject(error);
+        }
+      },
+      complete: () => resolve(),
+    });
+  });
+  const cut = cutRow(text, rows);
+  if (cut) throw new SheetError({ code: 'cutShort', row: cut.number });
+  return { name: '', rows };
+}

@@ -1,0 +1,18 @@
+import { LIMITS } from '@carb-diary/core/limits';
+import type { OnProgress } from '@carb-diary/core/slices';
+import { SheetError, type Sheet } from './sheet';
+
+/** The sheets of a CSV file or an xlsx workbook, read in slices. Rejects with a `SheetError`. */
+export async function readSheets(bytes: Uint8Array, onProgress?: OnProgress): Promise<Sheet[]> {
+  if (bytes.length > LIMITS.importBytes)
+    throw new SheetError({ code: 'tooLarge', limit: LIMITS.importBytes });
+  if (bytes.length === 0) throw new SheetError({ code: 'empty' });
+  const zipped = bytes[0] === 0x50 && bytes[1] === 0x4b && bytes[2] === 3;
+  // Loaded when needed: the readers are large, and most users never import a file.
+  const sheets = zipped
+    ? await (await import('./read-xlsx')).readXlsx(bytes, onProgress)
+    : [await (await import('./read-csv')).readCsv(bytes, onProgress)];
+  const filled = sheets.filter(({ rows }) => rows.length > 0);
+  if (filled.length === 0) throw new SheetError({ code: 'empty' });
+  return filled;
+}

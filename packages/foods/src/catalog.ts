@@ -1,8 +1,9 @@
+import { fold } from '@carb-diary/core/fold';
 import { convertedCarbs, perReference } from '@carb-diary/core/carbs';
 import type { Category, Food, FoodRecord } from '@carb-diary/core/food';
 import { openOwnFoods } from './own-foods';
+import { namedFoods, type NamedFood } from './search/names';
 import { rank, type FoodMatch } from './search/rank';
-import { fold } from './search/words';
 import type { FoodFacts, Tables } from './tables/tables';
 
 export type FoodSort = 'best' | 'name' | 'carbs';
@@ -32,6 +33,8 @@ export interface Catalog {
    * A habit or an own food that merely has the words comes before an `exact` everyday food.
    */
   match(text: string, habits?: FoodQuery['habits']): FoodMatch[];
+  /** The own and everyday foods whose names hold every word, with those names. Far cheaper than `match`. */
+  named(text: string): NamedFood[];
 }
 
 function sortedBy<Key extends string | number>(ids: readonly string[], keyOf: (id: string) => Key): string[] {
@@ -101,6 +104,7 @@ export function createCatalog(tables: Tables, records: readonly FoodRecord[] = [
   return {
     get,
     match,
+    named: (text) => namedFoods([own.shelf(), ...tables.shelves], text, listedAs),
     byBarcode: own.byBarcode,
     search({ text, category, sort = 'best', fibreInCarbs = true, habits, limit }) {
       let ids = text.trim() === '' ? browse(habits) : match(text, habits).map(({ id }) => id);

@@ -1,3 +1,4 @@
+import { fold } from '@carb-diary/core/fold';
 import { hasValidCheckDigit, parseBarcode } from '@carb-diary/core/barcode';
 import { CATEGORIES, type Category, type Food, type Portion } from '@carb-diary/core/food';
 import { servingPortion } from '@carb-diary/core/food-label';
@@ -5,7 +6,7 @@ import { LIMITS } from '@carb-diary/core/limits';
 import type { OnProgress } from '@carb-diary/core/slices';
 import { parseTypedNumber } from '@carb-diary/core/typed-number';
 import { WORDS } from '@carb-diary/core/words';
-import { fold, stem, wordsOf } from '../search/words';
+import { stem, wordsOf } from '../search/words';
 import { readFigures } from '../tables/pack';
 import { headerWords } from './columns';
 import { rowFigures } from './figures';

@@ -1,19 +1,9 @@
+import { fold } from '@carb-diary/core/fold';
+
 /** Words that link others, and that people leave out or get wrong. "The" is not one: it is tea. */
 const LINKS = new Set(
   'a an and au aux avec d de des du en et in l la le les n of on s un une with'.split(' '),
 );
-
-const LIGATURES: Record<string, string> = { œ: 'oe', æ: 'ae', ß: 'ss' };
-
-/** Lower case, without accents or ligatures. */
-export function fold(text: string): string {
-  const lower = text.toLowerCase();
-  if (/^[ -~]*$/.test(lower)) return lower;
-  return lower
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[œæß]/g, (ligature) => LIGATURES[ligature] ?? ligature);
-}
 
 /** One form for the singular, plural and feminine of a folded word, in French and English alike. */
 export function stem(word: string): string {

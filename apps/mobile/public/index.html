@@ -9,6 +9,10 @@
     <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" content="#F7F3EC" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#171411" media="(prefers-color-scheme: dark)" />
+    <meta name="description" content="A carbohydrate counter and food diary for families." />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="icon" href="/icons/icon.svg" type="image/svg+xml" />
+    <link rel="apple-touch-icon" href="/icons/apple-touch-icon.png" />
     <title>Carb Diary</title>
     <style>
       html,

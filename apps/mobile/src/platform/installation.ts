@@ -1,7 +1,9 @@
 // What a web app must do for itself. On a phone the store installs and updates the app.
 
-/** Lets the app open with no network, and fetches new versions as they appear. */
-export function install(): void {}
+/** Lets the app open with no network, and looks for new versions until the result is called. */
+export function install(): () => void {
+  return () => {};
+}
 
 /** Asks the browser not to evict the diary when the disk runs low. */
 export function keepStorage(): void {}
@@ -12,4 +14,4 @@ export function onUpdateReady(_listener: () => void): () => void {
 }
 
 /** Restarts in the downloaded version, if there is one: it resolves only when there is none. */
-export async function restartIfUpdated(): Promise<void> {}
+export async function restartIfUpdated(_beforeRestart: () => Promise<void>): Promise<void> {}

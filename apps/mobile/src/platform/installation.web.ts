@@ -1,19 +1,24 @@
 import { isInForeground, onForegroundChange } from './foreground';
 
 const UPDATE_CHECK_MS = 3_600_000;
+const ACTIVATION_WAIT_MS = 5000;
 
 /** Missing in development, where nothing builds it, and on a page that is not served securely. */
 const workers = __DEV__ ? undefined : (navigator.serviceWorker as ServiceWorkerContainer | undefined);
 
-export function install(): void {
-  if (!workers) return;
+export function install(): () => void {
+  if (!workers) return () => {};
   // Both fail when the server is out of reach, and the next start or check tries again.
   workers.register('/service-worker.js').catch(() => {});
   const check = (): void => {
     if (isInForeground()) workers.ready.then((registration) => registration.update()).catch(() => {});
   };
-  onForegroundChange(check);
-  setInterval(check, UPDATE_CHECK_MS);
+  const stopListening = onForegroundChange(check);
+  const timer = setInterval(check, UPDATE_CHECK_MS);
+  return () => {
+    stopListening();
+    clearInterval(timer);
+  };
 }
 
 export function keepStorage(): void {
@@ -35,14 +40,18 @@ export function onUpdateReady(listener: () => void): () => void {
 }
 
 /** Only the tab that holds the databases may call this: activating drops the old version's files. */
-export async function restartIfUpdated(): Promise<void> {
+export async function restartIfUpdated(beforeRestart: () => Promise<void>): Promise<void> {
   const registration = await workers?.getRegistration();
   const waiting = registration?.active && registration.waiting;
   if (!waiting) return;
-  await new Promise((resolve) => {
-    waiting.addEventListener('statechange', resolve);
+  // The browser first lets the old version finish its requests, and the diary must not wait on those.
+  const activated = await new Promise<boolean>((resolve) => {
+    waiting.addEventListener('statechange', () => resolve(true));
+    setTimeout(() => resolve(false), ACTIVATION_WAIT_MS);
     waiting.postMessage({ type: 'SKIP_WAITING' });
   });
+  if (!activated) return;
+  await beforeRestart();
   location.reload();
   await new Promise(() => {});
 }

@@ -1,0 +1,43 @@
+import { plural } from '@carb-diary/core/words';
+import { defineStrings } from '@/i18n/strings';
+
+export const deviceDiaryStrings = defineStrings({
+  en: {
+    onlyCopy: 'This is the only copy of your diary',
+    onlyCopyHelp: 'It would be lost with this device. Sign in, or save a backup from Settings.',
+    signIn: 'Sign in',
+    later: 'Remind me later',
+    moveTitle: 'Move this device’s diary?',
+    moveHelp: (email: string) =>
+      `This device has a diary of its own. Moved into ${email}, it will be on all the account’s devices.`,
+    meals: (count: number) => `${count} ${plural('en', count, 'meal', 'meals')}`,
+    foods: (count: number) =>
+      `${count} ${plural('en', count, 'personal food moves', 'personal foods move')} too.`,
+    whoIs: (name: string) => `Who is ${name} in the account?`,
+    newPerson: 'A new person',
+    move: 'Move into the account',
+    notNow: 'Not now',
+    moved: 'The diary is now in your account',
+    failed: 'The move did not finish, and nothing is lost. Free some space and try again.',
+    tooMany: (limit: number) => `An account holds at most ${limit} persons. Match more of them.`,
+  },
+  fr: {
+    onlyCopy: 'C’est le seul exemplaire de votre journal',
+    onlyCopyHelp:
+      'Il serait perdu avec cet appareil. Connectez-vous, ou faites une sauvegarde dans les réglages.',
+    signIn: 'Se connecter',
+    later: 'Me le rappeler plus tard',
+    moveTitle: 'Transférer le journal de cet appareil ?',
+    moveHelp: (email) =>
+      `Cet appareil a son propre journal. Transféré dans ${email}, il sera sur tous les appareils du compte.`,
+    meals: (count) => `${count} repas`,
+    foods: (count) => `Avec ${count} ${plural('fr', count, 'aliment personnel', 'aliments personnels')}.`,
+    whoIs: (name) => `Qui est ${name} dans le compte ?`,
+    newPerson: 'Une nouvelle personne',
+    move: 'Transférer dans le compte',
+    notNow: 'Pas maintenant',
+    moved: 'Le journal est maintenant dans votre compte',
+    failed: 'Le transfert n’a pas abouti, et rien n’est perdu. Libérez de l’espace et réessayez.',
+    tooMany: (limit) => `Un compte a ${limit} personnes au plus. Associez-en davantage.`,
+  },
+});

@@ -1,0 +1,67 @@
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import { useEffect, type ReactNode } from 'react';
+import { WithFirstSync } from '@/features/sync/with-first-sync';
+import { useStrings } from '@/i18n/strings';
+import { ownOrigin } from '@/platform/hosted-page';
+import { install } from '@/platform/installation';
+import { EmptyState } from '@/ui/empty-state';
+import { Screen } from '@/ui/screen';
+import { parseServerAddress } from './backend/server-address';
+import { WithMoveOffer } from './device-diary/with-move-offer';
+import { ClearDiary } from './gate/clear-diary';
+import { WithDatabases } from './gate/with-databases';
+import { WithOpenDiary } from './gate/with-open-diary';
+import { loadSession, useStoredSession } from './session';
+import { SignInScreen } from './sign-in/sign-in-screen';
+import { sessionStrings } from './strings';
+import { WaitingScreen } from './waiting-screen';
+
+/** Browsers give such a page no storage, and the server would not let it sign in. */
+function isServedInsecurely(): boolean {
+  const origin = ownOrigin();
+  return origin !== null && 'problem' in parseServerAddress(origin, __DEV__);
+}
+
+/** Shows its children with the session's diary open, and whatever stands in the way until then. */
+export function SessionGate({ children }: { children: ReactNode }): ReactNode {
+  const t = useStrings(sessionStrings);
+  const { session } = useStoredSession();
+  useEffect(() => {
+    void loadSession();
+    return install();
+  }, []);
+
+  if (isServedInsecurely()) {
+    return (
+      <Screen>
+        <EmptyState glyph={ShieldAlert} {...t.insecure} />
+      </Screen>
+    );
+  }
+  switch (session?.kind) {
+    case undefined:
+      return <WaitingScreen />;
+    case 'signed-out':
+      return <SignInScreen />;
+    case 'expired':
+    case 'disabled':
+      return <SignInScreen ended={session} />;
+    case 'clearing':
+      return (
+        <WithDatabases>
+          <ClearDiary session={session} />
+        </WithDatabases>
+      );
+    case 'account':
+    case 'device':
+      return (
+        <WithDatabases>
+          <WithOpenDiary key={session.kind === 'account' ? session.credential : 'device'} session={session}>
+            <WithFirstSync>
+              <WithMoveOffer>{children}</WithMoveOffer>
+            </WithFirstSync>
+          </WithOpenDiary>
+        </WithDatabases>
+      );
+  }
+}

@@ -1,0 +1,81 @@
+import type { Account } from '@carb-diary/core/account';
+import type { ServerInfo } from '@carb-diary/core/account-api';
+import { create } from 'zustand';
+import { readSecret, writeSecret } from '@/platform/secure-storage';
+import { useDeviceMemory } from './device-memory';
+
+export interface Server extends ServerInfo {
+  url: string;
+}
+
+export interface AccountSession {
+  kind: 'account';
+  account: Account;
+  server: Server;
+  credential: string;
+  /** Names this server and account's database and caches. */
+  diaryKey: string;
+}
+
+export interface DeviceSession {
+  kind: 'device';
+  account: null;
+  server: null;
+  diaryKey: string;
+}
+
+/** The server ended the session. The diary stays closed until the same account signs in again. */
+export interface EndedSession {
+  kind: 'expired' | 'disabled';
+  email: string;
+  diaryKey: string;
+}
+
+export type OpenSession = AccountSession | DeviceSession;
+
+/** Stored before a diary is cleared, so that the clearing finishes even if the app is killed. */
+export interface ClearingSession {
+  kind: 'clearing';
+  diaryKey: string;
+  keep: 'nothing' | 'unsent';
+  next: Session;
+}
+
+export type Session = OpenSession | EndedSession | ClearingSession | { kind: 'signed-out' };
+
+export const DEVICE_SESSION: DeviceSession = {
+  kind: 'device',
+  account: null,
+  server: null,
+  diaryKey: 'device',
+};
+export const SIGNED_OUT: Session = { kind: 'signed-out' };
+
+const SECRET = 'session';
+
+/** Null until the stored session has been read. */
+export const useStoredSession = create<{ session: Session | null }>(() => ({ session: null }));
+
+export function currentSession(): Session | null {
+  return useStoredSession.getState().session;
+}
+
+/** Reads only the device. A session that cannot be read erases nothing: its owner signs in again. */
+export async function loadSession(): Promise<Session> {
+  await useDeviceMemory.persist.rehydrate();
+  const session = await readSecret(SECRET)
+    .then((text) => (text === null ? SIGNED_OUT : (JSON.parse(text) as Session)))
+    .catch(() => SIGNED_OUT);
+  useStoredSession.setState({ session });
+  return session;
+}
+
+export async function saveSession(session: Session): Promise<void> {
+  await writeSecret(SECRET, JSON.stringify(session));
+  useStoredSession.setState({ session });
+}
+
+/** Erases a diary from this device, unsent changes included. The caller has asked its user. */
+export function eraseDiaryThen(diaryKey: string, next: Session): Promise<void> {
+  return saveSession({ kind: 'clearing', diaryKey, keep: 'nothing', next });
+}

@@ -1,0 +1,153 @@
+import { emailField } from '@carb-diary/core/account-forms';
+import { yupResolver } from '@hookform/resolvers/yup';
+import Languages from 'lucide-react-native/icons/languages';
+import Lock from 'lucide-react-native/icons/lock';
+import Mail from 'lucide-react-native/icons/mail';
+import Server from 'lucide-react-native/icons/server';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { object, string } from 'yup';
+import { chooseLanguage } from '@/data/preferences';
+import { commonStrings } from '@/i18n/common-strings';
+import { useLanguage } from '@/i18n/language';
+import { useStrings } from '@/i18n/strings';
+import { ownOrigin } from '@/platform/hosted-page';
+import { useOnline } from '@/platform/use-online';
+import { Button } from '@/ui/button';
+import { FormField } from '@/ui/form-field';
+import { Column, Row } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/theme';
+import { parseServerAddress } from '../backend/server-address';
+import { useDeviceMemory } from '../device-memory';
+import { openDeviceDiary } from '../device-diary/device-diary';
+import { EraseButton } from '../erase-button';
+import { SIGNED_OUT, type EndedSession } from '../session';
+import { KitchenScale } from './kitchen-scale';
+import { signIn, useSignInState } from './sign-in-state';
+import { signInStrings } from './strings';
+
+const schema = object({
+  email: emailField,
+  server: string()
+    .required('required')
+    .test((typed, { createError }) => {
+      const address = parseServerAddress(typed, __DEV__);
+      return 'url' in address || createError({ message: address.problem });
+    }),
+});
+
+const styles = StyleSheet.create({
+  header: { minHeight: 60, justifyContent: 'space-between' },
+  language: { marginRight: -space.md },
+  form: { marginBottom: -space.sm },
+});
+
+/** Named in its own language, for someone who cannot read the current one. */
+function LanguageSwitch(): ReactNode {
+  const other = useLanguage() === 'en' ? 'fr' : 'en';
+  return (
+    <Button
+      compact
+      kind="plain"
+      glyph={Languages}
+      label={other === 'fr' ? 'Français' : 'English'}
+      accessibilityLanguage={other}
+      style={styles.language}
+      onPress={() => chooseLanguage(other)}
+    />
+  );
+}
+
+function SignInNotice({ ended }: { ended: EndedSession | undefined }): ReactNode {
+  const { notices } = useStrings(signInStrings);
+  const online = useOnline();
+  const problem = useSignInState((state) => state.problem);
+  if (online && problem) return <Notice kind="error" {...notices[problem]} />;
+  return (
+    <>
+      {ended && (
+        <Notice kind="caution" glyph={Lock} {...notices[ended.kind]}>
+          <EraseButton diaryKey={ended.diaryKey} next={SIGNED_OUT} />
+        </Notice>
+      )}
+      {!online && <Notice kind="caution" glyph={WifiOff} {...notices.offline} />}
+    </>
+  );
+}
+
+export function SignInScreen({ ended }: { ended?: EndedSession }): ReactNode {
+  const t = useStrings(signInStrings);
+  const { retry } = useStrings(commonStrings);
+  const language = useLanguage();
+  const online = useOnline();
+  const { busy, problem } = useSignInState();
+  const { email, serverUrl, hasDeviceDiary } = useDeviceMemory();
+  const { control, handleSubmit } = useForm({
+    resolver: yupResolver(schema),
+    defaultValues: {
+      email: ended?.email ?? email,
+      server: ownOrigin() ?? (serverUrl || (process.env.EXPO_PUBLIC_SERVER_URL ?? '')),
+    },
+  });
+
+  const submit = handleSubmit(async (form) => {
+    const address = parseServerAddress(form.server, __DEV__);
+    if (online && !busy && 'url' in address) await signIn(address.url, form.email, language);
+  });
+
+  const header = (
+    <Row wrap style={styles.header}>
+      <Text variant="title" role="heading">
+        Carb Diary
+      </Text>
+      <LanguageSwitch />
+    </Row>
+  );
+  const footer = (
+    <>
+      <Button label={problem ? retry : t.continue} busy={busy} disabled={!online} onPress={submit} />
+      <Button
+        compact
+        kind="plain"
+        label={hasDeviceDiary ? t.backToDeviceDiary : t.deviceOnly}
+        disabled={busy}
+        onPress={openDeviceDiary}
+      />
+    </>
+  );
+  const field = { control, problems: t.fieldProblems, autoCapitalize: 'none', autoCorrect: false } as const;
+  return (
+    <Screen header={header} footer={footer}>
+      <KitchenScale />
+      {online && !problem && !ended && <Text variant="heading">{t.tagline}</Text>}
+      <SignInNotice ended={ended} />
+      <Column gap="md" style={styles.form}>
+        {ownOrigin() === null && (
+          <FormField
+            {...field}
+            name="server"
+            label={t.server}
+            hint={t.serverHint}
+            glyph={Server}
+            inputMode="url"
+          />
+        )}
+        <FormField
+          {...field}
+          name="email"
+          label={t.email}
+          glyph={Mail}
+          inputMode="email"
+          autoComplete="email"
+          enterKeyHint="go"
+          onSubmitEditing={submit}
+        />
+      </Column>
+    </Screen>
+  );
+}

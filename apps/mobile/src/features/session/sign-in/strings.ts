@@ -1,0 +1,87 @@
+import { defineStrings } from '@/i18n/strings';
+
+export const signInStrings = defineStrings({
+  en: {
+    tagline: 'The carbs in every meal, for everyone at your table.',
+    email: 'E-mail',
+    server: 'Server',
+    serverHint: 'The address in your invitation.',
+    continue: 'Continue',
+    deviceOnly: 'Use on this device only',
+    backToDeviceDiary: 'Back to this device’s diary',
+    signOutFirst: (email: string) => `This device is signed in as ${email}. Sign out first, in Settings.`,
+    fieldProblems: {
+      required: 'Fill this in',
+      'invalid-email': 'Type an address such as anna@example.org',
+      'too-long': 'This address is too long',
+      'invalid-address': 'Type an address such as diary.example.org',
+      'insecure-address': 'Health data needs an address that starts with https://',
+    },
+    notices: {
+      offline: { title: 'No connection', message: 'Signing in needs the network.' },
+      expired: {
+        title: 'Your session has expired',
+        message: 'Sign in again to unlock your diary. Nothing has been lost.',
+      },
+      disabled: {
+        title: 'Account disabled',
+        message: 'Ask your administrator to reactivate it. Anything unsent is kept here until then.',
+      },
+      failed: { title: 'Sign-in failed', message: 'Something went wrong on the way.' },
+      unreachable: { title: 'Sign-in failed', message: 'The server could not be reached.' },
+      timeout: { title: 'Sign-in failed', message: 'The server took too long to answer.' },
+      'not-allowed': { title: 'Sign-in not allowed', message: 'Ask your administrator for an invitation.' },
+      'rate-limited': { title: 'Too many attempts', message: 'Wait a few minutes.' },
+      'not-a-server': { title: 'Sign-in failed', message: 'No Carb Diary server answers at this address.' },
+      'wrong-address': {
+        title: 'Sign-in failed',
+        message: 'The server goes by another address. Use the one in your invitation.',
+      },
+    },
+  },
+  fr: {
+    tagline: 'Les glucides de chaque repas, pour toute la tablée.',
+    email: 'E-mail',
+    server: 'Serveur',
+    serverHint: 'L’adresse qui figure dans votre invitation.',
+    continue: 'Continuer',
+    deviceOnly: 'Utiliser sur cet appareil seul',
+    backToDeviceDiary: 'Revenir au journal de l’appareil',
+    signOutFirst: (email) =>
+      `Cet appareil est connecté au compte ${email}. Déconnectez-le d’abord dans les réglages.`,
+    fieldProblems: {
+      required: 'À remplir',
+      'invalid-email': 'Saisissez une adresse comme anna@exemple.fr',
+      'too-long': 'Cette adresse est trop longue',
+      'invalid-address': 'Saisissez une adresse comme journal.exemple.fr',
+      'insecure-address': 'Les données de santé exigent une adresse en https://',
+    },
+    notices: {
+      offline: { title: 'Pas de connexion', message: 'Il faut du réseau pour se connecter.' },
+      expired: {
+        title: 'Votre session a expiré',
+        message: 'Reconnectez-vous pour déverrouiller le journal. Rien n’est perdu.',
+      },
+      disabled: {
+        title: 'Compte désactivé',
+        message: 'Demandez à votre administrateur de le réactiver. Ce qui n’est pas envoyé reste ici.',
+      },
+      failed: { title: 'Échec de la connexion', message: 'Un problème est survenu en route.' },
+      unreachable: { title: 'Échec de la connexion', message: 'Le serveur est injoignable.' },
+      timeout: { title: 'Échec de la connexion', message: 'Le serveur a mis trop de temps à répondre.' },
+      'not-allowed': {
+        title: 'Connexion non autorisée',
+        message: 'Demandez une invitation à votre administrateur.',
+      },
+      'rate-limited': { title: 'Trop de tentatives', message: 'Patientez quelques minutes.' },
+      'not-a-server': {
+        title: 'Échec de la connexion',
+        message: 'Aucun serveur Carb Diary ne répond à cette adresse.',
+      },
+      'wrong-address': {
+        title: 'Échec de la connexion',
+        message: 'Le serveur a une autre adresse. Utilisez celle de votre invitation.',
+      },
+    },
+  },
+});

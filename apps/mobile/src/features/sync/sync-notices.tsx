@@ -1,0 +1,90 @@
+import { router } from 'expo-router';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import Download from 'lucide-react-native/icons/download';
+import Split from 'lucide-react-native/icons/split';
+import UserX from 'lucide-react-native/icons/user-x';
+import { useEffect, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { OnlyCopyReminder } from '@/features/session/device-diary/only-copy-reminder';
+import { closeDiaries } from '@/features/session/diaries';
+import { useSession } from '@/features/session/use-session';
+import { useStrings } from '@/i18n/strings';
+import { onUpdateReady, restartIfUpdated } from '@/platform/installation';
+import { Button } from '@/ui/button';
+import { Notice } from '@/ui/notice';
+import { ProgressBar } from '@/ui/progress-bar';
+import { syncStrings } from './strings';
+import { useSyncProblems } from './sync-queries';
+import { useDiaryComplete, useSyncState } from './use-sync-state';
+
+function FetchingNotice(): ReactNode {
+  const t = useStrings(syncStrings);
+  const progress = useSyncState('progress');
+  return (
+    <Notice glyph={CloudDownload} title={t.fetching} message={t.fetchingHelp}>
+      <View style={{ flex: 1 }}>
+        <ProgressBar label={t.fetching} share={progress} />
+      </View>
+    </Notice>
+  );
+}
+
+function UpdateNotice(): ReactNode {
+  const t = useStrings(syncStrings);
+  const required = useSyncState('status') === 'update-required';
+  const [ready, setReady] = useState(false);
+  useEffect(() => onUpdateReady(() => setReady(true)), []);
+  if (!required && !ready) return null;
+  return (
+    <Notice
+      kind={required ? 'caution' : 'info'}
+      glyph={Download}
+      title={required ? t.updateRequired : undefined}
+      message={required ? t.updateRequiredHelp : t.updateReady}
+    >
+      {ready && <Button compact label={t.update} onPress={() => restartIfUpdated(closeDiaries)} />}
+    </Notice>
+  );
+}
+
+function ProblemNotices(): ReactNode {
+  const t = useStrings(syncStrings);
+  const problems = useSyncProblems().data;
+  if (!problems) return null;
+  const { conflicts, refused } = problems;
+  const strandedMeals = problems.stranded.reduce((count, { meals }) => count + meals.length, 0);
+  const review = <Button compact label={t.review} onPress={() => router.push('/sync')} />;
+  return (
+    <>
+      {conflicts.length > 0 && (
+        <Notice kind="caution" glyph={Split} title={t.conflict} message={t.conflicts(conflicts.length)}>
+          {review}
+        </Notice>
+      )}
+      {refused.length > 0 && (
+        <Notice kind="error" glyph={CloudAlert} message={t.refused(refused.length)}>
+          {review}
+        </Notice>
+      )}
+      {strandedMeals > 0 && (
+        <Notice kind="caution" glyph={UserX} message={t.stranded(strandedMeals)}>
+          {review}
+        </Notice>
+      )}
+    </>
+  );
+}
+
+/** All that syncing has to tell the user, as siblings in the caller's column. Mostly it is nothing. */
+export function SyncNotices(): ReactNode {
+  const { account } = useSession();
+  const complete = useDiaryComplete();
+  return (
+    <>
+      {!complete && <FetchingNotice />}
+      {account ? <ProblemNotices /> : <OnlyCopyReminder />}
+      <UpdateNotice />
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import type { Conflict } from '@carb-diary/replica/conflicts';
+import type { RefusedChange, UnsentCount } from '@carb-diary/replica/outbox';
+import type { StrandedGroup } from '@carb-diary/replica/stranded-meals';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useConnection } from '@/features/session/use-session';
+
+// A device-only diary has an outbox that nothing reads, so these do not run for it.
+
+export interface SyncProblems {
+  conflicts: Conflict[];
+  refused: RefusedChange[];
+  stranded: StrandedGroup[];
+}
+
+/** What waits for the user to settle it. */
+export function useSyncProblems(): UseQueryResult<SyncProblems> {
+  const { replica, loop } = useConnection();
+  return useQuery({
+    queryKey: ['sync', 'problems'],
+    enabled: loop !== null,
+    queryFn: async () => ({
+      conflicts: await replica.conflicts.list(),
+      refused: await replica.outbox.refused(),
+      stranded: await replica.stranded.list(),
+    }),
+  });
+}
+
+export function useIsPending(id: string): boolean {
+  const { replica, loop } = useConnection();
+  const { data } = useQuery({
+    queryKey: ['sync', 'pending'],
+    enabled: loop !== null,
+    queryFn: async () => {
+      const kinds = ['meal', 'food', 'person'] as const;
+      return new Set((await Promise.all(kinds.map((kind) => replica.outbox.pendingIds(kind)))).flat());
+    },
+    select: (ids) => ids.has(id),
+  });
+  return data === true;
+}
+
+export interface Unsent extends UnsentCount {
+  /** A meal in progress is waiting too. Known only when nothing else is. */
+  draft: boolean;
+}
+
+export function useUnsent(): UseQueryResult<Unsent> {
+  const { replica, loop } = useConnection();
+  return useQuery({
+    queryKey: ['sync', 'unsent'],
+    enabled: loop !== null,
+    queryFn: async () => ({
+      ...(await replica.outbox.count()),
+      draft: (await replica.exchange.waiting()) === 'drafts',
+    }),
+  });
+}

@@ -1,0 +1,85 @@
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { gunzipSync, gzipSync } from 'node:zlib';
+import { ACCOUNT_PATHS } from '@carb-diary/core/account-api';
+import { sampleFood, sampleMeal, samplePerson } from '@carb-diary/core/samples';
+import { expect, it } from 'vitest';
+import { recordsOf, save, sync } from '../test/diary-client';
+import { startServer, startWithAdmin, temporaryFolder } from '../test/test-server';
+import { databasePath } from './database';
+import { backUpHome, restoreHome } from './home-backup';
+
+const serverInfo = { method: 'GET', path: ACCOUNT_PATHS.server } as const;
+
+async function backedUpServer() {
+  const server = await startWithAdmin();
+  const meals = Array.from({ length: 150 }, (_, index) =>
+    sampleMeal({ id: `meal-${index}`, note: 'Crêpe\u2028\n"' }),
+  );
+  await save(server.admin, samplePerson(), sampleFood({ scope: 'shared' }), ...meals);
+  const file = join(temporaryFolder(), 'diary.backup');
+  expect(await backUpHome(server.dataFolder, file)).toEqual({ accounts: 1, records: 152 });
+  return { ...server, file, records: await recordsOf(server.admin) };
+}
+
+it('brings a running server’s accounts, passwords, diaries and id back on another machine', async () => {
+  const { client, admin, file, records } = await backedUpServer();
+  const dataFolder = join(temporaryFolder(), 'new');
+  expect(await restoreHome(dataFolder, file)).toEqual({ accounts: 1, records: 152, replacedCopy: null });
+
+  const restored = await startServer({ dataFolder });
+  expect(restored.setUpLink).toBeNull();
+  expect(await restored.client.api(serverInfo)).toEqual(await client.api(serverInfo));
+  expect(await recordsOf(await restored.client.signIn(admin))).toEqual(records);
+});
+
+it('starts a new epoch under a running server, and keeps a copy of what it replaces', async () => {
+  const { admin, addMember, dataFolder, file, records } = await backedUpServer();
+  const newcomer = await addMember();
+  const { epoch } = (await save(admin, sampleMeal({ id: 'later' }))).body;
+  const { replacedCopy } = await restoreHome(dataFolder, file);
+
+  expect((await sync(admin, { epoch })).body.type).toBe('reset');
+  expect(await recordsOf(admin)).toEqual(records);
+  expect((await sync(newcomer)).status).toBe(401);
+
+  await restoreHome(dataFolder, replacedCopy!);
+  expect(await recordsOf(admin)).toHaveProperty('later');
+  expect((await sync(newcomer)).status).toBe(200);
+});
+
+it('changes nothing for a bad file', async () => {
+  const { admin, dataFolder, file, records } = await backedUpServer();
+  const { epoch } = (await sync(admin)).body;
+  const bytes = readFileSync(file);
+  const text = gunzipSync(bytes).toString();
+  const header = JSON.parse(text.split('\n')[0]!);
+  const withHeader = (fields: object) => gzipSync(`${JSON.stringify({ ...header, ...fields })}\n`);
+
+  for (const [content, message] of [
+    ['', /empty|damaged/],
+    ['day,carbs\n', /damaged/],
+    [bytes.subarray(0, -4), /damaged/],
+    [gzipSync(''), /is empty/],
+    [gzipSync('{"meals":[]}'), /not a backup/],
+    [gzipSync(text.replace('"totalCarbs":45', '"totalCarbs":-1')), /on line \d+/],
+    [withHeader({ version: 2 }), /newer/],
+    [withHeader({ accounts: [] }), /no account/],
+    [withHeader({ accounts: [header.accounts[0], header.accounts[0]] }), /UNIQUE/],
+  ] as const) {
+    writeFileSync(file, content);
+    await expect(restoreHome(dataFolder, file)).rejects.toThrow(message);
+  }
+  await expect(restoreHome(dataFolder, `${file}.missing`)).rejects.toThrow('ENOENT');
+  expect((await sync(admin, { epoch })).body.type).toBe('page');
+  expect(await recordsOf(admin)).toEqual(records);
+});
+
+it('neither backs up a mistyped folder nor writes over the database', async () => {
+  const folder = temporaryFolder();
+  await expect(backUpHome(join(folder, 'typo'), join(folder, 'file'))).rejects.toThrow(
+    'holds no server data',
+  );
+  expect(existsSync(join(folder, 'typo'))).toBe(false);
+  await expect(backUpHome(folder, databasePath(folder))).rejects.toThrow('the database itself');
+});

@@ -1,9 +1,11 @@
 import { Command } from 'commander';
 import { version } from '../package.json';
 import { registerBackup } from './commands/backup';
+import { registerImport } from './commands/import';
 import { registerLookup } from './commands/lookup';
 import { registerResetPassword } from './commands/reset-password';
 import { registerRestore } from './commands/restore';
+import { registerSearch } from './commands/search';
 import { registerServe } from './commands/serve';
 
 const program = new Command('carb-diary')
@@ -17,7 +19,9 @@ const COMMANDS: ((program: Command) => void)[] = [
   registerBackup,
   registerRestore,
   registerResetPassword,
+  registerSearch,
   registerLookup,
+  registerImport,
 ];
 for (const register of COMMANDS) register(program);
 

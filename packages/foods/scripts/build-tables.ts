@@ -1,17 +1,29 @@
-import { mkdirSync, renameSync, writeFileSync } from 'node:fs';
-import { packBuilder } from '../src/tables/pack';
+import { mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { readFoods } from '../src/import/read-foods';
+import { readSheets } from '../src/sheets/read-sheets';
+import { packBuilder, type Pack } from '../src/tables/pack';
 import type { BundledTables } from '../src/tables/tables';
 import { buildEverydayList, readEverydayEntries } from './everyday-list';
+import { buildGlossary } from './glossary';
 import { readUsda } from './usda';
 
+async function embeddedCiqual(file: string | undefined): Promise<Pack[]> {
+  if (!file) return [];
+  const found = await readFoods(await readSheets(readFileSync(file)));
+  if (found.kind !== 'ciqual')
+    throw new Error(`CARB_DIARY_CIQUAL names ${file}, which is not the Ciqual table.`);
+  return [found.pack];
+}
+
 const usda = readUsda();
+const entries = readEverydayEntries();
 const builder = packBuilder({ source: 'usda', edition: 'SR28', language: 'en', fibreInCarbs: true });
 for (const row of usda) builder.add(row);
 
 const tables: BundledTables = {
-  packs: [builder.finish()],
-  everyday: buildEverydayList(readEverydayEntries(), usda),
-  glossary: { en: {}, fr: {} },
+  packs: [builder.finish(), ...(await embeddedCiqual(process.env.CARB_DIARY_CIQUAL))],
+  everyday: buildEverydayList(entries, usda),
+  glossary: buildGlossary(entries),
 };
 
 const folder = new URL('../generated/', import.meta.url);

@@ -6,10 +6,6 @@ import { rowFigures, type FigureColumns } from './figures';
 import { FoodListError, RowError, type RowProblem } from './problems';
 import { takeRows, type Table } from './table-rows';
 
-/** Anses's French workbook of the 2025 edition, and the page that lists all its files. */
-export const CIQUAL_WORKBOOK_URL = 'https://entrepot.recherche.data.gouv.fr/api/access/datafile/666260';
-export const CIQUAL_PAGE_URL = 'https://zenodo.org/records/17550133';
-
 const CODE = /^alim code$/;
 const FRENCH_NAME = /^alim nom fr$/;
 const ENGLISH_NAME = /^alim nom eng?$/;
@@ -80,5 +76,6 @@ export async function readCiqual(
     problems,
     onProgress,
   );
+  if (firstRows.size === 0) throw new FoodListError('noRows');
   return { pack: builder.finish(), problems: problems.map((problem) => ({ ...problem, sheet: '' })) };
 }

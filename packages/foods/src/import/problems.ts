@@ -105,3 +105,8 @@ export function rowFaultText(fault: RowFault, language: Language): string {
     oneLine(String(values[key])),
   );
 }
+
+/** With the row's sheet and food, and without its number. */
+export function rowProblemText({ sheet, name, fault }: RowProblem, language: Language): string {
+  return [sheet, name, rowFaultText(fault, language)].filter(Boolean).join(' – ');
+}

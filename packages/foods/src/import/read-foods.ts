@@ -31,7 +31,6 @@ export async function readFoods(
     sheets.flatMap((sheet) => findTable(sheet, isHeader) ?? []);
 
   const [ciqual] = tablesWith(isCiqualHeader);
-  if (ciqual?.rows.length === 0) throw new FoodListError('noRows');
   if (ciqual) return { kind: 'ciqual', ...(await readCiqual(ciqual, onProgress)) };
 
   const found = tablesWith((cells) => hasName(cells) && hasCarbs(cells));

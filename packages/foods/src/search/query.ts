@@ -8,7 +8,7 @@ const MAX_WORDS = 32;
 
 /** Words that people add to a food's name and that seldom make it another food. */
 const FILLERS = new Set(
-  `the some my fresh plain organic homemade ripe regular normal classic natural original small medium large big
+  `some my fresh plain organic homemade ripe regular normal classic natural original small medium large big
    slice piece bowl glass cup mug plate portion serving can bottle pot handful
    bio nature maison frais fraiche mur classique petit grand gros grosse moyen moyenne
    tranche morceau bol verre tasse assiette part canette bouteille poignee`

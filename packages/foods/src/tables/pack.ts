@@ -176,3 +176,13 @@ export function packFood(pack: Pack, row: number, language: Language): Food {
     ...(density ? { density } : {}),
   };
 }
+
+/** Null for a stored pack that is damaged or of another format. It can always be installed again. */
+export function parsePack(json: string): Pack | null {
+  try {
+    const pack = JSON.parse(json) as Pack;
+    return pack.format === PACK_FORMAT ? pack : null;
+  } catch {
+    return null;
+  }
+}

@@ -1,0 +1,98 @@
+import { randomUUID } from 'node:crypto';
+import { readFile, stat } from 'node:fs/promises';
+import { flatFood, type FlatFood } from '@carb-diary/core/flat-food';
+import { Format } from '@carb-diary/core/format';
+import type { MealType } from '@carb-diary/core/meal';
+import { planImport } from '@carb-diary/foods/import/plan-import';
+import { FoodListError, rowProblemText, type RowProblem } from '@carb-diary/foods/import/problems';
+import { readFoods, type CiqualImport, type ListImport } from '@carb-diary/foods/import/read-foods';
+import { checkFileSize, readSheets } from '@carb-diary/foods/sheets/read-sheets';
+import { packFood } from '@carb-diary/foods/tables/pack';
+import { saveSharedFoods } from '@carb-diary/server/api/sync/shared-foods';
+import { openHomeDatabase } from '@carb-diary/server/home/database';
+import { fileTableStore } from '@carb-diary/server/home/file-table-store';
+import { sqliteRecordStore } from '@carb-diary/server/home/sqlite-record-store';
+import { printable } from '../printable';
+import { sharedFoodsIn } from '../shared-foods';
+import type { ImportOptions } from './import';
+
+interface Report {
+  foods: (FlatFood & { id?: string })[];
+  meals: { day: string; type: MealType; totalCarbs: number }[];
+  problems: { row: number; message: string }[];
+  summary: string;
+}
+
+function worded(problems: readonly RowProblem[], { lang }: ImportOptions): Report['problems'] {
+  return problems.map((problem) => ({ row: problem.row, message: rowProblemText(problem, lang) }));
+}
+
+async function importCiqual({ pack, problems }: CiqualImport, options: ImportOptions): Promise<Report> {
+  const installed = !options.dryRun && (await fileTableStore(options.data).write(pack));
+  const outcome = installed ? 'Installed.' : options.dryRun ? '' : 'It was already installed.';
+  return {
+    foods: pack.ids.map((id, row) => ({ id, ...flatFood(packFood(pack, row, pack.language)) })),
+    meals: [],
+    problems: worded(problems, options),
+    summary: `Anses's Ciqual table, with ${pack.ids.length} foods. ${outcome}`,
+  };
+}
+
+async function importList(list: ListImport, options: ImportOptions): Promise<Report> {
+  const { added, changed, unchanged } = planImport(
+    list.foods,
+    await sharedFoodsIn(options.data),
+    'shared',
+    randomUUID,
+  );
+  if (!options.dryRun && added.length + changed.length > 0) {
+    const database = openHomeDatabase(options.data);
+    await saveSharedFoods(sqliteRecordStore(database), [...added, ...changed]).finally(() =>
+      database.close(),
+    );
+  }
+  const per = list.basis === 'portion' ? 'portion' : `${list.basis.amount} ${list.basis.unit}`;
+  const fibre = list.fibreInCarbs ? 'included' : 'excluded';
+  const hint = list.fibreIsAssumed && !options.fibre ? ' (change it with --fibre)' : '';
+  return {
+    foods: list.foods.map(flatFood),
+    meals: [],
+    problems: worded(list.problems, options),
+    summary: `Shared foods: ${added.length} new, ${changed.length} changed, ${unchanged} unchanged. Figures were read per ${per}, with fibre ${fibre}${hint}.`,
+  };
+}
+
+async function importFoods(bytes: Uint8Array, options: ImportOptions): Promise<Report> {
+  const found = await readFoods(await readSheets(bytes), {
+    fibreInCarbs: options.fibre && options.fibre === 'included',
+    per: options.per === '100g' ? 'hundred' : options.per,
+  }).catch((error: unknown) => {
+    const unclear = error instanceof FoodListError && error.problem === 'unclearBasis';
+    throw unclear ? new Error(`${error.message} Add --per 100g or --per portion.`) : error;
+  });
+  return found.kind === 'ciqual' ? importCiqual(found, options) : importList(found, options);
+}
+
+function printReport({ foods, meals, problems, summary }: Report, options: ImportOptions): void {
+  const format = new Format(options.lang);
+  for (const food of options.dryRun ? foods : []) {
+    const per = food.perServing ? format.amount(1, 'serving') : format.amount(100, food.unit);
+    console.log(
+      `${format.carbs((food.perServing ?? food).carbs ?? 0).padStart(7)} / ${per}  ${printable(food.name)}`,
+    );
+  }
+  for (const { day, type, totalCarbs } of meals)
+    console.log(`${day}  ${type.padEnd(9)}  ${format.carbs(totalCarbs)}`);
+  for (const { row, message } of problems) console.log(`Row ${row}: ${printable(message)}`);
+  console.log(options.dryRun ? `${summary.trim()} Dry run: nothing was changed.` : summary);
+}
+
+export async function importFile(file: string, options: ImportOptions): Promise<void> {
+  checkFileSize((await stat(file)).size);
+  const bytes = await readFile(file);
+  const report = await importFoods(bytes, options);
+  const { foods, meals, problems } = report;
+  if (options.json) console.log(JSON.stringify({ foods, meals, problems }));
+  else printReport(report, options);
+  if (foods.length + meals.length === 0) throw new Error('No row could be taken. Nothing was changed.');
+}

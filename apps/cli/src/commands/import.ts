@@ -1,0 +1,33 @@
+import { Option, type Command } from 'commander';
+import { withCatalogOptions, type CatalogOptions } from '../food-options';
+
+export interface ImportOptions extends CatalogOptions {
+  dryRun?: boolean;
+  per?: '100g' | 'portion';
+  dateOrder?: 'day-first' | 'month-first';
+}
+
+export function registerImport(program: Command): void {
+  withCatalogOptions(
+    program.command('import'),
+    "whether the file's carbohydrate includes fibre, where it does not say",
+  )
+    .description("add Ciqual or a list of foods to a server's shared foods, or preview a diary")
+    .argument('<file>', 'a CSV file or an xlsx workbook')
+    .option('--dry-run', 'show what the file holds, and change nothing')
+    .addOption(
+      new Option('--per <amount>', "what a list's figures are for, where it does not say").choices([
+        '100g',
+        'portion',
+      ]),
+    )
+    .addOption(
+      new Option('--date-order <order>', "how a diary's dates are written").choices([
+        'day-first',
+        'month-first',
+      ]),
+    )
+    .action(async (file: string, options: ImportOptions) =>
+      (await import('./import-file')).importFile(file, options),
+    );
+}

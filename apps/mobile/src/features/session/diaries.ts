@@ -3,6 +3,7 @@ import type { SqlDriver } from '@carb-diary/replica/sql-driver';
 import { forgetDiary } from '@/data/diary-provider';
 import { deleteDatabase, openDatabase } from '@/platform/database';
 import { newId } from '@/platform/ids';
+import { clearOutgoingFiles } from '@/platform/save-file';
 
 // Each server and account has a database of its own, named by its diary key.
 
@@ -57,6 +58,7 @@ export function eraseDiary(diaryKey: string): Promise<void> {
     // A phone refuses to delete a file that is missing, as it is when an erasure is resumed.
     await (await openDatabase(diaryKey)).close();
     await deleteDatabase(diaryKey);
+    clearOutgoingFiles();
   });
 }
 
@@ -66,4 +68,5 @@ export async function keepOnlyUnsent(diaryKey: string): Promise<void> {
   await outbox.keepOnlyUnsent();
   await forgetDiary(diaryKey);
   await inTurn(() => close(diaryKey));
+  clearOutgoingFiles();
 }

@@ -42,7 +42,7 @@ const schema = object({
 });
 
 const styles = StyleSheet.create({
-  header: { minHeight: 60, justifyContent: 'space-between' },
+  header: { paddingVertical: space.sm, justifyContent: 'space-between' },
   language: { marginRight: -space.md },
   form: { marginBottom: -space.sm },
 });

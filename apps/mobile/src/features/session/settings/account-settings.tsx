@@ -1,0 +1,72 @@
+import CircleUser from 'lucide-react-native/icons/circle-user';
+import FolderInput from 'lucide-react-native/icons/folder-input';
+import LogIn from 'lucide-react-native/icons/log-in';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useDiary } from '@/data/diary-provider';
+import { useSyncSummary } from '@/features/sync/use-sync-summary';
+import { useStrings } from '@/i18n/strings';
+import { Group, ListRow, Section } from '@/ui/list';
+import { useDeviceMemory } from '../device-memory';
+import { saveSession, SIGNED_OUT } from '../session';
+import { useSession } from '../use-session';
+import { DeviceNameSheet } from './device-name-sheet';
+import { SignOutSheet } from './sign-out-sheet';
+import { accountSettingsStrings } from './strings';
+
+function SyncRow(): ReactNode {
+  const t = useStrings(accountSettingsStrings);
+  const { glyph, text } = useSyncSummary();
+  return (
+    <ListRow chevron glyph={glyph} title={t.sync} subtitle={text} onPress={() => router.push('/sync')} />
+  );
+}
+
+/** The account and this device, for Settings. `children` are more rows for a signed-in account. */
+export function AccountSettings({ children }: { children?: ReactNode }): ReactNode {
+  const t = useStrings(accountSettingsStrings);
+  const { account } = useSession();
+  const { device } = useDiary();
+  const hasDeviceDiary = useDeviceMemory((memory) => memory.hasDeviceDiary);
+  const [sheet, setSheet] = useState<'name' | 'sign-out' | null>(null);
+
+  if (!account) {
+    return (
+      <Section title={t.account} hint={t.deviceOnlyHelp}>
+        <Group>
+          <ListRow chevron glyph={LogIn} title={t.signIn} onPress={() => saveSession(SIGNED_OUT)} />
+        </Group>
+      </Section>
+    );
+  }
+  return (
+    <Section title={t.account}>
+      <Group>
+        <ListRow glyph={CircleUser} title={account.displayName} subtitle={account.email} />
+        <SyncRow />
+        <ListRow
+          chevron
+          glyph={Smartphone}
+          title={t.deviceName}
+          subtitle={device.name}
+          onPress={() => setSheet('name')}
+        />
+        {hasDeviceDiary && (
+          <ListRow
+            chevron
+            glyph={FolderInput}
+            title={t.moveDiary}
+            subtitle={t.moveDiaryHelp}
+            onPress={() => useDeviceMemory.setState({ moveDeclinedFor: null })}
+          />
+        )}
+        {children}
+        <ListRow glyph={LogOut} title={t.signOut} onPress={() => setSheet('sign-out')} />
+      </Group>
+      {sheet === 'name' && <DeviceNameSheet onClose={() => setSheet(null)} />}
+      {sheet === 'sign-out' && <SignOutSheet onClose={() => setSheet(null)} />}
+    </Section>
+  );
+}

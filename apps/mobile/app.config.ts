@@ -5,9 +5,14 @@ const config: ExpoConfig = {
   slug: 'carb-diary',
   scheme: 'carbdiary',
   version: '0.1.0',
+  icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   ios: { bundleIdentifier: 'app.carbdiary', supportsTablet: true },
-  android: { package: 'app.carbdiary', allowBackup: false },
+  android: {
+    package: 'app.carbdiary',
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#0B6B63' },
+  },
   web: { output: 'single' },
   plugins: [
     ['expo-router', { asyncRoutes: { web: 'production' }, sitemap: false }],

@@ -105,3 +105,8 @@ export function inConvention(draft: OpenDraft, fibreInCarbs: boolean): OpenDraft
   if (draft.editsVersion !== null || draft.fibreInCarbs === fibreInCarbs) return draft;
   return { ...draft, fibreInCarbs, items: draft.items.map((item) => recounted(item, fibreInCarbs)) };
 }
+
+/** The person's target for this meal. A hypo treatment has none. */
+export function draftTarget(draft: OpenDraft, { targets }: Person, now: Date): number | null {
+  return draft.hypo ? null : targets[draftType(draft, now)];
+}

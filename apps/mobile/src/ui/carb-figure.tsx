@@ -9,8 +9,8 @@ import { font, type Tone } from './theme';
 const SIZES = { small: 17, row: 24, large: 40, readout: 64 } as const;
 
 interface Props {
-  /** Undefined while loading, which shows a dash: never pass 0 for "not known yet". */
-  grams: number | undefined;
+  /** A dash stands for undefined (loading) and for null (nothing logged): neither is 0. */
+  grams: number | null | undefined;
   size?: keyof typeof SIZES;
   tone?: Tone;
   testID?: string;
@@ -32,12 +32,12 @@ export function CarbFigure({ grams, size = 'row', tone = 'text', testID }: Props
   return (
     <Text
       testID={testID}
-      tone={grams === undefined ? 'muted' : tone}
+      tone={typeof grams === 'number' ? tone : 'muted'}
       style={[styles.figure, figure]}
       maxFontSizeMultiplier={maxScale}
       accessibilityHint={grams === undefined ? t.loading : undefined}
     >
-      {grams === undefined ? '–' : format.carbFigure(grams)}
+      {typeof grams === 'number' ? format.carbFigure(grams) : '–'}
       <Text
         variant="strong"
         tone={tone === 'text' ? 'muted' : tone}

@@ -13,7 +13,7 @@ interface DiscardGuard {
 }
 
 /** Asks before a form with unsaved changes is left, by a button, a swipe or Android's back. */
-export function useDiscardGuard(dirty: boolean): DiscardGuard {
+export function useDiscardGuard(dirty: boolean, onDiscard?: () => void): DiscardGuard {
   const t = useStrings(commonStrings);
   const navigation = useNavigation();
   const [held, setHeld] = useState<NavigationAction | null>(null);
@@ -31,7 +31,10 @@ export function useDiscardGuard(dirty: boolean): DiscardGuard {
       title={t.discardTitle}
       confirmLabel={t.discard}
       cancelLabel={t.keepEditing}
-      onConfirm={() => leave(() => navigation.dispatch(held))}
+      onConfirm={() => {
+        onDiscard?.();
+        leave(() => navigation.dispatch(held));
+      }}
       onCancel={() => setHeld(null)}
     />
   );

@@ -25,10 +25,12 @@ interface Props {
   /** Keep these two stable, or every keystroke redraws the list twice. */
   onPick: (food: Food) => void;
   onCreate?: (name: string) => void;
+  /** More chips, after the filter and the sort. */
+  children?: ReactNode;
 }
 
 /** The search box, its filter and sort, and the results. It fills a `Screen` that does not scroll. */
-export function FoodPicker({ fibreInCarbs, habits, browse, onPick, onCreate }: Props): ReactNode {
+export function FoodPicker({ fibreInCarbs, habits, browse, onPick, onCreate, children }: Props): ReactNode {
   const t = useStrings(searchStrings);
   const { words } = useFormat();
   const [text, setText] = useState('');
@@ -71,6 +73,7 @@ export function FoodPicker({ fibreInCarbs, habits, browse, onPick, onCreate }: P
               selected={sort !== 'best'}
               onPress={() => setChoosing('sort')}
             />
+            {children}
           </ChipStrip>
           {/* Until the first letter's results are ready, not the whole table's. */}
           {(listing || query.text !== '') && (

@@ -8,6 +8,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { usePersons, useSelectedPerson, useSelectPerson } from '@/data/persons';
 import { navigationStrings } from '@/features/navigation/strings';
+import { SyncNotices } from '@/features/sync/sync-notices';
 import { useStrings } from '@/i18n/strings';
 import { Button, IconButton } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
@@ -49,6 +50,7 @@ export function PersonPickerScreen(): ReactNode {
     );
   return (
     <Screen header={header} footer={footer}>
+      <SyncNotices />
       {persons.length === 0 ? (
         <EmptyState glyph={Users} title={t.firstTitle} message={t.firstHelp} />
       ) : (

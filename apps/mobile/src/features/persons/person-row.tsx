@@ -2,6 +2,7 @@ import type { Person } from '@carb-diary/core/person';
 import type { ReactNode } from 'react';
 import { useToday } from '@/data/clock';
 import { useDayTotals } from '@/data/meal-queries';
+import { useDiaryComplete } from '@/features/sync/use-sync-state';
 import { useStrings } from '@/i18n/strings';
 import { Avatar } from '@/ui/avatar';
 import { CarbFigure } from '@/ui/carb-figure';
@@ -20,7 +21,8 @@ export function PersonRow({ person, onPress, accessory }: Props): ReactNode {
   const t = useStrings(personStrings);
   const today = useToday();
   const totals = useDayTotals(person.id, today, today);
-  const grams = totals.isSuccess ? (totals.data[0]?.carbs ?? 0) : undefined;
+  const complete = useDiaryComplete();
+  const grams = totals.isSuccess && complete ? (totals.data[0]?.carbs ?? 0) : undefined;
   return (
     <ListRow
       testID="person"

@@ -26,6 +26,8 @@ import type { AmountForm } from './use-amount-form';
 
 export interface AmountActions<Item> {
   onConfirm: (item: Item) => void;
+  /** Where confirming does more than add the item. */
+  confirmLabel?: string;
   /** A second way to confirm, such as adding and staying to pick another food. */
   alternative?: { label: string; onConfirm: (item: Item) => void };
   onRemove?: () => void;
@@ -148,7 +150,11 @@ export function AmountSheet<Item extends MealItem>(props: Props<Item>): ReactNod
             onPress={() => submit(alternative.onConfirm)}
           />
         )}
-        <Button label={props.isNew ? t.add : common.done} style={{ flexGrow: 1 }} onPress={() => submit()} />
+        <Button
+          label={props.confirmLabel ?? (props.isNew ? t.add : common.done)}
+          style={{ flexGrow: 1 }}
+          onPress={() => submit()}
+        />
       </Row>
     );
 

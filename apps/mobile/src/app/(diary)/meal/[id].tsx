@@ -1,0 +1,1 @@
+export { EditMealScreen as default } from '@/features/builder/edit-meal-screen';

@@ -1,0 +1,1 @@
+export { PickFoodScreen as default } from '@/features/builder/pick-food-screen';

@@ -1,0 +1,53 @@
+import { draftType, isEmptyDraft } from '@carb-diary/core/drafts';
+import type { MealItem } from '@carb-diary/core/meal';
+import { useIsFocused } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useNow } from '@/data/clock';
+import { useFormat } from '@/i18n/language';
+import { useStrings } from '@/i18n/strings';
+import { useBuilderState } from './builder-state';
+import { MealQuantitySheet } from './meal-quantity-sheet';
+import { builderStrings } from './strings';
+import type { DraftHandle } from './use-draft';
+
+interface Props {
+  handle: DraftHandle;
+  lineItems: readonly MealItem[];
+  onSave: (items: readonly MealItem[]) => void;
+}
+
+/** Asks for the amount of a food that was scanned, or chosen on another screen. */
+export function IncomingFood({ handle, lineItems, onSave }: Props): ReactNode {
+  const { draft, person, addItems } = handle;
+  const t = useStrings(builderStrings);
+  const format = useFormat();
+  const now = useNow();
+  const food = useBuilderState(({ incomingFood }) => incomingFood);
+  if (!useIsFocused() || !food) return null;
+
+  const close = (): void => useBuilderState.setState({ incomingFood: null });
+  // Only when the sheet shows all that would be saved: the food is the whole meal, and it is for now.
+  const wholeMeal = isEmptyDraft(draft) && draft.moment === null;
+  const saveAtOnce = {
+    label: t.addAndSave(format.mealTitle({ type: draftType(draft, now), hypo: draft.hypo }), person.name),
+    onConfirm: (item: MealItem) => {
+      close();
+      // Added first, so that a failed save leaves it in the builder.
+      if (addItems([item])) onSave([item]);
+    },
+  };
+  return (
+    <MealQuantitySheet
+      key={food.id}
+      handle={handle}
+      lineItems={lineItems}
+      food={food}
+      alternative={wholeMeal ? saveAtOnce : undefined}
+      onConfirm={(item) => {
+        close();
+        addItems([item]);
+      }}
+      onClose={close}
+    />
+  );
+}

@@ -1,0 +1,86 @@
+import { withShareEaten } from '@carb-diary/core/items';
+import { shareEaten } from '@carb-diary/core/quantity-form';
+import ChefHat from 'lucide-react-native/icons/chef-hat';
+import Share from 'lucide-react-native/icons/share';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { usePersons } from '@/data/persons';
+import { ShareChoice } from '@/features/quantity/leftover-fields';
+import { useRecipeActions } from '@/features/recipes/use-recipe-actions';
+import { useShareMeal } from '@/features/transfer/use-share-meal';
+import { useStrings } from '@/i18n/strings';
+import { Avatar } from '@/ui/avatar';
+import { HYPO_GLYPH } from '@/ui/food-glyphs';
+import { Column } from '@/ui/layout';
+import { Group, ListRow } from '@/ui/list';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import { builderStrings } from './strings';
+import type { DraftHandle } from './use-draft';
+import { useCopyMeal } from './use-meal-commands';
+
+interface Props {
+  handle: DraftHandle;
+  onCopied?: () => void;
+  /** Clears a new meal, or deletes a saved one. */
+  onDelete: () => void;
+  onClose: () => void;
+}
+
+/** What is done less often with a meal, kept off the builder. */
+export function MealMenu({ handle, onCopied, onDelete, onClose }: Props): ReactNode {
+  const { draft, person, saved, touched, change } = handle;
+  const t = useStrings(builderStrings);
+  const others = usePersons().filter(({ id }) => id !== person.id);
+  const recipes = useRecipeActions();
+  const copyMeal = useCopyMeal();
+  const shareMeal = useShareMeal();
+
+  const closing = (action: () => unknown) => () => {
+    onClose();
+    action();
+  };
+  const hasItems = draft.items.length > 0;
+  const shares = new Set(draft.items.map(shareEaten));
+  const foods = draft.items.filter((item) => item.kind === 'food');
+  const eat = (share: number): void => {
+    onClose();
+    change(({ items, fibreInCarbs }) => ({
+      items: items.map((item) => withShareEaten(item, share, fibreInCarbs)),
+    }));
+  };
+  return (
+    <Sheet title={t.more} onClose={onClose}>
+      {hasItems && (
+        <Column gap="xs">
+          <ShareChoice value={shares.size === 1 ? ([...shares][0] ?? null) : null} onChange={eat} />
+          <Text variant="caption" tone="muted">
+            {t.leftoversHelp}
+          </Text>
+        </Column>
+      )}
+      <Group>
+        {hasItems &&
+          others.map((other) => (
+            <ListRow
+              key={other.id}
+              leading={<Avatar person={other} />}
+              title={t.copyTo(other.name)}
+              onPress={closing(async () => (await copyMeal(draft, other)) && onCopied?.())}
+            />
+          ))}
+        {/* A recipe has no place for a bare figure, and leaving one out would undercount it. */}
+        {hasItems && foods.length === draft.items.length && (
+          <ListRow glyph={ChefHat} title={t.toRecipe} onPress={closing(() => recipes.fromItems(foods))} />
+        )}
+        {saved && !touched && <ListRow glyph={Share} title={t.share} onPress={() => shareMeal(saved)} />}
+        <ListRow
+          glyph={HYPO_GLYPH}
+          title={draft.hypo ? t.unmarkHypo : t.markHypo}
+          onPress={closing(() => change({ hypo: !draft.hypo }))}
+        />
+        <ListRow danger glyph={Trash} title={saved ? t.deleteMeal : t.clear} onPress={closing(onDelete)} />
+      </Group>
+    </Sheet>
+  );
+}

@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { usePerson } from '@/data/persons';
+import { Habits } from '@/features/habits/habits';
+import { HypoButton } from '@/features/hypo/hypo-button';
+import { TabScreen } from '@/features/navigation/tab-screen';
+import { WhenLoaded } from '@/ui/when-loaded';
+import { DraftNotices } from './draft-notices';
+import { useBuilder } from './use-builder';
+import { useDraft, type DraftHandle } from './use-draft';
+import { useDiscardDraft } from './use-meal-commands';
+
+function NewMeal({ handle }: { handle: DraftHandle }): ReactNode {
+  const discard = useDiscardDraft();
+  const { menu, content, footer } = useBuilder(handle, {
+    onSaved: () => router.navigate('/diary'),
+    onDelete: () => discard(handle.draft),
+  });
+  const actions = (
+    <>
+      <HypoButton handle={handle} />
+      {menu}
+    </>
+  );
+  return (
+    <TabScreen actions={actions} footer={footer}>
+      <DraftNotices handle={handle} />
+      {content}
+      <Habits handle={handle} />
+    </TabScreen>
+  );
+}
+
+/** The Meal tab: the selected person's new meal. */
+export function MealScreen(): ReactNode {
+  const person = usePerson();
+  const { query, handle } = useDraft(person, null);
+  if (handle) return <NewMeal key={person.id} handle={handle} />;
+  return (
+    <TabScreen>
+      <WhenLoaded query={query}>{() => null}</WhenLoaded>
+    </TabScreen>
+  );
+}

@@ -1,0 +1,128 @@
+import { totalCarbs } from '@carb-diary/core/carbs';
+import { draftTarget, draftType } from '@carb-diary/core/drafts';
+import { LIMITS } from '@carb-diary/core/limits';
+import type { MealItem } from '@carb-diary/core/meal';
+import { router } from 'expo-router';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { useNow } from '@/data/clock';
+import { showDiaryDay } from '@/features/diary/diary-day';
+import { MealLine } from '@/features/meal-line/meal-line';
+import { useMealLine } from '@/features/meal-line/use-meal-line';
+import { useFormat } from '@/i18n/language';
+import { useStrings } from '@/i18n/strings';
+import { Button, IconButton } from '@/ui/button';
+import { HYPO_GLYPH } from '@/ui/food-glyphs';
+import { Row } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { hideToast, showToast } from '@/ui/toast';
+import { IncomingFood } from './incoming-food';
+import { ItemList } from './item-list';
+import { MealMenu } from './meal-menu';
+import { MealReadout } from './meal-readout';
+import { MealTypeSelector } from './meal-type-selector';
+import { NoteField } from './note-field';
+import { SaveButton } from './save-button';
+import { builderStrings } from './strings';
+import { useDraftKeeper, useReportFailure, type DraftHandle } from './use-draft';
+
+interface Outcomes {
+  onSaved: () => void;
+  onCopied?: () => void;
+  onDelete: () => void;
+}
+
+interface BuilderParts {
+  menu: ReactNode;
+  content: ReactNode;
+  footer: ReactNode;
+}
+
+/** The builder, in the parts that the Meal tab and a saved meal's editor each put in their frame. */
+export function useBuilder(handle: DraftHandle, { onSaved, onCopied, onDelete }: Outcomes): BuilderParts {
+  const { draft, person, change } = handle;
+  const t = useStrings(builderStrings);
+  const format = useFormat();
+  const now = useNow();
+  const keeper = useDraftKeeper();
+  const report = useReportFailure();
+  const line = useMealLine(handle);
+  const [menuOpen, setMenuOpen] = useState(false);
+
+  const items = [...draft.items, ...line.items];
+  const total = line.reading ? undefined : totalCarbs(items);
+  const savable = items.length > 0 && !line.reading && !line.unsettled;
+
+  const save = async (toSave: readonly MealItem[]): Promise<void> => {
+    if (toSave.length > LIMITS.itemsPerMeal)
+      return showToast({ message: t.tooManyItems(LIMITS.itemsPerMeal) });
+    const meal = await report(keeper.save({ ...draft, items: [...toSave] }));
+    if (!meal) return;
+    Keyboard.dismiss();
+    // An undo that is still on offer belongs to the meal that has just been closed.
+    hideToast();
+    showDiaryDay(meal.day, meal.id);
+    onSaved();
+  };
+  const openMenu = (): void => {
+    // The menu acts on items, so the line's become items first.
+    if (line.reading || line.unsettled) return showToast({ message: t.settleFirst });
+    if (line.commit()) setMenuOpen(true);
+  };
+
+  const menu = (
+    <>
+      <IconButton label={t.more} glyph={Ellipsis} onPress={openMenu} />
+      {menuOpen && (
+        <MealMenu
+          handle={handle}
+          onCopied={onCopied}
+          onDelete={onDelete}
+          onClose={() => setMenuOpen(false)}
+        />
+      )}
+    </>
+  );
+  const content = (
+    <>
+      {draft.hypo ? (
+        <Notice glyph={HYPO_GLYPH} message={format.words.hypo}>
+          <Button compact kind="plain" label={t.unmarkHypo} onPress={() => change({ hypo: false })} />
+        </Notice>
+      ) : (
+        <MealTypeSelector value={draftType(draft, now)} onChange={(type) => change({ type })} />
+      )}
+      <MealReadout
+        handle={handle}
+        total={total}
+        incomplete={line.unsettled}
+        target={draftTarget(draft, person, now)}
+      />
+      <ItemList handle={handle} lineItems={line.items} />
+      {(items.length > 0 || draft.note !== null) && (
+        <NoteField key={draft.mealId} note={draft.note} onChange={(note) => change({ note })} />
+      )}
+      <IncomingFood handle={handle} lineItems={line.items} onSave={(only) => void save(only)} />
+    </>
+  );
+  const footer = (
+    <>
+      <MealLine handle={handle} line={line} />
+      <Row style={{ alignItems: 'stretch' }}>
+        <Button
+          compact
+          kind="secondary"
+          glyph={Plus}
+          label={t.addFoodShort}
+          aria-label={t.addFood}
+          style={{ borderRadius: 18, maxWidth: '45%' }}
+          onPress={() => router.navigate('/pick-food')}
+        />
+        <SaveButton person={person} total={savable ? total : undefined} onPress={() => void save(items)} />
+      </Row>
+    </>
+  );
+  return { menu, content, footer };
+}

@@ -1,0 +1,63 @@
+import type { Day } from '@carb-diary/core/days';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { BarChart } from 'react-native-gifted-charts';
+import { useTheme } from '@/ui/use-theme';
+
+export interface DayBar {
+  day: Day;
+  /** Null is a gap: nothing was logged. */
+  carbs: number | null;
+}
+
+/** gifted-charts keeps this much room above the tallest bar. */
+const HEADROOM = 10;
+const WIDEST_BAR = 26;
+
+/** One bar a day, in equal columns across the width. It is a picture: the caller gives its figures as text. */
+export function DayBars({
+  days,
+  selected,
+  height,
+}: {
+  days: readonly DayBar[];
+  selected?: Day;
+  height: number;
+}): ReactNode {
+  const { accent } = useTheme();
+  const [width, setWidth] = useState(0);
+  const column = width / days.length;
+  const barWidth = Math.min(WIDEST_BAR, column * 0.7);
+  const spacing = column - barWidth;
+  const data = days.map(({ day, carbs }) => ({
+    value: carbs ?? 0,
+    frontColor: !selected || day === selected ? accent : `${accent}66`,
+  }));
+  return (
+    <View
+      aria-hidden
+      style={{ height: height + HEADROOM + 1, overflow: 'hidden', pointerEvents: 'none' }}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
+      {width > 0 && (
+        <BarChart
+          data={data}
+          maxValue={Math.max(1, ...data.map(({ value }) => value))}
+          {...{ width, height, barWidth, spacing }}
+          initialSpacing={spacing / 2}
+          endSpacing={0}
+          barBorderTopLeftRadius={barWidth / 4}
+          barBorderTopRightRadius={barWidth / 4}
+          xAxisColor={`${accent}44`}
+          yAxisThickness={0}
+          yAxisLabelWidth={0}
+          yAxisExtraHeight={HEADROOM}
+          hideYAxisText
+          hideRules
+          disablePress
+          disableScroll
+        />
+      )}
+    </View>
+  );
+}

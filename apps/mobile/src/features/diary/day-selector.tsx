@@ -1,0 +1,49 @@
+import { addDays, type Day } from '@carb-diary/core/days';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState, type ReactNode } from 'react';
+import { useToday } from '@/data/clock';
+import { useStrings } from '@/i18n/strings';
+import { useDayName } from '@/i18n/use-day-name';
+import { Button, IconButton } from '@/ui/button';
+import { Row } from '@/ui/layout';
+import { CalendarSheet } from './calendar-sheet';
+import { showDiaryDay, useDiaryDay } from './diary-day';
+import { diaryStrings } from './strings';
+
+export function DaySelector({ personId, day }: { personId: string; day: Day }): ReactNode {
+  const t = useStrings(diaryStrings);
+  const name = useDayName()(day);
+  const today = useToday();
+  const [calendarOpen, setCalendarOpen] = useState(false);
+  // From the store, not the last render, so that every one of several quick taps counts.
+  const step = (days: number): void => showDiaryDay(addDays(useDiaryDay.getState().day ?? today, days));
+  const jump = (to: Day): void => {
+    setCalendarOpen(false);
+    showDiaryDay(to);
+  };
+  return (
+    <Row style={{ gap: 0, marginHorizontal: -14 }}>
+      <IconButton label={t.previousDay} glyph={ChevronLeft} onPress={() => step(-1)} />
+      <Button
+        compact
+        kind="plain"
+        glyph={CalendarDays}
+        label={name}
+        aria-label={`${name}, ${t.chooseDay}`}
+        style={{ flex: 1 }}
+        onPress={() => setCalendarOpen(true)}
+      />
+      <IconButton label={t.nextDay} glyph={ChevronRight} disabled={day > today} onPress={() => step(1)} />
+      {calendarOpen && (
+        <CalendarSheet
+          personId={personId}
+          selected={day}
+          onSelect={jump}
+          onClose={() => setCalendarOpen(false)}
+        />
+      )}
+    </Row>
+  );
+}

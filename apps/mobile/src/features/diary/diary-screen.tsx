@@ -1,0 +1,90 @@
+import { addDays, daysEnding } from '@carb-diary/core/days';
+import { sumTenths } from '@carb-diary/core/decimal';
+import type { Meal } from '@carb-diary/core/meal';
+import { router, useFocusEffect } from 'expo-router';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Search from 'lucide-react-native/icons/search';
+import { useCallback, type ReactNode } from 'react';
+import { useToday } from '@/data/clock';
+import { useDayTotals, useMeals } from '@/data/meal-queries';
+import { usePerson } from '@/data/persons';
+import { useMealWords } from '@/features/meal-parts/use-meal-words';
+import { TabScreen } from '@/features/navigation/tab-screen';
+import { SyncNotices } from '@/features/sync/sync-notices';
+import { SyncStatusLine } from '@/features/sync/sync-status-line';
+import { useDiaryComplete } from '@/features/sync/use-sync-state';
+import { useLiveSync } from '@/features/sync/use-live-sync';
+import { useFormat } from '@/i18n/language';
+import { useStrings } from '@/i18n/strings';
+import { IconButton } from '@/ui/button';
+import { Readout } from '@/ui/readout';
+import { WhenLoaded } from '@/ui/when-loaded';
+import { DayMeals } from './day-meals';
+import { DaySelector } from './day-selector';
+import { showDiaryDay, useDiaryDay } from './diary-day';
+import { chartEnd } from './month-grid';
+import { SavedBanner } from './saved-banner';
+import { diaryStrings } from './strings';
+import { WeekChart } from './week-chart';
+
+const carbsOf = (meals: readonly Meal[]): number => sumTenths(meals.map((meal) => meal.totalCarbs));
+
+export function DiaryScreen(): ReactNode {
+  const t = useStrings(diaryStrings);
+  const format = useFormat();
+  const words = useMealWords();
+  const person = usePerson();
+  const today = useToday();
+  const { day: chosenDay, savedMealId } = useDiaryDay();
+  const day = chosenDay ?? today;
+  const weekEnd = chartEnd(day, today);
+  const nearby = useMeals(person.id, addDays(day, -1), addDays(day, 1));
+  const week = useDayTotals(person.id, addDays(weekEnd, -6), weekEnd);
+  const complete = useDiaryComplete();
+  useLiveSync();
+  useFocusEffect(useCallback(() => () => useDiaryDay.setState({ savedMealId: null }), []));
+
+  const meals = nearby.isSuccess ? nearby.data.filter((meal) => meal.day === day) : [];
+  const total = nearby.isSuccess && complete ? carbsOf(meals) : undefined;
+  const hypoCarbs = carbsOf(meals.filter((meal) => meal.hypo));
+  const saved = meals.find(({ id }) => id === savedMealId);
+  const totals = week.isSuccess && complete ? week.data : undefined;
+  const bars = daysEnding(weekEnd, 7).map((date) => ({
+    day: date,
+    carbs: totals?.find((entry) => entry.day === date)?.carbs ?? null,
+  }));
+
+  const actions = (
+    <>
+      <IconButton label={t.search} glyph={Search} onPress={() => router.navigate('/diary-search')} />
+      <IconButton label={t.trends} glyph={ChartColumn} onPress={() => router.navigate('/trends')} />
+    </>
+  );
+  const captions =
+    total === undefined
+      ? [t.dayTotal]
+      : [t.dayTotal, words.exchanges(total, person), hypoCarbs > 0 && t.ofWhichHypo(format.carbs(hypoCarbs))];
+  return (
+    <TabScreen actions={actions}>
+      {saved && <SavedBanner meal={saved} name={person.name} />}
+      <SyncNotices />
+      <Readout
+        testID="day-total"
+        grams={total}
+        size={saved ? 'row' : 'readout'}
+        captions={captions}
+        header={<DaySelector personId={person.id} day={day} />}
+      >
+        <WeekChart days={bars} loading={!totals} selected={day} onSelect={showDiaryDay} />
+      </Readout>
+      <WhenLoaded query={nearby}>
+        {(data) =>
+          (complete || meals.length > 0) && (
+            <DayMeals person={person} meals={meals} nearby={data} isToday={day === today} />
+          )
+        }
+      </WhenLoaded>
+      <SyncStatusLine />
+    </TabScreen>
+  );
+}

@@ -1,0 +1,130 @@
+import type { Meal, MealItem } from '@carb-diary/core/meal';
+import type { Person } from '@carb-diary/core/person';
+import { router } from 'expo-router';
+import Repeat from 'lucide-react-native/icons/repeat';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useLogAgain } from '@/features/builder/use-meal-commands';
+import { returnToBuilder } from '@/features/builder/use-add-to-meal';
+import { useCatalog } from '@/features/catalog/use-catalog';
+import { useMealWords } from '@/features/meal-parts/use-meal-words';
+import { SyncMark } from '@/features/sync/sync-mark';
+import { useFormat } from '@/i18n/language';
+import { useStrings } from '@/i18n/strings';
+import { useDayName } from '@/i18n/use-day-name';
+import { Button } from '@/ui/button';
+import { CarbFigure } from '@/ui/carb-figure';
+import { mealGlyph } from '@/ui/food-glyphs';
+import { IconTile } from '@/ui/icon';
+import { Column, Row } from '@/ui/layout';
+import { Tag } from '@/ui/tag';
+import { Text } from '@/ui/text';
+import { radius, space } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+import { useTheme } from '@/ui/use-theme';
+import { diaryStrings } from './strings';
+
+interface Props {
+  meal: Meal;
+  person: Person;
+  /** Outside a day's list, the meal says its date. */
+  dated?: boolean;
+  /** Another device logged a like meal at about the same time. */
+  flagged?: boolean;
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: radius.group },
+  body: { padding: space.md, paddingBottom: 0, gap: space.sm },
+  item: { alignItems: 'flex-start', justifyContent: 'space-between', gap: space.md },
+  itemCarbs: { flexShrink: 0, fontVariant: ['tabular-nums'] },
+  foot: { paddingLeft: space.md, justifyContent: 'space-between' },
+});
+
+function ItemLine({ item }: { item: MealItem }): ReactNode {
+  const format = useFormat();
+  const eaten = useMealWords().eaten(item);
+  const amounts = [item.kind === 'food' && format.quantity(item), eaten].filter(Boolean);
+  return (
+    <Row style={styles.item}>
+      <Text variant="small">
+        {format.itemName(item)}
+        <Text variant="small" tone="muted">
+          {amounts.map((text) => ` · ${text}`).join('')}
+        </Text>
+      </Text>
+      <Text variant="label" style={styles.itemCarbs}>
+        {format.carbs(item.carbs)}
+      </Text>
+    </Row>
+  );
+}
+
+/** A saved meal, whole. A tap opens it in the builder. */
+export function MealCard({ meal, person, dated, flagged }: Props): ReactNode {
+  const t = useStrings(diaryStrings);
+  const format = useFormat();
+  const words = useMealWords();
+  const dayName = useDayName();
+  const { surface } = useTheme();
+  const catalog = useCatalog();
+  const repeat = useLogAgain();
+
+  const logAgain = async (): Promise<void> => {
+    if (catalog && (await repeat(person, meal, catalog))) returnToBuilder();
+  };
+  const about = [dated && dayName(meal.day), format.time(meal), meal.deviceName];
+  const remarks = [
+    words.leftovers(meal),
+    meal.fibreInCarbs !== person.fibreInCarbs && format.words.convention(meal.fibreInCarbs),
+    meal.note,
+  ];
+  const exchanges = words.exchanges(meal.totalCarbs, person);
+  return (
+    <View testID="meal" style={[styles.card, { backgroundColor: surface }]}>
+      <Touchable style={styles.body} onPress={() => router.navigate(`/meal/${meal.id}`)}>
+        <Row gap="md">
+          <IconTile glyph={mealGlyph(meal)} />
+          <Column grow>
+            <Text variant="strong">{format.mealTitle(meal)}</Text>
+            <Text variant="caption" tone="muted">
+              {about.filter(Boolean).join(' · ')}
+            </Text>
+          </Column>
+          <Column style={{ alignItems: 'flex-end' }}>
+            <CarbFigure testID="meal-carbs" grams={meal.totalCarbs} />
+            {exchanges && (
+              <Text variant="caption" tone="muted">
+                {exchanges}
+              </Text>
+            )}
+          </Column>
+        </Row>
+        <Column gap="xs">
+          {meal.items.map((item, index) => (
+            <ItemLine key={index} item={item} />
+          ))}
+          {remarks.filter(Boolean).map((remark, index) => (
+            <Text key={index} variant="small" tone="muted" numberOfLines={4}>
+              {remark}
+            </Text>
+          ))}
+        </Column>
+      </Touchable>
+      <Row style={styles.foot}>
+        <Row grow wrap gap="xs">
+          <SyncMark id={meal.id} />
+          {flagged && <Tag tone="caution" label={t.likeMeal} />}
+        </Row>
+        <Button
+          compact
+          kind="plain"
+          glyph={Repeat}
+          label={t.logAgain}
+          disabled={!catalog}
+          onPress={() => void logAgain()}
+        />
+      </Row>
+    </View>
+  );
+}

@@ -1,0 +1,138 @@
+import { totalCarbs } from '@carb-diary/core/carbs';
+import { draftType } from '@carb-diary/core/drafts';
+import type { Food } from '@carb-diary/core/food';
+import { distinctMeals, usualItems } from '@carb-diary/core/habits';
+import { foodItem, snapshotOf } from '@carb-diary/core/items';
+import { currentQuantity, logAgain } from '@carb-diary/core/log-again';
+import type { FoodItem, Meal, MealType } from '@carb-diary/core/meal';
+import type { Catalog } from '@carb-diary/foods/catalog';
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo, type ReactNode } from 'react';
+import { useNow } from '@/data/clock';
+import { useRecentMeals } from '@/data/meal-queries';
+import { useAddToMeal } from '@/features/builder/use-add-to-meal';
+import type { DraftHandle } from '@/features/builder/use-draft';
+import { useLogAgain } from '@/features/builder/use-meal-commands';
+import { useCatalog } from '@/features/catalog/use-catalog';
+import { useMealWords } from '@/features/meal-parts/use-meal-words';
+import { useFormat } from '@/i18n/language';
+import { useStrings } from '@/i18n/strings';
+import { useDayName } from '@/i18n/use-day-name';
+import { IconTile } from '@/ui/icon';
+import { Group, ListRow, Section } from '@/ui/list';
+import { PinButton } from './pin-button';
+import { habitStrings } from './strings';
+
+const USUAL_FOODS = 6;
+const RECENT_MEALS = 3;
+
+/** `last` is absent for a pinned food that has no amount to repeat. */
+interface Offer {
+  food: Food;
+  last?: FoodItem;
+  pinnedId?: string;
+}
+
+/** Pinned foods, then usual ones, as they stand today and each once. */
+function offersOf(
+  meals: readonly Meal[],
+  type: MealType,
+  pinnedIds: readonly string[],
+  catalog: Catalog,
+): Offer[] {
+  const offers = new Map<string, Offer>();
+  for (const pinnedId of pinnedIds) {
+    const food = catalog.get(pinnedId);
+    if (food) offers.set(food.id, { food, pinnedId });
+  }
+  const limit = offers.size + USUAL_FOODS;
+  for (const last of usualItems(meals, type)) {
+    const food = catalog.get(last.foodId);
+    if (!food || !currentQuantity(last, food)) continue;
+    if (offers.has(food.id) || offers.size < limit)
+      offers.set(food.id, { food, last, ...offers.get(food.id) });
+  }
+  return [...offers.values()];
+}
+
+/** Offers are quieter than items, and lead with a plus, so that neither is taken for the other. */
+const ADD = <IconTile glyph={Plus} tone="muted" size={32} />;
+
+function Offers({
+  handle: { draft, person },
+  meals,
+}: {
+  handle: DraftHandle;
+  meals: readonly Meal[];
+}): ReactNode {
+  const t = useStrings(habitStrings);
+  const format = useFormat();
+  const words = useMealWords();
+  const dayName = useDayName();
+  const catalog = useCatalog();
+  const addToMeal = useAddToMeal();
+  const repeat = useLogAgain();
+  const type = draftType(draft, useNow());
+  const offers = useMemo(
+    () => (catalog ? offersOf(meals, type, person.pinnedFoodIds, catalog) : []),
+    [meals, type, person.pinnedFoodIds, catalog],
+  );
+  const recent = useMemo(
+    () => distinctMeals(meals.filter((meal) => meal.type === type && !meal.hypo)).slice(0, RECENT_MEALS),
+    [meals, type],
+  );
+  if (!catalog) return null;
+
+  const foodRow = ({ food, last, pinnedId }: Offer): ReactNode => {
+    const quantity = last && currentQuantity(last, food);
+    const item = quantity && foodItem(food.id, snapshotOf(food), quantity, draft.fibreInCarbs);
+    return (
+      <ListRow
+        key={food.id}
+        leading={ADD}
+        title={food.name}
+        subtitle={item ? t.offer(format.quantity(item), format.carbs(item.carbs)) : t.chooseAmount}
+        accessory={<PinButton person={person} food={food} pinnedId={pinnedId} />}
+        onPress={() =>
+          last ? void repeat(person, { items: [last], hypo: false }, catalog) : addToMeal(food)
+        }
+      />
+    );
+  };
+  const mealRow = (meal: Meal): ReactNode => {
+    const { items } = logAgain(meal.items, catalog.get, draft.fibreInCarbs, () => meal.id);
+    return (
+      <ListRow
+        key={meal.id}
+        leading={ADD}
+        title={words.contents({ items })}
+        subtitle={t.offer(dayName(meal.day), format.carbs(totalCarbs(items)))}
+        onPress={() => void repeat(person, meal, catalog)}
+      />
+    );
+  };
+  // A food in the meal is no longer offered, so it cannot be added twice by mistake.
+  const inMeal = new Set(draft.items.map((item) => item.kind === 'food' && item.foodId));
+  const open = offers.filter(({ food }) => !inMeal.has(food.id));
+  return (
+    <>
+      {open.length > 0 && (
+        <Section title={t.usual}>
+          <Group testID="usual-foods">{open.map(foodRow)}</Group>
+        </Section>
+      )}
+      {recent.length > 0 && draft.items.length === 0 && (
+        <Section title={t.recent}>
+          <Group testID="recent-meals">{recent.map(mealRow)}</Group>
+        </Section>
+      )}
+    </>
+  );
+}
+
+/** This person's usual foods and recent meals for this meal, one tap each. */
+export function Habits({ handle }: { handle: DraftHandle }): ReactNode {
+  const { data: meals } = useRecentMeals(handle.person.id);
+  const any = meals && (meals.length > 0 || handle.person.pinnedFoodIds.length > 0);
+  return any && !handle.draft.hypo && <Offers handle={handle} meals={meals} />;
+}

@@ -1,0 +1,40 @@
+import type { Food } from '@carb-diary/core/food';
+import { LIMITS } from '@carb-diary/core/limits';
+import type { Person } from '@carb-diary/core/person';
+import Pin from 'lucide-react-native/icons/pin';
+import type { ReactNode } from 'react';
+import { useWrite } from '@/data/use-write';
+import { useStrings } from '@/i18n/strings';
+import { IconButton } from '@/ui/button';
+import { showToast } from '@/ui/toast';
+import { habitStrings } from './strings';
+
+/** Keeps a food among the person's usual ones, however seldom it is eaten. */
+export function PinButton({
+  person,
+  food,
+  pinnedId = food.id,
+}: {
+  person: Person;
+  food: Food;
+  pinnedId?: string;
+}): ReactNode {
+  const t = useStrings(habitStrings);
+  const write = useWrite();
+  const pinned = person.pinnedFoodIds.includes(pinnedId);
+  const toggle = (): void => {
+    const pinnedFoodIds = pinned
+      ? person.pinnedFoodIds.filter((id) => id !== pinnedId)
+      : [...person.pinnedFoodIds, pinnedId];
+    if (pinnedFoodIds.length > LIMITS.pinnedFoods) showToast({ message: t.tooManyPins(LIMITS.pinnedFoods) });
+    else void write([{ put: { ...person, pinnedFoodIds } }]);
+  };
+  return (
+    <IconButton
+      kind={pinned ? 'secondary' : undefined}
+      glyph={Pin}
+      label={pinned ? t.unpin(food.name) : t.pin(food.name)}
+      onPress={toggle}
+    />
+  );
+}

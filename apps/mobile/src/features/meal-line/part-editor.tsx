@@ -1,0 +1,90 @@
+import { directItem, foodItem, snapshotOf } from '@carb-diary/core/items';
+import type { MealItem } from '@carb-diary/core/meal';
+import type { LineMatch } from '@carb-diary/foods/meal-line/line-part';
+import { useState, type ReactNode } from 'react';
+import { MealQuantitySheet } from '@/features/builder/meal-quantity-sheet';
+import type { DraftHandle } from '@/features/builder/use-draft';
+import { FoodRow } from '@/features/food-search/food-row';
+import { ItemRow } from '@/features/meal-parts/item-row';
+import { DirectSheet } from '@/features/quantity/direct-sheet';
+import { useStrings } from '@/i18n/strings';
+import { Button } from '@/ui/button';
+import { Row } from '@/ui/layout';
+import { Group } from '@/ui/list';
+import { Sheet } from '@/ui/sheet';
+import { itemOfMatch, type LineEntry } from './line-entries';
+import { lineStrings } from './strings';
+import type { MealLineState } from './use-meal-line';
+
+interface Props {
+  entry: LineEntry;
+  line: MealLineState;
+  handle: DraftHandle;
+  onClose: () => void;
+}
+
+/** Settles one part of the line: another food in one tap, or its amount. */
+export function PartEditor({ entry, line, handle, onClose }: Props): ReactNode {
+  const { part, problem } = entry;
+  const { fibreInCarbs } = handle.draft;
+  const t = useStrings(lineStrings);
+  const read = part.status === 'food' ? part : null;
+  const matches = part.status === 'direct' ? [] : [...(read ? [read] : []), ...part.others];
+  const [weighing, setWeighing] = useState<LineMatch | null>(problem === 'secondLook' ? read : null);
+
+  const settle = (item: MealItem | null): void => {
+    onClose();
+    line.settle(part, item);
+  };
+  const actions = { onConfirm: settle, onRemove: () => settle(null), onClose };
+  if (part.status === 'direct')
+    return <DirectSheet proposal={directItem('typed', part.grams, part.name)} {...actions} />;
+  if (weighing) {
+    return (
+      <MealQuantitySheet
+        handle={handle}
+        lineItems={line.items.filter((item) => item !== entry.item)}
+        food={weighing.food}
+        quantity={weighing.quantity}
+        {...actions}
+      />
+    );
+  }
+
+  const choose = (match: LineMatch): void => {
+    const item = itemOfMatch(match, line.counting);
+    if (item) settle(item);
+    else setWeighing(match);
+  };
+  const matchRow = (match: LineMatch): ReactNode => {
+    const { food, quantity } = match;
+    const row = { fibreInCarbs, onPress: () => choose(match) };
+    return quantity ? (
+      <ItemRow key={food.id} item={foodItem(food.id, snapshotOf(food), quantity, fibreInCarbs)} {...row} />
+    ) : (
+      <FoodRow key={food.id} food={food} {...row} />
+    );
+  };
+  const footer = (
+    <Row>
+      <Button kind="danger" label={t.removePart} style={{ flexGrow: 1 }} onPress={() => settle(null)} />
+      {read && (
+        <Button
+          label={t.changeAmount}
+          style={{ flexGrow: 2, flexShrink: 1 }}
+          onPress={() => setWeighing(read)}
+        />
+      )}
+    </Row>
+  );
+  return (
+    <Sheet
+      title={t.quoted(part.text)}
+      subtitle={matches.length > 0 ? t.which : t.noneHelp}
+      footer={footer}
+      onClose={onClose}
+    >
+      {matches.length > 0 && <Group>{matches.map(matchRow)}</Group>}
+    </Sheet>
+  );
+}

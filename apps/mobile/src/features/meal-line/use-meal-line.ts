@@ -1,0 +1,68 @@
+import { LIMITS } from '@carb-diary/core/limits';
+import type { MealItem } from '@carb-diary/core/meal';
+import { lineWithout, type LinePart } from '@carb-diary/foods/meal-line/line-part';
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useRecentMeals } from '@/data/meal-queries';
+import { useHabits } from '@/data/use-habits';
+import type { DraftHandle } from '@/features/builder/use-draft';
+import { useCatalog } from '@/features/catalog/use-catalog';
+import { useLanguage } from '@/i18n/language';
+import { newId } from '@/platform/ids';
+import { entryOf, type Counting, type LineEntry } from './line-entries';
+
+export interface MealLineState {
+  entries: LineEntry[];
+  /** The settled parts. They count in the total, and saving takes them as they are. */
+  items: MealItem[];
+  unsettled: boolean;
+  /** There is text, and the foods to read it by are still loading. */
+  reading: boolean;
+  counting: Counting;
+  /** Moves the settled parts into the meal's items. False when they do not fit. */
+  commit: () => boolean;
+  /** Takes a part out of the line, and puts the item, if any, in its place in the meal. */
+  settle: (part: LinePart, item: MealItem | null) => void;
+}
+
+export function useMealLine({ draft, person, addItems }: DraftHandle): MealLineState {
+  const { line, fibreInCarbs } = draft;
+  const language = useLanguage();
+  const catalog = useCatalog();
+  const habits = useHabits(person.id);
+  const { data: recentMeals } = useRecentMeals(person.id);
+  const { data: read } = useQuery({
+    queryKey: ['meal-line-reader'],
+    queryFn: async () => (await import('@carb-diary/foods/meal-line/read-line')).readMealLine,
+    retry: true,
+  });
+  const counting = useMemo(
+    () => ({ fibreInCarbs, recentMeals: recentMeals ?? [], newId }),
+    [fibreInCarbs, recentMeals],
+  );
+  const ready = read && catalog && recentMeals;
+  const entries = useMemo(
+    () => (ready ? read(line, { catalog, language, habits }).map((part) => entryOf(part, counting)) : []),
+    [ready, read, line, catalog, language, habits, counting],
+  );
+
+  const settled = entries.filter((entry) => entry.item !== undefined);
+  const items = settled.map(({ item }) => item);
+  return {
+    entries,
+    items,
+    counting,
+    // A line that fills the field may have been cut in the middle of a number.
+    unsettled: settled.length < entries.length || line.length >= LIMITS.mealLine,
+    reading: !ready && line.trim() !== '',
+    commit: () =>
+      items.length === 0 ||
+      addItems(items, {
+        line: lineWithout(
+          line,
+          settled.map(({ part }) => part),
+        ),
+      }),
+    settle: (part, item) => void addItems(item ? [item] : [], { line: lineWithout(line, [part]) }),
+  };
+}

@@ -1,0 +1,110 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+// Steps that a user takes, in English. Screens that are covered stay in the page, hidden.
+
+export const button = (within: Page | Locator, name: string | RegExp) =>
+  within.getByRole('button', { name, exact: true });
+
+export const field = (within: Page | Locator, name: string) =>
+  within.getByRole('textbox', { name, exact: true });
+
+export const option = (within: Page | Locator, name: string | RegExp) =>
+  within.getByRole('radio', { name, exact: true });
+
+export const sheet = (page: Page) => page.getByRole('dialog');
+
+/** What has this test id on the screen that is showing. */
+export const shown = (page: Page, testId: string) =>
+  page.getByTestId(testId).and(page.locator(':visible:not([aria-hidden="true"] *)'));
+
+export async function openTab(page: Page, name: string) {
+  await page.getByRole('tab', { name }).click();
+}
+
+interface PersonOptions {
+  targets?: Record<string, string>;
+  /** The labels of options to choose, such as "Fibre included" or "10 g". */
+  choose?: string[];
+}
+
+/** From the person picker, and back to it. */
+export async function addPerson(page: Page, name: string, { targets = {}, choose = [] }: PersonOptions = {}) {
+  await button(page, 'Add a person').click();
+  await field(page, 'Name').fill(name);
+  for (const [meal, grams] of Object.entries(targets)) await field(page, meal).fill(grams);
+  for (const label of choose) await option(page, label).click();
+  await button(page, 'Save').click();
+  await expect(shown(page, 'person').filter({ hasText: name })).toBeVisible();
+}
+
+/** From the person picker to the person's Meal tab. */
+export async function choosePerson(page: Page, name: string) {
+  await shown(page, 'person').filter({ hasText: name }).getByRole('button').first().click();
+  await expect(button(page, `${name}, switch person`)).toBeVisible();
+}
+
+/** From the person picker to a new person's Meal tab. */
+export async function startWithPerson(page: Page, name = 'Léa', options: PersonOptions = {}) {
+  await addPerson(page, name, options);
+  await choosePerson(page, name);
+}
+
+export async function switchPerson(page: Page, name: string) {
+  await button(page, /, switch person$/).click();
+  await choosePerson(page, name);
+}
+
+/** In the quantity editor. */
+export async function enterAmount(page: Page, amount: string, measure?: string | RegExp) {
+  if (measure) await option(sheet(page), measure).click();
+  await field(sheet(page), 'Amount').fill(amount);
+}
+
+/** From the builder to the quantity editor, through search. */
+export async function pickFood(page: Page, name: string) {
+  await button(page, 'Add food').click();
+  await page.getByRole('searchbox').fill(name);
+  await shown(page, 'food').getByText(name, { exact: true }).click();
+}
+
+/** From the builder, and back to it. */
+export async function addFood(page: Page, name: string, amount: string, measure?: string | RegExp) {
+  await pickFood(page, name);
+  await enterAmount(page, amount, measure);
+  await button(sheet(page), 'Add').click();
+  await expect(shown(page, 'item').filter({ hasText: name }).last()).toBeVisible();
+}
+
+export async function typeLine(page: Page, line: string) {
+  await field(page, 'Type a meal').fill(line);
+}
+
+/** From the builder to the diary. */
+export async function saveMeal(page: Page) {
+  await button(page, /^Save to diary/).click();
+  await expect(shown(page, 'saved')).toBeVisible();
+}
+
+/** From any tab to the diary. The line is read as the meal line reads it: "45 g carbs". */
+export async function logMeal(page: Page, line: string, type?: string) {
+  await openTab(page, 'Meal');
+  if (type) await option(page, type).click();
+  await typeLine(page, line);
+  await saveMeal(page);
+}
+
+/** From the diary to the builder, on the meal whose card has this text. */
+export async function openMeal(page: Page, text: string | RegExp) {
+  await shown(page, 'meal').filter({ hasText: text }).getByRole('button').first().click();
+  await expect(shown(page, 'meal-total')).toBeVisible();
+}
+
+/** In the builder. The item is the one whose row has this text. */
+export async function openItem(page: Page, text: string) {
+  await shown(page, 'item').filter({ hasText: text }).click();
+}
+
+export async function chooseFromMealMenu(page: Page, action: string) {
+  await button(page, 'More for this meal').click();
+  await sheet(page).getByText(action, { exact: true }).click();
+}

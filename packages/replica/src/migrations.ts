@@ -33,6 +33,7 @@ const MIGRATIONS = [
      base TEXT NOT NULL
    );
    CREATE INDEX outbox_order ON outbox (kind = 'person', turn) WHERE refusal IS NULL;
+   CREATE INDEX refusals ON outbox (turn) WHERE refusal IS NOT NULL;
 
    CREATE TABLE stranded_meals (id TEXT PRIMARY KEY, person_name TEXT, body TEXT NOT NULL);
 

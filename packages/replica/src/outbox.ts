@@ -1,8 +1,8 @@
 import type { Meal } from '@carb-diary/core/meal';
 import type { DiaryRecord, RecordKind } from '@carb-diary/core/record';
-import { currentRecord, entryKey, type EntryName } from '@carb-diary/core/sync/entry';
+import { currentRecord, entryKey, possibleNames, type EntryName } from '@carb-diary/core/sync/entry';
 import type { Refusal } from '@carb-diary/core/sync/messages';
-import type { Database } from './database';
+import { IN_LIST, type Database } from './database';
 import { strandMeals } from './erase-person';
 import { forgetCursors } from './exchange';
 import { applyWrites, type Author } from './local-writes';
@@ -24,8 +24,8 @@ export interface RefusedChange extends EntryName {
 
 /** What the server does not have yet. It changes under the topic `sync`. */
 export interface Outbox {
-  /** The records to mark as pending, refused ones included. */
-  pendingIds(kind: RecordKind): Promise<string[]>;
+  /** The records to mark as pending, refused ones included. After an import they are many: name those on screen. */
+  pendingIds(kind: RecordKind, among?: readonly string[]): Promise<string[]>;
   count(): Promise<UnsentCount>;
   /** For an export before signing out: unsent persons, foods and meals, stranded ones included. */
   records(): Promise<DiaryRecord[]>;
@@ -40,9 +40,11 @@ export interface Outbox {
 
 export function openOutbox(database: Database, author: Author): Outbox {
   return {
-    pendingIds: (kind) =>
+    pendingIds: (kind, among) =>
       database.read(async (sql) => {
-        const rows = await sql.all<{ id: string }>('SELECT id FROM outbox WHERE kind = ?', [kind]);
+        const keys = among?.flatMap((id) => possibleNames(kind, id)).map(entryKey);
+        const [where, value] = keys ? [`key ${IN_LIST}`, JSON.stringify(keys)] : ['kind = ?', kind];
+        const rows = await sql.all<{ id: string }>(`SELECT id FROM outbox WHERE ${where}`, [value]);
         return rows.map(({ id }) => id);
       }),
 

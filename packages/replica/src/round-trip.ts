@@ -1,5 +1,6 @@
 import { apiErrorCode } from '@carb-diary/core/api-errors';
 import type { ApiTransport } from '@carb-diary/core/api-transport';
+import { LIMITS } from '@carb-diary/core/limits';
 import { RECORD_FORMAT } from '@carb-diary/core/record';
 import { SYNC_PATH, type SyncReply, type SyncRequest } from '@carb-diary/core/sync/messages';
 import type { Exchange, Position } from './exchange';
@@ -40,5 +41,6 @@ export async function roundTrip(
     return setbackOf(answer.body);
   }
   const position = await exchange.apply(batch, reply);
-  return { position, more: reply.type === 'reset' || reply.more || !position.complete };
+  const wasFull = changes.length === LIMITS.requestRecords;
+  return { position, more: wasFull || reply.type === 'reset' || reply.more || !position.complete };
 }

@@ -82,8 +82,10 @@ class Loop implements SyncLoop {
     this.options = { ...options, pollMs, random, setTimer };
     this.exchange = options.replica.exchange;
     this.current = { status: 'idle', ...shown(position) };
-    // Whoever reads or writes next meets the same storage failure, and shows it.
-    this.unsubscribe = options.replica.subscribe(() => void this.onCommit().catch(() => undefined));
+    this.unsubscribe = options.replica.subscribe((topics) => {
+      // Typing in a draft must not hurry a retry.
+      if (topics.has('sync') || !this.cancelWait) void this.checkOutbox();
+    });
   }
 
   state = (): SyncState => this.current;
@@ -137,19 +139,25 @@ class Loop implements SyncLoop {
     this.cancelWait = this.options.setTimer(() => {
       this.cancelWait = null;
       if (isWanted()) void this.syncNow();
-      else void this.onCommit().catch(() => undefined);
+      else void this.checkOutbox();
     }, ms);
   }
 
-  private async onCommit(): Promise<void> {
+  private async checkOutbox(): Promise<void> {
     if (this.running || this.stopped) return;
-    const waiting = await this.exchange.waiting();
-    if (this.running) return;
-    if (this.isHalted()) {
-      const { complete, progress } = shown(await this.exchange.position());
-      this.update({ complete, progress });
-    } else if (waiting === 'changes') void this.syncNow();
-    else if (waiting === 'drafts' && !this.cancelWait) this.wait(DRAFT_DELAY_MS);
+    try {
+      if (this.isHalted()) {
+        const { complete, progress } = shown(await this.exchange.position());
+        return this.update({ complete, progress });
+      }
+      const waiting = await this.exchange.waiting();
+      if (this.running || this.isHalted()) return;
+      if (waiting === 'changes') void this.syncNow();
+      else if (waiting === 'drafts' && !this.cancelWait) this.wait(DRAFT_DELAY_MS);
+    } catch {
+      // An attempt meets the same storage failure, shows it and retries.
+      if (!this.isHalted() && !this.cancelWait) this.wait(FIRST_RETRY_MS);
+    }
   }
 
   private readonly send: ApiTransport = (request) =>
@@ -193,7 +201,7 @@ class Loop implements SyncLoop {
       this.wait(ceiling * (0.5 + this.options.random() / 2));
     } else {
       if (this.watchers > 0) this.wait(this.options.pollMs, () => this.watchers > 0);
-      await this.onCommit().catch(() => undefined);
+      await this.checkOutbox();
     }
     return this.current;
   }

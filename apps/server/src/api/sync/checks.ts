@@ -87,7 +87,7 @@ function versionRefusal(entry: Entry, version: Version): ChangeRefusal | null {
   const { record } = version;
   if (!hasSeen(entry, version)) return invalid('seen', 'covers');
   if (!record) return null;
-  if (record.format > RECORD_FORMAT) return { reason: 'serverTooOld' };
+  if (isCount(record.format) && record.format > RECORD_FORMAT) return { reason: 'serverTooOld' };
   if (jsonBytes(record) > SYNC_LIMITS.recordBytes) return { reason: 'tooLarge' };
   const problem = recordProblem(record);
   if (problem) return invalid(problem.path, problem.rule);

@@ -16,7 +16,7 @@ import { SHARED_OWNER, type Head, type RecordStore } from './record-store';
 /** Until the first restore. */
 const FIRST_EPOCH = 'first';
 /** Keeps a request well inside a cloud Function's 30 s. */
-const ERASE_STEPS = 5;
+const ERASE_STEPS = 3;
 
 /** A device cannot be ahead of the store, unless the store was put back to an older copy by hand. */
 function isAhead({ done, pass }: Cursor, head: Head): boolean {

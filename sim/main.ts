@@ -1,0 +1,32 @@
+import { parseArgs } from 'node:util';
+import { FAULTS } from './audit';
+import { simulate } from './simulate';
+
+const { values } = parseArgs({
+  options: {
+    seed: { type: 'string', default: '1' },
+    runs: { type: 'string', default: '100' },
+    'break-outbox': { type: 'boolean', default: false },
+  },
+});
+const [seed, runs] = [Number(values.seed), Number(values.runs)];
+if (!Number.isSafeInteger(seed) || !Number.isSafeInteger(runs) || runs < 1) {
+  console.error(
+    'Usage: npm run sim -- [--seed N] [--runs K] [--break-outbox], with whole numbers and K from 1.',
+  );
+  process.exit(2);
+}
+
+const totals = await simulate({
+  seed,
+  runs,
+  breakOutbox: values['break-outbox'],
+  onFault(failedSeed, findings) {
+    const faults = FAULTS.flatMap((fault) =>
+      [...findings[fault]].slice(0, 3).map((what) => `${fault} ${what}`),
+    );
+    console.error(`--seed ${failedSeed} --runs 1: ${faults.join(', ')}`);
+    process.exitCode = 1;
+  },
+});
+console.log(JSON.stringify(totals));

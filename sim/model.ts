@@ -1,0 +1,89 @@
+import type { DiaryRecord } from '@carb-diary/core/record';
+import type { Device } from './device';
+import type { AccountId } from './server';
+
+/** One "saved" that a user was shown. The meal's note holds its mark, which no other write has. */
+interface Saved {
+  mark: string;
+  device: Device;
+  mealId: string;
+  personId: string;
+  /** `replaced` by a user who had it before their eyes; `either` when its own device wrote over it. */
+  fate: 'kept' | 'replaced' | 'either';
+}
+
+export function markOf(record: DiaryRecord | null): string {
+  return (record?.kind === 'meal' && record.note) || '';
+}
+
+/** What the users did and are owed. It knows nothing of versions, clocks or cursors. */
+export class Model {
+  readonly reachedServer = new Set<string>();
+  private readonly saves = new Map<string, Saved>();
+  private readonly deletions: { device: Device; personId: string }[] = [];
+  private readonly offers = new Set<string>();
+  private readonly counts = new Map<string, number>();
+
+  /** Each account counts alone, so both use the same ids and any mixing of them shows. */
+  newId(account: AccountId, prefix: string): string {
+    const count = (this.counts.get(account + prefix) ?? 0) + 1;
+    this.counts.set(account + prefix, count);
+    return `${prefix}${count}`;
+  }
+
+  newMark({ account }: Device): string {
+    return `${account}/${this.newId(account, 'write')}`;
+  }
+
+  /** `madeOn` is the version that the user had opened. */
+  saved(device: Device, meal: DiaryRecord | null, madeOn: DiaryRecord | null = null): void {
+    if (meal?.kind !== 'meal') return;
+    if (madeOn) this.replaced(madeOn);
+    const mark = markOf(meal);
+    this.saves.set(mark, { mark, device, mealId: meal.id, personId: meal.personId, fate: 'kept' });
+  }
+
+  replaced(record: DiaryRecord | null): void {
+    const saved = this.saves.get(markOf(record));
+    if (saved) saved.fate = 'replaced';
+  }
+
+  /** Saving from an editor opened on `stale` also overwrites what this same device saved since. */
+  overwroteOwn(device: Device, stale: DiaryRecord): void {
+    const saves = [...this.saves.values()];
+    for (const saved of saves.slice(saves.findIndex(({ mark }) => mark === markOf(stale)) + 1)) {
+      if (saved.device === device && saved.mealId === stale.id && saved.fate === 'kept')
+        saved.fate = 'either';
+    }
+  }
+
+  deletedPerson(device: Device, personId: string): void {
+    this.deletions.push({ device, personId });
+  }
+
+  /** The device asked what to do with an unsent meal of a deleted person. */
+  offered(device: Device, mealId: string): void {
+    this.offers.add(`${device.name}/${mealId}`);
+  }
+
+  /** Compares the marks that a device shows, in its diary or as a conflict's choice, with what is owed. */
+  judge(account: AccountId, shown: readonly string[]): { lost: string[]; doubled: string[] } {
+    const lost: string[] = [];
+    const doubled: string[] = [];
+    for (const { mark, device, mealId, personId, fate } of this.saves.values()) {
+      if (device.account !== account) continue;
+      const times = shown.filter((each) => each === mark).length;
+      const deleters = this.deletions.flatMap((deletion) =>
+        deletion.personId === personId && deletion.device.account === account ? deletion.device : [],
+      );
+      if (times > (fate === 'replaced' || deleters.length > 0 ? 0 : 1)) doubled.push(mark);
+      const erasedFairly =
+        deleters.length > 0 &&
+        (deleters.includes(device) ||
+          this.reachedServer.has(mark) ||
+          this.offers.has(`${device.name}/${mealId}`));
+      if (fate === 'kept' && times === 0 && !erasedFairly) lost.push(mark);
+    }
+    return { lost, doubled };
+  }
+}

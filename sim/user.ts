@@ -1,0 +1,141 @@
+import { newDraft } from '@carb-diary/core/drafts';
+import { directItem } from '@carb-diary/core/items';
+import type { Meal } from '@carb-diary/core/meal';
+import type { DiaryRecord, RecordKind, RecordOf } from '@carb-diary/core/record';
+import { sampleFood, sampleMeal, samplePerson } from '@carb-diary/core/samples';
+import type { Device } from './device';
+import type { Dice } from './dice';
+import type { Model } from './model';
+
+/** What a person does with the app. The model hears of a write only once the app has said "saved". */
+export class User {
+  constructor(
+    private readonly device: Device,
+    private readonly model: Model,
+    private readonly dice: Dice,
+  ) {}
+
+  private async any<Kind extends RecordKind>(kind: Kind): Promise<RecordOf<Kind> | undefined> {
+    return this.dice.pick(await this.device.replica.page(kind, null, 1000));
+  }
+
+  private newId(prefix: string): string {
+    return this.model.newId(this.device.account, prefix);
+  }
+
+  private create({ updatedAt, ...put }: DiaryRecord): Promise<void> {
+    return this.device.replica.write([{ put }]);
+  }
+
+  private newMeal(personId: string): Meal {
+    const items = [directItem('item', this.dice.below(90))];
+    return sampleMeal({ id: this.newId('meal'), personId, items, note: this.model.newMark(this.device) });
+  }
+
+  async addPerson(): Promise<void> {
+    await this.create(samplePerson({ id: this.newId('person'), name: this.model.newMark(this.device) }));
+  }
+
+  async renamePerson(): Promise<void> {
+    const person = await this.any('person');
+    if (person)
+      await this.device.replica.write([{ put: { ...person, name: this.model.newMark(this.device) } }]);
+  }
+
+  async deletePerson(): Promise<void> {
+    const person = await this.any('person');
+    if (!person) return;
+    await this.device.replica.write([{ remove: person }]);
+    this.model.deletedPerson(this.device, person.id);
+  }
+
+  async logMeals(count: number): Promise<void> {
+    const person = await this.any('person');
+    if (!person) return this.addPerson();
+    const meals = Array.from({ length: count }, () => this.newMeal(person.id));
+    await this.device.replica.write(meals.map(({ updatedAt, ...put }) => ({ put })));
+    for (const meal of meals) this.model.saved(this.device, meal);
+  }
+
+  async openMeal(): Promise<void> {
+    // Mostly the same few, so that devices collide.
+    const meals = await this.device.replica.page('meal', null, this.dice.chance(0.7) ? 2 : 1000);
+    this.device.editing = this.dice.pick(meals) ?? null;
+  }
+
+  /** Saves the open meal, however stale it has become, and at times gives it to another person. */
+  async saveMeal(): Promise<void> {
+    if (!this.device.editing) await this.openMeal();
+    const opened = this.device.editing;
+    this.device.editing = null;
+    if (!opened) return;
+    const personId = (this.dice.chance(0.2) && (await this.any('person'))?.id) || opened.personId;
+    const meal = { ...opened, personId, note: this.model.newMark(this.device) };
+    await this.device.replica.write([{ put: meal }]);
+    this.model.overwroteOwn(this.device, opened);
+    this.model.saved(this.device, meal, opened);
+  }
+
+  async deleteMeal(): Promise<void> {
+    const meal = await this.any('meal');
+    if (!meal) return;
+    await this.device.replica.write([{ remove: meal }]);
+    this.model.replaced(meal);
+  }
+
+  async touchDraft(): Promise<void> {
+    const person = await this.any('person');
+    if (!person) return;
+    const { name, replica } = this.device;
+    const draft = newDraft(person, { id: name, name }, () => 'draft', new Date(0));
+    const line = this.model.newMark(this.device);
+    await replica.write([this.dice.chance(0.3) ? { remove: draft } : { put: { ...draft, line } }]);
+  }
+
+  /** A member's shared food is refused. */
+  async touchFood(): Promise<void> {
+    const shared = this.dice.chance(0.5);
+    const food = sampleFood({
+      id: shared ? 'bread' : 'cake',
+      scope: shared ? 'shared' : 'personal',
+      name: shared
+        ? `shared by ${this.device.account} ${this.newId('food')}`
+        : this.model.newMark(this.device),
+    });
+    const stored = await this.device.replica.get('food', food.id);
+    if (!stored) return this.create(food);
+    await this.device.replica.write([
+      this.dice.chance(0.2) ? { remove: food } : { put: { ...stored, name: food.name } },
+    ]);
+  }
+
+  async settleConflict(): Promise<void> {
+    const conflict = this.dice.pick(await this.device.replica.conflicts.list());
+    const choice = conflict && this.dice.pick(conflict.choices);
+    if (!choice) return;
+    // Marked afresh, so that the model can tell this write from the version that it copies.
+    const { record } = choice;
+    const kept = record?.kind === 'meal' ? { ...record, note: this.model.newMark(this.device) } : record;
+    await this.device.replica.conflicts.settle(conflict, { ...choice, record: kept });
+    for (const each of conflict.choices) this.model.replaced(each.record);
+    this.model.saved(this.device, kept);
+  }
+
+  /** Moves or discards stranded meals, and discards refused changes. */
+  async answerQuestions(): Promise<void> {
+    const { stranded, outbox } = this.device.replica;
+    for (const group of await stranded.list()) {
+      for (const { id } of group.meals) this.model.offered(this.device, id);
+      const person = this.dice.chance(0.8) ? await this.any('person') : undefined;
+      if (!person) {
+        await stranded.discard(group);
+        continue;
+      }
+      const meals = group.meals.map((meal) => ({ ...meal, note: this.model.newMark(this.device) }));
+      await stranded.move({ ...group, meals }, person.id);
+      for (const meal of group.meals) this.model.overwroteOwn(this.device, meal);
+      for (const meal of meals) this.model.saved(this.device, { ...meal, personId: person.id });
+    }
+    for (const change of await outbox.refused()) if (change.shared) await outbox.discard(change);
+  }
+}

@@ -35,6 +35,9 @@ const RULES: Record<string, Rule> = {
   },
   'POST /api/sync': { access: 'member', body: syncBody },
   'POST /api/lookup': { access: 'member', body: () => ({ barcode: '3017620422003', language: 'en' }) },
+  'GET /api/tables': { access: 'member' },
+  'GET /api/tables/ciqual': { access: 'member', refusal: 'not-found' },
+  'PUT /api/tables/ciqual': { access: 'admin', body: () => ({}), refusal: 'invalid-request' },
   'GET /api/users': { access: 'admin' },
   'POST /api/users': {
     access: 'admin',

@@ -3,6 +3,7 @@ import type { Context } from 'hono';
 import type { AccountStore } from './account-store';
 import type { Identity, Sessions } from './identity';
 import type { RecordStore } from './sync/record-store';
+import type { TableStore } from './tables/table-routes';
 
 /** What only the host knows about a request. */
 export interface ApiHost {
@@ -22,6 +23,8 @@ export interface ApiServices {
   sessions: Sessions;
   host: ApiHost;
   lookup: Lookup;
+  /** Absent where the host hands no food table to its devices. */
+  tables?: TableStore;
   /** For each account. A guest's address gets a tenth of it. */
   requestsPerMinute?: number;
 }

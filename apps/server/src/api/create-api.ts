@@ -11,6 +11,7 @@ import { Refusal } from './refusal';
 import { refusalReply } from './refusal-reply';
 import { signInRoutes } from './sign-in-routes';
 import { syncRoutes } from './sync/sync-routes';
+import { tableRoutes } from './tables/table-routes';
 import { userRoutes } from './user-routes';
 
 const REQUESTS_PER_MINUTE = 6000;
@@ -63,6 +64,7 @@ export function createApi(services: ApiServices): Hono<ApiEnv> {
       .route('/', userRoutes(services))
       .route('/', syncRoutes(services.records))
       .route('/', lookupRoutes(services.lookup))
+      .route('/', services.tables ? tableRoutes(services.tables) : new Hono<ApiEnv>())
       .all('/api/*', () => {
         throw new Refusal('not-found');
       })

@@ -1,9 +1,11 @@
+import { dirname } from 'node:path';
 import type { Lookup } from '@carb-diary/foods/lookup/product';
 import { Hono } from 'hono';
 import { cors } from 'hono/cors';
 import { createApi } from '../api/create-api';
 import { refusalReply } from '../api/refusal-reply';
 import type { HomeDatabase } from './database';
+import { fileTableStore } from './file-table-store';
 import { smtpMailer, type MailSettings } from './mailer';
 import { hostedPages, refusalPage } from './pages/hosted-pages';
 import { passwordIdentity } from './password/password-identity';
@@ -55,6 +57,7 @@ export function createHomeApp(database: HomeDatabase, site: Site, settings: Home
       sessions: services.sessions,
       records: sqliteRecordStore(database),
       identity: passwordIdentity(services),
+      tables: fileTableStore(dirname(database.name)),
       host: site,
       lookup: settings.lookup,
       requestsPerMinute: settings.requestsPerMinute,

@@ -1,11 +1,13 @@
 import { LIMITS } from '@carb-diary/core/limits';
+import { SheetError } from '@carb-diary/foods/sheets/sheet';
 import { DecodeUTF8, Gunzip } from 'fflate';
 import { ImportError } from '../import/problems';
-import { eachInSlices, type OnProgress } from '../slices';
+import { eachInSlices, type OnProgress } from '@carb-diary/core/slices';
 import { BACKUP_APP, BACKUP_VERSION, CLOSING, OPENING_END } from './backup-format';
 
 const PLAIN_PIECE = 64_000;
 const PACKED_PIECE = 8_000;
+const TOO_MANY = { code: 'tooManyRows', limit: LIMITS.importRows } as const;
 
 function isGzip(bytes: Uint8Array): boolean {
   return bytes[0] === 0x1f && bytes[1] === 0x8b;
@@ -48,7 +50,7 @@ class BackupParser {
   finish(): unknown[] {
     this.endLine();
     const records = this.records.concat(recordsOf(parse(this.rest.join('\n'))));
-    if (records.length > LIMITS.importRows) throw new ImportError('tooManyRows');
+    if (records.length > LIMITS.importRows) throw new SheetError(TOO_MANY);
     return records;
   }
 
@@ -58,7 +60,7 @@ class BackupParser {
     if (line === '') return;
     if (this.oneRecordALine && /^\{.*\},?$/s.test(line)) {
       this.records.push(parse(line.endsWith(',') ? line.slice(0, -1) : line));
-      if (this.records.length > LIMITS.importRows) throw new ImportError('tooManyRows');
+      if (this.records.length > LIMITS.importRows) throw new SheetError(TOO_MANY);
       return;
     }
     // A backup that an editor laid out anew never gets here, and is parsed whole.
@@ -70,12 +72,14 @@ class BackupParser {
 
 /** A backup's records, not yet checked one by one. */
 export async function readBackup(bytes: Uint8Array, onProgress?: OnProgress): Promise<unknown[]> {
+  if (bytes.length > LIMITS.importBytes)
+    throw new SheetError({ code: 'tooLarge', limit: LIMITS.importBytes });
   const parser = new BackupParser();
   const decoder = new DecodeUTF8((text) => parser.push(text));
   let unpacked = 0;
   const gunzip = new Gunzip((chunk, isLast) => {
     unpacked += chunk.length;
-    if (unpacked > LIMITS.importUnpackedBytes) throw new ImportError('tooLargeUnpacked');
+    if (unpacked > LIMITS.importUnpackedBytes) throw new ImportError('hugeBackup');
     decoder.push(chunk, isLast);
   });
   const [stream, size] = isGzip(bytes) ? [gunzip, PACKED_PIECE] : [decoder, PLAIN_PIECE];
@@ -85,7 +89,9 @@ export async function readBackup(bytes: Uint8Array, onProgress?: OnProgress): Pr
   try {
     await eachInSlices(starts, pushPiece, onProgress);
   } catch (error) {
-    throw error instanceof ImportError ? error : new ImportError('damagedBackup');
+    throw error instanceof ImportError || error instanceof SheetError
+      ? error
+      : new ImportError('damagedBackup');
   }
   return parser.finish();
 }

@@ -3,7 +3,7 @@ import { RECORD_KINDS, type DiaryRecord } from '@carb-diary/core/record';
 import { Gzip, strToU8 } from 'fflate';
 import { byteLength, type ExportedFile } from '../exported-file';
 import type { RecordStore } from '../record-store';
-import { eachInSlices, inBatches, stage, type OnProgress } from '../slices';
+import { eachInSlices, inBatches, stage, type OnProgress } from '@carb-diary/core/slices';
 import { BACKUP_APP, BACKUP_VERSION, CLOSING, OPENING_END } from './backup-format';
 
 const PAGE = 100;

@@ -4,11 +4,12 @@ import type { Language } from '@carb-diary/core/language';
 import { LIMITS } from '@carb-diary/core/limits';
 import type { FoodItem, Meal, MealItem } from '@carb-diary/core/meal';
 import type { Person } from '@carb-diary/core/person';
+import { parseTypedNumber } from '@carb-diary/core/typed-number';
 import { WORDS } from '@carb-diary/core/words';
 import { strToU8 } from 'fflate';
 import Papa from 'papaparse';
 import { byteLength, type ExportedFile } from '../exported-file';
-import { eachInSlices, inBatches, stage, type OnProgress } from '../slices';
+import { eachInSlices, inBatches, stage, type OnProgress } from '@carb-diary/core/slices';
 import { guardText } from './cell-text';
 import { CSV_COLUMNS, CSV_HEADERS, CSV_WORDS, type CsvColumn } from './columns';
 
@@ -72,8 +73,15 @@ function mealRows(meal: Meal, person: Person, language: Language): Row[] {
   }));
 }
 
+/** In full, and "1.125" as "1.1250", which nobody can take for thousands. */
+function figureText(value: number, language: Language): string {
+  const digits = String(value);
+  const clear = parseTypedNumber(digits).problem === 'ambiguous' ? `${digits}0` : digits;
+  return clear.replace('.', DIALECTS[language].decimalMark);
+}
+
 function cellText(column: CsvColumn, value: Value, language: Language): string {
-  if (typeof value === 'number') return String(value).replace('.', DIALECTS[language].decimalMark);
+  if (typeof value === 'number') return figureText(value, language);
   if (typeof value === 'boolean') return value ? CSV_WORDS[language].yes : CSV_WORDS[language].no;
   return column === 'date' || column === 'time' ? (value ?? '') : guardText(value ?? '');
 }

@@ -1,8 +1,9 @@
 import { isLive, lookUp, type RecordStore, type StoreWrite } from '../record-store';
-import { eachInSlices, inBatches, type OnProgress } from '../slices';
+import { eachInSlices, inBatches, type OnProgress } from '@carb-diary/core/slices';
 import { forgetImport, pastImports, piecesOf, readPiece, savePastImport, writePiece } from './history';
 import type { LogLine, PastImport } from './history';
 import { sameRecord, type Change, type ImportPlan } from './plan';
+import { changesOf } from './plan-summary';
 
 // Each piece is logged before it is written. Wherever a job stops, the log covers what it did, and
 // running it again finishes it.
@@ -39,7 +40,7 @@ export async function runImport(
   const logged = earlier ? await loggedEarlier(store, earlier) : new Map<string, LogLine['kind']>();
   const isNew = ({ record }: Change): boolean => !logged.has(`${record.kind} ${record.id}`);
 
-  const changes = replace ? plan.additions.concat(plan.differing) : plan.additions;
+  const changes = changesOf(plan, replace);
   const batches = inBatches(changes, PIECE);
   const kinds = [...logged.values()].concat(changes.filter(isNew).map(({ record }) => record.kind));
   const firstPiece = earlier?.pieces ?? 0;

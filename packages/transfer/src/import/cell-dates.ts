@@ -1,5 +1,5 @@
 import { addDays, isDay, type Day } from '@carb-diary/core/days';
-import { fold } from './fold';
+import { fold } from '@carb-diary/core/fold';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
 

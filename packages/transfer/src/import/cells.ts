@@ -17,7 +17,7 @@ export function provenDecimalMark(cell: string): DecimalMark | null {
 }
 
 /** Null for a blank, which is never 0. `mark` is the file's decimal mark, where its cells agree on one. */
-export function readNumber(cell: string, mark: DecimalMark | null): number | null {
+function readNumber(cell: string, mark: DecimalMark | null): number | null {
   if (NO_VALUE.test(cell)) return null;
   if (cell.length > LONGEST_NUMBER) throw new RowRefusal('badNumber', cell);
   const text = cell.replace(/^\+|\s?g$/gi, '');
@@ -35,15 +35,11 @@ export class Cells<Column extends string = string> {
   constructor(
     private readonly cells: readonly string[],
     private readonly columns: Readonly<Partial<Record<Column, number>>>,
-    readonly decimalMark: DecimalMark | null,
+    private readonly decimalMark: DecimalMark | null,
   ) {}
 
-  has(column: Column): boolean {
-    return this.columns[column] !== undefined;
-  }
-
   text(column: Column): string {
-    return this.cells[this.columns[column] ?? -1]?.trim() ?? '';
+    return this.cells[this.columns[column] ?? -1] ?? '';
   }
 
   /** Empty also where the cell only says that it has no value. */

@@ -4,7 +4,7 @@ import { RECORD_FORMAT } from '@carb-diary/core/record';
 import type { RecordStore } from '../record-store';
 import { derivedId } from './derived-id';
 import type { Owner } from './diary-file';
-import { fold } from './fold';
+import { matchKey } from './match-key';
 import { ImportError } from './problems';
 
 /** Where an owner's meals may go. */
@@ -67,7 +67,9 @@ export async function destinationsOf(
     if (here) return { owner, newPerson: null, wasDeleted: false, suggested: here };
     const newPerson = { ...described, id };
     // A backup is restored as it was. A CSV knows a person only by name.
-    const namesakes = owner.person ? [] : persons.filter((person) => fold(person.name) === fold(name));
+    const namesakes = owner.person
+      ? []
+      : persons.filter((person) => matchKey(person.name) === matchKey(name));
     const suggested = namesakes.length === 0 ? newPerson : only(namesakes);
     return { owner, newPerson, wasDeleted: id !== described.id, suggested };
   };

@@ -1,4 +1,6 @@
-import { fold } from './fold';
+import { findTable } from '@carb-diary/foods/import/table-rows';
+import type { Sheet, SheetRow } from '@carb-diary/foods/sheets/sheet';
+import { matchKey } from './match-key';
 import { ImportError } from './problems';
 import { CRONOMETER } from './sources/cronometer';
 import { MYFITNESSPAL } from './sources/myfitnesspal';
@@ -6,22 +8,14 @@ import { MYSUGR } from './sources/mysugr';
 import { OWN_CSV } from './sources/own-csv';
 import type { TableSource } from './table-source';
 
-export interface Row {
-  number: number;
-  cells: string[];
-}
-
 export interface Table {
   source: TableSource;
   header: string[];
   columns: Partial<Record<string, number>>;
-  rows: Row[];
+  rows: SheetRow[];
 }
 
 const SOURCES: readonly TableSource[] = [MYSUGR, CRONOMETER, OWN_CSV, MYFITNESSPAL];
-
-/** A title may stand above the header. */
-const ROWS_SEARCHED = 30;
 
 function placesOf(names: readonly string[] | RegExp, header: readonly string[]): number[] {
   const places = (matches: (cell: string) => boolean): number[] =>
@@ -29,38 +23,39 @@ function placesOf(names: readonly string[] | RegExp, header: readonly string[]):
   if (names instanceof RegExp) return places((cell) => names.test(cell));
   return (
     names
-      .map(fold)
+      .map(matchKey)
       .map((name) => places((cell) => cell === name))
       .find((found) => found.length > 0) ?? []
   );
 }
 
 function columnsOf({ headers }: TableSource, header: readonly string[]): Table['columns'] {
-  const folded = header.map(fold);
+  const folded = header.map(matchKey);
   const columns: Table['columns'] = {};
   for (const [column, names] of Object.entries(headers)) {
     const [place, again] = placesOf(names, folded);
     if (again !== undefined) throw new ImportError('repeatedColumn', header[again]);
-    const isRequired = column === 'date' || column === 'carbs';
-    if (place === undefined && isRequired)
-      throw new ImportError('missingColumn', names instanceof RegExp ? column : names[0]);
+    if (place === undefined && column === 'carbs')
+      throw new ImportError('missingColumn', String([names].flat()[0]));
     columns[column] = place;
   }
   return columns;
 }
 
+function sourceOf(header: readonly string[]): TableSource | undefined {
+  const keys = header.map(matchKey);
+  return SOURCES.find(({ signature, headers }) =>
+    signature.every((column) => placesOf(headers[column] ?? [], keys).length > 0),
+  );
+}
+
 /** The diary in a sheet, known by its header row. Null when there is none. */
-export function findTable(rows: readonly Row[]): Table | null {
-  for (const [index, { cells: header }] of rows.slice(0, ROWS_SEARCHED).entries()) {
-    const folded = header.map(fold);
-    const source = SOURCES.find(({ signature, headers }) =>
-      signature.every((column) => placesOf(headers[column] ?? [], folded).length > 0),
-    );
-    if (!source) continue;
-    // Files that were pasted together repeat their header.
-    const isHeader = ({ cells }: Row): boolean => header.every((name, place) => name === cells[place]);
-    const body = rows.slice(index + 1).filter((row) => !isHeader(row));
-    return { source, header, columns: columnsOf(source, header), rows: body };
-  }
-  return null;
+export function findDiaryTable(sheet: Sheet): Table | null {
+  const table = findTable(sheet, (cells) => sourceOf(cells) !== undefined);
+  const source = table && sourceOf(table.headers);
+  if (!source) return null;
+  const header = table.headers;
+  // Files that were pasted together repeat their header.
+  const rows = table.rows.filter(({ cells }) => header.some((name, place) => name !== cells[place]));
+  return { source, header, columns: columnsOf(source, header), rows };
 }

@@ -7,7 +7,7 @@ import type { Person } from '@carb-diary/core/person';
 import type { DiaryRecord } from '@carb-diary/core/record';
 import isEqual from 'fast-deep-equal';
 import { isLive, lookUp, type Held, type RecordKey, type RecordStore } from '../record-store';
-import { eachInSlices, inBatches, stage, type OnProgress } from '../slices';
+import { eachInSlices, inBatches, stage, type OnProgress } from '@carb-diary/core/slices';
 import { derivedId } from './derived-id';
 import type { DiaryFile, FileRecord, ReadOptions, Source } from './diary-file';
 import { ImportError, type RowProblem } from './problems';

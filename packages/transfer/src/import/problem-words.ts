@@ -1,10 +1,9 @@
 import type { Language } from '@carb-diary/core/language';
 import { LIMITS } from '@carb-diary/core/limits';
-import type { FileProblem, ImportError, RowProblem, RowProblemCode } from './problems';
+import { fileProblemText, SheetError } from '@carb-diary/foods/sheets/sheet';
+import { ImportError, type FileProblem, type RowProblem, type RowProblemCode } from './problems';
 
-const MB = LIMITS.importBytes / 1e6;
 const UNPACKED_MB = LIMITS.importUnpackedBytes / 1e6;
-const THOUSAND_ROWS = LIMITS.importRows / 1000;
 const LONGEST_QUOTE = 60;
 
 interface ProblemWords {
@@ -17,16 +16,13 @@ interface ProblemWords {
 const en: ProblemWords = {
   quote: (text) => `“${text}”`,
   file: {
-    tooLarge: () => `This file is over the limit of ${MB} MB. Export a shorter period.`,
-    tooLargeUnpacked: () => `This file unpacks to more than the limit of ${UNPACKED_MB} MB.`,
-    tooManyRows: () => `This file is over the limit of ${THOUSAND_ROWS},000 rows. Export a shorter period.`,
-    unreadable: () => 'This file is damaged, or is not a CSV file, an .xlsx workbook or a backup.',
-    cutShort: () => 'This file is cut short. Export or download it again.',
     empty: () => 'This file holds nothing to import.',
     unknownFormat: () =>
       'This is not a Carb Diary backup or CSV, nor a diary from Cronometer, MyFitnessPal or mySugr.',
     missingColumn: (name) => `The column ${name} is missing.`,
     repeatedColumn: (name) => `There are two columns named ${name}. Remove one of them.`,
+    severalDiaries: () => 'Several sheets of this workbook hold a diary. Save each as a file of its own.',
+    hugeBackup: () => `This backup unpacks to more than the limit of ${UNPACKED_MB} MB.`,
     damagedBackup: () => 'This backup is damaged or cut short. Use another copy of it.',
     newerBackup: () => 'This backup comes from a newer Carb Diary. Update the app, then import it.',
     ambiguousDate: (date, row) => `Row ${row}: ${date} could be day then month, or month then day.`,
@@ -57,17 +53,14 @@ const en: ProblemWords = {
 const fr: ProblemWords = {
   quote: (text) => `«\u00a0${text}\u00a0»`,
   file: {
-    tooLarge: () => `Ce fichier dépasse la limite de ${MB}\u00a0Mo. Exportez une période plus courte.`,
-    tooLargeUnpacked: () => `Une fois décompressé, ce fichier dépasse la limite de ${UNPACKED_MB}\u00a0Mo.`,
-    tooManyRows: () =>
-      `Ce fichier dépasse la limite de ${THOUSAND_ROWS}\u00a0000 lignes. Exportez une période plus courte.`,
-    unreadable: () => 'Ce fichier est abîmé, ou n’est ni un CSV, ni un classeur .xlsx, ni une sauvegarde.',
-    cutShort: () => 'Ce fichier est tronqué. Exportez-le ou téléchargez-le à nouveau.',
     empty: () => 'Ce fichier ne contient rien à importer.',
     unknownFormat: () =>
       'Ce n’est ni une sauvegarde ou un CSV de Carb Diary, ni un journal Cronometer, MyFitnessPal ou mySugr.',
     missingColumn: (name) => `Il manque la colonne ${name}.`,
     repeatedColumn: (name) => `Deux colonnes s’appellent ${name}. Supprimez l’une des deux.`,
+    severalDiaries: () =>
+      'Plusieurs feuilles de ce classeur contiennent un journal. Enregistrez chacune à part.',
+    hugeBackup: () => `Une fois décompressée, cette sauvegarde dépasse la limite de ${UNPACKED_MB}\u00a0Mo.`,
     damagedBackup: () => 'Cette sauvegarde est abîmée ou tronquée. Utilisez-en une autre copie.',
     newerBackup: () =>
       'Cette sauvegarde vient d’une version plus récente de Carb Diary. Mettez l’application à jour.',
@@ -105,8 +98,11 @@ function quoted(value: string, language: Language): string {
   return short && PROBLEM_WORDS[language].quote(short);
 }
 
-export function fileProblemText({ code, value, row }: ImportError, language: Language): string {
-  return PROBLEM_WORDS[language].file[code](quoted(value, language), row);
+/** Why a file was refused. Null for an error that is not about the file. */
+export function refusalText(error: unknown, language: Language): string | null {
+  if (error instanceof SheetError) return fileProblemText(error.problem, language);
+  if (!(error instanceof ImportError)) return null;
+  return PROBLEM_WORDS[language].file[error.code](quoted(error.value, language), error.row);
 }
 
 export function rowProblemText({ code, value }: RowProblem, language: Language): string {

@@ -1,14 +1,11 @@
-/** Why a whole file is refused. Nothing has changed. */
+/** Why a whole file is refused, besides the reasons of a `SheetError`. Nothing has changed. */
 export type FileProblem =
-  | 'tooLarge'
-  | 'tooLargeUnpacked'
-  | 'tooManyRows'
-  | 'unreadable'
-  | 'cutShort'
   | 'empty'
   | 'unknownFormat'
   | 'missingColumn'
   | 'repeatedColumn'
+  | 'severalDiaries'
+  | 'hugeBackup'
   | 'damagedBackup'
   | 'newerBackup'
   | 'ambiguousDate'

@@ -1,11 +1,12 @@
 import { addDays, localDay, type Day } from '@carb-diary/core/days';
 import { LIMITS } from '@carb-diary/core/limits';
 import type { MealItem } from '@carb-diary/core/meal';
+import type { SheetRow } from '@carb-diary/foods/sheets/sheet';
 import { unguardText } from '../csv/cell-text';
 import { dateReadings, readTime, timeInDate, type DateOrder } from './cell-dates';
 import { Cells, type DecimalMark } from './cells';
 import type { ReadOptions } from './diary-file';
-import type { Row, Table } from './find-table';
+import type { Table } from './find-table';
 import { RowRefusal, type RowProblem, type RowProblemCode } from './problems';
 import type { MealFacts } from './table-source';
 
@@ -39,13 +40,13 @@ export class EntryReader {
     this.lastDay = addDays(localDay(options.now), 1);
   }
 
-  read(row: Row): Entry | null {
+  read(row: SheetRow): Entry | null {
     return this.reporting(row.number, () => this.entry(row));
   }
 
-  private entry({ number: row, cells: texts }: Row): Entry | null {
+  private entry({ number: row, cells: texts }: SheetRow): Entry | null {
     const { source, header, columns } = this.table;
-    if (texts.slice(header.length).some((text) => text.trim() !== '')) throw new RowRefusal('extraCells', '');
+    if (texts.slice(header.length).some((text) => text !== '')) throw new RowRefusal('extraCells', '');
     const cells = new Cells(texts, columns, this.decimalMark);
     const time = this.timeOf(cells);
     const facts = source.meal(cells, time);

@@ -1,5 +1,6 @@
+import type { SheetRow } from '@carb-diary/foods/sheets/sheet';
 import { addToGroup } from '../group-by';
-import { eachInSlices, stage, type OnProgress } from '../slices';
+import { eachInSlices, stage, type OnProgress } from '@carb-diary/core/slices';
 import { DateOrderFinder } from './cell-dates';
 import { Cells, provenDecimalMark, type DecimalMark } from './cells';
 import type { DiaryFile, FileContent } from './diary-file';
@@ -15,7 +16,7 @@ export async function tableFile(table: Table, onProgress?: OnProgress): Promise<
   const dates = new DateOrderFinder();
   const marks = new Set<DecimalMark | null>();
   const owners = new Set<string>();
-  const survey = (row: Table['rows'][number]): void => {
+  const survey = (row: SheetRow): void => {
     const cells = new Cells(row.cells, columns, null);
     dates.add(row.number, cells.text('date'));
     for (const column of source.figures) marks.add(provenDecimalMark(cells.text(column)));
@@ -39,7 +40,7 @@ export async function tableFile(table: Table, onProgress?: OnProgress): Promise<
         options,
       );
       const groups = new Map<string, Entry[]>();
-      const readRow = (row: Table['rows'][number]): void => {
+      const readRow = (row: SheetRow): void => {
         const entry = reader.read(row);
         if (entry) addToGroup(groups, JSON.stringify([entry.owner, entry.day, entry.group]), entry);
       };

@@ -5,7 +5,7 @@ import type { Meal, MealType } from '@carb-diary/core/meal';
 import { mealTypeAt } from '@carb-diary/core/meal-type';
 import { RECORD_FORMAT } from '@carb-diary/core/record';
 import { recordProblem } from '@carb-diary/core/record-schemas';
-import { inBatches } from '../slices';
+import { inBatches } from '@carb-diary/core/slices';
 import { SOURCE_NAMES, type FileContent, type ReadOptions, type Source } from './diary-file';
 import { notCountedNote } from './problem-words';
 import type { Entry } from './table-entries';

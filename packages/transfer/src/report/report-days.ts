@@ -3,7 +3,7 @@ import type { Format } from '@carb-diary/core/format';
 import type { Meal, MealItem } from '@carb-diary/core/meal';
 import type { DaySummary, DiarySummary } from '../diary-summary';
 import { amountText } from '../item-text';
-import { eachInSlices } from '../slices';
+import { eachInSlices } from '@carb-diary/core/slices';
 import { markup, type Markup } from './markup';
 import { REPORT_WORDS } from './report-words';
 

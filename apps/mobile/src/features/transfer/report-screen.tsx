@@ -17,6 +17,7 @@ import { Notice } from '@/ui/notice';
 import { Header, Screen } from '@/ui/screen';
 import { AccentProvider } from '@/ui/use-theme';
 import { WhenLoaded } from '@/ui/when-loaded';
+import { periodText } from './period-text';
 import { ReportPreview } from './report-preview';
 import { reportStrings } from './strings';
 import { useJob } from './use-job';
@@ -64,7 +65,7 @@ function ReportForm(): ReactNode {
         )}
         <Choice
           label={t.period}
-          hint={`${format.day(period.from, 'medium')} – ${format.day(period.to, 'medium')}`}
+          hint={periodText(period, format)}
           options={LENGTHS.map((value) => ({ value, label: t.days(value) }))}
           value={length}
           onChange={setLength}

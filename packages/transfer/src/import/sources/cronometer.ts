@@ -7,7 +7,7 @@ import { loggedItem } from './logged-item';
 import { namedMeal } from './meal-names';
 
 const HEADERS = {
-  date: ['Day', 'Date'],
+  date: ['Day'],
   time: ['Time'],
   group: ['Group'],
   food: ['Food Name'],
@@ -42,7 +42,7 @@ function readAmount(text: string): Amount {
 export const CRONOMETER: TableSource<keyof typeof HEADERS> = {
   source: 'cronometer',
   headers: HEADERS,
-  signature: ['food', 'amount'],
+  signature: ['date', 'food'],
   figures: ['carbs', 'fibre', 'sugars'],
   meal: (cells) => ({ ...namedMeal(cells.text('group')), food: cells.text('food') }),
   item(cells, { name, fibreInCarbs }) {

@@ -1,5 +1,5 @@
 import { MEAL_TYPES, type MealType } from '@carb-diary/core/meal';
-import { fold } from '../fold';
+import { matchKey } from '../match-key';
 
 // Model-written: English, French, German, Danish, Spanish, Italian and Dutch. A name that is not
 // here is kept in the note, and the time gives the type.
@@ -12,16 +12,16 @@ const NAMES: Record<MealType, string> = {
 };
 
 const TYPES = new Map(
-  MEAL_TYPES.flatMap((type) => NAMES[type].split(',').map((name) => [fold(name), type] as const)),
+  MEAL_TYPES.flatMap((type) => NAMES[type].split(',').map((name) => [matchKey(name), type] as const)),
 );
 
 export function mealTypeNamed(name: string): MealType | null {
-  return TYPES.get(fold(name)) ?? null;
+  return TYPES.get(matchKey(name)) ?? null;
 }
 
 /** A meal under the user's own name for it ("Pre-workout") keeps that name in its note. */
 export function namedMeal(name: string): { group: string; type: MealType | null; notes: string[] } {
   const type = mealTypeNamed(name);
-  const isOwnName = type === null && fold(name) !== 'uncategorized';
-  return { group: type ?? fold(name), type, notes: isOwnName ? [name] : [] };
+  const isOwnName = type === null && matchKey(name) !== 'uncategorized';
+  return { group: type ?? matchKey(name), type, notes: isOwnName ? [name] : [] };
 }

@@ -7,7 +7,6 @@ const HEADERS = {
   time: ['Time'],
   meal: ['Meal'],
   carbs: ['Carbohydrates (g)', 'Carbohydrates'],
-  calories: ['Calories'],
   fibre: ['Fiber', 'Fibre', 'Fiber (g)'],
   sugars: ['Sugar', 'Sugar (g)'],
   note: ['Note'],
@@ -17,7 +16,7 @@ const HEADERS = {
 export const MYFITNESSPAL: TableSource<keyof typeof HEADERS> = {
   source: 'myfitnesspal',
   headers: HEADERS,
-  signature: ['meal', 'calories'],
+  signature: ['date', 'meal'],
   figures: ['carbs', 'fibre', 'sugars'],
   meal(cells) {
     const meal = namedMeal(cells.text('meal'));

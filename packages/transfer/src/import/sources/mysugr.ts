@@ -1,7 +1,7 @@
 import { scale } from '@carb-diary/core/decimal';
 import { directItem } from '@carb-diary/core/items';
 import { LIMITS } from '@carb-diary/core/limits';
-import { fold } from '../fold';
+import { matchKey } from '../match-key';
 import { ImportError, RowRefusal } from '../problems';
 import type { TableSource } from '../table-source';
 import { mealTypeNamed } from './meal-names';
@@ -39,7 +39,7 @@ function offsetOf(zone: string): number | undefined {
 export const MYSUGR: TableSource<keyof typeof HEADERS> = {
   source: 'mysugr',
   headers: HEADERS,
-  signature: ['carbs'],
+  signature: ['date', 'carbs'],
   figures: ['carbs'],
   meal(cells, time) {
     const tags = cells.text('tags').split(/[,;]/);
@@ -47,7 +47,9 @@ export const MYSUGR: TableSource<keyof typeof HEADERS> = {
     const food = cells.text('food');
     // Most rows are glucose readings, which also carry a meal's tag. A described meal is reported.
     if (cells.given('carbs') === '' && food === '') return null;
-    const hypo = tags.some((tag) => /^(sensationd|sensacionde|sensazionedi)?(hypo|hipo|ipo)/.test(fold(tag)));
+    const hypo = tags.some((tag) =>
+      /^(sensationd|sensacionde|sensazionedi)?(hypo|hipo|ipo)/.test(matchKey(tag)),
+    );
     const offsetMinutes = offsetOf(cells.text('zone'));
     return { group: `${time} ${hypo}`, type, hypo, food, notes: [cells.text('note')], offsetMinutes };
   },

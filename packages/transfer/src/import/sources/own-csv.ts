@@ -9,7 +9,7 @@ import { WORDS } from '@carb-diary/core/words';
 import { unguardText } from '../../csv/cell-text';
 import { CSV_COLUMNS, CSV_HEADERS, CSV_WORDS, type CsvColumn } from '../../csv/columns';
 import type { Cells } from '../cells';
-import { fold } from '../fold';
+import { matchKey } from '../match-key';
 import { RowRefusal } from '../problems';
 import type { TableSource } from '../table-source';
 import { importedFoodId } from './logged-item';
@@ -28,7 +28,7 @@ const UNITS = new Map<string, FoodUnit>([
 
 const CATEGORY_NAMED = new Map(
   LANGUAGES.flatMap((language) =>
-    CATEGORIES.map((key) => [fold(WORDS[language].category[key]), key] as const),
+    CATEGORIES.map((key) => [matchKey(WORDS[language].category[key]), key] as const),
   ),
 );
 
@@ -79,7 +79,7 @@ function snapshotIn(cells: Row, name: string): Omit<FoodItem, 'id' | 'served' | 
     kind: 'food',
     name,
     foodId: idIn(cells, 'foodId') ?? importedFoodId(name),
-    category: CATEGORY_NAMED.get(fold(cells.text('category'))) ?? 'other',
+    category: CATEGORY_NAMED.get(matchKey(cells.text('category'))) ?? 'other',
     basis: {
       per,
       unit,
@@ -105,7 +105,7 @@ export const OWN_CSV: TableSource<CsvColumn> = {
   headers: Object.fromEntries(
     CSV_COLUMNS.map((column): [CsvColumn, string[]] => [column, Object.values(CSV_HEADERS[column])]),
   ) as Record<CsvColumn, string[]>,
-  signature: ['meal', 'food'],
+  signature: ['date', 'meal', 'food'],
   figures: ['carbs', 'served', 'eaten', 'labelCarbs', 'labelSugars', 'labelFibre', 'measureSize'],
   meal(cells, time) {
     const { group, type, notes } = namedMeal(cells.text('meal'));

@@ -1,0 +1,57 @@
+import type { FoodRecord } from '@carb-diary/core/food';
+import type { Language } from '@carb-diary/core/language';
+import type { Meal } from '@carb-diary/core/meal';
+import type { DateOrder } from './cell-dates';
+import { openDiaryFile } from './open-file';
+import { refusalText, rowProblemText } from './problem-words';
+import { ImportError } from './problems';
+
+export interface DiaryPreview {
+  /** Only a backup has any. */
+  foods: FoodRecord[];
+  /** By day and time. */
+  meals: Pick<Meal, 'day' | 'type' | 'totalCarbs'>[];
+  problems: { row: number; message: string }[];
+}
+
+interface Options {
+  /** The convention to count another app's meals by. */
+  fibreInCarbs: boolean;
+  dateOrder?: DateOrder;
+  language?: Language;
+}
+
+const DATE_ORDER_HELP = ' Give --date-order day-first or --date-order month-first.';
+
+/** What a file would bring to an empty diary, for the command. Null when it is no diary. */
+export async function previewDiaryFile(
+  bytes: Uint8Array,
+  { fibreInCarbs, dateOrder, language = 'en' }: Options,
+): Promise<DiaryPreview | null> {
+  try {
+    const file = await openDiaryFile(bytes);
+    const content = await file.read({
+      fibreInCarbs: () => fibreInCarbs,
+      dateOrder,
+      language,
+      now: new Date(),
+    });
+    const records = content.records.map(({ record }) => record);
+    return {
+      foods: records.filter((record) => record.kind === 'food'),
+      meals: records
+        .filter((record) => record.kind === 'meal')
+        .sort((a, b) => a.day.localeCompare(b.day) || Date.parse(a.eatenAt) - Date.parse(b.eatenAt))
+        .map(({ day, type, totalCarbs }) => ({ day, type, totalCarbs })),
+      problems: content.problems
+        .map((problem) => ({ row: problem.row, message: rowProblemText(problem, language) }))
+        .sort((a, b) => a.row - b.row),
+    };
+  } catch (error) {
+    const code = error instanceof ImportError ? error.code : null;
+    if (code === 'unknownFormat') return null;
+    const text = refusalText(error, language);
+    if (text === null) throw error;
+    throw new Error(code === 'ambiguousDate' ? text + DATE_ORDER_HELP : text, { cause: error });
+  }
+}

@@ -1,0 +1,182 @@
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { wallTime } from '@carb-diary/core/days';
+import type { Meal } from '@carb-diary/core/meal';
+import { expect, test } from 'vitest';
+import { bytesOf, read, sampleFile } from '../test/importing';
+import { dateReadings, readTime } from './cell-dates';
+import { findDiaryTable } from './find-table';
+import { openDiaryFile } from './open-file';
+import { previewDiaryFile } from './preview-file';
+import Papa from 'papaparse';
+
+const lines = (meals: Meal[]) =>
+  meals.map((meal) => `${meal.day} ${wallTime(meal)} ${meal.type} ${meal.totalCarbs}`);
+const simple = (...rows: string[]) => ['Date;Meal;Carbohydrates (g)', ...rows, ''].join('\n');
+
+test('Cronometer: foods become meals, and a blank figure is reported and named in its meal', async () => {
+  const { meals, problems, untimed } = await read(sampleFile('cronometer'));
+  expect(lines(meals)).toEqual([
+    '2026-03-04 07:05 breakfast 45.4',
+    '2026-03-04 10:30 snack 25.1',
+    '2026-03-04 16:15 snack 12',
+    '2026-03-15 19:30 dinner 60.5',
+    '2026-03-15 13:00 lunch 44',
+  ]);
+  expect(meals[0]?.items).toMatchObject([
+    { name: 'Oats, rolled', served: 40, basis: { unit: 'g' } },
+    { name: 'Crème de marrons', count: 1.5, measure: { label: 'tbsp' }, basis: { fibre: null } },
+  ]);
+  expect([problems, untimed]).toEqual([['7 blankCarbs'], 1]);
+  expect([meals[3]?.note, meals[4]?.note]).toEqual([expect.stringContaining('House bread'), 'Pre-workout']);
+});
+
+test('fibre comes off Cronometer’s and MyFitnessPal’s figures for a person who excludes it, and not off mySugr’s', async () => {
+  const totals = async (name: string, sourceIncludesFibre?: boolean) =>
+    (await read(sampleFile(name), { fibreInCarbs: () => false, sourceIncludesFibre })).meals.map(
+      (meal) => meal.totalCarbs,
+    );
+  expect(await totals('cronometer')).toEqual([41.3, 20.8, 12, 45.5, 44]);
+  expect(await totals('myfitnesspal')).toEqual([40.5, 56.2, 20]);
+  expect(await totals('myfitnesspal', false)).toEqual([45.5, 60.2, 22]);
+  expect(await totals('mysugr')).toEqual([62.5, 15, 20]);
+});
+
+test('MyFitnessPal: the rows of a meal add up, and a meal with no figure is not a 0 g meal', async () => {
+  const { meals, problems } = await read(sampleFile('myfitnesspal'));
+  expect(lines(meals)).toEqual([
+    '2026-03-04 07:05 breakfast 45.5',
+    '2026-03-04 12:30 lunch 60.2',
+    '2026-03-15 15:30 snack 22',
+  ]);
+  expect([meals[1]?.note, problems]).toEqual(['Café with Zoé', ['6 blankCarbs']]);
+});
+
+test('mySugr: tags give the type and the hypo mark, and glucose readings are passed over', async () => {
+  const { meals, problems } = await read(sampleFile('mysugr'));
+  expect(meals).toMatchObject([
+    { eatenAt: '2026-03-15T18:40:00.000Z', type: 'dinner', hypo: false, note: 'Ate late' },
+    { type: 'snack', hypo: true },
+    { day: '2026-03-04', eatenAt: '2026-03-04T05:10:00.000Z', offsetMinutes: -300 },
+  ]);
+  expect(problems).toEqual(['6 blankCarbs']);
+});
+
+test.each([
+  ['Broteinheiten, Faktor 12', 54],
+  ['Gramm, Faktor 12', 4.5],
+])('mySugr in German with %s', async (unit, grams) => {
+  const file = `Datum,Zeit,Tags,"Mahlzeitkohlenhydrate (${unit})"\n07.08.2017,21:00:00,Mittagessen,"4,5"\n`;
+  expect(lines((await read(file)).meals)).toEqual([`2017-08-07 21:00 lunch ${grams}`]);
+});
+
+const REAL = new URL('../../../../../shared/data/diary-exports/', import.meta.url);
+test('the headers of real exports are recognised', ({ skip }) => {
+  skip(!existsSync(REAL), 'the reference exports are absent');
+  for (const name of readdirSync(REAL)) {
+    const [cells = []] = Papa.parse<string[]>(readFileSync(new URL(name, REAL), 'utf8')).data;
+    const table = findDiaryTable({ name, rows: [{ number: 1, cells }] });
+    expect(table?.source.source).toBe(name.split('-')[0]);
+    const absent = Object.entries(table?.columns ?? {}).flatMap(([column, place]) =>
+      place === undefined ? column : [],
+    );
+    expect(
+      absent.filter((column) => column !== 'zone' && !(column === 'time' && name.includes('2025'))),
+    ).toEqual([]);
+  }
+});
+
+test.each([
+  '2017-08-07',
+  '2017/8/7',
+  '20170807',
+  'Aug 7, 2017',
+  '7 août 2017',
+  '7. aug. 2017',
+  '07-Aug-17',
+  'lun. 7 août 2017',
+  '07.08.2017',
+  '42954',
+  '2017-08-07T23:30:00',
+  'Monday, August 7th, 2017 9:00 PM',
+])('%s is 7 August 2017', (cell) =>
+  expect(dateReadings(cell)).toEqual({ dayFirst: '2017-08-07', monthFirst: '2017-08-07' }),
+);
+
+test.each([
+  ['7:05 AM', '07:05'],
+  ['12:10\u202fa.m.', '00:10'],
+  ['12:10:59 PM', '12:10'],
+  ['19h05', '19:05'],
+  ['19.05.30', '19:05'],
+  ['0.2951388888888889', '07:05'],
+  ['25:00', null],
+  ['13:00 PM', null],
+])('the time %s reads as %s', (cell, time) => expect(readTime(cell)).toBe(time));
+
+test('day and month are asked about, unless another date settles them', async () => {
+  const twoWays = simple('03/04/2026;Lunch;10');
+  expect((await openDiaryFile(bytesOf(twoWays))).dateQuestion).toEqual({
+    row: 2,
+    text: '03/04/2026',
+    dayFirst: '2026-04-03',
+    monthFirst: '2026-03-04',
+  });
+  await expect(previewDiaryFile(bytesOf(twoWays), { fibreInCarbs: true })).rejects.toThrow(
+    /Row 2: “03\/04\/2026”.*--date-order/,
+  );
+  expect((await read(twoWays, { dateOrder: 'monthFirst' })).meals[0]?.day).toBe('2026-03-04');
+  expect((await read(`${twoWays}03/15/2026;Lunch;10\n`)).meals[0]?.day).toBe('2026-03-04');
+  expect((await read(`${twoWays}15/03/2026;Lunch;10\n`)).meals[0]?.day).toBe('2026-04-03');
+});
+
+test('each bad row is reported with its cause, and the others are read', async () => {
+  const rows = [
+    '2026-02-30;Lunch;1',
+    ';Lunch;1',
+    '2026-12-05;Lunch;1',
+    '2026-01-01;Lunch;-4',
+    '2026-01-02;Lunch;12abc',
+    '2026-01-03;Lunch;1200',
+    '2026-01-04;Lunch;N/A',
+    '2026-01-05;Lunch;1,250',
+    '2026-01-06;Lunch;12;5',
+    '2026-01-07;Lunch;0',
+  ];
+  const { meals, problems } = await read(simple(...rows));
+  expect(problems).toEqual([
+    '2 badDate',
+    '3 blankDate',
+    '4 futureDate',
+    '5 badNumber',
+    '6 badNumber',
+    '7 tooMuchCarbs',
+    '8 blankCarbs',
+    '9 ambiguousNumber',
+    '10 extraCells',
+  ]);
+  expect(lines(meals)).toEqual(['2026-01-07 12:30 lunch 0']);
+});
+
+test('the file’s other figures settle whether 1,250 has decimals', async () => {
+  expect((await read(simple('2026-01-05;Lunch;1,250', '2026-01-06;Lunch;2,5'))).meals[0]?.totalCarbs).toBe(
+    1.3,
+  );
+  expect((await read(simple('2026-01-05;Lunch;1,250', '2026-01-06;Lunch;2.5'))).problems).toEqual([
+    '2 tooMuchCarbs',
+  ]);
+});
+
+test('more foods than a meal may hold make two meals', async () => {
+  const { meals } = await read(simple(...Array<string>(60).fill('2026-01-05;Lunch;1')));
+  expect(meals.map((meal) => meal.totalCarbs)).toEqual([50, 10]);
+});
+
+test('the command’s preview leaves a list of foods to the food import', async () => {
+  const preview = (text: string) => previewDiaryFile(bytesOf(text), { fibreInCarbs: true });
+  expect(await preview('Food Name,Amount,Carbs (g)\nOats,100 g,60\n')).toBeNull();
+  expect(await preview(simple('2026-01-05;Dinner;12,5', '2026-01-06;Lunch;'))).toEqual({
+    foods: [],
+    meals: [{ day: '2026-01-05', type: 'dinner', totalCarbs: 12.5 }],
+    problems: [{ row: 3, message: 'No carbohydrate figure. Left out.' }],
+  });
+});

@@ -1,14 +1,28 @@
-import type { Food, FoodRecord, FoodSource } from './food';
+import type { Food, FoodRecord } from './food';
 import type { FoodFormTarget } from './food-form-values';
 import type { FoodDetails } from './food-label';
 import type { Unstamped } from './record';
 
 type Scope = FoodRecord['scope'];
 
-export function newFood(id: string, scope: Scope, source: FoodSource, details: FoodDetails): FoodFormTarget {
-  const { name, brand, barcode, category, nutrition, portions } = details;
-  const fields = { name, brand, barcode, category, nutrition, portions };
-  return { ...fields, kind: 'food', id, scope, source, overrides: null, hidden: false, recipe: null };
+export function newFood(
+  id: string,
+  scope: Scope,
+  known: Pick<FoodDetails, 'name' | 'barcode' | 'nutrition'>,
+): FoodFormTarget {
+  return {
+    kind: 'food',
+    id,
+    scope,
+    source: 'user',
+    brand: null,
+    category: 'other',
+    portions: [],
+    overrides: null,
+    hidden: false,
+    recipe: null,
+    ...known,
+  };
 }
 
 /** A copy that stands in for a table or shared food, for one member or for everyone. */

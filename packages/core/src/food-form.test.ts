@@ -10,7 +10,7 @@ import { recordProblem } from './record-schemas';
 import { sampleFood, sampleNutrition } from './samples';
 import { parseTypedNumber } from './typed-number';
 
-const blank = newFood('new', 'personal', 'user', { ...sampleFood(), nutrition: blankLabel(false) });
+const blank = newFood('new', 'personal', { name: 'Granola', barcode: null, nutrition: blankLabel(false) });
 const typedInto = (target, typed) => ({ ...foodFormValues(target, 'fr'), ...typed });
 
 function problems(typed, target = blank) {

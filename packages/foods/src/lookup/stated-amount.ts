@@ -1,4 +1,5 @@
 import { scale } from '@carb-diary/core/decimal';
+import { fold } from '@carb-diary/core/fold';
 import { LIMITS } from '@carb-diary/core/limits';
 import { parseTypedNumber } from '@carb-diary/core/typed-number';
 
@@ -41,10 +42,7 @@ const STATE =
 
 /** `computed` is the service's own reading of the text, which must not contradict ours. */
 export function statedAmount(typed: string, computed: number | null): StatedAmount {
-  const text = typed
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '');
+  const text = fold(typed);
   const amounts = [...text.matchAll(AMOUNT)].map(([, digits = '', name = '']) => {
     const [unit, factor] = UNITS[name] ?? ['g', 1];
     const { value } = parseTypedNumber(digits);

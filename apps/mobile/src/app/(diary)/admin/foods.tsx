@@ -1,0 +1,1 @@
+export { SharedFoodsScreen as default } from '@/features/shared-foods/shared-foods-screen';

@@ -1,0 +1,1 @@
+export { EditFoodScreen as default } from '@/features/food-form/edit-food-screen';

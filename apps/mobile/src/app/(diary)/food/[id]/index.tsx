@@ -1,0 +1,1 @@
+export { FoodDetailScreen as default } from '@/features/food-detail/food-detail-screen';

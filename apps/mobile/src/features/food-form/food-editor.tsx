@@ -1,0 +1,125 @@
+import type { Food } from '@carb-diary/core/food';
+import { foodFormSchema } from '@carb-diary/core/food-form-schema';
+import {
+  foodFormValues,
+  foodFromForm,
+  type FoodFormTarget,
+  type FoodFormValues,
+} from '@carb-diary/core/food-form-values';
+import { prefilled } from '@carb-diary/foods/lookup/prefill';
+import type { LookupResult } from '@carb-diary/foods/lookup/product';
+import { yupResolver } from '@hookform/resolvers/yup';
+import CookingPot from 'lucide-react-native/icons/cooking-pot';
+import { useState, type ReactNode } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useWrite } from '@/data/use-write';
+import { SourceCredit } from '@/features/food-detail/source-credit';
+import { NeedsConnection } from '@/features/admin/needs-connection';
+import { useLanguage } from '@/i18n/language';
+import { useStrings } from '@/i18n/strings';
+import { newId } from '@/platform/ids';
+import { useOnline } from '@/platform/use-online';
+import { Button } from '@/ui/button';
+import { FormField } from '@/ui/form-field';
+import { Notice } from '@/ui/notice';
+import { Header, Screen } from '@/ui/screen';
+import { showToast } from '@/ui/toast';
+import { useDiscardGuard } from '@/ui/use-discard-guard';
+import { DetailFields } from './detail-fields';
+import { BasisFields, CarbFields, OtherNutrientFields, StateField } from './label-fields';
+import { LookupNotice } from './lookup-notice';
+import { PortionFields } from './portion-fields';
+import { foodFormStrings } from './strings';
+import { useFormLookup } from './use-form-lookup';
+import { useRevalidation } from './use-revalidation';
+
+interface Props {
+  title: string;
+  saveLabel: string;
+  /** Who the change reaches, where that is not plain. */
+  note?: string;
+  target: FoodFormTarget;
+  firstLookup?: LookupResult;
+  onSaved: (food: Food) => void;
+  /** Offered until figures are typed, so that taking it loses nothing. */
+  onMakeRecipe?: (name: string) => void;
+}
+
+export function FoodEditor({
+  title,
+  saveLabel,
+  note,
+  target,
+  firstLookup,
+  onSaved,
+  onMakeRecipe,
+}: Props): ReactNode {
+  const t = useStrings(foodFormStrings);
+  const language = useLanguage();
+  const write = useWrite();
+  const blocked = !useOnline() && target.scope === 'shared';
+  const [options] = useState(() => {
+    const values = foodFormValues(target, language);
+    return {
+      resolver: yupResolver(foodFormSchema(target)),
+      defaultValues: firstLookup?.product ? prefilled(values, firstLookup.product, language) : values,
+    };
+  });
+  const form = useForm<FoodFormValues>(options);
+  const { isDirty, dirtyFields, isSubmitting } = form.formState;
+  const guard = useDiscardGuard(isDirty);
+  const lookup = useFormLookup(form, firstLookup);
+  const product = lookup.figuresKept ? undefined : lookup.result?.product;
+
+  useRevalidation(form);
+
+  const save = form.handleSubmit(
+    async (values) => {
+      const found = product && { source: product.source, portions: product.food.portions };
+      const food = foodFromForm(values, { ...target, ...found }, language, newId);
+      if (await write([{ put: food }])) guard.leave(() => onSaved(food));
+    },
+    // Chips take no focus, so their error may be out of sight.
+    ({ state }) => state && showToast({ message: t.state }),
+  );
+  const onlyNamed = Object.keys(dirtyFields).every((field) => field === 'name');
+  return (
+    <FormProvider {...form}>
+      <Screen
+        header={<Header title={title} />}
+        footer={
+          <>
+            {blocked && <NeedsConnection />}
+            <Button label={saveLabel} busy={isSubmitting} disabled={blocked} onPress={() => void save()} />
+          </>
+        }
+      >
+        {note ? <Notice message={note} /> : null}
+        <LookupNotice lookup={lookup} />
+        <FormField
+          control={form.control}
+          name="name"
+          label={t.name}
+          autoComplete="off"
+          autoFocus={options.defaultValues.name === '' && target.barcode === null}
+        />
+        <StateField />
+        <BasisFields />
+        <CarbFields />
+        <PortionFields />
+        <OtherNutrientFields />
+        <DetailFields target={target} lookingUp={lookup.busy} onScan={lookup.fillFrom} />
+        {product && <SourceCredit source={product.source} barcode={product.food.barcode} />}
+        {onMakeRecipe && onlyNamed && (
+          <Button
+            kind="secondary"
+            glyph={CookingPot}
+            label={t.makeRecipe}
+            onPress={() => guard.leave(() => onMakeRecipe(form.getValues('name')))}
+          />
+        )}
+      </Screen>
+      {guard.question}
+    </FormProvider>
+  );
+}

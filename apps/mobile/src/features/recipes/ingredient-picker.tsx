@@ -1,0 +1,34 @@
+import type { Food } from '@carb-diary/core/food';
+import type { FoodItem } from '@carb-diary/core/meal';
+import { useState, type ReactNode } from 'react';
+import { useFibreConvention } from '@/data/persons';
+import { FoodPicker } from '@/features/food-search/food-picker';
+import { QuantitySheet } from '@/features/quantity/quantity-sheet';
+import { useStrings } from '@/i18n/strings';
+import { Header, Screen } from '@/ui/screen';
+import { recipeStrings } from './strings';
+
+export function IngredientPicker({
+  onAdd,
+  onBack,
+}: {
+  onAdd: (item: FoodItem) => void;
+  onBack: () => void;
+}): ReactNode {
+  const t = useStrings(recipeStrings);
+  const fibreInCarbs = useFibreConvention();
+  const [food, setFood] = useState<Food | null>(null);
+  return (
+    <Screen scroll={false} header={<Header title={t.addIngredient} onBack={onBack} />}>
+      <FoodPicker fibreInCarbs={fibreInCarbs} onPick={setFood} />
+      {food && (
+        <QuantitySheet
+          food={food}
+          fibreInCarbs={fibreInCarbs}
+          onConfirm={onAdd}
+          onClose={() => setFood(null)}
+        />
+      )}
+    </Screen>
+  );
+}

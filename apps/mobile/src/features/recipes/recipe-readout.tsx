@@ -1,0 +1,34 @@
+import { carbsIn } from '@carb-diary/core/carbs';
+import { recipeCarbs, recipeNutrition } from '@carb-diary/core/recipe';
+import type { RecipeFormValues } from '@carb-diary/core/recipe-form';
+import { parseTypedNumber } from '@carb-diary/core/typed-number';
+import type { ReactNode } from 'react';
+import { useFibreConvention } from '@/data/persons';
+import { useFormat } from '@/i18n/language';
+import { useStrings } from '@/i18n/strings';
+import { Readout } from '@/ui/readout';
+import { Text } from '@/ui/text';
+import { recipeStrings } from './strings';
+
+/** The whole dish, and what a serving or 100 g of it will count. */
+export function RecipeReadout({ ingredients, weight, servings }: Omit<RecipeFormValues, 'name'>): ReactNode {
+  const t = useStrings(recipeStrings);
+  const format = useFormat();
+  const convention = useFibreConvention();
+  const share = (typed: string, amount: number, word: (carbs: string) => string): string | null => {
+    const per = parseTypedNumber(typed).value;
+    if (!per || ingredients.length === 0) return null;
+    const dish = recipeNutrition(ingredients, { per, unit: 'g' }, () => null);
+    return word(format.carbs(carbsIn(dish, amount, convention)));
+  };
+  const shares = [share(servings, 1, t.perServing), share(weight, 100, t.per100)].filter(Boolean);
+  return (
+    <Readout
+      testID="recipe-carbs"
+      grams={ingredients.length === 0 ? null : recipeCarbs(ingredients, convention)}
+      captions={[t.wholeDish, format.words.convention(convention).toLowerCase()]}
+    >
+      {shares.length > 0 && <Text variant="label">{shares.join(' · ')}</Text>}
+    </Readout>
+  );
+}

@@ -1,0 +1,58 @@
+import { ingredientsOf } from '@carb-diary/core/recipe';
+import { recipeFormValues } from '@carb-diary/core/recipe-form';
+import { Redirect } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useFibreConvention } from '@/data/persons';
+import { isRecord, WithStoredFood } from '@/features/food-detail/with-food';
+import { useAfterCreating } from '@/features/food-form/use-after-creating';
+import { commonStrings } from '@/i18n/common-strings';
+import { useFormat } from '@/i18n/language';
+import { useStrings } from '@/i18n/strings';
+import { newId } from '@/platform/ids';
+import { goBack } from '@/ui/screen';
+import { RecipeEditor } from './recipe-editor';
+import { recipeStrings } from './strings';
+import { recipeSeed } from './use-recipe-actions';
+
+export function NewRecipeScreen(): ReactNode {
+  const t = useStrings(recipeStrings);
+  const { words } = useFormat();
+  const convention = useFibreConvention();
+  const seed = recipeSeed.useGiven();
+  const { saveLabel, onSaved } = useAfterCreating();
+  const [id] = useState(newId);
+  const ingredients = ingredientsOf(seed?.items ?? [], convention, words.directCarbs);
+  return (
+    <RecipeEditor
+      title={t.newTitle}
+      saveLabel={saveLabel}
+      target={{ id, scope: 'personal' }}
+      defaultValues={{ name: seed?.name ?? '', ingredients, weight: '', servings: '' }}
+      onSaved={onSaved}
+    />
+  );
+}
+
+export function EditRecipeScreen(): ReactNode {
+  const t = useStrings(recipeStrings);
+  const { save } = useStrings(commonStrings);
+  const { language } = useFormat();
+  return (
+    <WithStoredFood>
+      {(food) =>
+        isRecord(food) && food.scope === 'personal' && food.recipe ? (
+          <RecipeEditor
+            title={t.editTitle}
+            note={t.diaryUnchanged}
+            saveLabel={save}
+            target={food}
+            defaultValues={recipeFormValues(food, language)}
+            onSaved={goBack}
+          />
+        ) : (
+          <Redirect href={`/food/${food.id}`} />
+        )
+      }
+    </WithStoredFood>
+  );
+}

@@ -81,7 +81,7 @@ export class Format {
       case 'unit':
         return amount;
       case 'portion':
-        return `${this.portion(count, measure.label ?? '')} · ${measure.estimate ? `≈${NO_BREAK}` : ''}${amount}`;
+        return `${this.portion(count, measure.label ?? '')} · ${measure.estimate ? '~' : ''}${amount}`;
       case 'whole':
         return `${typed}g ${this.words.weighedWhole} · ${amount}`;
       case 'floz':

@@ -9,7 +9,6 @@ import { View } from 'react-native';
 import { usePreferencesRead } from '@/data/preferences';
 import { LanguageProvider } from '@/i18n/language';
 import { font } from './theme';
-import { ToastHost } from './toast';
 import { AccentProvider, useTheme } from './use-theme';
 
 const FONTS = {
@@ -33,13 +32,12 @@ function Ground({ ready }: { ready: boolean }): ReactNode {
       <View style={{ flex: 1, backgroundColor: ground }}>
         <StatusBar style="auto" />
         {ready && <Slot />}
-        <ToastHost />
       </View>
     </ThemeProvider>
   );
 }
 
-/** What every route has, signed in or not: fonts, language, theme and toasts. */
+/** What every route has, signed in or not: fonts, language and theme. */
 export function AppRoot(): ReactNode {
   const [fontsLoaded, fontError] = useFonts(FONTS);
   const preferencesRead = usePreferencesRead();

@@ -12,7 +12,7 @@ const styles = StyleSheet.create({
 /** A value against its target, whose mark keeps room beyond it. The words beside it say the same. */
 export function Gauge({ value, target }: { value: number; target: number }): ReactNode {
   const theme = useTheme();
-  const full = Math.max(value, target * 1.25, 1);
+  const full = Math.max(value * 1.1, target * 1.25, 1);
   return (
     <View aria-hidden style={styles.gauge}>
       <View style={[styles.bar, { width: '100%', backgroundColor: theme.accent, opacity: 0.2 }]} />

@@ -9,6 +9,7 @@ import { IconButton } from './button';
 import { Row } from './layout';
 import { Text } from './text';
 import { CONTENT_WIDTH, space } from './theme';
+import { ToastHost } from './toast';
 import { useTheme } from './use-theme';
 
 export interface ScreenProps {
@@ -47,17 +48,20 @@ export function Screen({ header, footer, scroll = true, aboveTabs, children }: S
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: theme.ground }]}>
       <View style={[styles.fill, insets]}>
         {header && <View style={styles.column}>{header}</View>}
-        {scroll ? (
-          <ScrollView
-            style={styles.fill}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.column, styles.content]}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={[styles.column, styles.list]}>{children}</View>
-        )}
+        <View style={styles.fill}>
+          {scroll ? (
+            <ScrollView
+              style={styles.fill}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.column, styles.content]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.column, styles.list]}>{children}</View>
+          )}
+          <ToastHost />
+        </View>
         {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>

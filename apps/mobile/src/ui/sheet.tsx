@@ -1,8 +1,9 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
+  Platform,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -30,6 +31,8 @@ interface Props {
   children?: ReactNode;
 }
 
+const IOS_DISMISSAL_MS = 50;
+
 const styles = StyleSheet.create({
   frame: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
   wideFrame: { justifyContent: 'center' },
@@ -53,6 +56,12 @@ export function Sheet({ title, subtitle, actions, footer, onClose, onShow, child
   const t = useStrings(commonStrings);
   const { top, bottom } = useSafeAreaInsets();
   const wide = useWindowDimensions().width > CONTENT_WIDTH;
+  // iOS refuses to present a sheet while it is still dismissing the one that led to it.
+  const [visible, setVisible] = useState(Platform.OS !== 'ios');
+  useEffect(() => {
+    const timer = setTimeout(() => setVisible(true), IOS_DISMISSAL_MS);
+    return () => clearTimeout(timer);
+  }, []);
   const look = {
     backgroundColor: theme.ground,
     marginTop: top + space.md,
@@ -61,6 +70,7 @@ export function Sheet({ title, subtitle, actions, footer, onClose, onShow, child
   return (
     <Modal
       transparent
+      visible={visible}
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}

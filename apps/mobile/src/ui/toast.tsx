@@ -1,7 +1,7 @@
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { commonStrings } from '@/i18n/common-strings';
 import { useStrings } from '@/i18n/strings';
@@ -23,12 +23,17 @@ const SHOWN_FOR_MS = 7000;
 
 const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
 
+let timer: ReturnType<typeof setTimeout> | undefined;
+
 export function showToast(toast: Toast): void {
+  clearTimeout(timer);
+  if (!toast.failure) timer = setTimeout(hideToast, SHOWN_FOR_MS);
   useToast.setState({ toast });
   AccessibilityInfo.announceForAccessibility(toast.message);
 }
 
 export function hideToast(): void {
+  clearTimeout(timer);
   useToast.setState({ toast: null });
 }
 
@@ -37,6 +42,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: space.sm,
     right: space.sm,
+    bottom: space.sm,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
@@ -54,26 +60,20 @@ const styles = StyleSheet.create({
   undo: { textDecorationLine: 'underline' },
 });
 
-/** Above the tab bar and the main action, so that it never covers the next tap or the person's name. */
-const CLEARANCE = 196;
-
+/** Each screen has one, above its main action and the keyboard. Only the screen in front draws it. */
 export function ToastHost(): ReactNode {
   const { toast } = useToast();
   const theme = useTheme();
   const t = useStrings(commonStrings);
-  const { bottom } = useSafeAreaInsets();
-  useEffect(() => {
-    if (!toast || toast.failure) return;
-    const timer = setTimeout(hideToast, SHOWN_FOR_MS);
-    return () => clearTimeout(timer);
-  }, [toast]);
+  const inFront = useIsFocused();
+  if (!inFront) return null;
 
   const undo = (): void => {
     hideToast();
     toast?.undo?.();
   };
   return (
-    <View aria-live="polite" style={[styles.place, { bottom: bottom + CLEARANCE }]}>
+    <View aria-live="polite" style={styles.place}>
       {toast && (
         <Row
           testID="toast"

@@ -17,6 +17,7 @@ import { Button, IconButton } from '@/ui/button';
 import { HYPO_GLYPH } from '@/ui/food-glyphs';
 import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
+import { radius } from '@/ui/theme';
 import { hideToast, showToast } from '@/ui/toast';
 import { IncomingFood } from './incoming-food';
 import { ItemList } from './item-list';
@@ -117,7 +118,7 @@ export function useBuilder(handle: DraftHandle, { onSaved, onCopied, onDelete }:
           glyph={Plus}
           label={t.addFoodShort}
           aria-label={t.addFood}
-          style={{ borderRadius: 18, maxWidth: '45%' }}
+          style={{ borderRadius: radius.group, maxWidth: '45%' }}
           onPress={() => router.navigate('/pick-food')}
         />
         <SaveButton person={person} total={savable ? total : undefined} onPress={() => void save(items)} />

@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
   amount: { alignItems: 'flex-start' },
   stepper: { width: 52, height: 54 },
   grow: { flex: 1 },
-  button: { flexGrow: 1, flexShrink: 1 },
+  alternative: { flex: 1, borderRadius: radius.group },
 });
 
 /** The quantity editor: a number, its carbohydrate live, and a second look at an odd amount. */
@@ -130,7 +130,7 @@ export function AmountSheet<Item extends MealItem>(props: Props<Item>): ReactNod
         <Button
           compact
           label={common.edit}
-          style={styles.button}
+          style={styles.grow}
           onPress={() => {
             setDoubt(null);
             focusAmount();
@@ -144,15 +144,16 @@ export function AmountSheet<Item extends MealItem>(props: Props<Item>): ReactNod
         )}
         {alternative && (
           <Button
+            compact
             kind="secondary"
             label={alternative.label}
-            style={styles.button}
+            style={styles.alternative}
             onPress={() => submit(alternative.onConfirm)}
           />
         )}
         <Button
           label={props.confirmLabel ?? (props.isNew ? t.add : common.done)}
-          style={{ flexGrow: 1 }}
+          style={styles.grow}
           onPress={() => submit()}
         />
       </Row>

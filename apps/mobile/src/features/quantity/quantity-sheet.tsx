@@ -67,9 +67,13 @@ export function QuantitySheet(props: Props): ReactNode {
     build: (quantity) => foodItem(id, snapshot, quantity, fibreInCarbs),
   });
 
-  const measures = measuresOf(basis, food, initial.measure);
+  const offered = measuresOf(basis, food, initial.measure);
+  // Above the leftovers they take one line, which must start with the one in use.
+  const measures = props.leftovers
+    ? [initial.measure, ...offered.filter((measure) => !sameMeasure(measure, initial.measure))]
+    : offered;
   const nameOf = ({ kind, label, size, estimate }: Measure): string => {
-    if (kind === 'portion') return `${label} · ${estimate ? '≈\u00a0' : ''}${format.amount(size, unit)}`;
+    if (kind === 'portion') return `${label} · ${estimate ? '~' : ''}${format.amount(size, unit)}`;
     const own = unit === 'serving' ? format.words.servings(1) : unit;
     return { unit: own, oz: 'oz', floz: 'fl oz', ml: 'ml', whole: t.whole }[kind];
   };
@@ -106,6 +110,7 @@ export function QuantitySheet(props: Props): ReactNode {
       )}
       <Choice
         hideLabel
+        scroll={props.leftovers}
         label={t.measure}
         hint={isUnconverted(basis, fibreInCarbs) ? t.unconverted : undefined}
         options={measures.map((measure) => ({ value: measure, label: nameOf(measure) }))}

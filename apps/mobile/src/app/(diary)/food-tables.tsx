@@ -1,0 +1,1 @@
+export { FoodTablesScreen as default } from '@/features/catalog/food-tables-screen';

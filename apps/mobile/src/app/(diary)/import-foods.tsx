@@ -1,0 +1,1 @@
+export { ImportFoodsScreen as default } from '@/features/food-import/import-foods-screen';

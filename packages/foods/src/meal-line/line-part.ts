@@ -1,5 +1,8 @@
 import type { Food } from '@carb-diary/core/food';
 import type { Quantity } from '@carb-diary/core/items';
+import { CONJUNCTIONS, PLACES } from './line-words';
+import { withoutChatter } from './split-line';
+import { tokenize, type Token } from './tokens';
 
 export interface LineMatch {
   food: Food;
@@ -27,16 +30,20 @@ export type Reading =
 /** One item of a line. `text` is `line.slice(start, end)`. */
 export type LinePart = { text: string; start: number; end: number } & Reading;
 
-const SEPARATORS_AFTER = /^(?:[\s,;+&!?]|\.(?!\d)|(?:and|et|with|avec|plus|then|puis)(?=\s|$))*/i;
-const SEPARATORS_BEFORE = /(?:[\s,;+&]|\s(?:and|et|with|avec|plus|then|puis))*$/i;
-
 /** The line without those parts and their separators. */
 export function lineWithout(line: string, parts: readonly LinePart[]): string {
-  return [...parts]
-    .sort((a, b) => b.start - a.start)
-    .reduce((text, { start, end }) => {
-      const after = text.slice(end).replace(SEPARATORS_AFTER, '');
-      const before = text.slice(0, start);
-      return after === '' ? before.replace(SEPARATORS_BEFORE, '') : before + after;
-    }, line);
+  const without = (text: string, { start, end }: LinePart): string => {
+    const [before, after] = [text.slice(0, start), text.slice(end)];
+    const [last, next] = [meaningful(before).pop(), meaningful(after)[0]];
+    if (!last) return next ? after.slice(next.start) : '';
+    if (!next) return before.slice(0, last.end);
+    // A semicolon keeps the neighbours from being read as one name: "mac and 1 egg and cheese".
+    return `${before.slice(0, last.end)}; ${after.slice(next.start)}`;
+  };
+  return [...parts].sort((a, b) => b.start - a.start).reduce(without, line);
+}
+
+function meaningful(text: string): Token[] {
+  const tokens = withoutChatter(tokenize(text));
+  return tokens.filter(({ type }, at) => type !== 'stop' && !CONJUNCTIONS(tokens, at) && !PLACES(tokens, at));
 }

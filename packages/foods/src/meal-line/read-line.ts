@@ -1,50 +1,126 @@
+import type { Food } from '@carb-diary/core/food';
 import type { Language } from '@carb-diary/core/language';
 import { LIMITS } from '@carb-diary/core/limits';
-import { portionMeasure, UNIT_MEASURE } from '@carb-diary/core/measures';
-import { validNumber } from '@carb-diary/core/quantity-form';
 import type { Catalog } from '../catalog';
-import type { LineMatch, LinePart, Reading } from './line-part';
+import type { Amount } from './amount';
+import type { FoodContext } from './choose-food';
+import { withNamesMarked, type FindNamed } from './known-names';
+import type { LineMatch, LinePart, Reading, UnsettledReason } from './line-part';
+import { LANGUAGE_SIGNS } from './line-words';
+import { GRAM } from './measure-words';
+import { quantityOf } from './quantity';
+import { readName, textOf } from './read-name';
+import { splitLine, type TypedItem } from './split-line';
+import { tokenize, type Token } from './tokens';
 
 export interface LineContext {
   catalog: Catalog;
+  /** The catalog's language. The line may be in the other. */
   language: Language;
   /** How often this person has logged each food id. */
   habits?: ReadonlyMap<string, number>;
 }
 
-const PART = /(?:(?!\s(?:and|et)\s)(?:[^,;+]|,(?=\d)))+/g;
-const AMOUNT = /(?:^|\s)([\d.,/]+|an?|une?)(?: ?(g)\b|\s)/i;
+const MOST_OTHERS = 6;
+const MOST_REMEMBERED = 500;
 
-function readPart(text: string, { catalog, habits }: LineContext): Reading {
-  const [amount = '', number = '', grams] = AMOUNT.exec(text) ?? [];
-  const count = /^[au]/i.test(number)
-    ? 1
-    : validNumber(number, { min: LIMITS.minAmount, max: LIMITS.maxAmount, fractions: true });
-  const name = text.replace(amount, ' ').trim();
-  if (count && /^(de |of )?(carbs?|glucides?)$/i.test(name))
-    return { status: 'direct', grams: count, name: '' };
-  const matches = catalog.match(name, habits).slice(0, 6);
-  const others = matches.flatMap(({ id }): LineMatch[] => {
-    const food = catalog.get(id);
-    if (!food) return [];
-    const portion = food.portions.find(({ kind }) => kind === 'medium');
-    const weighed = food.nutrition.unit === 'g' ? UNIT_MEASURE : undefined;
-    const measure = grams ? weighed : portion && portionMeasure(portion);
-    return [{ food, quantity: measure && count ? { measure, count } : null }];
-  });
-  const [best, ...rest] = others;
-  if (!best) return { status: 'unsettled', reason: 'noFood', others };
-  if (matches[0]?.confidence !== 'exact') return { status: 'unsettled', reason: 'unsureFood', others };
-  if (!best.quantity) return { status: 'unsettled', reason: count ? 'unknownMeasure' : 'noAmount', others };
-  return { status: 'food', food: best.food, quantity: best.quantity, others: rest };
+function remembered<Value>(known: Map<string, Value>, key: string, make: () => Value): Value {
+  let value = known.get(key);
+  if (value === undefined) {
+    if (known.size >= MOST_REMEMBERED) known.clear();
+    known.set(key, (value = make()));
+  }
+  return value;
 }
 
-export function readMealLine(line: string, context: LineContext): LinePart[] {
-  if (line.length > LIMITS.mealLine)
-    return [{ text: line, start: 0, end: line.length, status: 'unsettled', reason: 'tooLong', others: [] }];
-  return [...line.matchAll(PART)].flatMap((found) => {
-    const text = found[0].replace(/^\s*(?:(?:and|et)\s)?/, '').trim();
-    const start = found.index + found[0].indexOf(text);
-    return text === '' ? [] : [{ text, start, end: start + text.length, ...readPart(text, context) }];
+/** The line is read again at each keystroke, and only what changed is searched again. */
+interface Memory {
+  habits: LineContext['habits'];
+  findNamed: FindNamed;
+  readings: Map<string, Reading>;
+  matches: Map<string, Food[]>;
+}
+const memories = new WeakMap<Catalog, Memory>();
+
+function memoryOf({ catalog, habits }: LineContext): Memory {
+  let memory = memories.get(catalog);
+  if (!memory || memory.habits !== habits) {
+    const named = new Map<string, ReturnType<FindNamed>>();
+    const findNamed = memory?.findNamed ?? ((text) => remembered(named, text, () => catalog.named(text)));
+    memories.set(catalog, (memory = { habits, findNamed, readings: new Map(), matches: new Map() }));
+  }
+  return memory;
+}
+
+const unsettled = (reason: UnsettledReason, others: LineMatch[] = []): Reading => ({
+  status: 'unsettled',
+  reason,
+  others: others.slice(0, MOST_OTHERS),
+});
+
+function readDirect({ measured }: Amount, name: readonly Token[], line: string): Reading {
+  if (measured?.unit !== GRAM || !(measured.value <= LIMITS.directCarbs)) return unsettled('badAmount');
+  const typed = line.slice(name[0]?.start ?? 0, name[name.length - 1]?.end ?? 0);
+  const label = typed.replace(/^(of|for|from|de|pour)(\s+|$)|^d['’]/i, '').slice(0, LIMITS.typedFoodName);
+  return { status: 'direct', grams: measured.value, name: label };
+}
+
+function readFood(typed: TypedItem, context: FoodContext, memory: Memory): Reading {
+  const { catalog, habits } = context;
+  if (textOf(typed.name) === '') return unsettled('noFood');
+  const { item, choice } = readName(typed, context, (food, one) => typeof quantityOf(food, one) !== 'string');
+  const name = textOf(item.name);
+  const found = remembered(memory.matches, name, () =>
+    catalog
+      .match(name, habits)
+      .slice(0, MOST_OTHERS + 1)
+      .flatMap(({ id }) => catalog.get(id) ?? []),
+  );
+  const foods = [...new Map([...(choice?.foods ?? []), ...found].map((food) => [food.id, food])).values()];
+  const matches = foods.slice(0, MOST_OTHERS + 1).map((food): LineMatch => {
+    const quantity = quantityOf(food, item);
+    return { food, quantity: typeof quantity === 'string' ? null : quantity };
   });
+
+  const [food] = foods;
+  if (!food) return unsettled('noFood');
+  if (!choice?.sure) return unsettled('unsureFood', matches);
+  const quantity = quantityOf(food, item);
+  if (typeof quantity === 'string') return unsettled(quantity, matches);
+  return { status: 'food', food, quantity, others: matches.slice(1) };
+}
+
+function isForeign(tokens: readonly Token[], language: Language): boolean {
+  const signs = tokens.flatMap((_, at) => LANGUAGE_SIGNS(tokens, at)?.meaning ?? []);
+  return signs.length > 0 && !signs.includes(language);
+}
+
+/** The items of a typed or dictated meal, in order. What is not certain is left unsettled. */
+export function readMealLine(line: string, context: LineContext): LinePart[] {
+  const partOf = (start: number, end: number, reading: Reading): LinePart => ({
+    text: line.slice(start, end),
+    start,
+    end,
+    ...reading,
+  });
+  if (line.length > LIMITS.mealLine) return [partOf(0, line.length, unsettled('tooLong'))];
+
+  const memory = memoryOf(context);
+  const tokens = withNamesMarked(tokenize(line), memory.findNamed);
+  const foreign = isForeign(tokens, context.language);
+  const foodContext = { ...context, findNamed: memory.findNamed, foreign };
+  const items = splitLine(tokens);
+
+  const parts = items.slice(0, LIMITS.itemsPerMeal).map((item) => {
+    const { start, end, name, amount } = item;
+    if (amount?.carbs) return partOf(start, end, readDirect(amount, name, line));
+    const key = JSON.stringify([foreign, name.map(({ text }) => text), amount, item.amountLast, item.peel]);
+    return partOf(
+      start,
+      end,
+      remembered(memory.readings, key, () => readFood(item, foodContext, memory)),
+    );
+  });
+  const extra = items[LIMITS.itemsPerMeal];
+  return extra ? [...parts, partOf(extra.start, line.trimEnd().length, unsettled('tooLong'))] : parts;
 }

@@ -1,0 +1,135 @@
+import { perReference } from '@carb-diary/core/carbs';
+import { fold } from '@carb-diary/core/fold';
+import type { Food } from '@carb-diary/core/food';
+import type { Language } from '@carb-diary/core/language';
+import type { Catalog } from '../catalog';
+import type { NamedFood } from '../search/names';
+import type { ShelfKind } from '../search/shelf';
+import { stem, wordsOf } from '../search/words';
+import type { FindNamed } from './known-names';
+
+export interface FoodContext {
+  catalog: Catalog;
+  language: Language;
+  findNamed: FindNamed;
+  habits?: ReadonlyMap<string, number>;
+  /** The line is not in the catalog's language, where "raisins" and "prunes" are other foods. */
+  foreign: boolean;
+}
+
+/** The foods that a name may mean, best first. When `sure`, the first can be counted unasked. */
+export interface FoodChoice {
+  foods: Food[];
+  sure: boolean;
+}
+
+/** Words that mean foods of very different carbohydrate on the two sides of the Atlantic. */
+const REGIONAL = /^(chips?|jell(y|ies)|squash|pudding)$/;
+const NEGATION = /\b(?:sans|non|no|not|without) (?:added )?(\w+)|(\w+)[ -]free\b/g;
+
+const stemsOf = (text: string): string[] => wordsOf(text).map(stem);
+const headOf = (name: string): string => name.replace(/,(?!\d).*|\(.*/, '');
+const within = (some: readonly string[], all: readonly string[]): boolean =>
+  some.every((one) => all.includes(one));
+const negated = (text: string): string[] =>
+  [...fold(text).matchAll(NEGATION)].map((found) => stem(found[1] ?? found[2] ?? ''));
+
+/** Whether taking one for the other would hardly change a count. */
+export function haveLikeCarbs(a: Food, b: Food): boolean {
+  if ((a.nutrition.unit === 'serving') !== (b.nutrition.unit === 'serving')) return false;
+  const [first = 0, second = 0] = [a, b].map(({ nutrition }) => perReference(nutrition, nutrition.carbs));
+  return Math.abs(first - second) <= Math.max(2, 0.15 * Math.max(first, second));
+}
+
+/** How well typed words name a food, from best to worst. */
+const FIT = { spelled: 0, same: 1, reordered: 2, described: 3, head: 4, none: 5 } as const;
+
+function fitOf(text: string, typed: readonly string[], names: readonly string[]): number {
+  const lower = text.normalize('NFC').toLowerCase();
+  // "Thé sucré" has only words of "Thé non sucré".
+  const denied = names.flatMap(negated).filter((word) => typed.includes(word));
+  const fits = names.map((name) => {
+    const words = stemsOf(name);
+    if (words.join() === typed.join()) {
+      // Accents and plurals tell pâtes from pâté.
+      const spelled = name.toLowerCase() === lower || (lower.endsWith('s') && fold(name) === lower);
+      return spelled ? FIT.spelled : FIT.same;
+    }
+    if (!within(denied, negated(text))) return FIT.none;
+    if (within(words, typed)) return within(typed, words) ? FIT.reordered : FIT.described;
+    return within(stemsOf(headOf(name)), typed) ? FIT.head : FIT.none;
+  });
+  return Math.min(FIT.none, ...fits);
+}
+
+interface Candidate extends NamedFood {
+  fit: number;
+}
+
+/** Whether a name is of a sort of what was typed: "whole milk" is a milk, and "apple juice" no apple. */
+function isSortOf(typed: readonly string[], { names, fit }: Candidate): boolean {
+  if (fit < FIT.none) return true;
+  return names.some((name) => {
+    const head = stemsOf(headOf(name));
+    return within(typed, head.slice(0, typed.length)) || within(typed, head.slice(-typed.length));
+  });
+}
+
+/** "Chocolate milk" has the words of milk chocolate, and its own main word is a food of another sort. */
+function mayBeAnotherFood(text: string, food: Food, names: readonly string[], context: FoodContext): boolean {
+  const typed = stemsOf(text);
+  const inOrder = names.some((name) => {
+    const head = stemsOf(headOf(name));
+    return typed.filter((word) => head.includes(word)).join() === head.join();
+  });
+  if (inOrder) return false;
+  return wordsOf(text).some((word) =>
+    context.findNamed(word).some(({ id, names: others }) => {
+      if (!others.some((other) => stemsOf(other).join() === stem(word))) return false;
+      return context.catalog.get(id)?.category !== food.category;
+    }),
+  );
+}
+
+/** Among the own and everyday foods. Null when none of them is called that. */
+export function chooseFood(text: string, context: FoodContext): FoodChoice | null {
+  const { catalog, findNamed, habits, foreign } = context;
+  const typed = stemsOf(text);
+  const candidates = findNamed(text).map((found): Candidate => {
+    const names = found.shelf === 'own' ? [catalog.get(found.id)?.name ?? ''] : found.names;
+    return { ...found, names, fit: fitOf(text, typed, names) };
+  });
+  const shelves: ShelfKind[] = foreign ? ['own', 'foreign', 'everyday'] : ['own', 'everyday', 'foreign'];
+  const fitting = shelves
+    .map((shelf) =>
+      candidates.filter((one) => one.shelf === shelf && one.fit < (shelf === 'own' ? FIT.head : FIT.none)),
+    )
+    .find((found) => found.length > 0);
+  if (!fitting) return null;
+
+  const foodsOf = (list: readonly Candidate[]): Food[] => list.flatMap(({ id }) => catalog.get(id) ?? []);
+  const habitOf = ({ id }: { id: string }): number => habits?.get(id) ?? 0;
+  const byHabit = (foods: Food[]): Food[] => foods.sort((a, b) => habitOf(b) - habitOf(a));
+  const bestFit = Math.min(...fitting.map(({ fit }) => fit));
+  const best = fitting.filter(({ fit }) => fit === bestFit);
+  let tied = byHabit(foodsOf(best));
+  if (tied.some((food) => habitOf(food) > 0) && bestFit <= FIT.same)
+    tied = tied.filter((food) => habitOf(food) > 0);
+  const [first] = tied;
+  if (!first) return null;
+
+  const shelf = best[0]?.shelf;
+  const english = (shelf === 'foreign') === (context.language === 'fr');
+  const regional = shelf !== 'own' && english && REGIONAL.test(fold(text)) && habitOf(first) === 0;
+  const names = best.find(({ id }) => id === first.id)?.names ?? [];
+  const sure =
+    !regional &&
+    tied.every((food) => haveLikeCarbs(food, first)) &&
+    (bestFit <= FIT.same || !mayBeAnotherFood(text, first, names, context));
+
+  // What this person has more often under that name is taken if it counts the same, and else asked about.
+  const usual = candidates.filter((one) => habitOf(one) > habitOf(first) && isSortOf(typed, one));
+  const rivals = byHabit(foodsOf(usual).filter(({ category }) => category === first.category));
+  if (shelf === 'own' || rivals.length === 0) return { foods: tied, sure };
+  return { foods: [...rivals, ...tied], sure: sure && rivals.every((food) => haveLikeCarbs(food, first)) };
+}

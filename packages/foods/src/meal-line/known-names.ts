@@ -1,0 +1,61 @@
+import type { NamedFood } from '../search/names';
+import { stem } from '../search/words';
+import { CHATTER, CONJUNCTIONS, PEEL, PLACES } from './line-words';
+import { NOUNS, SIZES, UNITS } from './measure-words';
+import { readNumber } from './numbers';
+import { tokenize, type Token } from './tokens';
+
+export type FindNamed = (text: string) => NamedFood[];
+
+const SKIPPED = /^(de|d|du|des|la|le|les|l|au|aux|of|the)$/;
+/** Search leaves these out, so a name that holds one is found by its neighbours. */
+const LINKS = /^(and|with|a|an|un|une|on|in)$/;
+const SAME: Record<string, string> = { et: 'and', '&': 'and', n: 'and', avec: 'with', à: 'a' };
+
+const keyOf = ({ word }: Token): string => (Object.hasOwn(SAME, word) ? (SAME[word] ?? word) : stem(word));
+const isWord = (token: Token | undefined): token is Token => token?.type === 'word' || token?.type === 'name';
+
+const GRAMMAR = [CONJUNCTIONS, PLACES, NOUNS, SIZES, UNITS, CHATTER, PEEL, readNumber];
+
+/** A name in full, and up to its first comma or bracket. */
+function spellings(name: string): string[][] {
+  const tokens = tokenize(name).filter(({ word }) => !SKIPPED.test(word));
+  const cut = tokens.findIndex(({ word }) => word === ',' || word === '(');
+  const keys = tokens.map(keyOf);
+  return cut < 0 ? [keys] : [keys.slice(0, cut), keys.filter((key) => !/^[,()]$/.test(key))];
+}
+
+/**
+ * Marks the words that look like an amount or a separator and are part of a food's name: "mac and
+ * cheese", "7up", "petit pain", "pomme de terre au four". The name must be there word for word, so
+ * "milk and chocolate" is not milk chocolate.
+ */
+export function withNamesMarked(tokens: readonly Token[], findNamed: FindNamed): Token[] {
+  const marked = tokens.map((token) => ({ ...token }));
+  const telling = marked.filter(({ word }) => !SKIPPED.test(word));
+  const keys = telling.map(keyOf);
+
+  telling.forEach((token, at) => {
+    const place = marked.indexOf(token);
+    if (token.type === 'name' || !GRAMMAR.some((read) => read(marked, place))) return;
+    const key = keys[at] ?? '';
+    const [before, after] = [telling[at - 1], telling[at + 1]];
+    const pairs = LINKS.test(key)
+      ? [[before, after]]
+      : [
+          [token, after],
+          [before, token],
+        ];
+
+    for (const pair of pairs) {
+      if (!pair.every((one) => one === token || isWord(one))) continue;
+      const names = findNamed(pair.map((one) => one?.text).join(' ')).flatMap((food) => food.names);
+      for (const name of names.flatMap(spellings)) {
+        const from = at - name.indexOf(key);
+        if (name.length < 2 || from > at || !name.every((word, step) => keys[from + step] === word)) continue;
+        for (const inName of telling.slice(from, from + name.length)) inName.type = 'name';
+      }
+    }
+  });
+  return marked;
+}

@@ -1,0 +1,169 @@
+import type { Food, Portion } from '@carb-diary/core/food';
+import { stem } from '../search/words';
+import { NOUNS, SIZES, type Size } from './measure-words';
+import { tokenize, type Token } from './tokens';
+
+/** A portion in the line's own terms, so that a label in one language answers a line in the other. */
+interface Described {
+  portion: Portion;
+  /** Null when the portion is the food itself: "medium", "egg". */
+  noun: string | null;
+  sizes: Size[];
+  stems: string[];
+  /** 0.5 for "half cup" and "demi-baguette". */
+  share: number;
+}
+
+/** One of what was asked for is `per` of this portion. */
+export interface PortionChoice {
+  portion: Portion;
+  per: number;
+}
+
+const CRUMB_GRAMS = 10;
+const NOT_NOUNS = ['small', 'medium', 'large', 'piece'];
+
+/** Every meaning that a vocabulary finds in some words. */
+function meaningsIn<Meaning>(tokens: readonly Token[], find: typeof NOUNS | typeof SIZES): Meaning[] {
+  const words = tokens.map((token): Token => ({ ...token, type: 'word' }));
+  const meanings: Meaning[] = [];
+  for (let at = 0; at < words.length;) {
+    const found = find(words, at);
+    if (found) meanings.push(found.meaning as Meaning);
+    at = found?.next ?? at + 1;
+  }
+  return meanings;
+}
+
+function describe(portion: Portion): Described {
+  const { label, kind = 'piece' } = portion;
+  const tokens = tokenize(label.replace(/\(.*|, .*/, ''));
+  const noun = meaningsIn<string>(tokens, NOUNS)[0] ?? (NOT_NOUNS.includes(kind) ? null : kind);
+  const sizes = meaningsIn<Size>(tokens, SIZES).filter((size) => size !== 'us' || kind !== 'cup');
+  if (sizes.length === 0 && (kind === 'small' || kind === 'medium' || kind === 'large')) sizes.push(kind);
+  const half = /^(half(?!-)|moiti|demi-|oreillon|cerneau)/i.test(label);
+  const share = kind === 'slice' ? 1 : half ? 0.5 : /^quart(er)?\b/i.test(label) ? 0.25 : 1;
+  return { portion, noun, sizes, share, stems: tokens.map(({ word }) => stem(word)) };
+}
+
+/** What else a word may mean when the food has no portion of that name, in order. */
+const STAND_INS: Record<string, string[]> = {
+  share: ['slice', 'serving', 'square'],
+  serving: ['share', 'plate', 'bowl'],
+  slice: ['share'],
+  lump: ['square', 'piece'],
+  piece: ['square', 'lump'],
+  box: ['can', 'carton'],
+  pouch: ['packet'],
+  carton: ['packet'],
+  cup: ['mug'],
+};
+const NEAREST_SIZE: Partial<Record<Size, Size>> = {
+  thick: 'large',
+  thin: 'small',
+  large: 'thick',
+  small: 'thin',
+};
+/** Words that are a food and its slice at once. */
+const SLICE_WORDS = ['toast', 'tartin', 'roti', 'bacon'];
+
+function ofSize(portions: readonly Described[], asked: readonly Size[]): Described | undefined {
+  const sizes = asked.filter((size) => size !== 'whole');
+  const has = (wanted: readonly (Size | undefined)[]): Described | undefined =>
+    portions.find((one) => wanted.every((size) => size && one.sizes.includes(size)));
+  if (sizes.every((size) => size === 'medium' || size === 'level')) {
+    const usual = portions.filter((one) => !sizes.includes('level') || !one.sizes.includes('heaped'));
+    const plain = usual.find((one) => one.sizes.every((size) => size === 'medium' || size === 'whole'));
+    return (sizes.includes('medium') ? has(['medium']) : undefined) ?? plain ?? usual[0];
+  }
+  return has(sizes) ?? has(sizes.map((size) => NEAREST_SIZE[size]));
+}
+
+function named(portions: readonly Described[], noun: string): Described[] {
+  const byLabel = portions.filter((one) => one.noun === noun || one.stems.includes(stem(noun)));
+  // A ladle is of the kind "serving" and a wedge of the kind "slice", but only as a last resort.
+  const byKind = portions.filter(
+    (one) => one.portion.kind === noun && noun !== 'piece' && noun !== 'serving',
+  );
+  return [...byLabel, ...byKind];
+}
+
+/** The portions that are one of the food: an apple, an egg, a whole baguette, a pot of yogurt. */
+function wholeOnes(food: Food, portions: readonly Described[], typed: readonly string[]): Described[] {
+  const [usual] = portions;
+  const sliced = usual?.portion.kind === 'slice';
+  const plant = food.category === 'fruit' || food.category === 'vegetable';
+  const units = portions.filter((one) => {
+    if (one.share < 1) return false;
+    if (one.noun === 'piece' || one.noun === 'lump') return one === usual || (!plant && !sliced);
+    if (one.noun !== null) return one === usual && one.portion.kind === 'piece' && one.noun !== 'knob';
+    // "Un pain" and "une ficelle" find the baguette, and are not a whole one.
+    return !sliced || one.stems.some((word) => typed.includes(word));
+  });
+  const own = units.filter((one) => one !== usual && one.stems.some((word) => typed.includes(word)));
+  if (usual && units.includes(usual)) {
+    const sameName = usual.stems.some((word) => typed.includes(word)) || usual.sizes.length > 0;
+    return sameName ? units : [...own.filter(({ sizes }) => sizes.length === 0), ...units];
+  }
+  if (!usual?.noun) return units;
+  const drunk = food.density !== undefined || food.nutrition.unit === 'ml';
+  const sold = ['pot', 'can', 'bar', 'bottle', 'pouch', 'carton'].includes(usual.noun);
+  const poured = drunk && ['glass', 'mug', 'bowl', 'cup', 'serving'].includes(usual.noun);
+  const cut = usual.noun === 'square' && !portions.some(({ noun }) => noun === 'bar' || noun === 'tablet');
+  if (!sold && !poured && !cut) return units;
+  return portions.filter((one) => one.noun === usual.noun || (one.noun === null && one.sizes.length > 0));
+}
+
+export interface PortionAsked {
+  count: number;
+  noun?: string;
+  sizes: readonly Size[];
+  /** The food's name as typed, which may hold the measure: "a chocolate bar". */
+  name: readonly Token[];
+}
+
+/** Null when the food has no such portion. Nothing is made up from another. */
+export function choosePortion(food: Food, { count, noun, sizes, name }: PortionAsked): PortionChoice | null {
+  const portions = food.portions.map(describe);
+  const typed = name.map(({ word }) => stem(word));
+  const pick = (among: readonly Described[]): PortionChoice | null => {
+    const one =
+      ofSize(
+        among.filter(({ share }) => share === 1),
+        sizes,
+      ) ?? ofSize(among, sizes);
+    return one ? { portion: one.portion, per: 1 / one.share } : null;
+  };
+  const byNoun = (word: string): Described[] => {
+    const nouns = SLICE_WORDS.includes(stem(word)) ? ['slice'] : [word];
+    if (Object.hasOwn(STAND_INS, word)) nouns.push(...(STAND_INS[word] ?? []));
+    return nouns.map((one) => named(portions, one)).find((found) => found.length > 0) ?? [];
+  };
+
+  if (noun === 'piece' || (noun === 'lump' && food.category === 'sweet')) {
+    const whole = (one: Described): boolean => one.sizes.includes('whole') || one.share < 1;
+    const pieces = portions.filter((one) => one.portion.kind === 'piece' && !whole(one));
+    const slices = food.category === 'fruit' || food.category === 'vegetable' ? [] : byNoun('slice');
+    const sliced = portions[0]?.portion.kind === 'slice';
+    return pick(byNoun(noun)) ?? (sliced ? pick(slices) : pick(pieces));
+  }
+  if (noun) {
+    const found = byNoun(noun);
+    // "A small portion of fries", where the table only says "small".
+    const sized = noun === 'serving' && found.length === 0 && portions[0]?.portion.kind === 'slice';
+    return pick(sized ? byNoun('slice') : found);
+  }
+
+  const implied = [...meaningsIn<string>(name, NOUNS), ...typed.filter((word) => SLICE_WORDS.includes(word))];
+  const inName = implied.map((word) => named(portions, SLICE_WORDS.includes(word) ? 'slice' : word));
+  const units = inName.find((found) => found.length > 0) ?? wholeOnes(food, portions, typed);
+  const [usual] = portions;
+  const unit = pick(units);
+  // One or two of what comes by the dozen are orders of it: "a small fries", "une frite".
+  const inBulk = usual?.noun === 'serving' || usual?.noun === 'packet';
+  if (inBulk && count <= 2 && (!unit || unit.portion.size < CRUMB_GRAMS))
+    return sizes.length > 0 ? pick(named(portions, usual.noun ?? '')) : null;
+  if (units.length > 0) return unit;
+  // "Half a peach", where the tin holds halves.
+  return pick(portions.filter(({ noun: word, share }) => word === null && share < 1 && share === count));
+}

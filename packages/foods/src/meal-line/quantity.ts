@@ -1,0 +1,118 @@
+import { scale } from '@carb-diary/core/decimal';
+import type { Food } from '@carb-diary/core/food';
+import type { Quantity } from '@carb-diary/core/items';
+import { LIMITS } from '@carb-diary/core/limits';
+import type { Measure } from '@carb-diary/core/meal';
+import {
+  measuredAmount,
+  ML_PER_US_FLUID_OUNCE,
+  portionMeasure,
+  UNIT_MEASURE,
+  unitMeasures,
+} from '@carb-diary/core/measures';
+import type { Amount } from './amount';
+import type { UnsettledReason } from './line-part';
+import type { Peel } from './line-words';
+import type { Unit } from './measure-words';
+import { choosePortion } from './portions';
+import type { TypedItem } from './split-line';
+
+type Outcome = Quantity | Extract<UnsettledReason, 'noAmount' | 'badAmount' | 'unknownMeasure'>;
+
+const SPOON_ML: Record<string, number> = { tsp: 5, tbsp: 15, cup: 8 * ML_PER_US_FLUID_OUNCE };
+/** From this share of refuse up, a skin is not eaten. */
+const INEDIBLE_SKIN_PERCENT = 20;
+/** How far a typed weight may be from the portion's, and still be recognised as its weight. */
+const SAME_WEIGHT_RATIO = 1.35;
+
+const measureOf = (food: Food, kind: Measure['kind']): Measure | undefined =>
+  unitMeasures(food).find((measure) => measure.kind === kind);
+
+function measuredQuantity(food: Food, value: number, unit: Unit, peel?: Peel): Outcome {
+  const { unit: foodUnit } = food.nutrition;
+  const inBase = (measure: Measure | undefined, size = unit.size): Outcome =>
+    measure ? { measure, count: scale(value, size, 1, 2) } : 'unknownMeasure';
+  const poured = foodUnit === 'ml' ? UNIT_MEASURE : measureOf(food, 'ml');
+
+  // A drink's "8 oz" is in fluid ounces.
+  const drink = poured && (foodUnit === 'ml' || food.category === 'drink' || food.category === 'dairy');
+  if (unit.ounce && (unit.base === 'ml' || drink)) {
+    const ounces = measureOf(food, 'floz');
+    return ounces ? inBase(ounces, 1) : inBase(poured, ML_PER_US_FLUID_OUNCE);
+  }
+  if (unit.base === 'ml') return inBase(poured);
+  if (foodUnit !== 'g') return 'unknownMeasure';
+
+  const { refusePercent, category } = food;
+  const eatenSkin = refusePercent ? refusePercent < INEDIBLE_SKIN_PERCENT : category !== 'fruit';
+  if (peel === 'whole' || (peel === 'skin' && !eatenSkin && category === 'fruit'))
+    return inBase(measureOf(food, 'whole'));
+  return unit.ounce ? inBase(measureOf(food, 'oz'), 1) : inBase(UNIT_MEASURE);
+}
+
+/** A level spoon or a cup is a volume, which a density or the other spoon turns into a weight. */
+function spoonedQuantity(food: Food, count: number, { noun = '', sizes }: Amount): Outcome {
+  const ml = Object.hasOwn(SPOON_ML, noun) ? SPOON_ML[noun] : undefined;
+  if (!ml || sizes.some((size) => size !== 'level' && size !== 'us')) return 'unknownMeasure';
+  const poured = measuredQuantity(food, count, { base: 'ml', size: ml });
+  if (poured !== 'unknownMeasure') return poured;
+  for (const [other, otherMl] of Object.entries(SPOON_ML).reverse()) {
+    const spoon = choosePortion(food, { count, noun: other, sizes: ['level'], name: [] });
+    if (spoon && other !== 'cup')
+      return { measure: portionMeasure(spoon.portion), count: scale(count * spoon.per, ml, otherMl, 6) };
+  }
+  return 'unknownMeasure';
+}
+
+function countedQuantity(food: Food, count: number, amount: Amount, { name }: TypedItem): Outcome {
+  const { noun, sizes } = amount;
+  const choice = choosePortion(food, { count, noun, sizes, name });
+  if (choice) return { measure: portionMeasure(choice.portion), count: count * choice.per };
+  const servings = food.nutrition.unit === 'serving' && sizes.length === 0;
+  if (servings && (!noun || noun === 'serving' || noun === 'share')) return { measure: UNIT_MEASURE, count };
+  return spoonedQuantity(food, count, amount);
+}
+
+/** "2 slices of bread (60 g)" is 60 g or 120 g: the weight of a slice tells which, or nothing does. */
+function howMany(food: Food, one: Quantity, count: number, amount: Amount, item: TypedItem): number | null {
+  if (count === 1 || amount.sharing === 'all') return 1;
+  if (amount.sharing === 'each') return count;
+  const counted = countedQuantity(food, count, amount, item);
+  if (typeof counted === 'string') return null;
+  const ratio = measuredAmount(counted.measure, counted.count) / measuredAmount(one.measure, one.count);
+  const fitting = [1, count].filter((times) => Math.max(ratio / times, times / ratio) <= SAME_WEIGHT_RATIO);
+  return fitting.length === 1 ? (fitting[0] ?? null) : null;
+}
+
+/** Whether a number with no unit may be a weight: "rice 150", "sucre 5", "100 strawberries". */
+function mayBeWeight(count: number, total: number, { name, amountLast }: TypedItem): boolean {
+  const plural = name.some(({ word }) => /[sx]$/.test(word));
+  if (amountLast) return count > (plural ? 9 : 4);
+  return plural ? count > 50 || (count > 12 && total > 400) : count > 12;
+}
+
+function unlimitedQuantity(food: Food, amount: Amount, item: TypedItem): Outcome {
+  const { count, measured } = amount;
+  if (measured) {
+    const one = measuredQuantity(food, measured.value, measured.unit, item.peel);
+    if (typeof one === 'string' || count === undefined) return one;
+    const times = one.count > 0 ? howMany(food, one, count, amount, item) : null;
+    return times === null ? 'badAmount' : { ...one, count: scale(one.count, times, 1, 2) };
+  }
+  if (count === undefined) return 'noAmount';
+  const counted = countedQuantity(food, count, amount, item);
+  if (amount.noun || amount.times) return counted;
+  const total = typeof counted === 'string' ? 0 : measuredAmount(counted.measure, counted.count);
+  return mayBeWeight(count, total, item) ? 'badAmount' : counted;
+}
+
+/** The typed amount as it applies to a food, or why it does not. */
+export function quantityOf(food: Food, item: TypedItem): Outcome {
+  const { amount } = item;
+  if (!amount || amount.vague) return 'noAmount';
+  if (![amount.count ?? 1, amount.measured?.value ?? 1].every((number) => number > 0)) return 'badAmount';
+  const quantity = unlimitedQuantity(food, amount, item);
+  if (typeof quantity === 'string') return quantity;
+  const total = measuredAmount(quantity.measure, quantity.count);
+  return total >= LIMITS.minAmount && total <= LIMITS.maxAmount ? quantity : 'badAmount';
+}

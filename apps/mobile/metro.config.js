@@ -5,4 +5,12 @@ const config = getDefaultConfig(__dirname);
 // SQLite on the web is WebAssembly.
 config.resolver.assetExts.push('wasm');
 
+// jschardet's default build needs Node's zlib; its browser build runs anywhere.
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(
+    name === 'jschardet' ? { ...context, unstable_conditionNames: ['browser'] } : context,
+    name,
+    platform,
+  );
+
 module.exports = config;

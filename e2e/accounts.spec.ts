@@ -84,7 +84,7 @@ test('a member changes their password, then deletes their account', async ({
   await page.goto('/account/delete');
   await page.getByLabel('Your password').fill(password);
   await button(page, 'Delete account and all data').click();
-  await expect(page).toHaveURL(/\/sign-in$/);
+  await expect(button(page, 'Continue')).toBeVisible();
   const { body } = await (await server.admin()).api({ method: 'GET', path: ACCOUNT_PATHS.users });
   expect(JSON.stringify(body.users)).not.toContain(member.email);
 });

@@ -56,7 +56,7 @@ export const accountStrings = defineStrings({
     deleteAccount: 'Delete account',
     cannotBeUndone: 'This cannot be undone',
     whatIsDeleted: (email: string) =>
-      `The account ${email} is erased from the server and from this device, with all its persons, meals and personal foods.`,
+      `The account ${email} will be erased from the server and from this device, with all its persons, meals and personal foods.`,
     beforeDeleting:
       'To keep a copy, first export the diary from Settings. Sign out on your other devices too, or their copies stay there, locked.',
     password: 'Your password',

@@ -53,11 +53,11 @@ code { background: var(--sunken); font-size: 0.9375rem; }
   background: var(--surface); color: inherit; font: inherit;
 }
 .field input[readonly] { background: var(--sunken); border-color: transparent; }
-.field input[aria-invalid='true'] { border-color: var(--danger); }
+.field input[aria-invalid='true'] { border-color: var(--danger); outline-color: var(--danger); }
 .reveal { display: flex; align-items: center; gap: 12px; min-height: 44px; margin: -8px 0; }
 .reveal input { flex: none; width: 24px; height: 24px; accent-color: var(--accent); }
 .button, .link {
-  display: grid; place-items: center; padding: 8px 16px; border: 0; border-radius: 12px; cursor: pointer;
+  display: grid; place-items: center; padding: 8px 16px; border: 0; border-radius: 18px; cursor: pointer;
   font: inherit; font-weight: 600; text-align: center; text-decoration: none;
 }
 .button { min-height: 52px; background: var(--accent); color: var(--on-accent); }

@@ -48,6 +48,8 @@ function fitOf(text: string, typed: readonly string[], names: readonly string[])
   const lower = text.normalize('NFC').toLowerCase();
   // "Thé sucré" has only words of "Thé non sucré".
   const denied = names.flatMap(negated).filter((word) => typed.includes(word));
+  // Half of a synonym says nothing: porridge is also "cooked oats", and "porridge oats" are dry.
+  const said = names.map(stemsOf).filter((words, at) => at === 0 || within(words, typed));
   const fits = names.map((name) => {
     const words = stemsOf(name);
     if (words.join() === typed.join()) {
@@ -55,7 +57,7 @@ function fitOf(text: string, typed: readonly string[], names: readonly string[])
       const spelled = name.toLowerCase() === lower || (lower.endsWith('s') && fold(name) === lower);
       return spelled ? FIT.spelled : FIT.same;
     }
-    if (!within(denied, negated(text))) return FIT.none;
+    if (!within(denied, negated(text)) || !within(typed, said.flat())) return FIT.none;
     if (within(words, typed)) return within(typed, words) ? FIT.reordered : FIT.described;
     return within(stemsOf(headOf(name)), typed) ? FIT.head : FIT.none;
   });

@@ -7,64 +7,69 @@ import { NOUNS, SIZES } from './measure-words';
 import type { TypedItem } from './split-line';
 import type { Token } from './tokens';
 
+const UNREADY_NAME = /\b(raw|dry|dried|crue?s?|secs?|sech[eé]e?s?)\b/;
+const isUnready = ({ name }: Food): boolean => UNREADY_NAME.test(fold(name));
 const isStarch = ({ category }: Food): boolean => category === 'starch';
-const isFresh = ({ name, tableName = '' }: Food): boolean =>
+const isNotSweet = ({ category }: Food): boolean => category !== 'sweet';
+const isFruit = ({ category }: Food): boolean => category === 'fruit';
+const isRawInTable = ({ name, tableName = '' }: Food): boolean =>
   /\b(raw|crue?s?)\b/i.test(tableName) && !/\b(cooked|cuit)/i.test(`${name} ${tableName}`);
-const isCookedOrLight = ({ name, nutrition }: Food): boolean =>
-  !/\b(raw|dry|crue?s?|secs?|sèches?)\b/i.test(name) && nutrition.carbs / nutrition.per < 0.08;
+/** Dates are dried unless one says otherwise, and fresh pasta is weighed raw. */
+const isSameFresh = (food: Food): boolean => !isStarch(food) && (!isFruit(food) || isRawInTable(food));
+/** Meat, fish and greens hold about as little however they are cooked. */
+const isLight = (food: Food): boolean => !isUnready(food) && food.nutrition.carbs / food.nutrition.per < 0.08;
 const always = (): boolean => true;
+
+const anyWord = (list: string): RegExp => new RegExp(`\\b(${list})\\b`, 'g');
+const DRY = anyWord('uncooked|raw|dry|dried|crue?s?|secs?|seches?|non cuite?s?');
+const DRY_WORDS = ['raw', 'dry', 'cru', 'sec', 'seche'];
+const COOKED = anyWord('cooked|boiled|cuite?s?');
+/** These change nothing of any food. */
+const IDLE = anyWord(
+  'weight|weighed|poids|pesee?s?|organic|bio|homemade|home made|maison|leftover|plain|natures?|' +
+    'sliced|chopped|diced|grated|rapee?s?|peeled|epluchee?s?|en morceaux|en rondelles|en des',
+);
 
 /** Other ways to say the same, tried in turn when the words name no food, each with the foods it holds for. */
 const REWORDINGS: [said: RegExp, meant: string[], holds: (food: Food) => boolean][] = [
-  [
-    /\b(weight|weighed|poids|pesee?s?|the|my|organic|bio|ripe|homemade|home made|maison|leftover|warm|cold|chaude?s?|froide?s?)\b/g,
-    [''],
-    always,
-  ],
-  [
-    /\b(fresh|frais|fraiches?|plain|natures?|sliced|chopped|diced|grated|rapee?s?|peeled|epluchee?s?|mure?s?)\b/g,
-    [''],
-    always,
-  ],
-  [
-    /\b(uncooked|raw|dry|dried|crue?s?|secs?|seches?|non cuite?s?)\b/g,
-    ['raw', 'dry', 'cru', 'sec', 'seche'],
-    isStarch,
-  ],
-  [/\b(uncooked|raw|crue?s?)\b/g, [''], isFresh],
-  [
-    /\b(boiled|steamed|bouillie?s?|(cuite?s? )?(a la )?vapeur|(cuite?s? )?a l eau)\b/g,
-    ['cooked', 'boiled', 'cuit'],
-    always,
-  ],
-  [/\bcooked\b/g, ['boiled'], always],
-  [
-    /\b(cooked|grilled|roast|roasted|baked|steamed|cuite?s?|grillee?s?|rotie?s?|au four|vapeur)\b/g,
-    ['cooked', 'cuit', ''],
-    isCookedOrLight,
-  ],
-  [
-    /\b(without sugar|no sugar|sans sucres?( ajoutes?)?)\b/g,
-    ['unsweetened', 'non sucre', 'sans sucres ajoutes'],
-    always,
-  ],
-  [/\btinned\b/g, ['canned'], always],
-  [/\byoghurt/g, ['yogurt'], always],
+  [anyWord('fresh|frais|fraiches?'), [''], isSameFresh],
+  [anyWord('ripe|(bien )?mure?s?$'), [''], isFruit],
+  [anyWord('warm|cold|chaude?s?|froide?s?|tiedes?'), [''], isNotSweet],
+  [DRY, DRY_WORDS, isStarch],
+  [anyWord('uncooked|raw|crue?s?'), [''], isRawInTable],
+  [anyWord('boiled|steamed|bouillie?s?|(cuite?s? )?((a la )?vapeur|a l eau)'), ['cooked', 'boiled', 'cuit'], always],
+  [anyWord('cooked'), ['boiled'], always],
+  [anyWord('cooked|grilled|roast|roasted|baked|steamed|cuite?s?|grillee?s?|rotie?s?|au four'), ['cooked', 'cuit', ''], isLight],
+  [anyWord('without sugar|no sugar|sans sucres?( ajoutes?)?'), ['unsweetened', 'non sucre', 'sans sucres ajoutes'], always],
+  [anyWord('tinned'), ['canned'], always],
+  [anyWord('yoghurts?'), ['yogurt'], always],
 ];
 
+/** "Dry penne": penne is cooked pasta, so it is dry pasta. */
+function chooseUncooked(text: string, context: FoodContext): FoodChoice | null {
+  const bare = text.replace(DRY, '').trim();
+  const choice = bare === text ? null : chooseFood(bare, { ...context, habits: undefined });
+  const cooked = choice?.sure ? choice.foods[0] : undefined;
+  if (!cooked || !isStarch(cooked)) return null;
+  for (const word of DRY_WORDS) {
+    const dry = chooseFood(fold(cooked.name).replace(COOKED, word), { ...context, foreign: false });
+    if (dry?.foods[0] && isUnready(dry.foods[0])) return dry;
+  }
+  return null;
+}
+
 function chooseReworded(text: string, context: FoodContext): FoodChoice | null {
-  const direct = chooseFood(text, context);
+  const plain = fold(text).replace(IDLE, '').trim();
+  const direct = chooseFood(text, context) ?? (plain === fold(text) ? null : chooseFood(plain, context));
   if (direct) return direct;
-  let plain = fold(text);
   for (const [said, meant, holds] of REWORDINGS) {
     for (const words of meant) {
       const reworded = plain.replace(said, words).trim();
-      const choice = reworded !== plain && reworded !== '' ? chooseFood(reworded, context) : null;
+      const choice = reworded === plain ? null : chooseFood(reworded, context);
       if (choice?.foods[0] && holds(choice.foods[0])) return choice;
-      if (words === '' && holds === always) plain = reworded;
     }
   }
-  return null;
+  return chooseUncooked(plain, context);
 }
 
 const UNREADY =
@@ -90,7 +95,7 @@ export const textOf = (name: readonly Token[]): string =>
   name
     .map(({ text }) => text)
     .join(' ')
-    .replace(/^(of|de|d|du|des) (la |l )?| (of|de|d)$/gi, '');
+    .replace(/^(of|de|d|du|des) (the |la |l )?| (of|de|d)$/gi, '');
 
 /** The item again with a size or a measure taken off either end of its name: "large apple", "pizza slices". */
 function withMeasureTakenOff(item: TypedItem): TypedItem[] {

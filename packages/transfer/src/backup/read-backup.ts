@@ -1,4 +1,5 @@
 import { LIMITS } from '@carb-diary/core/limits';
+import { checkFileSize } from '@carb-diary/foods/sheets/read-sheets';
 import { SheetError } from '@carb-diary/foods/sheets/sheet';
 import { DecodeUTF8, Gunzip } from 'fflate';
 import { ImportError } from '../import/problems';
@@ -72,8 +73,7 @@ class BackupParser {
 
 /** A backup's records, not yet checked one by one. */
 export async function readBackup(bytes: Uint8Array, onProgress?: OnProgress): Promise<unknown[]> {
-  if (bytes.length > LIMITS.importBytes)
-    throw new SheetError({ code: 'tooLarge', limit: LIMITS.importBytes });
+  checkFileSize(bytes.length);
   const parser = new BackupParser();
   const decoder = new DecodeUTF8((text) => parser.push(text));
   let unpacked = 0;

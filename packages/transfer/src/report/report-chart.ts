@@ -23,7 +23,9 @@ export function reportChart({ days, dailyAverage }: DiarySummary, format: Format
   const steps = Math.ceil(tallest / step);
   const slot = (PLOT.right - PLOT.left) / days.length;
   const barWidth = round(Math.min(slot * 0.72, 44), 2);
-  const labelEvery = days.length <= MOST_DATE_LABELS ? 1 : 7 * Math.ceil(days.length / MOST_DATE_LABELS / 7);
+  const daysALabel = Math.ceil(days.length / MOST_DATE_LABELS);
+  // Whole weeks where there are many, so that every label is the same weekday.
+  const labelEvery = daysALabel <= 2 ? daysALabel : 7 * Math.ceil(daysALabel / 7);
   const heightOf = (grams: number): number => round((grams / (steps * step)) * (PLOT.bottom - PLOT.top), 2);
   const y = (grams: number): number => round(PLOT.bottom - heightOf(grams), 2);
 
@@ -47,8 +49,8 @@ export function reportChart({ days, dailyAverage }: DiarySummary, format: Format
 
   return markup`<svg viewBox="0 0 ${WIDTH} ${HEIGHT}" role="img" aria-label="${words.chartTitle}">
       ${Array.from({ length: steps + 1 }, (_, index) => gridLine(index * step))}
-      ${days.map(column)}
       ${dailyAverage !== null && markup`<path d="M${PLOT.left} ${y(dailyAverage)}H${PLOT.right}" stroke="var(--ink)" stroke-width="1.2" stroke-dasharray="5 4"/>`}
+      ${days.map(column)}
     </svg>
     <p class="legend">
       <span><i class="meals"></i>${words.meals}</span>

@@ -40,13 +40,16 @@ function mealRows(meal: Meal, { mixedFibre, format }: Context): Markup {
 // The heading names the person and repeats after a page break, so no loose page is taken for a sibling's.
 function dayTable({ day, meals, carbs, hypoCarbs }: DaySummary, context: Context): Markup {
   const { personName, format } = context;
-  const hypos = hypoCarbs > 0 && REPORT_WORDS[format.language].ofWhichHypo(format.carbs(hypoCarbs));
+  const words = REPORT_WORDS[format.language];
+  const hypos = hypoCarbs > 0 && words.ofWhichHypo(format.carbs(hypoCarbs));
   return markup`<table class="day">
-    <colgroup><col style="width:11%"><col style="width:50%"><col style="width:28%"><col style="width:11%"></colgroup>
+    <colgroup><col style="width:11%"><col style="width:53%"><col style="width:25%"><col style="width:11%"></colgroup>
     <thead><tr>
       <th colspan="2">${capitalized(format.day(day, 'full'))} <span class="quiet">· ${personName}</span></th>
       <th><span class="quiet">${hypos}</span></th>
       <th class="figure">${format.carbs(carbs ?? 0)}</th>
+    </tr><tr class="quiet">
+      <td colspan="2"></td><td>${words.amount}</td><td class="figure">${words.carbs}</td>
     </tr></thead>
     ${meals.map((meal) => mealRows(meal, context))}
   </table>`;

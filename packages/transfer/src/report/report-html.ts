@@ -15,17 +15,19 @@ export interface ReportRequest {
   /** In the order eaten. */
   meals: readonly Meal[];
   today: Day;
+  /** Leave out the days, which take dozens of pages for a quarter. */
+  summaryOnly?: boolean;
 }
 
 /** A page to print, which loads nothing: a one-page summary, then each day. */
 export async function reportHtml(
-  { person, period, meals, today }: ReportRequest,
+  { person, period, meals, today, summaryOnly }: ReportRequest,
   format: Format,
 ): Promise<string> {
   const words = REPORT_WORDS[format.language];
   const summary = summarizeDiary(meals, period, person.targets);
   const dates = words.period(format.day(period.from, 'medium'), format.day(period.to, 'medium'));
-  const days = summary.loggedDays > 0 && (await reportDays(summary, person.name, format));
+  const days = !summaryOnly && summary.loggedDays > 0 && (await reportDays(summary, person.name, format));
   return markup`<!doctype html>
 <html lang="${format.language}">
   <head>

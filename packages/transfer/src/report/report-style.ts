@@ -21,7 +21,7 @@ th { text-align: left; }
 .tiles div { flex: 1; background: var(--wash); border-radius: 5pt; padding: 9pt 11pt; }
 .tiles strong { display: block; font-size: 22pt; line-height: 1.25; }
 svg { display: block; width: 100%; }
-svg text { font-size: 11px; fill: var(--quiet); }
+svg text { font-size: 11px; fill: var(--quiet); stroke: #fff; stroke-width: 5px; stroke-linejoin: round; paint-order: stroke; }
 .legend { display: flex; flex-wrap: wrap; gap: 2pt 14pt; margin-top: 4pt; color: var(--quiet); }
 .legend i { display: inline-block; width: 8pt; height: 8pt; margin-right: 4pt; vertical-align: middle; }
 .legend .meals { background: var(--meals); }
@@ -36,8 +36,9 @@ ul { padding-left: 12pt; margin-bottom: 12pt; }
 .days h2 { margin-top: 0; }
 .day { margin-bottom: 9pt; font-size: 9pt; }
 .day thead { break-inside: avoid; break-after: avoid; }
+.day thead td { font-size: 7.5pt; padding-top: 2pt; }
 .day thead th, .empty { background: var(--wash); padding: 4pt 6pt; font-size: 10pt; }
-.day thead .quiet { font-size: 8.5pt; }
+.day thead th .quiet { font-size: 8.5pt; }
 .day tbody { break-inside: avoid; border-bottom: 0.5pt solid var(--rule); }
 .day tbody th, .day td { padding: 0.5pt 6pt; vertical-align: top; }
 .day tbody tr:first-child > * { padding-top: 4pt; }

@@ -23,10 +23,10 @@ function typeRow(summary: MealTypeSummary, { exchangeGrams }: Person, format: Fo
   return markup`<tr>
     <th scope="row">${format.words.mealType[type]}</th>
     <td class="figure">${count}</td>
-    <td class="figure"><strong>${average === null ? NONE : format.carbs(average)}</strong>${
+    <td class="figure">${
       exchanges !== null &&
-      markup`<br><small class="quiet">${REPORT_WORDS[format.language].exchanges(format.number(exchanges), exchanges)}</small>`
-    }</td>
+      markup`<small class="quiet">${REPORT_WORDS[format.language].exchanges(format.number(exchanges), exchanges)} · </small>`
+    }<strong>${average === null ? NONE : format.carbs(average)}</strong></td>
     <td class="figure">${target === null ? NONE : format.grams(target)}</td>
     <td class="figure">${difference === null ? NONE : signed(difference, format)}</td>
   </tr>`;

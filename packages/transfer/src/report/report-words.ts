@@ -34,6 +34,8 @@ const en = {
   exchanges: (figure: string, count: number) => `${figure} ${plural('en', count, 'exchange', 'exchanges')}`,
   madeOn: (day: string) => `Made with Carb Diary on ${day}.`,
   dayByDay: 'Day by day',
+  amount: 'Amount',
+  carbs: 'Carbs',
   ofWhichHypo: (carbs: string) => `including ${carbs} for hypos`,
   unconverted: '* Fibre unknown: the figure is the label’s own, which follows the other convention.',
 };
@@ -71,6 +73,8 @@ const fr: typeof en = {
   exchanges: (figure, count) => `${figure} ${plural('fr', count, 'équivalent', 'équivalents')}`,
   madeOn: (day) => `Établi avec Carb Diary le ${day}.`,
   dayByDay: 'Jour par jour',
+  amount: 'Quantité',
+  carbs: 'Glucides',
   ofWhichHypo: (carbs) => `dont ${carbs} de resucrage`,
   unconverted: '* Fibres inconnues\u00a0: le chiffre est celui de l’étiquette, qui suit l’autre convention.',
 };

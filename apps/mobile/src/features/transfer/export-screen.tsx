@@ -6,6 +6,7 @@ import Sheet from 'lucide-react-native/icons/sheet';
 import { useState, type ReactNode } from 'react';
 import { useReplica } from '@/data/diary-provider';
 import { usePersons } from '@/data/persons';
+import { useDiaryComplete } from '@/features/sync/use-sync-state';
 import { useLanguage } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
 import { Button } from '@/ui/button';
@@ -28,6 +29,7 @@ export function ExportScreen(): ReactNode {
   const t = useStrings(exportStrings);
   const replica = useReplica();
   const persons = usePersons();
+  const complete = useDiaryComplete();
   const [kind, setKind] = useState<'backup' | 'csv'>('backup');
   const [personId, setPersonId] = useState<string | null>(null);
   const [dialect, setDialect] = useState<Language>(useLanguage());
@@ -56,6 +58,7 @@ export function ExportScreen(): ReactNode {
   );
   return (
     <Screen header={<Header title={t.title} />} footer={footer}>
+      {!complete && <Notice kind="caution" message={t.incomplete} />}
       <RadioRows
         label={t.format}
         options={[

@@ -1,6 +1,8 @@
-import { addDays } from '@carb-diary/core/days';
 import type { Meal } from '@carb-diary/core/meal';
-import { summarizeDiary, type Period } from '@carb-diary/transfer/diary-summary';
+import { summarizeDiary } from '@carb-diary/transfer/diary-summary';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import List from 'lucide-react-native/icons/list';
 import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
@@ -8,21 +10,23 @@ import { useToday } from '@/data/clock';
 import { useMeals } from '@/data/meal-queries';
 import { usePerson, usePersons } from '@/data/persons';
 import { RequirePerson } from '@/features/persons/require-person';
+import { SyncNotices } from '@/features/sync/sync-notices';
+import { useDiaryComplete } from '@/features/sync/use-sync-state';
 import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
 import { PRINTING, printPage } from '@/platform/print';
 import { Button } from '@/ui/button';
 import { Choice } from '@/ui/choice';
+import { EmptyState } from '@/ui/empty-state';
 import { Notice } from '@/ui/notice';
+import { Readout } from '@/ui/readout';
 import { Header, Screen } from '@/ui/screen';
 import { AccentProvider } from '@/ui/use-theme';
 import { WhenLoaded } from '@/ui/when-loaded';
-import { periodText } from './period-text';
-import { ReportPreview } from './report-preview';
+import { lastDays, PeriodChoice } from './period-choice';
+import { RadioRows } from './radio-rows';
 import { reportStrings } from './strings';
 import { useJob } from './use-job';
-
-const LENGTHS = [7, 14, 30, 90];
 
 function ReportForm(): ReactNode {
   const t = useStrings(reportStrings);
@@ -31,15 +35,42 @@ function ReportForm(): ReactNode {
   const persons = usePersons();
   const selected = usePerson();
   const [personId, setPersonId] = useState(selected.id);
-  const [length, setLength] = useState(90);
+  const [period, setPeriod] = useState(() => lastDays(90, today));
+  const [content, setContent] = useState<'full' | 'summary'>('full');
+  const complete = useDiaryComplete();
   const person = persons.find(({ id }) => id === personId) ?? selected;
-  const period: Period = { from: addDays(today, 1 - length), to: today };
   const query = useMeals(person.id, period.from, period.to);
 
   const print = useJob(async (meals: Meal[]) => {
     const { reportHtml } = await import('./transfer-code');
-    await printPage(await reportHtml({ person, period, meals, today }, format), `${t.fileName}-${period.to}`);
+    await printPage(
+      await reportHtml({ person, period, meals, today, summaryOnly: content === 'summary' }, format),
+      `${t.fileName}-${period.to}`,
+    );
   });
+  const preview = (meals: Meal[]): ReactNode => {
+    const { dailyAverage, loggedDays, days } = summarizeDiary(meals, period, person.targets);
+    if (dailyAverage === null)
+      return <EmptyState glyph={CalendarX} title={t.emptyTitle} message={t.emptyHelp} />;
+    return (
+      <>
+        <Readout
+          testID="report-average"
+          grams={dailyAverage}
+          captions={[t.dailyAverage, t.logged(loggedDays, days.length)]}
+        />
+        <RadioRows
+          label={t.content}
+          options={[
+            { value: 'full', label: t.full, help: t.fullHelp, glyph: List },
+            { value: 'summary', label: t.summary, help: t.summaryHelp, glyph: ChartColumn },
+          ]}
+          value={content}
+          onChange={setContent}
+        />
+      </>
+    );
+  };
   const footer = (
     <>
       {print.isError && <Notice kind="error" message={t.failed} />}
@@ -47,14 +78,14 @@ function ReportForm(): ReactNode {
         glyph={PRINTING === 'sharesPdf' ? Share : Printer}
         label={t.action[PRINTING]}
         busy={print.isPending}
-        disabled={!query.isSuccess || query.data.length === 0}
+        disabled={!complete || !query.isSuccess || query.data.length === 0}
         onPress={() => print.mutate(query.data ?? [])}
       />
     </>
   );
   return (
     <AccentProvider color={person.color}>
-      <Screen header={<Header title={t.title} />} footer={footer}>
+      <Screen header={<Header title={t.title(person.name)} />} footer={footer}>
         {persons.length > 1 && (
           <Choice
             label={t.person}
@@ -63,18 +94,8 @@ function ReportForm(): ReactNode {
             onChange={setPersonId}
           />
         )}
-        <Choice
-          label={t.period}
-          hint={periodText(period, format)}
-          options={LENGTHS.map((value) => ({ value, label: t.days(value) }))}
-          value={length}
-          onChange={setLength}
-        />
-        <WhenLoaded query={query}>
-          {(meals) => (
-            <ReportPreview name={person.name} summary={summarizeDiary(meals, period, person.targets)} />
-          )}
-        </WhenLoaded>
+        <PeriodChoice personId={person.id} period={period} onChange={setPeriod} />
+        {complete ? <WhenLoaded query={query}>{preview}</WhenLoaded> : <SyncNotices />}
       </Screen>
     </AccentProvider>
   );

@@ -1,0 +1,77 @@
+import { localDay } from '@carb-diary/core/days';
+import { SOURCE_NAMES } from '@carb-diary/transfer/import/diary-file';
+import type { PastImport } from '@carb-diary/transfer/import/history';
+import { useIsMutating } from '@tanstack/react-query';
+import Redo from 'lucide-react-native/icons/redo-2';
+import Undo from 'lucide-react-native/icons/undo-2';
+import type { ReactNode } from 'react';
+import { usePersons } from '@/data/persons';
+import { useFormat } from '@/i18n/language';
+import { useStrings } from '@/i18n/strings';
+import { Button } from '@/ui/button';
+import { Column, Row } from '@/ui/layout';
+import { Card, Section } from '@/ui/list';
+import { Notice } from '@/ui/notice';
+import { Tag } from '@/ui/tag';
+import { Text } from '@/ui/text';
+import { importStrings } from './import-strings';
+import { JobProgress } from './job-progress';
+import { usePastImports, useUndoOrRedo } from './use-imports';
+
+function PastImportCard({ entry }: { entry: PastImport }): ReactNode {
+  const t = useStrings(importStrings);
+  const format = useFormat();
+  const names = usePersons().flatMap(({ id, name }) => (entry.personIds.includes(id) ? [name] : []));
+  const job = useUndoOrRedo();
+  const isBusy = useIsMutating() > 0;
+  const { state } = entry;
+  const isInterrupted = !isBusy && state !== 'done' && state !== 'undone';
+  const counts = [t.meals(entry.meals), ...(entry.foods > 0 ? [t.foods(entry.foods)] : [])];
+  const action = (name: 'undo' | 'redo'): ReactNode => (
+    <Button
+      compact
+      kind="neutral"
+      glyph={name === 'undo' ? Undo : Redo}
+      label={t[name]}
+      disabled={isBusy}
+      onPress={() => job.mutate({ entry, action: name })}
+    />
+  );
+  return (
+    <Card testID="past-import">
+      <Column gap="xs">
+        <Row wrap>
+          <Text variant="strong">{`${SOURCE_NAMES[entry.source]} · ${counts.join(', ')}`}</Text>
+          {state === 'undone' && <Tag label={t.undone} />}
+          {isInterrupted && <Tag tone="caution" label={t.unfinished} />}
+        </Row>
+        <Text variant="small" tone="muted">
+          {[...names, format.day(localDay(new Date(entry.at)), 'medium'), entry.fileName].join(' · ')}
+        </Text>
+        {isInterrupted && state === 'importing' && <Text variant="small">{t.unfinishedHelp}</Text>}
+      </Column>
+      {job.isError && <Notice kind="error" message={t.pastFailed} />}
+      {job.isPending ? (
+        <JobProgress label={job.variables.action === 'undo' ? t.undoing : t.importing} share={job.share} />
+      ) : (
+        <Row wrap>
+          {state !== 'undone' && action('undo')}
+          {state !== 'done' && state !== 'importing' && action('redo')}
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+export function PastImports(): ReactNode {
+  const t = useStrings(importStrings);
+  const { data: entries = [] } = usePastImports();
+  if (entries.length === 0) return null;
+  return (
+    <Section title={t.past} hint={t.pastHelp}>
+      {entries.map((entry) => (
+        <PastImportCard key={entry.id} entry={entry} />
+      ))}
+    </Section>
+  );
+}

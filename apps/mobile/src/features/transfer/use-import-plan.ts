@@ -1,0 +1,56 @@
+import type { Person } from '@carb-diary/core/person';
+import type { DateOrder } from '@carb-diary/transfer/import/cell-dates';
+import type { Destination } from '@carb-diary/transfer/import/destinations';
+import type { DiaryFile } from '@carb-diary/transfer/import/diary-file';
+import type { ImportPlan } from '@carb-diary/transfer/import/plan';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useId } from 'react';
+import { useReplica } from '@/data/diary-provider';
+import { useLanguage } from '@/i18n/language';
+import { useProgress } from './use-job';
+
+export interface OpenedFile {
+  name: string;
+  file: DiaryFile;
+  destinations: Destination[];
+}
+
+export interface ImportAnswers {
+  /** By owner's key. */
+  persons: ReadonlyMap<string, Person>;
+  dateOrder?: DateOrder;
+  sourceIncludesFibre: boolean;
+}
+
+export function suggestedAnswers({ destinations }: OpenedFile): ImportAnswers {
+  const known = destinations.flatMap(({ owner, suggested }) =>
+    suggested ? [[owner.key, suggested] as const] : [],
+  );
+  return { persons: new Map(known), sourceIncludesFibre: true };
+}
+
+/** What the import would do. It waits until every question is answered, and starts over when an answer changes. */
+export function useImportPlan(
+  { file }: OpenedFile,
+  answers: ImportAnswers,
+): [UseQueryResult<ImportPlan>, share: number] {
+  const replica = useReplica();
+  const language = useLanguage();
+  const [share, setShare] = useProgress();
+  const personIds = file.owners.map(({ key }) => answers.persons.get(key)?.id);
+  const query = useQuery({
+    queryKey: ['import-plan', useId(), personIds, answers.dateOrder, answers.sourceIncludesFibre],
+    enabled: personIds.every(Boolean) && (file.dateQuestion === null || answers.dateOrder !== undefined),
+    gcTime: 0,
+    structuralSharing: false,
+    async queryFn({ signal }) {
+      setShare(0);
+      const { planImport } = await import('./transfer-code');
+      return planImport(file, { ...answers, language, now: new Date() }, replica, (done) => {
+        if (signal.aborted) throw new Error('The answers have changed');
+        setShare(done);
+      });
+    },
+  });
+  return [query, share];
+}

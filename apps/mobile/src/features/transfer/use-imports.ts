@@ -1,0 +1,33 @@
+import { pastImports, type PastImport } from '@carb-diary/transfer/import/history';
+import type { ImportPlan } from '@carb-diary/transfer/import/plan';
+import { useIsMutating, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useReplica } from '@/data/diary-provider';
+import { useJob, type Job } from './use-job';
+
+/** Read afresh whenever a job starts or ends, since the list is outside the replica's topics. */
+export function usePastImports(): UseQueryResult<PastImport[]> {
+  const replica = useReplica();
+  return useQuery({
+    queryKey: ['person', 'imports', useIsMutating()],
+    queryFn: () => pastImports(replica),
+    gcTime: 0,
+    staleTime: 0,
+    placeholderData: (previous) => previous,
+  });
+}
+
+export function useRunImport(): Job<{ plan: ImportPlan; fileName: string; replace: boolean }, PastImport> {
+  const replica = useReplica();
+  return useJob(async ({ plan, ...run }, onProgress) => {
+    const { runImport } = await import('./transfer-code');
+    return runImport(plan, { ...run, now: new Date() }, replica, onProgress);
+  });
+}
+
+export function useUndoOrRedo(): Job<{ entry: PastImport; action: 'undo' | 'redo' }, PastImport> {
+  const replica = useReplica();
+  return useJob(async ({ entry, action }, onProgress) => {
+    const { redoImport, undoImport } = await import('./transfer-code');
+    return (action === 'undo' ? undoImport : redoImport)(entry, replica, onProgress);
+  });
+}

@@ -1,0 +1,19 @@
+import { readFile } from 'node:fs/promises';
+import type { Page } from '@playwright/test';
+import { button } from './app';
+
+/** On the Import screen, in either language. */
+export async function chooseFile(page: Page, name: string, content: string | Buffer) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, /^(Choose a(nother)? file|Choisir un (autre )?fichier)$/).click();
+  await (
+    await chooser
+  ).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+}
+
+/** The file that a button downloads. */
+export async function exported(page: Page, label: string) {
+  const download = page.waitForEvent('download');
+  await button(page, label).click();
+  return readFile(await (await download).path());
+}

@@ -5,6 +5,8 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import type { ReactNode } from 'react';
 import { useReplica } from '@/data/diary-provider';
+import { SyncNotices } from '@/features/sync/sync-notices';
+import { useDiaryComplete } from '@/features/sync/use-sync-state';
 import { regionFibreConvention, useLanguage } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
 import { pickFile, type PickedFile } from '@/platform/pick-file';
@@ -26,6 +28,8 @@ export function ImportScreen(): ReactNode {
   const t = useStrings(importStrings);
   const language = useLanguage();
   const replica = useReplica();
+  // Until the whole diary is here, nobody can tell what a file would add to it.
+  const complete = useDiaryComplete();
   const open = useJob(async (picked: PickedFile, onProgress): Promise<OpenedFile> => {
     const { openDiaryFile, destinationsOf } = await import('./transfer-code');
     const file = await openDiaryFile(picked.bytes, onProgress);
@@ -49,12 +53,14 @@ export function ImportScreen(): ReactNode {
         glyph={FolderOpen}
         label={open.error ? t.chooseAnother : t.choose}
         busy={open.isPending}
+        disabled={!complete}
         onPress={choose}
       />
     </>
   );
   return (
     <Screen header={<Header title={t.title} />} footer={footer}>
+      {!complete && <SyncNotices />}
       <PastImports />
       <Section title={t.sources} hint={t.sourcesHelp}>
         <Group>

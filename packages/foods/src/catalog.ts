@@ -1,9 +1,10 @@
 import { fold } from '@carb-diary/core/fold';
 import { convertedCarbs, perReference } from '@carb-diary/core/carbs';
 import type { Category, Food, FoodRecord } from '@carb-diary/core/food';
-import { openOwnFoods } from './own-foods';
+import { openOwnFoods, type OwnFoods } from './own-foods';
 import { namedFoods, type NamedFood } from './search/names';
-import { rank, type FoodMatch } from './search/rank';
+import { rank } from './search/rank';
+import type { Confidence, Ranking } from './search/results';
 import type { FoodFacts, Tables } from './tables/tables';
 
 export type FoodSort = 'best' | 'name' | 'carbs';
@@ -18,6 +19,11 @@ export interface FoodQuery {
   /** How often this person has logged each food id. */
   habits?: ReadonlyMap<string, number>;
   limit?: number;
+}
+
+export interface FoodMatch {
+  id: string;
+  confidence: Confidence;
 }
 
 /** Every food that a user can choose, in one language: the tables, shared foods and their own. */
@@ -44,21 +50,26 @@ function sortedBy<Key extends string | number>(ids: readonly string[], keyOf: (i
     .map(({ id }) => id);
 }
 
+/** The foods that results show as their twin or their correction, or leave out (null). */
+function replacements(tables: Tables, own: OwnFoods, records: readonly FoodRecord[]): Map<string, string | null> {
+  const replaced = new Map<string, string | null>();
+  tables.twins.forEach((twin, id) => replaced.set(id, own.shownAs(twin)));
+  for (const { overrides } of records) {
+    if (!overrides) continue;
+    replaced.set(overrides, own.shownAs(overrides));
+    // Correcting or hiding a USDA food still holds once Ciqual has brought its twin.
+    const twin = tables.twins.get(overrides);
+    if (twin && own.shownAs(twin) === twin) replaced.set(twin, own.shownAs(overrides));
+  }
+  return replaced;
+}
+
 /** Cheap to make again when a record changes: the tables come already opened and indexed. */
 export function createCatalog(tables: Tables, records: readonly FoodRecord[] = []): Catalog {
   const own = openOwnFoods(records);
 
-  function shownAs(id: string): string | null {
-    const twin = tables.twins.get(id);
-    // Correcting or hiding a USDA food holds after Ciqual is installed.
-    return own.shownAs(twin && own.shownAs(id) === id ? twin : id);
-  }
-  const replacedTwins = new Map<string, string>();
-  for (const { overrides } of records) {
-    const twin = overrides && tables.twins.get(overrides);
-    if (twin && own.shownAs(twin) === twin) replacedTwins.set(twin, overrides);
-  }
-  const listedAs = (id: string): string | null => shownAs(replacedTwins.get(id) ?? id);
+  const replaced = replacements(tables, own, records);
+  const listedAs = (id: string): string | null => (replaced.has(id) ? (replaced.get(id) ?? null) : id);
 
   function shownHabits(habits: FoodQuery['habits']): Map<string, number> {
     const counts = new Map<string, number>();
@@ -85,10 +96,10 @@ export function createCatalog(tables: Tables, records: readonly FoodRecord[] = [
     return own.byId.get(current) ?? tables.get(current);
   }
 
-  function match(text: string, habits?: FoodQuery['habits']): FoodMatch[] {
+  function ranked(text: string, habits: FoodQuery['habits']): Ranking {
     const scanned = /^\s*\d{8,14}\s*$/.test(text) ? own.byBarcode(text.trim()) : null;
-    if (scanned) return [{ id: scanned.id, confidence: 'exact' }];
-    return rank([own.shelf(), ...tables.shelves], text, { shownAs: listedAs, habits: shownHabits(habits) });
+    if (scanned) return { ids: [scanned.id], confidences: ['exact'] };
+    return rank([own.shelf(), ...tables.shelves], text, { replaced, habits: shownHabits(habits) });
   }
 
   let everything: Set<string> | undefined;
@@ -103,11 +114,14 @@ export function createCatalog(tables: Tables, records: readonly FoodRecord[] = [
 
   return {
     get,
-    match,
+    match(text, habits) {
+      const { ids, confidences } = ranked(text, habits);
+      return ids.map((id, at) => ({ id, confidence: confidences[at] ?? 'partial' }));
+    },
     named: (text) => namedFoods([own.shelf(), ...tables.shelves], text, listedAs),
     byBarcode: own.byBarcode,
     search({ text, category, sort = 'best', fibreInCarbs = true, habits, limit }) {
-      let ids = text.trim() === '' ? browse(habits) : match(text, habits).map(({ id }) => id);
+      let ids = text.trim() === '' ? browse(habits) : ranked(text, habits).ids;
       if (category) ids = ids.filter((id) => facts.category(id) === category);
       if (sort === 'name') ids = sortedBy(ids, (id) => fold(facts.name(id)));
       if (sort === 'carbs') ids = sortedBy(ids, (id) => facts.carbs(id, fibreInCarbs));

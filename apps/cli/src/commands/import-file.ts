@@ -12,6 +12,7 @@ import { saveSharedFoods } from '@carb-diary/server/api/sync/shared-foods';
 import { openHomeDatabase } from '@carb-diary/server/home/database';
 import { fileTableStore } from '@carb-diary/server/home/file-table-store';
 import { sqliteRecordStore } from '@carb-diary/server/home/sqlite-record-store';
+import { previewDiaryFile } from '@carb-diary/transfer/import/preview-file';
 import { printable } from '../printable';
 import { sharedFoodsIn } from '../shared-foods';
 import type { ImportOptions } from './import';
@@ -73,6 +74,18 @@ async function importFoods(bytes: Uint8Array, options: ImportOptions): Promise<R
   return found.kind === 'ciqual' ? importCiqual(found, options) : importList(found, options);
 }
 
+/** Null when the file is no diary. */
+async function previewDiary(bytes: Uint8Array, options: ImportOptions): Promise<Report | null> {
+  const diary = await previewDiaryFile(bytes, {
+    fibreInCarbs: options.fibre !== 'excluded',
+    dateOrder: options.dateOrder && (options.dateOrder === 'day-first' ? 'dayFirst' : 'monthFirst'),
+    language: options.lang,
+  });
+  if (!diary) return null;
+  if (!options.dryRun) throw new Error('This is a diary. Import it in the app, which asks whose it is, or add --dry-run.');
+  return { ...diary, foods: diary.foods.map(flatFood), summary: `Meals in this diary: ${diary.meals.length}.` };
+}
+
 function printReport({ foods, meals, problems, summary }: Report, options: ImportOptions): void {
   const format = new Format(options.lang);
   for (const food of options.dryRun ? foods : []) {
@@ -90,7 +103,7 @@ function printReport({ foods, meals, problems, summary }: Report, options: Impor
 export async function importFile(file: string, options: ImportOptions): Promise<void> {
   checkFileSize((await stat(file)).size);
   const bytes = await readFile(file);
-  const report = await importFoods(bytes, options);
+  const report = (await previewDiary(bytes, options)) ?? (await importFoods(bytes, options));
   const { foods, meals, problems } = report;
   if (options.json) console.log(JSON.stringify({ foods, meals, problems }));
   else printReport(report, options);

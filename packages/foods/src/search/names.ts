@@ -28,11 +28,7 @@ export function namedFoods(
   const found: NamedFood[] = [];
   for (const shelf of shelves) {
     if (shelf.kind === 'table') continue;
-    const { phrases, worstFit } = scan(shelf.index, words, {
-      typos: false,
-      typosInStarts: false,
-      mayLack: 0,
-    });
+    const { phrases, worstFit } = scan(shelf.index, words);
     let last: string | null | undefined;
     for (const phrase of phrases.filter((one) => worstFit[one] === FIT.whole).sort((a, b) => a - b)) {
       const listedId = shelf.ids[phrase];

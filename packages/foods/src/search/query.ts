@@ -42,9 +42,18 @@ export function withoutFillers(words: readonly string[]): string[] | null {
   return kept.length > 0 && kept.length < words.length ? kept : null;
 }
 
+function isKnown(word: string, shelves: readonly Shelf[]): boolean {
+  const wordStem = stem(word);
+  return shelves.some(({ index }) => findWord(index, wordStem) >= 0);
+}
+
+export function unknownWords(words: readonly string[], shelves: readonly Shelf[]): string[] {
+  return words.filter((word) => !isKnown(word, shelves));
+}
+
 /** The query with two words joined or one split, where that gives known words: "corn flakes", "hotdog". */
 export function otherSpacings(words: readonly string[], shelves: readonly Shelf[]): string[][] {
-  const known = (word: string): boolean => shelves.some(({ index }) => findWord(index, stem(word)) >= 0);
+  const known = (word: string): boolean => isKnown(word, shelves);
   const spacings: string[][] = [];
   words.forEach((word, at) => {
     const before = words.slice(0, at);

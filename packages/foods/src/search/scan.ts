@@ -1,4 +1,5 @@
-import { nearWords } from './typos';
+import type { Translate } from './same-meaning';
+import { nearWords, typoCost } from './typos';
 import { findWord, PLACE, PLACES, wordsStartingWith, type WordIndex } from './word-index';
 import { stem } from './words';
 
@@ -6,13 +7,14 @@ import { stem } from './words';
 export const FIT = { whole: 0, start: 1, typo: 2 } as const;
 
 export interface ScanOptions {
-  typos: boolean;
-  /** Also forgive a typo in a half-typed word. It reads the whole vocabulary, so tables go without. */
-  typosInStarts: boolean;
+  /** The typed words that may be misspelt. */
+  suspects?: readonly string[];
+  /** Also forgive a typo in a half-typed word, which in a whole table would match too much. */
+  typosInStarts?: boolean;
   /** How many of the typed words a phrase may lack. */
-  mayLack: number;
+  mayLack?: number;
   /** Other stems that mean the same as a typed one. */
-  translate?: (wordStem: string) => readonly string[];
+  translate?: Translate;
 }
 
 /** The phrases that hold the typed words, with tallies that are looked up by phrase. */
@@ -23,53 +25,91 @@ export interface Scan {
   heldInHead: Uint8Array;
   holdsFirst: Uint8Array;
   worstFit: Uint8Array;
+  /** What its words cost for not being the ones typed. */
+  wordCosts: Uint16Array;
 }
 
-/** The index's words that a typed word can stand for, in lists by `FIT`. */
-function candidates(index: WordIndex, typed: string, options: ScanOptions): number[][] {
+interface Candidate {
+  word: number;
+  fit: number;
+  cost: number;
+}
+
+const OTHER_WORD_COST = 4;
+const TYPO_COST = 15;
+
+/** The index's words that a typed word can stand for, best first. */
+function candidates(index: WordIndex, typed: string, options: ScanOptions): Candidate[] {
   const wordStem = stem(typed);
-  const stems = [wordStem, ...(options.translate?.(wordStem) ?? [])];
-  const whole = stems.map((one) => findWord(index, one)).filter((at) => at >= 0);
-  return [
-    whole,
-    options.mayLack > 0 ? [] : wordsStartingWith(index, typed),
-    options.typos ? nearWords(index, wordStem, options.typosInStarts) : [],
-  ];
+  const found: Candidate[] = [];
+  for (const one of [wordStem, ...(options.translate?.(wordStem) ?? [])]) {
+    const word = findWord(index, one);
+    if (word >= 0) found.push({ word, fit: FIT.whole, cost: one === wordStem ? 0 : OTHER_WORD_COST });
+  }
+  const whole = found[0]?.word;
+  for (const word of options.mayLack ? [] : wordsStartingWith(index, typed)) {
+    if (word !== whole) found.push({ word, fit: FIT.start, cost: 0 });
+  }
+  if (!options.suspects?.includes(typed)) return found;
+  for (const word of nearWords(index, typed, options.typosInStarts === true)) {
+    found.push({ word, fit: FIT.typo, cost: TYPO_COST + typoCost(wordStem, index.words[word] ?? '') });
+  }
+  return found;
 }
 
-export function scan(index: WordIndex, typedWords: readonly string[], options: ScanOptions): Scan {
+const NO_TALLY = new Uint8Array();
+const NOTHING: Scan = {
+  phrases: [],
+  held: NO_TALLY,
+  heldInHead: NO_TALLY,
+  holdsFirst: NO_TALLY,
+  worstFit: NO_TALLY,
+  wordCosts: new Uint16Array(),
+};
+
+export function scan(index: WordIndex, typedWords: readonly string[], options: ScanOptions = {}): Scan {
+  const { mayLack = 0 } = options;
   const count = index.sizes.length;
+  if (count === 0) return NOTHING;
+  const turns: Candidate[][] = [];
+  for (const typed of typedWords) {
+    const found = candidates(index, typed, options);
+    if (found.length === 0 && mayLack === 0) return NOTHING;
+    turns.push(found);
+  }
+
   const held = new Uint8Array(count);
   const heldInHead = new Uint8Array(count);
   const holdsFirst = new Uint8Array(count);
   const worstFit = new Uint8Array(count);
+  const wordCosts = new Uint16Array(count);
   const lastTurn = new Uint8Array(count);
   const phrases: number[] = [];
-  const needed = typedWords.length - options.mayLack;
+  const needed = typedWords.length - mayLack;
+  const { first, tail } = PLACE;
 
-  typedWords.forEach((typed, position) => {
+  turns.forEach((found, position) => {
     const turn = position + 1;
-    const heldSoFar = position - options.mayLack;
-    candidates(index, typed, options).forEach((words, fit) => {
-      for (const word of words) {
-        const steps = index.postings[word] ?? [];
-        let posting = 0;
-        // The innermost loop of every keystroke: an iterator here doubles its time on Hermes.
-        for (let at = 0; at < steps.length; at++) {
-          posting += steps[at] ?? 0;
-          const place = posting % PLACES;
-          const phrase = (posting - place) / PLACES;
-          const before = held[phrase] ?? 0;
-          if (before < heldSoFar || lastTurn[phrase] === turn) continue;
-          lastTurn[phrase] = turn;
-          held[phrase] = before + 1;
-          if (place !== PLACE.tail) heldInHead[phrase] = (heldInHead[phrase] ?? 0) + 1;
-          if (place === PLACE.first) holdsFirst[phrase] = 1;
-          if (fit > (worstFit[phrase] ?? 0)) worstFit[phrase] = fit;
-          if (before + 1 === needed) phrases.push(phrase);
-        }
+    const heldSoFar = position - mayLack;
+    for (const { word, fit, cost } of found) {
+      const steps = index.postings[word] ?? [];
+      let posting = 0;
+      // The innermost loop of every keystroke, with no JIT under it: no iterator and no call.
+      for (let at = 0, end = steps.length; at < end; at++) {
+        posting += steps[at] ?? 0;
+        const place = posting % PLACES;
+        const phrase = (posting - place) / PLACES;
+        const before = held[phrase] ?? 0;
+        if (before < heldSoFar || lastTurn[phrase] === turn) continue;
+        lastTurn[phrase] = turn;
+        held[phrase] = before + 1;
+        if (place !== tail) heldInHead[phrase] = (heldInHead[phrase] ?? 0) + 1;
+        if (place === first) holdsFirst[phrase] = 1;
+        if (fit > 0 && fit > (worstFit[phrase] ?? 0)) worstFit[phrase] = fit;
+        if (cost > 0) wordCosts[phrase] = (wordCosts[phrase] ?? 0) + cost;
+        if (before + 1 === needed) phrases.push(phrase);
       }
-    });
+    }
   });
-  return { phrases, held, heldInHead, holdsFirst, worstFit };
+  return { phrases, held, heldInHead, holdsFirst, worstFit, wordCosts };
 }

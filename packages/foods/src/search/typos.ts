@@ -1,5 +1,6 @@
 import uFuzzy from '@leeoniya/ufuzzy';
 import type { WordIndex } from './word-index';
+import { stem } from './words';
 
 const ONE_ERROR: uFuzzy.Options = {
   intraMode: 1,
@@ -13,32 +14,62 @@ const startOfWord = new uFuzzy(ONE_ERROR);
 const MIN_START = 5;
 const MAX_WORD = 24;
 
-const byLength = new WeakMap<WordIndex, number[][]>();
+/** An index's words by their length and their first letter, and by their length and their last. */
+const groupsByIndex = new WeakMap<WordIndex, Map<string, number[]>>();
 
-function wordsOfLength(index: WordIndex, from: number, to: number): number[] {
-  let groups = byLength.get(index);
+function groupsOf(index: WordIndex): Map<string, number[]> {
+  let groups = groupsByIndex.get(index);
   if (!groups) {
-    const made: number[][] = Array.from({ length: MAX_WORD + 2 }, () => []);
-    index.words.forEach((word, at) => made[word.length]?.push(at));
-    byLength.set(index, (groups = made));
+    const made = new Map<string, number[]>();
+    const add = (key: string, at: number): unknown => made.get(key)?.push(at) ?? made.set(key, [at]);
+    index.words.forEach((word, at) => {
+      add(`${word[0]}${word.length}`, at);
+      add(`${word.length}${word[word.length - 1]}`, at);
+    });
+    groupsByIndex.set(index, (groups = made));
   }
-  return ([] as number[]).concat(...groups.slice(from, to + 1));
+  return groups;
 }
 
-/** The index's words that a stem may be a misspelling of, whole or, with `starts`, half typed. */
-export function nearWords(index: WordIndex, typed: string, starts: boolean): number[] {
+function among(index: WordIndex, from: number, to: number, keysOf: (length: number) => string[]): number[] {
+  const groups = groupsOf(index);
+  let found: number[] = [];
+  for (let length = from; length <= to; length++) {
+    for (const key of keysOf(length)) found = found.concat(groups.get(key) ?? []);
+  }
+  return found;
+}
+
+function oneErrorAway(index: WordIndex, typed: string): number[] {
+  const { length } = typed;
+  // One error cannot change both ends of a word.
+  const likely = among(index, length - 1, length + 1, (size) => [`${typed[0]}${size}`, `${size}${typed[length - 1]}`]);
+  return (likely.length > 0 && wholeWord.filter(index.words, typed, likely)) || [];
+}
+
+/** The index's words that a word may be a misspelling of, whole or, with `starts`, half typed. */
+export function nearWords(index: WordIndex, word: string, starts: boolean): number[] {
+  const typed = stem(word);
   const { length } = typed;
   // A number is never a typo of another: 2% milk is not 1% milk.
   if (length < 3 || length > MAX_WORD || !/^[a-z]+$/.test(typed)) return [];
-  const { words } = index;
-  const near = wholeWord.filter(words, typed, wordsOfLength(index, length - 1, length + 1)) ?? [];
+  let near = oneErrorAway(index, typed);
+  // What looked like an ending may be the error itself: "fingees".
+  if (word.length > length + 1) near = near.concat(oneErrorAway(index, word.slice(0, -1)));
   if (near.length > 0 || length < MIN_START || !starts) return near;
 
   // Doubling the wrong letter ("mozarrela") is one mistake, though it takes several edits.
+  const { words } = index;
+  const sameStart = among(index, length - 2, MAX_WORD, (size) => [`${typed[0]}${size}`]);
   const anyDoubling = new RegExp(`^${typed.replace(/(.)\1*/g, '$1+')}$`);
-  const doubled = wordsOfLength(index, length - 2, length + 3).filter((at) =>
-    anyDoubling.test(words[at] ?? ''),
-  );
-  if (doubled.length > 0) return doubled;
-  return startOfWord.filter(words, typed, wordsOfLength(index, length + 1, MAX_WORD)) ?? [];
+  const doubled = sameStart.filter((at) => anyDoubling.test(words[at] ?? ''));
+  return doubled.length > 0 ? doubled : (startOfWord.filter(words, typed, sameStart) ?? []);
+}
+
+const sorted = (word: string): string => [...word].sort().join('');
+
+/** People drop and swap letters more often than they change one, and seldom miss the first. */
+export function typoCost(typedStem: string, meant: string): number {
+  const slip = meant.length > typedStem.length || sorted(meant) === sorted(typedStem);
+  return (slip ? 0 : 8) + (meant[0] === typedStem[0] ? 0 : 20);
 }

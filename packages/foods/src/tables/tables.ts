@@ -1,5 +1,6 @@
 import type { Category, Food } from '@carb-diary/core/food';
 import type { Language } from '@carb-diary/core/language';
+import { sameMeaning } from '../search/same-meaning';
 import type { Shelf } from '../search/shelf';
 import { withEverydayName, type EverydayFood, type EverydayList } from './everyday';
 import { packCarbs, packCategory, packFood, type Pack } from './pack';
@@ -65,11 +66,13 @@ export function openTables(bundled: BundledTables, installed: readonly Pack[], l
     return ciqual;
   });
 
+  const alsoSaid = sameMeaning(language);
   const everydayShelves = Object.entries(bundled.everyday.names).map(([namesLanguage, names]): Shelf => ({
     ...names,
     kind: namesLanguage === language ? 'everyday' : 'foreign',
     ids: names.foods.map((place) => everydayIds[place] ?? null),
     baseCost: 0,
+    translate: namesLanguage === language ? alsoSaid : undefined,
   }));
   const tableShelves = packs.map((pack): Shelf => {
     const glossary = bundled.glossary[pack.language];
@@ -80,7 +83,7 @@ export function openTables(bundled: BundledTables, installed: readonly Pack[], l
       texts: pack.names,
       costs: pack.costs,
     } as const;
-    if (pack.language === language) return { ...shelf, baseCost: 0 };
+    if (pack.language === language) return { ...shelf, baseCost: 0, translate: alsoSaid };
     const translate = (word: string): string[] =>
       Object.hasOwn(glossary, word) ? (glossary[word] ?? []) : [];
     return { ...shelf, baseCost: FOREIGN_TABLE_COST, translate };

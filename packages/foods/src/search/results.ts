@@ -1,0 +1,147 @@
+import type { Query } from './query';
+import { FIT, scan } from './scan';
+import type { Shelf, ShelfKind } from './shelf';
+
+/**
+ * - `exact`: the words are the food's name or a synonym, or its name up to the first comma.
+ * - `words`: the food has every word, and others.
+ * - `typo`: it has every word once a misspelling is forgiven.
+ * - `partial`: a word is only begun, or the food lacks one.
+ */
+export type Confidence = 'exact' | 'words' | 'typo' | 'partial';
+
+export interface RankOptions {
+  /** The foods that another stands for in results, or that are hidden (null). */
+  replaced: ReadonlyMap<string, string | null>;
+  /** By the id that is shown. */
+  habits: ReadonlyMap<string, number>;
+}
+
+export interface Ranking {
+  ids: string[];
+  confidences: Confidence[];
+}
+
+/** One way of reading the query. */
+export interface Pass {
+  words: readonly string[];
+  suspects?: readonly string[];
+  mayLack?: number;
+  /** The best level that this pass can give, and the confidence of all it finds. */
+  level?: number;
+  confidence?: Confidence;
+}
+
+/**
+ * Results come level by level. A level depends on the shelf and on the worst `FIT` of the typed
+ * words: an everyday food that is half typed comes before a table row that is typed in full.
+ */
+const LEVELS: Record<ShelfKind, readonly [whole: number, start: number, typo: number]> = {
+  own: [0, 1, 5],
+  everyday: [0, 1, 5],
+  foreign: [3, 7, 8],
+  table: [4, 6, 9],
+};
+export const LEVEL = { good: 1, withoutFillers: 2, lackingWords: 10 } as const;
+
+// Within a level come groups: habits by how often, then own foods, then the rest. Each is by cost.
+const OWN_GROUP = 30;
+const OTHER_GROUP = 31;
+const GROUPS = 32;
+const COSTS = 512;
+
+/** Of a phrase whose head has words that were not typed, of each of them, and of its first. */
+const COST = { unnamed: 40, unnamedWhileTyping: 12, headWord: 3, firstWord: 8, lackedWord: 45, lackingInTable: 60 };
+
+function habitGroup(count: number): number {
+  return Math.max(0, OWN_GROUP - Math.ceil(Math.log2(count + 1) * 3));
+}
+
+/** Gathers the matches of each pass over each shelf. */
+export class Results {
+  bestLevel = Infinity;
+  private readonly ids: string[] = [];
+  private readonly confidences: Confidence[] = [];
+  /** Places in `ids`, by score. Thousands of matches share a few dozen scores, so little is sorted. */
+  private readonly byScore = new Map<number, number[]>();
+
+  constructor(
+    private readonly query: Query,
+    private readonly options: RankOptions,
+  ) {}
+
+  get isEmpty(): boolean {
+    return this.ids.length === 0;
+  }
+
+  add(shelf: Shelf, { words, suspects, mayLack = 0, level: floor = 0, confidence }: Pass): void {
+    const { index, kind, ids, costs, texts, translate } = shelf;
+    const { sizes, headSizes } = index;
+    const typosInStarts = kind === 'own' || kind === 'everyday';
+    const { phrases, held, heldInHead, holdsFirst, worstFit, wordCosts } = scan(index, words, { suspects, typosInStarts, mayLack, translate });
+    const { ids: found, confidences, byScore, query } = this;
+    const { replaced, habits } = this.options;
+    const hasReplaced = replaced.size > 0;
+    const hasHabits = habits.size > 0;
+    const hasAccents = query.accented.length > 0;
+    const levels = LEVELS[kind];
+    const shelfGroup = kind === 'own' ? OWN_GROUP : OTHER_GROUP;
+    const mostOtherWords = kind === 'table' ? 20 : 3;
+    const baseCost = shelf.baseCost + (mayLack > 0 && kind === 'table' ? COST.lackingInTable : 0);
+    let { bestLevel } = this;
+
+    // It may run thousands of times a keystroke with no JIT, where even `Math.min` is a slow call.
+    for (let at = 0, end = phrases.length; at < end; at++) {
+      const phrase = phrases[at] ?? 0;
+      let id = ids[phrase];
+      if (hasReplaced && id && replaced.has(id)) id = replaced.get(id);
+      if (!id) continue;
+      const fit = worstFit[phrase] ?? 0;
+      const heldWords = held[phrase] ?? 0;
+      const headSize = headSizes[phrase] ?? 0;
+      const otherWords = (sizes[phrase] ?? 0) - heldWords;
+      const otherHeadWords = headSize - (heldInHead[phrase] ?? 0);
+      const named = headSize > 0 && otherHeadWords <= 0;
+
+      let cost = baseCost + (costs[phrase] ?? 0) + (wordCosts[phrase] ?? 0);
+      if (otherWords > 0) cost += otherWords < mostOtherWords ? otherWords : mostOtherWords;
+      if (!named) {
+        cost += fit === FIT.start ? COST.unnamedWhileTyping : COST.unnamed;
+        cost += otherHeadWords * COST.headWord + (holdsFirst[phrase] ? 0 : COST.firstWord);
+      }
+      if (mayLack > 0) cost += (words.length - heldWords) * COST.lackedWord;
+
+      const habit = hasHabits ? habits.get(id) : undefined;
+      let level = (habit && kind === 'table' ? LEVELS.own : levels)[fit] ?? 0;
+      if (level < floor) level = floor;
+      // Accents that were typed tell pâté from pâtes.
+      if (hasAccents && !query.spelledIn(texts[phrase] ?? '')) level++;
+      if (level < bestLevel) bestLevel = level;
+
+      const score = (level * GROUPS + (habit ? habitGroup(habit) : shelfGroup)) * COSTS + (cost < COSTS ? cost : COSTS - 1);
+      const place = found.length;
+      found[place] = id;
+      confidences[place] = confidence ?? (fit === FIT.whole ? (named ? 'exact' : 'words') : fit === FIT.typo ? 'typo' : 'partial');
+      const tied = byScore.get(score);
+      if (tied) tied[tied.length] = place;
+      else byScore.set(score, [place]);
+    }
+    this.bestLevel = bestLevel;
+  }
+
+  /** Each food once, at the place of its best phrase. */
+  ranking(): Ranking {
+    const seen = new Set<string>();
+    const confidences: Confidence[] = [];
+    const { ids: found, confidences: foundConfidences } = this;
+    let count = 0;
+    for (const score of Int32Array.from(this.byScore.keys()).sort()) {
+      const places = this.byScore.get(score) ?? [];
+      for (let at = 0, end = places.length; at < end; at++) {
+        const place = places[at] ?? 0;
+        if (seen.add(found[place] ?? '').size > count) confidences[count++] = foundConfidences[place] ?? 'partial';
+      }
+    }
+    return { ids: [...seen], confidences };
+  }
+}

@@ -6,11 +6,21 @@ import { createGunzip, createGzip } from 'node:zlib';
 
 // A backup is gzipped JSON Lines. Gzip's checksum reveals a damaged or shortened file.
 
+/** Each write to gzip is a trip to another thread, so lines go in groups of about this many characters. */
+const CHUNK = 256_000;
+
 /** The file appears only once it is whole and on the disk, so a failure leaves an older one intact. */
 export async function writeLines(file: string, values: AsyncIterable<unknown>): Promise<void> {
   const unfinished = `${file}.${process.pid}.part`;
   async function* lines(): AsyncGenerator<string> {
-    for await (const value of values) yield `${JSON.stringify(value)}\n`;
+    let text = '';
+    for await (const value of values) {
+      text += `${JSON.stringify(value)}\n`;
+      if (text.length < CHUNK) continue;
+      yield text;
+      text = '';
+    }
+    yield text;
   }
   try {
     await pipeline(lines, createGzip(), createWriteStream(unfinished, { mode: 0o600, flush: true }));

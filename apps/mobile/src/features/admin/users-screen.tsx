@@ -1,5 +1,4 @@
 import type { Account } from '@carb-diary/core/account';
-import Lock from 'lucide-react-native/icons/lock';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ComponentProps, type ReactNode } from 'react';
@@ -16,6 +15,7 @@ import { showToast } from '@/ui/toast';
 import { Loading } from '@/ui/when-loaded';
 import { AddUserSheet } from './add-user-sheet';
 import { InvitationSheet } from './invitation-sheet';
+import { RequireAdmin } from './require-admin';
 import { userStrings } from './user-strings';
 import { useUsers, type UserChange } from './user-queries';
 import { UserSheet } from './user-sheet';
@@ -26,9 +26,10 @@ type OpenSheet =
   | { kind: 'user'; user: Account }
   | ({ kind: 'link' } & Omit<ComponentProps<typeof InvitationSheet>, 'onClose'>);
 
-function UserList({ ownId, onOpen }: { ownId: string; onOpen: (user: Account) => void }): ReactNode {
+function UserList({ onOpen }: { onOpen: (user: Account) => void }): ReactNode {
   const t = useStrings(userStrings);
   const { retry } = useStrings(commonStrings);
+  const ownId = useSession().account?.id;
   const { data: users, isError, refetch } = useUsers();
   if (isError) {
     return (
@@ -61,19 +62,10 @@ function UserList({ ownId, onOpen }: { ownId: string; onOpen: (user: Account) =>
   );
 }
 
-export function UsersScreen(): ReactNode {
+function Users(): ReactNode {
   const t = useStrings(userStrings);
-  const { account } = useSession();
   const online = useOnline();
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
-  const header = <Header title={t.users} />;
-  if (account?.role !== 'admin') {
-    return (
-      <Screen header={header}>
-        <EmptyState glyph={Lock} title={t.notPermitted} message={t.administratorsOnly} />
-      </Screen>
-    );
-  }
 
   const close = (): void => setSheet(null);
   const report = ({ account: user, invitation }: UserChange): void => {
@@ -87,9 +79,9 @@ export function UsersScreen(): ReactNode {
   );
   return (
     <>
-      <Screen header={header} footer={footer}>
+      <Screen header={<Header title={t.users} />} footer={footer}>
         {online ? (
-          <UserList ownId={account.id} onOpen={(user) => setSheet({ kind: 'user', user })} />
+          <UserList onOpen={(user) => setSheet({ kind: 'user', user })} />
         ) : (
           <EmptyState glyph={WifiOff} title={t.noConnection} message={t.offline} />
         )}
@@ -98,5 +90,13 @@ export function UsersScreen(): ReactNode {
       {sheet?.kind === 'user' && <UserSheet user={sheet.user} onChanged={report} onClose={close} />}
       {sheet?.kind === 'link' && <InvitationSheet {...sheet} onClose={close} />}
     </>
+  );
+}
+
+export function UsersScreen(): ReactNode {
+  return (
+    <RequireAdmin>
+      <Users />
+    </RequireAdmin>
   );
 }

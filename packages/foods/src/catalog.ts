@@ -51,7 +51,11 @@ function sortedBy<Key extends string | number>(ids: readonly string[], keyOf: (i
 }
 
 /** The foods that results show as their twin or their correction, or leave out (null). */
-function replacements(tables: Tables, own: OwnFoods, records: readonly FoodRecord[]): Map<string, string | null> {
+function replacements(
+  tables: Tables,
+  own: OwnFoods,
+  records: readonly FoodRecord[],
+): Map<string, string | null> {
   const replaced = new Map<string, string | null>();
   tables.twins.forEach((twin, id) => replaced.set(id, own.shownAs(twin)));
   for (const { overrides } of records) {

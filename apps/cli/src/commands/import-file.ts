@@ -82,8 +82,13 @@ async function previewDiary(bytes: Uint8Array, options: ImportOptions): Promise<
     language: options.lang,
   });
   if (!diary) return null;
-  if (!options.dryRun) throw new Error('This is a diary. Import it in the app, which asks whose it is, or add --dry-run.');
-  return { ...diary, foods: diary.foods.map(flatFood), summary: `Meals in this diary: ${diary.meals.length}.` };
+  if (!options.dryRun)
+    throw new Error('This is a diary. Import it in the app, which asks whose it is, or add --dry-run.');
+  return {
+    ...diary,
+    foods: diary.foods.map(flatFood),
+    summary: `Meals in this diary: ${diary.meals.length}.`,
+  };
 }
 
 function printReport({ foods, meals, problems, summary }: Report, options: ImportOptions): void {

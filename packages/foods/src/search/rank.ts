@@ -10,7 +10,8 @@ export function rank(shelves: readonly Shelf[], text: string, options: RankOptio
   if (words.length === 0) return results.ranking();
   const familiar = shelves.filter(({ kind }) => kind === 'own' || kind === 'everyday');
   const others = shelves.filter((shelf) => !familiar.includes(shelf));
-  const run = (pass: Pass, among: readonly Shelf[]): void => among.forEach((shelf) => results.add(shelf, pass));
+  const run = (pass: Pass, among: readonly Shelf[]): void =>
+    among.forEach((shelf) => results.add(shelf, pass));
 
   run({ words }, shelves);
   for (const respaced of otherSpacings(words, familiar)) run({ words: respaced }, familiar);

@@ -51,7 +51,14 @@ const GROUPS = 32;
 const COSTS = 512;
 
 /** Of a phrase whose head has words that were not typed, of each of them, and of its first. */
-const COST = { unnamed: 40, unnamedWhileTyping: 12, headWord: 3, firstWord: 8, lackedWord: 45, lackingInTable: 60 };
+const COST = {
+  unnamed: 40,
+  unnamedWhileTyping: 12,
+  headWord: 3,
+  firstWord: 8,
+  lackedWord: 45,
+  lackingInTable: 60,
+};
 
 function habitGroup(count: number): number {
   return Math.max(0, OWN_GROUP - Math.ceil(Math.log2(count + 1) * 3));
@@ -78,7 +85,12 @@ export class Results {
     const { index, kind, ids, costs, texts, translate } = shelf;
     const { sizes, headSizes } = index;
     const typosInStarts = kind === 'own' || kind === 'everyday';
-    const { phrases, held, heldInHead, holdsFirst, worstFit, wordCosts } = scan(index, words, { suspects, typosInStarts, mayLack, translate });
+    const { phrases, held, heldInHead, holdsFirst, worstFit, wordCosts } = scan(index, words, {
+      suspects,
+      typosInStarts,
+      mayLack,
+      translate,
+    });
     const { ids: found, confidences, byScore, query } = this;
     const { replaced, habits } = this.options;
     const hasReplaced = replaced.size > 0;
@@ -118,10 +130,14 @@ export class Results {
       if (hasAccents && !query.spelledIn(texts[phrase] ?? '')) level++;
       if (level < bestLevel) bestLevel = level;
 
-      const score = (level * GROUPS + (habit ? habitGroup(habit) : shelfGroup)) * COSTS + (cost < COSTS ? cost : COSTS - 1);
+      const score =
+        (level * GROUPS + (habit ? habitGroup(habit) : shelfGroup)) * COSTS +
+        (cost < COSTS ? cost : COSTS - 1);
       const place = found.length;
       found[place] = id;
-      confidences[place] = confidence ?? (fit === FIT.whole ? (named ? 'exact' : 'words') : fit === FIT.typo ? 'typo' : 'partial');
+      confidences[place] =
+        confidence ??
+        (fit === FIT.whole ? (named ? 'exact' : 'words') : fit === FIT.typo ? 'typo' : 'partial');
       const tied = byScore.get(score);
       if (tied) tied[tied.length] = place;
       else byScore.set(score, [place]);
@@ -139,7 +155,8 @@ export class Results {
       const places = this.byScore.get(score) ?? [];
       for (let at = 0, end = places.length; at < end; at++) {
         const place = places[at] ?? 0;
-        if (seen.add(found[place] ?? '').size > count) confidences[count++] = foundConfidences[place] ?? 'partial';
+        if (seen.add(found[place] ?? '').size > count)
+          confidences[count++] = foundConfidences[place] ?? 'partial';
       }
     }
     return { ids: [...seen], confidences };

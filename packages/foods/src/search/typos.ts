@@ -43,8 +43,14 @@ function among(index: WordIndex, from: number, to: number, keysOf: (length: numb
 function oneErrorAway(index: WordIndex, typed: string): number[] {
   const { length } = typed;
   // One error cannot change both ends of a word.
-  const likely = among(index, length - 1, length + 1, (size) => [`${typed[0]}${size}`, `${size}${typed[length - 1]}`]);
-  return (likely.length > 0 && wholeWord.filter(index.words, typed, likely)) || [];
+  const likely = among(index, length - 1, length + 1, (size) => [
+    `${typed[0]}${size}`,
+    `${size}${typed[length - 1]}`,
+  ]);
+  if (likely.length === 0) return [];
+  // uFuzzy forgives a missing letter only between two others.
+  const lacksAnEnd = likely.filter((at) => index.words[at]?.includes(typed));
+  return lacksAnEnd.concat(wholeWord.filter(index.words, typed, likely) ?? []);
 }
 
 /** The index's words that a word may be a misspelling of, whole or, with `starts`, half typed. */

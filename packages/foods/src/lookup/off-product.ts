@@ -37,7 +37,7 @@ const CATEGORY_TAGS: [Category, string[]][] = [
 
 const PACK_WORDS: Record<Language, { packet: string; piece: string }> = {
   en: { packet: 'whole pack', piece: 'one of the pack' },
-  fr: { packet: 'emballage entier', piece: 'unité du lot' },
+  fr: { packet: 'emballage', piece: 'unité du lot' },
 };
 
 function portionsOf(serving: StatedAmount, pack: StatedAmount, unit: string, language: Language): Portion[] {

@@ -4,9 +4,10 @@ import type { ReactNode } from 'react';
 import { useFibreConvention } from '@/data/persons';
 import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
+import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Readout } from '@/ui/readout';
-import { CarbLevelBadge } from '@/ui/tag';
+import { CarbLevelBadge, Tag } from '@/ui/tag';
 import { Text } from '@/ui/text';
 import { foodDetailStrings } from './strings';
 import { isRecord } from './with-food';
@@ -32,9 +33,12 @@ export function CarbReadout({ food }: { food: Food }): ReactNode {
       <Readout
         testID="food-carbs"
         grams={carbs}
-        captions={[t.carbsPer(format.amount(amount, nutrition.unit)), shownAs.toLowerCase()]}
+        captions={[t.ofCarbs, t.carbsPer(format.amount(amount, nutrition.unit))]}
       >
-        {level && <CarbLevelBadge level={level} />}
+        <Row wrap>
+          {level && <CarbLevelBadge level={level} />}
+          <Tag label={shownAs} />
+        </Row>
         {given !== carbs && !ingredients && (
           <Text variant="small" tone="muted">
             {t.converted(format.carbs(given), givenAs)}

@@ -106,7 +106,7 @@ function FoodDetail({ food }: { food: Food }): ReactNode {
                 key={item.id}
                 item={recounted(item, convention)}
                 fibreInCarbs={convention}
-                onPress={() => router.push(`/food/${item.foodId}`)}
+                onPress={() => router.navigate(`/recipe/${food.id}`)}
               />
             ))}
           </Group>

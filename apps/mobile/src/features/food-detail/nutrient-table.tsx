@@ -29,7 +29,9 @@ export function NutrientTable({ food }: { food: Food }): ReactNode {
   const textOf = (nutrient: Nutrient): string | null => {
     const published = food.published?.[nutrient];
     const figure = quotedFigure(nutrition, nutrient);
-    if (published) return published;
+    // "< 0,5" takes its unit; "traces" has none.
+    if (published)
+      return /\d$/.test(published) ? `${published}\u00a0${nutrient === 'kcal' ? 'kcal' : 'g'}` : published;
     if (figure === null) return null;
     if (nutrient === 'kcal') return `${format.number(figure, 0)}\u00a0kcal`;
     const grams = format.grams(figure, nutrient === 'salt' ? 3 : 2);

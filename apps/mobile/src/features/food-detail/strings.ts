@@ -7,7 +7,8 @@ export const foodDetailStrings = defineStrings({
     gone: 'This food is no longer here',
     goneHelp: 'Meals that used it keep their figures.',
     addToMeal: 'Add to meal',
-    carbsPer: (amount: string) => `carbs per ${amount}`,
+    ofCarbs: 'of carbs',
+    carbsPer: (amount: string) => `per ${amount}`,
     converted: (figure: string, convention: string) => `Given as ${figure}, ${convention.toLowerCase()}`,
     unconverted: (convention: string) =>
       `Its fibre is unknown, so this figure could not be converted. It is as given: ${convention.toLowerCase()}.`,
@@ -49,8 +50,9 @@ export const foodDetailStrings = defineStrings({
     gone: 'Cet aliment n’existe plus',
     goneHelp: 'Les repas qui l’utilisent gardent leurs valeurs.',
     addToMeal: 'Ajouter au repas',
-    carbsPer: (amount) => `de glucides pour ${amount}`,
-    converted: (figure, convention) => `Valeur d’origine : ${figure}, ${convention.toLowerCase()}`,
+    ofCarbs: 'de glucides',
+    carbsPer: (amount) => `pour ${amount}`,
+    converted: (figure, convention) => `À l’origine : ${figure}, ${convention.toLowerCase()}`,
     unconverted: (convention) =>
       `Ses fibres sont inconnues : cette valeur n’a pas pu être convertie. Elle reste ${convention.toLowerCase()}.`,
     partlyUnconverted: 'Les fibres de certains ingrédients sont inconnues : ils comptent sans conversion.',

@@ -12,6 +12,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import CookingPot from 'lucide-react-native/icons/cooking-pot';
 import { useState, type ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { useWrite } from '@/data/use-write';
 import { SourceCredit } from '@/features/food-detail/source-credit';
 import { NeedsConnection } from '@/features/admin/needs-connection';
@@ -23,6 +24,7 @@ import { Button } from '@/ui/button';
 import { FormField } from '@/ui/form-field';
 import { Notice } from '@/ui/notice';
 import { Header, Screen } from '@/ui/screen';
+import { space } from '@/ui/theme';
 import { showToast } from '@/ui/toast';
 import { useDiscardGuard } from '@/ui/use-discard-guard';
 import { DetailFields } from './detail-fields';
@@ -41,9 +43,12 @@ interface Props {
   target: FoodFormTarget;
   firstLookup?: LookupResult;
   onSaved: (food: Food) => void;
-  /** Offered until figures are typed, so that taking it loses nothing. */
   onMakeRecipe?: (name: string) => void;
 }
+
+const styles = StyleSheet.create({
+  recipe: { alignSelf: 'flex-start', marginVertical: -space.md, marginLeft: -space.md },
+});
 
 export function FoodEditor({
   title,
@@ -82,7 +87,12 @@ export function FoodEditor({
     // Chips take no focus, so their error may be out of sight.
     ({ state }) => state && showToast({ message: t.state }),
   );
-  const onlyNamed = Object.keys(dirtyFields).every((field) => field === 'name');
+  const makeRecipe = (): void => {
+    const open = (): void => onMakeRecipe?.(form.getValues('name'));
+    // The name goes along. Anything else that was typed would be lost, so the guard asks.
+    if (Object.keys(dirtyFields).every((field) => field === 'name')) guard.leave(open);
+    else open();
+  };
   return (
     <FormProvider {...form}>
       <Screen
@@ -103,21 +113,23 @@ export function FoodEditor({
           autoComplete="off"
           autoFocus={options.defaultValues.name === '' && target.barcode === null}
         />
+        {onMakeRecipe && (
+          <Button
+            compact
+            kind="plain"
+            glyph={CookingPot}
+            label={t.makeRecipe}
+            onPress={makeRecipe}
+            style={styles.recipe}
+          />
+        )}
         <StateField />
         <BasisFields />
         <CarbFields />
-        <PortionFields />
         <OtherNutrientFields />
+        <PortionFields />
         <DetailFields target={target} lookingUp={lookup.busy} onScan={lookup.fillFrom} />
         {product && <SourceCredit source={product.source} barcode={product.food.barcode} />}
-        {onMakeRecipe && onlyNamed && (
-          <Button
-            kind="secondary"
-            glyph={CookingPot}
-            label={t.makeRecipe}
-            onPress={() => guard.leave(() => onMakeRecipe(form.getValues('name')))}
-          />
-        )}
       </Screen>
       {guard.question}
     </FormProvider>

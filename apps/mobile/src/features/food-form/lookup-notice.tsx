@@ -1,6 +1,6 @@
 import { LOOKUP_WORDS, SOURCE_NAMES } from '@carb-diary/foods/lookup/lookup-words';
 import type { ReactNode } from 'react';
-import { useLanguage } from '@/i18n/language';
+import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
@@ -10,7 +10,8 @@ import type { FormLookup } from './use-form-lookup';
 /** Where the figures came from and what to check, or why there are none. */
 export function LookupNotice({ lookup }: { lookup: FormLookup }): ReactNode {
   const t = useStrings(foodFormStrings);
-  const words = LOOKUP_WORDS[useLanguage()];
+  const format = useFormat();
+  const words = LOOKUP_WORDS[format.language];
   if (!lookup.result) return null;
   const { product, failure } = lookup.result;
   const worthRepeating = product ? product.cautions.includes('nutrientsUnavailable') : failure !== 'notFound';
@@ -24,7 +25,9 @@ export function LookupNotice({ lookup }: { lookup: FormLookup }): ReactNode {
       </Notice>
     );
   }
-  const ask = product.food.nutrition.carbs === null ? t.typeCarbs : t.checkCarbs;
+  const { carbs, per, unit } = product.food.nutrition;
+  // Repeated here, since on a small phone the field is below the button that saves it.
+  const ask = carbs === null ? t.typeCarbs : t.checkCarbs(format.grams(carbs, 2), format.amount(per, unit));
   const lines = lookup.figuresKept
     ? [t.figuresKept]
     : [ask, ...product.cautions.map((code) => words.caution[code])];

@@ -6,8 +6,9 @@ import type { ReactNode } from 'react';
 import { useFibreConvention } from '@/data/persons';
 import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
+import { Row } from '@/ui/layout';
 import { Readout } from '@/ui/readout';
-import { Text } from '@/ui/text';
+import { Tag } from '@/ui/tag';
 import { recipeStrings } from './strings';
 
 /** The whole dish, and what a serving or 100 g of it will count. */
@@ -21,14 +22,21 @@ export function RecipeReadout({ ingredients, weight, servings }: Omit<RecipeForm
     const dish = recipeNutrition(ingredients, { per, unit: 'g' }, () => null);
     return word(format.carbs(carbsIn(dish, amount, convention)));
   };
-  const shares = [share(servings, 1, t.perServing), share(weight, 100, t.per100)].filter(Boolean);
+  const shares = [share(servings, 1, t.perServing), share(weight, 100, t.per100)].filter(
+    (text) => text !== null,
+  );
   return (
     <Readout
       testID="recipe-carbs"
       grams={ingredients.length === 0 ? null : recipeCarbs(ingredients, convention)}
-      captions={[t.wholeDish, format.words.convention(convention).toLowerCase()]}
+      captions={t.wholeDish}
     >
-      {shares.length > 0 && <Text variant="label">{shares.join(' · ')}</Text>}
+      <Row wrap>
+        {shares.map((text) => (
+          <Tag key={text} label={text} />
+        ))}
+        <Tag label={format.words.convention(convention)} />
+      </Row>
     </Readout>
   );
 }

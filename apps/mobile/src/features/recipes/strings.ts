@@ -17,9 +17,9 @@ export const recipeStrings = defineStrings({
       'Give one or both. Weigh the finished dish without its pan: cooking changes the weight, not the carbohydrate.',
     weight: 'Cooked weight',
     servings: 'Servings',
-    wholeDish: 'in the whole dish',
+    wholeDish: ['of carbs', 'in all'],
     perServing: (carbs: string) => `${carbs} per serving`,
-    per100: (carbs: string) => `${carbs} per 100 g`,
+    per100: (carbs: string) => `${carbs} per 100\u00a0g`,
     problems: {
       noIngredients: 'Add at least one ingredient.',
       tooManyIngredients: `A recipe has at most ${LIMITS.itemsPerMeal} ingredients.`,
@@ -41,9 +41,9 @@ export const recipeStrings = defineStrings({
       'Indiquez l’un ou les deux. Pesez le plat fini sans son récipient : la cuisson change le poids, pas les glucides.',
     weight: 'Poids cuit',
     servings: 'Portions',
-    wholeDish: 'dans tout le plat',
+    wholeDish: ['de glucides', 'au total'],
     perServing: (carbs) => `${carbs} par portion`,
-    per100: (carbs) => `${carbs} pour 100 g`,
+    per100: (carbs) => `${carbs} pour 100\u00a0g`,
     problems: {
       noIngredients: 'Ajoutez au moins un ingrédient.',
       tooManyIngredients: `Une recette compte ${LIMITS.itemsPerMeal} ingrédients au plus.`,

@@ -11,6 +11,8 @@ import type { TableSource } from './table-source';
 export interface Table {
   source: TableSource;
   header: string[];
+  /** Only in a CSV file can a stray separator shift the cells after it. */
+  isCsv: boolean;
   columns: Partial<Record<string, number>>;
   rows: SheetRow[];
 }
@@ -57,5 +59,5 @@ export function findDiaryTable(sheet: Sheet): Table | null {
   const header = table.headers;
   // Files that were pasted together repeat their header.
   const rows = table.rows.filter(({ cells }) => header.some((name, place) => name !== cells[place]));
-  return { source, header, columns: columnsOf(source, header), rows };
+  return { source, header, isCsv: sheet.name === '', columns: columnsOf(source, header), rows };
 }

@@ -82,6 +82,13 @@ test('a figure corrected in the CSV wins over the amounts', async () => {
   ]);
 });
 
+test('a spoilt amount in the CSV does not cost its row’s carbohydrate', async () => {
+  const csv = bytesOf(await csvOfDiaries(await diaryWith(LEA, sampleMeal()), [LEA], 'en')).toString();
+  const diary = await diaryWith();
+  const { plan } = await importInto(diary, csv.replace('45,45,,45', '#VALUE!,45,,45'));
+  expect([await totals(diary), plan.problems[0]?.code]).toEqual([[45], 'figureOnly']);
+});
+
 test('undo takes out only what was imported, and redo brings it back with later edits', async () => {
   const diary = await diaryWith(LEA, sampleMeal());
   const { plan, entry } = await importInto(diary, sampleFile('mysugr'));

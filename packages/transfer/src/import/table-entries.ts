@@ -45,8 +45,8 @@ export class EntryReader {
   }
 
   private entry({ number: row, cells: texts }: SheetRow): Entry | null {
-    const { source, header, columns } = this.table;
-    if (texts.slice(header.length).some((text) => text !== '')) throw new RowRefusal('extraCells', '');
+    const { source, header, columns, isCsv } = this.table;
+    if (isCsv && texts.slice(header.length).some(Boolean)) throw new RowRefusal('extraCells', '');
     const cells = new Cells(texts, columns, this.decimalMark);
     const time = this.timeOf(cells);
     const facts = source.meal(cells, time);

@@ -29,10 +29,12 @@ function PersonQuestion({ destination, value, onChange }: PersonQuestionProps): 
       </Notice>
     );
   }
+  const hint = wasDeleted && value === newPerson ? t.wasDeleted(owner.name ?? '') : undefined;
+  if (value && candidates.length === 1) return hint ? <Notice message={hint} /> : null;
   return (
     <Choice
       label={t.whose(owner.name)}
-      hint={wasDeleted && value === newPerson ? t.wasDeleted(owner.name ?? '') : undefined}
+      hint={hint}
       options={candidates.map((person) => ({
         value: person,
         label: person === newPerson ? t.newPerson(person.name) : person.name,

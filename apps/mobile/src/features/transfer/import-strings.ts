@@ -28,8 +28,7 @@ export const importStrings = defineStrings({
     interruptedHelp:
       'This device could not store it all. Free some space and try again: nothing is added twice.',
 
-    whose: (name: string | null) =>
-      name === null ? 'Whose meals are these?' : `Put the meals of ${name} in`,
+    whose: (name: string | null) => (name === null ? 'Whose meals are these?' : `${name}’s meals go to`),
     newPerson: (name: string) => `${name} (new)`,
     wasDeleted: (name: string) => `${name} was deleted from this account, and comes back as a new person.`,
     noPerson: 'Add the person whose meals these are first.',
@@ -53,10 +52,9 @@ export const importStrings = defineStrings({
     differing: (count: number) => `${en(count, 'entry differs', 'entries differ')} from the diary`,
     keep: 'Keep the diary’s',
     replace: 'Take the file’s',
-    problems: (count: number) => `${en(count, 'remark')} by row`,
+    problems: (count: number) => `Report by row (${count})`,
     row: (number: number) => `Row ${number}`,
     entry: (number: number) => `Entry ${number}`,
-    showMore: 'Show more',
     start: (meals: number) => (meals === 0 ? 'Import' : `Import ${en(meals, 'meal')}`),
     imported: 'Imported',
 
@@ -91,7 +89,7 @@ export const importStrings = defineStrings({
     interruptedHelp:
       'Cet appareil n’a pas pu tout stocker. Libérez de l’espace et réessayez : rien ne sera ajouté deux fois.',
 
-    whose: (name) => (name === null ? 'À qui sont ces repas ?' : `Journal qui reçoit « ${name} »`),
+    whose: (name) => (name === null ? 'À qui sont ces repas ?' : `Les repas de « ${name} » vont à`),
     newPerson: (name) => `${name} (à créer)`,
     wasDeleted: (name) =>
       `Le profil « ${name} » a été supprimé de ce compte. Il revient comme une nouvelle personne.`,
@@ -116,10 +114,9 @@ export const importStrings = defineStrings({
     differing: (count) => `${fr(count, 'élément diffère', 'éléments diffèrent')} du journal`,
     keep: 'Garder le journal',
     replace: 'Prendre le fichier',
-    problems: (count) => `${fr(count, 'remarque')} sur les lignes`,
+    problems: (count) => `Bilan ligne par ligne (${count})`,
     row: (number) => `Ligne ${number}`,
     entry: (number) => `Élément ${number}`,
-    showMore: 'Voir la suite',
     start: (meals) => (meals === 0 ? 'Importer' : `Importer ${fr(meals, 'repas', 'repas')}`),
     imported: 'Import terminé',
 

@@ -70,7 +70,7 @@ export function LatestMeals({ plan, summary: { latest } }: Props): ReactNode {
             trailing={<CarbFigure grams={meal.totalCarbs} />}
           >
             <Text variant="caption" tone="muted" numberOfLines={2}>
-              {meal.items.map((item) => format.itemName(item)).join(' · ')}
+              {[...new Set(meal.items.map((item) => format.itemName(item)))].join(' · ')}
             </Text>
           </ListRow>
         ))}

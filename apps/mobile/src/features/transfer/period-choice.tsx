@@ -12,7 +12,7 @@ import { Column, Row } from '@/ui/layout';
 import { showToast } from '@/ui/toast';
 import { reportStrings } from './strings';
 
-const LENGTHS = [7, 14, 30, 90];
+const LENGTHS = [7, 30, 90];
 
 /** A year is already some two hundred pages. */
 const LONGEST = 366;
@@ -47,7 +47,6 @@ export function PeriodChoice({ personId, period, onChange }: Props): ReactNode {
   return (
     <Column gap="sm">
       <Choice
-        scroll
         label={t.period}
         options={LENGTHS.map((value) => ({ value, label: t.days(value) }))}
         value={period.to === today ? daysBetween(period.from, today) + 1 : undefined}

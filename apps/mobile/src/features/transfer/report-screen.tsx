@@ -21,6 +21,7 @@ import { EmptyState } from '@/ui/empty-state';
 import { Notice } from '@/ui/notice';
 import { Readout } from '@/ui/readout';
 import { Header, Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
 import { AccentProvider } from '@/ui/use-theme';
 import { WhenLoaded } from '@/ui/when-loaded';
 import { lastDays, PeriodChoice } from './period-choice';
@@ -54,11 +55,11 @@ function ReportForm(): ReactNode {
       return <EmptyState glyph={CalendarX} title={t.emptyTitle} message={t.emptyHelp} />;
     return (
       <>
-        <Readout
-          testID="report-average"
-          grams={dailyAverage}
-          captions={[t.dailyAverage, t.logged(loggedDays, days.length)]}
-        />
+        <Readout testID="report-average" grams={dailyAverage} captions={[t.aDay]}>
+          <Text variant="small" tone="muted">
+            {t.logged(loggedDays, days.length)}
+          </Text>
+        </Readout>
         <RadioRows
           label={t.content}
           options={[

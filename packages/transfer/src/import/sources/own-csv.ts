@@ -48,7 +48,7 @@ function offsetIn(cells: Row): number | undefined {
   const text = cells
     .given('offset')
     .replace('−', '-')
-    .replace(/[.,]0+$/, '');
+    .replace(/([.,]0+)?\s*(min)?$/, '');
   if (text === '') return undefined;
   if (!/^[+-]?\d{1,4}$/.test(text)) throw new RowRefusal('badNumber', text);
   return Number(text);
@@ -93,11 +93,17 @@ function snapshotIn(cells: Row, name: string): Omit<FoodItem, 'id' | 'served' | 
   };
 }
 
-function itemFromAmounts(cells: Row, name: string, fibreInCarbs: boolean): MealItem | null {
-  const [served, eaten] = [cells.number('served'), cells.number('eaten')];
-  const what = cells.given('unit') === '' ? ({ kind: 'direct', name } as const) : snapshotIn(cells, name);
-  if (served === null || eaten === null || what === null) return null;
-  return recounted({ ...what, id: 'item', served, eaten, carbs: 0 }, fibreInCarbs);
+/** Null when the row has no amounts, and `unreadable` when one of them is not a figure. */
+function itemFromAmounts(cells: Row, name: string, fibreInCarbs: boolean): MealItem | 'unreadable' | null {
+  try {
+    const [served, eaten] = [cells.number('served'), cells.number('eaten')];
+    const what = cells.given('unit') === '' ? ({ kind: 'direct', name } as const) : snapshotIn(cells, name);
+    if (served === null || eaten === null || what === null) return null;
+    return recounted({ ...what, id: 'item', served, eaten, carbs: 0 }, fibreInCarbs);
+  } catch (error) {
+    if (error instanceof RowRefusal) return 'unreadable';
+    throw error;
+  }
 }
 
 export const OWN_CSV: TableSource<CsvColumn> = {
@@ -125,10 +131,11 @@ export const OWN_CSV: TableSource<CsvColumn> = {
   },
   // The carbohydrate column is what people read and correct, so it wins over the amounts.
   item(cells, { name, fibreInCarbs, warn }) {
-    const item = itemFromAmounts(cells, name, fibreInCarbs);
+    const amounts = itemFromAmounts(cells, name, fibreInCarbs);
+    const item = amounts === 'unreadable' ? null : amounts;
     const carbs = cells.carbs('carbs', name, Math.max(LIMITS.directCarbs, item?.carbs ?? 0));
     if (item?.carbs === round(carbs, 1)) return item;
-    if (item) warn('figureOnly', name || cells.text('carbs'));
+    if (amounts) warn('figureOnly', name || cells.text('carbs'));
     return directItem('item', carbs, name);
   },
 };

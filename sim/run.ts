@@ -80,7 +80,7 @@ export class Run {
       [6, () => network.repeatRequest()],
       [3, () => (device.offline = true)],
       [2, () => device.boot()],
-      [5, () => (device.statementsLeft = dice.below(25))],
+      [5, () => (device.statementsLeft = Math.min(device.statementsLeft, dice.below(25)))],
       [3, () => (device.clockError = (dice.below(21) - 10) * DAY_MS)],
       [1, () => (device.session = null)],
       [1, () => (device.session = dice.pick(ACCOUNTS) ?? null)],

@@ -97,6 +97,15 @@ describe('conflicts', () => {
     expect([await dad.lunch(), await dad.choices()]).toEqual([null, [null, 55]]);
   });
 
+  it('lets a third device edit a meal that two others restored from one backup', async () => {
+    for (const device of [mum, dad]) await device.write([{ restore: sampleMeal({ id: 'old' }) }]);
+    await syncBoth();
+    const tablet = await phone();
+    await tablet.sync();
+    await tablet.put(withCarbs(await tablet.get('meal', 'old'), 60));
+    expect(await tablet.choices()).toEqual([]);
+  });
+
   it('asks nothing when both made the same change, or when one followed the other', async () => {
     for (const device of [mum, dad]) await device.put(withCarbs(await device.lunch(), 50));
     await syncBoth();
@@ -120,6 +129,35 @@ describe('deleting a person', () => {
     await dad.sync();
     expect([await dad.countMeals('lea'), await dad.countMeals('tom')]).toEqual([0, 1]);
     expect(JSON.stringify(await serverEntries())).not.toContain('secret');
+  });
+
+  it('leaves nothing stuck in the outbox when an erased meal arrives a page before the deletion', async () => {
+    await mum.write([{ remove: samplePerson() }]);
+    await restoreEntries(server.store, []);
+    await mum.trip();
+    await dad.trip();
+    // The deletion is stored alone, and dad hears only that his meal is refused.
+    const pick = (request, keep) => ({
+      ...request,
+      body: { ...request.body, changes: request.body.changes.filter(keep) },
+    });
+    await mum.trip((request) =>
+      server
+        .handle(
+          'family',
+          pick(request, ({ kind }) => kind === 'person'),
+        )
+        .then(() => Promise.reject()),
+    );
+    const hearing = (keep) => async (request) => {
+      const { status, body } = await server.handle('family', request);
+      return { status, body: { ...body, cursors: request.body.cursors, entries: body.entries.filter(keep) } };
+    };
+    await dad.trip(hearing(() => false));
+    await mum.sync();
+    await dad.trip(hearing(({ kind }) => kind === 'meal'));
+    await dad.sync();
+    expect(await dad.outbox.count()).toEqual({ meals: 0, others: 0 });
   });
 
   it('cannot be undone by a device that was offline, which is asked about its unsent meals', async () => {

@@ -97,8 +97,12 @@ async function applyPage(tx: Transaction, batch: Batch, page: SyncPage): Promise
     const incoming = withoutPersons(pulled, deletedBefore);
     const { entry, unsent } = slots.get(incoming);
     const merged = mergeEntries(entry, incoming);
-    if (sameEntry(merged, entry) && !unsent) continue;
-    slots.set({ entry: merged, unsent: unsent && { ...unsent, base: mergeEntries(unsent.base, incoming) } });
+    const isNews = !sameEntry(merged, entry);
+    if (unsent) {
+      // A refusal was about the entry as it stood, so one that has changed gets another try.
+      const refusal = isNews ? null : unsent.refusal;
+      slots.set({ entry: merged, unsent: { ...unsent, refusal, base: mergeEntries(unsent.base, incoming) } });
+    } else if (isNews) slots.set({ entry: merged, unsent });
     if (isDeletedPerson(merged) && !isDeletedPerson(entry)) {
       const person = currentRecord(entry);
       deletedNow.set(entry.id, person?.kind === 'person' ? person.name : null);

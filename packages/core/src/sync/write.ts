@@ -36,10 +36,10 @@ export function versionsShown({ versions }: Entry): Version[] {
 export function versionsReplaced(entry: Entry, madeOn: string | undefined, writer: string): Version[] {
   const { kind, versions } = entry;
   if (kind === 'draft') return versions;
-  const named = versions.filter(({ updatedAt }) => updatedAt === madeOn);
+  const [named, ...namesakes] = versions.filter(({ updatedAt }) => updatedAt === madeOn);
   const base =
-    named.length === 1
-      ? named[0]
+    named && namesakes.every((each) => sameContent(each, named))
+      ? named
       : versions.find((each) => each.writer === writer && each.updatedAt >= (madeOn ?? ''));
   return versions.filter(
     (each) => (base !== undefined && sameContent(each, base)) || (madeOn === undefined && !each.record),

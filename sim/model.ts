@@ -18,7 +18,9 @@ export function markOf(record: DiaryRecord | null): string {
 
 /** What the users did and are owed. It knows nothing of versions, clocks or cursors. */
 export class Model {
-  readonly reachedServer = new Set<string>();
+  private readonly reachedServer = new Set<string>();
+  /** The marks seen under each meal id and stamp. */
+  private readonly stamps = new Map<string, Set<string>>();
   private readonly saves = new Map<string, Saved>();
   private readonly deletions: { device: Device; personId: string }[] = [];
   private readonly offers = new Set<string>();
@@ -35,6 +37,22 @@ export class Model {
     return `${account}/${this.newId(account, 'write')}`;
   }
 
+  private noteStamp(mealId: string, updatedAt: string, mark: string): void {
+    const key = `${mealId}/${updatedAt}`;
+    this.stamps.set(key, (this.stamps.get(key) ?? new Set<string>()).add(mark));
+  }
+
+  /** Two devices wrote the meal in one millisecond. An edit of either then keeps both on offer. */
+  private isNamesake(mark: string): boolean {
+    const isOwn = (other: string): boolean => other === '' || other.split('/')[0] === mark.split('/')[0];
+    return [...this.stamps.values()].some((marks) => marks.has(mark) && [...marks].filter(isOwn).length > 1);
+  }
+
+  stored(id: string, updatedAt: string, record: DiaryRecord | null): void {
+    this.reachedServer.add(markOf(record));
+    this.noteStamp(id, updatedAt, markOf(record));
+  }
+
   /** `madeOn` is the version that the user had opened. */
   saved(device: Device, meal: DiaryRecord | null, madeOn: DiaryRecord | null = null): void {
     if (meal?.kind !== 'meal') return;
@@ -46,10 +64,12 @@ export class Model {
   replaced(record: DiaryRecord | null): void {
     const saved = this.saves.get(markOf(record));
     if (saved) saved.fate = 'replaced';
+    if (record) this.noteStamp(record.id, record.updatedAt, markOf(record));
   }
 
   /** Saving from an editor opened on `stale` also overwrites what this same device saved since. */
   overwroteOwn(device: Device, stale: DiaryRecord): void {
+    this.noteStamp(stale.id, stale.updatedAt, markOf(stale));
     const saves = [...this.saves.values()];
     for (const saved of saves.slice(saves.findIndex(({ mark }) => mark === markOf(stale)) + 1)) {
       if (saved.device === device && saved.mealId === stale.id && saved.fate === 'kept')
@@ -76,7 +96,8 @@ export class Model {
       const deleters = this.deletions.flatMap((deletion) =>
         deletion.personId === personId && deletion.device.account === account ? deletion.device : [],
       );
-      if (times > (fate === 'replaced' || deleters.length > 0 ? 0 : 1)) doubled.push(mark);
+      const cameBack = times > 0 && (deleters.length > 0 || (fate === 'replaced' && !this.isNamesake(mark)));
+      if (times > 1 || cameBack) doubled.push(mark);
       const erasedFairly =
         deleters.length > 0 &&
         (deleters.includes(device) ||

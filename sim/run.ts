@@ -4,7 +4,7 @@ import { backupEntries, restoreEntries, type BackupEntry } from '@carb-diary/ser
 import { audit, type Findings } from './audit';
 import { Device, type Surroundings } from './device';
 import { Dice } from './dice';
-import { markOf, Model } from './model';
+import { Model } from './model';
 import { Network } from './network';
 import { ACCOUNTS, type SimServer } from './server';
 import { User } from './user';
@@ -41,7 +41,7 @@ export class Run {
     this.restores = dice.chance(0.6);
     server.onCommit = (rows) => {
       for (const { entry } of rows)
-        for (const { record } of entry.versions) this.model.reachedServer.add(markOf(record));
+        for (const { record, updatedAt } of entry.versions) this.model.stored(entry.id, updatedAt, record);
     };
   }
 

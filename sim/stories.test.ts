@@ -90,6 +90,19 @@ describe('conflicts', () => {
     expect(await mum.choices()).toEqual([51, 55]);
   });
 
+  it("does not take another's version for the opened one when both have one stamp", async () => {
+    const start = time;
+    await mum.put(withCarbs(await mum.lunch(), 50));
+    time = start;
+    await dad.put(withCarbs(await dad.lunch(), 55));
+    const opened = await mum.lunch();
+    expect(opened.updatedAt).toBe((await dad.lunch()).updatedAt);
+    await mum.put(withCarbs(opened, 51));
+    await syncBoth();
+    await mum.put(withCarbs(opened, 52));
+    expect(await mum.choices()).toEqual([52, 55]);
+  });
+
   it('offers an edit that lost to a deletion', async () => {
     await dad.put(withCarbs(await dad.lunch(), 55));
     await mum.write([{ remove: sampleMeal() }]);

@@ -113,7 +113,8 @@ export async function applyWrites(tx: Transaction, writes: readonly Write[], aut
       const now = winner ? pen.now : Date.parse(updatedAt) || pen.now;
       writeVersion(slots, entry, content, versionsShown(entry), { ...pen, now });
     } else if ('put' in write) {
-      writeVersion(slots, entry, write.put, versionsReplaced(entry, write.put.updatedAt, pen.writer), pen);
+      const replaced = versionsReplaced(entry, write.put.updatedAt, pen.writer, slots.get(entry).stamps);
+      writeVersion(slots, entry, write.put, replaced, pen);
     } else if (winner?.record) {
       const isPerson = entry.kind === 'person';
       writeVersion(slots, entry, null, isPerson ? entry.versions : versionsShown(entry), pen);

@@ -16,6 +16,7 @@ const MIGRATIONS = [
      words TEXT,
      seen TEXT NOT NULL,
      versions TEXT NOT NULL,
+     stamps TEXT NOT NULL,
      body TEXT
    );
    CREATE INDEX live_records ON records (kind, id) WHERE body IS NOT NULL;

@@ -13,6 +13,7 @@ import {
 } from '@carb-diary/core/sync/entry';
 import { distinctVersions } from '@carb-diary/core/sync/merge';
 import type { Refusal } from '@carb-diary/core/sync/messages';
+import type { Stamp } from '@carb-diary/core/sync/write';
 import { IN_LIST, insertRows, type Transaction } from './database';
 import type { SqlDriver, SqlValue } from './sql-driver';
 
@@ -31,6 +32,13 @@ export interface Slot {
   unsent: Unsent | null;
 }
 
+interface HeldSlot extends Slot {
+  /** Of the last versions that this device has held, any of which an editor may have open. */
+  stamps: Stamp[];
+}
+
+const STAMPS_KEPT = 50;
+
 interface SlotRow {
   kind: RecordKind;
   id: string;
@@ -38,35 +46,41 @@ interface SlotRow {
   seen: string;
   /** The winner's record is left out, since it is `body`. */
   versions: string;
+  stamps: string;
   body: string | null;
   turn: number | null;
   base: string | null;
   refusal: string | null;
 }
 
-function slotOf(row: SlotRow): Slot {
+function slotOf(row: SlotRow): HeldSlot {
   const versions = JSON.parse(row.versions) as Version[];
   const [winner] = versions;
   // A lost body fails to parse here. It must never read as a deletion.
   if (winner && winner.record !== null) winner.record = JSON.parse(row.body ?? '') as DiaryRecord;
   const seen = JSON.parse(row.seen) as Entry['seen'];
   const entry = { kind: row.kind, id: row.id, shared: row.shared === 1, seen, versions };
-  if (row.turn === null) return { entry, unsent: null };
+  const stamps = JSON.parse(row.stamps) as Stamp[];
+  if (row.turn === null) return { entry, stamps, unsent: null };
   const base = JSON.parse(row.base ?? '') as Entry | null;
   const refusal = JSON.parse(row.refusal ?? 'null') as Refusal | null;
-  return { entry, unsent: { turn: row.turn, base: base ?? entry, refusal } };
+  return { entry, stamps, unsent: { turn: row.turn, base: base ?? entry, refusal } };
 }
 
-const COLUMNS = 'r.kind, r.id, shared, seen, versions, body, turn, base, refusal';
+const COLUMNS = 'r.kind, r.id, shared, seen, versions, stamps, body, turn, base, refusal';
 export const ALL_RECORDS = 'records r LEFT JOIN outbox o USING (key)';
 export const UNSENT_RECORDS = 'outbox o CROSS JOIN records r USING (key)';
 
 /** `from` starts with one of the two joins above. */
-export async function selectSlots(sql: SqlDriver, from: string, values: SqlValue[] = []): Promise<Slot[]> {
+export async function selectSlots(
+  sql: SqlDriver,
+  from: string,
+  values: SqlValue[] = [],
+): Promise<HeldSlot[]> {
   return (await sql.all<SlotRow>(`SELECT ${COLUMNS} FROM ${from}`, values)).map(slotOf);
 }
 
-function recordRow(entry: Entry): SqlValue[] {
+function recordRow(entry: Entry, stamps: readonly Stamp[]): SqlValue[] {
   const [winner, ...losers] = entry.versions;
   const record = currentRecord(entry);
   const meal = record?.kind === 'meal' ? record : null;
@@ -83,6 +97,7 @@ function recordRow(entry: Entry): SqlValue[] {
     meal && fold([...meal.items.map((item) => item.name), meal.note ?? ''].join(' ')),
     JSON.stringify(entry.seen),
     JSON.stringify(record ? [{ ...winner, record: undefined }, ...losers] : entry.versions),
+    JSON.stringify(stamps),
     record && JSON.stringify(record),
   ];
 }
@@ -96,8 +111,8 @@ function outboxRow({ entry, unsent }: Slot): SqlValue[][] {
 /** The slots that a transaction works on: read in one statement, changed in memory, saved in a few. */
 export class Slots {
   private readonly tx: Transaction;
-  private readonly stored = new Map<string, Slot>();
-  private readonly changed = new Map<string, Slot>();
+  private readonly stored = new Map<string, HeldSlot>();
+  private readonly changed = new Map<string, HeldSlot>();
 
   constructor(tx: Transaction) {
     this.tx = tx;
@@ -114,13 +129,21 @@ export class Slots {
     return slots;
   }
 
-  get(name: EntryName): Slot {
+  get(name: EntryName): HeldSlot {
     const key = entryKey(name);
-    return this.changed.get(key) ?? this.stored.get(key) ?? { entry: emptyEntry(name), unsent: null };
+    return (
+      this.changed.get(key) ?? this.stored.get(key) ?? { entry: emptyEntry(name), stamps: [], unsent: null }
+    );
   }
 
-  set(slot: Slot): void {
-    this.changed.set(entryKey(slot.entry), slot);
+  set({ entry, unsent }: Slot): void {
+    const { stamps } = this.get(entry);
+    const added = (entry.kind === 'draft' ? [] : entry.versions)
+      .map(({ writer, updatedAt }) => ({ writer, updatedAt }))
+      .filter(
+        (stamp) => !stamps.some((old) => old.writer === stamp.writer && old.updatedAt === stamp.updatedAt),
+      );
+    this.changed.set(entryKey(entry), { entry, unsent, stamps: [...stamps, ...added].slice(-STAMPS_KEPT) });
   }
 
   isDeleted(personId: string): boolean {
@@ -132,10 +155,10 @@ export class Slots {
     const { sql, topics } = this.tx;
     const records: SqlValue[][] = [];
     const sent: string[] = [];
-    for (const [key, { entry, unsent }] of this.changed) {
+    for (const [key, { entry, stamps, unsent }] of this.changed) {
       const stored = this.stored.get(key);
       if (entry !== stored?.entry) {
-        records.push(recordRow(entry));
+        records.push(recordRow(entry, stamps));
         topics.add(entry.kind);
       }
       if (stored?.unsent && !unsent) sent.push(key);

@@ -29,18 +29,31 @@ export function versionsShown({ versions }: Entry): Version[] {
   return winner ? versions.filter((version) => sameContent(version, winner)) : [];
 }
 
+/** Who wrote a version that a device has held, and its stamp. */
+export type Stamp = Pick<Version, 'writer' | 'updatedAt'>;
+
 /**
  * The versions that a write replaces: the one it was made on or, when that is gone, this writer's
- * own write since. Another writer's version that it was not made on is never among them.
+ * own write since. Another writer's version that it was not made on is never among them. So when
+ * `held` shows that two writers used the same millisecond, both stay, as a conflict.
  */
-export function versionsReplaced(entry: Entry, madeOn: string | undefined, writer: string): Version[] {
+export function versionsReplaced(
+  entry: Entry,
+  madeOn: string | undefined,
+  writer: string,
+  held: readonly Stamp[],
+): Version[] {
   const { kind, versions } = entry;
   if (kind === 'draft') return versions;
-  const [named, ...namesakes] = versions.filter(({ updatedAt }) => updatedAt === madeOn);
-  const base =
-    named && namesakes.every((each) => sameContent(each, named))
-      ? named
-      : versions.find((each) => each.writer === writer && each.updatedAt >= (madeOn ?? ''));
+  const named = versions.filter(({ updatedAt }) => updatedAt === madeOn);
+  const [first] = named;
+  const isCertain =
+    first !== undefined &&
+    named.every((each) => sameContent(each, first)) &&
+    held.filter(({ updatedAt }) => updatedAt === madeOn).length <= named.length;
+  const base = isCertain
+    ? first
+    : versions.find((each) => each.writer === writer && each.updatedAt > (madeOn ?? ''));
   return versions.filter(
     (each) => (base !== undefined && sameContent(each, base)) || (madeOn === undefined && !each.record),
   );

@@ -1,4 +1,4 @@
-import { CARBS, OF, SHARING, TIMES, VAGUE } from './line-words';
+import { CARBS, OF, PER, SHARING, TIMES, VAGUE } from './line-words';
 import { GRAM, NOUNS, SIZES, UNITS, type Size, type Unit } from './measure-words';
 import { AND_A_HALF, readNumber } from './numbers';
 import type { Found, Token } from './tokens';
@@ -25,8 +25,16 @@ export const UNCLEAR: Amount = { count: NaN, sizes: [] };
 /** A count and a weight of the same food as one amount. Two of a kind contradict each other. */
 export function combined(first: Amount, second: Amount): Amount {
   const clash = (['count', 'noun', 'measured'] as const).some((key) => key in first && key in second);
-  if (clash || first.carbs || second.carbs) return UNCLEAR;
-  return { ...first, ...second, sizes: [...first.sizes, ...second.sizes] };
+  if (clash || first.carbs) return UNCLEAR;
+  const times = first.times || second.times;
+  const both = {
+    ...(times && { sharing: 'each' as const }),
+    ...first,
+    ...second,
+    sizes: [...first.sizes, ...second.sizes],
+  };
+  // "An apple 30 g carbs" may be one item or two.
+  return both.carbs && !both.sharing ? UNCLEAR : both;
 }
 
 export function withHalfMore(amount: Amount): Amount {
@@ -75,11 +83,17 @@ function readMeasured(tokens: readonly Token[], at: number): Found<Amount> | nul
   const carbs = CARBS(tokens, unit?.next ?? number.next);
   const last = carbs ?? unit;
   if (!last) return null;
-  const measured = { value: number.meaning, unit: unit?.meaning ?? GRAM };
-  if (carbs) return { meaning: { measured, carbs: true, sizes: [] }, next: last.next };
+  const per = carbs && PER(tokens, last.next);
+  const rate = per && (readMeasured(tokens, last.next + 1) ?? per);
+  const measured = { value: rate ? NaN : number.meaning, unit: unit?.meaning ?? GRAM };
   const sharing = SHARING(tokens, last.next);
-  const meaning = { measured, sizes: [], ...(sharing && { sharing: sharing.meaning }) };
-  return { meaning, next: (sharing ?? last).next };
+  const meaning = {
+    measured,
+    sizes: [],
+    ...(carbs && { carbs: true }),
+    ...(sharing && { sharing: sharing.meaning }),
+  };
+  return { meaning, next: (rate ?? sharing ?? last).next };
 }
 
 /** "carbs: 30 g". */

@@ -25,6 +25,7 @@ export interface FoodChoice {
 
 /** Words that mean foods of very different carbohydrate on the two sides of the Atlantic. */
 const REGIONAL = /^(chips?|jell(y|ies)|squash|pudding)$/;
+const DRY_OVER_COOKED = 1.6;
 const NEGATION = /\b(?:sans|non|no|not|without) (?:added )?(\w+)|(\w+)[ -]free\b/g;
 
 const stemsOf = (text: string): string[] => wordsOf(text).map(stem);
@@ -34,10 +35,15 @@ const within = (some: readonly string[], all: readonly string[]): boolean =>
 const negated = (text: string): string[] =>
   [...fold(text).matchAll(NEGATION)].map((found) => stem(found[1] ?? found[2] ?? ''));
 
+const carbsOf = ({ nutrition }: Food): number => perReference(nutrition, nutrition.carbs);
+
+export const isUnready = ({ name }: Pick<Food, 'name'>): boolean =>
+  /\b(raw|dry|dried|crue?s?|secs?|sechee?s?|seches?)\b/.test(fold(name));
+
 /** Whether taking one for the other would hardly change a count. */
 export function haveLikeCarbs(a: Food, b: Food): boolean {
   if ((a.nutrition.unit === 'serving') !== (b.nutrition.unit === 'serving')) return false;
-  const [first = 0, second = 0] = [a, b].map(({ nutrition }) => perReference(nutrition, nutrition.carbs));
+  const [first, second] = [carbsOf(a), carbsOf(b)];
   return Math.abs(first - second) <= Math.max(2, 0.15 * Math.max(first, second));
 }
 
@@ -98,7 +104,8 @@ export function chooseFood(text: string, context: FoodContext): FoodChoice | nul
   const { catalog, findNamed, habits, foreign } = context;
   const typed = stemsOf(text);
   const candidates = findNamed(text).map((found): Candidate => {
-    const names = found.shelf === 'own' ? [catalog.get(found.id)?.name ?? ''] : found.names;
+    // An own food is listed with its brand, which may be left out.
+    const names = found.shelf === 'own' ? [...found.names, catalog.get(found.id)?.name ?? ''] : found.names;
     return { ...found, names, fit: fitOf(text, typed, names) };
   });
   const shelves: ShelfKind[] = foreign ? ['own', 'foreign', 'everyday'] : ['own', 'everyday', 'foreign'];
@@ -124,8 +131,17 @@ export function chooseFood(text: string, context: FoodContext): FoodChoice | nul
   const english = (shelf === 'foreign') === (context.language === 'fr');
   const regional = shelf !== 'own' && english && REGIONAL.test(fold(text)) && habitOf(first) === 0;
   const names = best.find(({ id }) => id === first.id)?.names ?? [];
+  // A starch is weighed cooked unless the line says otherwise, and a scanned pack of "Pasta" is dry.
+  const cooked = foodsOf(candidates.filter((one) => one.shelf === 'everyday' && one.fit <= FIT.same)).filter(
+    ({ name, category }) => category === 'starch' && /cooked|cuit/.test(name),
+  );
+  const mayBeDry =
+    shelf === 'own'
+      ? habitOf(first) === 0 && cooked.some((food) => carbsOf(first) > DRY_OVER_COOKED * carbsOf(food))
+      : bestFit === FIT.head && first.category === 'starch' && isUnready(first) && !isUnready({ name: text });
   const sure =
     !regional &&
+    !mayBeDry &&
     tied.every((food) => haveLikeCarbs(food, first)) &&
     (bestFit <= FIT.same || !mayBeAnotherFood(text, first, names, context));
 

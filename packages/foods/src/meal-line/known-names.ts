@@ -17,6 +17,20 @@ const isWord = (token: Token | undefined): token is Token => token?.type === 'wo
 
 const GRAMMAR = [CONJUNCTIONS, PLACES, NOUNS, SIZES, UNITS, CHATTER, PEEL, readNumber];
 
+/** One dish, whether or not a table has it: 300 g of fish and chips is not 300 g of fish. */
+const DISHES = [
+  'fish and chips',
+  'bangers and mash',
+
+  'peanut butter and jelly',
+  'peanut butter and jam sandwich',
+  'ham and cheese sandwich',
+  'sweet and sour',
+  'salt and vinegar',
+  'cheese and onion',
+  'cookies and cream',
+];
+
 /** A name in full, and up to its first comma or bracket. */
 function spellings(name: string): string[][] {
   const tokens = tokenize(name).filter(({ word }) => !SKIPPED.test(word));
@@ -50,7 +64,7 @@ export function withNamesMarked(tokens: readonly Token[], findNamed: FindNamed):
     for (const pair of pairs) {
       if (!pair.every((one) => one === token || isWord(one))) continue;
       const names = findNamed(pair.map((one) => one?.text).join(' ')).flatMap((food) => food.names);
-      for (const name of names.flatMap(spellings)) {
+      for (const name of [...names, ...(key === 'and' ? DISHES : [])].flatMap(spellings)) {
         const from = at - name.indexOf(key);
         if (name.length < 2 || from > at || !name.every((word, step) => keys[from + step] === word)) continue;
         for (const inName of telling.slice(from, from + name.length)) inName.type = 'name';

@@ -10,9 +10,12 @@ export const CARBS = anyOf(
   'carb*|carbohydrate*|cho|glucide*|of carb*|of carbohydrate*|de glucide*|d hydrates de carbone',
 );
 export const VAGUE = anyOf(
-  `some|a few|few|a couple|a bit|a little|a lot|lots|several|a splash|a dash|a drizzle|a bite|a quart|
+  `some|a few|few|a couple|a bit|a little|a lot|lots|several|a splash|a dash|a drizzle|a bite|
    un peu|un petit peu|quelques|plusieurs|beaucoup|une dizaine|une quinzaine|une vingtaine|une bouchee`,
 );
+
+/** After a figure, these make it a rate: "30 g carbs per 100 g". */
+export const PER = anyOf('per|par|/|pour 100|for 100|aux 100');
 
 /** Whether a weight beside a count is that of each, or of all. */
 export const SHARING = phrases<'each' | 'all'>([

@@ -79,7 +79,10 @@ function withDecimals(tokens: readonly Token[], at: number): FoundNumber {
   const whole = inDigits(tokens, at) ?? inWords(tokens, at);
   const point = POINT(tokens, whole?.next ?? at);
   const decimals = point && (inDigits(tokens, point.next) ?? belowHundred(tokens, point.next));
-  if (decimals) return { meaning: Number(`${whole?.meaning ?? 0}.${decimals.meaning}`), next: decimals.next };
+  if (decimals) {
+    const digits = tokens[point.next]?.type === 'digits' ? tokens[point.next]?.word : decimals.meaning;
+    return { meaning: Number(`${whole?.meaning ?? 0}.${digits}`), next: decimals.next };
+  }
   // A lone "a" before "la" or "l'" is an "à" typed without its accent.
   const article = !whole && !/^la?$/.test(tokens[at + 1]?.word ?? '') && ARTICLE(tokens, at);
   return article ? { meaning: 1, next: article.next } : whole;
@@ -93,7 +96,11 @@ function withFactors(tokens: readonly Token[], at: number): FoundNumber {
     if (found && link) found = { ...found, next: link.next };
     const factor = FACTORS(tokens, found?.next ?? at);
     if (!factor) break;
-    found = { meaning: (found?.meaning ?? 1) * factor.meaning, next: factor.next };
+    // An English quart is a litre or so.
+    const after = tokens[factor.next];
+    const quart =
+      /^quarts?$/.test(tokens[factor.next - 1]?.word ?? '') && after && !/^(de?|\W)$/.test(after.word);
+    found = { meaning: quart ? NaN : (found?.meaning ?? 1) * factor.meaning, next: factor.next };
   }
   return found;
 }

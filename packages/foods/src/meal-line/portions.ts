@@ -1,7 +1,8 @@
+import { carbsIn } from '@carb-diary/core/carbs';
 import type { Food, Portion } from '@carb-diary/core/food';
 import { stem } from '../search/words';
 import { NOUNS, SIZES, type Size } from './measure-words';
-import { tokenize, type Token } from './tokens';
+import { asWords, tokenize, type Phrases, type Token } from './tokens';
 
 /** A portion in the line's own terms, so that a label in one language answers a line in the other. */
 interface Described {
@@ -12,6 +13,7 @@ interface Described {
   stems: string[];
   /** 0.5 for "half cup" and "demi-baguette". */
   share: number;
+  usual: boolean;
 }
 
 /** One of what was asked for is `per` of this portion. */
@@ -24,26 +26,26 @@ const CRUMB_GRAMS = 10;
 const NOT_NOUNS = ['small', 'medium', 'large', 'piece'];
 
 /** Every meaning that a vocabulary finds in some words. */
-function meaningsIn<Meaning>(tokens: readonly Token[], find: typeof NOUNS | typeof SIZES): Meaning[] {
-  const words = tokens.map((token): Token => ({ ...token, type: 'word' }));
+function meaningsIn<Meaning>(tokens: readonly Token[], find: Phrases<Meaning>): Meaning[] {
+  const words = asWords(tokens);
   const meanings: Meaning[] = [];
   for (let at = 0; at < words.length;) {
     const found = find(words, at);
-    if (found) meanings.push(found.meaning as Meaning);
+    if (found) meanings.push(found.meaning);
     at = found?.next ?? at + 1;
   }
   return meanings;
 }
 
-function describe(portion: Portion): Described {
+function describe(portion: Portion, place: number): Described {
   const { label, kind = 'piece' } = portion;
   const tokens = tokenize(label.replace(/\(.*|, .*/, ''));
-  const noun = meaningsIn<string>(tokens, NOUNS)[0] ?? (NOT_NOUNS.includes(kind) ? null : kind);
-  const sizes = meaningsIn<Size>(tokens, SIZES).filter((size) => size !== 'us' || kind !== 'cup');
-  if (sizes.length === 0 && (kind === 'small' || kind === 'medium' || kind === 'large')) sizes.push(kind);
+  const noun = meaningsIn(tokens, NOUNS)[0] ?? (NOT_NOUNS.includes(kind) ? null : kind);
+  const sizes = meaningsIn(tokens, SIZES).filter((size) => size !== 'us' || kind !== 'cup');
+  if (kind === 'small' || kind === 'medium' || kind === 'large') sizes.push(kind);
   const half = /^(half(?!-)|moiti|demi-|oreillon|cerneau)/i.test(label);
   const share = kind === 'slice' ? 1 : half ? 0.5 : /^quart(er)?\b/i.test(label) ? 0.25 : 1;
-  return { portion, noun, sizes, share, stems: tokens.map(({ word }) => stem(word)) };
+  return { portion, noun, sizes, share, usual: place === 0, stems: tokens.map(({ word }) => stem(word)) };
 }
 
 /** What else a word may mean when the food has no portion of that name, in order. */
@@ -74,28 +76,39 @@ function ofSize(portions: readonly Described[], asked: readonly Size[]): Describ
   if (sizes.every((size) => size === 'medium' || size === 'level')) {
     const usual = portions.filter((one) => !sizes.includes('level') || !one.sizes.includes('heaped'));
     const plain = usual.find((one) => one.sizes.every((size) => size === 'medium' || size === 'whole'));
-    return (sizes.includes('medium') ? has(['medium']) : undefined) ?? plain ?? usual[0];
+    // With no plain one, "a spoon" may be the heaped spoon, but "a jar" is not the miniature.
+    const [first] = usual;
+    const only = usual.length === 1 && !first?.sizes.some((size) => size === 'tiny' || size === 'large');
+    const fallback = first?.usual || only || first?.noun === 'cup' ? first : undefined;
+    return (sizes.includes('medium') ? has(['medium']) : undefined) ?? plain ?? fallback;
   }
   return has(sizes) ?? has(sizes.map((size) => NEAREST_SIZE[size]));
 }
 
 function named(portions: readonly Described[], noun: string): Described[] {
-  const byLabel = portions.filter((one) => one.noun === noun || one.stems.includes(stem(noun)));
+  const byLabel = portions.filter(
+    ({ noun: own, stems }) => own === noun || [stems[0], stems[stems.length - 1]].includes(stem(noun)),
+  );
   // A ladle is of the kind "serving" and a wedge of the kind "slice", but only as a last resort.
   const byKind = portions.filter(
     (one) => one.portion.kind === noun && noun !== 'piece' && noun !== 'serving',
   );
-  return [...byLabel, ...byKind];
+  return [...new Set([...byLabel, ...byKind])];
 }
+
+/** "A salad" has no size, and no size of it would change a dose. */
+const isSideSalad = ({ category, nutrition }: Food, { size }: Portion): boolean =>
+  category === 'vegetable' && carbsIn(nutrition, size, nutrition.fibreInCarbs) < 2;
+const isPlant = ({ category }: Food): boolean => category === 'fruit' || category === 'vegetable';
 
 /** The portions that are one of the food: an apple, an egg, a whole baguette, a pot of yogurt. */
 function wholeOnes(food: Food, portions: readonly Described[], typed: readonly string[]): Described[] {
   const [usual] = portions;
   const sliced = usual?.portion.kind === 'slice';
-  const plant = food.category === 'fruit' || food.category === 'vegetable';
+
   const units = portions.filter((one) => {
     if (one.share < 1) return false;
-    if (one.noun === 'piece' || one.noun === 'lump') return one === usual || (!plant && !sliced);
+    if (one.noun === 'piece' || one.noun === 'lump') return one === usual || (!isPlant(food) && !sliced);
     if (one.noun !== null) return one === usual && one.portion.kind === 'piece' && one.noun !== 'knob';
     // "Un pain" and "une ficelle" find the baguette, and are not a whole one.
     return !sliced || one.stems.some((word) => typed.includes(word));
@@ -143,7 +156,8 @@ export function choosePortion(food: Food, { count, noun, sizes, name }: PortionA
   if (noun === 'piece' || (noun === 'lump' && food.category === 'sweet')) {
     const whole = (one: Described): boolean => one.sizes.includes('whole') || one.share < 1;
     const pieces = portions.filter((one) => one.portion.kind === 'piece' && !whole(one));
-    const slices = food.category === 'fruit' || food.category === 'vegetable' ? [] : byNoun('slice');
+    // A piece of cake is a slice. A piece of melon or of baguette is any size.
+    const slices = isPlant(food) || portions.some(({ share }) => share < 1) ? [] : byNoun('slice');
     const sliced = portions[0]?.portion.kind === 'slice';
     return pick(byNoun(noun)) ?? (sliced ? pick(slices) : pick(pieces));
   }
@@ -154,7 +168,7 @@ export function choosePortion(food: Food, { count, noun, sizes, name }: PortionA
     return pick(sized ? byNoun('slice') : found);
   }
 
-  const implied = [...meaningsIn<string>(name, NOUNS), ...typed.filter((word) => SLICE_WORDS.includes(word))];
+  const implied = [...meaningsIn(name, NOUNS), ...typed.filter((word) => SLICE_WORDS.includes(word))];
   const inName = implied.map((word) => named(portions, SLICE_WORDS.includes(word) ? 'slice' : word));
   const units = inName.find((found) => found.length > 0) ?? wholeOnes(food, portions, typed);
   const [usual] = portions;
@@ -162,8 +176,10 @@ export function choosePortion(food: Food, { count, noun, sizes, name }: PortionA
   // One or two of what comes by the dozen are orders of it: "a small fries", "une frite".
   const inBulk = usual?.noun === 'serving' || usual?.noun === 'packet';
   if (inBulk && count <= 2 && (!unit || unit.portion.size < CRUMB_GRAMS))
-    return sizes.length > 0 ? pick(named(portions, usual.noun ?? '')) : null;
-  if (units.length > 0) return unit;
+    return sizes.length > 0 || isSideSalad(food, usual.portion)
+      ? pick(named(portions, usual.noun ?? ''))
+      : null;
+  if (units.length > 0 || usual?.portion.kind === 'slice') return unit;
   // "Half a peach", where the tin holds halves.
   return pick(portions.filter(({ noun: word, share }) => word === null && share < 1 && share === count));
 }

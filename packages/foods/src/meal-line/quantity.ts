@@ -59,7 +59,7 @@ function spoonedQuantity(food: Food, count: number, { noun = '', sizes }: Amount
   for (const [other, otherMl] of Object.entries(SPOON_ML).reverse()) {
     const spoon = choosePortion(food, { count, noun: other, sizes: ['level'], name: [] });
     if (spoon && other !== 'cup')
-      return { measure: portionMeasure(spoon.portion), count: scale(count * spoon.per, ml, otherMl, 6) };
+      return { measure: portionMeasure(spoon.portion), count: (count * spoon.per * ml) / otherMl };
   }
   return 'unknownMeasure';
 }

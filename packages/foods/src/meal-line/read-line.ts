@@ -1,8 +1,9 @@
+import { scale } from '@carb-diary/core/decimal';
 import type { Food } from '@carb-diary/core/food';
 import type { Language } from '@carb-diary/core/language';
 import { LIMITS } from '@carb-diary/core/limits';
 import type { Catalog } from '../catalog';
-import type { Amount } from './amount';
+import { UNCLEAR, type Amount } from './amount';
 import type { FoodContext } from './choose-food';
 import { withNamesMarked, type FindNamed } from './known-names';
 import type { LineMatch, LinePart, Reading, UnsettledReason } from './line-part';
@@ -58,16 +59,18 @@ const unsettled = (reason: UnsettledReason, others: LineMatch[] = []): Reading =
   others: others.slice(0, MOST_OTHERS),
 });
 
-function readDirect({ measured }: Amount, name: readonly Token[], line: string): Reading {
-  if (measured?.unit !== GRAM || !(measured.value <= LIMITS.directCarbs)) return unsettled('badAmount');
+function readDirect({ measured, count = 1, sharing }: Amount, name: readonly Token[], line: string): Reading {
+  const figure = measured?.unit === GRAM ? measured.value : NaN;
+  const times = sharing === 'each' ? count : 1;
+  if (!(figure * times <= LIMITS.directCarbs)) return unsettled('badAmount');
   const typed = line.slice(name[0]?.start ?? 0, name[name.length - 1]?.end ?? 0);
   const label = typed.replace(/^(of|for|from|de|pour)(\s+|$)|^d['’]/i, '').slice(0, LIMITS.typedFoodName);
-  return { status: 'direct', grams: measured.value, name: label };
+  return { status: 'direct', grams: scale(figure, times, 1, 2), name: label };
 }
 
 function readFood(typed: TypedItem, context: FoodContext, memory: Memory): Reading {
   const { catalog, habits } = context;
-  if (textOf(typed.name) === '') return unsettled('noFood');
+  if (textOf(typed.name) === '') return unsettled(typed.amount === UNCLEAR ? 'badAmount' : 'noFood');
   const { item, choice } = readName(typed, context, (food, one) => typeof quantityOf(food, one) !== 'string');
   const name = textOf(item.name);
   const found = remembered(memory.matches, name, () =>

@@ -2,13 +2,11 @@ import { fold } from '@carb-diary/core/fold';
 import type { Food } from '@carb-diary/core/food';
 import { stem, wordsOf } from '../search/words';
 import { combined, type Amount } from './amount';
-import { chooseFood, haveLikeCarbs, type FoodChoice, type FoodContext } from './choose-food';
+import { chooseFood, haveLikeCarbs, isUnready, type FoodChoice, type FoodContext } from './choose-food';
 import { NOUNS, SIZES } from './measure-words';
 import type { TypedItem } from './split-line';
-import type { Token } from './tokens';
+import { asWords, type Token } from './tokens';
 
-const UNREADY_NAME = /\b(raw|dry|dried|crue?s?|secs?|sech[eé]e?s?)\b/;
-const isUnready = ({ name }: Food): boolean => UNREADY_NAME.test(fold(name));
 const isStarch = ({ category }: Food): boolean => category === 'starch';
 const isNotSweet = ({ category }: Food): boolean => category !== 'sweet';
 const isFruit = ({ category }: Food): boolean => category === 'fruit';
@@ -18,6 +16,7 @@ const isRawInTable = ({ name, tableName = '' }: Food): boolean =>
 const isSameFresh = (food: Food): boolean => !isStarch(food) && (!isFruit(food) || isRawInTable(food));
 /** Meat, fish and greens hold about as little however they are cooked. */
 const isLight = (food: Food): boolean => !isUnready(food) && food.nutrition.carbs / food.nutrition.per < 0.08;
+const hasNoCarbs = ({ nutrition }: Food): boolean => nutrition.carbs / nutrition.per < 0.02;
 const always = (): boolean => true;
 
 const anyWord = (list: string): RegExp => new RegExp(`\\b(${list})\\b`, 'g');
@@ -37,10 +36,23 @@ const REWORDINGS: [said: RegExp, meant: string[], holds: (food: Food) => boolean
   [anyWord('warm|cold|chaude?s?|froide?s?|tiedes?'), [''], isNotSweet],
   [DRY, DRY_WORDS, isStarch],
   [anyWord('uncooked|raw|crue?s?'), [''], isRawInTable],
-  [anyWord('boiled|steamed|bouillie?s?|(cuite?s? )?((a la )?vapeur|a l eau)'), ['cooked', 'boiled', 'cuit'], always],
+  [
+    anyWord('boiled|steamed|bouillie?s?|(cuite?s? )?((a la )?vapeur|a l eau)'),
+    ['cooked', 'boiled', 'cuit'],
+    always,
+  ],
   [anyWord('cooked'), ['boiled'], always],
-  [anyWord('cooked|grilled|roast|roasted|baked|steamed|cuite?s?|grillee?s?|rotie?s?|au four'), ['cooked', 'cuit', ''], isLight],
-  [anyWord('without sugar|no sugar|sans sucres?( ajoutes?)?'), ['unsweetened', 'non sucre', 'sans sucres ajoutes'], always],
+  [
+    anyWord('cooked|grilled|roast|roasted|baked|steamed|cuite?s?|grillee?s?|rotie?s?|au four'),
+    ['cooked', 'cuit', ''],
+    isLight,
+  ],
+  [
+    anyWord('without sugar|no sugar|sans sucres?( ajoutes?)?'),
+    ['unsweetened', 'non sucre', 'sans sucres ajoutes'],
+    always,
+  ],
+  [anyWord('without sugar|no sugar|unsweetened|sans sucres?|non sucree?s?'), [''], hasNoCarbs],
   [anyWord('tinned'), ['canned'], always],
   [anyWord('yoghurts?'), ['yogurt'], always],
 ];
@@ -101,7 +113,7 @@ export const textOf = (name: readonly Token[]): string =>
 function withMeasureTakenOff(item: TypedItem): TypedItem[] {
   const { amount } = item;
   const name = item.name.slice(/^(of|de|d)$/.test(item.name[0]?.word ?? '') ? 1 : 0);
-  const words = name.map((token): Token => ({ ...token, type: 'word' }));
+  const words = asWords(name);
   const items: TypedItem[] = [];
   const take = (from: number, to: number, measure: Amount): void => {
     if ((from > 0 && to < name.length) || to - from === name.length) return;

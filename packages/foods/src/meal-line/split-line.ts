@@ -1,6 +1,6 @@
 import { combined, halfMoreEnd, readAmount, UNCLEAR, withHalfMore, type Amount } from './amount';
 import { CHATTER, CONJUNCTIONS, DESCRIPTIONS, OF, PEEL, PLACES, type Peel } from './line-words';
-import type { Token } from './tokens';
+import { asWords, type Token } from './tokens';
 
 /** What was typed for one item. */
 export interface TypedItem {
@@ -65,6 +65,7 @@ function readClauses(tokens: readonly Token[]): Clause[] {
         amount.next,
       );
     } else if (token.type === 'mark') at++;
+    else if (last?.is === 'amount' && OF(tokens, at) && tokens[at + 1]?.type === 'digits') at++;
     else if (last?.is === 'name') {
       last.tokens.push(token);
       last.end = token.end;
@@ -76,7 +77,7 @@ function readClauses(tokens: readonly Token[]): Clause[] {
 
 function onlyDescribes(piece: Piece): boolean {
   if (piece.is !== 'name') return piece.is !== 'amount';
-  const tokens = piece.tokens.map((token): Token => ({ ...token, type: 'word' }));
+  const tokens = asWords(piece.tokens);
   let at: number | undefined = 0;
   while (at !== undefined && at < tokens.length) at = DESCRIPTIONS(tokens, at)?.next;
   return at !== undefined;
@@ -131,9 +132,12 @@ function itemsOf(pieces: readonly Piece[]): TypedItem[] {
     else if (piece.is === 'half') item.amount = item.amount ? withHalfMore(item.amount) : UNCLEAR;
     else {
       // "2 slices of pizza (45 g carbs)" is one figure. Without the brackets it may be two items.
-      const stated = piece.amount.carbs && piece.bracketed;
+      const stated = piece.amount.carbs && piece.bracketed && !piece.amount.sharing;
+      // "1 kg 5" and "2 packs of 3".
+      const runsOn =
+        pieces[at - 1]?.is === 'amount' && item.amount && !piece.amount.measured && !piece.amount.times;
       const amount = item.amount && !stated ? combined(item.amount, piece.amount) : piece.amount;
-      item.amount = owner === 'either' ? UNCLEAR : amount;
+      item.amount = owner === 'either' || runsOn ? UNCLEAR : amount;
       item.amountLast ??= item.name.length > 0;
     }
   });

@@ -18,7 +18,7 @@ export interface Token {
 
 const LETTER = 'a-z\\u00c0-\\u00d6\\u00d8-\\u00f6\\u00f8-\\u02af\\u0300-\\u1fff\\u3040-\\ud7ff';
 const TOKEN = new RegExp(
-  `([.,]?\\d+(?:(?:[.,]| ?/ ?)\\d+)*(?:\\s?%)?|[½⅓⅔¼¾⅛])|([${LETTER}]+(?:['’ʼ]s\\b)?)|[^\\s'’ʼ"«»“”\\u200b-\\u200f]|\\n`,
+  `\\d+[eh]\\d+|([.,]?\\d+(?:(?:[.,]| ?/ ?)\\d+)*(?:\\s?%)?|[½⅓⅔¼¾⅛])|([${LETTER}]+(?:['’ʼ]s\\b)?)|[^\\s'’ʼ"«»“”\\u200b-\\u200f]|\\n`,
   'gi',
 );
 const STOPS = ',;.+!?\n/|•…';
@@ -53,6 +53,11 @@ export function tokenize(line: string): Token[] {
     else add(STOPS.includes(text) ? 'stop' : MARKS.includes(text) ? 'mark' : 'symbol', text, start);
   }
   return tokens;
+}
+
+/** Lets phrases be looked for inside a food's name. */
+export function asWords(tokens: readonly Token[]): Token[] {
+  return tokens.map((token) => ({ ...token, type: 'word' }));
 }
 
 export interface Found<Meaning> {

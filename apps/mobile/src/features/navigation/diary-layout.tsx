@@ -1,15 +1,29 @@
-import { Stack } from 'expo-router';
-import type { ReactNode } from 'react';
+import { router, Stack } from 'expo-router';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { PersonsProvider } from '@/data/persons';
 import { SessionGate } from '@/features/session/session-gate';
 
-/** Every screen that needs an open diary. */
-export function DiaryLayout(): ReactNode {
+/** The router rewrites the address only when its state changes, and tabs that mount late change nothing. */
+function RefreshAddress(): ReactNode {
+  useEffect(() => router.setParams({}), []);
+  return null;
+}
+
+function withOpenDiary({ children }: { children: ReactNode }): ReactElement {
   return (
     <SessionGate>
       <PersonsProvider>
-        <Stack screenOptions={{ headerShown: false }} />
+        {children}
+        <RefreshAddress />
       </PersonsProvider>
     </SessionGate>
   );
+}
+
+/**
+ * Every screen that needs an open diary. The gate is inside the stack: while no stack is mounted, the
+ * router replaces the address with that of an arbitrary screen.
+ */
+export function DiaryLayout(): ReactNode {
+  return <Stack layout={withOpenDiary} screenOptions={{ headerShown: false }} />;
 }

@@ -1,6 +1,7 @@
 import { ACCOUNT_PATHS, type AccountReply, type ServerInfo } from '@carb-diary/core/account-api';
 import { apiErrorCode } from '@carb-diary/core/api-errors';
 import type { ApiReply, ApiTransport } from '@carb-diary/core/api-transport';
+import { isOnline, onNetworkChange } from '@/platform/network';
 import { backendAt } from './backend/backend-at';
 import { useDeviceMemory } from './device-memory';
 import { currentSession, eraseDiaryThen, saveSession, SIGNED_OUT, type AccountSession } from './session';
@@ -26,11 +27,20 @@ async function endIfRefused(
   });
 }
 
+/** A request left hanging on a dead link would hold up the sync that follows reconnecting. */
+function untilNetworkDrops(reply: Promise<ApiReply>): Promise<ApiReply> {
+  if (!isOnline()) return reply;
+  return new Promise((resolve, reject) => {
+    const stopListening = onNetworkChange(() => isOnline() || reject(new Error('The network dropped')));
+    reply.then(resolve, reject).finally(stopListening);
+  });
+}
+
 /** Every call as the account goes through here, so any of them can end the session. */
 export function accountApi({ server, credential }: AccountSession): ApiTransport {
   const send = backendAt(server).transport(credential);
   return async (request) => {
-    const reply = await send(request);
+    const reply = await untilNetworkDrops(send(request));
     const session = sessionHolding(credential);
     if (session) await endIfRefused(session, reply);
     return reply;

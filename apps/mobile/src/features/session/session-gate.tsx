@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useEffect, type ReactNode } from 'react';
 import { WithFirstSync } from '@/features/sync/with-first-sync';
@@ -30,6 +31,12 @@ export function SessionGate({ children }: { children: ReactNode }): ReactNode {
     void loadSession();
     return install();
   }, []);
+
+  // The next diary to open starts at its first screen, not where the last one was left.
+  const closed = session !== null && session.kind !== 'account' && session.kind !== 'device';
+  useEffect(() => {
+    if (closed) router.dismissTo('/');
+  }, [closed]);
 
   if (isServedInsecurely()) {
     return (

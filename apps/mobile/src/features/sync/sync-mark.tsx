@@ -1,3 +1,4 @@
+import type { RecordKind } from '@carb-diary/core/record';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Split from 'lucide-react-native/icons/split';
@@ -8,9 +9,9 @@ import { syncStrings } from './strings';
 import { useIsPending, useSyncProblems } from './sync-queries';
 
 /** Marks a meal, food or person that the server does not have as it is here. Otherwise it draws nothing. */
-export function SyncMark({ id }: { id: string }): ReactNode {
+export function SyncMark({ id, kind = 'meal' }: { id: string; kind?: RecordKind }): ReactNode {
   const t = useStrings(syncStrings);
-  const pending = useIsPending(id);
+  const pending = useIsPending(kind, id);
   const problems = useSyncProblems().data;
   const isThis = (entry: { id: string }): boolean => entry.id === id;
   if (problems?.refused.some(isThis)) return <Tag tone="danger" glyph={CloudAlert} label={t.refusedMark} />;

@@ -1,3 +1,4 @@
+import type { RecordKind } from '@carb-diary/core/record';
 import type { Conflict } from '@carb-diary/replica/conflicts';
 import type { RefusedChange, UnsentCount } from '@carb-diary/replica/outbox';
 import type { StrandedGroup } from '@carb-diary/replica/stranded-meals';
@@ -26,16 +27,12 @@ export function useSyncProblems(): UseQueryResult<SyncProblems> {
   });
 }
 
-export function useIsPending(id: string): boolean {
+export function useIsPending(kind: RecordKind, id: string): boolean {
   const { replica, loop } = useConnection();
   const { data } = useQuery({
-    queryKey: ['sync', 'pending'],
+    queryKey: ['sync', 'pending', kind, id],
     enabled: loop !== null,
-    queryFn: async () => {
-      const kinds = ['meal', 'food', 'person'] as const;
-      return new Set((await Promise.all(kinds.map((kind) => replica.outbox.pendingIds(kind)))).flat());
-    },
-    select: (ids) => ids.has(id),
+    queryFn: async () => (await replica.outbox.pendingIds(kind, [id])).length > 0,
   });
   return data === true;
 }

@@ -3,7 +3,7 @@ import type { ApiTransport } from '@carb-diary/core/api-transport';
 import type { Backend } from './backend';
 
 /** Enough for the largest request on a poor link. With none, one stalled request would stop syncing. */
-const REQUEST_TIMEOUT_MS = 60_000;
+export const REQUEST_TIMEOUT_MS = 60_000;
 
 function httpTransport(serverUrl: string, token: string | null): ApiTransport {
   return async ({ method, path, body }) => {

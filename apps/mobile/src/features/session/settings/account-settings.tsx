@@ -32,20 +32,15 @@ export function AccountSettings({ children }: { children?: ReactNode }): ReactNo
   const hasDeviceDiary = useDeviceMemory((memory) => memory.hasDeviceDiary);
   const [sheet, setSheet] = useState<'name' | 'sign-out' | null>(null);
 
-  if (!account) {
-    return (
-      <Section title={t.account} hint={t.deviceOnlyHelp}>
-        <Group>
-          <ListRow chevron glyph={LogIn} title={t.signIn} onPress={() => saveSession(SIGNED_OUT)} />
-        </Group>
-      </Section>
-    );
-  }
   return (
-    <Section title={t.account}>
+    <Section title={t.account} hint={account ? undefined : t.deviceOnlyHelp}>
       <Group>
-        <ListRow glyph={CircleUser} title={account.displayName} subtitle={account.email} />
-        <SyncRow />
+        {account ? (
+          <ListRow glyph={CircleUser} title={account.displayName} subtitle={account.email} />
+        ) : (
+          <ListRow chevron glyph={LogIn} title={t.signIn} onPress={() => saveSession(SIGNED_OUT)} />
+        )}
+        {account && <SyncRow />}
         <ListRow
           chevron
           glyph={Smartphone}
@@ -53,7 +48,7 @@ export function AccountSettings({ children }: { children?: ReactNode }): ReactNo
           subtitle={device.name}
           onPress={() => setSheet('name')}
         />
-        {hasDeviceDiary && (
+        {account && hasDeviceDiary && (
           <ListRow
             chevron
             glyph={FolderInput}
@@ -62,8 +57,8 @@ export function AccountSettings({ children }: { children?: ReactNode }): ReactNo
             onPress={() => useDeviceMemory.setState({ moveDeclinedFor: null })}
           />
         )}
-        {children}
-        <ListRow glyph={LogOut} title={t.signOut} onPress={() => setSheet('sign-out')} />
+        {account && children}
+        {account && <ListRow glyph={LogOut} title={t.signOut} onPress={() => setSheet('sign-out')} />}
       </Group>
       {sheet === 'name' && <DeviceNameSheet onClose={() => setSheet(null)} />}
       {sheet === 'sign-out' && <SignOutSheet onClose={() => setSheet(null)} />}

@@ -1,0 +1,71 @@
+import { button, field, logMeal, openTab, sheet, shown, startWithPerson, typeLine } from './support/app';
+import { openLea, seedAccount, text } from './support/devices';
+import { expect, test } from './support/fixtures';
+import { startOnDevice } from './support/session';
+
+test('a second tab offers to take over, with the diary and the meal in progress', async ({
+  page: first,
+  context,
+}) => {
+  await startOnDevice(first);
+  await startWithPerson(first);
+  await typeLine(first, '45 g carbs');
+
+  const second = await context.newPage();
+  await second.goto('/');
+  await expect(text(second, 'Open in another tab')).toBeVisible();
+  await button(second, 'Use here').click();
+  await expect(field(second, 'Type a meal')).toHaveValue('45 g carbs');
+  await logMeal(second, '50 g carbs');
+
+  await button(first, 'Use here').click();
+  await openTab(first, 'Diary');
+  await expect(shown(first, 'day-total')).toHaveText(/^50\.0/);
+  await expect(text(second, 'Open in another tab')).toBeVisible();
+});
+
+test('a full disk or a damaged database gives a message, and deletes nothing on the server', async ({
+  page,
+  context,
+  server,
+  member,
+}) => {
+  const account = await seedAccount(server, member);
+  await openLea(page, member);
+  await logMeal(page, '45 g carbs');
+  await expect.poll(account.mealTotals).toEqual([45]);
+
+  await test.step('the disk is full', async () => {
+    const devTools = await context.newCDPSession(page);
+    await devTools.send('Storage.overrideQuotaForOrigin', { origin: server.url, quotaSize: 1 });
+    await page.goto('/');
+    await typeLine(page, '30 g carbs');
+    await button(page, /^Save to diary/).click();
+    await expect(page.getByTestId('toast')).toContainText('Not saved');
+    await expect(shown(page, 'saved')).toHaveCount(0);
+    await devTools.send('Storage.overrideQuotaForOrigin', { origin: server.url });
+  });
+
+  await test.step('the database is damaged', async () => {
+    await page.goto('/api/health');
+    // Retried, since the page that has just been left holds the files for a moment.
+    await expect(() =>
+      page.evaluate(async () => {
+        const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+        for await (const file of folder.values()) {
+          const { size } = await file.getFile();
+          const stream = await file.createWritable({ keepExistingData: true });
+          // The first 4096 bytes say which database the file is.
+          await stream.write({ type: 'write', position: 4096, data: new Uint8Array(size - 4096).fill(7) });
+          await stream.close();
+        }
+      }),
+    ).toPass();
+    await page.goto('/');
+    await expect(text(page, 'The diary could not be read')).toBeVisible();
+    await button(page, 'Erase from this device').click();
+    await button(sheet(page), 'Erase').click();
+    await expect(shown(page, 'person')).toHaveText(/Léa\s*45\.0\sg today/);
+  });
+  expect(await account.mealTotals()).toEqual([45]);
+});

@@ -86,6 +86,8 @@ export async function backupOfAccount(
     while (page.length > 0) {
       await writer.add(page.filter(belongs));
       report(writer.meals);
+      // A database that answers at once would never let the screen draw.
+      await new Promise((resume) => setTimeout(resume, 0));
       page = await store.page(kind, page.at(-1)?.id ?? null, PAGE);
     }
   }

@@ -63,7 +63,7 @@ test('a full disk or a damaged database gives a message, and deletes nothing on 
     ).toPass();
     await page.goto('/');
     await expect(text(page, 'The diary could not be read')).toBeVisible();
-    await button(page, 'Erase from this device').click();
+    await button(page, 'Erase this diary instead').click();
     await button(sheet(page), 'Erase').click();
     await expect(shown(page, 'person')).toHaveText(/Léa\s*45\.0\sg today/);
   });

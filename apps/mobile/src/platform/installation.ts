@@ -1,5 +1,7 @@
 // What a web app must do for itself. On a phone the store installs and updates the app.
 
+export function checkForUpdate(): void {}
+
 /** Lets the app open with no network, and looks for new versions until the result is called. */
 export function install(): () => void {
   return () => {};

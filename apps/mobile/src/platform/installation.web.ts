@@ -6,15 +6,15 @@ const ACTIVATION_WAIT_MS = 5000;
 /** Missing in development, where nothing builds it, and on a page that is not served securely. */
 const workers = __DEV__ ? undefined : (navigator.serviceWorker as ServiceWorkerContainer | undefined);
 
+/** Fails when the server is out of reach, and the next check tries again. */
+export function checkForUpdate(): void {
+  if (isInForeground()) workers?.ready.then((registration) => registration.update()).catch(() => {});
+}
+
 export function install(): () => void {
-  if (!workers) return () => {};
-  // Both fail when the server is out of reach, and the next start or check tries again.
-  workers.register('/service-worker.js').catch(() => {});
-  const check = (): void => {
-    if (isInForeground()) workers.ready.then((registration) => registration.update()).catch(() => {});
-  };
-  const stopListening = onForegroundChange(check);
-  const timer = setInterval(check, UPDATE_CHECK_MS);
+  workers?.register('/service-worker.js').catch(() => {});
+  const stopListening = onForegroundChange(checkForUpdate);
+  const timer = setInterval(checkForUpdate, UPDATE_CHECK_MS);
   return () => {
     stopListening();
     clearInterval(timer);

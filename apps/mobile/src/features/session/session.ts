@@ -70,9 +70,9 @@ export async function loadSession(): Promise<Session> {
   return session;
 }
 
-export async function saveSession(session: Session): Promise<void> {
-  await writeSecret(SECRET, JSON.stringify(session));
-  useStoredSession.setState({ session });
+/** Takes effect even when it cannot be stored: a full disk must not keep an ended session open. */
+export function saveSession(session: Session): Promise<void> {
+  return writeSecret(SECRET, JSON.stringify(session)).finally(() => useStoredSession.setState({ session }));
 }
 
 /** Erases a diary from this device, unsent changes included. The caller has asked its user. */

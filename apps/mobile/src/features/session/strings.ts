@@ -28,7 +28,7 @@ export const sessionStrings = defineStrings({
       },
     },
     erase: {
-      action: 'Erase from this device',
+      action: 'Erase this diary instead',
       title: 'Erase the diary from this device?',
       accountCopy:
         'What the server already has stays in the account. Anything not yet sent is lost for good.',
@@ -66,7 +66,7 @@ export const sessionStrings = defineStrings({
       },
     },
     erase: {
-      action: 'Effacer de cet appareil',
+      action: 'Effacer plutôt ce journal',
       title: 'Effacer le journal de cet appareil ?',
       accountCopy: 'Ce que le serveur a déjà reste dans le compte. Ce qui n’est pas envoyé sera perdu.',
       onlyCopy: 'C’est le seul exemplaire. Sans sauvegarde, il sera définitivement perdu.',

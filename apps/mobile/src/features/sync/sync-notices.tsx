@@ -10,7 +10,7 @@ import { OnlyCopyReminder } from '@/features/session/device-diary/only-copy-remi
 import { closeDiaries } from '@/features/session/diaries';
 import { useSession } from '@/features/session/use-session';
 import { useStrings } from '@/i18n/strings';
-import { onUpdateReady, restartIfUpdated } from '@/platform/installation';
+import { checkForUpdate, onUpdateReady, restartIfUpdated } from '@/platform/installation';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 import { ProgressBar } from '@/ui/progress-bar';
@@ -35,6 +35,9 @@ function UpdateNotice(): ReactNode {
   const required = useSyncState('status') === 'update-required';
   const [ready, setReady] = useState(false);
   useEffect(() => onUpdateReady(() => setReady(true)), []);
+  useEffect(() => {
+    if (required) checkForUpdate();
+  }, [required]);
   if (!required && !ready) return null;
   return (
     <Notice

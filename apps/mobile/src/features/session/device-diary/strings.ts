@@ -22,12 +22,12 @@ export const deviceDiaryStrings = defineStrings({
     tooMany: (limit: number) => `An account holds at most ${limit} persons. Match more of them.`,
   },
   fr: {
-    onlyCopy: 'C’est le seul exemplaire de votre journal',
+    onlyCopy: 'Votre journal n’existe qu’ici',
     onlyCopyHelp:
       'Il serait perdu avec cet appareil. Connectez-vous, ou faites une sauvegarde dans les réglages.',
     signIn: 'Se connecter',
-    later: 'Me le rappeler plus tard',
-    moveTitle: 'Transférer le journal de cet appareil ?',
+    later: 'Plus tard',
+    moveTitle: 'Transférer le journal ?',
     moveHelp: (email) =>
       `Cet appareil a son propre journal. Transféré dans ${email}, il sera sur tous les appareils du compte.`,
     meals: (count) => `${count} repas`,

@@ -7,12 +7,15 @@ import { backendAt } from '../backend/backend-at';
 import { loadDevice } from '../device';
 import { openDiary } from '../diaries';
 import type { OpenSession } from '../session';
+import { useSignInState } from '../sign-in/sign-in-state';
 import type { Connection } from '../use-session';
 
 /** Opens the session's diary and starts syncing it. It never waits for the network. */
 export async function connect(session: OpenSession): Promise<Connection & { disconnect: () => void }> {
   const [replica] = await Promise.all([openDiary(session.diaryKey), loadDevice()]);
   keepStorage();
+  // An attempt that failed before this must not greet whoever signs in next.
+  useSignInState.setState({ problem: null });
   if (session.kind === 'device') {
     const api = (): Promise<never> => Promise.reject(new Error('A device-only diary has no server'));
     return { replica, api, loop: null, disconnect: () => {} };

@@ -18,8 +18,6 @@ type Hold = 'claiming' | 'held' | 'elsewhere' | 'asking' | 'unanswered';
 async function prepare(acquire: typeof claimDatabases): Promise<boolean> {
   if (!(await acquire(closeDiaries))) return false;
   await restartIfUpdated(closeDiaries);
-  // The other tab may have signed in or out meanwhile.
-  await loadSession();
   return true;
 }
 
@@ -37,7 +35,10 @@ export function WithDatabases({ children }: { children: ReactNode }): ReactNode 
 
   const takeOver = async (): Promise<void> => {
     setHold('asking');
-    setHold((await prepare(takeOverDatabases)) ? 'held' : 'unanswered');
+    const held = await prepare(takeOverDatabases);
+    // The other tab may have signed in or out meanwhile.
+    await loadSession();
+    setHold(held ? 'held' : 'unanswered');
   };
 
   if (hold === 'held') return children;

@@ -38,7 +38,7 @@ export const settleStrings = defineStrings({
   },
   fr: {
     title: 'Synchronisation',
-    allSent: 'Rien n’attend d’être envoyé',
+    allSent: 'Tout est envoyé',
     failed: 'L’opération a échoué, et rien n’a changé.',
     conflictHelp: 'La version la plus récente sert en attendant. Votre choix vaut pour tous les appareils.',
     here: (when) => `Sur cet appareil, ${when}`,
@@ -69,7 +69,7 @@ export const settleStrings = defineStrings({
     discardChangeHelp: 'Cet appareil reprend la version du serveur. C’est définitif.',
     strandedTitle: 'Repas d’une personne supprimée',
     strandedHelp: (name) =>
-      `Le profil ${name === null ? '' : `« ${name} » `}a été supprimé avant l’envoi de ces repas. Seul cet appareil les a.`,
+      `Le profil ${name === null ? '' : `« ${name} » `}a été supprimé avant l’envoi de ces repas. Ils n’existent que sur cet appareil.`,
     more: (count) => `et ${count} de plus`,
     moveTo: (name) => `Attribuer à ${name}`,
     export: 'Exporter',

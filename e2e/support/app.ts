@@ -108,3 +108,11 @@ export async function chooseFromMealMenu(page: Page, action: string) {
   await button(page, 'More for this meal').click();
   await sheet(page).getByText(action, { exact: true }).click();
 }
+
+/** In the builder. */
+export async function setMoment(page: Page, day: string, time: string) {
+  await button(page, /^Date and time/).click();
+  await sheet(page).getByLabel('Date', { exact: true }).fill(day);
+  await sheet(page).getByLabel('Time', { exact: true }).fill(time);
+  await button(sheet(page), 'Done').click();
+}

@@ -19,10 +19,16 @@
       body,
       #root {
         height: 100%;
+        /* A swipe belongs to the app: it must not go back a page, or reload it. */
+        overscroll-behavior: none;
       }
       body {
         overflow: hidden;
         background: #f7f3ec;
+      }
+      /* A field that takes the focus brings its error into view too. */
+      input {
+        scroll-margin-bottom: 72px;
       }
       #root {
         display: flex;

@@ -22,7 +22,7 @@ interface Props {
 const styles = StyleSheet.create({
   panel: { borderRadius: radius.panel, paddingHorizontal: 20, paddingBottom: space.lg, paddingTop: space.xs },
   figure: { justifyContent: 'space-between', rowGap: 0 },
-  captions: { textAlign: 'right' },
+  captions: { textAlign: 'right', marginLeft: 'auto' },
 });
 
 /** The one big number of a screen, on a wash of the person's colour. */

@@ -1,12 +1,15 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, useState, type ReactNode } from 'react';
-import { Animated, PanResponder, StyleSheet, View } from 'react-native';
+import { Animated, PanResponder, Platform, StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
 import { space } from './theme';
 import { useTheme } from './use-theme';
 
 const STARTS_AFTER = 12;
 const DELETES_AFTER = 110;
+
+/** Left to themselves, browsers take a sideways drag for a scroll or a selection. */
+const SWIPEABLE: object = Platform.OS === 'web' ? { touchAction: 'pan-y', userSelect: 'none' } : {};
 
 const styles = StyleSheet.create({
   behind: { alignItems: 'flex-end', justifyContent: 'center', paddingRight: space.xl },
@@ -44,7 +47,7 @@ export function SwipeToDelete({
       </View>
       <Animated.View
         {...panHandlers}
-        style={{ backgroundColor: theme.surface, transform: [{ translateX: offset }] }}
+        style={[SWIPEABLE, { backgroundColor: theme.surface, transform: [{ translateX: offset }] }]}
       >
         {children}
       </Animated.View>

@@ -42,7 +42,6 @@ export function MealMenu({ handle, onCopied, onDelete, onClose }: Props): ReactN
   };
   const hasItems = draft.items.length > 0;
   const shares = new Set(draft.items.map(shareEaten));
-  const foods = draft.items.filter((item) => item.kind === 'food');
   const eat = (share: number): void => {
     onClose();
     change(({ items, fibreInCarbs }) => ({
@@ -69,9 +68,12 @@ export function MealMenu({ handle, onCopied, onDelete, onClose }: Props): ReactN
               onPress={closing(async () => (await copyMeal(draft, other)) && onCopied?.())}
             />
           ))}
-        {/* A recipe has no place for a bare figure, and leaving one out would undercount it. */}
-        {hasItems && foods.length === draft.items.length && (
-          <ListRow glyph={ChefHat} title={t.toRecipe} onPress={closing(() => recipes.fromItems(foods))} />
+        {hasItems && (
+          <ListRow
+            glyph={ChefHat}
+            title={t.toRecipe}
+            onPress={closing(() => recipes.fromItems(draft.items))}
+          />
         )}
         {saved && !touched && <ListRow glyph={Share} title={t.share} onPress={() => shareMeal(saved)} />}
         <ListRow

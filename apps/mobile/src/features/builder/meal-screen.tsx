@@ -1,6 +1,8 @@
+import { isEmptyDraft } from '@carb-diary/core/drafts';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { usePerson } from '@/data/persons';
+import { CiqualOffer } from '@/features/catalog/ciqual-offer';
 import { Habits } from '@/features/habits/habits';
 import { HypoButton } from '@/features/hypo/hypo-button';
 import { TabScreen } from '@/features/navigation/tab-screen';
@@ -27,6 +29,7 @@ function NewMeal({ handle }: { handle: DraftHandle }): ReactNode {
       <DraftNotices handle={handle} />
       {content}
       <Habits handle={handle} />
+      {isEmptyDraft(handle.draft) && <CiqualOffer />}
     </TabScreen>
   );
 }

@@ -5,6 +5,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useFoodRecords } from '@/data/food-queries';
+import { CiqualOffer } from '@/features/catalog/ciqual-offer';
 import { useTables } from '@/features/catalog/table-queries';
 import { useCatalog } from '@/features/catalog/use-catalog';
 import { useStrings } from '@/i18n/strings';
@@ -44,6 +45,7 @@ export const FoodResults = memo(function FoodResults({ query, onPick, onCreate }
         <EmptyState glyph={SearchX} title={t.nothingTitle} message={t.nothingHelp}>
           {onCreate && name !== '' && <Button label={t.create(name)} onPress={() => onCreate(name)} />}
         </EmptyState>
+        <CiqualOffer afterEmptySearch />
       </ScrollView>
     );
   }

@@ -1,4 +1,3 @@
-import { plural } from '@carb-diary/core/words';
 import { defineStrings } from '@/i18n/strings';
 
 export const searchStrings = defineStrings({
@@ -10,7 +9,6 @@ export const searchStrings = defineStrings({
     browse: 'Browse by category',
     sort: 'Sort',
     sorts: { best: 'Best match', name: 'Name', carbs: 'Carbohydrate' },
-    count: (count: number) => `${count} ${plural('en', count, 'food', 'foods')}`,
     per: (amount: string) => `per ${amount}`,
     scopes: { personal: 'Personal', shared: 'Shared' },
     unconverted: 'Fibre unknown',
@@ -28,7 +26,6 @@ export const searchStrings = defineStrings({
     browse: 'Parcourir par catégorie',
     sort: 'Trier',
     sorts: { best: 'Pertinence', name: 'Nom', carbs: 'Glucides' },
-    count: (count) => `${count} ${plural('fr', count, 'aliment', 'aliments')}`,
     per: (amount) => `pour ${amount}`,
     scopes: { personal: 'Personnel', shared: 'Partagé' },
     unconverted: 'Fibres inconnues',

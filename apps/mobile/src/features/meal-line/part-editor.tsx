@@ -23,14 +23,18 @@ interface Props {
   onClose: () => void;
 }
 
+const AMOUNT_PROBLEMS: LineEntry['problem'][] = ['noAmount', 'badAmount', 'unknownMeasure', 'secondLook'];
+
 /** Settles one part of the line: another food in one tap, or its amount. */
 export function PartEditor({ entry, line, handle, onClose }: Props): ReactNode {
   const { part, problem } = entry;
   const { fibreInCarbs } = handle.draft;
   const t = useStrings(lineStrings);
   const read = part.status === 'food' ? part : null;
-  const matches = part.status === 'direct' ? [] : [...(read ? [read] : []), ...part.others];
-  const [weighing, setWeighing] = useState<LineMatch | null>(problem === 'secondLook' ? read : null);
+  const matches: LineMatch[] = part.status === 'direct' ? [] : [...(read ? [read] : []), ...part.others];
+  // When the food is sure and only its amount is in doubt, there is nothing to choose first.
+  const onlyAmount = problem !== undefined && AMOUNT_PROBLEMS.includes(problem);
+  const [weighing, setWeighing] = useState(onlyAmount ? matches[0] : undefined);
 
   const settle = (item: MealItem | null): void => {
     onClose();

@@ -135,7 +135,8 @@ function readCounted(tokens: readonly Token[], at: number): Found<Amount> | null
 /** "glass of milk" is one glass. "slices of bread" has no amount. */
 function readUncounted(tokens: readonly Token[], at: number): Found<Amount> | null {
   const household = readHousehold(tokens, at);
-  if (!household) return null;
+  // In "bar 17 g carbs" it is the figure's name.
+  if (!household || readMeasured(tokens, household.next)?.meaning.carbs) return null;
   const plural = tokens
     .slice(at, household.next)
     .some(({ word }) => /[^so][sx]$/.test(word) && word !== 'box');

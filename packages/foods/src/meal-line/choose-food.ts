@@ -25,6 +25,7 @@ export interface FoodChoice {
 
 /** Words that mean foods of very different carbohydrate on the two sides of the Atlantic. */
 const REGIONAL = /^(chips?|jell(y|ies)|squash|pudding)$/;
+const CANNED = /\b(canned|tinned|en conserve|en boite)\b/;
 const DRY_OVER_COOKED = 1.6;
 const NEGATION = /\b(?:sans|non|no|not|without) (?:added )?(\w+)|(\w+)[ -]free\b/g;
 
@@ -120,7 +121,9 @@ export function chooseFood(text: string, context: FoodContext): FoodChoice | nul
   const habitOf = ({ id }: { id: string }): number => habits?.get(id) ?? 0;
   const byHabit = (foods: Food[]): Food[] => foods.sort((a, b) => habitOf(b) - habitOf(a));
   const bestFit = Math.min(...fitting.map(({ fit }) => fit));
-  const best = fitting.filter(({ fit }) => fit === bestFit);
+  // Canned fruit in syrup holds nearly twice what it does in juice, so neither is the usual one.
+  const canned = CANNED.test(fold(text)) && foodsOf(fitting)[0]?.category === 'fruit';
+  const best = fitting.filter(({ fit }) => canned || fit === bestFit);
   let tied = byHabit(foodsOf(best));
   if (tied.some((food) => habitOf(food) > 0) && bestFit <= FIT.same)
     tied = tied.filter((food) => habitOf(food) > 0);

@@ -4,6 +4,8 @@ import { anyOf, phrases } from './tokens';
 export const CONJUNCTIONS = anyOf('and|et|&|with|avec|plus|then|puis|ensuite|also|aussi|ainsi qu|ainsi que');
 /** These part two foods only before an amount: "jam on 2 crackers", but "peaches in syrup". */
 export const PLACES = anyOf('on|sur|in|dans');
+/** What follows these is no further item: "a peach or 2 plums", "le jus de 2 oranges". */
+export const DEPENDS = anyOf('or|ou|of|de|d|not|no|pas|without|sans|minus|less|moins|except|sauf');
 export const OF = anyOf('of|de|d');
 export const TIMES = anyOf('x|×|*|times|fois');
 export const CARBS = anyOf(

@@ -56,7 +56,7 @@ export const NOUNS = phrases<string>([
   ['plate', 'plate|plates|plateful*|assiette*'],
   ['serving', 'serving*|portion*|helping*'],
   ['share', 'part|parts'],
-  ['slice', 'slice*|tranche*|rondelle*|rasher*'],
+  ['slice', 'slice*|tranche*|rondelle*|rasher*|ring|rings'],
   ['piece', 'piece*'],
   ['lump', 'lump*|cube*|chunk*|morceau|morceaux'],
   ['wedge', 'wedge*|segment*|quartier*'],

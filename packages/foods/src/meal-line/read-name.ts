@@ -29,8 +29,17 @@ const IDLE = anyWord(
     'sliced|chopped|diced|grated|rapee?s?|peeled|epluchee?s?|en morceaux|en rondelles|en des',
 );
 
+type Rewording = [said: RegExp, meant: string[], holds: (food: Food) => boolean];
+
+/** Toasting changes what a slice weighs, and not what it holds. */
+const TOASTED: Rewording = [
+  anyWord('toast|toasted|grillee?s?'),
+  [''],
+  ({ category }) => category === 'bread',
+];
+
 /** Other ways to say the same, tried in turn when the words name no food, each with the foods it holds for. */
-const REWORDINGS: [said: RegExp, meant: string[], holds: (food: Food) => boolean][] = [
+const REWORDINGS: Rewording[] = [
   [anyWord('fresh|frais|fraiches?'), [''], isSameFresh],
   [anyWord('ripe|(bien )?mure?s?$'), [''], isFruit],
   [anyWord('warm|cold|chaude?s?|froide?s?|tiedes?'), [''], isNotSweet],
@@ -53,8 +62,6 @@ const REWORDINGS: [said: RegExp, meant: string[], holds: (food: Food) => boolean
     always,
   ],
   [anyWord('without sugar|no sugar|unsweetened|sans sucres?|non sucree?s?'), [''], hasNoCarbs],
-  [anyWord('tinned'), ['canned'], always],
-  [anyWord('yoghurts?'), ['yogurt'], always],
 ];
 
 /** "Dry penne": penne is cooked pasta, so it is dry pasta. */
@@ -70,11 +77,17 @@ function chooseUncooked(text: string, context: FoodContext): FoodChoice | null {
   return null;
 }
 
-function chooseReworded(text: string, context: FoodContext): FoodChoice | null {
-  const plain = fold(text).replace(IDLE, '').trim();
+function chooseReworded({ name, amount }: TypedItem, context: FoodContext): FoodChoice | null {
+  const text = textOf(name);
+  const plain = fold(text)
+    .replace(IDLE, '')
+    .replace(/\btinned\b/, 'canned')
+    .replace(/\byoghurt/, 'yogurt')
+    .replace(/\bwhole(wheat|meal)\b/, 'whole wheat')
+    .trim();
   const direct = chooseFood(text, context) ?? (plain === fold(text) ? null : chooseFood(plain, context));
   if (direct) return direct;
-  for (const [said, meant, holds] of REWORDINGS) {
+  for (const [said, meant, holds] of amount?.measured ? REWORDINGS : [...REWORDINGS, TOASTED]) {
     for (const words of meant) {
       const reworded = plain.replace(said, words).trim();
       const choice = reworded === plain ? null : chooseFood(reworded, context);
@@ -161,12 +174,13 @@ export function readName(
   const once = withMeasureTakenOff(item);
   const readings = [item, ...once, ...once.flatMap(withMeasureTakenOff)];
   for (const reading of readings) {
-    const choice = chooseReworded(textOf(reading.name), context);
+    const choice = chooseReworded(reading, context);
     if (choice) return { item: reading, choice };
   }
   for (const reading of readings.flatMap(withLabelTakenOff)) {
-    const choice = chooseReworded(textOf(reading.name), context);
+    const choice = chooseReworded(reading, context);
     if (choice?.foods[0] && fits(choice.foods[0], reading)) return { item: reading, choice };
   }
-  return { item, choice: chooseFromTables(textOf(item.name), context) };
+  // A table's portions are its own ("1 bagel" may be a miniature), so its foods are only weighed.
+  return { item, choice: item.amount?.measured ? chooseFromTables(textOf(item.name), context) : null };
 }

@@ -1,5 +1,5 @@
 import { combined, halfMoreEnd, readAmount, UNCLEAR, withHalfMore, type Amount } from './amount';
-import { CHATTER, CONJUNCTIONS, DESCRIPTIONS, OF, PEEL, PLACES, type Peel } from './line-words';
+import { CHATTER, CONJUNCTIONS, DEPENDS, DESCRIPTIONS, OF, PEEL, PLACES, type Peel } from './line-words';
 import { asWords, type Token } from './tokens';
 
 /** What was typed for one item. */
@@ -112,6 +112,7 @@ function ownerOf(item: TypedItem, rest: readonly Piece[]): 'this' | 'next' | 'ei
   if (piece?.is !== 'amount') return 'this';
   if (item.amount?.carbs || (item.amountLast && piece.amount.carbs)) return 'next';
   if (item.name.length === 0 || next?.is !== 'name' || !namesFood(next)) return 'this';
+  if (DEPENDS(item.name, item.name.length - 1) && piece.amount.sharing !== 'each') return 'either';
   if (item.amount) return piece.bracketed && !item.amountLast ? 'this' : 'next';
   if (OF(next.tokens, 0) || piece.amount.vague) return 'next';
   if (amountsFollowFoods(rest)) return 'this';

@@ -25,7 +25,8 @@ export interface FoodChoice {
 
 /** Words that mean foods of very different carbohydrate on the two sides of the Atlantic. */
 const REGIONAL = /^(chips?|jell(y|ies)|squash|pudding)$/;
-const CANNED = /\b(canned|tinned|en conserve|en boite)\b/;
+/** Canned fruit in syrup holds nearly twice what it does in juice. */
+const CANNED_IN_EITHER = /^(?!.*\b(juice|syrup|jus|sirop)\b).*\b(canned|tinned|en conserve|en boite)\b/;
 const DRY_OVER_COOKED = 1.6;
 const NEGATION = /\b(?:sans|non|no|not|without) (?:added )?(\w+)|(\w+)[ -]free\b/g;
 
@@ -121,9 +122,7 @@ export function chooseFood(text: string, context: FoodContext): FoodChoice | nul
   const habitOf = ({ id }: { id: string }): number => habits?.get(id) ?? 0;
   const byHabit = (foods: Food[]): Food[] => foods.sort((a, b) => habitOf(b) - habitOf(a));
   const bestFit = Math.min(...fitting.map(({ fit }) => fit));
-  // Canned fruit in syrup holds nearly twice what it does in juice, so neither is the usual one.
-  const canned = CANNED.test(fold(text)) && foodsOf(fitting)[0]?.category === 'fruit';
-  const best = fitting.filter(({ fit }) => canned || fit === bestFit);
+  const best = fitting.filter(({ fit }) => fit === bestFit);
   let tied = byHabit(foodsOf(best));
   if (tied.some((food) => habitOf(food) > 0) && bestFit <= FIT.same)
     tied = tied.filter((food) => habitOf(food) > 0);
@@ -132,7 +131,10 @@ export function chooseFood(text: string, context: FoodContext): FoodChoice | nul
 
   const shelf = best[0]?.shelf;
   const english = (shelf === 'foreign') === (context.language === 'fr');
-  const regional = shelf !== 'own' && english && REGIONAL.test(fold(text)) && habitOf(first) === 0;
+  const twoMeanings =
+    (english && REGIONAL.test(fold(text))) ||
+    (first.category === 'fruit' && CANNED_IN_EITHER.test(fold(text)));
+  const open = twoMeanings && shelf !== 'own' && habitOf(first) === 0;
   const names = best.find(({ id }) => id === first.id)?.names ?? [];
   // A starch is weighed cooked unless the line says otherwise, and a scanned pack of "Pasta" is dry.
   const cooked = foodsOf(candidates.filter((one) => one.shelf === 'everyday' && one.fit <= FIT.same)).filter(
@@ -143,7 +145,7 @@ export function chooseFood(text: string, context: FoodContext): FoodChoice | nul
       ? habitOf(first) === 0 && cooked.some((food) => carbsOf(first) > DRY_OVER_COOKED * carbsOf(food))
       : bestFit === FIT.head && first.category === 'starch' && isUnready(first) && !isUnready({ name: text });
   const sure =
-    !regional &&
+    !open &&
     !mayBeDry &&
     tied.every((food) => haveLikeCarbs(food, first)) &&
     (bestFit <= FIT.same || !mayBeAnotherFood(text, first, names, context));

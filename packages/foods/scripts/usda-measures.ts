@@ -14,7 +14,7 @@ function wordList(pairs: string): Map<string, string> {
 }
 
 const FRENCH =
-  wordList(`cup=tasse; tbsp=c. à soupe; tsp=c. à café; serving=portion; piece=morceau; slice=tranche
+  wordList(`cup=tasse US; tbsp=c. à soupe; tsp=c. à café; serving=portion; piece=morceau; slice=tranche
   package=paquet; packet=sachet; envelope=sachet; pouch=sachet; bag=sac; box=boîte; can=boîte; jar=pot; container=pot
   bottle=bouteille; glass=verre; bowl=bol; bar=barre; scoop=dose; item=pièce; each=pièce; unit=pièce; order=portion
   small=petit; medium=moyen; large=gros; extra large=très gros; half=moitié; roast=rôti; fillet=filet; chop=côtelette

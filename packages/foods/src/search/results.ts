@@ -56,6 +56,7 @@ const COST = {
   unnamedWhileTyping: 12,
   headWord: 3,
   firstWord: 8,
+  partOfSynonym: 12,
   lackedWord: 45,
   lackingInTable: 60,
 };
@@ -120,6 +121,8 @@ export class Results {
       if (!named) {
         cost += fit === FIT.start ? COST.unnamedWhileTyping : COST.unnamed;
         cost += otherHeadWords * COST.headWord + (holdsFirst[phrase] ? 0 : COST.firstWord);
+        // A food's name is its first phrase. Part of a synonym that is not on screen looks like a stray result.
+        if (phrase > 0 && ids[phrase - 1] === ids[phrase]) cost += COST.partOfSynonym;
       }
       if (mayLack > 0) cost += (words.length - heldWords) * COST.lackedWord;
 

@@ -7,6 +7,8 @@ import { SheetError, type Sheet, type SheetRow } from './sheet';
 
 /** What spreadsheets write. */
 const ENCODINGS = ['utf-8', 'windows-1252', 'utf-16'];
+/** The library reads them in one task, so a whole large file would freeze a phone. */
+const ENCODING_SAMPLE_BYTES = 1_000_000;
 const SLICE_CHARACTERS = 100_000;
 const SAMPLE_CHARACTERS = 20_000;
 
@@ -35,7 +37,10 @@ function cutRow(text: string, rows: readonly SheetRow[]): SheetRow | null {
 }
 
 export async function readCsv(bytes: Uint8Array, onProgress?: OnProgress): Promise<Sheet> {
-  const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: bytes.length });
+  const { encoding } = chardet.detect(bytes, {
+    includeEncodings: ENCODINGS,
+    maxBytes: ENCODING_SAMPLE_BYTES,
+  });
   if (!encoding) throw new SheetError({ code: 'notASpreadsheet' });
   const text = legacyHookDecode(bytes, encoding).replace(/\r\n?/g, '\n');
   if (/^\s*(<[?!a-z]|[{[]\s*["{])/i.test(text)) throw new SheetError({ code: 'notASpreadsheet' });

@@ -46,7 +46,7 @@ export function receivedPack(columns: ReturnType<typeof sentPackSchema.validateS
     source: 'ciqual',
     fibreInCarbs: false,
     labels: [],
-    portions: [],
+    portions: columns.ids.map(() => []),
     densities: {},
     index: buildIndex(columns.names.map(phraseOf)),
   };

@@ -38,7 +38,7 @@ export const catalogStrings = defineStrings({
     importList: 'Import a list of foods',
     importListHelp: 'From a CSV or Excel file',
     typical:
-      'A table gives a typical recipe. When a food has a label, trust the label. Short names, and portions marked ≈, were written by an AI model.',
+      'A table gives a typical recipe. When a food has a label, trust the label. Short names, and portions marked ~, were written by an AI model.',
     offerTitle: 'Add French foods',
     offer: 'Crêpes, quiche, fromage blanc… Anses’s Ciqual table, 1.5 MB.',
     install: 'Install',
@@ -75,7 +75,7 @@ export const catalogStrings = defineStrings({
     importList: 'Importer une liste d’aliments',
     importListHelp: 'Depuis un fichier CSV ou Excel',
     typical:
-      'Une table donne une recette type. Si l’aliment a une étiquette, fiez-vous à elle. Les noms courts et les portions marquées ≈ ont été écrits par un modèle d’IA.',
+      'Une table donne une recette type. Si l’aliment a une étiquette, fiez-vous à elle. Les noms courts et les portions marquées ~ ont été écrits par un modèle d’IA.',
     offerTitle: 'Ajoutez les aliments français',
     offer: 'Crêpes, quiche, fromage blanc… La table Ciqual de l’Anses, 1,5 Mo.',
     install: 'Installer',

@@ -8,13 +8,12 @@ import { changesOf } from './plan-summary';
 // Each piece is logged before it is written. Wherever a job stops, the log covers what it did, and
 // running it again finishes it.
 
-/** Small enough that checking and storing one does not hold up the screen. */
-const PIECE = 25;
-
 export interface ImportRun {
   fileName: string;
   /** Take the file's version of what differs from the diary. */
   replace: boolean;
+  /** The records in one piece: few enough that checking them does not hold up the screen. */
+  pieceSize: number;
   now: Date;
 }
 
@@ -29,7 +28,7 @@ async function loggedEarlier(store: RecordStore, earlier: PastImport): Promise<M
 
 export async function runImport(
   plan: ImportPlan,
-  { fileName, replace, now }: ImportRun,
+  { fileName, replace, pieceSize, now }: ImportRun,
   store: RecordStore,
   onProgress?: OnProgress,
 ): Promise<PastImport> {
@@ -41,7 +40,7 @@ export async function runImport(
   const isNew = ({ record }: Change): boolean => !logged.has(`${record.kind} ${record.id}`);
 
   const changes = changesOf(plan, replace);
-  const batches = inBatches(changes, PIECE);
+  const batches = inBatches(changes, pieceSize);
   const kinds = [...logged.values()].concat(changes.filter(isNew).map(({ record }) => record.kind));
   const firstPiece = earlier?.pieces ?? 0;
   const entry = await savePastImport(store, {

@@ -51,5 +51,8 @@ export async function importInto(
   { personId, replace = false }: { personId?: string; replace?: boolean } = {},
 ) {
   const plan = await planOf(content, store, personId);
-  return { plan, entry: await runImport(plan, { fileName: 'file', replace, now: NOW }, store) };
+  return {
+    plan,
+    entry: await runImport(plan, { fileName: 'file', replace, pieceSize: 25, now: NOW }, store),
+  };
 }

@@ -2,6 +2,7 @@ import { pastImports, type PastImport } from '@carb-diary/transfer/import/histor
 import type { ImportPlan } from '@carb-diary/transfer/import/plan';
 import { useIsMutating, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useReplica } from '@/data/diary-provider';
+import { WRITE_BATCH } from '@/platform/write-batch';
 import { useJob, type Job } from './use-job';
 
 /** Read afresh whenever a job starts or ends, since the list is outside the replica's topics. */
@@ -20,7 +21,7 @@ export function useRunImport(): Job<{ plan: ImportPlan; fileName: string; replac
   const replica = useReplica();
   return useJob(async ({ plan, ...run }, onProgress) => {
     const { runImport } = await import('./transfer-code');
-    return runImport(plan, { ...run, now: new Date() }, replica, onProgress);
+    return runImport(plan, { ...run, pieceSize: WRITE_BATCH, now: new Date() }, replica, onProgress);
   });
 }
 

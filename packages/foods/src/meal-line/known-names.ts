@@ -3,19 +3,19 @@ import { stem } from '../search/words';
 import { CHATTER, CONJUNCTIONS, PEEL, PLACES } from './line-words';
 import { NOUNS, SIZES, UNITS } from './measure-words';
 import { readNumber } from './numbers';
-import { tokenize, type Token } from './tokens';
+import { anyOf, tokenize, type Token } from './tokens';
 
 export type FindNamed = (text: string) => NamedFood[];
 
 const SKIPPED = /^(de|d|du|des|la|le|les|l|au|aux|of|the)$/;
 /** Search leaves these out, so a name that holds one is found by its neighbours. */
-const LINKS = /^(and|with|a|an|un|une|on|in)$/;
+const LINKS = /^(and|with|a|an|un|une|on|in|,)$/;
 const SAME: Record<string, string> = { et: 'and', '&': 'and', n: 'and', avec: 'with', à: 'a' };
 
 const keyOf = ({ word }: Token): string => (Object.hasOwn(SAME, word) ? (SAME[word] ?? word) : stem(word));
 const isWord = (token: Token | undefined): token is Token => token?.type === 'word' || token?.type === 'name';
 
-const GRAMMAR = [CONJUNCTIONS, PLACES, NOUNS, SIZES, UNITS, CHATTER, PEEL, readNumber];
+const GRAMMAR = [anyOf(','), CONJUNCTIONS, PLACES, NOUNS, SIZES, UNITS, CHATTER, PEEL, readNumber];
 
 /** One dish, whether or not a table has it: 300 g of fish and chips is not 300 g of fish. */
 const DISHES = [
@@ -31,12 +31,12 @@ const DISHES = [
   'cookies and cream',
 ];
 
-/** A name in full, and up to its first comma or bracket. */
+/** A name as written, without its punctuation, and up to its first comma or bracket. */
 function spellings(name: string): string[][] {
   const tokens = tokenize(name).filter(({ word }) => !SKIPPED.test(word));
   const cut = tokens.findIndex(({ word }) => word === ',' || word === '(');
   const keys = tokens.map(keyOf);
-  return cut < 0 ? [keys] : [keys.slice(0, cut), keys.filter((key) => !/^[,()]$/.test(key))];
+  return cut < 0 ? [keys] : [keys, keys.slice(0, cut), keys.filter((key) => !/^[,()]$/.test(key))];
 }
 
 /**
@@ -67,6 +67,9 @@ export function withNamesMarked(tokens: readonly Token[], findNamed: FindNamed):
       for (const name of [...names, ...(key === 'and' ? DISHES : [])].flatMap(spellings)) {
         const from = at - name.indexOf(key);
         if (name.length < 2 || from > at || !name.every((word, step) => keys[from + step] === word)) continue;
+        // "Pasta, cooked ham" is not "Pasta, cooked".
+        const next = telling[from + name.length];
+        if (name.includes(',') && isWord(next) && !CONJUNCTIONS([next], 0)) continue;
         for (const inName of telling.slice(from, from + name.length)) inName.type = 'name';
       }
     }

@@ -67,7 +67,7 @@ const NEAREST_SIZE: Partial<Record<Size, Size>> = {
   small: 'thin',
 };
 /** Words that are a food and its slice at once. */
-const SLICE_WORDS = ['toast', 'tartin', 'roti', 'bacon'];
+const SLICE_WORDS = /^(toast|tartin|bacon)$/;
 
 function ofSize(portions: readonly Described[], asked: readonly Size[]): Described | undefined {
   const sizes = asked.filter((size) => size !== 'whole');
@@ -148,7 +148,7 @@ export function choosePortion(food: Food, { count, noun, sizes, name }: PortionA
     return one ? { portion: one.portion, per: 1 / one.share } : null;
   };
   const byNoun = (word: string): Described[] => {
-    const nouns = SLICE_WORDS.includes(stem(word)) ? ['slice'] : [word];
+    const nouns = SLICE_WORDS.test(stem(word)) ? ['slice'] : [word];
     if (Object.hasOwn(STAND_INS, word)) nouns.push(...(STAND_INS[word] ?? []));
     return nouns.map((one) => named(portions, one)).find((found) => found.length > 0) ?? [];
   };
@@ -168,13 +168,14 @@ export function choosePortion(food: Food, { count, noun, sizes, name }: PortionA
     return pick(sized ? byNoun('slice') : found);
   }
 
-  const implied = [...meaningsIn(name, NOUNS), ...typed.filter((word) => SLICE_WORDS.includes(word))];
-  const inName = implied.map((word) => named(portions, SLICE_WORDS.includes(word) ? 'slice' : word));
+  const implied = [...meaningsIn(name, NOUNS), ...typed.filter((word) => SLICE_WORDS.test(word))];
+  const inName = implied.map((word) => named(portions, SLICE_WORDS.test(word) ? 'slice' : word));
   const units = inName.find((found) => found.length > 0) ?? wholeOnes(food, portions, typed);
   const [usual] = portions;
   const unit = pick(units);
-  // One or two of what comes by the dozen are orders of it: "a small fries", "une frite".
-  const inBulk = usual?.noun === 'serving' || usual?.noun === 'packet';
+  // One or two of what comes by the dozen are orders of it: "a small fries", "une frite", "a Skittles".
+  const pluralOne = count === 1 && name.some(({ word }) => word.endsWith('s')) && usual?.noun === 'handful';
+  const inBulk = usual?.noun === 'serving' || usual?.noun === 'packet' || pluralOne;
   if (inBulk && count <= 2 && (!unit || unit.portion.size < CRUMB_GRAMS))
     return sizes.length > 0 || isSideSalad(food, usual.portion)
       ? pick(named(portions, usual.noun ?? ''))

@@ -1,5 +1,5 @@
-// `node scripts/build.mjs [tables] [cli] [web]` brings dist/ up to date. A step reruns only when the
-// content of its inputs has changed. Packages are imported late, since they may not be installed yet.
+// `node scripts/build.mjs [tables] [cli] [function] [web]` brings dist/ up to date. A step reruns only when
+// the content of its inputs has changed. Packages are imported late, since they may not be installed yet.
 import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
@@ -24,6 +24,12 @@ const STEPS = {
     output: 'dist/cli',
     make: bundleCommand,
   },
+  function: {
+    label: 'the cloud Function',
+    inputs: ['packages', 'apps/server'],
+    output: 'dist/function',
+    make: bundleFunction,
+  },
   web: {
     label: 'the web app',
     inputs: ['packages', 'apps/mobile'],
@@ -32,25 +38,39 @@ const STEPS = {
   },
 };
 
-async function bundleCommand(outdir) {
+async function bundleForNode(outdir, options) {
   const esbuild = await import('esbuild');
   rmSync(outdir, { recursive: true, force: true });
   await esbuild.build({
     absWorkingDir: ROOT,
-    entryPoints: ['apps/cli/src/main.ts'],
     outdir,
     bundle: true,
-    splitting: true,
     format: 'esm',
     platform: 'node',
     target: 'node20.19',
-    external: ['better-sqlite3'],
     // Bundled CommonJS packages still `require` Node's own modules.
     banner: {
       js: "#!/usr/bin/env node\nimport { createRequire as requireFrom } from 'node:module';\nconst require = requireFrom(import.meta.url);",
     },
     logLevel: 'warning',
+    ...options,
   });
+  // Its helper process would otherwise live as long as the server does.
+  await esbuild.stop();
+}
+
+function bundleCommand(outdir) {
+  return bundleForNode(outdir, {
+    entryPoints: ['apps/cli/src/main.ts'],
+    splitting: true,
+    external: ['better-sqlite3'],
+  });
+}
+
+/** One file, so that Appwrite's build has nothing to install. */
+export function bundleFunction(outdir) {
+  const entryPoints = { main: 'apps/server/src/cloud/function.ts' };
+  return bundleForNode(outdir, { entryPoints, outExtension: { '.js': '.mjs' } });
 }
 
 function fingerprint({ inputs, optionalInput, output }) {

@@ -1,9 +1,14 @@
 // `npm run -s cli -- ARGS`: builds what is stale, then runs the command in this process.
 import { build } from './build.mjs';
 
-const serves = process.argv[2] === 'serve' && !process.argv.some((word) => ['--help', '-h'].includes(word));
+const ALSO_NEEDS = new Map([
+  ['serve', ['web']],
+  ['deploy', ['function', 'web']],
+]);
+
+const asksForHelp = process.argv.some((word) => ['--help', '-h'].includes(word));
 try {
-  await build(serves ? ['cli', 'web'] : ['cli']);
+  await build(['cli', ...((!asksForHelp && ALSO_NEEDS.get(process.argv[2])) || [])]);
 } catch (error) {
   console.error(`error: ${error.message}`);
   process.exit(1);

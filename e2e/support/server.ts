@@ -14,7 +14,7 @@ const COMMAND = fileURLToPath(new URL('../../dist/cli/main.js', import.meta.url)
 
 /** Whatever the developer has set for their own server must not reach the tests' one. */
 const CLEAN_ENVIRONMENT = Object.fromEntries(
-  Object.entries(process.env).filter(([name]) => !name.startsWith('CARB_DIARY_')),
+  Object.entries(process.env).filter(([name]) => !/^(CARB_DIARY|WORKOS)_/.test(name)),
 );
 
 /** The built `carb-diary serve`, on a free port and a temporary data folder. */

@@ -7,3 +7,8 @@ export function dataOption(): Option {
     .env('CARB_DIARY_DATA')
     .default(envPaths('carb-diary', { suffix: '' }).data);
 }
+
+/** `--cloud`, for a command that can work on the cloud deployment instead. */
+export function cloudOption(): Option {
+  return new Option('--cloud', 'use the cloud deployment that the environment names, and not a data folder');
+}

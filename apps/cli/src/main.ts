@@ -2,6 +2,7 @@ import { Command } from 'commander';
 import { version } from '../package.json';
 import { registerBackup } from './commands/backup';
 import { registerCount } from './commands/count';
+import { registerDeploy } from './commands/deploy';
 import { registerImport } from './commands/import';
 import { registerLookup } from './commands/lookup';
 import { registerResetPassword } from './commands/reset-password';
@@ -20,6 +21,7 @@ const COMMANDS: ((program: Command) => void)[] = [
   registerBackup,
   registerRestore,
   registerResetPassword,
+  registerDeploy,
   registerSearch,
   registerCount,
   registerLookup,

@@ -1,4 +1,5 @@
 import type { Account } from './account';
+import type { AppwriteProject } from './appwrite-project';
 
 /** Requests are declared in account-forms.ts, and refusals in api-errors.ts. */
 export const ACCOUNT_PATHS = {
@@ -44,6 +45,8 @@ export interface ServerInfo {
   id: string;
   signIn: SignInKind;
   sendsMail: boolean;
+  /** Only in the cloud, where a signed-in app calls the API through Appwrite. */
+  appwrite?: AppwriteProject;
 }
 
 export interface SignInPage {
@@ -54,7 +57,7 @@ export type SessionGrant =
   /** Sent back as `Authorization: Bearer <token>`. */
   | { kind: 'bearer'; token: string }
   /** Given to Appwrite's `account.createSession`. */
-  | { kind: 'appwrite'; userId: string; secret: string };
+  | { kind: 'appwrite'; userId: string; secret: string; providerSessionId: string | null };
 
 export interface AccountReply {
   account: Account;

@@ -80,6 +80,7 @@ async function serve({ port, host, data, publicUrl, dev }: ServeOptions): Promis
       ...(server.setUpLink
         ? ['', 'Open this one-time link to create the administrator:', server.setUpLink]
         : []),
+      ...(server.invitation ? ['', server.invitation] : []),
     ].join('\n'),
   );
 }

@@ -1,3 +1,4 @@
+import type { AppwriteProject } from '@carb-diary/core/appwrite-project';
 import type { Lookup } from '@carb-diary/foods/lookup/product';
 import type { Context } from 'hono';
 import type { AccountStore } from './account-store';
@@ -25,6 +26,7 @@ export interface ApiServices {
   lookup: Lookup;
   /** Absent where the host hands no food table to its devices. */
   tables?: TableStore;
+  appwrite?: AppwriteProject;
   /** For each account. A guest's address gets a tenth of it. */
   requestsPerMinute?: number;
 }

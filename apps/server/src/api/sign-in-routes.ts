@@ -15,7 +15,7 @@ import { Refusal } from './refusal';
 
 /** The routes that are open to guests. */
 export function signInRoutes(
-  { accounts, identity, sessions, host }: ApiServices,
+  { accounts, identity, sessions, host, appwrite }: ApiServices,
   limit: MiddlewareHandler,
 ): Hono {
   return new Hono()
@@ -25,6 +25,7 @@ export function signInRoutes(
         id: await accounts.serverId(),
         signIn: identity.kind,
         sendsMail: identity.sendsMail,
+        appwrite,
       } satisfies ServerInfo),
     )
 

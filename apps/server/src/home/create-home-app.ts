@@ -4,6 +4,8 @@ import { Hono } from 'hono';
 import { cors } from 'hono/cors';
 import { createApi } from '../api/create-api';
 import { refusalReply } from '../api/refusal-reply';
+import { workosIdentity } from '../workos/workos-identity';
+import type { WorkosSettings } from '../workos/workos-settings';
 import type { HomeDatabase } from './database';
 import { fileTableStore } from './file-table-store';
 import { smtpMailer, type MailSettings } from './mailer';
@@ -24,6 +26,8 @@ export interface HomeAppSettings {
   webRoot?: string;
   lookup: Lookup;
   mail?: MailSettings;
+  /** Signs people in instead of passwords. */
+  workos?: WorkosSettings;
   requestsPerMinute?: number;
 }
 
@@ -40,7 +44,7 @@ export function createHomeApp(database: HomeDatabase, site: Site, settings: Home
 
   const app = new Hono()
     .onError((error, c) => (c.req.path.startsWith('/api/') ? refusalReply(error, c) : refusalPage(error, c)))
-    .use(securityHeaders(site))
+    .use(securityHeaders({ origin: site.origin, development: site.settings.development }))
     .use((c, next) => {
       // A supervisor or a proxy asks this in plain HTTP, by any name, and learns nothing else.
       if (c.req.path !== '/api/health') site.check(c);
@@ -56,14 +60,14 @@ export function createHomeApp(database: HomeDatabase, site: Site, settings: Home
       accounts: services.accounts,
       sessions: services.sessions,
       records: sqliteRecordStore(database),
-      identity: passwordIdentity(services),
+      identity: settings.workos ? workosIdentity(settings.workos, site.origin) : passwordIdentity(services),
       tables: fileTableStore(dirname(database.name)),
       host: site,
       lookup: settings.lookup,
       requestsPerMinute: settings.requestsPerMinute,
     }),
   );
-  app.route('/', hostedPages(services, settings.webRoot));
+  if (!settings.workos) app.route('/', hostedPages(services, settings.webRoot));
   if (settings.webRoot) app.route('/', webApp(settings.webRoot));
   return app;
 }

@@ -1,5 +1,6 @@
 import { createLookup, lookupSettingsFrom } from '@carb-diary/foods/lookup/lookup';
 import { number, object, string } from 'yup';
+import { workosSettings } from '../workos/workos-settings';
 import type { HomeAppSettings } from './create-home-app';
 
 const environmentSchema = object({
@@ -25,6 +26,7 @@ export function settingsFromEnvironment(environment: NodeJS.ProcessEnv): HomeApp
   return {
     lookup: createLookup(lookupSettingsFrom(environment)),
     requestsPerMinute,
+    workos: workosSettings(environment) ?? undefined,
     mail: smtpUrl && from ? { smtpUrl: new URL(smtpUrl), from } : undefined,
   };
 }

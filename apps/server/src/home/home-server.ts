@@ -2,6 +2,8 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { isIPv6, type AddressInfo } from 'node:net';
 import { getRequestListener } from '@hono/node-server';
+import { inviteFirstAdministrator } from '../workos/first-administrator';
+import { workosIdentity } from '../workos/workos-identity';
 import { createHomeApp, type HomeAppSettings } from './create-home-app';
 import { openHomeDatabase } from './database';
 import { rememberOrigin } from './last-origin';
@@ -22,6 +24,8 @@ export interface HomeServer {
   localOrigin: string;
   /** Null once there is an administrator. */
   setUpLink: string | null;
+  /** With WorkOS, what takes the link's place: how the first administrator gets in. */
+  invitation: string | null;
   close(): Promise<void>;
 }
 
@@ -54,15 +58,26 @@ export async function startHomeServer(settings: HomeSettings): Promise<HomeServe
   server.on('request', answer);
   rememberOrigin(database, site.origin);
 
-  const isSetUp = await sqliteAccountStore(database).hasActiveAdministrator();
-  return {
-    localOrigin,
-    setUpLink: isSetUp ? null : setUpLink(new Tickets(database), site.origin),
-    async close() {
-      const impatience = setTimeout(() => server.closeAllConnections(), CLOSING_GRACE);
-      await once(server.close(), 'close');
-      clearTimeout(impatience);
-      database.close();
-    },
-  };
+  async function close(): Promise<void> {
+    const impatience = setTimeout(() => server.closeAllConnections(), CLOSING_GRACE);
+    await once(server.close(), 'close');
+    clearTimeout(impatience);
+    database.close();
+  }
+
+  const { workos } = settings;
+  const accounts = sqliteAccountStore(database);
+  const started = { localOrigin, setUpLink: null, invitation: null, close };
+  if (await accounts.hasActiveAdministrator()) return started;
+  if (!workos) return { ...started, setUpLink: setUpLink(new Tickets(database), site.origin) };
+  try {
+    const identity = workosIdentity(workos, site.origin);
+    return {
+      ...started,
+      invitation: await inviteFirstAdministrator(accounts, identity, workos.administratorEmail),
+    };
+  } catch (error) {
+    await close();
+    throw error;
+  }
 }

@@ -1,5 +1,4 @@
 import type { MiddlewareHandler } from 'hono';
-import type { Site } from './site';
 
 /** The web app calls these itself: Open Food Facts for barcodes, and the hosts of Ciqual's files. */
 const DATA_ORIGINS = [
@@ -9,12 +8,19 @@ const DATA_ORIGINS = [
   'https://zenodo.org',
 ];
 
+interface Policy {
+  origin: string;
+  development?: boolean;
+  /** Other origins that the web app may call. */
+  connectTo?: string[];
+}
+
 /**
  * There is no Cross-Origin-Opener-Policy or -Embedder-Policy: they cut a sign-in window off from the app
  * that opened it.
  */
-export function securityHeaders(site: Site): MiddlewareHandler {
-  const expo = site.settings.development ? 'exp: exps: http://localhost:* http://127.0.0.1:*' : '';
+export function securityHeaders({ origin, development, connectTo = [] }: Policy): MiddlewareHandler {
+  const expo = development ? 'exp: exps: http://localhost:* http://127.0.0.1:*' : '';
   const headers = Object.entries({
     'Content-Security-Policy': [
       "default-src 'self'",
@@ -25,7 +31,7 @@ export function securityHeaders(site: Site): MiddlewareHandler {
       "img-src 'self' data: blob:",
       "font-src 'self' data:",
       "media-src 'self' blob:",
-      `connect-src 'self' data: blob: ${DATA_ORIGINS.join(' ')}`,
+      `connect-src 'self' data: blob: ${[...DATA_ORIGINS, ...connectTo].join(' ')}`,
       // Browsers apply this to the redirect that carries the sign-in code back to the app.
       `form-action 'self' carbdiary: ${expo}`.trim(),
       "object-src 'none'",
@@ -37,7 +43,7 @@ export function securityHeaders(site: Site): MiddlewareHandler {
     'Referrer-Policy': 'same-origin',
     'X-Content-Type-Options': 'nosniff',
     'X-Frame-Options': 'DENY',
-    ...(site.origin.startsWith('https:') && { 'Strict-Transport-Security': 'max-age=31536000' }),
+    ...(origin.startsWith('https:') && { 'Strict-Transport-Security': 'max-age=31536000' }),
   });
 
   return (c, next) => {

@@ -3,6 +3,7 @@ import { createServer } from 'node:http';
 import { afterAll, afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
 import { openDatabase } from '../home/database';
 import { sqliteAccountStore } from '../home/sqlite-account-store';
+import { startServer } from '../test/test-server';
 import { inviteFirstAdministrator } from './first-administrator';
 import { newAttempt, passHostedPage, startWorkos } from './test/workos-emulator';
 import { workosIdentity } from './workos-identity';
@@ -126,6 +127,19 @@ describe('invitations', () => {
     expect(await inviteFirstAdministrator(accounts, identity, 'other@example.test')).toBeNull();
     expect(await accounts.list()).toHaveLength(1);
   });
+});
+
+test('a home server with the keys invites its administrator, and has no password page', async () => {
+  const administratorEmail = 'gus@example.test';
+  const { url, setUpLink, client } = await startServer({
+    workos: { ...workos.settings, administratorEmail },
+  });
+  expect(setUpLink).toBeNull();
+  expect((await fetch(`${url}/auth/sign-in`)).status).toBe(404);
+
+  await workos.acceptInvitation(administratorEmail);
+  const { code } = await passHostedPage(await client.signInPage(administratorEmail));
+  expect((await client.finishSignIn(code)).body.account).toMatchObject({ role: 'admin', status: 'active' });
 });
 
 test('one key without the other is an error, and not a return to passwords', () => {

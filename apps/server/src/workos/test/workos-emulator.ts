@@ -10,9 +10,9 @@ export function newAttempt(email: string, redirectUri = 'carbdiary://auth/callba
 }
 
 /** Submits the hosted page, and returns the parameters that it sends back. */
-export async function passHostedPage(address: string) {
+export async function passHostedPage(address: string, email?: string) {
   const { origin, pathname, searchParams } = new URL(address);
-  const body = new URLSearchParams([...searchParams, ['email', searchParams.get('login_hint')]]);
+  const body = new URLSearchParams([...searchParams, ['email', email ?? searchParams.get('login_hint')]]);
   const response = await fetch(origin + pathname, { method: 'POST', body, redirect: 'manual' });
   return Object.fromEntries(new URL(response.headers.get('Location')).searchParams);
 }
@@ -45,10 +45,10 @@ export async function startWorkos() {
     pendingInvitations,
 
     /** What following the e-mail's link does. The emulator does not serve that page. */
-    async acceptInvitation(email: string) {
+    async acceptInvitation(email: string, emailVerified = true) {
       const [invitation] = await pendingInvitations(email);
       if (!invitation) throw new Error(`${email} has no invitation`);
-      const user = await userManagement.createUser({ email, emailVerified: true });
+      const user = await userManagement.createUser({ email, emailVerified });
       await userManagement.acceptInvitation(invitation.id);
       return user;
     },

@@ -1,0 +1,134 @@
+import { fileURLToPath } from 'node:url';
+import { ACCOUNT_PATHS } from '@carb-diary/core/account-api';
+import { buildSync } from 'esbuild';
+import { afterAll, afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
+import { connectToCloud } from './connect';
+import { deploy } from './deploy/deploy';
+import { switchFunction } from './deploy/deploy-function';
+import { fail } from './test/appwrite/project';
+import { buildFunction } from './test/function-build';
+import { startCloud } from './test/test-cloud';
+
+// The app's backend and react-native-appwrite as a phone runs them: with a cookie jar and no local storage.
+
+const build = await buildFunction();
+const { outputFiles } = buildSync({
+  entryPoints: [
+    fileURLToPath(new URL('../../../mobile/src/features/session/backend/backend-at.ts', import.meta.url)),
+  ],
+  bundle: true,
+  format: 'cjs',
+  external: ['react-native', 'expo-file-system'],
+  write: false,
+});
+
+let cloud, server;
+beforeAll(async () => {
+  cloud = await startCloud();
+  await deploy(cloud.environment, build, () => {});
+  server = { ...(await (await fetch(cloud.origin + ACCOUNT_PATHS.server)).json()), url: cloud.origin };
+});
+afterEach(() => vi.useRealTimers());
+afterAll(() => cloud.close());
+
+function newPhone(OS = 'android') {
+  let cookie = '';
+  const phone = { online: true };
+  async function fetchWithCookies(url, options) {
+    if (!phone.online) throw new TypeError('Network request failed');
+    const response = await fetch(url, { ...options, headers: { ...options.headers, Cookie: cookie } });
+    cookie = response.headers.get('Set-Cookie')?.split(';')[0] ?? cookie;
+    return response;
+  }
+  const module = { exports: {} };
+  new Function('module', 'require', 'fetch', outputFiles[0].text)(
+    module,
+    () => ({ Platform: { OS } }),
+    fetchWithCookies,
+  );
+  const backend = module.exports.backendAt(server);
+
+  return Object.assign(phone, {
+    async signIn(email) {
+      const credential = await backend.openSession((await cloud.trySignIn(email)).body.session);
+      return {
+        account: () => backend.transport(credential)({ method: 'GET', path: ACCOUNT_PATHS.account }),
+        signOut: () => backend.closeSession(credential),
+      };
+    },
+  });
+}
+
+const appwriteSessions = (id) =>
+  [...cloud.appwrite.project.sessions.values()].filter(({ userId }) => userId === id);
+
+test("signing out ends this phone's sessions at both services, and not another's", async () => {
+  const { id, email } = await cloud.invite();
+  const [android, iphone] = [await newPhone('android').signIn(email), await newPhone('ios').signIn(email)];
+  const [, kept] = (await cloud.workos.activeSessions(id)).sort((a, b) => a.createdAt - b.createdAt);
+  await android.signOut();
+  expect(await android.account()).toEqual({ status: 401, body: { error: 'unauthenticated' } });
+  expect((await iphone.account()).body.account.email).toBe(email);
+  expect(appwriteSessions(id)).toHaveLength(1);
+  expect(await cloud.workos.activeSessions(id)).toEqual([kept]);
+});
+
+test('after a sign-out that was offline, the next person signs in as themself', async () => {
+  const [first, second] = [await cloud.invite(), await cloud.invite()];
+  const phone = newPhone();
+  const session = await phone.signIn(first.email);
+  phone.online = false;
+  await expect(session.account()).rejects.toThrow();
+  await expect(session.signOut()).rejects.toThrow();
+  phone.online = true;
+  expect((await (await phone.signIn(second.email)).account()).body.account.email).toBe(second.email);
+  expect(appwriteSessions(first.id)).toEqual([]);
+});
+
+describe("Appwrite's own refusals", () => {
+  let session;
+  beforeAll(async () => {
+    session = await newPhone().signIn((await cloud.invite()).email);
+  });
+
+  test.each([
+    [403, 'user_blocked', 403, 'account-disabled'],
+    [401, 'user_blocked', 403, 'account-disabled'],
+    [401, 'user_unauthorized', 503, 'service-unavailable'],
+    [403, 'general_unknown_origin', 403, 'wrong-origin'],
+    [403, 'project_paused', 503, 'service-unavailable'],
+    [408, 'function_synchronous_timeout', 503, 'service-unavailable'],
+    [429, 'general_rate_limit_exceeded', 429, 'rate-limited'],
+  ])('%i %s is read as %i %s', async (code, type, status, error) => {
+    cloud.appwrite.intercept(/executions$/, { before: () => fail(code, type) });
+    expect(await session.account()).toEqual({ status, body: { error } });
+  });
+
+  test('a call with no reply is given up on', async () => {
+    const arrived = new Promise((resolve) => {
+      cloud.appwrite.intercept(/executions$/, { before: () => new Promise(resolve) });
+    });
+    vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+    const reply = session.account();
+    await arrived;
+    vi.advanceTimersByTime(60_000);
+    await expect(reply).rejects.toThrow('No reply');
+  });
+
+  test('a Function that is off, or that cannot start, signs nobody out', async () => {
+    const unavailable = { status: 503, body: { error: 'service-unavailable' } };
+    const { client } = connectToCloud(cloud.environment);
+    await switchFunction(client, false);
+    expect(await session.account()).toEqual(unavailable);
+    await switchFunction(client, true);
+
+    const target = cloud.appwrite.project.functions.get(server.appwrite.functionId);
+    target.deployments.set('broken', {
+      ...target.deployments.get(target.deploymentId),
+      $id: 'broken',
+      variables: {},
+    });
+    target.deploymentId = 'broken';
+    expect(await session.account()).toEqual(unavailable);
+  });
+});

@@ -14,7 +14,7 @@ export interface LookupSettings {
   contact?: string;
   /** Browsers may not set `User-Agent`, and UPCitemdb refuses them. */
   inBrowser?: boolean;
-  /** For each request. Two of them fit in the ten seconds that the app waits for the API. */
+  /** For each request: the user is waiting with the pack in hand. */
   timeoutMs?: number;
 }
 

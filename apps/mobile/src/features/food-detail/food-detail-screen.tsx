@@ -65,7 +65,7 @@ function Portions({ food: { portions, nutrition } }: { food: Food }): ReactNode 
           <ListRow
             key={id}
             title={format.portion(1, label)}
-            subtitle={`${estimate ? '≈\u00a0' : ''}${format.amount(size, nutrition.unit)}`}
+            subtitle={`${estimate ? '~' : ''}${format.amount(size, nutrition.unit)}`}
             trailing={<CarbFigure grams={carbsIn(nutrition, size, convention)} />}
           />
         ))}

@@ -1,5 +1,6 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { SELECT_ON_FOCUS } from '@/platform/select-text';
 import { Field, type FieldProps } from './field';
 import { Icon, type Glyph } from './icon';
 import { Row } from './layout';
@@ -47,12 +48,14 @@ export function TextField({
   unit,
   accessory,
   large,
+  selectTextOnFocus,
   onFocus,
   onBlur,
   ...input
 }: TextFieldProps): ReactNode {
   const theme = useTheme();
   const [focused, setFocused] = useState(false);
+  const selecting = selectTextOnFocus ? SELECT_ON_FOCUS : {};
   const borderColor = error ? theme.danger : focused ? theme.accent : theme.border;
   const box = {
     borderColor,
@@ -73,7 +76,9 @@ export function TextField({
           selectionColor={theme.accent}
           keyboardAppearance={theme.scheme}
           style={[styles.input, large && styles.large, { color: theme.text }]}
+          selectTextOnFocus={selecting.selectTextOnFocus}
           onFocus={(event) => {
+            selecting.onFocus?.(event);
             setFocused(true);
             onFocus?.(event);
           }}

@@ -1,6 +1,6 @@
 import type { Day } from '@carb-diary/core/days';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 import { useTheme } from '@/ui/use-theme';
 
@@ -13,6 +13,10 @@ export interface DayBar {
 /** gifted-charts keeps this much room above the tallest bar. */
 const HEADROOM = 10;
 const WIDEST_BAR = 26;
+
+const styles = StyleSheet.create({
+  plot: { borderBottomWidth: 1, overflow: 'hidden', pointerEvents: 'none' },
+});
 
 /** One bar a day, in equal columns across the width. It is a picture: the caller gives its figures as text. */
 export function DayBars({
@@ -36,19 +40,22 @@ export function DayBars({
   return (
     <View
       aria-hidden
-      style={{ height: height + HEADROOM + 1, overflow: 'hidden', pointerEvents: 'none' }}
+      style={[
+        styles.plot,
+        { height: height + HEADROOM + 1, paddingLeft: spacing / 2, borderColor: `${accent}44` },
+      ]}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       {width > 0 && (
         <BarChart
           data={data}
           maxValue={Math.max(1, ...data.map(({ value }) => value))}
-          {...{ width, height, barWidth, spacing }}
-          initialSpacing={spacing / 2}
+          {...{ width: width - spacing / 2, height, barWidth, spacing }}
+          initialSpacing={0}
           endSpacing={0}
           barBorderTopLeftRadius={barWidth / 4}
           barBorderTopRightRadius={barWidth / 4}
-          xAxisColor={`${accent}44`}
+          xAxisThickness={0}
           yAxisThickness={0}
           yAxisLabelWidth={0}
           yAxisExtraHeight={HEADROOM}

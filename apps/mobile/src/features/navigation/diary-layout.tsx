@@ -2,6 +2,7 @@ import { router, Stack } from 'expo-router';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { PersonsProvider } from '@/data/persons';
 import { SessionGate } from '@/features/session/session-gate';
+import { ImportLogEraser } from '@/features/transfer/import-log-eraser';
 
 /** The router rewrites the address only when its state changes, and tabs that mount late change nothing. */
 function RefreshAddress(): ReactNode {
@@ -15,6 +16,7 @@ function withOpenDiary({ children }: { children: ReactNode }): ReactElement {
       <PersonsProvider>
         {children}
         <RefreshAddress />
+        <ImportLogEraser />
       </PersonsProvider>
     </SessionGate>
   );

@@ -2,6 +2,7 @@ import type { Person } from '@carb-diary/core/person';
 import type { ReactNode } from 'react';
 import { useToday } from '@/data/clock';
 import { useDayTotals } from '@/data/meal-queries';
+import { SyncMark } from '@/features/sync/sync-mark';
 import { useDiaryComplete } from '@/features/sync/use-sync-state';
 import { useStrings } from '@/i18n/strings';
 import { Avatar } from '@/ui/avatar';
@@ -35,6 +36,7 @@ export function PersonRow({ person, onPress, accessory }: Props): ReactNode {
         <CarbFigure grams={grams} />
         {t.today}
       </Text>
+      <SyncMark id={person.id} kind="person" />
     </ListRow>
   );
 }

@@ -11,6 +11,7 @@ import { commonStrings } from '@/i18n/common-strings';
 import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
 import { useProblemText } from '@/i18n/use-problem-text';
+import { focusAndSelect } from '@/platform/select-text';
 import { Button, IconButton } from '@/ui/button';
 import { CarbFigure } from '@/ui/carb-figure';
 import { Column, Row } from '@/ui/layout';
@@ -95,9 +96,7 @@ export function AmountSheet<Item extends MealItem>(props: Props<Item>): ReactNod
   const errorOf = (problem?: string): string | undefined =>
     problem && (submitted || problem.startsWith('tooLarge')) ? problemText(problem) : undefined;
   const focusAmount = (): void => {
-    input.current?.focus();
-    // A phone's field may never have lost the focus. Browsers select on focus, and lack this method.
-    input.current?.setSelection?.(0, form.text.length);
+    if (input.current) focusAndSelect(input.current, form.text.length);
   };
   // Another measure brings another number, selected for typing over.
   const onMeasureChange = useEffectEvent(focusAmount);
@@ -166,7 +165,8 @@ export function AmountSheet<Item extends MealItem>(props: Props<Item>): ReactNod
       actions={props.actions}
       footer={footer}
       onClose={props.onClose}
-      onShow={focusAmount}
+      // Selecting once typing has begun would make the next digit replace those before it.
+      onShow={() => !form.typed && focusAmount()}
     >
       <Column gap="sm">
         <Row

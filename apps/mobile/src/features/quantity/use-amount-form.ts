@@ -31,6 +31,8 @@ export interface AmountSubject<Item extends MealItem> {
 export interface AmountForm<Item extends MealItem> {
   measure: Measure;
   text: string;
+  /** The text is the user's own, rather than one that was put there. */
+  typed: boolean;
   count: number | null;
   leftover: Leftover;
   /** What confirming would give. Null while a field has a problem. */
@@ -88,6 +90,7 @@ export function useAmountForm<Item extends MealItem>(subject: AmountSubject<Item
   return {
     measure,
     text,
+    typed: entry.exact === null && text !== '',
     count,
     leftover,
     item: served && eaten !== null ? withEaten(served, eaten, fibreInCarbs) : null,

@@ -1,0 +1,15 @@
+import { pastImports } from '@carb-diary/transfer/import/history';
+import { useEffect, type ReactNode } from 'react';
+import { usePersons } from '@/data/persons';
+import { useConnection } from '@/features/session/use-session';
+
+/** An import's undo log may hold a person's meals, so it goes when they are deleted, on any device. */
+export function ImportLogEraser(): ReactNode {
+  const { replica } = useConnection();
+  const personIds = usePersons()
+    .map(({ id }) => id)
+    .join();
+  // Listing the imports erases those logs. A failure is tried again at the next start.
+  useEffect(() => void pastImports(replica).catch(() => undefined), [replica, personIds]);
+  return null;
+}

@@ -63,13 +63,14 @@ export async function readCiqual(
     findColumn(headers, FRENCH_NAME, ENGLISH_NAME),
     (name, { cells, number }) => {
       const value = cells[codeAt] ?? '';
-      if (!/^\d{1,9}$/.test(value)) throw new RowError({ code: 'notANumber', column: 'alim_code', value });
-      const code = String(Number(value));
+      if (!/^\d{1,9}([.,]0)?$/.test(value))
+        throw new RowError({ code: 'notANumber', column: 'alim_code', value });
+      const code = String(parseInt(value, 10));
       const firstRow = firstRows.get(code);
       if (firstRow) throw new RowError({ code: 'repeated', firstRow });
       const figures = rowFigures(cells, columns, { per: 100, unit: 'g', fibreInCarbs: false });
-      const group = Number(cells[groupAt]);
-      const category = CATEGORY_OF[Number(cells[subgroupAt])] ?? CATEGORY_OF[group] ?? 'other';
+      const group = parseInt(cells[groupAt] ?? '', 10);
+      const category = CATEGORY_OF[parseInt(cells[subgroupAt] ?? '', 10)] ?? CATEGORY_OF[group] ?? 'other';
       builder.add({ code, name, category, figures, special: group === BABY_FOODS });
       firstRows.set(code, number);
     },

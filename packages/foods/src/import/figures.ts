@@ -2,7 +2,7 @@ import { fold } from '@carb-diary/core/fold';
 import { scale } from '@carb-diary/core/decimal';
 import { NUTRIENTS, type Nutrient, type Nutrition } from '@carb-diary/core/food';
 import { excessOverCarbs, excessOverWeight, nutrientCeiling } from '@carb-diary/core/food-form-schema';
-import { parseNutrient } from '@carb-diary/core/food-form-values';
+import { numberText, parseNutrient } from '@carb-diary/core/food-form-values';
 import { readFigures, type Figure } from '../tables/pack';
 import type { FigureColumn } from './columns';
 import { RowError } from './problems';
@@ -12,6 +12,11 @@ export type FigureColumns = Partial<Record<Nutrient, FigureColumn>>;
 const UNKNOWN = /^([-–—?]*|n[./]?[acd]\.?|#n\/a|null|unknown|inconnue?)$/;
 const TRACES = /^(traces?|tr\.?)$/;
 
+/** Writes out "1.75E+01", as programs export numbers. Other text is left for the number's own rules. */
+export function withoutExponent(text: string): string {
+  return /^\d([.,]\d+)?e[+-]\d\d$/i.test(text) ? numberText(Number(text.replace(',', '.')), 'en') : text;
+}
+
 function readFigure(cell: string, nutrient: Nutrient, column: FigureColumn): Figure {
   const text = fold(cell).replace(/\s+/g, ' ');
   if (UNKNOWN.test(text)) return null;
@@ -20,7 +25,7 @@ function readFigure(cell: string, nutrient: Nutrient, column: FigureColumn): Fig
   // A cell may repeat its column's unit. In any other it is not a number of this column.
   const ownUnit =
     nutrient === 'kcal' ? (column.over === 1 ? 'kcal' : 'kj') : column.over === 1 ? 'gr?|%' : 'mg';
-  const digits = text.replace(new RegExp(`^[<'] ?| ?(${ownUnit})$`, 'g'), '');
+  const digits = withoutExponent(text.replace(new RegExp(`^[<'] ?| ?(${ownUnit})$`, 'g'), ''));
   const { value, problem } = parseNutrient(column.over === 1 ? nutrient : 'kcal', digits);
   if (problem) {
     const code = problem === 'ambiguous' ? problem : 'notANumber';

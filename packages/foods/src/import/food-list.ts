@@ -9,7 +9,7 @@ import { WORDS } from '@carb-diary/core/words';
 import { stem, wordsOf } from '../search/words';
 import { readFigures } from '../tables/pack';
 import { headerWords } from './columns';
-import { rowFigures } from './figures';
+import { rowFigures, withoutExponent } from './figures';
 import type { ListLayout } from './list-layout';
 import { RowError, type RowProblem } from './problems';
 import { cleanText, takeRows, type Table } from './table-rows';
@@ -83,7 +83,7 @@ function servingOf(cells: readonly string[], { headers }: Table, layout: ListLay
   if (digits === undefined || /^[-–]?$/.test(digits) || /\b(oz|lb|kg|cl)\b/.test(unitWords))
     return { label, size: null, unit };
 
-  const { value, problem } = parseTypedNumber(digits);
+  const { value, problem } = parseTypedNumber(withoutExponent(digits));
   const cell =
     weight === ''
       ? { column: headers[layout.portion] ?? '', value: words }

@@ -123,6 +123,8 @@ describe('a list of foods', () => {
     ['Food,Serving,Carbs per serving\nBiscuits,2 x 15 g,20', { per: 1, unit: 'serving', carbs: 20 }],
     ['Food,Weight (oz),Carbs per serving\nRice,5,42', { per: 1, unit: 'serving', carbs: 42 }],
     ['Food,Carbs per 100 g,Fibre per serving\nRice,28,9', { carbs: 28, fibre: null }],
+    ['Food,Weight,Carbs,Salt\n,g,g per serving,mg\nRice,150,42,300', { per: 150, carbs: 42, salt: 0.3 }],
+    ['Food,Carbs\nRice,2.85E+01', { carbs: 28.5 }],
     ['Nom;Glucides (g/100 ml)\nJus;10,6', { per: 100, unit: 'ml', carbs: 10.6 }],
     ['Valeurs par portion\nNom;Poids;Glucides\nRiz;150;42', { per: 150, carbs: 42 }],
   ])('reads %j', async (file, nutrition) =>

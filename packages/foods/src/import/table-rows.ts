@@ -13,6 +13,8 @@ export interface Table {
 }
 
 const MAX_TITLE_ROWS = 30;
+/** A row of these under the header belongs to it: "mg", "(g/100 g)", "per serving". */
+const UNIT_CELL = /^[[(]?((m?g|ml|kcal|kj|%)\b|%|(per|par|pour) |\/)[^,]{0,15}$/i;
 
 export function findTable({ name, rows }: Sheet, isHeader: (cells: string[]) => boolean): Table | null {
   const at = rows.slice(0, MAX_TITLE_ROWS).findIndex(({ cells }) => isHeader(cells));
@@ -22,7 +24,12 @@ export function findTable({ name, rows }: Sheet, isHeader: (cells: string[]) => 
     .slice(0, at)
     .flatMap(({ cells }) => cells)
     .join(' ');
-  return { sheet: name, title, headers, rows: rows.slice(at + 1) };
+  const units = rows[at + 1]?.cells;
+  if (!units?.every((cell) => cell === '' || UNIT_CELL.test(cell))) {
+    return { sheet: name, title, headers, rows: rows.slice(at + 1) };
+  }
+  const withUnits = headers.map((header, column) => `${header} ${units[column] ?? ''}`.trim());
+  return { sheet: name, title, headers: withUnits, rows: rows.slice(at + 2) };
 }
 
 export function cleanText(cell = ''): string {

@@ -1,13 +1,15 @@
 import { readFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
 import type { Page } from '@playwright/test';
 import { button, choosePerson, logMeal, openTab, option, shown, startWithPerson } from './support/app';
 import { expect, test } from './support/fixtures';
 import { startOnDevice } from './support/session';
 import { chooseFile, exported } from './support/transfer';
 
-const CRONOMETER = readFileSync(
+const CRONOMETER_PATH = fileURLToPath(
   new URL('../packages/transfer/src/test/files/cronometer.csv', import.meta.url),
 );
+const CRONOMETER = readFileSync(CRONOMETER_PATH);
 
 async function openFromSettings(page: Page, name: RegExp) {
   await openTab(page, 'Settings');
@@ -111,6 +113,22 @@ test('the report is printed for the period chosen, and a meal is copied as text'
   );
   await button(page, 'Print or save as PDF').click();
   expect(await printed).toMatch(/Léa.*Daily average45\.0\sg.*out of 7.*Day by day.*Lunch/s);
+});
+
+test('the command previews a diary, and never imports one', async ({ server }) => {
+  const { stdout } = await server.command(
+    'import',
+    CRONOMETER_PATH,
+    '--dry-run',
+    '--json',
+    '--fibre',
+    'excluded',
+  );
+  const { foods, meals, problems } = JSON.parse(stdout);
+  expect([foods, meals.length]).toEqual([[], 5]);
+  expect(meals[0]).toEqual({ day: '2026-03-04', type: 'breakfast', totalCarbs: 41.3 });
+  expect(problems).toEqual([{ row: 7, message: expect.stringContaining('House bread') }]);
+  await expect(server.command('import', CRONOMETER_PATH)).rejects.toThrow('--dry-run');
 });
 
 test.describe('with the app installed', () => {

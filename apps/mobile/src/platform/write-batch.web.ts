@@ -1,2 +1,2 @@
 /** A browser checks records quickly and commits slowly. */
-export const WRITE_BATCH = 120;
+export const WRITE_BATCH = 80;

@@ -29,6 +29,7 @@ svg text { font-size: 11px; fill: var(--quiet); stroke: #fff; stroke-width: 5px;
 .legend .gap { width: 4pt; height: 4pt; border: 1px solid var(--quiet); border-radius: 50%; }
 .legend .average { width: 14pt; height: 0; border-top: 1.5px dashed var(--ink); }
 .types th, .types td { padding: 5pt 0; border-bottom: 0.5pt solid var(--rule); }
+.types thead th:nth-child(3) { width: 28%; }
 .types tbody { font-size: 10.5pt; }
 ul { padding-left: 12pt; margin-bottom: 12pt; }
 

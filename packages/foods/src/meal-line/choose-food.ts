@@ -144,7 +144,14 @@ export function chooseFood(text: string, context: FoodContext): FoodChoice | nul
     shelf === 'own'
       ? habitOf(first) === 0 && cooked.some((food) => carbsOf(first) > DRY_OVER_COOKED * carbsOf(food))
       : bestFit === FIT.head && first.category === 'starch' && isUnready(first) && !isUnready({ name: text });
+  // One ingredient does not pick a dish out of others that have it too: "bean burrito".
+  const oneOfSeveral =
+    bestFit === FIT.described &&
+    first.category === 'dish' &&
+    shelf !== 'own' &&
+    candidates.some((one) => one.shelf === shelf && one.id !== first.id);
   const sure =
+    !oneOfSeveral &&
     !open &&
     !mayBeDry &&
     tied.every((food) => haveLikeCarbs(food, first)) &&

@@ -29,12 +29,15 @@ export class Device {
   offline = false;
   /** A meal open in the editor, which may be saved long after. */
   editing: Meal | null = null;
+  /** The diary was cleared under the editor, so saving may leave the opened version on offer. */
+  clearedWhileEditing = false;
   /** The app is killed when it has run this many more statements. */
   statementsLeft = Infinity;
   private readonly database = new Sqlite(':memory:');
   private readonly driver = nodeDriver(this.database);
   private timers = new Set<{ at: number; callback: () => void }>();
   private life = 0;
+  private ids = 0;
 
   constructor(
     readonly name: string,
@@ -70,7 +73,11 @@ export class Device {
     };
 
     const now = (): Date => new Date(clock.now + this.clockError);
-    this.replica = await openReplica(driver, { newId: () => this.name, now, random: dice.next });
+    this.replica = await openReplica(driver, {
+      newId: () => `${this.name}${this.ids++}`,
+      now,
+      random: dice.next,
+    });
     this.loop = await startSyncLoop({
       replica: this.replica,
       accountId: this.account,

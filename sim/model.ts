@@ -53,10 +53,8 @@ export class Model {
     this.noteStamp(id, updatedAt, markOf(record));
   }
 
-  /** `madeOn` is the version that the user had opened. */
-  saved(device: Device, meal: DiaryRecord | null, madeOn: DiaryRecord | null = null): void {
+  saved(device: Device, meal: DiaryRecord | null): void {
     if (meal?.kind !== 'meal') return;
-    if (madeOn) this.replaced(madeOn);
     const mark = markOf(meal);
     this.saves.set(mark, { mark, device, mealId: meal.id, personId: meal.personId, fate: 'kept' });
   }
@@ -65,6 +63,11 @@ export class Model {
     const saved = this.saves.get(markOf(record));
     if (saved) saved.fate = 'replaced';
     if (record) this.noteStamp(record.id, record.updatedAt, markOf(record));
+  }
+
+  mayRemain(record: DiaryRecord): void {
+    const saved = this.saves.get(markOf(record));
+    if (saved?.fate === 'kept') saved.fate = 'either';
   }
 
   /** Saving from an editor opened on `stale` also overwrites what this same device saved since. */

@@ -124,8 +124,10 @@ export class Run {
     await dice.weighted(choices)();
     await settle();
     for (const each of this.devices) {
-      if (each.loop.state().status === 'disabled')
+      if (each.loop.state().status === 'disabled') {
+        each.clearedWhileEditing = true;
         await this.use(each, () => each.replica.outbox.keepOnlyUnsent());
+      }
       if (each.isDead) await each.boot();
     }
   }

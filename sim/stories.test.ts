@@ -280,3 +280,14 @@ it('keeps only what is unsent for a disabled account, and fetches the rest when 
   await syncBoth();
   expect([await mum.countMeals('lea'), await dad.countMeals('lea')]).toEqual([2, 2]);
 });
+
+it('does not replace a version of its own that it forgot while disabled', async () => {
+  await mum.put(withCarbs(await mum.lunch(), 50));
+  await dad.put(withCarbs(await dad.lunch(), 55));
+  await syncBoth();
+  const opened = await mum.lunch();
+  await mum.outbox.keepOnlyUnsent();
+  await mum.put(withCarbs(opened, 56));
+  await syncBoth();
+  expect(await dad.choices()).toEqual([56, 55, 50]);
+});

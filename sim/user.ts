@@ -60,6 +60,7 @@ export class User {
   async openMeal(): Promise<void> {
     // Mostly the same few, so that devices collide.
     const meals = await this.device.replica.page('meal', null, this.dice.chance(0.7) ? 2 : 1000);
+    this.device.clearedWhileEditing = false;
     this.device.editing = this.dice.pick(meals) ?? null;
   }
 
@@ -73,7 +74,9 @@ export class User {
     const meal = { ...opened, personId, note: this.model.newMark(this.device) };
     await this.device.replica.write([{ put: meal }]);
     this.model.overwroteOwn(this.device, opened);
-    this.model.saved(this.device, meal, opened);
+    if (this.device.clearedWhileEditing) this.model.mayRemain(opened);
+    else this.model.replaced(opened);
+    this.model.saved(this.device, meal);
   }
 
   async deleteMeal(): Promise<void> {

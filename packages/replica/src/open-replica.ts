@@ -51,7 +51,7 @@ export async function openReplica(driver: SqlDriver, options: ReplicaOptions): P
     localValue: (key) => database.read((sql) => readState(sql, `local:${key}`)),
     setLocalValue: (key, value) => database.transact(({ sql }) => writeState(sql, `local:${key}`, value)),
     subscribe: database.subscribe,
-    outbox: openOutbox(database, author),
+    outbox: openOutbox(database, author, newId),
     conflicts: openConflicts(database, author),
     stranded: openStrandedMeals(database, author),
     exchange: openExchange(database, now),

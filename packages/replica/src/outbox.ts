@@ -1,8 +1,8 @@
 import type { Meal } from '@carb-diary/core/meal';
-import type { DiaryRecord, RecordKind } from '@carb-diary/core/record';
-import { currentRecord, entryKey, possibleNames, type EntryName } from '@carb-diary/core/sync/entry';
+import type { DiaryRecord, NewId, RecordKind } from '@carb-diary/core/record';
+import { currentRecord, entryKey, hasSeen, possibleNames, type EntryName } from '@carb-diary/core/sync/entry';
 import type { Refusal } from '@carb-diary/core/sync/messages';
-import { IN_LIST, type Database } from './database';
+import { IN_LIST, writeState, type Database } from './database';
 import { strandMeals } from './erase-person';
 import { forgetCursors } from './exchange';
 import { applyWrites, type Author } from './local-writes';
@@ -38,7 +38,7 @@ export interface Outbox {
   keepOnlyUnsent(): Promise<void>;
 }
 
-export function openOutbox(database: Database, author: Author): Outbox {
+export function openOutbox(database: Database, author: Author, newId: NewId): Outbox {
   return {
     pendingIds: (kind, among) =>
       database.read(async (sql) => {
@@ -61,8 +61,8 @@ export function openOutbox(database: Database, author: Author): Outbox {
       database.read(async (sql) => {
         const slots = await selectSlots(sql, `${UNSENT_RECORDS} WHERE o.kind != 'draft' ORDER BY turn`);
         // This device's version may be the loser of a conflict, and is then the one to save.
-        const own = slots.flatMap(({ entry }) => {
-          const version = entry.versions.find(({ writer }) => writer === author.writer);
+        const own = slots.flatMap(({ entry, unsent }) => {
+          const version = entry.versions.find((each) => unsent && !hasSeen(unsent.base, each));
           return version?.record ?? currentRecord(entry) ?? [];
         });
         return [...own, ...parseBodies<Meal>(await sql.all('SELECT body FROM stranded_meals'))];
@@ -104,6 +104,9 @@ export function openOutbox(database: Database, author: Author): Outbox {
       database.transact(async (tx) => {
         await tx.sql.run('DELETE FROM records WHERE key NOT IN (SELECT key FROM outbox)');
         await tx.sql.run(`DELETE FROM state WHERE name LIKE 'local:%'`);
+        // A write replaces its writer's earlier ones, so a writer that has forgotten them must retire.
+        author.writer = newId();
+        await writeState(tx.sql, 'writer', author.writer);
         await forgetCursors(tx);
         tx.topics.add('person').add('food').add('meal').add('draft');
       }),

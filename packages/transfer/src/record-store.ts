@@ -37,3 +37,19 @@ export async function lookUp(
 export function isLive(held: Held): held is DiaryRecord {
   return typeof held === 'object';
 }
+
+const PAGE = 100;
+
+/** Visits every record of a kind, a page at a time, and lets the screen draw between pages. */
+export async function pagesOf<Kind extends RecordKind>(
+  store: Pick<RecordStore, 'page'>,
+  kind: Kind,
+  visit: (page: RecordOf<Kind>[]) => void | Promise<void>,
+): Promise<void> {
+  let page = await store.page(kind, null, PAGE);
+  while (page.length > 0) {
+    await visit(page);
+    await new Promise((resume) => setTimeout(resume, 0));
+    page = await store.page(kind, page.at(-1)?.id ?? null, PAGE);
+  }
+}

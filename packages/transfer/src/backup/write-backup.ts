@@ -2,11 +2,11 @@ import { LIMITS } from '@carb-diary/core/limits';
 import { RECORD_KINDS, type DiaryRecord } from '@carb-diary/core/record';
 import { Gzip, strToU8 } from 'fflate';
 import { byteLength, type ExportedFile } from '../exported-file';
-import type { RecordStore } from '../record-store';
+import { pagesOf, type RecordStore } from '../record-store';
 import { eachInSlices, inBatches, stage, type OnProgress } from '@carb-diary/core/slices';
 import { BACKUP_APP, BACKUP_VERSION, CLOSING, OPENING_END } from './backup-format';
 
-const PAGE = 100;
+const BATCH = 100;
 
 /** A larger backup is compressed. Ten years of a family would otherwise be too large to import. */
 const PLAIN_BYTES = 10_000_000;
@@ -60,7 +60,7 @@ class BackupWriter {
 /** A backup of just these records, such as the unsent ones. */
 export async function backupOfRecords(records: readonly DiaryRecord[], now: Date): Promise<ExportedFile> {
   const writer = new BackupWriter(now);
-  await eachInSlices(inBatches(records, PAGE), (batch) => writer.add(batch));
+  await eachInSlices(inBatches(records, BATCH), (batch) => writer.add(batch));
   return writer.finish();
 }
 
@@ -82,14 +82,10 @@ export async function backupOfAccount(
   const report = stage(onProgress, 0, 1 / counts.reduce((sum, count) => sum + count, 1));
   const writer = new BackupWriter(now);
   for (const kind of RECORD_KINDS) {
-    let page = await store.page(kind, null, PAGE);
-    while (page.length > 0) {
+    await pagesOf(store, kind, async (page) => {
       await writer.add(page.filter(belongs));
       report(writer.meals);
-      // A database that answers at once would never let the screen draw.
-      await new Promise((resume) => setTimeout(resume, 0));
-      page = await store.page(kind, page.at(-1)?.id ?? null, PAGE);
-    }
+    });
   }
   return writer.finish();
 }

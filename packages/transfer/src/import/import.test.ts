@@ -7,8 +7,9 @@ import { backupOfRecords } from '../backup/write-backup';
 import { csvOfDiaries } from '../csv/write-csv';
 import type { RecordStore } from '../record-store';
 import { mealsOver } from '../test/family';
-import { bytesOf, diaryWith, importInto, NOW, planOf, sampleFile } from '../test/importing';
+import { bytesOf, diaryWith, everything, importInto, NOW, planOf, sampleFile } from '../test/importing';
 import { redoImport, undoImport } from './apply';
+import { findOtherImports } from './find-imports';
 import { pastImports } from './history';
 import { openDiaryFile } from './open-file';
 import { refusalText } from './problem-words';
@@ -103,6 +104,17 @@ test('undo takes out only what was imported, and redo brings it back with later 
   expect((await importInto(diary, sampleFile('mysugr'))).plan.returning).toBe(3);
   expect(await totals(diary)).toEqual([15, 20, 45, 62.5]);
   expect(await pastImports(diary)).toMatchObject([{ state: 'done', meals: 3 }]);
+});
+
+test('another device finds an import by the mark on its meals, and can undo it', async () => {
+  const first = await diaryWith(LEA, sampleMeal());
+  await importInto(first, CRONOMETER);
+  const second = await diaryWith(...(await everything(first)));
+  expect([await findOtherImports(second, 2), await findOtherImports(second, 2)]).toEqual([1, 0]);
+  const [entry] = await pastImports(second);
+  expect(entry).toMatchObject({ source: 'cronometer', meals: 5, personIds: ['lea'] });
+  await undoImport(entry!, second);
+  expect(await totals(second)).toEqual([45]);
 });
 
 test.each([1, 2, 3, 4, 5])(

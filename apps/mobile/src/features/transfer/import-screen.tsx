@@ -15,6 +15,7 @@ import { Group, ListRow, Section } from '@/ui/list';
 import { Notice } from '@/ui/notice';
 import { Header, Screen } from '@/ui/screen';
 import { showToast } from '@/ui/toast';
+import { FindImports } from './find-imports';
 import { ImportReview } from './import-review';
 import { importStrings } from './import-strings';
 import { JobProgress } from './job-progress';
@@ -74,6 +75,7 @@ export function ImportScreen(): ReactNode {
           ))}
         </Group>
       </Section>
+      <FindImports />
     </Screen>
   );
 }

@@ -59,7 +59,10 @@ export const importStrings = defineStrings({
     imported: 'Imported',
 
     past: 'Past imports',
-    pastHelp: 'Made on this device. Undoing one takes out its meals and foods, and leaves persons in place.',
+    pastHelp: 'Undoing one takes out its meals and foods, and leaves persons in place.',
+    findOthers: 'Find imports made elsewhere',
+    found: (count: number) =>
+      count === 0 ? 'No other import was found.' : `Added to the past imports: ${count}.`,
     undo: 'Undo the import',
     redo: 'Import again',
     undoing: 'Undoing',
@@ -121,8 +124,10 @@ export const importStrings = defineStrings({
     imported: 'Import terminé',
 
     past: 'Imports précédents',
-    pastHelp:
-      'Faits sur cet appareil. Annuler un import retire ses repas et ses aliments, mais garde les personnes.',
+    pastHelp: 'Annuler un import retire ses repas et ses aliments, mais garde les personnes.',
+    findOthers: 'Chercher les imports faits ailleurs',
+    found: (count) =>
+      count === 0 ? 'Aucun autre import trouvé.' : `Ajout aux imports précédents : ${count}.`,
     undo: 'Annuler l’import',
     redo: 'Rétablir l’import',
     undoing: 'Annulation',

@@ -46,7 +46,9 @@ function PastImportCard({ entry }: { entry: PastImport }): ReactNode {
           {isInterrupted && <Tag tone="caution" label={t.unfinished} />}
         </Row>
         <Text variant="small" tone="muted">
-          {[...names, format.day(localDay(new Date(entry.at)), 'medium'), entry.fileName].join(' · ')}
+          {[...names, format.day(localDay(new Date(entry.at)), 'medium'), entry.fileName]
+            .filter(Boolean)
+            .join(' · ')}
         </Text>
         {isInterrupted && state === 'importing' && <Text variant="small">{t.unfinishedHelp}</Text>}
       </Column>

@@ -6,3 +6,4 @@ export { redoImport, runImport, undoImport } from '@carb-diary/transfer/import/a
 export { backupOfAccount, backupOfRecords } from '@carb-diary/transfer/backup/write-backup';
 export { csvOfDiaries } from '@carb-diary/transfer/csv/write-csv';
 export { reportHtml } from '@carb-diary/transfer/report/report-html';
+export { findOtherImports } from '@carb-diary/transfer/import/find-imports';

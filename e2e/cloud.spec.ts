@@ -35,11 +35,7 @@ test('acceptance 1 (cloud): an invited account starts empty, and signs out of bo
   expect(sessions()).toEqual([]);
 });
 
-test('acceptance 5 and 10 (cloud): a meal is in the diary, and one saved offline is pending until it syncs', async ({
-  page,
-  context,
-  cloud,
-}) => {
+test('acceptance 5 (cloud): a saved meal is in the diary and its day total', async ({ page, cloud }) => {
   const member = await cloud.newMember();
   await signIn(page, member.email);
   await startWithPerson(page, 'Léa');
@@ -47,6 +43,18 @@ test('acceptance 5 and 10 (cloud): a meal is in the diary, and one saved offline
   await expect(shown(page, 'meal')).toContainText('45.0');
   await expect(shown(page, 'day-total')).toHaveText(/^45\.0/);
   await expect.poll(() => stored(member, 'meal')).toMatchObject([{ totalCarbs: 45 }]);
+});
+
+test('acceptance 10 (cloud): a meal saved offline is pending until it syncs', async ({
+  page,
+  context,
+  cloud,
+}) => {
+  const member = await cloud.newMember();
+  await signIn(page, member.email);
+  await startWithPerson(page, 'Léa');
+  // This also loads the screens, since these tests have no service worker to keep them.
+  await logMeal(page, '45 g carbs');
 
   await context.setOffline(true);
   await logMeal(page, '20 g carbs');

@@ -11,7 +11,9 @@ const LIST = 'Aliment;Poids (g);Glucides\nGâteau "zorblat";50;24,5\nFlan;100;be
 async function chooseFile(page: Page, label: string, content: string | Buffer) {
   const chooser = page.waitForEvent('filechooser');
   await button(page, label).click();
-  await (await chooser).setFiles({ name: 'foods', mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+  await (
+    await chooser
+  ).setFiles({ name: 'foods', mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
 }
 
 async function search(page: Page, tab: string, text: string) {
@@ -23,7 +25,9 @@ async function search(page: Page, tab: string, text: string) {
 test.describe('in French', () => {
   test.use({ locale: 'fr-FR' });
 
-  test('Ciqual is offered, downloads in one tap after a failure, and stays on the device', async ({ memberPage: page }) => {
+  test('Ciqual is offered, downloads in one tap after a failure, and stays on the device', async ({
+    memberPage: page,
+  }) => {
     // The download is turned to the test's own server before it leaves the page.
     await page.addInitScript(() => {
       const send = window.fetch;
@@ -49,7 +53,9 @@ test.describe('in French', () => {
   });
 });
 
-test('a list of foods is previewed, asks what it cannot know, and is imported once', async ({ memberPage: page }) => {
+test('a list of foods is previewed, asks what it cannot know, and is imported once', async ({
+  memberPage: page,
+}) => {
   await startWithPerson(page);
   await page.goto('/import-foods');
   await chooseFile(page, 'Choose a file', '%PDF-1.7');
@@ -72,7 +78,11 @@ test('a list of foods is previewed, asks what it cannot know, and is imported on
 test.describe('on a server of its own', () => {
   test.use({ ownServer: {} });
 
-  test('the file that an administrator picks reaches a member’s device', async ({ adminPage: page, member, newDevice }) => {
+  test('the file that an administrator picks reaches a member’s device', async ({
+    adminPage: page,
+    member,
+    newDevice,
+  }) => {
     await page.goto('/food-tables');
     await chooseFile(page, 'Choose the file', CIQUAL);
     await expect(page.getByText('3 foods, offline')).toBeVisible();
@@ -92,7 +102,10 @@ test.describe('on a server of its own', () => {
     const json = async (...words: string[]) => JSON.parse((await server.command(...words, '--json')).stdout);
     const [list, ciqual] = [fileOf('list.csv', LIST), fileOf('ciqual.xlsx', CIQUAL)];
 
-    await expect(server.command('import', list)).rejects.toMatchObject({ code: 1, stderr: expect.stringContaining('--per portion') });
+    await expect(server.command('import', list)).rejects.toMatchObject({
+      code: 1,
+      stderr: expect.stringContaining('--per portion'),
+    });
     expect(await json('import', list, '--per', 'portion', '--dry-run')).toMatchObject({
       foods: [{ name: 'Gâteau "zorblat"', carbs: 49, portions: [{ grams: 50 }] }],
       problems: [{ row: 3 }],

@@ -4,7 +4,7 @@ import { array, number, object, string } from 'yup';
 import { buildIndex, phraseOf } from '../search/word-index';
 import { PACK_FORMAT, type Pack } from './pack';
 
-/** How a home server hands Ciqual to its devices. */
+/** How a server hands Ciqual to its devices. */
 export const TABLE_PATHS = { status: '/api/tables', ciqual: '/api/tables/ciqual' } as const;
 
 export interface TablesStatus {

@@ -9,7 +9,7 @@ import { useLanguage } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
-import { InstallProgress } from './install-progress';
+import { ProgressCard } from './progress-card';
 import { catalogStrings } from './strings';
 import { ciqualIn, useTableExchange, useTables } from './table-queries';
 import { useCiqualInstall } from './use-ciqual-install';
@@ -28,7 +28,7 @@ function Offer({ dismissible }: { dismissible: boolean }): ReactNode {
   const serverMayHaveIt = useTableExchange().isLoading;
   const { share, failure, download } = useCiqualInstall();
   if (!tables || ciqualIn(tables) || serverMayHaveIt) return null;
-  if (share !== null) return <InstallProgress share={share} />;
+  if (share !== null) return <ProgressCard label={t.installing} share={share} />;
   return (
     <Notice
       testID="ciqual-offer"

@@ -13,12 +13,12 @@ import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
 import { Card, Group, ListRow } from '@/ui/list';
 import { Notice } from '@/ui/notice';
+import { ProgressBar } from '@/ui/progress-bar';
 import { Header, Screen } from '@/ui/screen';
 import { Tag } from '@/ui/tag';
 import { Text } from '@/ui/text';
 import { WhenLoaded } from '@/ui/when-loaded';
 import { CIQUAL_PAGE_URL } from './download-ciqual';
-import { InstallProgress } from './install-progress';
 import { catalogStrings } from './strings';
 import { ciqualIn, useTableExchange, useTables } from './table-queries';
 import { useCiqualInstall } from './use-ciqual-install';
@@ -70,8 +70,12 @@ function CiqualCard({ tables }: { tables: Tables }): ReactNode {
     >
       {onServer && <Notice message={t.onServer} />}
       {failure && <Notice kind="error" message={failure} />}
-      {share !== null && <InstallProgress share={share} />}
-      {share === null && (
+      {share !== null ? (
+        <Column gap="sm">
+          <Text variant="label">{t.installing}</Text>
+          <ProgressBar label={t.installing} share={share} />
+        </Column>
+      ) : (
         <Column gap="sm">
           {!pack && <Button glyph={Download} label={t.download} onPress={download} />}
           {mayReplace && <Button compact kind="secondary" label={pack ? t.replace : t.pick} onPress={pick} />}

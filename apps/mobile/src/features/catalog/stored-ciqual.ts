@@ -28,7 +28,6 @@ export interface Exchange {
 /** Keeps a family on one table: an administrator's goes to the server, and the server's to every device. */
 export async function exchangeCiqual(api: ApiTransport, isAdmin: boolean): Promise<Exchange> {
   const status = await api({ method: 'GET', path: TABLE_PATHS.status });
-  // The cloud keeps no table.
   if (status.status !== 200) return { onServer: false, received: false };
   const serverVersion = (status.body as TablesStatus).ciqual;
   const [stored, version] = await Promise.all([readStoredCiqual(), AsyncStorage.getItem(VERSION_KEY)]);

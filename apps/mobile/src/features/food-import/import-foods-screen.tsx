@@ -5,7 +5,7 @@ import { useLocalSearchParams } from 'expo-router';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useFoodRecords } from '@/data/food-queries';
-import { ProgressCard } from '@/features/catalog/install-progress';
+import { ProgressCard } from '@/features/catalog/progress-card';
 import { catalogStrings } from '@/features/catalog/strings';
 import { useSession } from '@/features/session/use-session';
 import { useFormat } from '@/i18n/language';
@@ -78,6 +78,9 @@ export function ImportFoodsScreen(): ReactNode {
             onPress={pick}
           />
         </Group>
+      )}
+      {list && list.problems.length > 0 && (
+        <Notice kind="caution" message={t.problems(list.problems.length)} />
       )}
       {file && (!found || file.options.per) && (
         <Choice

@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
-import { useStrings } from '@/i18n/strings';
 import { Card } from '@/ui/list';
 import { ProgressBar } from '@/ui/progress-bar';
 import { Text } from '@/ui/text';
-import { catalogStrings } from './strings';
 
 export function ProgressCard({ label, share }: { label: string; share: number }): ReactNode {
   return (
@@ -12,8 +10,4 @@ export function ProgressCard({ label, share }: { label: string; share: number })
       <ProgressBar label={label} share={share} />
     </Card>
   );
-}
-
-export function InstallProgress({ share }: { share: number }): ReactNode {
-  return <ProgressCard label={useStrings(catalogStrings).installing} share={share} />;
 }

@@ -92,7 +92,10 @@ test('an expired session locks the diary from other accounts, and loses nothing'
   await expect(text(page, 'Add a first person')).toBeVisible();
   await button(page, 'Settings').click();
   await button(page, 'Sign out').click();
+  const signedOut = page.waitForResponse(`**${ACCOUNT_PATHS.signOut}`);
   await button(sheet(page), 'Sign out').click();
+  const token = (await signedOut).request().headers().authorization.replace('Bearer ', '');
+  expect((await server.client.api({ method: 'GET', path: ACCOUNT_PATHS.account }, token)).status).toBe(401);
 
   await signInFromScreen(page, { email: member.email, password });
   await expect.poll(account.mealTotals).toEqual([45]);

@@ -47,13 +47,17 @@ export async function askToSignOut(page: Page) {
 }
 
 /** The bytes of everything that the app has stored in this browser, as text. */
-export function storedText(page: Page) {
-  return page.evaluate(async () => {
+export async function storedText(page: Page) {
+  const read = async () => {
     const texts = [JSON.stringify(localStorage)];
     const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
     for await (const file of folder.values()) texts.push(await (await file.getFile()).text());
     return texts.join('\n');
-  });
+  };
+  let stored = '';
+  // Reading a file fails when the app writes to it meanwhile.
+  await expect(async () => (stored = await page.evaluate(read))).toPass();
+  return stored;
 }
 
 /** Until the service worker has the whole app, and serves this page. */

@@ -62,12 +62,12 @@ export const sessionStrings = defineStrings({
       newer: {
         title: 'Mise à jour nécessaire',
         message:
-          'Ce journal vient d’une version plus récente. Mettez l’application à jour : rien n’est perdu.',
+          'Ce journal vient d’une version plus récente. Mettez l’application à jour : rien n’est perdu.',
       },
     },
     erase: {
       action: 'Effacer plutôt ce journal',
-      title: 'Effacer le journal de cet appareil ?',
+      title: 'Effacer le journal de cet appareil ?',
       accountCopy: 'Ce que le serveur a déjà reste dans le compte. Ce qui n’est pas envoyé sera perdu.',
       onlyCopy: 'C’est le seul exemplaire. Sans sauvegarde, il sera définitivement perdu.',
       confirm: 'Effacer',

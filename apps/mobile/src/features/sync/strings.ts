@@ -56,7 +56,7 @@ export const syncStrings = defineStrings({
     skipWaiting: 'Continuer sans attendre',
     updateRequired: 'Mise à jour nécessaire',
     updateRequiredHelp:
-      'Cette version ne se synchronise plus. Continuez à noter : vos repas partiront après la mise à jour.',
+      'Cette version ne se synchronise plus. Continuez à noter : vos repas partiront après la mise à jour.',
     updateReady: 'Une nouvelle version de Carb Diary est prête.',
     update: 'Mettre à jour',
     review: 'Examiner',

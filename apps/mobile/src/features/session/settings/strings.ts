@@ -29,10 +29,10 @@ export const accountSettingsStrings = defineStrings({
     signOut: 'Se déconnecter',
     sync: 'Synchronisation',
     deviceName: 'Nom de l’appareil',
-    deviceNameHelp: 'Affiché sur les repas notés ici, par exemple « Téléphone d’Anna ».',
+    deviceNameHelp: 'Affiché sur les repas notés ici, par exemple « Téléphone d’Anna ».',
     moveDiary: 'Transférer le journal de l’appareil',
     moveDiaryHelp: 'Commencé sans compte',
-    signOutTitle: 'Se déconnecter ?',
+    signOutTitle: 'Se déconnecter ?',
     allSent: 'Tout est dans votre compte. Le journal sera effacé de cet appareil.',
     draftUnsent: 'Un repas en cours n’est pas encore envoyé',
     unsentHelp:

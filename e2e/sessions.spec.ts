@@ -125,6 +125,21 @@ test('a disabled account keeps only what is unsent, and sends it once reactivate
   await expect.poll((await seedAccount(server, member)).mealTotals).toEqual([12, 45]);
 });
 
+test('an account deleted on another device leaves this one too', async ({ page, server, member }) => {
+  await seedAccount(server, member, SENT_MEAL);
+  await openLea(page, member);
+  expect(await storedText(page)).toContain(SENT_MEAL.note);
+
+  const other = await server.client.signIn(member);
+  const reconnect = await cutOffServer(page);
+  const body = { confirmation: member.password };
+  await other.api({ method: 'POST', path: ACCOUNT_PATHS.deleteAccount, body });
+  await reconnect();
+  await returnToApp(page);
+  await expect(text(page, 'Account deleted')).toBeVisible();
+  expect(await storedText(page)).not.toContain(SENT_MEAL.note);
+});
+
 test('a device-only diary says that it is the only copy, and moves into an account', async ({
   page,
   server,

@@ -7,6 +7,8 @@ export const API_ERROR_STATUS = {
   'wrong-password': 400,
   /** No session, or an expired one: sign in again. */
   unauthenticated: 401,
+  /** Its owner deleted the account, on another device. */
+  'account-deleted': 401,
   'account-disabled': 403,
   'https-required': 403,
   'not-permitted': 403,

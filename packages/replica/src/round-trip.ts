@@ -18,7 +18,7 @@ export type Setback =
 /** By our own code, not the status: the app locks or erases data on these, and a proxy says 403 too. */
 function setbackOf(body: unknown): Setback {
   const code = apiErrorCode(body);
-  if (code === 'unauthenticated') return 'signed-out';
+  if (code === 'unauthenticated' || code === 'account-deleted') return 'signed-out';
   if (code === 'account-disabled') return 'disabled';
   return code === 'update-required' ? code : 'server-error';
 }

@@ -97,6 +97,7 @@ it('gives up on a request that hangs, and sends it again', async () => {
 
 it.each([
   [401, { error: 'unauthenticated' }, 'signed-out', false],
+  [401, { error: 'account-deleted' }, 'signed-out', false],
   [403, { error: 'account-disabled' }, 'disabled', false],
   [426, { error: 'update-required' }, 'update-required', false],
   [403, 'Forbidden by a proxy', 'server-error', true],

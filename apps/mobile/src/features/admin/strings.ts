@@ -4,11 +4,9 @@ export const adminStrings = defineStrings({
   en: {
     notPermitted: 'Not permitted',
     adminsOnly: 'Only an administrator can open this screen.',
-    needsConnection: 'This needs a connection.',
   },
   fr: {
     notPermitted: 'Non autorisé',
     adminsOnly: 'Seul un administrateur peut ouvrir cet écran.',
-    needsConnection: 'Une connexion est nécessaire.',
   },
 });

@@ -6,7 +6,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useIsAdmin } from '@/features/admin/require-admin';
-import { NeedsConnection } from '@/features/admin/needs-connection';
+import { NeedsConnection } from '@/features/account/needs-connection';
 import { commonStrings } from '@/i18n/common-strings';
 import { useStrings } from '@/i18n/strings';
 import { useOnline } from '@/platform/use-online';

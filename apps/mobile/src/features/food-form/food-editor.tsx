@@ -15,7 +15,7 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useWrite } from '@/data/use-write';
 import { SourceCredit } from '@/features/food-detail/source-credit';
-import { NeedsConnection } from '@/features/admin/needs-connection';
+import { NeedsConnection } from '@/features/account/needs-connection';
 import { useLanguage } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
 import { newId } from '@/platform/ids';

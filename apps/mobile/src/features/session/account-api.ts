@@ -17,14 +17,13 @@ async function endIfRefused(
   { status, body }: ApiReply,
 ): Promise<void> {
   const { email } = account;
-  if (status === 401) return saveSession({ kind: 'expired', email, diaryKey });
-  if (apiErrorCode(body) !== 'account-disabled') return;
-  await saveSession({
-    kind: 'clearing',
-    diaryKey,
-    keep: 'unsent',
-    next: { kind: 'disabled', email, diaryKey },
-  });
+  const code = apiErrorCode(body);
+  if (code === 'account-disabled' || code === 'account-deleted') {
+    const kind = code === 'account-disabled' ? 'disabled' : 'deleted';
+    await saveSession({ kind: 'clearing', diaryKey, keep: 'unsent', next: { kind, email, diaryKey } });
+  } else if (status === 401) {
+    await saveSession({ kind: 'expired', email, diaryKey });
+  }
 }
 
 /** A request left hanging on a dead link would hold up the sync that follows reconnecting. */

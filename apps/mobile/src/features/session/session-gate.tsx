@@ -52,6 +52,7 @@ export function SessionGate({ children }: { children: ReactNode }): ReactNode {
       return <SignInScreen />;
     case 'expired':
     case 'disabled':
+    case 'deleted':
       return <SignInScreen ended={session} />;
     case 'clearing':
       return (

@@ -26,7 +26,7 @@ export interface DeviceSession {
 
 /** The server ended the session. The diary stays closed until the same account signs in again. */
 export interface EndedSession {
-  kind: 'expired' | 'disabled';
+  kind: 'expired' | 'disabled' | 'deleted';
   email: string;
   diaryKey: string;
 }

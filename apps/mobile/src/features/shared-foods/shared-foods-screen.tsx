@@ -8,7 +8,7 @@ import Share from 'lucide-react-native/icons/share-2';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFoodRecords } from '@/data/food-queries';
-import { NeedsConnection } from '@/features/admin/needs-connection';
+import { NeedsConnection } from '@/features/account/needs-connection';
 import { RequireAdmin } from '@/features/admin/require-admin';
 import { useStrings } from '@/i18n/strings';
 import { useOnline } from '@/platform/use-online';

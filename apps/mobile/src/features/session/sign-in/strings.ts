@@ -27,6 +27,10 @@ export const signInStrings = defineStrings({
         title: 'Account disabled',
         message: 'Ask your administrator to reactivate it. Anything unsent is kept here until then.',
       },
+      deleted: {
+        title: 'Account deleted',
+        message: 'Its diary has been removed from this device, except for anything that was never sent.',
+      },
       failed: { title: 'Sign-in failed', message: 'Something went wrong on the way.' },
       unreachable: { title: 'Sign-in failed', message: 'The server could not be reached.' },
       timeout: { title: 'Sign-in failed', message: 'The server took too long to answer.' },
@@ -65,6 +69,10 @@ export const signInStrings = defineStrings({
       disabled: {
         title: 'Compte désactivé',
         message: 'Demandez à votre administrateur de le réactiver. Ce qui n’est pas envoyé reste ici.',
+      },
+      deleted: {
+        title: 'Compte supprimé',
+        message: 'Son journal a été retiré de cet appareil, sauf ce qui n’a jamais été envoyé.',
       },
       failed: { title: 'Échec de la connexion', message: 'Un problème est survenu en route.' },
       unreachable: { title: 'Échec de la connexion', message: 'Le serveur est injoignable.' },

@@ -2,8 +2,8 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useStrings } from '@/i18n/strings';
 import { Notice } from '@/ui/notice';
-import { adminStrings } from './strings';
+import { accountStrings } from './strings';
 
 export function NeedsConnection(): ReactNode {
-  return <Notice kind="caution" glyph={WifiOff} message={useStrings(adminStrings).needsConnection} />;
+  return <Notice kind="caution" glyph={WifiOff} message={useStrings(accountStrings).offline} />;
 }

@@ -3,10 +3,11 @@ import { createApi } from '@carb-diary/server/api/create-api';
 import type { ApiServices } from '@carb-diary/server/api/api-services';
 import { Refusal } from '@carb-diary/server/api/refusal';
 import type { RecordStore, Row } from '@carb-diary/server/api/sync/record-store';
+import { bearerSessions } from '@carb-diary/server/home/auth/bearer-sessions';
+import { homeAuth } from '@carb-diary/server/home/auth/home-auth';
 import { openDatabase } from '@carb-diary/server/home/database';
 import { sqliteAccountStore } from '@carb-diary/server/home/sqlite-account-store';
 import { sqliteRecordStore } from '@carb-diary/server/home/sqlite-record-store';
-import { sqliteSessions } from '@carb-diary/server/home/sqlite-sessions';
 
 /** The family's account is an administrator's, and the neighbour's a member's. */
 export const ACCOUNTS = ['family', 'neighbour'] as const;
@@ -30,7 +31,7 @@ export interface SimServer {
 /** The real API with its real accounts and sessions, called without a socket. */
 export async function openServer(store: RecordStore): Promise<SimServer> {
   const database = openDatabase(':memory:');
-  const [accounts, sessions] = [sqliteAccountStore(database), sqliteSessions(database)];
+  const [accounts, sessions] = [sqliteAccountStore(database), bearerSessions(homeAuth(database), database)];
   const tokens = new Map<AccountId | null, string>();
   for (const id of ACCOUNTS) {
     const user = { authUserId: id, email: `${id}@example.test` };

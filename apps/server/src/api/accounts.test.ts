@@ -119,6 +119,7 @@ describe('one’s own account', () => {
     expect((await post(member, ACCOUNT_PATHS.deleteAccount, { confirmation: PASSWORD })).status).toBe(200);
 
     expect([(await whoAmI(member)).status, (await whoAmI(second)).status]).toEqual([401, 401]);
+    expect((await whoAmI(second)).body).toEqual({ error: 'account-deleted' });
     await close();
     const disk = readdirSync(dataFolder)
       .map((name) => readFileSync(join(dataFolder, name), 'latin1'))

@@ -6,19 +6,20 @@ import { createApi } from '../api/create-api';
 import { refusalReply } from '../api/refusal-reply';
 import { workosIdentity } from '../workos/workos-identity';
 import type { WorkosSettings } from '../workos/workos-settings';
+import { bearerSessions } from './auth/bearer-sessions';
+import { Credentials } from './auth/credentials';
+import { homeAuth } from './auth/home-auth';
+import { Tickets } from './auth/tickets';
 import type { HomeDatabase } from './database';
 import { fileTableStore } from './file-table-store';
 import { smtpMailer, type MailSettings } from './mailer';
 import { hostedPages, refusalPage } from './pages/hosted-pages';
 import { passwordIdentity } from './password/password-identity';
 import type { PasswordServices } from './password/password-services';
-import { SqlitePasswords } from './password/sqlite-passwords';
-import { Tickets } from './password/tickets';
 import { securityHeaders } from './security-headers';
 import type { Site } from './site';
 import { sqliteAccountStore } from './sqlite-account-store';
 import { sqliteRecordStore } from './sqlite-record-store';
-import { sqliteSessions } from './sqlite-sessions';
 import { webApp } from './web-app';
 
 export interface HomeAppSettings {
@@ -33,11 +34,12 @@ export interface HomeAppSettings {
 
 /** All that the home server answers: the API, the hosted sign-in pages and the web app. */
 export function createHomeApp(database: HomeDatabase, site: Site, settings: HomeAppSettings): Hono {
+  const auth = homeAuth(database);
   const services: PasswordServices = {
     accounts: sqliteAccountStore(database),
-    sessions: sqliteSessions(database),
-    passwords: new SqlitePasswords(database),
-    tickets: new Tickets(database),
+    sessions: bearerSessions(auth, database),
+    passwords: new Credentials(auth),
+    tickets: new Tickets(auth),
     mailer: settings.mail ? smtpMailer(settings.mail) : null,
     site,
   };

@@ -2,12 +2,13 @@ import { closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { ACCOUNT_TABLES } from './account-tables';
+import { AUTH_TABLES } from './auth/auth-tables';
 import { RECORD_TABLES } from './sqlite-record-store';
 
 export type HomeDatabase = Sqlite.Database;
 
 /** Migration N is at index N − 1. Add to the end, and never edit one that has shipped. */
-const MIGRATIONS = [ACCOUNT_TABLES, RECORD_TABLES];
+const MIGRATIONS = [ACCOUNT_TABLES, AUTH_TABLES, RECORD_TABLES];
 
 export function databasePath(dataFolder: string): string {
   return join(dataFolder, 'carb-diary.sqlite');
@@ -39,7 +40,7 @@ export async function withExistingDatabase<Result>(
 
 /** Opens and migrates a database file, or `:memory:`. */
 export function openDatabase(path: string): HomeDatabase {
-  const database = new Sqlite(path);
+  const database = connect(path);
   database.pragma('journal_mode = WAL');
   // A write is on the disk before it is acknowledged, so that it survives a power cut.
   database.pragma('synchronous = FULL');
@@ -48,6 +49,19 @@ export function openDatabase(path: string): HomeDatabase {
   database.pragma('secure_delete = ON');
   if (versionOf(database) !== MIGRATIONS.length) database.transaction(migrate).immediate(database);
   return database;
+}
+
+function connect(path: string): HomeDatabase {
+  try {
+    return new Sqlite(path);
+  } catch (cause) {
+    // npm skipped its install script, or Node has changed since.
+    if (!/bindings file|NODE_MODULE_VERSION/.test(String(cause))) throw cause;
+    throw new Error(
+      'SQLite is not compiled for this Node. Run: npm rebuild better-sqlite3 --ignore-scripts=false',
+      { cause },
+    );
+  }
 }
 
 function versionOf(database: HomeDatabase): number {

@@ -6,8 +6,9 @@ import { sampleFood, sampleMeal, samplePerson } from '@carb-diary/core/samples';
 import { expect, it } from 'vitest';
 import { recordsOf, save, sync } from '../test/diary-client';
 import { startServer, startWithAdmin, temporaryFolder } from '../test/test-server';
-import { databasePath } from './database';
+import { databasePath, openHomeDatabase } from './database';
 import { backUpHome, restoreHome } from './home-backup';
+import { sqliteRecordStore } from './sqlite-record-store';
 
 const serverInfo = { method: 'GET', path: ACCOUNT_PATHS.server } as const;
 
@@ -41,11 +42,34 @@ it('starts a new epoch under a running server, and keeps a copy of what it repla
 
   expect((await sync(admin, { epoch })).body.type).toBe('reset');
   expect(await recordsOf(admin)).toEqual(records);
-  expect((await sync(newcomer)).status).toBe(401);
+  // Not `account-deleted`: this device may hold the only copy of the newcomer's diary.
+  expect(await sync(newcomer)).toEqual({ status: 401, body: { error: 'unauthenticated' } });
 
   await restoreHome(dataFolder, replacedCopy!);
   expect(await recordsOf(admin)).toHaveProperty('later');
   expect((await sync(newcomer)).status).toBe(200);
+});
+
+it('answers reads during a restore, and tells writers to come back', async () => {
+  const { admin, dataFolder, records } = await backedUpServer();
+  const restoring = openHomeDatabase(dataFolder).exec('BEGIN IMMEDIATE');
+  const meal = sampleMeal({ id: 'meanwhile' });
+  expect(await save(admin, meal)).toEqual({
+    status: 503,
+    body: { error: 'service-unavailable', retryAfterSeconds: 5 },
+  });
+  expect(await recordsOf(admin)).toEqual(records);
+  restoring.close();
+  expect((await save(admin, meal)).status).toBe(200);
+});
+
+it('does not commit what was planned before a restore ended', async () => {
+  const folder = temporaryFolder();
+  const [serving, restoring] = [openHomeDatabase(folder), openHomeDatabase(folder)];
+  const committed = sqliteRecordStore(serving).commit('a', 0, { seq: 1, persons: [], erasing: null }, []);
+  restoring.exec("UPDATE server SET id = 'restored'").close();
+  expect(await committed).toBe(false);
+  serving.close();
 });
 
 it('changes nothing for a bad file', async () => {

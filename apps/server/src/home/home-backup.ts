@@ -6,8 +6,9 @@ import {
   type BackupStores,
   type BackupSummary,
 } from '../backup/backup';
+import { Credentials } from './auth/credentials';
+import { homeAuth } from './auth/home-auth';
 import { databasePath, openHomeDatabase, withExistingDatabase, type HomeDatabase } from './database';
-import { SqlitePasswords } from './password/sqlite-passwords';
 import { sqliteAccountStore } from './sqlite-account-store';
 import { sqliteRecordStore } from './sqlite-record-store';
 
@@ -15,7 +16,7 @@ function storesOf(database: HomeDatabase): BackupStores {
   return {
     accounts: sqliteAccountStore(database),
     records: sqliteRecordStore(database),
-    passwords: new SqlitePasswords(database),
+    passwords: new Credentials(homeAuth(database)),
   };
 }
 
@@ -36,7 +37,7 @@ interface Restored extends BackupSummary {
   replacedCopy: string | null;
 }
 
-/** All or nothing. A running server sees the old data until the new is whole. */
+/** All or nothing. A running server reads the old data, and refuses writes, until the new is whole. */
 export async function restoreHome(dataFolder: string, file: string): Promise<Restored> {
   const backup = await checkBackup(file);
   const database = openHomeDatabase(dataFolder);

@@ -2,9 +2,9 @@ import { ACCOUNT_PATHS, APP_CALLBACK_URI } from '@carb-diary/core/account-api';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { PASSWORD, submit, VERIFIER, type Device } from '../test/home-client';
 import { startServer, startWithAdmin } from '../test/test-server';
+import { DAY, MINUTE } from './auth/durations';
 import { withExistingDatabase } from './database';
 import { resetLink } from './password/reset-link';
-import { DAY, MINUTE } from './tokens';
 
 const statusOf = async (device: Device) =>
   (await device.api({ method: 'GET', path: ACCOUNT_PATHS.account })).status;

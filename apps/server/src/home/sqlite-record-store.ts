@@ -60,6 +60,8 @@ export function sqliteRecordStore(database: Database): RecordStore {
   const readHead = database.prepare<[string], { seq: number; head: string }>(
     'SELECT seq, head FROM record_heads WHERE owner = ?',
   );
+  /** Changes when another process commits. */
+  const dataVersion = database.prepare('PRAGMA data_version').pluck();
   const writeHead = database.prepare('INSERT OR REPLACE INTO record_heads VALUES (?, ?, ?)');
   const writeRow = database.prepare(
     `INSERT INTO records VALUES (?, ?, ?, ?)
@@ -74,13 +76,16 @@ export function sqliteRecordStore(database: Database): RecordStore {
     get: async (owner, keys) => keys.flatMap((key) => readRow.get(owner, key) ?? []).map(parseRow),
     range: async (owner, { after, before, order, limit }) =>
       ranges[order].all(owner, after, before, limit).map(parseRow),
-    commit: (owner, fromSeq, head, changed) =>
-      grouped(() => {
-        if ((readHead.get(owner)?.seq ?? 0) !== fromSeq) return false;
+    commit(owner, fromSeq, head, changed) {
+      const plannedOn = dataVersion.get();
+      return grouped(() => {
+        // A restore that ended meanwhile may have left the same number on another history.
+        if (dataVersion.get() !== plannedOn || (readHead.get(owner)?.seq ?? 0) !== fromSeq) return false;
         writeHead.run(owner, head.seq, JSON.stringify(head));
         for (const { key, seq, entry } of changed) writeRow.run(owner, key, seq, JSON.stringify(entry));
         return true;
-      }),
+      });
+    },
     async erase(owner) {
       await grouped(() => {
         database.prepare('DELETE FROM records WHERE owner = ?').run(owner);

@@ -1,15 +1,19 @@
 import type { Context } from 'hono';
 import { deleteCookie, setCookie } from 'hono/cookie';
+import { TICKET_LIFETIMES } from '../auth/tickets';
 import { PAGE_PATHS } from '../password/links';
 import type { PasswordServices } from '../password/password-services';
-import { TICKET_LIFETIMES } from '../password/tickets';
 
 const NAME = 'carb-diary-pass';
 const path = PAGE_PATHS['sign-in'];
 
 /** Lets this browser through the sign-in page once, in the next few minutes, without the password. */
-export function givePass(c: Context, { tickets, site }: PasswordServices, accountId: string): void {
-  setCookie(c, NAME, tickets.issue('pass', { accountId }), {
+export async function givePass(
+  c: Context,
+  { tickets, site }: PasswordServices,
+  accountId: string,
+): Promise<void> {
+  setCookie(c, NAME, await tickets.issue('pass', { accountId }), {
     path,
     httpOnly: true,
     sameSite: 'Strict',
@@ -19,7 +23,7 @@ export function givePass(c: Context, { tickets, site }: PasswordServices, accoun
 }
 
 /** Uses up the browser's pass, and tells whose it was. */
-export function takePass(c: Context, { tickets }: PasswordServices): string | null {
+export async function takePass(c: Context, { tickets }: PasswordServices): Promise<string | null> {
   const token = deleteCookie(c, NAME, { path });
-  return token ? (tickets.redeem('pass', token)?.accountId ?? null) : null;
+  return token ? ((await tickets.redeem('pass', token))?.accountId ?? null) : null;
 }

@@ -1,8 +1,8 @@
+import { generateCodeChallenge } from 'better-auth/oauth2';
 import type { Identity } from '../../api/identity';
-import { sha256 } from '../tokens';
+import { TICKET_LIFETIMES } from '../auth/tickets';
 import { pageAddress, passwordLink } from './links';
 import type { PasswordServices } from './password-services';
-import { TICKET_LIFETIMES } from './tickets';
 
 /** The home server as its own identity provider. A user's id with it is their account's id. */
 export function passwordIdentity({ accounts, passwords, tickets, mailer, site }: PasswordServices): Identity {
@@ -11,11 +11,12 @@ export function passwordIdentity({ accounts, passwords, tickets, mailer, site }:
     sendsMail: mailer !== null,
     passwords,
 
-    signInUrl: async (request) => pageAddress('sign-in', tickets.issue('sign-in', request)),
+    signInUrl: async (request) => pageAddress('sign-in', await tickets.issue('sign-in', request)),
 
     async exchange({ code, codeVerifier }) {
-      const grant = tickets.redeem('code', code);
-      if (grant?.codeChallenge !== sha256(codeVerifier)) return null;
+      const codeChallenge = await generateCodeChallenge(codeVerifier);
+      const grant = await tickets.redeem('code', code);
+      if (grant?.codeChallenge !== codeChallenge) return null;
       const account = await accounts.byId(grant.accountId);
       return (
         account && {
@@ -28,7 +29,7 @@ export function passwordIdentity({ accounts, passwords, tickets, mailer, site }:
     },
 
     async invite(account, language) {
-      const link = passwordLink(tickets, site.origin, 'invitation', account.id);
+      const link = await passwordLink(tickets, site.origin, 'invitation', account.id);
       const expiresAt = new Date(Date.now() + TICKET_LIFETIMES.invitation).toISOString();
       const sent = await mailer?.sendLink('invitation', account, link, language);
       return sent ? { delivery: 'email', expiresAt } : { delivery: 'link', link, expiresAt };

@@ -1,8 +1,9 @@
+import { homeAuth } from '../auth/home-auth';
+import { Tickets } from '../auth/tickets';
 import type { HomeDatabase } from '../database';
 import { lastOrigin } from '../last-origin';
 import { sqliteAccountStore } from '../sqlite-account-store';
 import { passwordLink } from './links';
-import { Tickets } from './tickets';
 
 /** For whoever runs the server: a link by which an account's owner chooses a password. */
 export async function resetLink(database: HomeDatabase, email: string): Promise<string> {
@@ -12,5 +13,5 @@ export async function resetLink(database: HomeDatabase, email: string): Promise<
   const origin = lastOrigin(database);
   if (!origin) throw new Error('Start the server first, so that the link can have its address.');
   const purpose = account.status === 'invited' ? 'invitation' : 'reset';
-  return passwordLink(new Tickets(database), origin, purpose, account.id);
+  return passwordLink(new Tickets(homeAuth(database)), origin, purpose, account.id);
 }

@@ -1,0 +1,22 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+import { generateRandomString } from 'better-auth/crypto';
+import type { HomeDatabase } from '../database';
+
+const LENGTH = 43;
+
+/** Signs session tokens. It is in neither the database nor a backup, so a copy of those opens no session. */
+export function sessionSecret(database: HomeDatabase): string {
+  const fresh = generateRandomString(LENGTH);
+  if (database.memory) return fresh;
+  const file = join(dirname(database.name), 'session-secret');
+  try {
+    writeFileSync(file, fresh, { flag: 'wx', mode: 0o600, flush: true });
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code !== 'EEXIST') throw error;
+  }
+  const secret = readFileSync(file, 'utf8');
+  // Given an empty one, better-auth would sign with its published default.
+  if (secret.length < LENGTH) throw new Error(`${file} is damaged. Delete it; everyone then signs in again.`);
+  return secret;
+}

@@ -1,10 +1,12 @@
-// `node scripts/build.mjs [tables] [cli] [function] [web]` brings dist/ up to date. A step reruns only when
-// the content of its inputs has changed. Packages are imported late, since they may not be installed yet.
+// `node scripts/build.mjs [tables] [cli] [function] [web] [notices]` brings dist/ up to date. A step reruns
+// only when the content of its inputs has changed. Packages are imported late, since they may not be
+// installed yet.
 import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { ensureInstalled, ROOT, run } from './install.mjs';
+import { writeNotices } from './notices.mjs';
 
 const STAMPS = join(ROOT, '.cache/build');
 const NOT_AN_INPUT =
@@ -35,6 +37,12 @@ const STEPS = {
     inputs: ['packages', 'apps/mobile'],
     output: 'dist/web',
     make: (output) => run(process.execPath, ['apps/mobile/scripts/export-web.mjs', output]),
+  },
+  notices: {
+    label: 'the list of licences',
+    inputs: ['scripts/notices.mjs'],
+    output: 'dist/THIRD-PARTY-NOTICES.txt',
+    make: writeNotices,
   },
 };
 

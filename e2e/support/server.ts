@@ -30,7 +30,10 @@ export class BuiltServer {
   /** Stands where the barcode services would be, so that no test reaches the real ones. */
   private readonly outage: Server = createServer((_, response) => response.writeHead(503).end());
 
-  constructor(private readonly environment: Record<string, string> = {}) {}
+  constructor(
+    private readonly environment: Record<string, string> = {},
+    private readonly program = COMMAND,
+  ) {}
 
   get client() {
     return new HomeClient(this.url);
@@ -41,17 +44,21 @@ export class BuiltServer {
     if (!this.outage.listening) await once(this.outage.listen(0, '127.0.0.1'), 'listening');
     const outageUrl = `http://127.0.0.1:${(this.outage.address() as AddressInfo).port}`;
     const port = this.url ? new URL(this.url).port : '0';
-    const child = spawn(process.execPath, [COMMAND, 'serve', '--port', port, '--data', this.dataFolder], {
-      env: {
-        ...CLEAN_ENVIRONMENT,
-        CARB_DIARY_OFF_URL: outageUrl,
-        CARB_DIARY_UPCITEMDB_URL: outageUrl,
-        // Every test of a worker comes from one address.
-        CARB_DIARY_RATE_LIMIT: '1000000',
-        ...this.environment,
+    const child = spawn(
+      process.execPath,
+      [this.program, 'serve', '--port', port, '--data', this.dataFolder],
+      {
+        env: {
+          ...CLEAN_ENVIRONMENT,
+          CARB_DIARY_OFF_URL: outageUrl,
+          CARB_DIARY_UPCITEMDB_URL: outageUrl,
+          // Every test of a worker comes from one address.
+          CARB_DIARY_RATE_LIMIT: '1000000',
+          ...this.environment,
+        },
+        stdio: ['ignore', 'pipe', 'pipe'],
       },
-      stdio: ['ignore', 'pipe', 'pipe'],
-    });
+    );
     this.child = child;
     for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (this.output += text));
     const greeting = await new Promise<string>((resolve, reject) => {
@@ -91,7 +98,7 @@ export class BuiltServer {
 
   /** Runs another command on this server's data, such as `command('backup', file)`. */
   command(...words: string[]) {
-    const all = [COMMAND, ...words, '--data', this.dataFolder];
+    const all = [this.program, ...words, '--data', this.dataFolder];
     return promisify(execFile)(process.execPath, all, { env: CLEAN_ENVIRONMENT });
   }
 }

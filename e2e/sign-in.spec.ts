@@ -28,7 +28,7 @@ test('sign-in says what went wrong at each step, and succeeds on a retry', async
 
   await test.step('an address that is not one', async () => {
     await continueAs(page, 'anna');
-    await expect(alert).toHaveText('Type an address such as anna@example.org');
+    await expect(alert).toHaveText('Type an address like name@example.com');
     await field(page, 'E-mail').fill(member.email.toUpperCase());
   });
 

@@ -4,9 +4,7 @@ import { enterPassword, waitUntilSignedIn } from './fixtures';
 /** Opens the app with no account, in either language, and waits for the person picker. */
 export async function startOnDevice(page: Page) {
   await page.goto('/');
-  await page
-    .getByRole('button', { name: /^(Use on this device only|Utiliser sur cet appareil seul)$/ })
-    .click();
+  await page.getByRole('button', { name: /^(Use on this device only|Utiliser sans compte)$/ }).click();
   await expect(page).toHaveURL(/\/persons$/);
 }
 

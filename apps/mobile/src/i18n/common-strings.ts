@@ -41,8 +41,9 @@ export const commonStrings = defineStrings({
     tomorrow: 'Demain',
     readFailed: 'Chargement impossible',
     readFailedHelp: 'Rien n’a été perdu.',
-    writeFailed: 'Non enregistré : cet appareil n’a pas pu le stocker. Libérez de l’espace et réessayez.',
-    discardTitle: 'Abandonner vos modifications ?',
+    writeFailed:
+      'Non enregistré\u00a0: cet appareil n’a pas pu le stocker. Libérez de l’espace et réessayez.',
+    discardTitle: 'Abandonner vos modifications\u00a0?',
     discard: 'Abandonner',
     keepEditing: 'Continuer à modifier',
     level: { low: 'Faible', medium: 'Moyen', high: 'Élevé' },

@@ -14,7 +14,7 @@ const strings = defineStrings<Record<FieldProblem['code'], (limit: string) => st
   fr: {
     required: () => 'À remplir',
     notANumber: () => 'Saisissez un nombre, par exemple 12,5',
-    ambiguous: () => 'Milliers ou décimales ? Écrivez par exemple 1250 ou 1,25',
+    ambiguous: () => 'Milliers ou décimales\u00a0? Écrivez par exemple 1250 ou 1,25',
     tooLong: (limit) => `${limit} caractères au plus`,
     tooSmall: (limit) => `Au moins ${limit}`,
     tooLarge: (limit) => `Au plus ${limit}`,

@@ -32,12 +32,12 @@ const MESSAGES: Record<Language, Record<LinkKind, { subject: string; before: str
   fr: {
     invitation: {
       subject: 'Votre invitation à Carb Diary',
-      before: 'Un compte Carb Diary vous attend. Ouvrez ce lien pour choisir votre mot de passe :',
+      before: 'Un compte Carb Diary vous attend. Ouvrez ce lien pour choisir votre mot de passe\u00a0:',
       after: 'Il est valable 7 jours et ne sert qu’une fois.',
     },
     reset: {
       subject: 'Réinitialiser votre mot de passe Carb Diary',
-      before: 'Ouvrez ce lien pour choisir un nouveau mot de passe :',
+      before: 'Ouvrez ce lien pour choisir un nouveau mot de passe\u00a0:',
       after:
         'Il est valable une heure et ne sert qu’une fois. Si vous n’avez rien demandé, ignorez ce message.',
     },

@@ -38,11 +38,11 @@ const LIST_TEXTS: Record<Language, Record<ListProblem, string>> = {
   },
   fr: {
     noHeader:
-      'Aucune liste d’aliments trouvée. Il faut une ligne d’en-tête avec des colonnes comme « Nom » et « Glucides ».',
-    noCarbsColumn: 'Aucune colonne de glucides trouvée. Nommez-la « Glucides (g/100 g) ».',
-    noNameColumn: 'Aucune colonne de noms trouvée. Nommez-la « Nom » ou « Aliment ».',
+      'Aucune liste d’aliments trouvée. Il faut une ligne d’en-tête avec des colonnes comme «\u00a0Nom\u00a0» et «\u00a0Glucides\u00a0».',
+    noCarbsColumn: 'Aucune colonne de glucides trouvée. Nommez-la «\u00a0Glucides (g/100\u00a0g)\u00a0».',
+    noNameColumn: 'Aucune colonne de noms trouvée. Nommez-la «\u00a0Nom\u00a0» ou «\u00a0Aliment\u00a0».',
     twoCarbsColumns: 'Deux colonnes donnent les glucides. N’en gardez qu’une.',
-    unclearBasis: 'La liste a des portions, sans dire si ses valeurs sont pour 100 g ou par portion.',
+    unclearBasis: 'La liste a des portions, sans dire si ses valeurs sont pour 100\u00a0g ou par portion.',
     noRows: 'La liste a un en-tête, mais aucun aliment.',
   },
 };
@@ -88,13 +88,13 @@ const ROW_TEXTS: Record<Language, Record<RowFault['code'], string>> = {
     total: 'Un total, et non un aliment.',
     sugarsOverCarbs: 'Plus de sucres que de glucides.',
     fibreOverCarbs:
-      'Plus de fibres que de glucides : les glucides de cette liste sont peut-être hors fibres.',
+      'Plus de fibres que de glucides\u00a0: les glucides de cette liste sont peut-être hors fibres.',
     sumOverWeight: 'Glucides, protéines et matières grasses pèsent plus que l’aliment.',
-    notANumber: '« {value} » sous « {column} » n’est pas un nombre positif ou nul.',
+    notANumber: '«\u00a0{value}\u00a0» sous «\u00a0{column}\u00a0» n’est pas un nombre positif ou nul.',
     ambiguous:
-      '« {value} » sous « {column} » : milliers ou décimales ? Écrivez-le sans séparateur de milliers.',
-    tooLarge: '« {value} » sous « {column} » dépasse ce qu’un aliment peut contenir.',
-    badBarcode: 'Importé sans son code-barres : « {value} » n’a pas 8 à 14 chiffres.',
+      '«\u00a0{value}\u00a0» sous «\u00a0{column}\u00a0»\u00a0: milliers ou décimales\u00a0? Écrivez-le sans séparateur de milliers.',
+    tooLarge: '«\u00a0{value}\u00a0» sous «\u00a0{column}\u00a0» dépasse ce qu’un aliment peut contenir.',
+    badBarcode: 'Importé sans son code-barres\u00a0: «\u00a0{value}\u00a0» n’a pas 8 à 14 chiffres.',
     repeated: 'Même aliment qu’à la ligne {firstRow}, qui est gardée.',
   },
 };

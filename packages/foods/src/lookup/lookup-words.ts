@@ -47,11 +47,12 @@ export const LOOKUP_WORDS: Record<Language, LookupWords> = {
     },
     caution: {
       fibreUncertain:
-        'L’étiquette est peut-être nord-américaine : on ne sait pas si ses glucides comprennent les fibres.',
+        'L’étiquette est peut-être nord-américaine\u00a0: on ne sait pas si ses glucides comprennent les fibres.',
       stateUncertain:
         'L’emballage mentionne un poids cuit, cru ou égoutté, et on ne sait pas auquel les valeurs se rapportent.',
-      preparedOnly: 'Les seules valeurs trouvées concernent le produit préparé : elles ont été écartées.',
-      implausible: 'Certaines valeurs trouvées sont impossibles : elles ont été écartées.',
+      preparedOnly:
+        'Les seules valeurs trouvées concernent le produit préparé\u00a0: elles ont été écartées.',
+      implausible: 'Certaines valeurs trouvées sont impossibles\u00a0: elles ont été écartées.',
       nutrientsUnavailable: 'Open Food Facts, qui fournit les nutriments, n’a pas répondu.',
     },
     credit: {

@@ -70,7 +70,7 @@ export const accountStrings = defineStrings({
     showPassword: 'Afficher le mot de passe',
     hidePassword: 'Masquer le mot de passe',
 
-    changePassword: 'Changer le mot de passe',
+    changePassword: 'Changer de mot de passe',
     changePasswordIntro:
       'Vos autres appareils vous demanderont de vous reconnecter. Aucun repas ne sera perdu.',
     currentPassword: 'Mot de passe actuel',
@@ -78,7 +78,7 @@ export const accountStrings = defineStrings({
     newPasswordHint: `Au moins ${minPassword} caractères. Quelques mots font très bien l’affaire.`,
     passwordChanged: 'Mot de passe modifié',
 
-    deleteAccount: 'Supprimer le compte',
+    deleteAccount: 'Supprimer mon compte',
     cannotBeUndone: 'Cette action est définitive',
     whatIsDeleted: (email) =>
       `Le compte ${email} sera effacé du serveur et de cet appareil, avec ses personnes, ses repas et ses aliments personnels.`,

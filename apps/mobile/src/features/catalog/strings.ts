@@ -40,7 +40,7 @@ export const catalogStrings = defineStrings({
     typical:
       'A table gives a typical recipe. When a food has a label, trust the label. Short names, and portions marked ~, were written by an AI model.',
     offerTitle: 'Add French foods',
-    offer: 'Crêpes, quiche, fromage blanc… Anses’s Ciqual table, 1.5 MB.',
+    offer: 'Crêpes, quiche, fromage blanc… The Ciqual table from Anses, 1.5 MB.',
     install: 'Install',
     otherWays: 'Use a file',
     later: 'Not now',
@@ -61,23 +61,24 @@ export const catalogStrings = defineStrings({
       edition
         ? `Anses. ${edition}. Table de composition nutritionnelle des aliments Ciqual. CC BY 4.0.`
         : 'Anses. Table de composition nutritionnelle des aliments Ciqual.',
-    download: 'Télécharger (1,5 Mo)',
+    download: 'Télécharger (1,5\u00a0Mo)',
     pick: 'Choisir le fichier',
     replace: 'Remplacer par un fichier',
     openPage: 'Ouvrir la page de Ciqual',
     installing: 'Installation de Ciqual…',
-    installed: (count) => `Ciqual est installée : ${foodCount.fr(count)}.`,
+    installed: (count) => `Ciqual est installée\u00a0: ${foodCount.fr(count)}.`,
     onServer: 'Votre serveur transmet cette table à tous ses appareils.',
     downloadFailed:
       'Le téléchargement a échoué. Vérifiez votre connexion, ou récupérez le fichier sur la page de Ciqual puis choisissez-le.',
-    notCiqual: 'C’est une liste d’aliments, pas la table Ciqual. Utilisez « Importer une liste d’aliments ».',
+    notCiqual:
+      'C’est une liste d’aliments, pas la table Ciqual. Utilisez «\u00a0Importer une liste d’aliments\u00a0».',
     unreadable: 'Le fichier n’a pas pu être lu. Rien n’a été modifié.',
     importList: 'Importer une liste d’aliments',
     importListHelp: 'Depuis un fichier CSV ou Excel',
     typical:
       'Une table donne une recette type. Si l’aliment a une étiquette, fiez-vous à elle. Les noms courts et les portions marquées ~ ont été écrits par un modèle d’IA.',
     offerTitle: 'Ajoutez les aliments français',
-    offer: 'Crêpes, quiche, fromage blanc… La table Ciqual de l’Anses, 1,5 Mo.',
+    offer: 'Crêpes, quiche, fromage blanc… La table Ciqual de l’Anses, 1,5\u00a0Mo.',
     install: 'Installer',
     otherWays: 'Utiliser un fichier',
     later: 'Plus tard',

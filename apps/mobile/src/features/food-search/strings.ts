@@ -33,6 +33,6 @@ export const searchStrings = defineStrings({
     newFood: 'Nouvel aliment',
     nothingTitle: 'Aucun aliment trouvé',
     nothingHelp: 'Essayez un autre mot, ou recopiez les chiffres de son étiquette.',
-    create: (name) => `Créer « ${name} »`,
+    create: (name) => `Créer «\u00a0${name}\u00a0»`,
   },
 });

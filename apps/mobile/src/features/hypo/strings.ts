@@ -13,12 +13,12 @@ export const hypoStrings = defineStrings({
   },
   fr: {
     hypo: 'Hypo',
-    help: (name) => `Qu’a pris ${name} ? Un appui l’enregistre.`,
+    help: (name) => `Qu’a pris ${name}\u00a0? Un appui l’enregistre.`,
     before: 'Comme avant',
     figure: 'Grammes de glucides',
     otherFigure: 'Autre chiffre',
     fromFoods: 'Choisir des aliments',
     save: 'Enregistrer le resucrage',
-    saved: (name, carbs) => `Resucrage enregistré pour ${name} : ${carbs}`,
+    saved: (name, carbs) => `Resucrage enregistré pour ${name}\u00a0: ${carbs}`,
   },
 });

@@ -21,7 +21,7 @@ export const mealPartStrings = defineStrings({
     onTarget: 'Objectif atteint',
     exchanges: (figure, count) => `${figure} ${plural('fr', count, 'équivalent', 'équivalents')}`,
     servedAndEaten: (served, eaten, left) => `Servi ${served} · mangé ${eaten} · non mangé ${left}`,
-    eaten: (amount) => `Mangé : ${amount}`,
+    eaten: (amount) => `Mangé\u00a0: ${amount}`,
     notEaten: 'Non mangé',
     unconverted: 'Fibres inconnues',
   },

@@ -33,7 +33,7 @@ export const personStrings = defineStrings({
     typeName: (name: string) => `Type “${name}” to confirm`,
   },
   fr: {
-    pickerTitle: 'Qui mange ?',
+    pickerTitle: 'Qui mange\u00a0?',
     switchPerson: (name) => `${name}, changer de personne`,
     manage: 'Gérer les personnes',
     firstTitle: 'Ajoutez une première personne',
@@ -57,16 +57,16 @@ export const personStrings = defineStrings({
     targetsHelp: 'Facultatif. Laissez vide un repas sans objectif.',
     fibre: 'Comptage des glucides',
     fibreHelp:
-      'Les étiquettes européennes excluent les fibres ; celles des États-Unis et du Canada les incluent. Les aliments sont convertis selon ce choix. Les repas enregistrés ne changent jamais.',
+      'Les étiquettes européennes excluent les fibres\u00a0; celles des États-Unis et du Canada les incluent. Les aliments sont convertis selon ce choix. Les repas enregistrés ne changent jamais.',
     exchanges: 'Équivalents glucidiques',
     exchangesHelp: 'Affichés à côté des grammes.',
     noExchanges: 'Aucun',
     delete: 'Supprimer cette personne',
-    deleteTitle: 'Supprimer cette personne et tous ses repas ?',
+    deleteTitle: 'Supprimer cette personne et tous ses repas\u00a0?',
     deleteHelp: (name, meals) =>
       meals === 0
         ? `Le profil de ${name} sera retiré de tous les appareils. C’est définitif.`
         : `Le profil de ${name} et ${meals} repas seront effacés de tous les appareils. C’est définitif.`,
-    typeName: (name) => `Saisissez « ${name} » pour confirmer`,
+    typeName: (name) => `Saisissez «\u00a0${name}\u00a0» pour confirmer`,
   },
 });

@@ -35,10 +35,10 @@ export const recipeStrings = defineStrings({
     ingredients: 'Ingrédients',
     addIngredient: 'Ajouter un ingrédient',
     remove: (name) => `Retirer ${name}`,
-    removed: (name) => `Ingrédient retiré : ${name}`,
+    removed: (name) => `Ingrédient retiré\u00a0: ${name}`,
     makes: 'Quantité obtenue',
     makesHelp:
-      'Indiquez l’un ou les deux. Pesez le plat fini sans son récipient : la cuisson change le poids, pas les glucides.',
+      'Indiquez l’un ou les deux. Pesez le plat fini sans son récipient\u00a0: la cuisson change le poids, pas les glucides.',
     weight: 'Poids cuit',
     servings: 'Portions',
     wholeDish: ['de glucides', 'au total'],

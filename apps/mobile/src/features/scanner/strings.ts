@@ -32,7 +32,7 @@ export const scannerStrings = defineStrings({
     digits: 'Ou saisissez ses chiffres',
     lookUp: 'Rechercher',
     digitsProblem: 'Un code-barres compte 8 à 14 chiffres',
-    checkDigitProblem: 'Un chiffre est faux : comparez avec l’emballage',
+    checkDigitProblem: 'Un chiffre est faux\u00a0: comparez avec l’emballage',
     lookingUp: 'Recherche du produit…',
     skipLookup: 'Saisir l’étiquette',
     deniedTitle: 'La caméra n’est pas autorisée',

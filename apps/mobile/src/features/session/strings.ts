@@ -38,7 +38,7 @@ export const sessionStrings = defineStrings({
     },
   },
   fr: {
-    backToSignIn: 'Revenir à la connexion',
+    backToSignIn: 'Retour à la connexion',
     insecure: {
       title: 'Cette adresse n’est pas sécurisée',
       message: 'Les données de santé exigent une adresse en https://. Demandez-la à votre administrateur.',

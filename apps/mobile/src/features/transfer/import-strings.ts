@@ -72,7 +72,7 @@ export const importStrings = defineStrings({
     pastFailed: 'This device could not store the change. Free some space and try again.',
   },
   fr: {
-    title: 'Importer',
+    title: 'Importer un journal',
     sources: 'Fichiers acceptés',
     sourcesHelp: 'Fichiers CSV ou Excel jusqu’à 50 Mo. Vous voyez ce qui sera ajouté avant tout changement.',
     sourceHelp: {
@@ -125,7 +125,7 @@ export const importStrings = defineStrings({
 
     past: 'Imports précédents',
     pastHelp: 'Annuler un import retire ses repas et ses aliments, mais garde les personnes.',
-    findOthers: 'Chercher les imports faits ailleurs',
+    findOthers: 'Rechercher les imports faits ailleurs',
     found: (count) =>
       count === 0 ? 'Aucun autre import trouvé.' : `Ajout aux imports précédents : ${count}.`,
     undo: 'Annuler l’import',

@@ -29,7 +29,7 @@ export const trendStrings = defineStrings({
     average: 'par jour en moyenne',
     loggedDays: (logged, days) =>
       `${logged} ${plural('fr', logged, 'jour renseigné', 'jours renseignés')} sur ${days}. Les jours vides ne comptent pas dans les moyennes.`,
-    highest: (carbs) => `Maximum : ${carbs}`,
+    highest: (carbs) => `Maximum\u00a0: ${carbs}`,
     mixed: 'Certains de ces repas ont été comptés avec les fibres, d’autres sans.',
     byMeal: 'Moyenne par repas',
     meals: (count) => `${count} repas`,

@@ -42,7 +42,7 @@ const en = {
   tryAgain: 'Something went wrong. Go back and try again.',
 
   required: 'Fill in this field.',
-  'invalid-email': 'Enter an address like name@example.com.',
+  'invalid-email': 'Type an address like name@example.com.',
   'too-long': 'This is too long.',
   'too-short': `Use at least ${minPassword} characters.`,
 };

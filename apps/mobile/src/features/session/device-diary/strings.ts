@@ -24,9 +24,9 @@ export const deviceDiaryStrings = defineStrings({
   fr: {
     onlyCopy: 'Votre journal n’existe qu’ici',
     onlyCopyHelp:
-      'Il serait perdu avec cet appareil. Connectez-vous, ou faites une sauvegarde dans les réglages.',
+      'Il serait perdu avec cet appareil. Connectez-vous, ou faites une sauvegarde dans les Réglages.',
     signIn: 'Se connecter',
-    later: 'Plus tard',
+    later: 'Me le rappeler',
     moveTitle: 'Transférer le journal ?',
     moveHelp: (email) =>
       `Cet appareil a son propre journal. Transféré dans ${email}, il sera sur tous les appareils du compte.`,
@@ -35,9 +35,9 @@ export const deviceDiaryStrings = defineStrings({
     whoIs: (name) => `Qui est ${name} dans le compte ?`,
     newPerson: 'Une nouvelle personne',
     move: 'Transférer dans le compte',
-    notNow: 'Pas maintenant',
+    notNow: 'Plus tard',
     moved: 'Le journal est maintenant dans votre compte',
     failed: 'Le transfert n’a pas abouti, et rien n’est perdu. Libérez de l’espace et réessayez.',
-    tooMany: (limit) => `Un compte a ${limit} personnes au plus. Associez-en davantage.`,
+    tooMany: (limit) => `Un compte contient au plus ${limit} personnes. Associez-en davantage.`,
   },
 });

@@ -37,8 +37,8 @@ export const accountSettingsStrings = defineStrings({
     draftUnsent: 'Un repas en cours n’est pas encore envoyé',
     unsentHelp:
       'Se déconnecter efface le journal de l’appareil. Synchronisez ou exportez pour ne rien perdre.',
-    export: 'Exporter les non-envoyés',
-    exported: 'Une fois enregistré, le fichier s’importe depuis les réglages de n’importe quel appareil.',
+    export: 'Exporter ce qui est en attente',
+    exported: 'Une fois enregistré, le fichier s’importe depuis les Réglages de n’importe quel appareil.',
     exportFailed: 'Le fichier n’a pas pu être enregistré.',
     discard: 'Abandonner et se déconnecter',
   },

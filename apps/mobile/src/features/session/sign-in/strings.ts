@@ -12,9 +12,9 @@ export const signInStrings = defineStrings({
     signOutFirst: (email: string) => `This device is signed in as ${email}. Sign out first, in Settings.`,
     fieldProblems: {
       required: 'Fill this in',
-      'invalid-email': 'Type an address such as anna@example.org',
+      'invalid-email': 'Type an address like name@example.com',
       'too-long': 'This address is too long',
-      'invalid-address': 'Type an address such as diary.example.org',
+      'invalid-address': 'Type an address like diary.example.org',
       'insecure-address': 'Health data needs an address that starts with https://',
     },
     notices: {
@@ -31,7 +31,7 @@ export const signInStrings = defineStrings({
         title: 'Account deleted',
         message: 'Its diary has been removed from this device, except for anything that was never sent.',
       },
-      failed: { title: 'Sign-in failed', message: 'Something went wrong on the way.' },
+      failed: { title: 'Sign-in failed', message: 'Something went wrong.' },
       unreachable: { title: 'Sign-in failed', message: 'The server could not be reached.' },
       timeout: { title: 'Sign-in failed', message: 'The server took too long to answer.' },
       'not-allowed': { title: 'Sign-in not allowed', message: 'Ask your administrator for an invitation.' },
@@ -49,13 +49,13 @@ export const signInStrings = defineStrings({
     server: 'Serveur',
     serverHint: 'L’adresse qui figure dans votre invitation.',
     continue: 'Continuer',
-    deviceOnly: 'Utiliser sur cet appareil seul',
+    deviceOnly: 'Utiliser sans compte',
     backToDeviceDiary: 'Revenir au journal de l’appareil',
     signOutFirst: (email) =>
-      `Cet appareil est connecté au compte ${email}. Déconnectez-le d’abord dans les réglages.`,
+      `Cet appareil est connecté au compte ${email}. Déconnectez-le d’abord dans les Réglages.`,
     fieldProblems: {
       required: 'À remplir',
-      'invalid-email': 'Saisissez une adresse comme anna@exemple.fr',
+      'invalid-email': 'Saisissez une adresse comme nom@exemple.fr',
       'too-long': 'Cette adresse est trop longue',
       'invalid-address': 'Saisissez une adresse comme journal.exemple.fr',
       'insecure-address': 'Les données de santé exigent une adresse en https://',
@@ -74,7 +74,7 @@ export const signInStrings = defineStrings({
         title: 'Compte supprimé',
         message: 'Son journal a été retiré de cet appareil, sauf ce qui n’a jamais été envoyé.',
       },
-      failed: { title: 'Échec de la connexion', message: 'Un problème est survenu en route.' },
+      failed: { title: 'Échec de la connexion', message: 'Une erreur est survenue.' },
       unreachable: { title: 'Échec de la connexion', message: 'Le serveur est injoignable.' },
       timeout: { title: 'Échec de la connexion', message: 'Le serveur a mis trop de temps à répondre.' },
       'not-allowed': {

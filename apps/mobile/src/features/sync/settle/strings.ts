@@ -40,7 +40,8 @@ export const settleStrings = defineStrings({
     title: 'Synchronisation',
     allSent: 'Tout est envoyé',
     failed: 'L’opération a échoué, et rien n’a changé.',
-    conflictHelp: 'La version la plus récente sert en attendant. Votre choix vaut pour tous les appareils.',
+    conflictHelp:
+      'En attendant, la version la plus récente est utilisée. Votre choix vaut pour tous les appareils.',
     here: (when) => `Sur cet appareil, ${when}`,
     elsewhere: (when) => `Sur un autre appareil, ${when}`,
     inUse: 'Utilisée',

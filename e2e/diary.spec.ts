@@ -15,6 +15,7 @@ import {
   startWithPerson,
   typeLine,
 } from './support/app';
+import { storedText } from './support/devices';
 import { expect, test } from './support/fixtures';
 import { openFood } from './support/food-form';
 import { addOwnFood, correctCarbs } from './support/own-foods';
@@ -109,6 +110,8 @@ test('an edit leaves the new meal alone, is offered again after a restart, and a
   await button(page, 'Back').click();
   await button(page, 'Keep editing').click();
 
+  // The draft is written just behind the screen.
+  await expect.poll(() => storedText(page)).toContain('usda-09040');
   await page.goto('/');
   await expect(field(page, 'Type a meal')).toHaveValue('20 g honey');
   await button(page, 'Resume').click();

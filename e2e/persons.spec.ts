@@ -106,8 +106,10 @@ test.describe('on a French phone', () => {
 
     await openTab(page, 'Réglages');
     await option(page, 'English').click();
-    await page.goto('/');
+    await openTab(page, 'Meal');
     await expect(shown(page, 'meal-total')).toHaveText('12.5 g');
+    await page.reload();
+    await expect(button(page, 'Add food')).toBeVisible();
     await expect(page.locator('html')).toHaveAttribute('lang', 'en');
   });
 });

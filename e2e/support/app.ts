@@ -60,11 +60,18 @@ export async function enterAmount(page: Page, amount: string, measure?: string |
   await field(sheet(page), 'Amount').fill(amount);
 }
 
+/** In the search results, once they are those of what is typed: the list reuses its rows. */
+export async function tapFood(page: Page, name: string) {
+  await expect(shown(page, 'food-results')).toHaveAttribute('aria-busy', 'false');
+  await shown(page, 'food').getByText(name, { exact: true }).click();
+}
+
 /** From the builder to the quantity editor, through search. */
 export async function pickFood(page: Page, name: string) {
   await button(page, 'Add food').click();
   await page.getByRole('searchbox').fill(name);
-  await shown(page, 'food').getByText(name, { exact: true }).click();
+  await tapFood(page, name);
+  await expect(sheet(page).getByRole('heading')).toHaveText(name);
 }
 
 /** From the builder, and back to it. */

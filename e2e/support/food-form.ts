@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { button, field, openTab, option, shown } from './app';
+import { button, field, openTab, option, shown, tapFood } from './app';
 
 export interface TypedFood {
   name?: string;
@@ -51,6 +51,6 @@ export async function searchFoods(page: Page, text: string) {
 /** From any tab to the food's detail. */
 export async function openFood(page: Page, name: string) {
   await searchFoods(page, name);
-  await shown(page, 'food').getByText(name, { exact: true }).click();
+  await tapFood(page, name);
   await expect(shown(page, 'food-carbs')).toBeVisible();
 }

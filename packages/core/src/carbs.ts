@@ -1,6 +1,6 @@
 import { add, scale, sumTenths } from './decimal';
 import type { CarbBasis } from './food';
-import type { MealItem } from './meal';
+import type { Meal, MealItem } from './meal';
 
 /** The basis's carbohydrate by a convention. With unknown fibre it stays as it is. */
 export function convertedCarbs(basis: CarbBasis, fibreInCarbs: boolean): number {
@@ -54,4 +54,8 @@ export function targetDifference(total: number, target: number): number {
 
 export function inExchanges(carbs: number, exchangeGrams: number): number {
   return scale(carbs, 1, exchangeGrams, 1);
+}
+
+export function carbsOfMeals(meals: readonly Meal[]): number {
+  return sumTenths(meals.map((meal) => meal.totalCarbs));
 }

@@ -100,6 +100,17 @@ export function emptied(draft: OpenDraft, newId: NewId): OpenDraft {
   };
 }
 
+const CHOICES_KEPT_MS = 30 * 60_000;
+
+/** A type, time or hypo mark chosen for a meal that was never begun must not pass to a later one. */
+export function withoutStaleChoices(draft: OpenDraft, now: Date): OpenDraft {
+  const stale =
+    draft.editsVersion === null &&
+    isEmptyDraft(draft) &&
+    now.getTime() - Date.parse(draft.startedAt) > CHOICES_KEPT_MS;
+  return stale ? { ...draft, type: null, moment: null, hypo: false } : draft;
+}
+
 /** A new meal follows the person's convention until it is saved; an edit keeps its meal's. */
 export function inConvention(draft: OpenDraft, fibreInCarbs: boolean): OpenDraft {
   if (draft.editsVersion !== null || draft.fibreInCarbs === fibreInCarbs) return draft;

@@ -111,6 +111,11 @@ describe('logging again', () => {
     });
   });
 
+  test('tells two portions of one label apart by their size', () => {
+    const portions = [{ ...SLICE, size: 10 }, SLICE];
+    expect(again(item(food(50), 2, slice), food(50, { portions })).items[0].served).toBe(60);
+  });
+
   test.each([
     ['is deleted', null],
     ['is now counted in servings', sampleFood({ nutrition: sampleNutrition({ per: 1, unit: 'serving' }) })],

@@ -1,5 +1,5 @@
 import type { Food } from './food';
-import { foodItem, snapshotOf, withShareEaten, type Quantity } from './items';
+import { foodItem, recounted, sameBasis, snapshotOf, withShareEaten, type Quantity } from './items';
 import type { FoodItem, MealItem } from './meal';
 import { portionMeasure, UNIT_MEASURE } from './measures';
 import type { NewId } from './record';
@@ -8,7 +8,9 @@ import type { NewId } from './record';
 export function currentQuantity(item: FoodItem, food: Food): Quantity | null {
   if (food.nutrition.unit !== item.basis.unit) return null;
   if (item.measure.kind !== 'portion') return { measure: item.measure, count: item.count };
-  const portion = food.portions.find(({ label }) => label === item.measure.label);
+  const named = food.portions.filter(({ label }) => label === item.measure.label);
+  // Where two portions share the label and neither has the old size, only the weight is sure.
+  const portion = named.length === 1 ? named[0] : named.find(({ size }) => size === item.measure.size);
   return portion
     ? { measure: portionMeasure(portion), count: item.count }
     : { measure: UNIT_MEASURE, count: item.served };
@@ -51,4 +53,16 @@ export function logAgain(
     return today ?? asBefore;
   });
   return { items, changes };
+}
+
+/** The item at its food's current value, with the same amounts. It is the same object when nothing differs. */
+export function atCurrentValue<Item extends MealItem>(
+  item: Item,
+  food: Food | null,
+  fibreInCarbs: boolean,
+): Item {
+  if (item.kind !== 'food' || food?.nutrition.unit !== item.basis.unit) return item;
+  return sameBasis(item.basis, food.nutrition)
+    ? item
+    : recounted({ ...item, ...snapshotOf(food) }, fibreInCarbs);
 }

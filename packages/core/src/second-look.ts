@@ -6,7 +6,7 @@ const FAR = 4;
 /** In the food's unit: below the first nothing is odd without a habit, and above the second all is. */
 const PLAUSIBLE: Record<FoodUnit, [number, number]> = { g: [300, 750], ml: [500, 1000], serving: [4, 4] };
 /** Grams of carbohydrate in one direct figure. */
-const PLAUSIBLE_DIRECT = 150;
+const PLAUSIBLE_DIRECT = { meal: 150, hypo: 40 };
 
 /** `usual` is the amount to compare with, or null when the amount is simply very large. */
 export interface SecondLook {
@@ -33,6 +33,6 @@ export function secondLook(
   return served > atMost ? { reason: 'large', usual: null } : null;
 }
 
-export function directSecondLook(grams: number): SecondLook | null {
-  return grams > PLAUSIBLE_DIRECT ? { reason: 'large', usual: null } : null;
+export function directSecondLook(grams: number, hypo: boolean): SecondLook | null {
+  return grams >= PLAUSIBLE_DIRECT[hypo ? 'hypo' : 'meal'] ? { reason: 'large', usual: null } : null;
 }

@@ -114,7 +114,7 @@ export async function applyWrites(tx: Transaction, writes: readonly Write[], aut
       writeVersion(slots, entry, content, versionsShown(entry), { ...pen, now });
     } else if ('put' in write) {
       const replaced = versionsReplaced(entry, write.put.updatedAt, pen.writer, slots.get(entry).stamps);
-      writeVersion(slots, entry, write.put, replaced, pen);
+      writeVersion(slots, entry, write.put, replaced, write.yielding ? { ...pen, now: 0 } : pen);
     } else if (winner?.record) {
       const isPerson = entry.kind === 'person';
       writeVersion(slots, entry, null, isPerson ? entry.versions : versionsShown(entry), pen);

@@ -156,3 +156,17 @@ it('moves a device-only diary into an account, once however often it runs', asyn
   expect(await account.foods()).toHaveLength(1);
   expect(await device.countMeals('lea')).toBe(1);
 });
+
+it('stamps a yielding edit just after its version, so that a rival edit wins', async () => {
+  let now = new Date('2026-06-12T10:00:00Z');
+  const replica = await testReplica({ now: () => now });
+  await replica.write(puts(samplePerson({ updatedAt: undefined })));
+  now = new Date('2026-06-20T10:00:00Z');
+  await replica.write([
+    { put: { ...(await replica.get('person', 'lea')), pinnedFoodIds: ['honey'] }, yielding: true },
+  ]);
+  expect(await replica.get('person', 'lea')).toMatchObject({
+    pinnedFoodIds: ['honey'],
+    updatedAt: '2026-06-12T10:00:00.001Z',
+  });
+});

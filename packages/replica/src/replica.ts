@@ -5,7 +5,8 @@ import type { Person } from '@carb-diary/core/person';
 import type { DiaryRecord, RecordKind, RecordOf, Unstamped } from '@carb-diary/core/record';
 
 export type Write =
-  | { put: Unstamped<DiaryRecord> }
+  /** A `yielding` edit is stamped just after the version it was made on, so that any rival edit wins. */
+  | { put: Unstamped<DiaryRecord>; yielding?: boolean }
   /** From a backup: it keeps its `updatedAt` if its id is new here, and else edits what is held. */
   | { restore: DiaryRecord }
   | { remove: { kind: RecordKind; id: string } };

@@ -19,6 +19,11 @@ export const commonStrings = defineStrings({
     readFailed: 'This could not be loaded',
     readFailedHelp: 'Nothing has been lost.',
     writeFailed: 'Not saved: this device could not store it. Free some space and try again.',
+    writeRefused: {
+      invalid: 'Not saved: something in it is too long or too large.',
+      limit: 'Not saved: it would pass a limit of the account.',
+      personDeleted: 'Not saved: this person has been deleted.',
+    },
     discardTitle: 'Discard your changes?',
     discard: 'Discard',
     keepEditing: 'Keep editing',
@@ -43,6 +48,11 @@ export const commonStrings = defineStrings({
     readFailedHelp: 'Rien n’a été perdu.',
     writeFailed:
       'Non enregistré\u00a0: cet appareil n’a pas pu le stocker. Libérez de l’espace et réessayez.',
+    writeRefused: {
+      invalid: 'Non enregistré\u00a0: un élément est trop long ou trop grand.',
+      limit: 'Non enregistré\u00a0: une limite du compte serait dépassée.',
+      personDeleted: 'Non enregistré\u00a0: cette personne a été supprimée.',
+    },
     discardTitle: 'Abandonner vos modifications\u00a0?',
     discard: 'Abandonner',
     keepEditing: 'Continuer à modifier',

@@ -77,8 +77,15 @@ export class DraftKeeper {
   restore(draft: OpenDraft): Promise<void> {
     const since = this.drafts(draft.personId)?.find(({ id }) => id === draft.id);
     if (!since || draft.editsVersion !== null) return this.put(since ?? draft);
-    const line = [draft.line, since.line].filter(Boolean).join(', ');
-    return this.put({ ...draft, mealId: since.mealId, items: [...draft.items, ...since.items], line });
+    const joined = (texts: (string | null)[], separator: string): string =>
+      texts.filter(Boolean).join(separator);
+    return this.put({
+      ...draft,
+      mealId: since.mealId,
+      items: [...draft.items, ...since.items],
+      line: joined([draft.line, since.line], '; '),
+      note: joined([draft.note, since.note], '\n') || null,
+    });
   }
 
   /** Commits the meal and closes its draft together. Null for the second tap of a double tap. */

@@ -1,9 +1,10 @@
-import { totalCarbs } from '@carb-diary/core/carbs';
 import { momentOf } from '@carb-diary/core/days';
 import { draftMoment, draftType, isEmptyDraft, type OpenDraft } from '@carb-diary/core/drafts';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useNow } from '@/data/clock';
+import { useReportFailure } from '@/data/use-write';
+import { useMealWords } from '@/features/meal-parts/use-meal-words';
 import { commonStrings } from '@/i18n/common-strings';
 import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
@@ -13,7 +14,7 @@ import { Notice } from '@/ui/notice';
 import { useBuilderState } from './builder-state';
 import { builderStrings } from './strings';
 import { useDiscardDraft } from './use-meal-commands';
-import { useDraftKeeper, useReportFailure, type DraftHandle } from './use-draft';
+import { useDraftKeeper, type DraftHandle } from './use-draft';
 
 function OldDraftNotice({ handle: { draft, change } }: { handle: DraftHandle }): ReactNode {
   const t = useStrings(builderStrings);
@@ -22,10 +23,15 @@ function OldDraftNotice({ handle: { draft, change } }: { handle: DraftHandle }):
   const now = useNow();
   const discard = useDiscardDraft();
   const started = momentOf(new Date(draft.startedAt));
-  if (isEmptyDraft(draft) || draft.moment || started.day >= momentOf(now).day) return null;
+  if (isEmptyDraft(draft) || started.day >= momentOf(now).day) return null;
   return (
-    <Notice kind="caution" message={t.oldDraft(dayName(started.day), format.time(started))}>
-      <Button compact kind="neutral" label={t.useThatTime} onPress={() => change({ moment: started })} />
+    <Notice
+      kind="caution"
+      message={`${t.oldDraft(dayName(started.day), format.time(started))} ${draft.moment ? t.checkItsDate : t.datedNow}`}
+    >
+      {!draft.moment && (
+        <Button compact kind="neutral" label={t.useThatTime} onPress={() => change({ moment: started })} />
+      )}
       <Button compact kind="neutral" label={t.clear} onPress={() => discard(draft)} />
     </Notice>
   );
@@ -60,6 +66,7 @@ function OtherDraftNotice({ handle, other }: { handle: DraftHandle; other: OpenD
   const format = useFormat();
   const dayName = useDayName();
   const now = useNow();
+  const words = useMealWords();
   const keeper = useDraftKeeper();
   const report = useReportFailure();
   const discard = useDiscardDraft();
@@ -80,18 +87,14 @@ function OtherDraftNotice({ handle, other }: { handle: DraftHandle; other: OpenD
     );
   }
   const takeOver = (): void => {
-    const { type, moment, items, line, note, hypo, fibreInCarbs, startedAt } = other;
-    change({ type, moment, items, line, note, hypo, fibreInCarbs, startedAt });
+    // Under the same id, so that saving it on both devices makes one meal.
+    const { mealId, type, moment, items, line, note, hypo, fibreInCarbs, startedAt } = other;
+    change({ mealId, type, moment, items, line, note, hypo, fibreInCarbs, startedAt });
     // The other device's builder empties too, so that the meal is not saved twice.
     void report(keeper.discard(other));
   };
   return (
-    <Notice
-      message={t.otherDevice(
-        other.deviceName,
-        other.items.length > 0 ? format.carbs(totalCarbs(other.items)) : other.line,
-      )}
-    >
+    <Notice message={t.otherDevice(other.deviceName, words.contents(other))}>
       {isEmptyDraft(draft) && <Button compact label={t.continueHere} onPress={takeOver} />}
       {isEmptyDraft(draft) && (
         <Button compact kind="plain" label={common.discard} onPress={() => discard(other)} />

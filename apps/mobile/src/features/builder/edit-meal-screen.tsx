@@ -3,15 +3,19 @@ import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import { useEffect, useState, type ReactNode } from 'react';
 import { usePersons, useSelectedPerson } from '@/data/persons';
+import { useReportFailure } from '@/data/use-write';
+import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
 import { EmptyState } from '@/ui/empty-state';
+import { Notice } from '@/ui/notice';
 import { goBack, Header, Screen } from '@/ui/screen';
+import { hideToast } from '@/ui/toast';
 import { useDiscardGuard } from '@/ui/use-discard-guard';
 import { WhenLoaded } from '@/ui/when-loaded';
 import { useBuilderState } from './builder-state';
 import { builderStrings } from './strings';
 import { useBuilder } from './use-builder';
-import { useDraft, useDraftKeeper, useReportFailure, type DraftHandle } from './use-draft';
+import { useDraft, useDraftKeeper, type DraftHandle } from './use-draft';
 import { useDeleteMeal } from './use-meal-commands';
 
 const toDiary = (): void => router.dismissTo('/diary');
@@ -24,6 +28,7 @@ function MealEditor({
   leave: (navigate: () => void) => void;
 }): ReactNode {
   const t = useStrings(builderStrings);
+  const format = useFormat();
   const deleteMeal = useDeleteMeal();
   const keeper = useDraftKeeper();
   const report = useReportFailure();
@@ -39,6 +44,9 @@ function MealEditor({
   });
   return (
     <Screen header={<Header title={t.editTitle(handle.person.name)}>{menu}</Header>} footer={footer}>
+      {handle.touched && handle.saved && (
+        <Notice message={t.unsavedChanges(format.carbs(handle.saved.totalCarbs))} />
+      )}
       {content}
     </Screen>
   );
@@ -49,10 +57,11 @@ function EditMeal({ person, mealId }: { person: Person; mealId: string }): React
   const keeper = useDraftKeeper();
   const report = useReportFailure();
   const { query, handle } = useDraft(person, mealId);
-  const guard = useDiscardGuard(
-    handle?.touched ?? false,
-    () => handle && void report(keeper.discard(handle.draft)),
-  );
+  const guard = useDiscardGuard(handle?.touched ?? false, () => {
+    // An undo that is still on offer would bring the edit back.
+    hideToast();
+    if (handle) void report(keeper.discard(handle.draft));
+  });
   useEffect(() => {
     useBuilderState.setState({ editedMealId: mealId });
     return () => useBuilderState.setState({ editedMealId: null });

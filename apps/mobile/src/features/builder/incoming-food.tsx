@@ -1,4 +1,5 @@
 import { draftType, isEmptyDraft } from '@carb-diary/core/drafts';
+import type { FoodRecord } from '@carb-diary/core/food';
 import type { MealItem } from '@carb-diary/core/meal';
 import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -18,7 +19,7 @@ interface Props {
 
 /** Asks for the amount of a food that was scanned, or chosen on another screen. */
 export function IncomingFood({ handle, lineItems, onSave }: Props): ReactNode {
-  const { draft, person, addItems } = handle;
+  const { draft, person, change, addItems } = handle;
   const t = useStrings(builderStrings);
   const format = useFormat();
   const now = useNow();
@@ -36,16 +37,22 @@ export function IncomingFood({ handle, lineItems, onSave }: Props): ReactNode {
       if (addItems([item])) onSave([item]);
     },
   };
+  // A recipe made from this very meal: the serving takes the place of the whole pot.
+  const ingredientIds = new Set((food as Partial<FoodRecord>).recipe?.ingredients.map(({ id }) => id));
+  const rest = draft.items.filter(({ id }) => !ingredientIds.has(id));
+  const replaces = rest.length < draft.items.length;
   return (
     <MealQuantitySheet
       key={food.id}
-      handle={handle}
+      handle={{ ...handle, draft: { ...draft, items: rest } }}
+      confirmLabel={replaces ? t.replaceIngredients : undefined}
       lineItems={lineItems}
       food={food}
       alternative={wholeMeal ? saveAtOnce : undefined}
       onConfirm={(item) => {
         close();
-        addItems([item]);
+        if (replaces) change({ items: [...rest, item] });
+        else addItems([item]);
       }}
       onClose={close}
     />

@@ -40,7 +40,12 @@ export function ItemList({ handle, lineItems }: Props): ReactNode {
     change(({ items }) => ({ items: items.filter(({ id }) => id !== item.id) }));
     showToast({
       message: t.removed(format.itemName(item)),
-      undo: () => change(({ items }) => ({ items: [...items.slice(0, index), item, ...items.slice(index)] })),
+      undo: () =>
+        change(({ items }) =>
+          items.some(({ id }) => id === item.id)
+            ? {}
+            : { items: [...items.slice(0, index), item, ...items.slice(index)] },
+        ),
     });
   };
   const replace = (item: MealItem): void => {
@@ -76,7 +81,7 @@ export function ItemList({ handle, lineItems }: Props): ReactNode {
           </SwipeToDelete>
         ))}
       </Group>
-      {edited?.kind === 'direct' && <DirectSheet item={edited} {...actions} />}
+      {edited?.kind === 'direct' && <DirectSheet hypo={draft.hypo} item={edited} {...actions} />}
       {edited?.kind === 'food' && (
         <FoodItemEditor item={edited} handle={handle} lineItems={lineItems} {...actions} />
       )}

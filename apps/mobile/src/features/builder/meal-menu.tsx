@@ -40,7 +40,9 @@ export function MealMenu({ handle, onCopied, onDelete, onClose }: Props): ReactN
     onClose();
     action();
   };
-  const hasItems = draft.items.length > 0;
+  // What is left in the line is unsettled: acting on the rest would leave it out unseen.
+  const settled = draft.line.trim() === '';
+  const hasItems = settled && draft.items.length > 0;
   const shares = new Set(draft.items.map(shareEaten));
   const eat = (share: number): void => {
     onClose();
@@ -49,7 +51,7 @@ export function MealMenu({ handle, onCopied, onDelete, onClose }: Props): ReactN
     }));
   };
   return (
-    <Sheet title={t.more} onClose={onClose}>
+    <Sheet title={t.more} subtitle={settled ? undefined : t.settleFirst} onClose={onClose}>
       {hasItems && (
         <Column gap="xs">
           <ShareChoice value={shares.size === 1 ? ([...shares][0] ?? null) : null} onChange={eat} />
@@ -65,7 +67,10 @@ export function MealMenu({ handle, onCopied, onDelete, onClose }: Props): ReactN
               key={other.id}
               leading={<Avatar person={other} />}
               title={t.copyTo(other.name)}
-              onPress={closing(async () => (await copyMeal(draft, other)) && onCopied?.())}
+              onPress={closing(() => {
+                copyMeal(draft, other);
+                onCopied?.();
+              })}
             />
           ))}
         {hasItems && (

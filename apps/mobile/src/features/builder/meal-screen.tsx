@@ -6,15 +6,21 @@ import { CiqualOffer } from '@/features/catalog/ciqual-offer';
 import { Habits } from '@/features/habits/habits';
 import { HypoButton } from '@/features/hypo/hypo-button';
 import { TabScreen } from '@/features/navigation/tab-screen';
+import { ProblemNotices } from '@/features/sync/sync-notices';
+import { useLiveSync } from '@/features/sync/use-live-sync';
 import { WhenLoaded } from '@/ui/when-loaded';
+import { CurrentValues } from './current-values';
 import { DraftNotices } from './draft-notices';
+import { IncomingMeal } from './incoming-meal';
 import { useBuilder } from './use-builder';
 import { useDraft, type DraftHandle } from './use-draft';
 import { useDiscardDraft } from './use-meal-commands';
 
 function NewMeal({ handle }: { handle: DraftHandle }): ReactNode {
   const discard = useDiscardDraft();
-  const { menu, content, footer } = useBuilder(handle, {
+  // A food corrected, or this meal saved, on another phone must show before it is counted here.
+  useLiveSync();
+  const { menu, content, footer, items } = useBuilder(handle, {
     onSaved: () => router.navigate('/diary'),
     onDelete: () => discard(handle.draft),
   });
@@ -26,9 +32,12 @@ function NewMeal({ handle }: { handle: DraftHandle }): ReactNode {
   );
   return (
     <TabScreen actions={actions} footer={footer}>
+      <ProblemNotices />
       <DraftNotices handle={handle} />
       {content}
-      <Habits handle={handle} />
+      <Habits handle={handle} items={items} />
+      <IncomingMeal handle={handle} />
+      {handle.draft.items.some(({ kind }) => kind === 'food') && <CurrentValues handle={handle} />}
       {isEmptyDraft(handle.draft) && <CiqualOffer />}
     </TabScreen>
   );

@@ -48,6 +48,7 @@ function MomentSheet({ moment, onChange, onClose }: Props & { onClose: () => voi
   const required = useProblemText()('required');
   const dayName = useDayName();
   const today = useToday();
+  const [opened] = useState(moment);
   const [day, setDay] = useState(moment.day);
   const [time, setTime] = useState(wallTime(moment));
 
@@ -59,6 +60,8 @@ function MomentSheet({ moment, onChange, onClose }: Props & { onClose: () => voi
     onClose();
   };
   const done = (): void => {
+    // Only looking at the time must not stop it from following the clock.
+    if (day === opened.day && time === wallTime(opened)) return onClose();
     // A meal logged in another zone is corrected by the clock of that place.
     const elsewhere = momentOf(new Date(moment.eatenAt)).offsetMinutes !== moment.offsetMinutes;
     choose(momentAt(day, time, elsewhere ? moment.offsetMinutes : undefined));

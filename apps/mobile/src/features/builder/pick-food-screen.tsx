@@ -2,6 +2,7 @@ import { totalCarbs } from '@carb-diary/core/carbs';
 import { draftType } from '@carb-diary/core/drafts';
 import type { Food } from '@carb-diary/core/food';
 import type { MealItem } from '@carb-diary/core/meal';
+import { router, useLocalSearchParams } from 'expo-router';
 import Hash from 'lucide-react-native/icons/hash';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useNow } from '@/data/clock';
@@ -20,7 +21,6 @@ import { Button } from '@/ui/button';
 import { Chip } from '@/ui/chip';
 import { goBack, Header, Screen } from '@/ui/screen';
 import { WhenLoaded } from '@/ui/when-loaded';
-import { useBuilderState } from './builder-state';
 import { MealQuantitySheet } from './meal-quantity-sheet';
 import { builderStrings } from './strings';
 import { useDraft, type DraftHandle } from './use-draft';
@@ -38,19 +38,24 @@ function PickFood({ handle }: { handle: DraftHandle }): ReactNode {
   const [picked, setPicked] = useState<Food | 'direct' | null>(null);
   const [added, setAdded] = useState(0);
 
+  // After a reload there is no editor underneath to go back to.
+  const finish = draft.editsVersion === null ? goBack : (): void => router.dismissTo(`/meal/${draft.mealId}`);
   const add = (then: () => void) => (item: MealItem) => {
     setPicked(null);
     if (addItems([item])) then();
   };
   const actions = {
-    onConfirm: add(goBack),
+    onConfirm: add(finish),
     alternative: { label: t.addAnother, onConfirm: add(() => setAdded(added + 1)) },
     onClose: () => setPicked(null),
   };
   const header = (
-    <Header title={t.addTo(format.mealTitle({ type: draftType(draft, now), hypo: draft.hypo }), person.name)}>
+    <Header
+      onBack={finish}
+      title={t.addTo(format.mealTitle({ type: draftType(draft, now), hypo: draft.hypo }), person.name)}
+    >
       {added > 0 && (
-        <Button compact label={`${done} · ${format.carbs(totalCarbs(draft.items))}`} onPress={goBack} />
+        <Button compact label={`${done} · ${format.carbs(totalCarbs(draft.items))}`} onPress={finish} />
       )}
     </Header>
   );
@@ -67,7 +72,7 @@ function PickFood({ handle }: { handle: DraftHandle }): ReactNode {
         <Chip label={directTitle} glyph={Hash} onPress={() => setPicked('direct')} />
       </FoodPicker>
       {picked === 'direct' ? (
-        <DirectSheet {...actions} />
+        <DirectSheet hypo={draft.hypo} {...actions} />
       ) : (
         picked && <MealQuantitySheet handle={handle} food={picked} {...actions} />
       )}
@@ -76,8 +81,8 @@ function PickFood({ handle }: { handle: DraftHandle }): ReactNode {
 }
 
 function PickFoodForDraft(): ReactNode {
-  const editedMealId = useBuilderState((state) => state.editedMealId);
-  const { query, handle } = useDraft(usePerson(), editedMealId);
+  const { meal } = useLocalSearchParams<{ meal?: string }>();
+  const { query, handle } = useDraft(usePerson(), meal ?? null);
   return handle ? <PickFood handle={handle} /> : <WhenLoaded query={query}>{() => null}</WhenLoaded>;
 }
 

@@ -8,6 +8,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { useNow } from '@/data/clock';
+import { useReportFailure } from '@/data/use-write';
 import { showDiaryDay } from '@/features/diary/diary-day';
 import { MealLine } from '@/features/meal-line/meal-line';
 import { useMealLine } from '@/features/meal-line/use-meal-line';
@@ -27,7 +28,7 @@ import { MealTypeSelector } from './meal-type-selector';
 import { NoteField } from './note-field';
 import { SaveButton } from './save-button';
 import { builderStrings } from './strings';
-import { useDraftKeeper, useReportFailure, type DraftHandle } from './use-draft';
+import { useDraftKeeper, type DraftHandle } from './use-draft';
 
 interface Outcomes {
   onSaved: () => void;
@@ -39,6 +40,8 @@ interface BuilderParts {
   menu: ReactNode;
   content: ReactNode;
   footer: ReactNode;
+  /** The draft's items and the meal line's. */
+  items: MealItem[];
 }
 
 /** The builder, in the parts that the Meal tab and a saved meal's editor each put in their frame. */
@@ -67,10 +70,14 @@ export function useBuilder(handle: DraftHandle, { onSaved, onCopied, onDelete }:
     showDiaryDay(meal.day, meal.id);
     onSaved();
   };
+  // The menu and the picker act on items, so the line's become items first.
   const openMenu = (): void => {
-    // The menu acts on items, so the line's become items first.
-    if (line.reading || line.unsettled) return showToast({ message: t.settleFirst });
-    if (line.commit()) setMenuOpen(true);
+    line.commit();
+    setMenuOpen(true);
+  };
+  const openPicker = (): void => {
+    line.commit();
+    router.navigate(draft.editsVersion === null ? '/pick-food' : `/pick-food?meal=${draft.mealId}`);
   };
 
   const menu = (
@@ -119,11 +126,11 @@ export function useBuilder(handle: DraftHandle, { onSaved, onCopied, onDelete }:
           label={t.addFoodShort}
           aria-label={t.addFood}
           style={{ borderRadius: radius.group, maxWidth: '45%' }}
-          onPress={() => router.navigate('/pick-food')}
+          onPress={openPicker}
         />
         <SaveButton person={person} total={savable ? total : undefined} onPress={() => void save(items)} />
       </Row>
     </>
   );
-  return { menu, content, footer };
+  return { menu, content, footer, items };
 }

@@ -2,6 +2,7 @@ import {
   draftEditing,
   inConvention,
   isEmptyDraft,
+  withoutStaleChoices,
   type Device,
   type OpenDraft,
 } from '@carb-diary/core/drafts';
@@ -11,8 +12,9 @@ import type { Person } from '@carb-diary/core/person';
 import type { Replica } from '@carb-diary/replica/replica';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo, useSyncExternalStore } from 'react';
+import { useNow } from '@/data/clock';
 import { useDiary } from '@/data/diary-provider';
-import { commonStrings } from '@/i18n/common-strings';
+import { useReportFailure } from '@/data/use-write';
 import { useStrings } from '@/i18n/strings';
 import { newId } from '@/platform/ids';
 import { showToast } from '@/ui/toast';
@@ -32,16 +34,6 @@ export function useDraftKeeper(): DraftKeeper {
   return keeperOf(replica, device);
 }
 
-/** Shows that a write failed, and gives null for it. */
-export function useReportFailure(): <Result>(write: Promise<Result>) => Promise<Result | null> {
-  const { writeFailed } = useStrings(commonStrings);
-  return (write) =>
-    write.catch(() => {
-      showToast({ message: writeFailed, failure: true });
-      return null;
-    });
-}
-
 export interface DraftEditor {
   /** Applied to the draft as it is by then, so that a late undo loses nothing typed since. */
   change: (fields: Partial<OpenDraft> | ((draft: OpenDraft) => Partial<OpenDraft>)) => void;
@@ -50,14 +42,17 @@ export interface DraftEditor {
 }
 
 /** Edits this device's draft in the place of `base`, which stands in until a first change. */
-export function useDraftEditors(): (person: Person, base: OpenDraft) => DraftEditor {
+function useDraftEditors(): (person: Person, base: OpenDraft) => DraftEditor {
   const keeper = useDraftKeeper();
   const t = useStrings(builderStrings);
   const report = useReportFailure();
   return (person, base) => {
     const latest = (): OpenDraft =>
       inConvention(
-        keeper.own(person.id, base.editsVersion === null ? null : base.mealId) ?? base,
+        withoutStaleChoices(
+          keeper.own(person.id, base.editsVersion === null ? null : base.mealId) ?? base,
+          new Date(),
+        ),
         person.fibreInCarbs,
       );
     const change: DraftEditor['change'] = (fields) => {
@@ -99,6 +94,7 @@ export function useDraft(
   const { replica, device } = useDiary();
   const keeper = useDraftKeeper();
   const editorOf = useDraftEditors();
+  const now = useNow();
   const drafts = useSyncExternalStore(keeper.subscribe, () => keeper.drafts(person.id));
   const query = useQuery({
     queryKey: [mealId === null ? 'drafts' : 'meal', 'builder', person.id, mealId],
@@ -106,6 +102,8 @@ export function useDraft(
       await keeper.load(person);
       return mealId === null ? null : replica.get('meal', mealId);
     },
+    // An editor opens on what is stored, after the last one's writes.
+    gcTime: mealId === null ? Infinity : 0,
   });
   const saved = query.data?.personId === person.id ? query.data : null;
   const opened = useMemo(() => saved && draftEditing(saved, device, newId, new Date()), [saved, device]);
@@ -114,7 +112,10 @@ export function useDraft(
   const own = keeper.own(person.id, mealId);
   const base = own ?? opened;
   if (!base) return { query, handle: null };
-  const draft = { ...inConvention(base, person.fibreInCarbs), deviceName: device.name };
+  const draft = {
+    ...inConvention(withoutStaleChoices(base, now), person.fibreInCarbs),
+    deviceName: device.name,
+  };
   const others = drafts.filter((other) => other !== own && !isEmptyDraft(other));
   return {
     query,

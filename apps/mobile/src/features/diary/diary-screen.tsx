@@ -1,6 +1,5 @@
+import { carbsOfMeals } from '@carb-diary/core/carbs';
 import { addDays, daysEnding } from '@carb-diary/core/days';
-import { sumTenths } from '@carb-diary/core/decimal';
-import type { Meal } from '@carb-diary/core/meal';
 import { router, useFocusEffect } from 'expo-router';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Search from 'lucide-react-native/icons/search';
@@ -27,8 +26,6 @@ import { SavedBanner } from './saved-banner';
 import { diaryStrings } from './strings';
 import { WeekChart } from './week-chart';
 
-const carbsOf = (meals: readonly Meal[]): number => sumTenths(meals.map((meal) => meal.totalCarbs));
-
 export function DiaryScreen(): ReactNode {
   const t = useStrings(diaryStrings);
   const format = useFormat();
@@ -45,8 +42,8 @@ export function DiaryScreen(): ReactNode {
   useFocusEffect(useCallback(() => () => useDiaryDay.setState({ savedMealId: null }), []));
 
   const meals = nearby.isSuccess ? nearby.data.filter((meal) => meal.day === day) : [];
-  const total = nearby.isSuccess && complete ? carbsOf(meals) : undefined;
-  const hypoCarbs = carbsOf(meals.filter((meal) => meal.hypo));
+  const total = nearby.isSuccess && complete ? carbsOfMeals(meals) : undefined;
+  const hypoCarbs = carbsOfMeals(meals.filter((meal) => meal.hypo));
   const saved = meals.find(({ id }) => id === savedMealId);
   const totals = week.isSuccess && complete ? week.data : undefined;
   const bars = daysEnding(weekEnd, 7).map((date) => ({

@@ -1,17 +1,18 @@
+import { logAgain } from '@carb-diary/core/log-again';
 import type { Meal, MealItem } from '@carb-diary/core/meal';
 import type { Person } from '@carb-diary/core/person';
 import { router } from 'expo-router';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLogAgain } from '@/features/builder/use-meal-commands';
-import { returnToBuilder } from '@/features/builder/use-add-to-meal';
+import { startMealFrom } from '@/features/builder/to-builder';
 import { useCatalog } from '@/features/catalog/use-catalog';
 import { useMealWords } from '@/features/meal-parts/use-meal-words';
 import { SyncMark } from '@/features/sync/sync-mark';
 import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
 import { useDayName } from '@/i18n/use-day-name';
+import { newId } from '@/platform/ids';
 import { Button } from '@/ui/button';
 import { CarbFigure } from '@/ui/carb-figure';
 import { mealGlyph } from '@/ui/food-glyphs';
@@ -68,10 +69,11 @@ export function MealCard({ meal, person, dated, flagged }: Props): ReactNode {
   const dayName = useDayName();
   const { surface } = useTheme();
   const catalog = useCatalog();
-  const repeat = useLogAgain();
 
-  const logAgain = async (): Promise<void> => {
-    if (catalog && (await repeat(person, meal, catalog))) returnToBuilder();
+  const repeat = (): void => {
+    if (!catalog) return;
+    const again = logAgain(meal.items, catalog.get, person.fibreInCarbs, newId);
+    startMealFrom({ ...again, personId: person.id, type: null, moment: null, hypo: meal.hypo });
   };
   const about = [dated && dayName(meal.day), format.time(meal), meal.deviceName];
   const remarks = [
@@ -116,14 +118,7 @@ export function MealCard({ meal, person, dated, flagged }: Props): ReactNode {
           <SyncMark id={meal.id} />
           {flagged && <Tag tone="caution" label={t.likeMeal} />}
         </Row>
-        <Button
-          compact
-          kind="plain"
-          glyph={Repeat}
-          label={t.logAgain}
-          disabled={!catalog}
-          onPress={() => void logAgain()}
-        />
+        <Button compact kind="plain" glyph={Repeat} label={t.logAgain} disabled={!catalog} onPress={repeat} />
       </Row>
     </View>
   );

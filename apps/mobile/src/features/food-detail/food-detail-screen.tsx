@@ -6,7 +6,7 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useFibreConvention, useSelectedPerson } from '@/data/persons';
-import { useAddToMeal } from '@/features/builder/use-add-to-meal';
+import { addToMeal } from '@/features/builder/to-builder';
 import { ItemRow } from '@/features/meal-parts/item-row';
 import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
@@ -79,7 +79,6 @@ function FoodDetail({ food }: { food: Food }): ReactNode {
   const format = useFormat();
   const convention = useFibreConvention();
   const person = useSelectedPerson();
-  const addToMeal = useAddToMeal();
   const ingredients = isRecord(food) ? food.recipe?.ingredients : undefined;
   const made = format.amount(food.nutrition.per, food.nutrition.unit);
   const facts = [food.barcode && t.barcode(food.barcode), food.tableName && t.tableName(food.tableName)];

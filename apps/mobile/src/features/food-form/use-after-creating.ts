@@ -1,6 +1,6 @@
 import type { Food } from '@carb-diary/core/food';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useAddToMeal } from '@/features/builder/use-add-to-meal';
+import { addToMeal } from '@/features/builder/to-builder';
 import { commonStrings } from '@/i18n/common-strings';
 import { useStrings } from '@/i18n/strings';
 import { foodFormStrings } from './strings';
@@ -9,7 +9,6 @@ import { foodFormStrings } from './strings';
 export function useAfterCreating(): { pick: boolean; saveLabel: string; onSaved: (food: Food) => void } {
   const t = useStrings(foodFormStrings);
   const common = useStrings(commonStrings);
-  const addToMeal = useAddToMeal();
   const pick = useLocalSearchParams<{ pick?: string }>().pick === '1';
   return pick
     ? { pick, saveLabel: t.saveAndAdd, onSaved: addToMeal }

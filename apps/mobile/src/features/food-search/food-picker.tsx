@@ -9,6 +9,7 @@ import { useStrings } from '@/i18n/strings';
 import { Chip, ChipStrip } from '@/ui/chip';
 import { Choice } from '@/ui/choice';
 import { CATEGORY_GLYPHS } from '@/ui/food-glyphs';
+import { Column } from '@/ui/layout';
 import { SearchField } from '@/ui/search-field';
 import { Sheet } from '@/ui/sheet';
 import { CategoryGrid } from './category-grid';
@@ -38,12 +39,11 @@ export function FoodPicker({ fibreInCarbs, habits, browse, onPick, onCreate, chi
   const [sort, setSort] = useState<FoodSort>('best');
   const [listing, setListing] = useState(!browse);
   const [choosing, setChoosing] = useState<'category' | 'sort' | null>(null);
-  const query = useDeferredValue(
-    useMemo(
-      () => ({ text, category, sort, fibreInCarbs, habits }),
-      [text, category, sort, fibreInCarbs, habits],
-    ),
+  const asked = useMemo(
+    () => ({ text, category, sort, fibreInCarbs, habits }),
+    [text, category, sort, fibreInCarbs, habits],
   );
+  const query = useDeferredValue(asked);
 
   const filter = (next: Category | null): void => {
     setCategory(next);
@@ -77,7 +77,9 @@ export function FoodPicker({ fibreInCarbs, habits, browse, onPick, onCreate, chi
           </ChipStrip>
           {/* Until the first letter's results are ready, not the whole table's. */}
           {(listing || query.text !== '') && (
-            <FoodResults query={query} onPick={onPick} onCreate={onCreate} />
+            <Column grow testID="food-results" aria-busy={query !== asked}>
+              <FoodResults query={query} onPick={onPick} onCreate={onCreate} />
+            </Column>
           )}
         </>
       ) : (

@@ -1,25 +1,27 @@
 import { totalCarbs } from '@carb-diary/core/carbs';
-import { draftType } from '@carb-diary/core/drafts';
+import { draftType, isEmptyDraft } from '@carb-diary/core/drafts';
 import type { Food } from '@carb-diary/core/food';
 import { distinctMeals, usualItems } from '@carb-diary/core/habits';
 import { foodItem, snapshotOf } from '@carb-diary/core/items';
 import { currentQuantity, logAgain } from '@carb-diary/core/log-again';
-import type { FoodItem, Meal, MealType } from '@carb-diary/core/meal';
+import type { FoodItem, Meal, MealItem, MealType } from '@carb-diary/core/meal';
 import type { Catalog } from '@carb-diary/foods/catalog';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, type ReactNode } from 'react';
 import { useNow } from '@/data/clock';
 import { useRecentMeals } from '@/data/meal-queries';
-import { useAddToMeal } from '@/features/builder/use-add-to-meal';
+import { reportFoodChanges } from '@/features/builder/builder-state';
+import { addToMeal } from '@/features/builder/to-builder';
 import type { DraftHandle } from '@/features/builder/use-draft';
-import { useLogAgain } from '@/features/builder/use-meal-commands';
 import { useCatalog } from '@/features/catalog/use-catalog';
 import { useMealWords } from '@/features/meal-parts/use-meal-words';
 import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
 import { useDayName } from '@/i18n/use-day-name';
+import { newId } from '@/platform/ids';
 import { IconTile } from '@/ui/icon';
 import { Group, ListRow, Section } from '@/ui/list';
+import { useTapPause } from '@/ui/use-tap-pause';
 import { PinButton } from './pin-button';
 import { habitStrings } from './strings';
 
@@ -58,20 +60,23 @@ function offersOf(
 /** Offers are quieter than items, and lead with a plus, so that neither is taken for the other. */
 const ADD = <IconTile glyph={Plus} tone="muted" size={32} />;
 
-function Offers({
-  handle: { draft, person },
-  meals,
-}: {
+interface Props {
   handle: DraftHandle;
-  meals: readonly Meal[];
-}): ReactNode {
+  /** All that the meal holds, the meal line's items included. */
+  items: readonly MealItem[];
+}
+
+function Offers({
+  handle: { draft, person, addItems },
+  items: held,
+  meals,
+}: Props & { meals: readonly Meal[] }): ReactNode {
   const t = useStrings(habitStrings);
   const format = useFormat();
   const words = useMealWords();
   const dayName = useDayName();
   const catalog = useCatalog();
-  const addToMeal = useAddToMeal();
-  const repeat = useLogAgain();
+  const { paused, pause } = useTapPause();
   const type = draftType(draft, useNow());
   const offers = useMemo(
     () => (catalog ? offersOf(meals, type, person.pinnedFoodIds, catalog) : []),
@@ -83,6 +88,11 @@ function Offers({
   );
   if (!catalog) return null;
 
+  const repeat = (past: readonly MealItem[]): void => {
+    const { items, changes } = logAgain(past, catalog.get, draft.fibreInCarbs, newId);
+    pause();
+    if (addItems(items)) reportFoodChanges(draft.mealId, changes);
+  };
   const foodRow = ({ food, last, pinnedId }: Offer): ReactNode => {
     const quantity = last && currentQuantity(last, food);
     const item = quantity && foodItem(food.id, snapshotOf(food), quantity, draft.fibreInCarbs);
@@ -93,9 +103,8 @@ function Offers({
         title={food.name}
         subtitle={item ? t.offer(format.quantity(item), format.carbs(item.carbs)) : t.chooseAmount}
         accessory={<PinButton person={person} food={food} pinnedId={pinnedId} />}
-        onPress={() =>
-          last ? void repeat(person, { items: [last], hypo: false }, catalog) : addToMeal(food)
-        }
+        disabled={paused}
+        onPress={() => (last ? repeat([last]) : addToMeal(food))}
       />
     );
   };
@@ -107,12 +116,12 @@ function Offers({
         leading={ADD}
         title={words.contents({ items })}
         subtitle={t.offer(dayName(meal.day), format.carbs(totalCarbs(items)))}
-        onPress={() => void repeat(person, meal, catalog)}
+        onPress={() => repeat(meal.items)}
       />
     );
   };
   // A food in the meal is no longer offered, so it cannot be added twice by mistake.
-  const inMeal = new Set(draft.items.map((item) => item.kind === 'food' && item.foodId));
+  const inMeal = new Set(held.map((item) => item.kind === 'food' && item.foodId));
   const open = offers.filter(({ food }) => !inMeal.has(food.id));
   return (
     <>
@@ -121,7 +130,7 @@ function Offers({
           <Group testID="usual-foods">{open.map(foodRow)}</Group>
         </Section>
       )}
-      {recent.length > 0 && draft.items.length === 0 && (
+      {recent.length > 0 && isEmptyDraft(draft) && (
         <Section title={t.recent}>
           <Group testID="recent-meals">{recent.map(mealRow)}</Group>
         </Section>
@@ -131,8 +140,8 @@ function Offers({
 }
 
 /** This person's usual foods and recent meals for this meal, one tap each. */
-export function Habits({ handle }: { handle: DraftHandle }): ReactNode {
+export function Habits({ handle, items }: Props): ReactNode {
   const { data: meals } = useRecentMeals(handle.person.id);
   const any = meals && (meals.length > 0 || handle.person.pinnedFoodIds.length > 0);
-  return any && !handle.draft.hypo && <Offers handle={handle} meals={meals} />;
+  return any && !handle.draft.hypo && <Offers handle={handle} items={items} meals={meals} />;
 }

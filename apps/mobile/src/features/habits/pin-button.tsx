@@ -27,7 +27,8 @@ export function PinButton({
       ? person.pinnedFoodIds.filter((id) => id !== pinnedId)
       : [...person.pinnedFoodIds, pinnedId];
     if (pinnedFoodIds.length > LIMITS.pinnedFoods) showToast({ message: t.tooManyPins(LIMITS.pinnedFoods) });
-    else void write([{ put: { ...person, pinnedFoodIds } }]);
+    // A pin must not undo a target or a convention that the other parent has just changed.
+    else void write([{ put: { ...person, pinnedFoodIds }, yielding: true }]);
   };
   return (
     <IconButton

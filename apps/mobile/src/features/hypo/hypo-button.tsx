@@ -1,5 +1,5 @@
 import { totalCarbs } from '@carb-diary/core/carbs';
-import { mealFromDraft, newDraft } from '@carb-diary/core/drafts';
+import { isEmptyDraft, mealFromDraft, newDraft } from '@carb-diary/core/drafts';
 import { distinctMeals } from '@carb-diary/core/habits';
 import { directItem } from '@carb-diary/core/items';
 import { logAgain } from '@carb-diary/core/log-again';
@@ -61,7 +61,9 @@ function HypoSheet({
     router.navigate('/diary');
   };
   if (typing)
-    return <DirectSheet confirmLabel={t.save} onConfirm={(item) => void save([item])} onClose={onClose} />;
+    return (
+      <DirectSheet hypo confirmLabel={t.save} onConfirm={(item) => void save([item])} onClose={onClose} />
+    );
 
   const isFigure = ([only, ...more]: MealItem[]): boolean =>
     more.length === 0 && only?.kind === 'direct' && FIGURES.includes(only.served);
@@ -110,7 +112,7 @@ function HypoSheet({
           style={{ flexGrow: 1 }}
           onPress={() => setTyping(true)}
         />
-        {draft.items.length === 0 && (
+        {isEmptyDraft(draft) && (
           <Button
             compact
             kind="neutral"
@@ -118,7 +120,7 @@ function HypoSheet({
             style={{ flexGrow: 1 }}
             onPress={() => {
               onClose();
-              change({ hypo: true });
+              change({ hypo: true, moment: null });
             }}
           />
         )}

@@ -13,7 +13,7 @@ export const hypoStrings = defineStrings({
   },
   fr: {
     hypo: 'Hypo',
-    help: (name) => `Qu’a pris ${name}\u00a0? Un appui l’enregistre.`,
+    help: (name) => `Qu’a pris ${name}\u00a0? Touchez pour enregistrer.`,
     before: 'Comme avant',
     figure: 'Grammes de glucides',
     otherFigure: 'Autre chiffre',

@@ -12,6 +12,7 @@ export type LineEntry = { part: LinePart } & (
 
 export interface Counting {
   fibreInCarbs: boolean;
+  hypo: boolean;
   recentMeals: readonly Meal[];
   newId: NewId;
 }
@@ -30,7 +31,7 @@ export function entryOf(part: LinePart, counting: Counting): LineEntry {
   const item =
     part.status === 'food'
       ? itemOfMatch(part, counting)
-      : directSecondLook(part.grams)
+      : directSecondLook(part.grams, counting.hypo)
         ? null
         : directItem(counting.newId(), part.grams, part.name);
   return item ? { part, item } : { part, problem: 'secondLook' };

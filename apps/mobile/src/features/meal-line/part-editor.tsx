@@ -42,7 +42,13 @@ export function PartEditor({ entry, line, handle, onClose }: Props): ReactNode {
   };
   const actions = { onConfirm: settle, onRemove: () => settle(null), onClose };
   if (part.status === 'direct')
-    return <DirectSheet proposal={directItem('typed', part.grams, part.name)} {...actions} />;
+    return (
+      <DirectSheet
+        hypo={handle.draft.hypo}
+        proposal={directItem('typed', part.grams, part.name)}
+        {...actions}
+      />
+    );
   if (weighing) {
     return (
       <MealQuantitySheet

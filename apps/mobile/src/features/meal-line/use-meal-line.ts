@@ -26,7 +26,7 @@ export interface MealLineState {
 }
 
 export function useMealLine({ draft, person, addItems }: DraftHandle): MealLineState {
-  const { line, fibreInCarbs } = draft;
+  const { line, fibreInCarbs, hypo } = draft;
   const language = useLanguage();
   const catalog = useCatalog();
   const habits = useHabits(person.id);
@@ -37,8 +37,8 @@ export function useMealLine({ draft, person, addItems }: DraftHandle): MealLineS
     retry: true,
   });
   const counting = useMemo(
-    () => ({ fibreInCarbs, recentMeals: recentMeals ?? [], newId }),
-    [fibreInCarbs, recentMeals],
+    () => ({ fibreInCarbs, hypo, recentMeals: recentMeals ?? [], newId }),
+    [fibreInCarbs, hypo, recentMeals],
   );
   const ready = read && catalog && recentMeals;
   const entries = useMemo(

@@ -13,8 +13,8 @@ interface MealWords {
   leftovers: (meal: Pick<Meal, 'items' | 'fibreInCarbs'>) => string | null;
   /** How much of an item was eaten, or null when all was. */
   eaten: (item: MealItem) => string | null;
-  /** The items' names on one line. */
-  contents: (meal: Pick<Meal, 'items'>) => string;
+  /** The items' names on one line, with what a draft has typed. */
+  contents: (meal: Pick<Meal, 'items'> & { line?: string }) => string;
 }
 
 /** How the builder and the diary both describe a meal. */
@@ -38,6 +38,7 @@ export function useMealWords(): MealWords {
         ? t.notEaten
         : t.eaten(format.amount(item.eaten, item.kind === 'food' ? item.basis.unit : 'g'));
     },
-    contents: ({ items }) => items.map((item) => format.itemName(item)).join(' · '),
+    contents: ({ items, line }) =>
+      [...items.map((item) => format.itemName(item)), line].filter(Boolean).join(' · '),
   };
 }

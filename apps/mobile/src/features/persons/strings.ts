@@ -65,8 +65,8 @@ export const personStrings = defineStrings({
     deleteTitle: 'Supprimer cette personne et tous ses repas\u00a0?',
     deleteHelp: (name, meals) =>
       meals === 0
-        ? `Le profil de ${name} sera retiré de tous les appareils. C’est définitif.`
-        : `Le profil de ${name} et ${meals} repas seront effacés de tous les appareils. C’est définitif.`,
+        ? `Le profil «\u00a0${name}\u00a0» sera retiré de tous les appareils. C’est définitif.`
+        : `Le profil «\u00a0${name}\u00a0» et ${meals} repas seront effacés de tous les appareils. C’est définitif.`,
     typeName: (name) => `Saisissez «\u00a0${name}\u00a0» pour confirmer`,
   },
 });

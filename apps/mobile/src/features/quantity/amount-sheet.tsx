@@ -20,6 +20,7 @@ import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
 import { radius, space } from '@/ui/theme';
+import { useTapPause } from '@/ui/use-tap-pause';
 import { useTheme } from '@/ui/use-theme';
 import { LeftoverFields } from './leftover-fields';
 import { quantityStrings } from './strings';
@@ -75,6 +76,7 @@ export function AmountSheet<Item extends MealItem>(props: Props<Item>): ReactNod
   const problemText = useProblemText();
   const theme = useTheme();
   const input = useRef<TextInput>(null);
+  const { paused, pause } = useTapPause();
   const confirmed = useRef(false);
   const [submitted, setSubmitted] = useState(false);
   const [doubt, setDoubt] = useState<{ served: number; look: SecondLook; then: (item: Item) => void } | null>(
@@ -89,8 +91,9 @@ export function AmountSheet<Item extends MealItem>(props: Props<Item>): ReactNod
   const submit = (then = props.onConfirm): void => {
     setSubmitted(true);
     const look = item && props.secondLook(item);
-    if (item && look) setDoubt({ served: item.served, look, then });
-    else finish(then);
+    if (!item || !look) return finish(then);
+    setDoubt({ served: item.served, look, then });
+    pause();
   };
   // Half-typed text such as "0" or "1/" is not a mistake until it is submitted.
   const errorOf = (problem?: string): string | undefined =>
@@ -112,7 +115,7 @@ export function AmountSheet<Item extends MealItem>(props: Props<Item>): ReactNod
       />
     );
 
-  // The question goes by itself once the amount is changed. Its button is not where "Add" was.
+  // The question goes by itself once the amount is changed.
   const footer =
     doubt && doubt.served === item?.served ? (
       <Notice
@@ -124,11 +127,13 @@ export function AmountSheet<Item extends MealItem>(props: Props<Item>): ReactNod
           compact
           kind="neutral"
           label={t.yes(format.amount(doubt.served, unit))}
+          disabled={paused}
           onPress={() => finish(doubt.then)}
         />
         <Button
           compact
           label={common.edit}
+          disabled={paused}
           style={styles.grow}
           onPress={() => {
             setDoubt(null);

@@ -11,6 +11,8 @@ import { quantityStrings } from './strings';
 import { useAmountForm } from './use-amount-form';
 
 interface Props extends AmountActions<DirectItem> {
+  /** A hypo treatment is questioned at a much smaller figure. */
+  hypo: boolean;
   /** The item being changed. */
   item?: DirectItem;
   /** A figure that is not in the meal yet, to start from. */
@@ -18,7 +20,7 @@ interface Props extends AmountActions<DirectItem> {
 }
 
 /** The quantity editor for a carbohydrate figure with no food. */
-export function DirectSheet({ item, proposal, ...actions }: Props): ReactNode {
+export function DirectSheet({ hypo, item, proposal, ...actions }: Props): ReactNode {
   const t = useStrings(quantityStrings);
   const start = item ?? proposal;
   const [id] = useState(() => item?.id ?? newId());
@@ -41,7 +43,7 @@ export function DirectSheet({ item, proposal, ...actions }: Props): ReactNode {
       amountLabel={t.directAmount}
       measureName="g"
       isNew={!item}
-      secondLook={({ served }) => (served === item?.served ? null : directSecondLook(served))}
+      secondLook={({ served }) => (served === item?.served ? null : directSecondLook(served, hypo))}
     />
   );
 }

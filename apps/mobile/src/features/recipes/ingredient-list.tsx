@@ -50,6 +50,7 @@ export function IngredientList({ items, change }: Props): ReactNode {
           item={edited}
           food={catalog?.get(edited.foodId) ?? null}
           fibreInCarbs={fibreInCarbs}
+          past={[]}
           onConfirm={replace}
           onClose={() => setEdited(null)}
         />

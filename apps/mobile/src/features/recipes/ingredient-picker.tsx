@@ -25,6 +25,7 @@ export function IngredientPicker({
         <QuantitySheet
           food={food}
           fibreInCarbs={fibreInCarbs}
+          past={[]}
           onConfirm={onAdd}
           onClose={() => setFood(null)}
         />

@@ -4,7 +4,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { useAddToMeal } from '@/features/builder/use-add-to-meal';
+import { addToMeal } from '@/features/builder/to-builder';
 import { useCatalog } from '@/features/catalog/use-catalog';
 import { foodSeed, newFoodHref } from '@/features/food-form/use-food-actions';
 import { useStrings } from '@/i18n/strings';
@@ -30,7 +30,6 @@ function FollowBarcode({
 }): ReactNode {
   const t = useStrings(scannerStrings);
   const { accent } = useTheme();
-  const addToMeal = useAddToMeal();
   const lookUp = useLookup();
   const [food] = useState(() => catalog.byBarcode(barcode));
 

@@ -51,7 +51,7 @@ function UpdateNotice(): ReactNode {
   );
 }
 
-function ProblemNotices(): ReactNode {
+export function ProblemNotices(): ReactNode {
   const t = useStrings(syncStrings);
   const problems = useSyncProblems().data;
   if (!problems) return null;

@@ -16,11 +16,16 @@ import { userRoutes } from './user-routes';
 
 const REQUESTS_PER_MINUTE = 6000;
 
+/** For each network address that calls without a session. */
+export function guestRateLimit(requestsPerMinute = REQUESTS_PER_MINUTE): RateLimit {
+  return new RateLimit(Math.ceil(requestsPerMinute / 10), 1);
+}
+
 /** The whole API, for either host. */
 export function createApi(services: ApiServices): Hono<ApiEnv> {
   const { accounts, sessions, host, requestsPerMinute = REQUESTS_PER_MINUTE } = services;
   const accountRequests = new RateLimit(requestsPerMinute, 1);
-  const guestRequests = new RateLimit(Math.ceil(requestsPerMinute / 10), 1);
+  const guestRequests = guestRateLimit(requestsPerMinute);
 
   const limitGuests: MiddlewareHandler = async (c, next) => {
     await guestRequests.take(host.clientOf(c));
@@ -34,8 +39,8 @@ export function createApi(services: ApiServices): Hono<ApiEnv> {
       await guestRequests.take(host.clientOf(c));
       throw new Refusal('unauthenticated');
     }
-    if (account.status !== 'active') throw new Refusal('account-disabled');
     await accountRequests.take(account.id);
+    if (account.status !== 'active') throw new Refusal('account-disabled');
     c.set('account', publicAccount(account));
     await next();
   };

@@ -2,7 +2,7 @@ import { dirname } from 'node:path';
 import type { Lookup } from '@carb-diary/foods/lookup/product';
 import { Hono } from 'hono';
 import { cors } from 'hono/cors';
-import { createApi } from '../api/create-api';
+import { createApi, guestRateLimit } from '../api/create-api';
 import { refusalReply } from '../api/refusal-reply';
 import { workosIdentity } from '../workos/workos-identity';
 import type { WorkosSettings } from '../workos/workos-settings';
@@ -69,7 +69,9 @@ export function createHomeApp(database: HomeDatabase, site: Site, settings: Home
       requestsPerMinute: settings.requestsPerMinute,
     }),
   );
-  if (!settings.workos) app.route('/', hostedPages(services, settings.webRoot));
+  if (!settings.workos) {
+    app.route('/', hostedPages(services, guestRateLimit(settings.requestsPerMinute), settings.webRoot));
+  }
   if (settings.webRoot) app.route('/', webApp(settings.webRoot));
   return app;
 }

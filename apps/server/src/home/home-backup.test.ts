@@ -106,4 +106,5 @@ it('neither backs up a mistyped folder nor writes over the database', async () =
   );
   expect(existsSync(join(folder, 'typo'))).toBe(false);
   await expect(backUpHome(folder, databasePath(folder))).rejects.toThrow('the database itself');
+  await expect(backUpHome(folder, join(folder, 'session-secret'))).rejects.toThrow('secret');
 });

@@ -8,6 +8,7 @@ import {
 } from '../backup/backup';
 import { Credentials } from './auth/credentials';
 import { homeAuth } from './auth/home-auth';
+import { secretPath } from './auth/session-secret';
 import { databasePath, openHomeDatabase, withExistingDatabase, type HomeDatabase } from './database';
 import { sqliteAccountStore } from './sqlite-account-store';
 import { sqliteRecordStore } from './sqlite-record-store';
@@ -24,6 +25,9 @@ function storesOf(database: HomeDatabase): BackupStores {
 export async function backUpHome(dataFolder: string, file: string): Promise<BackupSummary> {
   if (resolve(file).startsWith(resolve(databasePath(dataFolder)))) {
     throw new Error(`${file} is the name of the database itself. Choose another.`);
+  }
+  if (resolve(file) === resolve(secretPath(dataFolder))) {
+    throw new Error(`${file} is the name of the server's secret. Choose another.`);
   }
   return withExistingDatabase(dataFolder, (database) => {
     const stores = storesOf(database);

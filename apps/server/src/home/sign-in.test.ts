@@ -112,6 +112,12 @@ describe('signing in', () => {
     await client.signIn(other);
   });
 
+  it('limits what one network address asks of the hosted pages', async () => {
+    const { setUpLink } = await startServer({ requestsPerMinute: 20 });
+    const open = async () => (await fetch(setUpLink!)).status;
+    expect([await open(), await open(), await open()]).toEqual([200, 200, 429]);
+  });
+
   it('lets a browser that just chose a password through once, as that account, to the web app', async () => {
     const { client, admin } = await startWithAdmin();
     async function accept() {

@@ -20,7 +20,9 @@ export function bearerSessions(auth: HomeAuth, database: HomeDatabase): Sessions
   // better-auth's check costs more than the rest of a sync, so it is asked at a token's first use and when
   // renewal is due. In between, every request still reads the row, so a session that has ended is refused.
   const verified = new Map<string, string>();
-  const renewedSince = database.prepare('SELECT 1 FROM auth_sessions WHERE token = ? AND updatedAt > ?');
+  const renewalOf = database
+    .prepare<[string], string>('SELECT updatedAt FROM auth_sessions WHERE token = ?')
+    .pluck();
 
   async function check(signed: string): Promise<(Session & { providerSessionId?: string | null }) | null> {
     const found = await auth.api.getSession({ headers: new Headers({ Authorization: `Bearer ${signed}` }) });
@@ -42,14 +44,15 @@ export function bearerSessions(auth: HomeAuth, database: HomeDatabase): Sessions
     async userOf(request) {
       const { signed, token, userId } = bearerOf(request);
       if (!signed) return null;
-      if (constantTimeEqual(verified.get(token) ?? '', signed)) {
-        if (renewedSince.get(token, new Date(Date.now() - SESSION_RENEWAL_AGE).toISOString())) return userId;
-        verified.delete(token);
-      }
-      if (await check(signed)) {
+      const renewedAt = renewalOf.get(token);
+      if (renewedAt) {
+        const isRecent = Date.now() - Date.parse(renewedAt) < SESSION_RENEWAL_AGE;
+        if (isRecent && constantTimeEqual(verified.get(token) ?? '', signed)) return userId;
+        if (!(await check(signed))) return null;
         verified.set(token, signed);
         return userId;
       }
+      verified.delete(token);
       // Only a deletion says so. An account that a restore left out must keep its devices' copies.
       const { internalAdapter } = await auth.$context;
       const deleted =

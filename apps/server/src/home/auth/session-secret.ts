@@ -5,11 +5,15 @@ import type { HomeDatabase } from '../database';
 
 const LENGTH = 43;
 
+export function secretPath(dataFolder: string): string {
+  return join(dataFolder, 'session-secret');
+}
+
 /** Signs session tokens. It is in neither the database nor a backup, so a copy of those opens no session. */
 export function sessionSecret(database: HomeDatabase): string {
   const fresh = generateRandomString(LENGTH);
   if (database.memory) return fresh;
-  const file = join(dirname(database.name), 'session-secret');
+  const file = secretPath(dirname(database.name));
   try {
     writeFileSync(file, fresh, { flag: 'wx', mode: 0o600, flush: true });
   } catch (error) {

@@ -1,6 +1,7 @@
 import { API_ERROR_STATUS, type ApiErrorBody } from '@carb-diary/core/api-errors';
 import { Hono, type Context } from 'hono';
 import { limitBody } from '../../api/limit-body';
+import type { RateLimit } from '../../api/rate-limit';
 import { refusalFor } from '../../api/refusal-reply';
 import { PAGE_PATHS } from '../password/links';
 import type { PasswordServices } from '../password/password-services';
@@ -13,7 +14,11 @@ import type { Words } from './words';
 const FORM_BYTES = 10_000;
 
 /** The pages on which passwords are typed. The app itself never sees one at sign-in. */
-export function hostedPages(services: PasswordServices, webRoot: string | undefined): Hono {
+export function hostedPages(
+  services: PasswordServices,
+  requests: RateLimit,
+  webRoot: string | undefined,
+): Hono {
   const style = pageStyle(webRoot);
   const headers = (type: string): Record<string, string> => ({
     'Content-Type': `${type}; charset=utf-8`,
@@ -22,6 +27,11 @@ export function hostedPages(services: PasswordServices, webRoot: string | undefi
   return new Hono()
     .get(STYLE_PATH, (c) => c.body(style, 200, headers('text/css')))
     .get(SCRIPT_PATH, (c) => c.body(PAGE_SCRIPT, 200, headers('text/javascript')))
+    .on(['GET', 'POST'], Object.values(PAGE_PATHS), async (c, next) => {
+      // The forms' own limits count by e-mail address, of which a caller has no end.
+      await requests.take(services.site.clientOf(c));
+      await next();
+    })
     .on('POST', Object.values(PAGE_PATHS), limitBody(FORM_BYTES))
     .route('/', signInPages(services))
     .route('/', linkPages(services));

@@ -46,9 +46,16 @@ function refreshOnCommit(replica: Replica, client: QueryClient): () => void {
 
 /** Keeps what can be fetched again, marked `meta: { persist: true }`. The diary itself is in SQLite. */
 function persistMarkedQueries(queryClient: QueryClient, diaryKey: string): () => void {
+  let open = true;
+  const storage = {
+    getItem: AsyncStorage.getItem,
+    removeItem: AsyncStorage.removeItem,
+    // The persister writes up to a second late, which could be after sign-out has cleared it.
+    setItem: (key: string, value: string) => open && AsyncStorage.setItem(key, value),
+  };
   const [stop, restored] = persistQueryClient({
     queryClient,
-    persister: createAsyncStoragePersister({ storage: AsyncStorage, key: cacheKey(diaryKey) }),
+    persister: createAsyncStoragePersister({ storage, key: cacheKey(diaryKey) }),
     maxAge: PERSISTED_FOR_MS,
     dehydrateOptions: {
       shouldDehydrateQuery: ({ meta, state }) => meta?.persist === true && state.status === 'success',
@@ -56,7 +63,10 @@ function persistMarkedQueries(queryClient: QueryClient, diaryKey: string): () =>
     },
   });
   restored.catch(() => undefined); // An unreadable cache is an empty one.
-  return stop;
+  return () => {
+    open = false;
+    stop();
+  };
 }
 
 function OpenDiary({ replica, device, diaryKey, children }: Diary & { children: ReactNode }): ReactNode {

@@ -8,6 +8,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '@/data/clock';
 import { useDayTotals } from '@/data/meal-queries';
+import { useDiaryComplete } from '@/features/sync/use-sync-state';
 import { commonStrings } from '@/i18n/common-strings';
 import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
@@ -46,6 +47,7 @@ export function CalendarSheet({ personId, selected, onSelect, onClose }: Props):
   const today = useToday();
   const [month, setMonth] = useState(monthStart(selected));
   const totals = useDayTotals(personId, month, addDays(monthStart(month, 1), -1)).data;
+  const complete = useDiaryComplete();
   const lastDay = addDays(today, 1);
   // expo-localization counts Sunday as 1.
   const weeks = monthWeeks(month, (getCalendars()[0]?.firstWeekday ?? 2) - 1);
@@ -70,7 +72,9 @@ export function CalendarSheet({ personId, selected, onSelect, onClose }: Props):
     return (
       <Touchable
         key={day}
-        aria-label={format.day(day, 'full') + (carbs === undefined ? '' : `: ${format.carbs(carbs)}`)}
+        aria-label={
+          format.day(day, 'full') + (carbs === undefined || !complete ? '' : `: ${format.carbs(carbs)}`)
+        }
         disabled={day > lastDay}
         style={[styles.cell, { backgroundColor }]}
         onPress={() => onSelect(day)}

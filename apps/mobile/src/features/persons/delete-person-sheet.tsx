@@ -2,6 +2,7 @@ import type { Person } from '@carb-diary/core/person';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useReplica } from '@/data/diary-provider';
+import { useDiaryComplete } from '@/features/sync/use-sync-state';
 import { commonStrings } from '@/i18n/common-strings';
 import { useStrings } from '@/i18n/strings';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
@@ -20,10 +21,12 @@ export function DeletePersonSheet({ person, onConfirm, onCancel }: Props): React
   const common = useStrings(commonStrings);
   const replica = useReplica();
   const [typed, setTyped] = useState('');
-  const { data: meals } = useQuery({
+  const counted = useQuery({
     queryKey: ['meal', 'count', person.id],
     queryFn: () => replica.countMeals(person.id),
   });
+  // During a first sync, the server may hold meals that are not here yet.
+  const meals = useDiaryComplete() ? counted.data : undefined;
   const mustType = meals !== 0;
   const matches = typed.trim().localeCompare(person.name, undefined, { sensitivity: 'base' }) === 0;
   return (

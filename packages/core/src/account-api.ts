@@ -41,8 +41,6 @@ export type SignInKind = 'password' | 'workos';
 
 export interface ServerInfo {
   product: 'carb-diary';
-  /** Survives a change of address, and a restore from backup. */
-  id: string;
   signIn: SignInKind;
   sendsMail: boolean;
   /** Only in the cloud, where a signed-in app calls the API through Appwrite. */
@@ -65,6 +63,11 @@ export interface AccountReply {
 
 export interface SignedIn extends AccountReply {
   session: SessionGrant;
+  /**
+   * Names the account's database on a device. It survives a move or a restore, and no other account is
+   * told it, so another server cannot claim a diary that a device holds.
+   */
+  diarySecret: string;
 }
 
 export interface UserList {

@@ -9,7 +9,7 @@ export type AccountChange = Partial<Pick<StoredAccount, 'authUserId' | 'role' | 
 
 /** Keeps accounts and applies no rule. E-mail addresses arrive in lower case. */
 export interface AccountStore {
-  /** Made once for a deployment. Devices name their databases after it. */
+  /** Made once for a deployment, and sent to no one: each account's `diarySecret` comes from it. */
   serverId(): Promise<string>;
   /** Oldest first. */
   list(): Promise<StoredAccount[]>;

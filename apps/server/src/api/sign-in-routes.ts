@@ -1,3 +1,4 @@
+import { createHmac } from 'node:crypto';
 import {
   ACCOUNT_PATHS,
   APP_CALLBACK_URI,
@@ -19,10 +20,9 @@ export function signInRoutes(
   limit: MiddlewareHandler,
 ): Hono {
   return new Hono()
-    .get(ACCOUNT_PATHS.server, limit, async (c) =>
+    .get(ACCOUNT_PATHS.server, limit, (c) =>
       c.json({
         product: 'carb-diary',
-        id: await accounts.serverId(),
         signIn: identity.kind,
         sendsMail: identity.sendsMail,
         appwrite,
@@ -42,9 +42,11 @@ export function signInRoutes(
       const user = await identity.exchange(await readBody(c, signInFinishSchema));
       if (!user) throw new Refusal('invalid-code');
       const account = await admit(accounts, user);
+      const serverId = await accounts.serverId();
       return c.json({
         account: publicAccount(account),
         session: await sessions.open(user),
+        diarySecret: createHmac('sha256', serverId).update(account.id).digest('hex'),
       } satisfies SignedIn);
     })
 

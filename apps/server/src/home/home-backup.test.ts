@@ -1,7 +1,6 @@
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync, gzipSync } from 'node:zlib';
-import { ACCOUNT_PATHS } from '@carb-diary/core/account-api';
 import { sampleFood, sampleMeal, samplePerson } from '@carb-diary/core/samples';
 import { expect, it } from 'vitest';
 import { recordsOf, save, sync } from '../test/diary-client';
@@ -9,8 +8,6 @@ import { startServer, startWithAdmin, temporaryFolder } from '../test/test-serve
 import { databasePath, openHomeDatabase } from './database';
 import { backUpHome, restoreHome } from './home-backup';
 import { sqliteRecordStore } from './sqlite-record-store';
-
-const serverInfo = { method: 'GET', path: ACCOUNT_PATHS.server } as const;
 
 async function backedUpServer() {
   const server = await startWithAdmin();
@@ -24,13 +21,13 @@ async function backedUpServer() {
 }
 
 it('brings a running server’s accounts, passwords, diaries and id back on another machine', async () => {
-  const { client, admin, file, records } = await backedUpServer();
+  const { admin, file, records } = await backedUpServer();
   const dataFolder = join(temporaryFolder(), 'new');
   expect(await restoreHome(dataFolder, file)).toEqual({ accounts: 1, records: 152, replacedCopy: null });
 
   const restored = await startServer({ dataFolder });
   expect(restored.setUpLink).toBeNull();
-  expect(await restored.client.api(serverInfo)).toEqual(await client.api(serverInfo));
+  expect((await restored.client.signIn(admin)).diarySecret).toBe(admin.diarySecret);
   expect(await recordsOf(await restored.client.signIn(admin))).toEqual(records);
 });
 

@@ -16,6 +16,7 @@ export interface User {
 export interface Device extends User {
   token: string;
   account: Account;
+  diarySecret: string;
   api(request: ApiRequest): ReturnType<HomeClient['api']>;
 }
 
@@ -75,10 +76,10 @@ export class HomeClient {
 
   async signIn({ email, password }: Pick<User, 'email' | 'password'>): Promise<Device> {
     const reply = await this.finishSignIn(await this.codeFor({ email, password }));
-    const { account, session } = reply.body as SignedIn;
+    const { account, session, diarySecret } = reply.body as SignedIn;
     if (session?.kind !== 'bearer') throw new Error(`Not signed in: ${JSON.stringify(reply)}`);
     const { token } = session;
-    return { ...account, password, token, account, api: (request) => this.api(request, token) };
+    return { ...account, password, token, account, diarySecret, api: (request) => this.api(request, token) };
   }
 
   async setUp(link: string, email = 'first-admin@example.test') {

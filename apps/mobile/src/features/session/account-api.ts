@@ -55,7 +55,7 @@ export async function refreshAccount(api: ApiTransport, credential: string): Pro
   const session = sessionHolding(credential);
   const account = (own.body as Partial<AccountReply> | null)?.account;
   const info = host.body as ServerInfo | null;
-  if (!session || account?.id !== session.account.id || info?.id !== session.server.id) return;
+  if (!session || account?.id !== session.account.id || info?.product !== 'carb-diary') return;
   const refreshed = { ...session, account, server: { ...session.server, ...info } };
   if (JSON.stringify(refreshed) !== JSON.stringify(session)) await saveSession(refreshed);
 }

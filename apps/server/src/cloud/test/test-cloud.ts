@@ -55,7 +55,7 @@ export async function startCloud() {
     const { $id } = await new Account(appwriteClient(appwrite)).createSession({ userId, secret });
     const [cookie] = [...appwrite.project.sessions].find(([, session]) => session.$id === $id);
     const client = appwriteClient(appwrite).setCookie(`${cookieName(appwrite.project)}=${cookie}`);
-    return { ...body.account, userId, client, api: apiOf(client) };
+    return { ...body.account, diarySecret: body.diarySecret, userId, client, api: apiOf(client) };
   }
 
   let firstAdmin;

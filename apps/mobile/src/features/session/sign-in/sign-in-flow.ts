@@ -79,10 +79,9 @@ async function pkceChallenge(verifier: string): Promise<string> {
   return digest.replace(/\+/g, '-').replace(/\//g, '_').replace(/=/g, '');
 }
 
-/** From the server's id rather than its address, so that unsent meals survive a change of address. */
-async function diaryKeyOf(serverId: string, accountId: string): Promise<string> {
-  const digest = await digestStringAsync(CryptoDigestAlgorithm.SHA256, JSON.stringify([serverId, accountId]));
-  return digest.slice(0, 32);
+/** Not from the server's address, so that unsent meals survive a move. Hashed, to be a safe file name. */
+async function diaryKeyOf(diarySecret: string): Promise<string> {
+  return (await digestStringAsync(CryptoDigestAlgorithm.SHA256, diarySecret)).slice(0, 32);
 }
 
 async function prepare(url: string, email: string, language: Language): Promise<[Attempt, SignInPage]> {
@@ -112,9 +111,9 @@ export async function beginSignIn(serverUrl: string, email: string, language: La
 async function exchange({ server, codeVerifier }: Attempt, code: string): Promise<AccountSession> {
   const body: SignInFinish = { code, codeVerifier };
   const request: ApiRequest = { method: 'POST', path: ACCOUNT_PATHS.signInFinish, body };
-  const { account, session } = await askAsGuest<SignedIn>(server, request);
+  const { account, session, diarySecret } = await askAsGuest<SignedIn>(server, request);
   const credential = await backendAt(server).openSession(session);
-  return { kind: 'account', account, server, credential, diaryKey: await diaryKeyOf(server.id, account.id) };
+  return { kind: 'account', account, server, credential, diaryKey: await diaryKeyOf(diarySecret) };
 }
 
 /** Accepts only the answer to this device's own attempt, and only once. */

@@ -3,7 +3,7 @@ import { ACCOUNT_PATHS } from '@carb-diary/core/account-api';
 import { submit } from '@carb-diary/server/test/home-client';
 import { startWithAdmin } from '@carb-diary/server/test/test-server';
 import { openAuthSessionAsync } from 'expo-web-browser';
-import { beforeEach, expect, test, vi } from 'vitest';
+import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { backendAt } from '../backend/backend-at';
 import { currentSession, loadSession, saveSession, SIGNED_OUT } from '../session';
 import { acceptAnswer, signIn, useSignInState } from './sign-in-state';
@@ -96,4 +96,29 @@ test('an account keeps its diary when the server’s address changes, and shares
   const key = await diaryKeyAt(url, admin);
   expect(await diaryKeyAt(otherAddress, admin)).toBe(key);
   expect(await diaryKeyAt(url, await addMember())).not.toBe(key);
+});
+
+test('a server that repeats all that an administrator is told does not get a member’s diary', async () => {
+  const { url, admin, addMember } = await startWithAdmin();
+  const member = await addMember();
+  openAuthSessionAsync.mockImplementation(async (page) => ({
+    type: 'success',
+    url: await fillIn(page, member),
+  }));
+  await signIn(url, member.email, 'en');
+  const { server, diaryKey } = currentSession();
+  await saveSession(SIGNED_OUT);
+
+  // Every request gets the one reply that holds it all.
+  const session = { kind: 'bearer', token: 'any' };
+  const claims = { ...server, account: member.account, session, diarySecret: admin.diarySecret };
+  const copycat = vi.spyOn(globalThis, 'fetch').mockImplementation(async () => Response.json(claims));
+  onTestFinished(() => copycat.mockRestore());
+  openAuthSessionAsync.mockImplementation(async () => ({
+    type: 'success',
+    url: `carbdiary://auth/callback?code=any&state=${JSON.parse(keychain.get('sign-in')).state}`,
+  }));
+  await signIn(url, member.email, 'en');
+  expect(currentSession().account.id).toBe(member.id);
+  expect(currentSession().diaryKey).not.toBe(diaryKey);
 });

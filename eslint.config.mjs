@@ -43,6 +43,38 @@ const importDirections = Object.entries(MAY_IMPORT).map(([folder, allowed]) => (
   },
 }));
 
+const NOT_ON_HERMES = 'Hermes, which runs this code on phones, lacks it or gets it wrong.';
+
+/** What the type checker admits and a phone does not. Expo and the app's entry point fill the other gaps. */
+const hermes = {
+  files: ['packages/*/src/**', 'apps/mobile/src/**'],
+  ignores: [...TESTS, '**/*.web.*'],
+  rules: {
+    'no-restricted-globals': [
+      'error',
+      ...['Buffer', 'crypto', 'document', 'MessageChannel', 'navigator', 'WebAssembly', 'Worker'].map(
+        (name) => ({
+          name,
+          message: NOT_ON_HERMES,
+        }),
+      ),
+    ],
+    'no-restricted-syntax': [
+      'error',
+      ...[
+        'MemberExpression[property.name=/^(toSorted|formatRange|formatToParts)$/]',
+        'MemberExpression[object.name=/^(Object|Map|Array)$/][property.name=/^(groupBy|fromAsync)$/]',
+        'MemberExpression[object.name=Intl][property.name!=/^(Collator|DateTimeFormat|NumberFormat|PluralRules)$/]',
+        'Property[key.name=/^(dateStyle|timeStyle|dayPeriod|compactDisplay|signDisplay)$/]',
+        'Literal[regex.flags=/v/]',
+        // Given a set or an iterator, these two return an empty array. Spread it first.
+        'MemberExpression[object.name=/\\d+Array$/][property.name=from]',
+        'NewExpression[callee.name=/\\d+Array$/] > CallExpression[callee.property.name=/^(keys|values)$/]',
+      ].map((selector) => ({ selector, message: NOT_ON_HERMES })),
+    ],
+  },
+};
+
 export default defineConfig(
   globalIgnores(['**/dist', '**/generated', '**/.expo', '**/.cache', 'test-results']),
   { files: ['apps/mobile/**'], extends: [expo] },
@@ -85,4 +117,7 @@ export default defineConfig(
     },
   },
   importDirections,
+  hermes,
+  // Jest's mocks are made in functions that it hoists above the imports.
+  { files: ['apps/mobile/test/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
 );

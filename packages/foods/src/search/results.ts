@@ -154,7 +154,8 @@ export class Results {
     const confidences: Confidence[] = [];
     const { ids: found, confidences: foundConfidences } = this;
     let count = 0;
-    for (const score of Int32Array.from(this.byScore.keys()).sort()) {
+    // Spread first: Hermes makes an empty typed array of an iterator.
+    for (const score of new Int32Array([...this.byScore.keys()]).sort()) {
       const places = this.byScore.get(score) ?? [];
       for (let at = 0, end = places.length; at < end; at++) {
         const place = places[at] ?? 0;

@@ -17,6 +17,10 @@ const DAY_STYLES = {
   month: { month: 'long', year: 'numeric' },
 } as const satisfies Record<string, Intl.DateTimeFormatOptions>;
 
+// Spelt out, since Hermes does not honour `timeStyle` on every phone.
+const CLOCK_24 = { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' } as const;
+const CLOCK_12 = { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' } as const;
+
 export type DayStyle = keyof typeof DAY_STYLES;
 
 /** Writes numbers, amounts and dates the local way. Nothing else turns a figure into text. */
@@ -30,7 +34,7 @@ export class Format {
   constructor(
     readonly language: Language,
     readonly locale: string = language === 'fr' ? 'fr-FR' : 'en-GB',
-    private readonly clock24: boolean | null = null,
+    private clock24: boolean | null = null,
   ) {
     this.words = WORDS[language];
     this.separator = (1.5).toLocaleString(locale).includes(',') ? ',' : '.';
@@ -106,8 +110,9 @@ export class Format {
 
   /** As the clock read where the meal was logged. */
   time(moment: Moment): string {
-    const clock = this.language === 'fr' || this.clock24 ? ({ hourCycle: 'h23' } as const) : {};
-    return this.inUtc('time', { timeStyle: 'short', ...clock }).format(wallClock(moment));
+    this.clock24 ??= !new Intl.DateTimeFormat(this.locale, { hour: 'numeric' }).resolvedOptions().hour12;
+    const clock = this.language === 'fr' || this.clock24 ? CLOCK_24 : CLOCK_12;
+    return this.inUtc('time', clock).format(wallClock(moment));
   }
 
   private inUtc(key: string, options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {

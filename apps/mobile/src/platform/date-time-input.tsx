@@ -1,4 +1,4 @@
-import { localDay, momentOf, wallTime } from '@carb-diary/core/days';
+import { localDay, momentAt } from '@carb-diary/core/days';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
@@ -14,17 +14,19 @@ export interface DateTimeInputProps {
   onChange: (value: string) => void;
 }
 
-/** The system's own picker. It works in the device's zone, so the value is carried as a local date. */
+const ANY_DAY = '2001-01-15';
+
+/** The system's own picker, which works with instants. */
 export function DateTimeInput({ label, mode, value, onChange }: DateTimeInputProps): ReactNode {
   const format = useFormat();
   const theme = useTheme();
-  // Noon on any day, and any time on this one, exist in every zone.
-  const date = new Date(mode === 'date' ? `${value}T12:00:00` : `2001-01-15T${value}:00`);
+  // A day is carried as its local noon. A time is carried in UTC, which no zone's history can shift.
   const picker = {
     mode,
-    value: date,
+    value: new Date(mode === 'date' ? `${value}T12:00:00` : `${ANY_DAY}T${value}:00Z`),
+    timeZoneName: mode === 'date' ? undefined : 'UTC',
     onValueChange: (_: unknown, picked: Date) =>
-      onChange(mode === 'date' ? localDay(picked) : wallTime(momentOf(picked))),
+      onChange(mode === 'date' ? localDay(picked) : picked.toISOString().slice(11, 16)),
   };
   if (Platform.OS === 'ios') {
     return (
@@ -38,7 +40,7 @@ export function DateTimeInput({ label, mode, value, onChange }: DateTimeInputPro
       />
     );
   }
-  const text = mode === 'date' ? format.day(value, 'medium') : format.time(momentOf(date));
+  const text = mode === 'date' ? format.day(value, 'medium') : format.time(momentAt(ANY_DAY, value, 0));
   const is24Hour = format.language === 'fr' ? true : undefined;
   return (
     <Chip

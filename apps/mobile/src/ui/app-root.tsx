@@ -2,9 +2,9 @@ import FigtreeMedium from '@expo-google-fonts/figtree/500Medium/Figtree_500Mediu
 import FigtreeSemiBold from '@expo-google-fonts/figtree/600SemiBold/Figtree_600SemiBold.ttf';
 import FigtreeExtraBold from '@expo-google-fonts/figtree/800ExtraBold/Figtree_800ExtraBold.ttf';
 import { useFonts } from 'expo-font';
-import { DefaultTheme, Slot, ThemeProvider } from 'expo-router';
+import { DefaultTheme, Slot, SplashScreen, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { usePreferencesRead } from '@/data/preferences';
 import { LanguageProvider } from '@/i18n/language';
@@ -17,8 +17,14 @@ const FONTS = {
   [font.heavy]: FigtreeExtraBold,
 };
 
+// Left alone, the router lifts a phone's splash screen before the fonts are in, over an empty ground.
+void SplashScreen.preventAutoHideAsync();
+
 function Ground({ ready }: { ready: boolean }): ReactNode {
   const { ground, scheme } = useTheme();
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
   const navigationTheme = useMemo(
     () => ({
       ...DefaultTheme,

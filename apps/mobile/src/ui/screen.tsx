@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonStrings } from '@/i18n/common-strings';
 import { useStrings } from '@/i18n/strings';
+import { AboveKeyboard, FormScrollView, useKeyboardShown } from '@/platform/keyboard';
 import { IconButton } from './button';
 import { Row } from './layout';
 import { Text } from './text';
@@ -37,26 +38,26 @@ const styles = StyleSheet.create({
 export function Screen({ header, footer, scroll = true, aboveTabs, children }: ScreenProps): ReactNode {
   const theme = useTheme();
   const { top, right, bottom, left } = useSafeAreaInsets();
+  const keyboardShown = useKeyboardShown();
   const insets = {
     paddingTop: top,
     paddingRight: right,
-    paddingBottom: aboveTabs ? 0 : bottom,
+    paddingBottom: aboveTabs || keyboardShown ? 0 : bottom,
     paddingLeft: left,
   };
   return (
-    // Android draws edge to edge and no longer resizes the window, so it needs the padding too.
-    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: theme.ground }]}>
+    <AboveKeyboard style={[styles.fill, { backgroundColor: theme.ground }]}>
       <View style={[styles.fill, insets]}>
         {header && <View style={styles.column}>{header}</View>}
         <View style={styles.fill}>
           {scroll ? (
-            <ScrollView
+            <FormScrollView
               style={styles.fill}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[styles.column, styles.content]}
             >
               {children}
-            </ScrollView>
+            </FormScrollView>
           ) : (
             <View style={[styles.column, styles.list]}>{children}</View>
           )}
@@ -64,7 +65,7 @@ export function Screen({ header, footer, scroll = true, aboveTabs, children }: S
         </View>
         {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
       </View>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 

@@ -1,18 +1,11 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useState, type ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Platform,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonStrings } from '@/i18n/common-strings';
 import { useStrings } from '@/i18n/strings';
+import { AboveKeyboard, FormScrollView, useKeyboardShown } from '@/platform/keyboard';
+import { OpenModal } from '@/platform/open-modal';
 import { IconButton } from './button';
 import { Column, Row } from './layout';
 import { Text } from './text';
@@ -30,8 +23,6 @@ interface Props {
   onShow?: () => void;
   children?: ReactNode;
 }
-
-const IOS_DISMISSAL_MS = 50;
 
 const styles = StyleSheet.create({
   frame: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
@@ -56,21 +47,15 @@ export function Sheet({ title, subtitle, actions, footer, onClose, onShow, child
   const t = useStrings(commonStrings);
   const { top, bottom } = useSafeAreaInsets();
   const wide = useWindowDimensions().width > CONTENT_WIDTH;
-  // iOS refuses to present a sheet while it is still dismissing the one that led to it.
-  const [visible, setVisible] = useState(Platform.OS !== 'ios');
-  useEffect(() => {
-    const timer = setTimeout(() => setVisible(true), IOS_DISMISSAL_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const keyboardShown = useKeyboardShown();
   const look = {
     backgroundColor: theme.ground,
     marginTop: top + space.md,
-    paddingBottom: Math.max(bottom, space.lg),
+    paddingBottom: keyboardShown ? space.sm : Math.max(bottom, space.lg),
   };
   return (
-    <Modal
+    <OpenModal
       transparent
-      visible={visible}
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
@@ -78,7 +63,7 @@ export function Sheet({ title, subtitle, actions, footer, onClose, onShow, child
       onRequestClose={onClose}
       onShow={onShow}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.frame, wide && styles.wideFrame]}>
+      <AboveKeyboard style={[styles.frame, wide && styles.wideFrame]}>
         <View style={[styles.sheet, wide && styles.wideSheet, look]}>
           <Row style={[styles.header, { gap: 0 }]}>
             <Column grow style={styles.title}>
@@ -94,13 +79,13 @@ export function Sheet({ title, subtitle, actions, footer, onClose, onShow, child
             {actions}
             <IconButton label={t.close} glyph={X} onPress={onClose} />
           </Row>
-          <ScrollView
+          <FormScrollView
             keyboardShouldPersistTaps="always"
             style={styles.scroll}
             contentContainerStyle={styles.content}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
         {/* Last, so that the keyboard's focus starts in the sheet. */}
@@ -110,7 +95,7 @@ export function Sheet({ title, subtitle, actions, footer, onClose, onShow, child
           onPress={onClose}
           style={[StyleSheet.absoluteFill, { backgroundColor: theme.scrim, zIndex: -1 }]}
         />
-      </KeyboardAvoidingView>
-    </Modal>
+      </AboveKeyboard>
+    </OpenModal>
   );
 }

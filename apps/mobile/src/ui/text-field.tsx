@@ -1,5 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { commonStrings } from '@/i18n/common-strings';
+import { useStrings } from '@/i18n/strings';
 import { SELECT_ON_FOCUS } from '@/platform/select-text';
 import { Field, type FieldProps } from './field';
 import { Icon, type Glyph } from './icon';
@@ -54,6 +56,7 @@ export function TextField({
   ...input
 }: TextFieldProps): ReactNode {
   const theme = useTheme();
+  const { done } = useStrings(commonStrings);
   const [focused, setFocused] = useState(false);
   const selecting = selectTextOnFocus ? SELECT_ON_FOCUS : {};
   const borderColor = error ? theme.danger : focused ? theme.accent : theme.border;
@@ -75,6 +78,8 @@ export function TextField({
           placeholderTextColor={theme.muted}
           selectionColor={theme.accent}
           keyboardAppearance={theme.scheme}
+          // iOS's number pads have no return key: this puts one above them.
+          inputAccessoryViewButtonLabel={done}
           style={[styles.input, large && styles.large, { color: theme.text }]}
           selectTextOnFocus={selecting.selectTextOnFocus}
           onFocus={(event) => {

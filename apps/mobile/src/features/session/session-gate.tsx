@@ -5,10 +5,12 @@ import { WithFirstSync } from '@/features/sync/with-first-sync';
 import { useStrings } from '@/i18n/strings';
 import { ownOrigin } from '@/platform/hosted-page';
 import { install } from '@/platform/installation';
+import { followTimeZone } from '@/platform/time-zone';
 import { EmptyState } from '@/ui/empty-state';
 import { Screen } from '@/ui/screen';
 import { parseServerAddress } from './backend/server-address';
 import { WithMoveOffer } from './device-diary/with-move-offer';
+import { closeDiaries } from './diaries';
 import { ClearDiary } from './gate/clear-diary';
 import { WithDatabases } from './gate/with-databases';
 import { WithOpenDiary } from './gate/with-open-diary';
@@ -31,6 +33,8 @@ export function SessionGate({ children }: { children: ReactNode }): ReactNode {
     void loadSession();
     return install();
   }, []);
+
+  useEffect(() => followTimeZone(closeDiaries), []);
 
   // The next diary to open starts at its first screen, not where the last one was left.
   const closed = session !== null && session.kind !== 'account' && session.kind !== 'device';

@@ -1,0 +1,81 @@
+import { useRef, useState, useSyncExternalStore, type ReactNode } from 'react';
+import {
+  Keyboard,
+  Platform,
+  ScrollView,
+  TextInput,
+  View,
+  type KeyboardEvent,
+  type ScrollViewProps,
+  type ViewProps,
+} from 'react-native';
+
+// React Native's KeyboardAvoidingView misses a keyboard that is already up when it mounts, as it is
+// when a sheet opens from a search. So one listener follows the keyboard for the whole app.
+
+/** Leaves a field's hint or error in sight too. */
+const ROOM_BELOW_FIELD = 40;
+
+/** In points from the top of the screen. Null while there is no keyboard. */
+let keyboardTop: number | null = null;
+const listeners = new Set<() => void>();
+
+function moveKeyboard(event: KeyboardEvent, top: number | null): void {
+  Keyboard.scheduleLayoutAnimation(event);
+  keyboardTop = top;
+  for (const listener of listeners) listener();
+}
+
+// Android reports the keyboard only once it has moved. With "Prefer Cross-Fade Transitions", iOS may put it at 0.
+const TENSE = Platform.OS === 'ios' ? 'Will' : 'Did';
+Keyboard.addListener(`keyboard${TENSE}Show`, (event) =>
+  moveKeyboard(event, event.endCoordinates.screenY || null),
+);
+Keyboard.addListener(`keyboard${TENSE}Hide`, (event) => moveKeyboard(event, null));
+
+function subscribe(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+/** The keyboard covers the home bar, which then needs no room of its own. */
+export function useKeyboardShown(): boolean {
+  return useSyncExternalStore(subscribe, () => keyboardTop !== null);
+}
+
+/** For a view that starts at the top of the screen. Android draws edge to edge, so it resizes nothing either. */
+export function AboveKeyboard({ style, children }: Pick<ViewProps, 'style' | 'children'>): ReactNode {
+  const top = useSyncExternalStore(subscribe, () => keyboardTop);
+  const [height, setHeight] = useState(0);
+  return (
+    <View
+      testID="above-keyboard"
+      style={[style, { paddingBottom: top === null ? 0 : Math.max(0, height - top) }]}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    >
+      {children}
+    </View>
+  );
+}
+
+/** Keeps its focused field in sight when the keyboard takes room from it. */
+export function FormScrollView(props: ScrollViewProps): ReactNode {
+  const scroll = useRef<ScrollView>(null);
+  const content = useRef<View>(null as never);
+  const scrolled = useRef(0);
+  const revealFocusedField = (room: number): void =>
+    // Nothing is measured for a field that is elsewhere, such as in the footer.
+    TextInput.State.currentlyFocusedInput()?.measureLayout(content.current, (_x, top, _width, height) => {
+      const y = Math.min(top, top + height + ROOM_BELOW_FIELD - room);
+      if (y > scrolled.current) scroll.current?.scrollTo({ y });
+    });
+  return (
+    <ScrollView
+      {...props}
+      ref={scroll}
+      innerViewRef={content}
+      onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y)}
+      onLayout={({ nativeEvent }) => revealFocusedField(nativeEvent.layout.height)}
+    />
+  );
+}

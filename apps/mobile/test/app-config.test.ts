@@ -1,0 +1,76 @@
+// What Expo generates from app.config.ts for the native projects, which are never committed.
+import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { fileURLToPath } from 'node:url';
+import { APP_CALLBACK_URI } from '@carb-diary/core/account-api';
+import { PHONE_APP_ID } from '@carb-diary/core/appwrite-project';
+import { expect, test } from 'vitest';
+
+const require = createRequire(import.meta.url);
+const inPackage = (name: string, path: string) =>
+  require.resolve(`${name}/package.json`).replace(/package\.json$/, path);
+
+const config = JSON.parse(
+  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'config', '--type=introspect', '--json'], {
+    cwd: fileURLToPath(new URL('..', import.meta.url)),
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    encoding: 'utf8',
+  }),
+);
+const { infoPlist, entitlements } = config._internal.modResults.ios;
+const { manifest } = config._internal.modResults.android.manifest;
+
+test('the camera is the only sensitive permission, explained in both languages', () => {
+  const asked = manifest['uses-permission']
+    .filter(({ $ }) => $['tools:node'] !== 'remove')
+    .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
+  expect(asked.sort()).toEqual(['CAMERA', 'INTERNET', 'VIBRATE']);
+  expect(Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'))).toEqual([
+    'NSCameraUsageDescription',
+  ]);
+  expect(entitlements ?? {}).toEqual({});
+  expect(infoPlist.NSCameraUsageDescription).toContain('barcodes');
+  expect(config.locales.fr.ios.NSCameraUsageDescription).toContain('codes-barres');
+});
+
+test('the sign-in link opens the app, whose id is the one that the cloud admits', () => {
+  const [scheme] = APP_CALLBACK_URI.split(':');
+  expect(infoPlist.CFBundleURLTypes.flatMap((type) => type.CFBundleURLSchemes)).toContain(scheme);
+  expect(JSON.stringify(manifest.application[0].activity)).toContain(`"android:scheme":"${scheme}"`);
+  expect([config.ios.bundleIdentifier, config.android.package]).toEqual([PHONE_APP_ID, PHONE_APP_ID]);
+});
+
+test('Android neither backs up nor transfers a file or a database', () => {
+  const { $: application } = manifest.application[0];
+  expect(application['android:allowBackup']).toBe('false');
+  const name = application['android:dataExtractionRules'].replace('@', '');
+  const rules = readFileSync(inPackage('expo-secure-store', `android/src/main/res/${name}.xml`), 'utf8');
+  // With an <include>, all else is left out.
+  expect(rules.match(/<(cloud-backup|device-transfer)>|<include domain="\w+"/g)).toEqual([
+    '<cloud-backup>',
+    '<include domain="sharedpref"',
+    '<device-transfer>',
+    '<include domain="sharedpref"',
+  ]);
+});
+
+test('iOS marks the folder that expo-sqlite uses as not to be backed up, before the app starts', async () => {
+  expect(infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(true);
+  expect(readFileSync(inPackage('expo-sqlite', 'ios/SQLiteModule.swift'), 'utf8')).toContain(
+    'documentDirectory?.appendingPathComponent("SQLite")',
+  );
+
+  // Introspection leaves source files out, so the plugin is run here on Expo's own template.
+  const plugin = './plugins/keep-diaries-out-of-backups';
+  expect(config.plugins).toContain(plugin);
+  const delegate = 'package/ios/HelloWorld/AppDelegate.swift';
+  const contents = execFileSync('tar', ['-xzOf', inPackage('expo', 'template.tgz'), delegate], {
+    encoding: 'utf8',
+  });
+  const { mods } = require(`../${plugin}`)({});
+  const { modResults } = await mods.ios.appDelegate({ modResults: { contents }, modRequest: {} });
+  expect(modResults.contents).toMatch(
+    /didFinishLaunching[^]*"SQLite"[^]*isExcludedFromBackup = true[^]*startReactNative/,
+  );
+});

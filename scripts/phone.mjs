@@ -1,0 +1,45 @@
+// `npm run phone` starts the app for Expo Go, with a development server that the phone can sign in to.
+import { spawn } from 'node:child_process';
+import { createRequire } from 'node:module';
+import { join } from 'node:path';
+import { parseArgs } from 'node:util';
+import { build } from './build.mjs';
+import { ROOT } from './install.mjs';
+
+const { values } = parseArgs({
+  options: {
+    // This computer's address as the phone reaches it.
+    host: { type: 'string' },
+    port: { type: 'string', default: '8090' },
+    'expo-port': { type: 'string', default: '8081' },
+    // Never the usual folder: this server takes passwords over plain HTTP.
+    data: { type: 'string', default: join(ROOT, '.cache/phone-data') },
+  },
+});
+
+// The set-up link and invitations end in the web app.
+await build(['cli', 'web']);
+const { lanNetwork } = await import('lan-network');
+const host = values.host ?? (await lanNetwork()).address;
+const serverUrl = `http://${host}:${values.port}`;
+
+const node = (args, options) => spawn(process.execPath, args, { cwd: ROOT, ...options });
+const serve = ['serve', '--dev', '--host', host, '--port', values.port, '--public-url', serverUrl];
+const server = node(['dist/cli/main.js', ...serve, '--data', values.data], { stdio: ['ignore', 1, 2] });
+
+const expoCli = createRequire(import.meta.url).resolve('expo/bin/cli');
+const reach = host === '127.0.0.1' ? '--localhost' : '--lan';
+const expo = node([expoCli, 'start', 'apps/mobile', '--go', reach, '--port', values['expo-port']], {
+  stdio: 'inherit',
+  env: { ...process.env, EXPO_PUBLIC_SERVER_URL: serverUrl, REACT_NATIVE_PACKAGER_HOSTNAME: host },
+});
+
+// Neither is of use without the other.
+const stop = () => [server, expo].forEach((child) => child.kill());
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, stop);
+for (const child of [server, expo]) {
+  child.on('exit', (code) => {
+    process.exitCode ||= code ?? 0;
+    stop();
+  });
+}

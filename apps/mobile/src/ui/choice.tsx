@@ -3,6 +3,7 @@ import { Chip, ChipStrip } from './chip';
 import { Field } from './field';
 import type { Glyph } from './icon';
 import { Row } from './layout';
+import { space } from './theme';
 
 export interface Option<Value> {
   value: Value;
@@ -17,14 +18,19 @@ interface Props<Value> {
   onChange: (value: Value) => void;
   /** One line that scrolls, instead of wrapping. */
   scroll?: boolean;
+  /** A few short labels, stretched across one line. */
+  fill?: boolean;
   /** Leave the label to screen readers. */
   hideLabel?: boolean;
   hint?: string;
   error?: string;
 }
 
+const FILL = { flexGrow: 1, paddingHorizontal: space.sm };
+
 /** One of a few values, as chips. */
-export function Choice<Value>({ options, value, onChange, scroll, ...field }: Props<Value>): ReactNode {
+export function Choice<Value>({ options, value, onChange, scroll, fill, ...field }: Props<Value>): ReactNode {
+  const unanswered = options.every((option) => option.value !== value);
   const group = (
     <Row role="radiogroup" aria-label={field.label} wrap={!scroll}>
       {options.map((option, index) => (
@@ -32,9 +38,11 @@ export function Choice<Value>({ options, value, onChange, scroll, ...field }: Pr
           key={index}
           role="radio"
           aria-checked={option.value === value}
+          tabIndex={unanswered && index === 0 ? 0 : undefined}
           selected={option.value === value}
           label={option.label}
           glyph={option.glyph}
+          style={fill && FILL}
           onPress={() => onChange(option.value)}
         />
       ))}

@@ -10,6 +10,8 @@ interface Props {
   title: string;
   /** What to do next. */
   message?: string;
+  /** It is the whole screen, so its title is the screen's. */
+  alone?: boolean;
   /** Buttons. */
   children?: ReactNode;
 }
@@ -25,12 +27,12 @@ const styles = StyleSheet.create({
   words: { maxWidth: 320 },
 });
 
-export function EmptyState({ glyph, title, message, children }: Props): ReactNode {
+export function EmptyState({ glyph, title, message, alone, children }: Props): ReactNode {
   return (
     <Column gap="lg" style={styles.state}>
       <IconTile glyph={glyph} size={72} />
       <Column gap="xs" style={styles.words}>
-        <Text variant="heading" center>
+        <Text variant="heading" role="heading" aria-level={alone ? 1 : 2} center>
           {title}
         </Text>
         {message ? (

@@ -20,6 +20,8 @@ const styles = StyleSheet.create({
     gap: space.md,
     paddingHorizontal: space.md,
     paddingVertical: 10,
+    // For the keyboard's focus ring, which the group's corners would cut.
+    borderRadius: radius.group,
   },
   accessory: { paddingRight: space.xs },
 });

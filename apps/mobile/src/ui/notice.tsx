@@ -27,6 +27,8 @@ interface Props {
 
 const styles = StyleSheet.create({
   notice: { padding: space.md, borderRadius: radius.group },
+  // Under the words, past the icon.
+  actions: { paddingLeft: 20 + space.sm },
   words: { alignItems: 'flex-start' },
 });
 
@@ -43,7 +45,7 @@ export function Notice({ kind = 'info', glyph, title, message, children, testID 
           <Text variant="small">{message}</Text>
         </Column>
       </Row>
-      {children ? <Row wrap>{children}</Row> : null}
+      {children ? <Row wrap style={styles.actions}>{children}</Row> : null}
     </Column>
   );
 }

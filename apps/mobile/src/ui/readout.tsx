@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { CarbFigure } from './carb-figure';
 import { Column, Row } from './layout';
 import { Text } from './text';
@@ -19,21 +19,27 @@ interface Props {
   testID: string;
 }
 
+/** With less room than this beside the figure, the captions go under it. */
+const CAPTIONS_WIDTH = 104;
+
 const styles = StyleSheet.create({
   panel: { borderRadius: radius.panel, paddingHorizontal: 20, paddingBottom: space.lg, paddingTop: space.xs },
-  figure: { justifyContent: 'space-between', rowGap: 0 },
-  captions: { textAlign: 'right', marginLeft: 'auto' },
+  figure: { rowGap: 0 },
+  beside: { flexGrow: 1, textAlign: 'right' },
+  below: { flexGrow: 1, paddingBottom: space.sm },
 });
 
 /** The one big number of a screen, on a wash of the person's colour. */
 export function Readout({ grams, size = 'readout', captions, header, children, testID }: Props): ReactNode {
   const { accentWash } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const [below, setBelow] = useState(false);
   return (
     <Column style={[styles.panel, { backgroundColor: accentWash }, !header && { paddingTop: space.md }]}>
       {header}
-      <Row wrap aria-live="polite" style={styles.figure}>
+      <Row wrap aria-live="polite" aria-atomic style={styles.figure}>
         <CarbFigure testID={testID} grams={grams} size={size} tone="accent" />
-        <Text variant="small" tone="muted" style={styles.captions}>
+        <Text variant="small" tone="muted" style={[below ? styles.below : styles.beside, { flexBasis: CAPTIONS_WIDTH * fontScale }]} onLayout={({ nativeEvent }) => setBelow(nativeEvent.layout.x === 0)}>
           {captions.filter(Boolean).join('\n')}
         </Text>
       </Row>

@@ -9,12 +9,7 @@ import { Text } from './text';
 import { radius, space } from './theme';
 import { useTheme } from './use-theme';
 
-const FILLS = {
-  muted: 'sunken',
-  accent: 'accentWash',
-  caution: 'cautionWash',
-  danger: 'dangerWash',
-} as const;
+const FILLS = { muted: 'veil', accent: 'accentWash', caution: 'cautionWash', danger: 'dangerWash' } as const;
 const LEVELS: CarbLevel[] = ['low', 'medium', 'high'];
 
 const styles = StyleSheet.create({
@@ -55,7 +50,7 @@ export function CarbLevelBadge({ level }: { level: CarbLevel }): ReactNode {
   const theme = useTheme();
   const t = useStrings(commonStrings);
   return (
-    <Row gap="xs" style={[styles.tag, { backgroundColor: theme.sunken }]}>
+    <Row gap="xs" style={[styles.tag, { backgroundColor: theme.veil }]}>
       <Row aria-hidden style={styles.bars}>
         {LEVELS.map((bar, index) => (
           <View

@@ -25,7 +25,9 @@ export function Text({ variant = 'body', tone = 'text', center, style, ...props 
   const color = useTheme()[tone];
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      // Titles grow less than the text under them, as the systems' own do.
+      maxFontSizeMultiplier={variant === 'title' || variant === 'heading' ? 1.5 : 2}
+      aria-level={props.role === 'heading' ? 1 : undefined}
       style={[base.text, textStyles[variant], { color }, center && base.center, style]}
       {...props}
     />

@@ -17,6 +17,8 @@ const LIGHT = {
   ground: '#F7F3EC',
   surface: '#FFFDFA',
   sunken: '#EDE6DA',
+  /** Like `sunken`, for what may also lie on a wash. */
+  veil: 'rgba(38, 33, 27, 0.07)',
   line: '#E4DCCF',
   border: '#958A7B',
   text: '#26211B',
@@ -33,6 +35,7 @@ const DARK: typeof LIGHT = {
   ground: '#171411',
   surface: '#231F1A',
   sunken: '#302A23',
+  veil: 'rgba(244, 238, 228, 0.07)',
   line: '#38322A',
   border: '#7D7365',
   text: '#F4EEE4',

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { choiceKeys } from '@/platform/choice-keys';
 import { TOUCH_SIZE } from './theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
@@ -21,6 +22,7 @@ export function Touchable({ style, disabled, ...props }: TouchableProps): ReactN
       disabled={disabled}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
       {...props}
+      {...choiceKeys(props)}
     />
   );
 }

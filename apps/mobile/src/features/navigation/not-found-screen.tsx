@@ -11,7 +11,7 @@ export function NotFoundScreen(): ReactNode {
   const t = useStrings(navigationStrings);
   return (
     <Screen footer={<Button label={t.home} onPress={() => router.replace('/')} />}>
-      <EmptyState glyph={Compass} title={t.notFound} />
+      <EmptyState alone glyph={Compass} title={t.notFound} />
     </Screen>
   );
 }

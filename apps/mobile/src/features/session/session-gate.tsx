@@ -45,7 +45,7 @@ export function SessionGate({ children }: { children: ReactNode }): ReactNode {
   if (isServedInsecurely()) {
     return (
       <Screen>
-        <EmptyState glyph={ShieldAlert} {...t.insecure} />
+        <EmptyState alone glyph={ShieldAlert} {...t.insecure} />
       </Screen>
     );
   }

@@ -47,9 +47,10 @@ function SharedFoodList({ records, offline }: { records: FoodRecord[]; offline: 
       {shown.length === 0 ? (
         <EmptyState glyph={SearchX} title={t.noMatch} />
       ) : (
-        <View style={[styles.list, { backgroundColor: surface }]}>
+        <View style={styles.list}>
           <FlashList
             data={shown}
+            contentContainerStyle={{ backgroundColor: surface, borderRadius: radius.group }}
             extraData={offline}
             keyExtractor={({ food }) => food.id}
             renderItem={({ item }) => <SharedFoodRow food={item.food} disabled={offline} />}

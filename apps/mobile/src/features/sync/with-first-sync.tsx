@@ -20,7 +20,7 @@ function FirstSyncScreen({ onSkip }: { onSkip: () => void }): ReactNode {
   const { behind } = useSyncSummary();
   return (
     <Screen footer={behind && <Button kind="secondary" label={t.skipWaiting} onPress={onSkip} />}>
-      <EmptyState glyph={CloudDownload} title={t.fetching}>
+      <EmptyState alone glyph={CloudDownload} title={t.fetching}>
         <View style={{ width: 220 }}>
           <ProgressBar label={t.fetching} share={progress} />
         </View>

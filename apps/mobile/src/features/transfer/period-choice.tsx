@@ -47,6 +47,7 @@ export function PeriodChoice({ personId, period, onChange }: Props): ReactNode {
   return (
     <Column gap="sm">
       <Choice
+        fill
         label={t.period}
         options={LENGTHS.map((value) => ({ value, label: t.days(value) }))}
         value={period.to === today ? daysBetween(period.from, today) + 1 : undefined}
@@ -56,6 +57,7 @@ export function PeriodChoice({ personId, period, onChange }: Props): ReactNode {
         {(['from', 'to'] as const).map((end) => (
           <Chip
             key={end}
+            style={{ flexGrow: 1 }}
             glyph={CalendarDays}
             label={`${t[end]} ${format.day(period[end], 'medium')}`}
             onPress={() => setEditing(end)}

@@ -31,7 +31,7 @@ export function OpenFailedScreen({ session, error }: { session: OpenSession; err
   );
   return (
     <Screen footer={footer}>
-      <EmptyState glyph={cause === 'newer' ? Download : DatabaseX} {...t.openFailed[cause]}>
+      <EmptyState alone glyph={cause === 'newer' ? Download : DatabaseX} {...t.openFailed[cause]}>
         {cause === 'damaged' && <EraseButton diaryKey={session.diaryKey} next={session} />}
       </EmptyState>
     </Screen>

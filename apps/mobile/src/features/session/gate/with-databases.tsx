@@ -45,7 +45,7 @@ export function WithDatabases({ children }: { children: ReactNode }): ReactNode 
   if (hold === 'claiming') return <WaitingScreen />;
   return (
     <Screen footer={<Button label={t.useHere} busy={hold === 'asking'} onPress={takeOver} />}>
-      <EmptyState glyph={AppWindow} title={t.title} message={t.message} />
+      <EmptyState alone glyph={AppWindow} title={t.title} message={t.message} />
       {hold === 'unanswered' && <Notice kind="caution" message={t.unanswered} />}
     </Screen>
   );

@@ -42,11 +42,10 @@ export async function audit(devices: readonly Device[], store: RecordStore, mode
   for (const device of devices) {
     const { name, account, replica, loop } = device;
     const records = await visible(device);
-    const marks = records.map(markOf);
-    const { lost, doubled } = model.judge(account, marks);
+    const { lost, doubled } = model.judge(account, records);
     for (const mark of lost) findings.lost.add(mark);
     for (const mark of doubled) findings.doubled.add(mark);
-    for (const mark of marks) shownMarks.add(mark);
+    for (const record of records) shownMarks.add(markOf(record));
     if (isForeign(records, account)) findings.leaked.add(name);
     const { meals, others } = await replica.outbox.count();
     const isDone = meals + others === 0 && loop.state().status === 'idle' && loop.state().complete;

@@ -25,6 +25,9 @@ export class Device {
   /** Whose session it sends: its own account's, another's by a mix-up, or an expired one. */
   session: AccountId | null;
   clockError = 0;
+  /** An older app that still syncs, and whose screens drop the field that newer ones add to a meal. */
+  older = false;
+  /** An app so old that the server refuses it. */
   outdated = false;
   offline = false;
   /** A meal open in the editor, which may be saved long after. */

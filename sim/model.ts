@@ -8,12 +8,19 @@ interface Saved {
   device: Device;
   mealId: string;
   personId: string;
+  /** What a newer app added to the meal, and must still be there. */
+  photo: string | undefined;
   /** `replaced` by a user who had it before their eyes; `either` when its own device wrote over it. */
   fate: 'kept' | 'replaced' | 'either';
 }
 
 export function markOf(record: DiaryRecord | null): string {
   return (record?.kind === 'meal' && record.note) || '';
+}
+
+/** A field that the schemas do not know, as a later release would add. */
+export function photoOf(record: object | null): string | undefined {
+  return (record as { photo?: string } | null)?.photo;
 }
 
 /** What the users did and are owed. It knows nothing of versions, clocks or cursors. */
@@ -53,10 +60,10 @@ export class Model {
     this.noteStamp(id, updatedAt, markOf(record));
   }
 
-  saved(device: Device, meal: DiaryRecord | null): void {
+  saved(device: Device, meal: DiaryRecord | null, photo = photoOf(meal)): void {
     if (meal?.kind !== 'meal') return;
     const mark = markOf(meal);
-    this.saves.set(mark, { mark, device, mealId: meal.id, personId: meal.personId, fate: 'kept' });
+    this.saves.set(mark, { mark, device, mealId: meal.id, personId: meal.personId, photo, fate: 'kept' });
   }
 
   replaced(record: DiaryRecord | null): void {
@@ -89,11 +96,12 @@ export class Model {
     this.offers.add(`${device.name}/${mealId}`);
   }
 
-  /** Compares the marks that a device shows, in its diary or as a conflict's choice, with what is owed. */
-  judge(account: AccountId, shown: readonly string[]): { lost: string[]; doubled: string[] } {
+  /** Compares the records that a device shows, in its diary or as a conflict's choice, with what is owed. */
+  judge(account: AccountId, records: readonly DiaryRecord[]): { lost: string[]; doubled: string[] } {
+    const shown = records.map(markOf);
     const lost: string[] = [];
     const doubled: string[] = [];
-    for (const { mark, device, mealId, personId, fate } of this.saves.values()) {
+    for (const { mark, device, mealId, personId, photo, fate } of this.saves.values()) {
       if (device.account !== account) continue;
       const times = shown.filter((each) => each === mark).length;
       const deleters = this.deletions.flatMap((deletion) =>
@@ -107,6 +115,8 @@ export class Model {
           this.reachedServer.has(mark) ||
           this.offers.has(`${device.name}/${mealId}`));
       if (fate === 'kept' && times === 0 && !erasedFairly) lost.push(mark);
+      if (times > 0 && photo && photoOf(records[shown.indexOf(mark)] ?? null) !== photo)
+        lost.push(`${mark} photo`);
     }
     return { lost, doubled };
   }

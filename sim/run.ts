@@ -38,6 +38,7 @@ export class Run {
       ...['mum', 'dad', 'tablet'].map((name) => new Device(name, 'family', this.around)),
       new Device('next-door', 'neighbour', this.around),
     ];
+    for (const device of this.devices) device.older = dice.chance(0.3);
     this.restores = dice.chance(0.6);
     server.onCommit = (rows) => {
       for (const { entry } of rows)

@@ -90,6 +90,15 @@ describe('conflicts', () => {
     expect(await mum.choices()).toEqual([51, 55]);
   });
 
+  it("keeps a newer app's field when an older app saves from an editor that has gone stale", async () => {
+    const opened = await mum.lunch();
+    await dad.put({ ...(await dad.lunch()), photo: 'plate' });
+    await syncBoth();
+    await mum.put(withCarbs(opened, 55));
+    await syncBoth();
+    expect(await dad.lunch()).toMatchObject({ totalCarbs: 55, photo: 'plate' });
+  });
+
   it("does not take another's version for the opened one when both have one stamp", async () => {
     const start = time;
     await mum.put(withCarbs(await mum.lunch(), 50));

@@ -5,7 +5,7 @@ import type { DiaryRecord, RecordKind, RecordOf } from '@carb-diary/core/record'
 import { sampleFood, sampleMeal, samplePerson } from '@carb-diary/core/samples';
 import type { Device } from './device';
 import type { Dice } from './dice';
-import type { Model } from './model';
+import { photoOf, type Model } from './model';
 
 /** What a person does with the app. The model hears of a write only once the app has said "saved". */
 export class User {
@@ -29,7 +29,9 @@ export class User {
 
   private newMeal(personId: string): Meal {
     const items = [directItem('item', this.dice.below(90))];
-    return sampleMeal({ id: this.newId('meal'), personId, items, note: this.model.newMark(this.device) });
+    const id = this.newId('meal');
+    const meal = sampleMeal({ id, personId, items, note: this.model.newMark(this.device) });
+    return this.device.older ? meal : Object.assign(meal, { photo: `of ${id}` });
   }
 
   async addPerson(): Promise<void> {
@@ -72,11 +74,15 @@ export class User {
     if (!opened) return;
     const personId = (this.dice.chance(0.2) && (await this.any('person'))?.id) || opened.personId;
     const meal = { ...opened, personId, note: this.model.newMark(this.device) };
-    await this.device.replica.write([{ put: meal }]);
+    const { older, replica } = this.device;
+    const { photo, ...known } = meal as Meal & { photo?: string };
+    // An older app can keep only what its database still holds: a deletion may have come meanwhile.
+    const owed = older ? photoOf(await replica.get('meal', meal.id)) : photo;
+    await replica.write([{ put: older ? known : meal }]);
     this.model.overwroteOwn(this.device, opened);
     if (this.device.clearedWhileEditing) this.model.mayRemain(opened);
     else this.model.replaced(opened);
-    this.model.saved(this.device, meal);
+    this.model.saved(this.device, known, owed);
   }
 
   async deleteMeal(): Promise<void> {

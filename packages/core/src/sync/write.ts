@@ -1,5 +1,5 @@
 import { RECORD_FORMAT, type DiaryRecord, type Unstamped } from '../record';
-import { lastSeen, type Entry, type Version } from './entry';
+import { currentRecord, lastSeen, type Entry, type Version } from './entry';
 import { sameContent, withVersion } from './merge';
 
 /** Who writes, and when. */
@@ -72,9 +72,9 @@ const OPTIONAL_FIELDS: Record<OptionalField<DiaryRecord>, true> = {
   importId: true,
 };
 
-function newerFields(old: DiaryRecord | null, record: object): object {
+function newerFields(old: object, record: object): object {
   return Object.fromEntries(
-    Object.entries(old ?? {}).filter(([field]) => !(field in record) && !(field in OPTIONAL_FIELDS)),
+    Object.entries(old).filter(([field]) => !(field in record) && !(field in OPTIONAL_FIELDS)),
   );
 }
 
@@ -87,7 +87,9 @@ export function written(
 ): { entry: Entry; version: Version } {
   const updatedAt = nextStamp(entry, content?.updatedAt, pen);
   const stamped = content && { ...content, format: RECORD_FORMAT, updatedAt };
-  const record = stamped && { ...stamped, ...newerFields(replaced[0]?.record ?? null, stamped) };
+  // From the winner too: the version that an editor had open may have been replaced since.
+  const before = { ...currentRecord(entry), ...replaced[0]?.record };
+  const record = stamped && { ...stamped, ...newerFields(before, stamped) };
   const counter = Math.max(pen.counter, lastSeen(entry, pen.writer) + 1);
   const version = { writer: pen.writer, counter, updatedAt, record };
   return { entry: withVersion(entry, version, replaced), version };

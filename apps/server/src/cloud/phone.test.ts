@@ -53,6 +53,12 @@ function newPhone(OS = 'android') {
       const credential = await backend.openSession((await cloud.trySignIn(email)).body.session);
       return {
         account: () => backend.transport(credential)({ method: 'GET', path: ACCOUNT_PATHS.account }),
+        deleteAccount: () =>
+          backend.transport(credential)({
+            method: 'POST',
+            path: ACCOUNT_PATHS.deleteAccount,
+            body: { confirmation: email },
+          }),
         signOut: () => backend.closeSession(credential),
       };
     },
@@ -84,6 +90,17 @@ test('after a sign-out that was offline, the next person signs in as themself', 
   expect((await (await phone.signIn(second.email)).account()).body.account.email).toBe(second.email);
   expect(appwriteSessions(first.id)).toEqual([]);
 });
+
+test.each(['before', 'after'])(
+  'an account is deleted though the call is cut off %s the work is done',
+  async (when) => {
+    const { id, email } = await cloud.invite();
+    const session = await newPhone().signIn(email);
+    cloud.appwrite.intercept(/executions$/, { [when]: () => fail(408, 'function_synchronous_timeout') });
+    expect(await session.deleteAccount()).toEqual({ status: 200, body: {} });
+    expect(cloud.appwrite.project.users.has(id)).toBe(false);
+  },
+);
 
 describe("Appwrite's own refusals", () => {
   let session;

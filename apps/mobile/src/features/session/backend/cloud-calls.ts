@@ -1,5 +1,5 @@
 import { ACCOUNT_PATHS, type SessionGrant } from '@carb-diary/core/account-api';
-import { API_ERROR_STATUS, type ApiErrorCode } from '@carb-diary/core/api-errors';
+import { API_ERROR_STATUS, apiErrorCode, type ApiErrorCode } from '@carb-diary/core/api-errors';
 import type { ApiReply, ApiRequest } from '@carb-diary/core/api-transport';
 import {
   PHONE_APP_ID,
@@ -36,6 +36,11 @@ function refusal(error: ApiErrorCode = 'service-unavailable'): ApiReply {
   return { status: API_ERROR_STATUS[error], body: { error } };
 }
 
+/** Appwrite stopped waiting for the Function, after 30 s. */
+const CUT_OFF = refusal();
+/** Enough to erase some decades of meals. */
+const DELETION_CALLS = 10;
+
 async function call(
   project: AppwriteProject,
   secret: string | null,
@@ -55,17 +60,12 @@ async function call(
     return { status: execution.responseStatusCode, body: JSON.parse(execution.responseBody) };
   } catch (error) {
     // Code 0 is the SDK's word for no reply.
-    if (error instanceof AppwriteException && error.code > 0) return refusal(REFUSALS[error.type]);
-    throw error;
+    if (!(error instanceof AppwriteException) || error.code === 0) throw error;
+    return error.type === 'function_synchronous_timeout' ? CUT_OFF : refusal(REFUSALS[error.type]);
   }
 }
 
-export function execute(
-  project: AppwriteProject,
-  credential: string,
-  request: ApiRequest,
-): Promise<ApiReply> {
-  const { secret } = JSON.parse(credential) as Credential;
+function callInTime(project: AppwriteProject, secret: string | null, request: ApiRequest): Promise<ApiReply> {
   return new Promise((resolve, reject) => {
     // The SDK has no time limit, and no way to cancel a call.
     const timer = setTimeout(() => reject(new Error('No reply from Appwrite')), REQUEST_TIMEOUT_MS);
@@ -73,6 +73,23 @@ export function execute(
       .then(resolve, reject)
       .finally(() => clearTimeout(timer));
   });
+}
+
+export async function execute(
+  project: AppwriteProject,
+  credential: string,
+  request: ApiRequest,
+): Promise<ApiReply> {
+  const { secret } = JSON.parse(credential) as Credential;
+  let reply = await callInTime(project, secret, request);
+  if (request.path !== ACCOUNT_PATHS.deleteAccount) return reply;
+  // A long diary takes more than one call to erase, and must not be left half gone.
+  for (let calls = 1; reply === CUT_OFF && calls < DELETION_CALLS; calls += 1) {
+    reply = await callInTime(project, secret, request);
+    // The execution that was cut off ran on, and finished first.
+    if (apiErrorCode(reply.body) === 'unauthenticated') return { status: 200, body: {} };
+  }
+  return reply;
 }
 
 /**

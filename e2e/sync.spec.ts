@@ -18,6 +18,7 @@ import {
 } from './support/app';
 import { cutOffServer, openLea, returnToApp, seedAccount, text } from './support/devices';
 import { expect, test } from './support/fixtures';
+import { createFood } from './support/food-form';
 
 const SYNC = '**/api/sync';
 
@@ -136,6 +137,10 @@ test('a meal that the server will not take stays on the device until it is settl
     await logMeal(page, '45 g carbs');
     await expect(text(page, 'Update required')).toBeVisible();
     await expect(shown(page, 'meal')).toContainText('Pending');
+    await createFood(page, { name: 'Jam', carbs: '60' });
+    await expect(text(page, 'Pending')).toBeVisible();
+    await button(page, 'Back').click();
+    await openTab(page, 'Diary');
     await page.unroute(SYNC);
   });
 

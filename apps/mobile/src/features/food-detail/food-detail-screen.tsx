@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { useFibreConvention, useSelectedPerson } from '@/data/persons';
 import { addToMeal } from '@/features/builder/to-builder';
 import { ItemRow } from '@/features/meal-parts/item-row';
+import { SyncMark } from '@/features/sync/sync-mark';
 import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
 import { Button } from '@/ui/button';
@@ -45,6 +46,7 @@ function FoodTitle({ food }: { food: Food }): ReactNode {
         {isRecord(food) && (
           <Tag tone="accent" label={food.overrides ? corrections[food.scope] : t[food.scope]} />
         )}
+        <SyncMark id={food.id} kind="food" />
       </Row>
     </Column>
   );

@@ -143,3 +143,20 @@ test('a new version waits for its turn, and the meal in progress comes through',
     host.close();
   }
 });
+
+test('a page that is not served securely says so, and asks for nothing', async ({ browser }) => {
+  // As the browser's proxy, it answers for any name.
+  const host = serve({ fetch: webApp('dist/web').fetch, port: 0, hostname: '127.0.0.1' });
+  await once(host, 'listening');
+  const page = await browser.newPage({
+    proxy: { server: `http://127.0.0.1:${(host.address() as AddressInfo).port}` },
+  });
+  try {
+    await page.goto('http://diary.test/');
+    await expect(page.getByText('This address is not secure')).toBeVisible();
+    await expect(page.getByRole('textbox')).toHaveCount(0);
+  } finally {
+    await page.close();
+    host.close();
+  }
+});

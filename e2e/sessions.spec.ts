@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { ACCOUNT_PATHS, userActionPath } from '@carb-diary/core/account-api';
 import { sampleMeal } from '@carb-diary/core/samples';
+import type { Page } from '@playwright/test';
 import {
   button,
   choosePerson,
@@ -11,6 +12,7 @@ import {
   startWithPerson,
   addPerson,
   option,
+  typeLine,
 } from './support/app';
 import {
   askToSignOut,
@@ -26,6 +28,14 @@ import { signInFromScreen, startOnDevice } from './support/session';
 
 const SENT_MEAL = sampleMeal({ note: 'already on the server' });
 
+async function exportUnsent(page: Page) {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    button(page, 'Export what is not sent').click(),
+  ]);
+  return readFile(await download.path(), 'utf8');
+}
+
 test('signing out with three unsent meals offers to sync, export or discard, then erases the diary', async ({
   page,
   server,
@@ -40,15 +50,24 @@ test('signing out with three unsent meals offers to sync, export or discard, the
   await expect(sheet(page)).toContainText('3 meals not sent yet');
   await expect(button(sheet(page), 'Sync now')).toBeVisible();
   await expect(button(sheet(page), 'Sign out')).toBeHidden();
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    button(page, 'Export what is not sent').click(),
-  ]);
-  const exported = await readFile(await download.path(), 'utf8');
+  const exported = await exportUnsent(page);
   expect(exported.match(/(?<="totalCarbs":)\d+/g)?.sort()).toEqual(['10', '20', '30']);
   expect(exported).toContain('Léa');
 
   await test.step('once they are synced, there is nothing to lose', async () => {
+    await reconnect();
+    await returnToApp(page);
+    await expect(sheet(page)).toContainText('Everything is in your account.');
+    await button(sheet(page), 'Cancel').click();
+  });
+
+  await test.step('a meal in progress counts as unsent, and is exported', async () => {
+    reconnect = await cutOffServer(page);
+    await openTab(page, 'Meal');
+    await typeLine(page, '35 g carbs');
+    await askToSignOut(page);
+    await expect(sheet(page)).toContainText('A meal in progress is not sent yet');
+    expect(await exportUnsent(page)).toMatch(/Léa.*35 g carbs/s);
     await reconnect();
     await returnToApp(page);
     await expect(sheet(page)).toContainText('Everything is in your account.');
@@ -77,6 +96,14 @@ test('an expired session locks the diary from other accounts, and loses nothing'
   await openLea(page, member);
   const reconnect = await cutOffServer(page);
   await logMeal(page, '45 g carbs');
+
+  await test.step('a proxy that asks for a password of its own locks nothing', async () => {
+    let refused = 0;
+    await page.route('**/api/sync', (route) => route.fulfill({ status: 401, body: `Log in ${++refused}` }));
+    await expect.poll(() => returnToApp(page).then(() => refused)).toBeGreaterThan(1);
+    await expect(shown(page, 'meal')).toContainText('Pending');
+    await page.unroute('**/api/sync');
+  });
 
   // Changing the password ends the account's other sessions.
   const password = 'another passphrase';

@@ -1,7 +1,35 @@
+import type { Page } from '@playwright/test';
 import { button, field, logMeal, openTab, sheet, shown, startWithPerson, typeLine } from './support/app';
 import { openLea, seedAccount, text } from './support/devices';
 import { expect, test } from './support/fixtures';
 import { startOnDevice } from './support/session';
+
+/** Writes over each database from an offset, to its end unless told otherwise. */
+async function overwriteDatabases(page: Page, offset: number, length?: number) {
+  await page.goto('/api/health');
+  // Retried, since the page that has just been left holds the files for a moment.
+  await expect(() =>
+    page.evaluate(
+      async ({ position, length }) => {
+        const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+        for await (const file of folder.values()) {
+          const { size } = await file.getFile();
+          if (size <= position) continue;
+          const stream = await file.createWritable({ keepExistingData: true });
+          await stream.write({
+            type: 'write',
+            position,
+            data: new Uint8Array(length ?? size - position).fill(7),
+          });
+          await stream.close();
+        }
+      },
+      // The first 4096 bytes say which database the file is.
+      { position: 4096 + offset, length },
+    ),
+  ).toPass();
+  await page.goto('/');
+}
 
 test('a second tab offers to take over, with the diary and the meal in progress', async ({
   page: first,
@@ -24,7 +52,7 @@ test('a second tab offers to take over, with the diary and the meal in progress'
   await expect(text(second, 'Open in another tab')).toBeVisible();
 });
 
-test('a full disk or a damaged database gives a message, and deletes nothing on the server', async ({
+test('a full disk, or a newer or damaged database, gives a message, and deletes nothing on the server', async ({
   page,
   context,
   server,
@@ -46,22 +74,15 @@ test('a full disk or a damaged database gives a message, and deletes nothing on 
     await devTools.send('Storage.overrideQuotaForOrigin', { origin: server.url });
   });
 
+  await test.step('a newer app wrote the database', async () => {
+    const USER_VERSION = 60;
+    await overwriteDatabases(page, USER_VERSION, 4);
+    await expect(text(page, 'Update required')).toBeVisible();
+    await expect(button(page, 'Erase this diary instead')).toBeHidden();
+  });
+
   await test.step('the database is damaged', async () => {
-    await page.goto('/api/health');
-    // Retried, since the page that has just been left holds the files for a moment.
-    await expect(() =>
-      page.evaluate(async () => {
-        const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
-        for await (const file of folder.values()) {
-          const { size } = await file.getFile();
-          const stream = await file.createWritable({ keepExistingData: true });
-          // The first 4096 bytes say which database the file is.
-          await stream.write({ type: 'write', position: 4096, data: new Uint8Array(size - 4096).fill(7) });
-          await stream.close();
-        }
-      }),
-    ).toPass();
-    await page.goto('/');
+    await overwriteDatabases(page, 0);
     await expect(text(page, 'The diary could not be read')).toBeVisible();
     await button(page, 'Erase this diary instead').click();
     await button(sheet(page), 'Erase').click();

@@ -12,9 +12,10 @@ import { parseServerAddress } from './backend/server-address';
 import { WithMoveOffer } from './device-diary/with-move-offer';
 import { closeDiaries } from './diaries';
 import { ClearDiary } from './gate/clear-diary';
+import { forgetScreensOnClosing } from './gate/forget-screens';
 import { WithDatabases } from './gate/with-databases';
 import { WithOpenDiary } from './gate/with-open-diary';
-import { loadSession, useStoredSession } from './session';
+import { isOpen, loadSession, useStoredSession } from './session';
 import { SignInScreen } from './sign-in/sign-in-screen';
 import { sessionStrings } from './strings';
 import { WaitingScreen } from './waiting-screen';
@@ -37,10 +38,11 @@ export function SessionGate({ children }: { children: ReactNode }): ReactNode {
   useEffect(() => followTimeZone(closeDiaries), []);
 
   // The next diary to open starts at its first screen, not where the last one was left.
-  const closed = session !== null && session.kind !== 'account' && session.kind !== 'device';
+  const closed = session !== null && !isOpen(session);
   useEffect(() => {
     if (closed) router.dismissTo('/');
   }, [closed]);
+  useEffect(() => forgetScreensOnClosing(), []);
 
   if (isServedInsecurely()) {
     return (

@@ -56,6 +56,10 @@ const SECRET = 'session';
 /** Null until the stored session has been read. */
 export const useStoredSession = create<{ session: Session | null }>(() => ({ session: null }));
 
+export function isOpen(session: Session | null): session is OpenSession {
+  return session?.kind === 'account' || session?.kind === 'device';
+}
+
 export function currentSession(): Session | null {
   return useStoredSession.getState().session;
 }

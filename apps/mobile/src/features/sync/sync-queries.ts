@@ -37,19 +37,7 @@ export function useIsPending(kind: RecordKind, id: string): boolean {
   return data === true;
 }
 
-export interface Unsent extends UnsentCount {
-  /** A meal in progress is waiting too. Known only when nothing else is. */
-  draft: boolean;
-}
-
-export function useUnsent(): UseQueryResult<Unsent> {
+export function useUnsent(): UseQueryResult<UnsentCount> {
   const { replica, loop } = useConnection();
-  return useQuery({
-    queryKey: ['sync', 'unsent'],
-    enabled: loop !== null,
-    queryFn: async () => ({
-      ...(await replica.outbox.count()),
-      draft: (await replica.exchange.waiting()) === 'drafts',
-    }),
-  });
+  return useQuery({ queryKey: ['sync', 'unsent'], enabled: loop !== null, queryFn: replica.outbox.count });
 }

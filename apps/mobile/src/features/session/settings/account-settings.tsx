@@ -2,17 +2,20 @@ import CircleUser from 'lucide-react-native/icons/circle-user';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Server from 'lucide-react-native/icons/server';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useDiary } from '@/data/diary-provider';
 import { useSyncSummary } from '@/features/sync/use-sync-summary';
 import { useStrings } from '@/i18n/strings';
+import { ownOrigin } from '@/platform/hosted-page';
 import { Group, ListRow, Section } from '@/ui/list';
 import { useDeviceMemory } from '../device-memory';
 import { saveSession, SIGNED_OUT } from '../session';
 import { useSession } from '../use-session';
 import { DeviceNameSheet } from './device-name-sheet';
+import { ServerSheet } from './server-sheet';
 import { SignOutSheet } from './sign-out-sheet';
 import { accountSettingsStrings } from './strings';
 
@@ -27,10 +30,11 @@ function SyncRow(): ReactNode {
 /** The account and this device, for Settings. `children` are more rows for a signed-in account. */
 export function AccountSettings({ children }: { children?: ReactNode }): ReactNode {
   const t = useStrings(accountSettingsStrings);
-  const { account } = useSession();
+  const session = useSession();
+  const { account, server } = session;
   const { device } = useDiary();
   const hasDeviceDiary = useDeviceMemory((memory) => memory.hasDeviceDiary);
-  const [sheet, setSheet] = useState<'name' | 'sign-out' | null>(null);
+  const [sheet, setSheet] = useState<'name' | 'server' | 'sign-out' | null>(null);
 
   return (
     <Section title={t.account} hint={account ? undefined : t.deviceOnlyHelp}>
@@ -48,6 +52,15 @@ export function AccountSettings({ children }: { children?: ReactNode }): ReactNo
           subtitle={device.name}
           onPress={() => setSheet('name')}
         />
+        {server && ownOrigin() === null && (
+          <ListRow
+            chevron
+            glyph={Server}
+            title={t.serverAddress}
+            subtitle={server.url}
+            onPress={() => setSheet('server')}
+          />
+        )}
         {account && hasDeviceDiary && (
           <ListRow
             chevron
@@ -61,6 +74,9 @@ export function AccountSettings({ children }: { children?: ReactNode }): ReactNo
         {account && <ListRow glyph={LogOut} title={t.signOut} onPress={() => setSheet('sign-out')} />}
       </Group>
       {sheet === 'name' && <DeviceNameSheet onClose={() => setSheet(null)} />}
+      {sheet === 'server' && session.kind === 'account' && (
+        <ServerSheet session={session} onClose={() => setSheet(null)} />
+      )}
       {sheet === 'sign-out' && <SignOutSheet onClose={() => setSheet(null)} />}
     </Section>
   );

@@ -1,3 +1,4 @@
+import type { Draft } from '@carb-diary/core/meal';
 import { useMutation } from '@tanstack/react-query';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useEffect, type ReactNode } from 'react';
@@ -16,16 +17,17 @@ import { Text } from '@/ui/text';
 import { LoadFailed, Loading } from '@/ui/when-loaded';
 import { useConnection, useForgetAccount } from '../use-session';
 import { accountSettingsStrings } from './strings';
+import { useUnsentDrafts } from './use-unsent-drafts';
 
-function ExportUnsent(): ReactNode {
+function ExportUnsent({ drafts }: { drafts: readonly Draft[] }): ReactNode {
   const t = useStrings(accountSettingsStrings);
   const { replica } = useConnection();
   const exportRecords = useExportRecords();
   const exporting = useMutation({
     mutationFn: async () => {
-      const records = await replica.outbox.records();
+      const records = [...(await replica.outbox.records()), ...drafts];
       // With their persons, so that the file says whose meals they are.
-      const personIds = new Set(records.flatMap((record) => (record.kind === 'meal' ? record.personId : [])));
+      const personIds = new Set(records.flatMap((record) => ('personId' in record ? record.personId : [])));
       for (const { id } of records) personIds.delete(id);
       const persons = (await replica.persons()).filter(({ id }) => personIds.has(id));
       return exportRecords([...persons, ...records]);
@@ -52,39 +54,45 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactNode {
   const sync = useStrings(syncStrings);
   const { loop } = useConnection();
   const signOut = useForgetAccount();
-  const query = useUnsent();
+  const records = useUnsent();
+  const drafts = useUnsentDrafts();
   useEffect(() => void loop?.syncNow(), [loop]);
 
-  const unsent = query.isSuccess ? query.data : null;
-  const hasRecords = unsent !== null && unsent.meals + unsent.others > 0;
-  const allSent = unsent !== null && !hasRecords && !unsent.draft;
+  const loading = records.isPending || drafts.isPending;
+  const failed = [records, drafts].find(({ isError }) => isError);
+  const unsent = records.isSuccess && drafts.isSuccess ? { ...records.data, drafts: drafts.data } : null;
+  const [title, ...more] = [
+    unsent && unsent.meals + unsent.others > 0 ? sync.unsent(unsent.meals, unsent.others) : [],
+    unsent && unsent.drafts.length > 0 ? t.draftUnsent : [],
+  ].flat();
+  const allSent = unsent !== null && title === undefined;
   const footer = (
     <>
       {allSent ? (
         <Button label={t.signOut} onPress={signOut} />
       ) : (
-        <Button kind="danger" label={t.discard} disabled={query.isPending} onPress={signOut} />
+        <Button kind="danger" label={t.discard} disabled={loading} onPress={signOut} />
       )}
       <Button kind="neutral" label={cancel} onPress={onClose} />
     </>
   );
   return (
     <Sheet title={t.signOutTitle} footer={footer} onClose={onClose}>
-      {query.isPending && <Loading />}
-      {query.isError && <LoadFailed retry={query.refetch} />}
+      {loading && <Loading />}
+      {failed && <LoadFailed retry={failed.refetch} />}
       {allSent && <Text>{t.allSent}</Text>}
       {unsent && !allSent && (
         <>
           <Notice
             kind="caution"
             glyph={CloudUpload}
-            title={hasRecords ? sync.unsent(unsent.meals, unsent.others) : t.draftUnsent}
-            message={t.unsentHelp}
+            title={title}
+            message={[...more, t.unsentHelp].join('. ')}
           />
           <Column gap="sm">
             <SyncStatusLine />
             <SyncNowButton />
-            {hasRecords && <ExportUnsent />}
+            <ExportUnsent drafts={unsent.drafts} />
           </Column>
         </>
       )}

@@ -17,6 +17,7 @@ export type SignInProblem =
   | 'timeout'
   | 'not-allowed'
   | 'disabled'
+  | 'another-diary'
   | 'rate-limited'
   | 'not-a-server'
   | 'wrong-address';

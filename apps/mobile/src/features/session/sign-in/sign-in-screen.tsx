@@ -8,7 +8,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { object, string } from 'yup';
+import { object } from 'yup';
 import { chooseLanguage } from '@/data/preferences';
 import { commonStrings } from '@/i18n/common-strings';
 import { useLanguage } from '@/i18n/language';
@@ -22,24 +22,16 @@ import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
-import { parseServerAddress } from '../backend/server-address';
 import { useDeviceMemory } from '../device-memory';
 import { openDeviceDiary } from '../device-diary/device-diary';
 import { EraseButton } from '../erase-button';
 import { SIGNED_OUT, type EndedSession } from '../session';
 import { KitchenScale } from './kitchen-scale';
+import { serverField } from './server-field';
 import { signIn, useSignInState } from './sign-in-state';
 import { signInStrings } from './strings';
 
-const schema = object({
-  email: emailField,
-  server: string()
-    .required('required')
-    .test((typed, { createError }) => {
-      const address = parseServerAddress(typed, __DEV__);
-      return 'url' in address || createError({ message: address.problem });
-    }),
-});
+const schema = object({ email: emailField, server: serverField });
 
 const styles = StyleSheet.create({
   header: { paddingVertical: space.sm, justifyContent: 'space-between' },
@@ -96,8 +88,7 @@ export function SignInScreen({ ended }: { ended?: EndedSession }): ReactNode {
   });
 
   const submit = handleSubmit(async (form) => {
-    const address = parseServerAddress(form.server, __DEV__);
-    if (online && !busy && 'url' in address) await signIn(address.url, form.email, language);
+    if (online && !busy) await signIn(form.server, form.email, language);
   });
 
   const header = (

@@ -79,6 +79,19 @@ test('closing the hosted page is no failure, and its answer still counts if it c
   await expectSignedInAs(admin);
 });
 
+test('signing in to another diary does not take the place of the one that is open', async () => {
+  const { url, admin, addMember } = await startWithAdmin();
+  for (const user of [admin, await addMember()]) {
+    openAuthSessionAsync.mockImplementation(async (page) => ({
+      type: 'success',
+      url: await fillIn(page, user),
+    }));
+    await signIn(url, admin.email, 'en');
+  }
+  expect(useSignInState.getState().problem).toBe('another-diary');
+  expect((await loadSession()).account.id).toBe(admin.id);
+});
+
 test('an account keeps its diary when the server’s address changes, and shares it with no other', async () => {
   const { url, admin, addMember } = await startWithAdmin();
   const diaryKeyAt = async (address, user) => {
@@ -95,6 +108,7 @@ test('an account keeps its diary when the server’s address changes, and shares
     : url.replace('127.0.0.1', 'localhost');
   const key = await diaryKeyAt(url, admin);
   expect(await diaryKeyAt(otherAddress, admin)).toBe(key);
+  await saveSession(SIGNED_OUT);
   expect(await diaryKeyAt(url, await addMember())).not.toBe(key);
 });
 

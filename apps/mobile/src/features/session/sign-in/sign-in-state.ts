@@ -3,7 +3,7 @@ import { parse } from 'expo-linking';
 import { create } from 'zustand';
 import { openHostedPage } from '@/platform/hosted-page';
 import { useDeviceMemory } from '../device-memory';
-import { saveSession } from '../session';
+import { currentSession, saveSession, type AccountSession } from '../session';
 import {
   beginSignIn,
   finishSignIn,
@@ -29,12 +29,23 @@ async function showingProgress(work: () => Promise<void>): Promise<void> {
   }
 }
 
+/** Only signing out may close an open diary: another in its place would leave it here, unsent and unerased. */
+async function switchTo(next: AccountSession): Promise<void> {
+  const open = currentSession();
+  if (open?.kind === 'account' && open.diaryKey !== next.diaryKey) {
+    // Unless its account was made anew, so that the open session is one that has ended.
+    const isSuccessor = open.server.url === next.server.url && open.account.email === next.account.email;
+    if (!isSuccessor) throw new SignInError('another-diary');
+  }
+  await saveSession(next);
+}
+
 let lastAnswer: { state: string | undefined; handled: Promise<void> } | null = null;
 
 /** Android delivers one answer twice: as the browser's result, and as a link to the return route. */
 export function acceptAnswer(answer: SignInAnswer): Promise<void> {
   if (lastAnswer === null || lastAnswer.state !== answer.state) {
-    const handled = showingProgress(async () => saveSession(await finishSignIn(answer)));
+    const handled = showingProgress(async () => switchTo(await finishSignIn(answer)));
     lastAnswer = { state: answer.state, handled };
   }
   return lastAnswer.handled;

@@ -31,6 +31,10 @@ export const signInStrings = defineStrings({
         title: 'Account deleted',
         message: 'Its diary has been removed from this device, except for anything that was never sent.',
       },
+      'another-diary': {
+        title: 'Sign-in failed',
+        message: 'That account has another diary. To open it, sign out of this one first.',
+      },
       failed: { title: 'Sign-in failed', message: 'Something went wrong.' },
       unreachable: { title: 'Sign-in failed', message: 'The server could not be reached.' },
       timeout: { title: 'Sign-in failed', message: 'The server took too long to answer.' },
@@ -73,6 +77,10 @@ export const signInStrings = defineStrings({
       deleted: {
         title: 'Compte supprimé',
         message: 'Son journal a été retiré de cet appareil, sauf ce qui n’a jamais été envoyé.',
+      },
+      'another-diary': {
+        title: 'Échec de la connexion',
+        message: 'Ce compte a un autre journal. Pour l’ouvrir, déconnectez-vous d’abord de celui-ci.',
       },
       failed: { title: 'Échec de la connexion', message: 'Une erreur est survenue.' },
       unreachable: { title: 'Échec de la connexion', message: 'Le serveur est injoignable.' },

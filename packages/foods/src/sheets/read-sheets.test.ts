@@ -31,6 +31,20 @@ describe('CSV', () => {
     ['old Mac line ends', TEXT.replaceAll('\n', '')],
   ])('reads %s', async (_, file) => expect(await cellsOf(file)).toEqual(ROWS));
 
+  it.each(['utf8', 'latin1'])(
+    'reads %s whose first accent comes late, wherever slices end',
+    async (encoding) => {
+      for (let shift = 0; shift < 8; shift++) {
+        const text = `${'x'.repeat(shift)}a;b\r\n${'a;b\r\n'.repeat(12_798)}é;b\r\nà;b\r\n`;
+        const [{ rows }] = await readSheets(Buffer.from(text, encoding));
+        expect(rows.slice(-2)).toEqual([
+          { number: 12_800, cells: ['é', 'b'] },
+          { number: 12_801, cells: ['à', 'b'] },
+        ]);
+      }
+    },
+  );
+
   it('keeps semicolons under titles that hold commas, and numbers rows as a spreadsheet does', async () => {
     const [{ rows }] = await readSheets(strToU8(`Hôpital, Lyon\nDiète, 2026\n\n"a\nb"\n${TEXT}`));
     expect(rows.at(-1)).toEqual({ number: 6, cells: ROWS[1] });

@@ -130,13 +130,13 @@ test('the calendar, trends and search look back over the diary, offline', async 
   await button(page, '10 g').click();
 
   await button(page, 'Trends').click();
-  await expect(shown(page, 'daily-average')).toHaveText('70.0 g');
+  await expect(shown(page, 'daily-average')).toHaveText('50.0 g');
   await context.setOffline(true);
   await expect(page.getByText('2 of 30 days logged')).toBeVisible();
   await expect(shown(page, 'average-lunch')).toContainText('2 meals65.0 g+5 g over target');
   await expect(shown(page, 'hypos')).toContainText('1 treatment');
   await option(page, '90 days').click();
-  await expect(shown(page, 'daily-average')).toHaveText('73.3 g');
+  await expect(shown(page, 'daily-average')).toHaveText('65.0 g');
   await button(page, 'Back').click();
 
   await button(page, /Choose a day$/).click();

@@ -35,7 +35,7 @@ export interface DiarySummary {
   /** Every day of the period, in order. */
   days: DaySummary[];
   loggedDays: number;
-  /** Over the logged days only. */
+  /** Over the logged days only. Today is not over, so it counts only when no earlier day was logged. */
   dailyAverage: number | null;
   /** In the order of the day. */
   byType: MealTypeSummary[];
@@ -71,14 +71,21 @@ function conventionOf(meals: readonly Meal[]): DiarySummary['fibre'] {
 }
 
 /** One person's meals over a period. Meals outside it are ignored. */
-export function summarizeDiary(meals: readonly Meal[], { from, to }: Period, targets: Targets): DiarySummary {
+export function summarizeDiary(
+  meals: readonly Meal[],
+  { from, to }: Period,
+  targets: Targets,
+  today: Day,
+): DiarySummary {
   const inPeriod = meals.filter((meal) => meal.day >= from && meal.day <= to);
   const byDay = groupBy(inPeriod, (meal) => meal.day);
+  const past = inPeriod.filter((meal) => meal.day < today);
+  const averaged = past.length > 0 ? past : inPeriod;
   const hypos = inPeriod.filter((meal) => meal.hypo);
   return {
     days: daysEnding(to, daysBetween(from, to) + 1).map((day) => summarizeDay(day, byDay.get(day) ?? [])),
     loggedDays: byDay.size,
-    dailyAverage: averageOver(inPeriod, byDay.size),
+    dailyAverage: averageOver(averaged, new Set(averaged.map((meal) => meal.day)).size),
     byType: MEAL_TYPES.map((type) => summarizeType(type, inPeriod, targets[type])),
     hypos: { count: hypos.length, carbs: carbsOf(hypos), average: averageOver(hypos, hypos.length) },
     fibre: conventionOf(inPeriod),

@@ -25,7 +25,7 @@ export async function reportHtml(
   format: Format,
 ): Promise<string> {
   const words = REPORT_WORDS[format.language];
-  const summary = summarizeDiary(meals, period, person.targets);
+  const summary = summarizeDiary(meals, period, person.targets, today);
   const dates = words.period(format.day(period.from, 'medium'), format.day(period.to, 'medium'));
   const days = !summaryOnly && summary.loggedDays > 0 && (await reportDays(summary, person.name, format));
   return markup`<!doctype html>

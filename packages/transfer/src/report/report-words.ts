@@ -28,6 +28,7 @@ const en = {
   rules: [
     'Totals count what was eaten, without leftovers.',
     'A day with nothing logged is left out of the averages.',
+    'The day of this report is not over: it counts in the daily average only if no earlier day is logged.',
     'Hypo treatments count in the day’s total, but not in the averages per meal.',
   ],
   exchange: (grams: string) => `One exchange is ${grams}.`,
@@ -67,6 +68,7 @@ const fr: typeof en = {
   rules: [
     'Les totaux comptent ce qui a été mangé, sans les restes.',
     'Un jour où rien n’est noté n’entre pas dans les moyennes.',
+    'Le jour de ce rapport n’est pas terminé\u00a0: il n’entre dans la moyenne par jour que s’il est le seul renseigné.',
     'Les resucrages comptent dans le total du jour, mais pas dans les moyennes par repas.',
   ],
   exchange: (grams) => `Un équivalent vaut ${grams}.`,

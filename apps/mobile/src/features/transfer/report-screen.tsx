@@ -50,7 +50,7 @@ function ReportForm(): ReactNode {
     );
   });
   const preview = (meals: Meal[]): ReactNode => {
-    const { dailyAverage, loggedDays, days } = summarizeDiary(meals, period, person.targets);
+    const { dailyAverage, loggedDays, days } = summarizeDiary(meals, period, person.targets, today);
     if (dailyAverage === null)
       return <EmptyState glyph={CalendarX} title={t.emptyTitle} message={t.emptyHelp} />;
     return (

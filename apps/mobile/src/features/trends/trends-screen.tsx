@@ -49,7 +49,7 @@ function Trends(): ReactNode {
       {complete ? (
         <WhenLoaded query={query}>
           {(meals) => (
-            <TrendSummary summary={summarizeDiary(meals, period, person.targets)} period={period} />
+            <TrendSummary summary={summarizeDiary(meals, period, person.targets, today)} period={period} />
           )}
         </WhenLoaded>
       ) : (

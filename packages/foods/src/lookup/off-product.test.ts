@@ -121,6 +121,11 @@ test.each([
   [{ serving_size: '2 large' }, 'g', []],
   [{ serving_size: '2 x 25 g' }, 'g', []],
   [{ serving_size: '30 g + 125 ml of milk' }, 'g', []],
+  [{ serving_size: '200 ml', quantity: '800 g' }, 'g', [800]],
+  [{ serving_size: '100 ml', categories_tags: ['en:frozen-desserts'] }, 'g', []],
+  [{ serving_size: '30 ml', quantity: '454 g', nutrition_data_per: 'serving' }, 'ml', [30]],
+  [{ nutrition_data_per: '100ml' }, 'ml', []],
+  [{ serving_size: '30-45 g', serving_quantity: 45 }, 'g', []],
   [{ serving_size: '50 g', quantity: '1 l' }, 'g', [50]],
   [{ quantity: '1 l', categories_tags: ['en:frozen-desserts'] }, 'g', []],
 ])('the unit and portions of %j', (fields, unit, sizes) => {

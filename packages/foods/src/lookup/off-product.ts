@@ -51,13 +51,21 @@ function portionsOf(serving: StatedAmount, pack: StatedAmount, unit: string, lan
   return portions;
 }
 
+/** The service files figures per 100 ml as per 100 g, so the serving and the pack must tell which. */
+function unitOf(product: Fields, serving: StatedAmount, pack: StatedAmount, tags: string[]): 'g' | 'ml' {
+  if (product.nutrition_data_per === '100ml') return 'ml';
+  if (product.nutrition_data_per === 'serving' && serving.unit) return serving.unit;
+  // Ice cream is sold by the litre, and a cocoa powder is served by the cup: both are labelled by weight.
+  if (pack.unit === 'g' || tags.includes('en:frozen-desserts')) return 'g';
+  return serving.unit ?? pack.unit ?? 'g';
+}
+
 /** Reads a `product` of Open Food Facts' API, in the schema that has `nutriments`. */
 export function offProduct(product: Fields, barcode: string, language: Language): Product {
   const tags = textsOf(product.categories_tags);
   const serving = statedAmount(textOf(product.serving_size), figureOf(product.serving_quantity));
   const pack = statedAmount(textOf(product.quantity), figureOf(product.product_quantity));
-  // Ice cream is sold by the litre and labelled by weight.
-  const unit = serving.unit ?? (tags.includes('en:frozen-desserts') ? null : pack.unit) ?? 'g';
+  const unit = unitOf(product, serving, pack, tags);
   const { label, cautions } = offLabel(product, barcode, serving, unit);
   const stateUncertain = serving.namesState || pack.namesState;
   const names = [`product_name_${language}`, 'product_name', 'product_name_en', 'product_name_fr'];

@@ -35,6 +35,7 @@ const AMOUNT = new RegExp(
   'g',
 );
 const SEVERAL = /\d ?[x×*] ?\d|[gl] ?[x×*] ?\d/;
+const RANGE = /\d ?(-|–|to|a) ?\d[\d.,]* ?[a-z]/;
 const US_VOLUME = /fl\.? ?oz/;
 // English, French, German, Spanish, Italian and Dutch, without accents.
 const STATE =
@@ -60,6 +61,7 @@ export function statedAmount(typed: string, computed: number | null): StatedAmou
     size >= LIMITS.minAmount &&
     size <= LIMITS.maxAmount &&
     oneUnit &&
+    !RANGE.test(text) &&
     amounts.every((amount) => amount.size === size) &&
     (oneOfSeveral || !computed || Math.abs(computed - size) <= size * 0.02);
   return {

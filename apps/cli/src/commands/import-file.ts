@@ -24,6 +24,12 @@ interface Report {
   summary: string;
 }
 
+const DATE_ORDERS = {
+  'day-first': 'dayFirst',
+  'month-first': 'monthFirst',
+  'year-first': 'yearFirst',
+} as const;
+
 function worded(problems: readonly RowProblem[], { lang }: ImportOptions): Report['problems'] {
   return problems.map((problem) => ({ row: problem.row, message: rowProblemText(problem, lang) }));
 }
@@ -78,7 +84,8 @@ async function importFoods(bytes: Uint8Array, options: ImportOptions): Promise<R
 async function previewDiary(bytes: Uint8Array, options: ImportOptions): Promise<Report | null> {
   const diary = await previewDiaryFile(bytes, {
     fibreInCarbs: options.fibre !== 'excluded',
-    dateOrder: options.dateOrder && (options.dateOrder === 'day-first' ? 'dayFirst' : 'monthFirst'),
+    dateOrder: options.dateOrder && DATE_ORDERS[options.dateOrder],
+    carbUnit: options.carbUnit,
     language: options.lang,
   });
   if (!diary) return null;

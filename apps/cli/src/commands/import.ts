@@ -4,13 +4,14 @@ import { withCatalogOptions, type CatalogOptions } from '../food-options';
 export interface ImportOptions extends CatalogOptions {
   dryRun?: boolean;
   per?: '100g' | 'portion';
-  dateOrder?: 'day-first' | 'month-first';
+  dateOrder?: 'day-first' | 'month-first' | 'year-first';
+  carbUnit?: 'grams' | 'exchanges';
 }
 
 export function registerImport(program: Command): void {
   withCatalogOptions(
     program.command('import'),
-    "whether the file's carbohydrate includes fibre, where it does not say",
+    "whether a list's carbohydrate includes fibre, or how to count a diary's",
   )
     .description("add Ciqual or a list of foods to a server's shared foods, or preview a diary")
     .argument('<file>', 'a CSV file or an xlsx workbook')
@@ -25,6 +26,13 @@ export function registerImport(program: Command): void {
       new Option('--date-order <order>', "how a diary's dates are written").choices([
         'day-first',
         'month-first',
+        'year-first',
+      ]),
+    )
+    .addOption(
+      new Option('--carb-unit <unit>', 'what a mySugr diary counts in, where its header is unclear').choices([
+        'grams',
+        'exchanges',
       ]),
     )
     .action(async (file: string, options: ImportOptions) =>

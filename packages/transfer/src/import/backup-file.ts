@@ -43,6 +43,7 @@ export async function backupFile(bytes: Uint8Array, onProgress?: OnProgress): Pr
     source: 'backup',
     owners: [...owners.values()],
     dateQuestion: null,
+    unitQuestion: null,
     read: () => Promise.resolve({ records, problems, untimed: 0 }),
   };
 }

@@ -1,12 +1,14 @@
 import { addDays, isDay, type Day } from '@carb-diary/core/days';
 import { fold } from '@carb-diary/core/fold';
 
-export type DateOrder = 'dayFirst' | 'monthFirst';
+const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
 
-/** A date that reads two ways, in a file where no other date settles which. */
-export interface DateQuestion extends Record<DateOrder, Day> {
+/** A date that reads several ways, in a file where no other date settles which. */
+export interface DateQuestion {
   row: number;
   text: string;
+  readings: { order: DateOrder; day: Day }[];
 }
 
 /** The languages whose month names are read. */
@@ -16,11 +18,16 @@ const SPREADSHEET_DAY_ZERO = '1899-12-30';
 const SERIAL = /^(\d{5})([.,]\d+)?$/;
 const COMPACT = /^(\d{4})(\d{2})(\d{2})$/;
 const YEAR_FIRST = /^(\d{4})[-/. ]+(\d{1,2})[-/. ]+(\d{1,2})\.?$/;
-const YEAR_LAST = /^(\d{1,2})([-/. ]) ?(\d{1,2})[-/. ]+(\d{4}|\d{2})$/;
+const YEAR_LAST = /^(\d{1,2})[-/. ] ?(\d{1,2})[-/. ]+(\d{4}|\d{2})$/;
+/** As spreadsheets shorten dates in Canada and Sweden, and with the day first in the Netherlands. */
+const SHORT_YEAR_FIRST = /^\d{2}-\d{2}-\d{2}$/;
+const DOTTED = /^\D*\d+\./;
 const TRAILING_TIME = /(?:T|,?\s+(?:at |à )?)(\d{1,2}[:h]\d{2}.*)$/;
 const CLOCK =
   /^(\d{1,2})(?: ?[:h.] ?(\d{2})(?:[:.]\d{2}(?:[.,]\d+)?)?| ?h|(?= ?[ap]))(?: ?([ap])\.? ?m\.?)?(?: ?(?:z|utc|gmt|[+-]\d{2}:?\d{2}))?$/;
-const DAY_FRACTION = /^0?[.,](\d|\d{3,})$/;
+// 0.25 is 06:00 in a workbook. A clock written with a dot has two digits for midnight: 00.25.
+const DAY_FRACTION = /^(?:0?|\d{5})[.,](\d+)$/;
+const LEADING_WEEKDAY = /^[^\d\s]+\s+(?=\d+[-/.]\d+[-/.]\d)/;
 const LONGEST_DATE = 60;
 
 let monthNames: [name: string, month: number][] | undefined;
@@ -54,43 +61,53 @@ function dayWithNamedMonth(text: string): Day | null {
   return second.length % 2 === 0 ? dayOf(second, month, first) : null;
 }
 
-/** What a date cell means by each order. The two agree unless it is written like 01/02/2024. */
+/** What a date cell means by each order. They agree unless it is written like 01/02/2024. */
 export function dateReadings(cell: string): Record<DateOrder, Day | null> {
-  const both = (day: Day | null): Record<DateOrder, Day | null> => ({ dayFirst: day, monthFirst: day });
-  if (cell.length > LONGEST_DATE) return both(null);
-  const text = cell.replace(TRAILING_TIME, '');
+  const all = (day: Day | null): Record<DateOrder, Day | null> => ({
+    dayFirst: day,
+    monthFirst: day,
+    yearFirst: day,
+  });
+  if (cell.length > LONGEST_DATE) return all(null);
+  const text = cell.replace(TRAILING_TIME, '').replace(LEADING_WEEKDAY, '');
   const serial = SERIAL.exec(text);
-  if (serial) return both(addDays(SPREADSHEET_DAY_ZERO, Number(serial[1])));
-  const yearFirst = YEAR_FIRST.exec(text) ?? COMPACT.exec(text);
-  if (yearFirst) return both(dayOf(yearFirst[1], yearFirst[2], yearFirst[3]));
-  const [, first, separator, second, year] = YEAR_LAST.exec(text) ?? [];
-  if (year === undefined) return both(dayWithNamedMonth(text));
-  const dayFirst = dayOf(year, second, first);
-  // Wherever dates are written with dots, the day comes first.
-  return separator === '.' ? both(dayFirst) : { dayFirst, monthFirst: dayOf(year, first, second) };
+  if (serial) return all(addDays(SPREADSHEET_DAY_ZERO, Number(serial[1])));
+  const iso = YEAR_FIRST.exec(text) ?? COMPACT.exec(text);
+  if (iso) return all(dayOf(iso[1], iso[2], iso[3]));
+  const [, first, second, last] = YEAR_LAST.exec(text) ?? [];
+  if (last === undefined) return all(dayWithNamedMonth(text));
+  return {
+    dayFirst: dayOf(last, second, first),
+    monthFirst: dayOf(last, first, second),
+    yearFirst: SHORT_YEAR_FIRST.test(text) ? dayOf(first, second, last) : null,
+  };
 }
 
-/** Finds the order of a column's dates from those that read only one way. */
+/** Finds the order of a column's dates: it is one of those that read them all. */
 export class DateOrderFinder {
-  private readonly proven = new Set<DateOrder>();
-  private readonly seen = new Set<string>();
-  private twoWays: DateQuestion | null = null;
+  private readonly cells = new Map<string, { row: number; days: Record<DateOrder, Day | null> }>();
 
   add(row: number, text: string): void {
-    if (this.seen.has(text)) return;
-    this.seen.add(text);
-    const { dayFirst, monthFirst } = dateReadings(text);
-    if (dayFirst === monthFirst) return;
-    if (dayFirst && monthFirst) this.twoWays ??= { row, text, dayFirst, monthFirst };
-    else this.proven.add(dayFirst ? 'dayFirst' : 'monthFirst');
+    if (!this.cells.has(text)) this.cells.set(text, { row, days: dateReadings(text) });
   }
 
-  get order(): DateOrder {
-    return this.proven.has('monthFirst') ? 'monthFirst' : 'dayFirst';
-  }
-
-  get question(): DateQuestion | null {
-    return this.proven.size === 1 ? null : this.twoWays;
+  /** `order` holds unless there is a question. Dates that it cannot read are reported with their rows. */
+  settle(): { order: DateOrder; question: DateQuestion | null } {
+    const dated = [...this.cells].filter(([, { days }]) => DATE_ORDERS.some((order) => days[order]));
+    const fitting = DATE_ORDERS.filter((order) => dated.every(([, { days }]) => days[order]));
+    const orders = fitting.length > 0 ? fitting : DATE_ORDERS;
+    const readsOf = (order: DateOrder): number => dated.filter(([, { days }]) => days[order]).length;
+    const order = orders.reduce((best, next) => (readsOf(next) > readsOf(best) ? next : best));
+    let question: DateQuestion | null = null;
+    let ways = 1;
+    for (const [text, { row, days }] of dated) {
+      // Where dates are written with dots the day comes first, unless the file shows otherwise.
+      if (order === 'dayFirst' && DOTTED.test(text)) continue;
+      const readings = orders.flatMap((each) => (days[each] ? [{ order: each, day: days[each] }] : []));
+      const distinct = new Set(readings.map(({ day }) => day)).size;
+      if (distinct > ways) [question, ways] = [{ row, text, readings }, distinct];
+    }
+    return { order, question };
   }
 }
 

@@ -20,6 +20,8 @@ export interface Owner {
 export interface ReadOptions {
   /** The answer to the file's `dateQuestion`. */
   dateOrder?: DateOrder;
+  /** The answer to its `unitQuestion`. */
+  carbUnit?: 'grams' | 'exchanges';
   /** MyFitnessPal only: whether the foods logged there had fibre in their carbohydrate. */
   sourceIncludesFibre?: boolean;
   /** The convention to count an owner's meals by, where they have none of their own. */
@@ -33,6 +35,8 @@ export interface FileRecord {
   record: DiaryRecord;
   /** False when the id only tells this meal from the file's others, and must be made unique to a person. */
   ownId: boolean;
+  /** Then, what it shares with the meals of the same day and name, as a day's snacks do. */
+  group?: string;
 }
 
 export interface FileContent {
@@ -48,6 +52,8 @@ export interface DiaryFile {
   source: Source;
   owners: Owner[];
   dateQuestion: DateQuestion | null;
+  /** The grams in an exchange, when the figures may be either grams or exchanges. */
+  unitQuestion: number | null;
   read(options: ReadOptions, onProgress?: OnProgress): Promise<FileContent>;
 }
 

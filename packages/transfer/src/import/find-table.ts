@@ -51,13 +51,21 @@ function sourceOf(header: readonly string[]): TableSource | undefined {
   );
 }
 
+/** Exports pasted together repeat their header. Under other columns, another nutrient would pass for carbohydrate. */
+function isHeaderAgain({ number, cells }: SheetRow, header: readonly string[], datePlace: number): boolean {
+  const isSame = (name: string, place: number): boolean => matchKey(name) === matchKey(cells[place] ?? '');
+  if (/^$|\d/.test(cells[datePlace] ?? '') || !sourceOf(cells)) return false;
+  if (header.every(isSame)) return true;
+  throw new ImportError('secondHeader', '', number);
+}
+
 /** The diary in a sheet, known by its header row. Null when there is none. */
 export function findDiaryTable(sheet: Sheet): Table | null {
   const table = findTable(sheet, (cells) => sourceOf(cells) !== undefined);
   const source = table && sourceOf(table.headers);
   if (!source) return null;
   const header = table.headers;
-  // Files that were pasted together repeat their header.
-  const rows = table.rows.filter(({ cells }) => header.some((name, place) => name !== cells[place]));
-  return { source, header, isCsv: sheet.name === '', columns: columnsOf(source, header), rows };
+  const columns = columnsOf(source, header);
+  const rows = table.rows.filter((row) => !isHeaderAgain(row, header, columns.date ?? 0));
+  return { source, header, isCsv: sheet.name === '', columns, rows };
 }

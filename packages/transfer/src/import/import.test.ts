@@ -64,6 +64,29 @@ test('a later export adds its new meals, and one that grew is replaced only when
   expect(await totals(diary)).toEqual([40]);
 });
 
+test('a snack added or removed since the last export doubles none of that day’s others', async () => {
+  const diary = await diaryWith(LEA);
+  const snacks = (...hours: number[]) =>
+    `Date,Meal,Time,Carbohydrates (g)\n${hours.map((hour) => `2026-03-04,Snacks,${hour}:00,${hour}\n`).join('')}`;
+  for (const [file, expected] of [
+    [snacks(16), [16]],
+    [snacks(10, 16), [10, 16]],
+    [snacks(10, 16), [10, 16]],
+    [snacks(10, 21), [10, 16, 21]],
+    [snacks(21), [10, 16, 21]],
+  ] as const) {
+    const { plan } = await importInto(diary, file);
+    expect([await totals(diary), plan.problems]).toEqual([expected, []]);
+  }
+});
+
+test('a row with no figure, removed since the last export, doubles nothing', async () => {
+  const diary = await diaryWith(LEA);
+  const file = 'Date,Meal,Time,Carbohydrates (g)\n2026-03-04,Snacks,16:00,16\n';
+  await importInto(diary, `${file}2026-03-04,Snacks,10:00,\n`);
+  expect(await planOf(file, diary)).toMatchObject({ additions: [], known: 1 });
+});
+
 test('a CSV goes into a second diary without touching the first', async () => {
   const diary = await diaryWith(LEA, TOM, sampleMeal());
   const file = await csvOfDiaries(diary, [LEA], 'fr');

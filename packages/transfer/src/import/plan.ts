@@ -6,11 +6,13 @@ import type { Meal } from '@carb-diary/core/meal';
 import type { Person } from '@carb-diary/core/person';
 import type { DiaryRecord } from '@carb-diary/core/record';
 import isEqual from 'fast-deep-equal';
+import { groupBy } from '../group-by';
 import { isLive, lookUp, type Held, type RecordKey, type RecordStore } from '../record-store';
 import { eachInSlices, inBatches, stage, type OnProgress } from '@carb-diary/core/slices';
 import { derivedId } from './derived-id';
 import type { DiaryFile, FileRecord, ReadOptions, Source } from './diary-file';
 import { ImportError, type RowProblem } from './problems';
+import { placesOf, realigned } from './realign';
 
 const BATCH = 80;
 
@@ -73,10 +75,31 @@ class Planner {
   constructor(
     private readonly plan: ImportPlan,
     private readonly persons: Answers['persons'],
+    private readonly store: RecordStore,
   ) {}
 
+  async addGroups(groups: readonly FileRecord[][]): Promise<void> {
+    const placed = groups.map((reads) => ({ reads, places: this.placeKeysOf(reads) }));
+    const keys = placed.flatMap(({ reads, places }) =>
+      places.length > 0 ? places.map(([, key]) => key) : reads.flatMap((read) => this.keysOf(read)),
+    );
+    const heldAt = await lookUp(this.store, keys);
+    for (const { reads, places } of placed) {
+      const held = new Map(places.map(([id, key]) => [id, heldAt(key)]));
+      for (const read of realigned(reads, held)) this.add(read, heldAt);
+    }
+  }
+
+  /** Empty for a record that has an id of its own. */
+  private placeKeysOf(reads: readonly FileRecord[]): [place: string, key: RecordKey][] {
+    const [first] = reads;
+    if (!first?.group) return [];
+    const personId = this.personIdOf(first.record);
+    return placesOf(first.group, reads).map((id) => [id, { kind: 'meal', id: derivedId(personId, id) }]);
+  }
+
   /** The ids that the diary may hold a record under: the file's own, and one made for its new person. */
-  keysOf({ record, ownId }: FileRecord): RecordKey[] {
+  private keysOf({ record, ownId }: FileRecord): RecordKey[] {
     const { kind, id } = record;
     if (kind === 'food' || kind === 'person') return [{ kind, id }];
     const personId = this.personIdOf(record);
@@ -85,8 +108,9 @@ class Planner {
     return ownId ? [{ kind, id }, derived] : [derived];
   }
 
-  add({ row, record: read }: FileRecord, keys: readonly RecordKey[], heldAt: (key: RecordKey) => Held): void {
-    const key = this.chosenKey(read, keys, heldAt);
+  private add(fileRecord: FileRecord, heldAt: (key: RecordKey) => Held): void {
+    const { row, record: read } = fileRecord;
+    const key = this.chosenKey(read, this.keysOf(fileRecord), heldAt);
     const record = this.placed(read, key.id);
     const held = heldAt(key);
     // A draft that is gone was saved or discarded since.
@@ -167,13 +191,10 @@ export async function planImport(
     untimed,
     problems: [...problems],
   };
-  const planner = new Planner(plan, answers.persons);
-  const planBatch = async (batch: FileRecord[]): Promise<void> => {
-    const keys = batch.map((read) => planner.keysOf(read));
-    const heldAt = await lookUp(store, keys.flat());
-    batch.forEach((read, index) => planner.add(read, keys[index] ?? [], heldAt));
-  };
-  await eachInSlices(inBatches(records, BATCH), planBatch, stage(onProgress, 0.7, 1));
+  const planner = new Planner(plan, answers.persons, store);
+  const groups = [...groupBy(records, (read) => read.group ?? read).values()];
+  const planBatch = (batch: FileRecord[][]): Promise<void> => planner.addGroups(batch);
+  await eachInSlices(inBatches(groups, BATCH), planBatch, stage(onProgress, 0.7, 1));
   plan.problems.sort((a, b) => a.row - b.row);
   return plan;
 }

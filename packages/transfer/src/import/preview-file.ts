@@ -1,10 +1,10 @@
 import type { FoodRecord } from '@carb-diary/core/food';
 import type { Language } from '@carb-diary/core/language';
 import type { Meal } from '@carb-diary/core/meal';
-import type { DateOrder } from './cell-dates';
+import type { ReadOptions } from './diary-file';
 import { openDiaryFile } from './open-file';
 import { refusalText, rowProblemText } from './problem-words';
-import { ImportError } from './problems';
+import { ImportError, type FileProblem } from './problems';
 
 export interface DiaryPreview {
   /** Only a backup has any. */
@@ -14,25 +14,27 @@ export interface DiaryPreview {
   problems: { row: number; message: string }[];
 }
 
-interface Options {
+interface Options extends Pick<ReadOptions, 'dateOrder' | 'carbUnit'> {
   /** The convention to count another app's meals by. */
   fibreInCarbs: boolean;
-  dateOrder?: DateOrder;
   language?: Language;
 }
 
-const DATE_ORDER_HELP = ' Give --date-order day-first or --date-order month-first.';
+const OPTION_HELP: Partial<Record<FileProblem, string>> = {
+  ambiguousDate: ' Give --date-order day-first, month-first or year-first.',
+  ambiguousUnit: ' Give --carb-unit grams or exchanges.',
+};
 
 /** What a file would bring to an empty diary, for the command. Null when it is no diary. */
 export async function previewDiaryFile(
   bytes: Uint8Array,
-  { fibreInCarbs, dateOrder, language = 'en' }: Options,
+  { fibreInCarbs, language = 'en', ...answers }: Options,
 ): Promise<DiaryPreview | null> {
   try {
     const file = await openDiaryFile(bytes);
     const content = await file.read({
       fibreInCarbs: () => fibreInCarbs,
-      dateOrder,
+      ...answers,
       language,
       now: new Date(),
     });
@@ -52,6 +54,6 @@ export async function previewDiaryFile(
     if (code === 'unknownFormat') return null;
     const text = refusalText(error, language);
     if (text === null) throw error;
-    throw new Error(code === 'ambiguousDate' ? text + DATE_ORDER_HELP : text, { cause: error });
+    throw new Error(text + ((code && OPTION_HELP[code]) ?? ''), { cause: error });
   }
 }

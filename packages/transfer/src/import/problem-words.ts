@@ -22,10 +22,13 @@ const en: ProblemWords = {
     missingColumn: (name) => `The column ${name} is missing.`,
     repeatedColumn: (name) => `There are two columns named ${name}. Remove one of them.`,
     severalDiaries: () => 'Several sheets of this workbook hold a diary. Save each as a file of its own.',
+    secondHeader: (_, row) =>
+      `Row ${row} starts another table, with other columns. Save each as a file of its own.`,
     hugeBackup: () => `This backup unpacks to more than the limit of ${UNPACKED_MB} MB.`,
     damagedBackup: () => 'This backup is damaged or cut short. Use another copy of it.',
     newerBackup: () => 'This backup comes from a newer Carb Diary. Update the app, then import it.',
-    ambiguousDate: (date, row) => `Row ${row}: ${date} could be day then month, or month then day.`,
+    ambiguousDate: (date, row) => `Row ${row}: ${date} could be more than one day.`,
+    ambiguousUnit: (name) => `The column ${name} could hold grams or exchanges.`,
     tooManyPersons: () =>
       `This would go over the limit of ${LIMITS.personsPerAccount} persons in an account.`,
   },
@@ -60,12 +63,14 @@ const fr: ProblemWords = {
     repeatedColumn: (name) => `Deux colonnes s’appellent ${name}. Supprimez l’une des deux.`,
     severalDiaries: () =>
       'Plusieurs feuilles de ce classeur contiennent un journal. Enregistrez chacune à part.',
+    secondHeader: (_, row) =>
+      `La ligne ${row} commence un autre tableau, aux colonnes différentes. Enregistrez chacun à part.`,
     hugeBackup: () => `Une fois décompressée, cette sauvegarde dépasse la limite de ${UNPACKED_MB}\u00a0Mo.`,
     damagedBackup: () => 'Cette sauvegarde est abîmée ou tronquée. Utilisez-en une autre copie.',
     newerBackup: () =>
       'Cette sauvegarde vient d’une version plus récente de Carb Diary. Mettez l’application à jour.',
-    ambiguousDate: (date, row) =>
-      `Ligne ${row}\u00a0: ${date} peut se lire jour puis mois, ou mois puis jour.`,
+    ambiguousDate: (date, row) => `Ligne ${row}\u00a0: ${date} peut désigner plusieurs jours.`,
+    ambiguousUnit: (name) => `La colonne ${name} peut être en grammes ou en équivalents.`,
     tooManyPersons: () => `La limite de ${LIMITS.personsPerAccount} personnes par compte serait dépassée.`,
   },
   row: {

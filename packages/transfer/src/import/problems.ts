@@ -5,10 +5,12 @@ export type FileProblem =
   | 'missingColumn'
   | 'repeatedColumn'
   | 'severalDiaries'
+  | 'secondHeader'
   | 'hugeBackup'
   | 'damagedBackup'
   | 'newerBackup'
   | 'ambiguousDate'
+  | 'ambiguousUnit'
   | 'tooManyPersons';
 
 export class ImportError extends Error {

@@ -1,6 +1,7 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { wallTime } from '@carb-diary/core/days';
 import type { Meal } from '@carb-diary/core/meal';
+import { workbook } from '@carb-diary/foods/test/workbook';
 import { expect, test } from 'vitest';
 import { bytesOf, read, sampleFile } from '../test/importing';
 import { dateReadings, readTime } from './cell-dates';
@@ -61,12 +62,56 @@ test('mySugr: tags give the type and the hypo mark, and glucose readings are pas
   expect(problems).toEqual(['6 blankCarbs']);
 });
 
+const german = (unit: string) =>
+  `Datum,Zeit,Tags,"Mahlzeitkohlenhydrate (${unit})"\n07.08.2017,21:00:00,Mittagessen,"4,5"\n`;
+
+test('mySugr’s exchanges are multiplied by their factor', async () => {
+  expect(lines((await read(german('Broteinheiten, Faktor 12'))).meals)).toEqual([
+    '2017-08-07 21:00 lunch 54',
+  ]);
+});
+
+test('a mySugr header that names both grams and a factor is asked about', async () => {
+  const file = german('Gramm, Faktor 12');
+  expect((await openDiaryFile(bytesOf(file))).unitQuestion).toBe(12);
+  await expect(previewDiaryFile(bytesOf(file), { fibreInCarbs: true })).rejects.toThrow('--carb-unit');
+  expect((await read(file, { carbUnit: 'grams' })).meals[0]?.totalCarbs).toBe(4.5);
+  expect((await read(file, { carbUnit: 'exchanges' })).meals[0]?.totalCarbs).toBe(54);
+});
+
 test.each([
-  ['Broteinheiten, Faktor 12', 54],
-  ['Gramm, Faktor 12', 4.5],
-])('mySugr in German with %s', async (unit, grams) => {
-  const file = `Datum,Zeit,Tags,"Mahlzeitkohlenhydrate (${unit})"\n07.08.2017,21:00:00,Mittagessen,"4,5"\n`;
-  expect(lines((await read(file)).meals)).toEqual([`2017-08-07 21:00 lunch ${grams}`]);
+  ['Petit-déjeuner,Déjeuner,Dîner', 'breakfast,lunch,dinner'],
+  ['Déjeuner,Dîner,Souper', 'breakfast,lunch,dinner'],
+  ['Petit-déjeuner,Déjeuner,Dîner,Souper', 'breakfast,lunch,dinner,dinner'],
+  ['Petit-déjeuner,Dîner,Souper', 'breakfast,lunch,dinner'],
+])('the meals %s are %s', async (names, types) => {
+  const { meals } = await read(simple(...names.split(',').map((name) => `2026-01-05;${name};10`)));
+  expect(meals.map((meal) => meal.type).join()).toBe(types);
+});
+
+test('an evening snack is a snack, even at dinner time', async () => {
+  const { meals } = await read(simple('2026-01-05 20:30;Evening Snack;10'));
+  expect(meals).toMatchObject([{ type: 'snack', note: 'Evening Snack' }]);
+});
+
+test('a workbook’s time cells are fractions of a day', async () => {
+  const rows = [0.25, 0.5, 0.75].map((time) => [{ xml: 's="2"><v>46027</v>' }, time, 'Snacks', 10]);
+  const { meals } = await read(workbook({ Diary: [['Date', 'Time', 'Meal', 'Carbohydrates (g)'], ...rows] }));
+  expect(lines(meals)).toEqual(['06:00', '12:00', '18:00'].map((time) => `2026-01-05 ${time} snack 10`));
+});
+
+const ZINC = 'Day,Food Name,Amount,Zinc (mg),Carbs (g),Category\n2026-01-05,Rice,50.00 g,1,40,\n';
+
+test('a stray comma never makes another nutrient the carbohydrate', async () => {
+  const { meals, problems } = await read(`${ZINC}2026-01-06,Oats, rolled,40.00 g,2,27,\n`);
+  expect([meals.map((meal) => meal.totalCarbs), problems]).toEqual([[40], ['3 extraCells']]);
+  expect((await read(simple('2026-01-05;Lunch;1;', '2026-01-06;Lunch;2;'))).problems).toEqual([]);
+});
+
+test('exports pasted together are read only if they have the same columns', async () => {
+  expect((await read(ZINC + ZINC.toLowerCase().replace('05', '06'))).meals).toHaveLength(2);
+  const other = 'Day,Food Name,Amount,Carbs (g),Fiber (g)\n2026-01-06,Oats,40.00 g,27,4\n';
+  await expect(read(ZINC + other)).rejects.toMatchObject({ code: 'secondHeader', row: 3 });
 });
 
 const REAL = new URL('../../../../../shared/data/diary-exports/', import.meta.url);
@@ -94,12 +139,16 @@ test.each([
   '7. aug. 2017',
   '07-Aug-17',
   'lun. 7 août 2017',
-  '07.08.2017',
+  'Mon 2017-08-07',
   '42954',
   '2017-08-07T23:30:00',
   'Monday, August 7th, 2017 9:00 PM',
 ])('%s is 7 August 2017', (cell) =>
-  expect(dateReadings(cell)).toEqual({ dayFirst: '2017-08-07', monthFirst: '2017-08-07' }),
+  expect(dateReadings(cell)).toEqual({
+    dayFirst: '2017-08-07',
+    monthFirst: '2017-08-07',
+    yearFirst: '2017-08-07',
+  }),
 );
 
 test.each([
@@ -109,6 +158,8 @@ test.each([
   ['19h05', '19:05'],
   ['19.05.30', '19:05'],
   ['0.2951388888888889', '07:05'],
+  ['00.25', '00:25'],
+  ['46027.75', '18:00'],
   ['25:00', null],
   ['13:00 PM', null],
 ])('the time %s reads as %s', (cell, time) => expect(readTime(cell)).toBe(time));
@@ -118,8 +169,10 @@ test('day and month are asked about, unless another date settles them', async ()
   expect((await openDiaryFile(bytesOf(twoWays))).dateQuestion).toEqual({
     row: 2,
     text: '03/04/2026',
-    dayFirst: '2026-04-03',
-    monthFirst: '2026-03-04',
+    readings: [
+      { order: 'dayFirst', day: '2026-04-03' },
+      { order: 'monthFirst', day: '2026-03-04' },
+    ],
   });
   await expect(previewDiaryFile(bytesOf(twoWays), { fibreInCarbs: true })).rejects.toThrow(
     /Row 2: “03\/04\/2026”.*--date-order/,
@@ -127,6 +180,22 @@ test('day and month are asked about, unless another date settles them', async ()
   expect((await read(twoWays, { dateOrder: 'monthFirst' })).meals[0]?.day).toBe('2026-03-04');
   expect((await read(`${twoWays}03/15/2026;Lunch;10\n`)).meals[0]?.day).toBe('2026-03-04');
   expect((await read(`${twoWays}15/03/2026;Lunch;10\n`)).meals[0]?.day).toBe('2026-04-03');
+});
+
+const daysOf = async (dates: string[], dateOrder?) =>
+  (await read(simple(...dates.map((date) => `${date};Lunch;10`)), { dateOrder })).meals.map(
+    (meal) => meal.day,
+  );
+
+test('dotted dates have the day first, unless the file shows otherwise', async () => {
+  expect(await daysOf(['03.04.2026'])).toEqual(['2026-04-03']);
+  expect(await daysOf(['03.04.2026', '03.15.2026'])).toEqual(['2026-03-04', '2026-03-15']);
+});
+
+test('26-03-14 may have its year first', async () => {
+  await expect(daysOf(['26-03-14'])).rejects.toMatchObject({ code: 'ambiguousDate' });
+  expect(await daysOf(['26-03-14'], 'yearFirst')).toEqual(['2026-03-14']);
+  expect(await daysOf(['26/03/14'])).toEqual(['2014-03-26']);
 });
 
 test('each bad row is reported with its cause, and the others are read', async () => {

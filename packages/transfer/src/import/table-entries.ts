@@ -8,6 +8,7 @@ import { Cells, type DecimalMark } from './cells';
 import type { ReadOptions } from './diary-file';
 import type { Table } from './find-table';
 import { RowRefusal, type RowProblem, type RowProblemCode } from './problems';
+import type { MealTypes } from './sources/meal-names';
 import type { MealFacts } from './table-source';
 
 /** A row that has a place in the diary. */
@@ -19,6 +20,16 @@ export interface Entry extends MealFacts {
   fibreInCarbs: boolean;
   /** Null when its carbohydrate could not be read: the meal then says that it is incomplete. */
   item: MealItem | null;
+}
+
+/** How a table is written, which takes all its rows or the user to tell. */
+interface TableHabits {
+  decimalMark: DecimalMark | null;
+  dateOrder: DateOrder;
+  mealTypes: MealTypes;
+  /** How many cells a row has, blank ones included. */
+  width: number;
+  gramsPerUnit: number;
 }
 
 export function ownerOf(cells: Cells): string {
@@ -33,8 +44,7 @@ export class EntryReader {
 
   constructor(
     private readonly table: Table,
-    private readonly decimalMark: DecimalMark | null,
-    private readonly dateOrder: DateOrder,
+    private readonly habits: TableHabits,
     private readonly options: ReadOptions,
   ) {
     this.lastDay = addDays(localDay(options.now), 1);
@@ -46,10 +56,13 @@ export class EntryReader {
 
   private entry({ number: row, cells: texts }: SheetRow): Entry | null {
     const { source, header, columns, isCsv } = this.table;
-    if (isCsv && texts.slice(header.length).some(Boolean)) throw new RowRefusal('extraCells', '');
-    const cells = new Cells(texts, columns, this.decimalMark);
+    const { decimalMark, mealTypes, width, gramsPerUnit } = this.habits;
+    // The last column is often blank, so a shifted row may have nothing but a blank cell too many.
+    if (isCsv && (texts.length > width || texts.slice(header.length).some(Boolean)))
+      throw new RowRefusal('extraCells', '');
+    const cells = new Cells(texts, columns, decimalMark);
     const time = this.timeOf(cells);
-    const facts = source.meal(cells, time);
+    const facts = source.meal(cells, time, mealTypes);
     if (facts === null) return null;
     const day = this.dayOf(cells.given('date'));
     const owner = ownerOf(cells);
@@ -58,20 +71,14 @@ export class EntryReader {
     const name = facts.food.slice(0, LIMITS.tableFoodName);
     if (name !== facts.food) warn('shortened', name);
     const { sourceIncludesFibre } = this.options;
-    const context = {
-      name,
-      fibreInCarbs,
-      sourceIncludesFibre,
-      warn,
-      carbsHeader: header[columns.carbs ?? 0] ?? '',
-    };
+    const context = { name, fibreInCarbs, sourceIncludesFibre, gramsPerUnit, warn };
     const item = this.reporting(row, () => source.item(cells, context));
     return { ...facts, food: name, row, owner, day, time, fibreInCarbs, item };
   }
 
   private dayOf(text: string): Day {
     if (text === '') throw new RowRefusal('blankDate', '');
-    if (!this.days.has(text)) this.days.set(text, dateReadings(text)[this.dateOrder]);
+    if (!this.days.has(text)) this.days.set(text, dateReadings(text)[this.habits.dateOrder]);
     const day = this.days.get(text);
     if (!day) throw new RowRefusal('badDate', text);
     if (day > this.lastDay) throw new RowRefusal('futureDate', text);

@@ -6,6 +6,7 @@ import { Cells, provenDecimalMark, type DecimalMark } from './cells';
 import type { DiaryFile, FileContent } from './diary-file';
 import type { Table } from './find-table';
 import { ImportError } from './problems';
+import { mealTypesOf } from './sources/meal-names';
 import { EntryReader, ownerOf, type Entry } from './table-entries';
 import { MealAssembler } from './table-meals';
 
@@ -13,30 +14,43 @@ import { MealAssembler } from './table-meals';
 export async function tableFile(table: Table, onProgress?: OnProgress): Promise<DiaryFile> {
   const { source, columns, rows } = table;
   if (rows.length === 0) throw new ImportError('empty');
+  const carbsHeader = table.header[columns.carbs ?? 0] ?? '';
+  const unit = source.carbUnit?.(carbsHeader) ?? { factor: 1, isDoubtful: false };
   const dates = new DateOrderFinder();
   const marks = new Set<DecimalMark | null>();
   const owners = new Set<string>();
+  const mealNames = new Set<string>();
+  const widths: number[] = [];
   const survey = (row: SheetRow): void => {
     const cells = new Cells(row.cells, columns, null);
     dates.add(row.number, cells.text('date'));
     for (const column of source.figures) marks.add(provenDecimalMark(cells.text(column)));
+    mealNames.add(cells.text('meal'));
+    widths[row.cells.length] = (widths[row.cells.length] ?? 0) + 1;
     if (cells.given('date') !== '') owners.add(ownerOf(cells));
   };
   await eachInSlices(rows, survey, onProgress);
   marks.delete(null);
   const decimalMark = marks.size === 1 ? ([...marks][0] ?? null) : null;
 
+  const { order, question } = dates.settle();
+  const mealTypes = mealTypesOf(mealNames);
+  const commonest = widths.indexOf(widths.reduce((most, count) => Math.max(most, count)));
+  const width = Math.max(table.header.length, commonest);
+
   return {
     source: source.source,
     owners: [...owners].map((key) => ({ key, name: key || null, person: null })),
-    dateQuestion: dates.question,
+    dateQuestion: question,
+    unitQuestion: unit.isDoubtful ? unit.factor : null,
     async read(options, onReading) {
-      const { question } = dates;
       if (question && !options.dateOrder) throw new ImportError('ambiguousDate', question.text, question.row);
+      if (unit.isDoubtful && !options.carbUnit) throw new ImportError('ambiguousUnit', carbsHeader);
+      const gramsPerUnit = unit.isDoubtful && options.carbUnit === 'grams' ? 1 : unit.factor;
+      const dateOrder = (question && options.dateOrder) ?? order;
       const reader = new EntryReader(
         table,
-        decimalMark,
-        (question && options.dateOrder) ?? dates.order,
+        { decimalMark, dateOrder, mealTypes, width, gramsPerUnit },
         options,
       );
       const groups = new Map<string, Entry[]>();

@@ -11,7 +11,7 @@ import { notCountedNote } from './problem-words';
 import type { Entry } from './table-entries';
 
 /** Foods of one group logged within this many minutes of each other were one meal. */
-const SITTING_MINUTES = 30;
+export const SITTING_MINUTES = 30;
 
 const USUAL_TIMES: Record<MealType, string> = {
   breakfast: '08:00',
@@ -20,7 +20,7 @@ const USUAL_TIMES: Record<MealType, string> = {
   dinner: '19:30',
 };
 
-function minutesOf(time: string): number {
+export function minutesOf(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 }
 
@@ -45,6 +45,11 @@ function momentOfEntry({ day, offsetMinutes, eatenAt = '' }: Entry, time: string
   return later > 0 && later < 60_000 ? { ...moment, eatenAt: new Date(eatenAt).toISOString() } : moment;
 }
 
+/** What a meal with no id of its own goes by: its group, and its place there from 0. */
+export function placeId(group: string, place: number): string {
+  return `${group} ${place}`;
+}
+
 /** Makes meals of a table's entries, a group at a time. */
 export class MealAssembler {
   private readonly usedIds = new Set<string>();
@@ -58,10 +63,10 @@ export class MealAssembler {
   /** `key` holds no row number and no figure, so a later or re-saved export gives the same one. */
   addGroup(key: string, entries: readonly Entry[]): void {
     const parts = sittingsOf(entries).flatMap((sitting) => inBatches(sitting, LIMITS.itemsPerMeal));
-    parts.forEach((part, index) => this.addMeal(`${this.source} ${key} ${index}`, part));
+    parts.forEach((part, index) => this.addMeal(`${this.source} ${key}`, index, part));
   }
 
-  private addMeal(key: string, entries: readonly Entry[]): void {
+  private addMeal(group: string, place: number, entries: readonly Entry[]): void {
     const items = entries.flatMap(({ item }, index) => (item ? [{ ...item, id: `item-${index + 1}` }] : []));
     const first = entries.find((entry) => entry.time !== null) ?? entries[0];
     if (!first || items.length === 0) return;
@@ -91,7 +96,8 @@ export class MealAssembler {
     this.content.records.push({
       row,
       ownId,
-      record: { ...meal, id: ownId ? id : key, personId: first.owner },
+      group: ownId ? undefined : group,
+      record: { ...meal, id: ownId ? id : placeId(group, place), personId: first.owner },
     });
   }
 

@@ -2,6 +2,7 @@ import type { Meal, MealItem, MealType } from '@carb-diary/core/meal';
 import type { Cells } from './cells';
 import type { ReadOptions, Source } from './diary-file';
 import type { RowProblemCode } from './problems';
+import type { MealTypes } from './sources/meal-names';
 
 /** What a row says about its meal. */
 export interface MealFacts extends Partial<
@@ -21,8 +22,8 @@ export interface ItemContext extends Pick<ReadOptions, 'sourceIncludesFibre'> {
   name: string;
   /** The meal's convention. */
   fibreInCarbs: boolean;
-  /** The header of the carbohydrate column. */
-  carbsHeader: string;
+  /** What one unit of the carbohydrate column stands for. */
+  gramsPerUnit: number;
   warn(code: RowProblemCode, value: string): void;
 }
 
@@ -35,7 +36,9 @@ export interface TableSource<Column extends string = string> {
   signature: readonly Column[];
   /** Columns of figures, which show the file's decimal mark. */
   figures: readonly Column[];
+  /** From the carbohydrate's header, where it may not be grams. Doubtful when it may be grams after all. */
+  carbUnit?(header: string): { factor: number; isDoubtful: boolean };
   /** Null for a row that is about something else, such as a glucose reading. */
-  meal(cells: Cells<Column>, time: string | null): MealFacts | null;
+  meal(cells: Cells<Column>, time: string | null, mealTypes: MealTypes): MealFacts | null;
   item(cells: Cells<Column>, context: ItemContext): MealItem;
 }

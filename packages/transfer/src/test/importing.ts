@@ -29,7 +29,7 @@ export async function everything(store: RecordStore) {
   return (await Promise.all(RECORD_KINDS.map((kind) => store.page(kind, null, 1e6)))).flat();
 }
 
-export async function read(text: string, options: Partial<ReadOptions> = {}) {
+export async function read(text: string | Uint8Array, options: Partial<ReadOptions> = {}) {
   const file = await openDiaryFile(bytesOf(text));
   const content = await file.read({ fibreInCarbs: () => true, language: 'en', now: NOW, ...options });
   const problems = content.problems.map(({ row, code }) => `${row} ${code}`);

@@ -54,7 +54,7 @@ interface Props {
 export function ImportQuestions({ opened: { file, destinations }, answers, onChange }: Props): ReactNode {
   const t = useStrings(importStrings);
   const format = useFormat();
-  const { dateQuestion } = file;
+  const { dateQuestion, unitQuestion } = file;
   return (
     <>
       {destinations.map((destination) => {
@@ -74,12 +74,23 @@ export function ImportQuestions({ opened: { file, destinations }, answers, onCha
         <Choice
           label={t.dateQuestion(dateQuestion.text)}
           hint={t.dateHelp}
-          options={(['dayFirst', 'monthFirst'] as const).map((value) => ({
-            value,
-            label: format.day(dateQuestion[value], 'medium'),
+          options={dateQuestion.readings.map(({ order, day }) => ({
+            value: order,
+            label: format.day(day, 'medium'),
           }))}
           value={answers.dateOrder}
           onChange={(dateOrder) => onChange({ ...answers, dateOrder })}
+        />
+      )}
+      {unitQuestion !== null && (
+        <Choice
+          label={t.unitQuestion}
+          options={[
+            { value: 'grams' as const, label: t.inGrams },
+            { value: 'exchanges' as const, label: t.inExchanges(format.grams(unitQuestion)) },
+          ]}
+          value={answers.carbUnit}
+          onChange={(carbUnit) => onChange({ ...answers, carbUnit })}
         />
       )}
       {file.source === 'myfitnesspal' && (

@@ -1,7 +1,6 @@
 import type { Person } from '@carb-diary/core/person';
-import type { DateOrder } from '@carb-diary/transfer/import/cell-dates';
 import type { Destination } from '@carb-diary/transfer/import/destinations';
-import type { DiaryFile } from '@carb-diary/transfer/import/diary-file';
+import type { DiaryFile, ReadOptions } from '@carb-diary/transfer/import/diary-file';
 import type { ImportPlan } from '@carb-diary/transfer/import/plan';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useId } from 'react';
@@ -15,10 +14,9 @@ export interface OpenedFile {
   destinations: Destination[];
 }
 
-export interface ImportAnswers {
+export interface ImportAnswers extends Pick<ReadOptions, 'dateOrder' | 'carbUnit'> {
   /** By owner's key. */
   persons: ReadonlyMap<string, Person>;
-  dateOrder?: DateOrder;
   sourceIncludesFibre: boolean;
 }
 
@@ -39,8 +37,18 @@ export function useImportPlan(
   const [share, setShare] = useProgress();
   const personIds = file.owners.map(({ key }) => answers.persons.get(key)?.id);
   const query = useQuery({
-    queryKey: ['import-plan', useId(), personIds, answers.dateOrder, answers.sourceIncludesFibre],
-    enabled: personIds.every(Boolean) && (file.dateQuestion === null || answers.dateOrder !== undefined),
+    queryKey: [
+      'import-plan',
+      useId(),
+      personIds,
+      answers.dateOrder,
+      answers.carbUnit,
+      answers.sourceIncludesFibre,
+    ],
+    enabled:
+      personIds.every(Boolean) &&
+      (file.dateQuestion === null || answers.dateOrder !== undefined) &&
+      (file.unitQuestion === null || answers.carbUnit !== undefined),
     gcTime: 0,
     structuralSharing: false,
     async queryFn({ signal }) {

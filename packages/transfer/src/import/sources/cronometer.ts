@@ -9,7 +9,7 @@ import { namedMeal } from './meal-names';
 const HEADERS = {
   date: ['Day'],
   time: ['Time'],
-  group: ['Group'],
+  meal: ['Group'],
   food: ['Food Name'],
   amount: ['Amount'],
   carbs: ['Carbs (g)'],
@@ -44,7 +44,10 @@ export const CRONOMETER: TableSource<keyof typeof HEADERS> = {
   headers: HEADERS,
   signature: ['date', 'food'],
   figures: ['carbs', 'fibre', 'sugars'],
-  meal: (cells) => ({ ...namedMeal(cells.text('group')), food: cells.text('food') }),
+  meal: (cells, _time, mealTypes) => ({
+    ...namedMeal(cells.text('meal'), mealTypes),
+    food: cells.text('food'),
+  }),
   item(cells, { name, fibreInCarbs }) {
     const { per, unit, measure } = readAmount(cells.text('amount'));
     const figures = {

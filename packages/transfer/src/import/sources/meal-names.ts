@@ -11,17 +11,28 @@ const NAMES: Record<MealType, string> = {
   dinner: 'dinner,supper,dîner,souper,Abendessen,aftensmad,cena,avondeten',
 };
 
-const TYPES = new Map(
+export type MealTypes = ReadonlyMap<string, MealType>;
+
+const TYPES: MealTypes = new Map(
   MEAL_TYPES.flatMap((type) => NAMES[type].split(',').map((name) => [matchKey(name), type] as const)),
 );
 
-export function mealTypeNamed(name: string): MealType | null {
-  return TYPES.get(matchKey(name)) ?? null;
+/** What a file's meal names mean. Where one has "souper", as in Quebec, "déjeuner" and "dîner" come earlier. */
+export function mealTypesOf(names: Iterable<string>): MealTypes {
+  const keys = new Set([...names].flatMap((name) => name.split(/[,;]/).map(matchKey)));
+  if (!keys.has('souper') || (keys.has('petitdejeuner') && keys.has('dejeuner'))) return TYPES;
+  return new Map(TYPES).set('dejeuner', 'breakfast').set('diner', 'lunch');
 }
 
 /** A meal under the user's own name for it ("Pre-workout") keeps that name in its note. */
-export function namedMeal(name: string): { group: string; type: MealType | null; notes: string[] } {
-  const type = mealTypeNamed(name);
-  const isOwnName = type === null && matchKey(name) !== 'uncategorized';
-  return { group: type ?? matchKey(name), type, notes: isOwnName ? [name] : [] };
+export function namedMeal(
+  name: string,
+  types: MealTypes,
+): { group: string; type: MealType | null; notes: string[] } {
+  const key = matchKey(name);
+  const type = types.get(key);
+  // By the usual meaning, so that a meal keeps its id whatever else an export holds.
+  if (type) return { group: key === 'souper' ? key : (TYPES.get(key) ?? type), type, notes: [] };
+  const isSnack = name.split(/\s/).some((word) => types.get(matchKey(word)) === 'snack');
+  return { group: key, type: isSnack ? 'snack' : null, notes: key === 'uncategorized' ? [] : [name] };
 }

@@ -18,8 +18,8 @@ export const MYFITNESSPAL: TableSource<keyof typeof HEADERS> = {
   headers: HEADERS,
   signature: ['date', 'meal'],
   figures: ['carbs', 'fibre', 'sugars'],
-  meal(cells) {
-    const meal = namedMeal(cells.text('meal'));
+  meal(cells, _time, mealTypes) {
+    const meal = namedMeal(cells.text('meal'), mealTypes);
     return { ...meal, notes: [...meal.notes, cells.text('note')], food: '' };
   },
   item(cells, { fibreInCarbs, sourceIncludesFibre = true }) {

@@ -4,13 +4,12 @@ import { LIMITS } from '@carb-diary/core/limits';
 import { matchKey } from '../match-key';
 import { ImportError, RowRefusal } from '../problems';
 import type { TableSource } from '../table-source';
-import { mealTypeNamed } from './meal-names';
 
 // The English, German and Danish headers are those of real exports. The others are model-written.
 const HEADERS = {
   date: ['Date', 'Datum', 'Dato', 'Fecha', 'Data'],
   time: ['Time', 'Heure', 'Zeit', 'Tid', 'Hora', 'Ora', 'Tijd'],
-  tags: ['Tags', 'Tag', 'Étiquettes', 'Balises', 'Etiquetas'],
+  meal: ['Tags', 'Tag', 'Étiquettes', 'Balises', 'Etiquetas'],
   carbs: /(factor|faktor|facteur|fattore|fator)\d+$/,
   food: /^(mealdescription|mahlzeitbeschreibung|maltidsbeskriv|descriptions?d(u|es?)repas|descripcion.*comida|descrizion.*past|maaltijd.*schrijving)/,
   note: ['Note', 'Notes', 'Notiz', 'Notat', 'Remarque', 'Nota', 'Notitie'],
@@ -20,13 +19,6 @@ const HEADERS = {
 const FACTOR = /(\d+(?:[.,]\d+)?)\D*$/;
 const IN_GRAMS = /(^|[^a-z])(g|gram[a-z]*)[^a-z]+fa[a-z]+[^a-z]+$/i;
 const ZONE = /^(?:gmt|utc)?([+-])(\d{1,2}):?(\d{2})?$/i;
-
-/** "(Broteinheiten, Faktor 12)" counts in units of 12 g. Grams are grams, whatever factor is set beside them. */
-function gramsPerUnit(header: string): number {
-  const factor = IN_GRAMS.test(header) ? 1 : Number(FACTOR.exec(header)?.[1]?.replace(',', '.'));
-  if (!(factor > 0)) throw new ImportError('unknownFormat');
-  return factor;
-}
 
 function offsetOf(zone: string): number | undefined {
   const [, sign, hours, minutes = '0'] = ZONE.exec(zone) ?? [];
@@ -41,20 +33,24 @@ export const MYSUGR: TableSource<keyof typeof HEADERS> = {
   headers: HEADERS,
   signature: ['date', 'carbs'],
   figures: ['carbs'],
-  meal(cells, time) {
-    const tags = cells.text('tags').split(/[,;]/);
-    const type = tags.map(mealTypeNamed).find(Boolean) ?? null;
+  // "(Broteinheiten, Faktor 12)" counts in units of 12 g. Real exports in grams have a factor of 1.
+  carbUnit(header) {
+    const factor = Number(FACTOR.exec(header)?.[1]?.replace(',', '.'));
+    if (!(factor > 0)) throw new ImportError('unknownFormat');
+    return { factor, isDoubtful: factor !== 1 && IN_GRAMS.test(header) };
+  },
+  meal(cells, time, mealTypes) {
+    const tags = cells.text('meal').split(/[,;]/).map(matchKey);
+    const type = tags.map((tag) => mealTypes.get(tag)).find(Boolean) ?? null;
     const food = cells.text('food');
     // Most rows are glucose readings, which also carry a meal's tag. A described meal is reported.
     if (cells.given('carbs') === '' && food === '') return null;
-    const hypo = tags.some((tag) =>
-      /^(sensationd|sensacionde|sensazionedi)?(hypo|hipo|ipo)/.test(matchKey(tag)),
-    );
+    const hypo = tags.some((tag) => /^(sensationd|sensacionde|sensazionedi)?(hypo|hipo|ipo)/.test(tag));
     const offsetMinutes = offsetOf(cells.text('zone'));
     return { group: `${time} ${hypo}`, type, hypo, food, notes: [cells.text('note')], offsetMinutes };
   },
-  item(cells, { name, carbsHeader }) {
-    const grams = scale(cells.carbs('carbs', name), gramsPerUnit(carbsHeader), 1, 2);
+  item(cells, { name, gramsPerUnit }) {
+    const grams = scale(cells.carbs('carbs', name), gramsPerUnit, 1, 2);
     if (grams > LIMITS.directCarbs) throw new RowRefusal('tooMuchCarbs', cells.text('carbs'));
     return directItem('item', grams, name);
   },

@@ -113,8 +113,8 @@ export const OWN_CSV: TableSource<CsvColumn> = {
   ) as Record<CsvColumn, string[]>,
   signature: ['date', 'meal', 'food'],
   figures: ['carbs', 'served', 'eaten', 'labelCarbs', 'labelSugars', 'labelFibre', 'measureSize'],
-  meal(cells, time) {
-    const { group, type, notes } = namedMeal(cells.text('meal'));
+  meal(cells, time, mealTypes) {
+    const { group, type, notes } = namedMeal(cells.text('meal'), mealTypes);
     const [id, hypo] = [idIn(cells, 'mealId'), yesOrNo(cells, 'hypo')];
     return {
       id,

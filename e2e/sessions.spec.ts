@@ -82,7 +82,7 @@ test('signing out with three unsent meals offers to sync, export or discard, the
     await button(page, 'Discard and sign out').click();
     await expect(button(page, 'Continue')).toBeVisible();
     await expect(page).toHaveURL(`${server.url}/`);
-    expect(await storedText(page)).not.toMatch(/Léa|totalCarbs|example\.test/);
+    expect(await storedText(page)).not.toMatch(/Léa|totalCarbs|example\.test|queries:/);
     expect(await account.mealTotals()).toEqual([10, 20, 30]);
   });
 });

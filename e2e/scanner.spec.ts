@@ -57,6 +57,14 @@ test('acceptance 12: an unknown barcode opens the food form with the barcode fil
   await expect(page.getByRole('searchbox')).toBeVisible();
 });
 
+test('a misread check digit is passed over, and the next good barcode is taken', async ({ page, camera }) => {
+  // The decoder checks an EAN by itself, but hands an ITF over as it reads it.
+  const misread = barsOf('03017620422004', 'interleaved2of5');
+  camera.show(...Array<number[]>(20).fill(misread), ...Array<number[]>(20).fill(barsOf(CODE)));
+  await scan(page);
+  await expect(field(page, 'Barcode')).toHaveValue(CODE);
+});
+
 test('a product is saved in one tap, and its correction is what the next scan finds', async ({
   page,
   camera,

@@ -39,7 +39,7 @@ test('a diary from another app is previewed, imported once, undone and imported 
   await expect(page.getByText('Already in the diary: 5')).toBeVisible();
 });
 
-test('an ambiguous date is a question, and a wrong file is refused', async ({ page }) => {
+test('an ambiguous date or unit is a question, and a wrong file is refused', async ({ page }) => {
   await startOnDevice(page);
   await startWithPerson(page);
   await page.goto('/import');
@@ -54,6 +54,12 @@ test('an ambiguous date is a question, and a wrong file is refused', async ({ pa
   await expect(button(page, 'Import')).toBeDisabled();
   await option(page, '3 Apr 2026').click();
   await expect(shown(page, 'latest-meals')).toContainText(/Dinner3 Apr 2026.*12\.5/);
+
+  await button(page, 'Back').click();
+  await chooseFile(page, 'mysugr.csv', 'Datum;Mahlzeitkohlenhydrate (Gramm, Faktor 12)\n07.08.2017;4,5\n');
+  await expect(button(page, 'Import')).toBeDisabled();
+  await option(page, /^Exchanges of 12/).click();
+  await expect(shown(page, 'latest-meals')).toContainText('54.0');
 });
 
 test('a backup with a meal that was never sent restores on a server', async ({ page, member, newDevice }) => {

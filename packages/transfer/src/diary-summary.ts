@@ -1,6 +1,6 @@
-import { targetDifference } from '@carb-diary/core/carbs';
+import { carbsOfMeals, targetDifference } from '@carb-diary/core/carbs';
 import { daysBetween, daysEnding, type Day } from '@carb-diary/core/days';
-import { scale, sumTenths } from '@carb-diary/core/decimal';
+import { scale } from '@carb-diary/core/decimal';
 import { MEAL_TYPES, type Meal, type MealType } from '@carb-diary/core/meal';
 import type { Targets } from '@carb-diary/core/person';
 import { groupBy } from './group-by';
@@ -44,17 +44,13 @@ export interface DiarySummary {
   fibre: 'included' | 'excluded' | 'mixed' | null;
 }
 
-function carbsOf(meals: readonly Meal[]): number {
-  return sumTenths(meals.map((meal) => meal.totalCarbs));
-}
-
 function averageOver(meals: readonly Meal[], count: number): number | null {
-  return count === 0 ? null : scale(carbsOf(meals), 1, count, 1);
+  return count === 0 ? null : scale(carbsOfMeals(meals), 1, count, 1);
 }
 
 function summarizeDay(day: Day, meals: Meal[]): DaySummary {
-  const hypoCarbs = carbsOf(meals.filter((meal) => meal.hypo));
-  return { day, meals, carbs: meals.length === 0 ? null : carbsOf(meals), hypoCarbs };
+  const hypoCarbs = carbsOfMeals(meals.filter((meal) => meal.hypo));
+  return { day, meals, carbs: meals.length === 0 ? null : carbsOfMeals(meals), hypoCarbs };
 }
 
 function summarizeType(type: MealType, meals: readonly Meal[], target: number | null): MealTypeSummary {
@@ -87,7 +83,7 @@ export function summarizeDiary(
     loggedDays: byDay.size,
     dailyAverage: averageOver(averaged, new Set(averaged.map((meal) => meal.day)).size),
     byType: MEAL_TYPES.map((type) => summarizeType(type, inPeriod, targets[type])),
-    hypos: { count: hypos.length, carbs: carbsOf(hypos), average: averageOver(hypos, hypos.length) },
+    hypos: { count: hypos.length, carbs: carbsOfMeals(hypos), average: averageOver(hypos, hypos.length) },
     fibre: conventionOf(inPeriod),
   };
 }

@@ -36,9 +36,9 @@ function basisOf(
   const has100 = hasCarbs(nutriments, '100g');
   if (!hasCarbs(nutriments, 'serving') || (has100 && product.nutrition_data_per !== 'serving')) return per100;
   if (serving.size !== null && !serving.oneOfSeveral) return { column: 'serving', per: serving.size, unit };
-  // From "1 cup", or from one of two weights, the service guesses the weight that it divides by.
-  const guessedWeight = /[\d¼-¾⅓⅔]/.test(textOf(product.serving_size));
-  return has100 && !guessedWeight ? per100 : { column: 'serving', per: 1, unit: 'serving' };
+  // Its figures per 100 g are a serving's divided by a weight: one that it guesses from "1 cup" will not do.
+  const knowsWeight = figureOf(product.serving_quantity) && !/[\d¼-¾⅓⅔]/.test(textOf(product.serving_size));
+  return has100 && knowsWeight ? per100 : { column: 'serving', per: 1, unit: 'serving' };
 }
 
 /**

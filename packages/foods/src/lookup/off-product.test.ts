@@ -76,6 +76,13 @@ describe('figures', () => {
     expect(read(fields, { carbohydrates_serving: 24 })).toMatchObject({ per: 30, carbs: 80, sizes: [30] });
   });
 
+  test('a label per serving has figures per 100 g only where the serving was weighed', () => {
+    const figures = { carbohydrates_serving: 24, carbohydrates_100g: 24 };
+    const fields = { nutrition_data_per: 'serving' };
+    expect(read(fields, figures)).toMatchObject({ carbs: null, perServing: { carbs: 24 } });
+    expect(read({ ...fields, serving_quantity: 100 }, figures).carbs).toBe(24);
+  });
+
   test('a serving with no weight never passes for 100 g', () => {
     const fields = {
       nutrition_data_per: 'serving',

@@ -36,3 +36,9 @@ test('when conventions are mixed, each meal states its own', async () => {
   const text = textOf(await reportHtml({ ...request, meals }, new Format('en')));
   expect(text).toMatch(/Lunch Fibre excluded 45.0 g.*Dinner Fibre included 45.0 g/);
 });
+
+test('it says so when it leaves the unfinished day out of the average', async () => {
+  const meals = [sampleMeal(), sampleMeal({ day: request.today, items: [directItem('item', 5)] })];
+  const text = textOf(await reportHtml({ ...request, meals }, new Format('en')));
+  expect(text).toMatch(/Daily average 45.0 g.*14 Jun 2026 was not over/);
+});

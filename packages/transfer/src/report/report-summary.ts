@@ -37,6 +37,7 @@ export function reportSummary(summary: DiarySummary, person: Person, today: Day,
   const words = REPORT_WORDS[format.language];
   const { dailyAverage, loggedDays, days, hypos, byType } = summary;
   const fibre = summary.fibre ?? (person.fibreInCarbs ? 'included' : 'excluded');
+  const leavesTodayOut = loggedDays > 1 && days.some(({ day, carbs }) => day === today && carbs !== null);
   const figures = [words.count, words.average, words.target, words.difference];
   return markup`<div class="tiles">
       ${tile(words.dailyAverage, dailyAverage === null ? NONE : format.carbs(dailyAverage), words.overLoggedDays)}
@@ -54,6 +55,7 @@ export function reportSummary(summary: DiarySummary, person: Person, today: Day,
     <ul>
       <li><strong>${words.fibre[fibre]}</strong></li>
       ${words.rules.map((rule) => markup`<li>${rule}</li>`)}
+      ${leavesTodayOut && markup`<li>${words.unfinishedDay(format.day(today, 'medium'))}</li>`}
       ${person.exchangeGrams !== null && markup`<li>${words.exchange(format.grams(person.exchangeGrams))}</li>`}
     </ul>
     <p class="quiet">${words.madeOn(format.day(today, 'medium'))}</p>`;

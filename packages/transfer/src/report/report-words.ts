@@ -28,9 +28,9 @@ const en = {
   rules: [
     'Totals count what was eaten, without leftovers.',
     'A day with nothing logged is left out of the averages.',
-    'The day of this report is not over: it counts in the daily average only if no earlier day is logged.',
     'Hypo treatments count in the day’s total, but not in the averages per meal.',
   ],
+  unfinishedDay: (day: string) => `${day} was not over, and is left out of the daily average.`,
   exchange: (grams: string) => `One exchange is ${grams}.`,
   exchanges: (figure: string, count: number) => `${figure} ${plural('en', count, 'exchange', 'exchanges')}`,
   madeOn: (day: string) => `Made with Carb Diary on ${day}.`,
@@ -68,9 +68,9 @@ const fr: typeof en = {
   rules: [
     'Les totaux comptent ce qui a été mangé, sans les restes.',
     'Un jour où rien n’est noté n’entre pas dans les moyennes.',
-    'Le jour de ce rapport n’est pas terminé\u00a0: il n’entre dans la moyenne par jour que s’il est le seul renseigné.',
     'Les resucrages comptent dans le total du jour, mais pas dans les moyennes par repas.',
   ],
+  unfinishedDay: (day) => `Le ${day} n’était pas terminé, et n’entre pas dans la moyenne par jour.`,
   exchange: (grams) => `Un équivalent vaut ${grams}.`,
   exchanges: (figure, count) => `${figure} ${plural('fr', count, 'équivalent', 'équivalents')}`,
   madeOn: (day) => `Établi avec Carb Diary le ${day}.`,

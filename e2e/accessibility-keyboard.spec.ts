@@ -13,6 +13,8 @@ function focusFault() {
   // Past the last control, the focus goes to the browser's own.
   if (control === document.body) return null;
   if (control.closest('[aria-hidden="true"]')) return `Hidden: ${control.outerHTML}`;
+  // Browsers mark the parts of these themselves.
+  if (control.matches('[type=date], [type=time]')) return null;
   const { outlineStyle, outlineWidth } = getComputedStyle(control);
   const ringed = outlineStyle !== 'none' && outlineWidth !== '0px';
   const boxed = control.matches('input') && getComputedStyle(control.parentElement!).boxShadow !== 'none';
@@ -67,15 +69,16 @@ test('a meal is logged by keyboard alone, and its total is announced', async ({ 
     await tabTo(page, shown(page, 'food').first().getByRole('button'));
     await keyboard.press('Enter');
     await expect(field(sheet(page), 'Amount')).toBeFocused();
-    await tabTo(page, sheet(page).getByRole('radio', { checked: true }));
-    await keyboard.press('ArrowLeft');
-    await keyboard.press('Space');
+    await tabTo(page, option(sheet(page), 'g'));
+    await keyboard.press('ArrowRight');
     await expect(option(sheet(page), 'g')).toBeChecked();
+    await keyboard.press('Space');
+    await expect(option(sheet(page), /^medium/)).toBeChecked();
     await expect(field(sheet(page), 'Amount')).toBeFocused();
-    await keyboard.type('100');
+    await keyboard.type('2');
     await keyboard.press('Enter');
     const liveTotal = page.locator('[aria-live=polite]').filter({ has: shown(page, 'meal-total') });
-    await expect(liveTotal).toHaveText(/^20\.2\sg\s*of carb/);
+    await expect(liveTotal).toHaveText(/^47\.8\sg\s*of carb/);
   });
 
   await test.step('an item’s sheet gives the focus back to its row', async () => {
@@ -89,13 +92,13 @@ test('a meal is logged by keyboard alone, and its total is announced', async ({ 
 
   await tabTo(page, button(page, /^Save to diary/));
   await keyboard.press('Enter');
-  await expect(page.getByRole('status').filter({ hasText: 'Breakfast' })).toContainText('20.2');
+  await expect(page.getByRole('status').filter({ hasText: 'Breakfast' })).toContainText('47.8');
 
   await test.step('the chart gives its figures as text', async () => {
     const days = page.getByRole('group', { name: 'Carbohydrate over 7 days' }).getByRole('button');
     await expect(days).toHaveCount(7);
     await expect(days.first()).toHaveAccessibleName(/: Nothing logged$/);
-    await expect(days.last()).toHaveAccessibleName(/: 20\.2\sg$/);
+    await expect(days.last()).toHaveAccessibleName(/: 47\.8\sg$/);
   });
 
   await test.step('the arrows change tab, and covered tabs take no focus', async () => {

@@ -1,8 +1,18 @@
 import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
 import { expect } from './support/fixtures';
 import { test } from './support/scanning';
 import { tour } from './support/tour';
 import { overflowing, settle } from './support/tour-looks';
+
+async function violations(page: Page) {
+  // Loading axe takes longer than running it, so each document gets it once.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
+  // The app has no frames, so axe need not open a page of its own to gather their results.
+  const axe = new AxeBuilder({ page, axeSource }).setLegacyMode().options({ resultTypes: ['violations'] });
+  const results = await axe.analyze();
+  return results.violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+}
 
 // The hardest case: the longer language on the smallest phone.
 test.use({ viewport: { width: 320, height: 568 } });
@@ -11,11 +21,7 @@ tour('axe finds nothing in either theme, and nothing overflows', 'fr', async (na
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     await settle(page);
-    // The app has no frames, so axe need not open a page of its own to gather their results.
-    const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
-    const { violations } = await axe.analyze();
-    const found = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
-    expect.soft(found, `${name}, ${colorScheme}`).toEqual([]);
+    expect.soft(await violations(page), `${name}, ${colorScheme}`).toEqual([]);
   }
   expect.soft(await overflowing(page), `${name} overflows`).toEqual([]);
 });

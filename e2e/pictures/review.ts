@@ -20,7 +20,10 @@ for (const language of LANGUAGES) {
     };
     for (const [view, size] of Object.entries(VIEWS)) {
       await page.setViewportSize(size);
-      const schemes = size.height <= PHONE.height && size.width <= PHONE.width ? (['dark', 'light'] as const) : (['light'] as const);
+      const schemes =
+        size.height <= PHONE.height && size.width <= PHONE.width
+          ? (['dark', 'light'] as const)
+          : (['light'] as const);
       for (const colorScheme of schemes) {
         await page.emulateMedia({ colorScheme });
         await shoot(`${view}-${colorScheme}`);

@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { sheet, shown } from './app';
 import { barsOf } from './fake-camera';
 import type { Leg } from './tour';
@@ -5,7 +6,7 @@ import type { Leg } from './tour';
 // The legs of the tour through what a family does every day.
 
 const LINE = 'Type a meal|Écrire un repas';
-const MENU = 'More for this meal|Autres actions';
+const MENU = 'More for this meal|Options du';
 const SAVE = 'Save$|Enregistrer$';
 const AMOUNT = 'Amount|Quantité';
 
@@ -13,10 +14,16 @@ export const buildingAMeal: Leg = async (guide) => {
   const { page } = guide;
   await guide.arrive();
   await guide.stop('meal-empty', guide.part('recent-meals'));
+  // The offer is made only in French.
+  if (guide.language === 'fr') {
+    await guide.part('ciqual-offer').scrollIntoViewIfNeeded();
+    await guide.stop('ciqual-offer', guide.part('ciqual-offer'));
+    await guide.tap('Plus tard');
+  }
   await guide.tap('Léa, ');
   await guide.stopAtSheet('person-switch', guide.part('person'));
   await guide.tap('Hypo');
-  await guide.stopAtSheet('hypo', guide.text('As before|Comme avant'));
+  await guide.stopAtSheet('hypo', guide.text('Recent treatments|Derniers resucrages'));
   await guide.tap('Date and time|Date et heure');
   await guide.stopAtSheet('date-and-time');
 
@@ -54,6 +61,12 @@ export const buildingAMeal: Leg = async (guide) => {
   await guide.stopAtSheet('meal-menu');
   await guide.tap('Save to diary|Enregistrer');
   await guide.stop('saved', guide.part('saved'));
+  for (const _ of ['once', 'onto the unsaved meal']) {
+    await guide.openTab('Diary|Journal');
+    await guide.tap('Log again|Refaire');
+    await expect(guide.part('item')).toBeVisible();
+  }
+  await guide.stopAtSheet('meal-under-way');
 };
 
 export const readingTheDiary: Leg = async (guide) => {
@@ -63,7 +76,7 @@ export const readingTheDiary: Leg = async (guide) => {
   await guide.stop('diary', guide.text('Synced|Synchronisé'));
   await guide.tap('Today|Aujourd’hui');
   await guide.stopAtSheet('calendar');
-  await guide.tap('Search the diary|Chercher dans');
+  await guide.tap('Search the diary|Rechercher dans');
   await page.getByRole('searchbox').fill('baguette');
   await guide.stop('diary-search', guide.part('meal'));
   await guide.back();
@@ -88,7 +101,7 @@ export const readingTheDiary: Leg = async (guide) => {
   await guide.tap('Discard|Abandonner');
   await guide.tap('Marie');
   await guide.tap('Tom');
-  await guide.stop('diary-empty', guide.button('Log a meal|Saisir un repas'));
+  await guide.stop('diary-empty', guide.button('Log a meal|Noter un repas'));
 };
 
 export const keepingFoods: Leg = async (guide, { camera, services }) => {

@@ -57,10 +57,13 @@ export const hostedPages: Leg = async (guide) => {
 
   // A name that is not this machine's, answered from the test's own server.
   await page.route('http://diary.test/**', async (route) => {
-    const response = await route.fetch({ url: server.url + new URL(route.request().url()).pathname });
-    await route.fulfill({ response });
+    const url = server.url + new URL(route.request().url()).pathname;
+    await route.fulfill({
+      response: await page.request.get(url, {
+        headers: { Accept: route.request().headers().accept ?? '*/*' },
+      }),
+    });
   });
-  page.on('console', m => console.log(m.text())); page.on('requestfailed', r => console.log(r.url(), r.failure()));
   await page.goto('http://diary.test/');
   await guide.stop('insecure-address', guide.text('This address|Cette adresse'));
   await page.unrouteAll({ behavior: 'ignoreErrors' });

@@ -15,7 +15,9 @@ export async function withLargeText(page: Page, look: () => Promise<void>) {
     const sized = texts.map((element) => {
       const { fontSize, lineHeight } = getComputedStyle(element);
       const outer = parseFloat(getComputedStyle(element.closest('[dir=auto]') ?? element).fontSize);
-      const capped = element.closest('[role=tab], [role=group], div[aria-hidden]:not([dir])');
+      const capped = element.closest(
+        '[role=tab], [role=group], [role=radio]:has(svg), div[aria-hidden]:not([dir])',
+      );
       const scale = outer > 28 || capped ? 1.15 : outer >= 20 ? 1.5 : 2;
       const grown = (length: string) => `${parseFloat(length) * scale}px`;
       return {

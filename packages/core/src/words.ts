@@ -83,6 +83,6 @@ export const WORDS: Record<Language, Words> = {
     unknown: 'Inconnu',
     convention: (fibreInCarbs) => (fibreInCarbs ? 'Fibres comprises' : 'Hors fibres'),
     servings: (count) => plural('fr', count, 'portion', 'portions'),
-    weighedWhole: 'avec déchets',
+    weighedWhole: 'pesé entier',
   },
 };

@@ -45,7 +45,11 @@ export function Notice({ kind = 'info', glyph, title, message, children, testID 
           <Text variant="small">{message}</Text>
         </Column>
       </Row>
-      {children ? <Row wrap style={styles.actions}>{children}</Row> : null}
+      {children ? (
+        <Row wrap style={styles.actions}>
+          {children}
+        </Row>
+      ) : null}
     </Column>
   );
 }

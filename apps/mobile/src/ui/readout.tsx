@@ -39,7 +39,12 @@ export function Readout({ grams, size = 'readout', captions, header, children, t
       {header}
       <Row wrap aria-live="polite" aria-atomic style={styles.figure}>
         <CarbFigure testID={testID} grams={grams} size={size} tone="accent" />
-        <Text variant="small" tone="muted" style={[below ? styles.below : styles.beside, { flexBasis: CAPTIONS_WIDTH * fontScale }]} onLayout={({ nativeEvent }) => setBelow(nativeEvent.layout.x === 0)}>
+        <Text
+          variant="small"
+          tone="muted"
+          style={[below ? styles.below : styles.beside, { flexBasis: CAPTIONS_WIDTH * fontScale }]}
+          onLayout={({ nativeEvent }) => setBelow(nativeEvent.layout.x === 0)}
+        >
           {captions.filter(Boolean).join('\n')}
         </Text>
       </Row>

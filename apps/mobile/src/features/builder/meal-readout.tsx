@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useNow } from '@/data/clock';
 import { TargetLine } from '@/features/meal-parts/target-line';
 import { useMealWords } from '@/features/meal-parts/use-meal-words';
+import { commonStrings } from '@/i18n/common-strings';
 import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
 import { useAnnounceChange } from '@/platform/announce';
@@ -29,6 +30,7 @@ export function MealReadout({
   target,
 }: Props): ReactNode {
   const t = useStrings(builderStrings);
+  const { ofCarbs } = useStrings(commonStrings);
   const format = useFormat();
   const words = useMealWords();
   const now = useNow();
@@ -41,7 +43,7 @@ export function MealReadout({
     <Readout
       testID="meal-total"
       grams={total}
-      captions={[t.ofCarbs, total !== undefined && words.exchanges(total, person), convention]}
+      captions={[ofCarbs, total !== undefined && words.exchanges(total, person), convention]}
       header={<MomentButton moment={draftMoment(draft, now)} onChange={(moment) => change({ moment })} />}
     >
       {target !== null && total !== undefined && <TargetLine total={total} target={target} />}

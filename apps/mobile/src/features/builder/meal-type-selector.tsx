@@ -50,7 +50,7 @@ export function MealTypeSelector({
             onPress={() => onChange(type)}
           >
             <Icon glyph={MEAL_TYPE_GLYPHS[type]} size={18} tone={tone} />
-            <Text variant="caption" tone={tone} style={styles.label}>
+            <Text variant="caption" tone={tone} maxFontSizeMultiplier={1.3} style={styles.label}>
               {t.shortTypes[type]}
             </Text>
           </Touchable>

@@ -82,7 +82,7 @@ function MomentSheet({ moment, onChange, onClose }: Props & { onClose: () => voi
   );
   return (
     <Sheet title={t.when} footer={footer} onClose={onClose}>
-      <Choice hideLabel label={t.when} options={nearDays} value={day} onChange={setDay} />
+      <Choice fill hideLabel label={t.when} options={nearDays} value={day} onChange={setDay} />
       <Row gap="md" wrap style={styles.fields}>
         <Field label={t.date} error={dayError} style={styles.field}>
           <DateTimeInput mode="date" label={t.date} value={day} onChange={setDay} />

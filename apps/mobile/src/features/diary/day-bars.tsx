@@ -2,6 +2,7 @@ import type { Day } from '@carb-diary/core/days';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
+import { inert } from '@/platform/inert';
 import { useTheme } from '@/ui/use-theme';
 
 export interface DayBar {
@@ -40,6 +41,7 @@ export function DayBars({
   return (
     <View
       aria-hidden
+      {...inert()}
       style={[
         styles.plot,
         { height: height + HEADROOM + 1, paddingLeft: spacing / 2, borderColor: `${accent}44` },

@@ -96,7 +96,7 @@ export function MealCard({ meal, person, dated, flagged }: Props): ReactNode {
           <Column style={{ alignItems: 'flex-end' }}>
             <CarbFigure testID="meal-carbs" grams={meal.totalCarbs} />
             {exchanges && (
-              <Text variant="caption" tone="muted">
+              <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.2}>
                 {exchanges}
               </Text>
             )}

@@ -2,6 +2,7 @@ import { carbLevel, carbsIn, isUnconverted, referenceAmount } from '@carb-diary/
 import type { Food } from '@carb-diary/core/food';
 import type { ReactNode } from 'react';
 import { useFibreConvention } from '@/data/persons';
+import { commonStrings } from '@/i18n/common-strings';
 import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
 import { Row } from '@/ui/layout';
@@ -15,6 +16,7 @@ import { isRecord } from './with-food';
 /** The food's carbohydrate by the selected person's convention, and how it got there. */
 export function CarbReadout({ food }: { food: Food }): ReactNode {
   const t = useStrings(foodDetailStrings);
+  const { ofCarbs } = useStrings(commonStrings);
   const format = useFormat();
   const convention = useFibreConvention();
   const { nutrition } = food;
@@ -33,7 +35,7 @@ export function CarbReadout({ food }: { food: Food }): ReactNode {
       <Readout
         testID="food-carbs"
         grams={carbs}
-        captions={[t.ofCarbs, t.carbsPer(format.amount(amount, nutrition.unit))]}
+        captions={[ofCarbs, t.carbsPer(format.amount(amount, nutrition.unit))]}
       >
         <Row wrap>
           {level && <CarbLevelBadge level={level} />}

@@ -7,7 +7,6 @@ export const foodDetailStrings = defineStrings({
     gone: 'This food is no longer here',
     goneHelp: 'Meals that used it keep their figures.',
     addToMeal: 'Add to meal',
-    ofCarbs: 'of carbs',
     carbsPer: (amount: string) => `per ${amount}`,
     converted: (figure: string, convention: string) => `Given as ${figure}, ${convention.toLowerCase()}`,
     unconverted: (convention: string) =>
@@ -50,7 +49,6 @@ export const foodDetailStrings = defineStrings({
     gone: 'Cet aliment n’existe plus',
     goneHelp: 'Les repas qui l’utilisent gardent leurs valeurs.',
     addToMeal: 'Ajouter au repas',
-    ofCarbs: 'de glucides',
     carbsPer: (amount) => `pour ${amount}`,
     converted: (figure, convention) => `À l’origine\u00a0: ${figure}, ${convention.toLowerCase()}`,
     unconverted: (convention) =>

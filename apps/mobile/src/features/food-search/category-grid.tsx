@@ -1,7 +1,7 @@
 import { CATEGORIES, type Category } from '@carb-diary/core/food';
 import List from 'lucide-react-native/icons/list';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
 import { CATEGORY_GLYPHS } from '@/ui/food-glyphs';
@@ -14,12 +14,14 @@ import { Touchable } from '@/ui/touchable';
 import { useTheme } from '@/ui/use-theme';
 import { searchStrings } from './strings';
 
+const TILE_WIDTH = 136;
+
 const styles = StyleSheet.create({
   grid: { alignItems: 'stretch' },
   tile: {
     flexGrow: 1,
-    flexBasis: '45%',
-    minHeight: 76,
+    minWidth: '45%',
+    minHeight: 64,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-start',
@@ -41,6 +43,8 @@ export function CategoryGrid({
   const t = useStrings(searchStrings);
   const { words } = useFormat();
   const { surface } = useTheme();
+  // With large text, one column.
+  const flexBasis = TILE_WIDTH * useWindowDimensions().fontScale;
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ gap: space.lg }}>
       {children}
@@ -49,7 +53,7 @@ export function CategoryGrid({
           {[...CATEGORIES, null].map((category) => (
             <Touchable
               key={category ?? 'all'}
-              style={[styles.tile, { backgroundColor: surface }]}
+              style={[styles.tile, { backgroundColor: surface, flexBasis }]}
               onPress={() => onOpen(category)}
             >
               <IconTile glyph={category ? CATEGORY_GLYPHS[category] : List} />

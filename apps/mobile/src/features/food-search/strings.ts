@@ -19,7 +19,7 @@ export const searchStrings = defineStrings({
     create: (name: string) => `Create “${name}”`,
   },
   fr: {
-    search: 'Chercher un aliment',
+    search: 'Rechercher un aliment',
     category: 'Catégorie',
     all: 'Tout',
     allFoods: 'Tous les aliments',
@@ -32,7 +32,7 @@ export const searchStrings = defineStrings({
     scan: 'Scanner',
     newFood: 'Nouvel aliment',
     nothingTitle: 'Aucun aliment trouvé',
-    nothingHelp: 'Essayez un autre mot, ou recopiez les chiffres de son étiquette.',
+    nothingHelp: 'Essayez un autre mot, ou recopiez les valeurs de son étiquette.',
     create: (name) => `Créer «\u00a0${name}\u00a0»`,
   },
 });

@@ -4,7 +4,7 @@ export const hypoStrings = defineStrings({
   en: {
     hypo: 'Hypo',
     help: (name: string) => `What did ${name} take? One tap saves it.`,
-    before: 'As before',
+    before: 'Recent treatments',
     figure: 'Grams of carbohydrate',
     otherFigure: 'Another figure',
     fromFoods: 'Count it from foods',
@@ -14,9 +14,9 @@ export const hypoStrings = defineStrings({
   fr: {
     hypo: 'Hypo',
     help: (name) => `Qu’a pris ${name}\u00a0? Touchez pour enregistrer.`,
-    before: 'Comme avant',
+    before: 'Derniers resucrages',
     figure: 'Grammes de glucides',
-    otherFigure: 'Autre chiffre',
+    otherFigure: 'Autre valeur',
     fromFoods: 'Choisir des aliments',
     save: 'Enregistrer le resucrage',
     saved: (name, carbs) => `Resucrage enregistré pour ${name}\u00a0: ${carbs}`,

@@ -38,7 +38,7 @@ export const lineStrings = defineStrings({
     quoted: (text) => `«\u00a0${text}\u00a0»`,
     remove: (text) => `Retirer «\u00a0${text}\u00a0»`,
     which: 'Choisissez l’aliment',
-    changeAmount: 'Changer la quantité',
+    changeAmount: 'Modifier la quantité',
     noneHelp: 'Changez les mots, ou retirez-les et ajoutez un aliment.',
     removePart: 'Retirer',
   },

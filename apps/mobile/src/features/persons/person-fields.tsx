@@ -3,7 +3,7 @@ import { EXCHANGE_SIZES } from '@carb-diary/core/person';
 import type { PersonForm } from '@carb-diary/core/person-form';
 import type { ReactNode } from 'react';
 import { Controller, type Control } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
 import { Choice } from '@/ui/choice';
@@ -14,9 +14,11 @@ import { Section } from '@/ui/list';
 import { ColorChoice } from './color-choice';
 import { personStrings } from './strings';
 
+const TARGET_WIDTH = 120;
+
 const styles = StyleSheet.create({
   targets: { alignItems: 'flex-start' },
-  target: { flexGrow: 1, flexBasis: '40%' },
+  target: { flexGrow: 1, minWidth: '40%' },
 });
 
 export function PersonFields({
@@ -28,6 +30,8 @@ export function PersonFields({
 }): ReactNode {
   const t = useStrings(personStrings);
   const format = useFormat();
+  // With large text, one column.
+  const flexBasis = TARGET_WIDTH * useWindowDimensions().fontScale;
   const conventions = [false, true].map((value) => ({ value, label: format.words.convention(value) }));
   const exchanges = [null, ...EXCHANGE_SIZES].map((value) => ({
     value,
@@ -59,7 +63,7 @@ export function PersonFields({
               glyph={MEAL_TYPE_GLYPHS[type]}
               unit="g"
               inputMode="decimal"
-              style={styles.target}
+              style={[styles.target, { flexBasis }]}
             />
           ))}
         </Row>
@@ -82,6 +86,7 @@ export function PersonFields({
         name="exchangeGrams"
         render={({ field }) => (
           <Choice
+            fill
             label={t.exchanges}
             hint={t.exchangesHelp}
             options={exchanges}

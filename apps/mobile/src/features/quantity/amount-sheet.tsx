@@ -177,11 +177,15 @@ export function AmountSheet<Item extends MealItem>(props: Props<Item>): ReactNod
         <Row
           testID="amount-readout"
           aria-live="polite"
+          aria-atomic
           style={[styles.readout, { backgroundColor: theme.accentWash }]}
         >
           <CarbFigure grams={item?.carbs} size="large" tone="accent" />
           <Text variant="small" style={{ textAlign: 'right' }}>
-            {item?.kind === 'food' && format.quantity(item)}
+            <Text variant="small" tone="muted">
+              {common.ofCarbs}
+            </Text>
+            {item?.kind === 'food' && `\n${format.quantity(item)}`}
             {item && item.eaten < item.served && `\n${t.eatenOf(format.amount(item.eaten, unit))}`}
           </Text>
         </Row>

@@ -14,7 +14,9 @@ export function ShareChoice({
 }): ReactNode {
   const t = useStrings(quantityStrings);
   const options = EATEN_SHARES.map((share) => ({ value: share, label: t.shares[share] }));
-  return <Choice<number> label={t.eaten} options={options} value={value ?? undefined} onChange={onChange} />;
+  return (
+    <Choice<number> fill label={t.eaten} options={options} value={value ?? undefined} onChange={onChange} />
+  );
 }
 
 interface Props extends Pick<TextFieldProps, 'unit' | 'error' | 'hint' | 'onSubmitEditing'> {

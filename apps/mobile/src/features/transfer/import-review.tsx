@@ -3,6 +3,7 @@ import { changesOf, summarizeChanges } from '@carb-diary/transfer/import/plan-su
 import { refusalText } from '@carb-diary/transfer/import/problem-words';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { commonStrings } from '@/i18n/common-strings';
 import { useLanguage } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
@@ -60,7 +61,12 @@ export function ImportReview({ opened, onClose }: { opened: OpenedFile; onClose:
         {error && (
           <Notice kind="error" title={t.refused} message={refusalText(error, language) ?? t.unreadable} />
         )}
-        {plan && <ImportReadout label={job.isSuccess ? t.imported : t.toAdd} plan={plan} summary={summary} />}
+        {plan && (
+          // It takes the focus so that a keyboard can scroll the result, which has no control.
+          <View role="status" tabIndex={0}>
+            <ImportReadout label={job.isSuccess ? t.imported : t.toAdd} plan={plan} summary={summary} />
+          </View>
+        )}
         {plan && job.isIdle && (
           <>
             {plan.differing.length > 0 && (

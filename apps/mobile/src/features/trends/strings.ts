@@ -39,7 +39,7 @@ export const trendStrings = defineStrings({
     hypoAverage: (carbs) => `${carbs} chacun en moyenne`,
     showDays: 'Afficher chaque jour',
     eachDay: 'Jour par jour',
-    nothing: 'Rien d’enregistré',
+    nothing: 'Rien de noté',
     report: 'Rapport pour la consultation',
   },
 });

@@ -40,6 +40,7 @@ function Trends(): ReactNode {
       }
     >
       <Choice
+        fill
         hideLabel
         label={t.period}
         options={PERIODS.map((value) => ({ value, label: t.days(value) }))}

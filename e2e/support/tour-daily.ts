@@ -61,11 +61,10 @@ export const buildingAMeal: Leg = async (guide) => {
   await guide.stopAtSheet('meal-menu');
   await guide.tap('Save to diary|Enregistrer');
   await guide.stop('saved', guide.part('saved'));
-  for (const _ of ['once', 'onto the unsaved meal']) {
-    await guide.openTab('Diary|Journal');
-    await guide.tap('Log again|Refaire');
-    await expect(guide.part('item')).toBeVisible();
-  }
+  await guide.tap('Log again|Refaire');
+  await expect(guide.part('item')).toBeVisible();
+  await guide.openTab('Diary|Journal');
+  await guide.tap('Log again|Refaire');
   await guide.stopAtSheet('meal-under-way');
 };
 

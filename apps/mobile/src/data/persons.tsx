@@ -2,6 +2,7 @@ import type { Person } from '@carb-diary/core/person';
 import { useQuery } from '@tanstack/react-query';
 import { createContext, use, useCallback, type ReactNode } from 'react';
 import { regionFibreConvention } from '@/i18n/language';
+import { hideToast } from '@/ui/toast';
 import { AccentProvider } from '@/ui/use-theme';
 import { WhenLoaded } from '@/ui/when-loaded';
 import { useDiary } from './diary-provider';
@@ -47,7 +48,14 @@ export function usePerson(): Person {
 
 export function useSelectPerson(): (personId: string) => void {
   const { diaryKey } = useDiary();
-  return useCallback((personId) => rememberPerson(diaryKey, personId), [diaryKey]);
+  return useCallback(
+    (personId) => {
+      // An undo that is still on offer belongs to the person before.
+      hideToast();
+      rememberPerson(diaryKey, personId);
+    },
+    [diaryKey],
+  );
 }
 
 /** The convention that foods are shown in. */

@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: space.lg, paddingTop: space.xs, paddingBottom: space.lg },
   list: { flex: 1, gap: space.md, paddingTop: space.xs },
   footer: { flexShrink: 1, gap: space.sm, paddingVertical: space.sm },
-  header: { minHeight: 56 },
+  header: { minHeight: 56, paddingVertical: space.xs },
   back: { marginLeft: -space.sm },
 });
 

@@ -50,6 +50,8 @@ export function Sheet({ title, subtitle, actions, footer, onClose, onShow, child
   const keyboardShown = useKeyboardShown();
   const look = {
     backgroundColor: theme.ground,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: theme.line,
     marginTop: top + space.md,
     paddingBottom: keyboardShown ? space.sm : Math.max(bottom, space.lg),
   };

@@ -9,8 +9,9 @@ import { ensureInstalled, ROOT, run } from './install.mjs';
 const REPORTS = join(ROOT, '.cache/reports');
 const report = (name) => join(REPORTS, `${name}.json`);
 
-function tool(command, env = {}) {
+function tool(command, env = {}, folder = '.') {
   const options = {
+    cwd: join(ROOT, folder),
     stdio: ['ignore', 1, 2],
     shell: process.platform === 'win32',
     env: { ...process.env, ...env },
@@ -37,6 +38,23 @@ const CHECKS = {
   unit: {
     run: () =>
       tool(['vitest', 'run', '--reporter=default', '--reporter=json', `--outputFile.json=${report('unit')}`]),
+    counts: jestCounts,
+  },
+  'phone-bundles': {
+    run: () =>
+      tool(
+        [
+          ...['expo', 'export', 'apps/mobile', '--platform=android', '--platform=ios'],
+          `--output-dir=${join(ROOT, '.cache/phone-bundles')}`,
+          // Hermes's compiler for Linux is built for x64 only.
+          ...(process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : []),
+        ],
+        { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      ),
+  },
+  'phone-flows': {
+    run: () =>
+      tool(['jest', '--coverage', '--json', `--outputFile=${report('phone-flows')}`], {}, 'apps/mobile'),
     counts: jestCounts,
   },
   browser: {

@@ -19,7 +19,9 @@ const { values } = parseArgs({
 
 // The set-up link and invitations end in the web app.
 await build(['cli', 'web']);
-const { lanNetwork } = await import('lan-network');
+const require = createRequire(import.meta.url);
+// Published only as CommonJS.
+const { lanNetwork } = require('lan-network');
 const host = values.host ?? (await lanNetwork()).address;
 const serverUrl = `http://${host}:${values.port}`;
 
@@ -27,7 +29,7 @@ const node = (args, options) => spawn(process.execPath, args, { cwd: ROOT, ...op
 const serve = ['serve', '--dev', '--host', host, '--port', values.port, '--public-url', serverUrl];
 const server = node(['dist/cli/main.js', ...serve, '--data', values.data], { stdio: ['ignore', 1, 2] });
 
-const expoCli = createRequire(import.meta.url).resolve('expo/bin/cli');
+const expoCli = require.resolve('expo/bin/cli');
 const reach = host === '127.0.0.1' ? '--localhost' : '--lan';
 const expo = node([expoCli, 'start', 'apps/mobile', '--go', reach, '--port', values['expo-port']], {
   stdio: 'inherit',

@@ -44,12 +44,13 @@ const CHECKS = {
     run: () =>
       tool(
         [
-          ...['expo', 'export', 'apps/mobile', '--platform=android', '--platform=ios'],
+          ...['expo', 'export', '--platform=android', '--platform=ios'],
           `--output-dir=${join(ROOT, '.cache/phone-bundles')}`,
           // Hermes's compiler for Linux is built for x64 only.
           ...(process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : []),
         ],
         { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+        'apps/mobile',
       ),
   },
   'phone-flows': {

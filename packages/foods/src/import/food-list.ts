@@ -102,9 +102,9 @@ function portionOf({ label }: Serving, size: number, layout: ListLayout): Portio
   return { ...portion, label: shown.slice(0, LIMITS.portionLabel) };
 }
 
-/** A spreadsheet drops the leading zero of a UPC that it takes for a number. */
+/** A spreadsheet that takes a barcode for a number drops its leading zero, and may group its digits or add ".0". */
 function barcodeOf(cell: string): string | null {
-  const digits = parseBarcode(cell.replace(/^'|^="|"$/g, ''));
+  const digits = parseBarcode(cell.replace(/^'|^="|"$|[.,]00?$|[.,](?=\d{3}\b)/g, ''));
   return digits && digits.length < 12 && digits.length > 8 && hasValidCheckDigit(digits)
     ? digits.padStart(12, '0')
     : digits;

@@ -170,6 +170,13 @@ describe('a list of foods', () => {
     ]);
   });
 
+  it.each(['3017620422003.0', '3,017,620,422,003', '3.017.620.422.003'])(
+    'reads the barcode %s',
+    async (cell) => {
+      expect((await firstFood(`Name;EAN;Carbs\nSpread;${cell};57`)).barcode).toBe('3017620422003');
+    },
+  );
+
   it('takes a food without the barcode that a spreadsheet spoiled, and says so', async () => {
     const file = 'Name,EAN,Carbs\nSpread,3.01762E+12,57';
     expect(await firstFood(file)).toMatchObject({ name: 'Spread', barcode: null });

@@ -45,6 +45,8 @@ describe('search', () => {
     ['fr', 'autruche crue', /^Ostrich.*raw/],
     ['fr', 'betteraves', /^Betterave/],
     ['fr', 'banana', /^Banane$/],
+    ['fr', 'carré de chocolat', /^Chocolat/],
+    ['fr', 'pomme cuite', /^Pomme cuite/],
     ['en', 'rice', /cooked/],
     ['en', 'lentils', /cooked/],
     ['en', 'dried pasta', /^Pasta, dry$/],
@@ -98,6 +100,17 @@ describe('search', () => {
         },
       ),
     );
+  });
+
+  it('puts the habit that is named before one that only has the word', () => {
+    const habits = new Map([
+      [APPLE, 7],
+      ['usda-11934', 12],
+    ]);
+    expect(names(catalogs.fr, 'pomme', { habits }).slice(0, 2)).toEqual([
+      'Pomme',
+      'Purée de pommes de terre',
+    ]);
   });
 
   it('puts habits first, then own foods, then everyday foods, then the rest', () => {

@@ -4,6 +4,7 @@ import type { Category, Food, FoodRecord } from '@carb-diary/core/food';
 import { openOwnFoods, type OwnFoods } from './own-foods';
 import { namedFoods, type NamedFood } from './search/names';
 import { rank } from './search/rank';
+import { respelt } from './search/respell';
 import type { Confidence, Ranking } from './search/results';
 import type { FoodFacts, Tables } from './tables/tables';
 
@@ -41,6 +42,8 @@ export interface Catalog {
   match(text: string, habits?: FoodQuery['habits']): FoodMatch[];
   /** The own and everyday foods whose names hold every word, with those names. Far cheaper than `match`. */
   named(text: string): NamedFood[];
+  /** The text with its one misspelt word mended, when that is beyond doubt. */
+  respelt(text: string): string | null;
 }
 
 function sortedBy<Key extends string | number>(ids: readonly string[], keyOf: (id: string) => Key): string[] {
@@ -123,6 +126,7 @@ export function createCatalog(tables: Tables, records: readonly FoodRecord[] = [
       return ids.map((id, at) => ({ id, confidence: confidences[at] ?? 'partial' }));
     },
     named: (text) => namedFoods([own.shelf(), ...tables.shelves], text, listedAs),
+    respelt: (text) => respelt([own.shelf(), ...tables.shelves], text),
     byBarcode: own.byBarcode,
     search({ text, category, sort = 'best', fibreInCarbs = true, habits, limit }) {
       let ids = text.trim() === '' ? browse(habits) : ranked(text, habits).ids;

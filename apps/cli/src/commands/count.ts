@@ -47,14 +47,15 @@ function flatItem({ text, item }: Counted): object {
 async function count(words: string[], options: CatalogOptions): Promise<void> {
   const { openCatalog } = await import('../open-catalog');
   const { readMealLine } = await import('@carb-diary/foods/meal-line/read-line');
-  const context = { catalog: await openCatalog(options), language: options.lang };
+  const fibreInCarbs = fibreInCarbsOf(options);
+  const context = { catalog: await openCatalog(options), language: options.lang, american: fibreInCarbs };
   const format = new Format(options.lang);
   const print = (figure: string, text: string): void =>
     console.log(`${figure.padStart(8)}  ${printable(text)}`);
 
   for await (const line of inputLines(words)) {
     const parts = readMealLine(line, context);
-    const counted = countedParts(parts, fibreInCarbsOf(options));
+    const counted = countedParts(parts, fibreInCarbs);
     const unsettled = parts.filter((part) => part.status === 'unsettled');
     const total = totalCarbs(counted.map(({ item }) => item));
     if (options.json) {

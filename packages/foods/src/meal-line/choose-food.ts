@@ -15,6 +15,7 @@ export interface FoodContext {
   habits?: ReadonlyMap<string, number>;
   /** The line is not in the catalog's language, where "raisins" and "prunes" are other foods. */
   foreign: boolean;
+  american: boolean;
 }
 
 /** The foods that a name may mean, best first. When `sure`, the first can be counted unasked. */
@@ -27,11 +28,15 @@ export interface FoodChoice {
 const REGIONAL = /^(chips?|jell(y|ies)|squash|pudding)$/;
 /** Canned fruit in syrup holds nearly twice what it does in juice. */
 const CANNED_IN_EITHER = /^(?!.*\b(juice|syrup|jus|sirop)\b).*\b(canned|tinned|en conserve|en boite)\b/;
+/** A North American recipe, where Europe's differs: its Fanta and its baked beans hold about half. */
+const AMERICAN = /\bameri[cq]/;
 const DRY_OVER_COOKED = 1.6;
 const NEGATION = /\b(?:sans|non|no|not|without) (?:added )?(\w+)|(\w+)[ -]free\b/g;
 
 const stemsOf = (text: string): string[] => wordsOf(text).map(stem);
-const headOf = (name: string): string => name.replace(/,(?!\d).*|\(.*/, '');
+/** French puts no comma before the state that English names after one: "Navet cuit", "Turnip, cooked". */
+const FRENCH_STATE = / (cuite?s?|crue?s?|natures?|(non )?sucrée?s?|grillée?s?|rôtie?s?|égouttée?s?)\s*$/;
+const headOf = (name: string): string => name.replace(/,(?!\d).*|\(.*/, '').replace(FRENCH_STATE, '');
 const within = (some: readonly string[], all: readonly string[]): boolean =>
   some.every((one) => all.includes(one));
 const negated = (text: string): string[] =>
@@ -40,7 +45,9 @@ const negated = (text: string): string[] =>
 const carbsOf = ({ nutrition }: Food): number => perReference(nutrition, nutrition.carbs);
 
 export const isUnready = ({ name }: Pick<Food, 'name'>): boolean =>
-  /\b(raw|dry|dried|crue?s?|secs?|sechee?s?|seches?)\b/.test(fold(name));
+  /\b(raw|dry|dried|uncooked|crue?s?|secs?|sechee?s?|seches?|a cuire)\b/.test(fold(name));
+
+const swells = ({ category }: Food): boolean => category === 'starch' || category === 'dish';
 
 /** Whether taking one for the other would hardly change a count. */
 export function haveLikeCarbs(a: Food, b: Food): boolean {
@@ -126,6 +133,8 @@ export function chooseFood(text: string, context: FoodContext): FoodChoice | nul
   let tied = byHabit(foodsOf(best));
   if (tied.some((food) => habitOf(food) > 0) && bestFit <= FIT.same)
     tied = tied.filter((food) => habitOf(food) > 0);
+  const ready = tied.filter((food) => food.category !== 'starch' || !isUnready(food));
+  if (bestFit === FIT.head && ready.length > 0) tied = ready;
   const [first] = tied;
   if (!first) return null;
 
@@ -133,6 +142,7 @@ export function chooseFood(text: string, context: FoodContext): FoodChoice | nul
   const english = (shelf === 'foreign') === (context.language === 'fr');
   const twoMeanings =
     (english && REGIONAL.test(fold(text))) ||
+    (!context.american && AMERICAN.test(fold(first.name)) && !AMERICAN.test(fold(text))) ||
     (first.category === 'fruit' && CANNED_IN_EITHER.test(fold(text)));
   const open = twoMeanings && shelf !== 'own' && habitOf(first) === 0;
   const names = best.find(({ id }) => id === first.id)?.names ?? [];
@@ -143,7 +153,7 @@ export function chooseFood(text: string, context: FoodContext): FoodChoice | nul
   const mayBeDry =
     shelf === 'own'
       ? habitOf(first) === 0 && cooked.some((food) => carbsOf(first) > DRY_OVER_COOKED * carbsOf(food))
-      : bestFit === FIT.head && first.category === 'starch' && isUnready(first) && !isUnready({ name: text });
+      : bestFit === FIT.head && swells(first) && isUnready(first) && !isUnready({ name: text });
   // One ingredient does not pick a dish out of others that have it too: "bean burrito".
   const oneOfSeveral =
     bestFit === FIT.described &&

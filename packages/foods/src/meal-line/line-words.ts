@@ -45,7 +45,7 @@ const MEALS =
 
 /** What people say around a meal, and that changes no figure. */
 export const CHATTER = anyOf(
-  `about|around|roughly|approx|approximately|~|environ|env|à peu pres|please|today|tonight|this morning|
+  `weighing|pesant|about|around|roughly|approx|approximately|~|environ|env|à peu pres|please|today|tonight|this morning|
    ce matin|ce midi|ce soir|aujourd hui|en dessert|en entree|j ai mange|j ai bu|j ai pris|
    ${['i', 'he', 'she', 'we'].map((who) => `${who} had|${who} ate|${who} drank`).join('|')}|
    ${['il', 'elle', 'on'].map((who) => `${who} a mange|${who} a bu|${who} a pris`).join('|')}|

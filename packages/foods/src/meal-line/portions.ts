@@ -67,7 +67,7 @@ const NEAREST_SIZE: Partial<Record<Size, Size>> = {
   small: 'thin',
 };
 /** Words that are a food and its slice at once. */
-const SLICE_WORDS = /^(toast|tartin|bacon)$/;
+const SLICE_WORDS = /^(toast|tartin|roti|bacon)$/;
 
 function ofSize(portions: readonly Described[], asked: readonly Size[]): Described | undefined {
   const sizes = asked.filter((size) => size !== 'whole');

@@ -47,7 +47,7 @@ test.each([
 });
 
 test('other matches carry the typed amount', () => {
-  const [{ others }] = read('100 g bananna');
+  const [{ others }] = read('100 g banona');
   expect(others[0]).toMatchObject({ food: { name: 'Banana' }, quantity: { count: 100 } });
   const [rice] = read('150 g rice');
   expect(rice.others).toHaveLength(6);
@@ -59,6 +59,14 @@ test('a portion stays a portion, and a direct figure keeps its name', () => {
     { quantity: { count: 2, measure: { kind: 'portion', label: 'slice' } } },
     { status: 'direct', grams: 45, name: "Mum's pie" },
   ]);
+});
+
+test('a North American recipe is asked about elsewhere, until it is a habit', () => {
+  const line = 'a can of Fanta';
+  expect(read(line)).toMatchObject([{ status: 'food' }]);
+  expect(read(line, { american: false })).toMatchObject([{ reason: 'unsureFood' }]);
+  const habits = new Map([[idOf('Fanta'), 1]]);
+  expect(read(line, { american: false, habits })).toMatchObject([{ status: 'food' }]);
 });
 
 describe('habits', () => {

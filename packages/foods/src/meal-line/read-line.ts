@@ -20,6 +20,8 @@ export interface LineContext {
   language: Language;
   /** How often this person has logged each food id. */
   habits?: ReadonlyMap<string, number>;
+  /** The family buys North American products, as when its labels count fibre. By default, in English. */
+  american?: boolean;
 }
 
 const MOST_OTHERS = 6;
@@ -111,13 +113,21 @@ export function readMealLine(line: string, context: LineContext): LinePart[] {
   const memory = memoryOf(context);
   const tokens = withNamesMarked(tokenize(line), memory.findNamed);
   const foreign = isForeign(tokens, context.language);
-  const foodContext = { ...context, findNamed: memory.findNamed, foreign };
+  const { american = context.language === 'en' } = context;
+  const foodContext = { ...context, findNamed: memory.findNamed, foreign, american };
   const items = splitLine(tokens);
 
   const parts = items.slice(0, LIMITS.itemsPerMeal).map((item) => {
     const { start, end, name, amount } = item;
     if (amount?.carbs) return partOf(start, end, readDirect(amount, name, line));
-    const key = JSON.stringify([foreign, name.map(({ text }) => text), amount, item.amountLast, item.peel]);
+    const key = JSON.stringify([
+      foreign,
+      american,
+      name.map(({ text }) => text),
+      amount,
+      item.amountLast,
+      item.peel,
+    ]);
     return partOf(
       start,
       end,

@@ -1,101 +1,12 @@
-import { fold } from '@carb-diary/core/fold';
 import type { Food } from '@carb-diary/core/food';
 import { stem, wordsOf } from '../search/words';
 import { combined, type Amount } from './amount';
-import { chooseFood, haveLikeCarbs, isUnready, type FoodChoice, type FoodContext } from './choose-food';
-import { NOUNS, SIZES } from './measure-words';
+import { haveLikeCarbs, type FoodChoice, type FoodContext } from './choose-food';
+import { dryOrMadeUp } from './made-up';
+import { GRAM, NOUNS, SIZES } from './measure-words';
+import { chooseReworded } from './rewordings';
 import type { TypedItem } from './split-line';
 import { asWords, type Token } from './tokens';
-
-const isStarch = ({ category }: Food): boolean => category === 'starch';
-const isNotSweet = ({ category }: Food): boolean => category !== 'sweet';
-const isFruit = ({ category }: Food): boolean => category === 'fruit';
-const isRawInTable = ({ name, tableName = '' }: Food): boolean =>
-  /\b(raw|crue?s?)\b/i.test(tableName) && !/\b(cooked|cuit)/i.test(`${name} ${tableName}`);
-/** Dates are dried unless one says otherwise, and fresh pasta is weighed raw. */
-const isSameFresh = (food: Food): boolean => !isStarch(food) && (!isFruit(food) || isRawInTable(food));
-/** Meat, fish and greens hold about as little however they are cooked. */
-const isLight = (food: Food): boolean => !isUnready(food) && food.nutrition.carbs / food.nutrition.per < 0.08;
-const hasNoCarbs = ({ nutrition }: Food): boolean => nutrition.carbs / nutrition.per < 0.02;
-const always = (): boolean => true;
-
-const anyWord = (list: string): RegExp => new RegExp(`\\b(${list})\\b`, 'g');
-const DRY = anyWord('uncooked|raw|dry|dried|crue?s?|secs?|seches?|non cuite?s?');
-const DRY_WORDS = ['raw', 'dry', 'cru', 'sec', 'seche'];
-const COOKED = anyWord('cooked|boiled|cuite?s?');
-/** These change nothing of any food. */
-const IDLE = anyWord(
-  'weight|weighed|poids|pesee?s?|organic|bio|homemade|home made|maison|leftover|plain|natures?|' +
-    'sliced|chopped|diced|grated|rapee?s?|peeled|epluchee?s?|en morceaux|en rondelles|en des',
-);
-
-type Rewording = [said: RegExp, meant: string[], holds: (food: Food) => boolean];
-
-/** Toasting changes what a slice weighs, and not what it holds. */
-const TOASTED: Rewording = [
-  anyWord('toast|toasted|grillee?s?'),
-  [''],
-  ({ category }) => category === 'bread',
-];
-
-/** Other ways to say the same, tried in turn when the words name no food, each with the foods it holds for. */
-const REWORDINGS: Rewording[] = [
-  [anyWord('fresh|frais|fraiches?'), [''], isSameFresh],
-  [anyWord('ripe|(bien )?mure?s?$'), [''], isFruit],
-  [anyWord('warm|cold|chaude?s?|froide?s?|tiedes?'), [''], isNotSweet],
-  [DRY, DRY_WORDS, isStarch],
-  [anyWord('uncooked|raw|crue?s?'), [''], isRawInTable],
-  [
-    anyWord('boiled|steamed|bouillie?s?|(cuite?s? )?((a la )?vapeur|a l eau)'),
-    ['cooked', 'boiled', 'cuit'],
-    always,
-  ],
-  [anyWord('cooked'), ['boiled'], always],
-  [
-    anyWord('cooked|grilled|roast|roasted|baked|steamed|cuite?s?|grillee?s?|rotie?s?|au four'),
-    ['cooked', 'cuit', ''],
-    isLight,
-  ],
-  [
-    anyWord('without sugar|no sugar|sans sucres?( ajoutes?)?'),
-    ['unsweetened', 'non sucre', 'sans sucres ajoutes'],
-    always,
-  ],
-  [anyWord('without sugar|no sugar|unsweetened|sans sucres?|non sucree?s?'), [''], hasNoCarbs],
-];
-
-/** "Dry penne": penne is cooked pasta, so it is dry pasta. */
-function chooseUncooked(text: string, context: FoodContext): FoodChoice | null {
-  const bare = text.replace(DRY, '').trim();
-  const choice = bare === text ? null : chooseFood(bare, { ...context, habits: undefined });
-  const cooked = choice?.sure ? choice.foods[0] : undefined;
-  if (!cooked || !isStarch(cooked)) return null;
-  for (const word of DRY_WORDS) {
-    const dry = chooseFood(fold(cooked.name).replace(COOKED, word), { ...context, foreign: false });
-    if (dry?.foods[0] && isUnready(dry.foods[0])) return dry;
-  }
-  return null;
-}
-
-function chooseReworded({ name, amount }: TypedItem, context: FoodContext): FoodChoice | null {
-  const text = textOf(name);
-  const plain = fold(text)
-    .replace(IDLE, '')
-    .replace(/\btinned\b/, 'canned')
-    .replace(/\byoghurt/, 'yogurt')
-    .replace(/\bwhole(wheat|meal)\b/, 'whole wheat')
-    .trim();
-  const direct = chooseFood(text, context) ?? (plain === fold(text) ? null : chooseFood(plain, context));
-  if (direct) return direct;
-  for (const [said, meant, holds] of amount?.measured ? REWORDINGS : [...REWORDINGS, TOASTED]) {
-    for (const words of meant) {
-      const reworded = plain.replace(said, words).trim();
-      const choice = reworded === plain ? null : chooseFood(reworded, context);
-      if (choice?.foods[0] && holds(choice.foods[0])) return choice;
-    }
-  }
-  return chooseUncooked(plain, context);
-}
 
 const UNREADY =
   /^(dry|dried|dehydrated|mix|powder|concentrate|uncooked|unprepared|raw|crue?s?|secs?|seches?|poudre|deshydratee?s?)$/;
@@ -147,6 +58,22 @@ function withMeasureTakenOff(item: TypedItem): TypedItem[] {
   return items;
 }
 
+/** Measures that also end the names of sweets and bakes. */
+const SHAPES = /^(bar|square|loaf|stick|cup|scoop|tablet|pot)$/;
+
+/**
+ * A weight needs no portion, so nothing else shows that 40 g of mini eggs are no eggs, a lemon bar no
+ * lemon and a petit-beurre no butter. The food must come in the size or shape that was taken off its name.
+ */
+function oneOfWhatWasTakenOff(item: TypedItem, reading: TypedItem): TypedItem | null {
+  if (!item.amount?.measured || !reading.amount) return null;
+  const { noun = '', sizes } = reading.amount;
+  if (noun === 'bar' || (noun !== item.amount.noun && SHAPES.test(noun)))
+    return { ...reading, amount: { count: 1, noun, sizes: [] } };
+  const sized = sizes.length > item.amount.sizes.length && noun === '';
+  return sized ? { ...reading, amount: { count: 1, sizes } } : null;
+}
+
 /** The same with any first or last word as the measure, which holds if the food has a portion so called. */
 function withLabelTakenOff(item: TypedItem): TypedItem[] {
   const { amount, name } = item;
@@ -173,13 +100,30 @@ export function readName(
   if (item.name.some(({ type }) => type === 'symbol')) return { item, choice: null };
   const once = withMeasureTakenOff(item);
   const readings = [item, ...once, ...once.flatMap(withMeasureTakenOff)];
+  const choose = ({ name, amount }: TypedItem, text = textOf(name)): FoodChoice | null =>
+    dryOrMadeUp(text, amount, (meant) => chooseReworded(meant, amount, context));
+  const chooseMeasured = (reading: TypedItem, text?: string): FoodChoice | null => {
+    const choice = choose(reading, text);
+    const food = choice?.foods[0];
+    const one = oneOfWhatWasTakenOff(item, reading);
+    // "50 g of cola bottles" are sweets.
+    const weighedDrink = food?.density && item.amount?.measured?.unit === GRAM;
+    if (weighedDrink && reading.amount?.noun !== item.amount?.noun) return null;
+    return food && one && !fits(food, one) ? null : choice;
+  };
   for (const reading of readings) {
-    const choice = chooseReworded(reading, context);
+    const choice = chooseMeasured(reading);
     if (choice) return { item: reading, choice };
   }
   for (const reading of readings.flatMap(withLabelTakenOff)) {
-    const choice = chooseReworded(reading, context);
+    const choice = choose(reading);
     if (choice?.foods[0] && fits(choice.foods[0], reading)) return { item: reading, choice };
+  }
+  // The measure may belong to the misspelt name: "100 g bâtonnets de craabe".
+  for (const reading of readings.filter(({ amount }) => !(amount?.measured && amount.noun))) {
+    const respelt = context.catalog.respelt(textOf(reading.name));
+    const choice = respelt ? chooseMeasured(reading, respelt) : null;
+    if (choice) return { item: reading, choice };
   }
   // A table's portions are its own ("1 bagel" may be a miniature), so its foods are only weighed.
   return { item, choice: item.amount?.measured ? chooseFromTables(textOf(item.name), context) : null };

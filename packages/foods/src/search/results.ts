@@ -45,9 +45,9 @@ const LEVELS: Record<ShelfKind, readonly [whole: number, start: number, typo: nu
 export const LEVEL = { good: 1, withoutFillers: 2, lackingWords: 10 } as const;
 
 // Within a level come groups: habits by how often, then own foods, then the rest. Each is by cost.
-const OWN_GROUP = 30;
-const OTHER_GROUP = 31;
-const GROUPS = 32;
+const OWN_GROUP = 46;
+const OTHER_GROUP = 47;
+const GROUPS = 48;
 const COSTS = 512;
 
 /** Of a phrase whose head has words that were not typed, of each of them, and of its first. */
@@ -61,8 +61,12 @@ const COST = {
   lackingInTable: 60,
 };
 
-function habitGroup(count: number): number {
-  return Math.max(0, OWN_GROUP - Math.ceil(Math.log2(count + 1) * 3));
+/** "Pomme" is the apple before it is a purée de pommes de terre that is eaten as often. */
+const NAMED_HABIT_WEIGHT = 4;
+
+function habitGroup(count: number, named: boolean): number {
+  const weight = named ? count * NAMED_HABIT_WEIGHT : count;
+  return Math.max(0, OWN_GROUP - Math.ceil(Math.log2(weight + 1) * 3));
 }
 
 /** Gathers the matches of each pass over each shelf. */
@@ -134,7 +138,7 @@ export class Results {
       if (level < bestLevel) bestLevel = level;
 
       const score =
-        (level * GROUPS + (habit ? habitGroup(habit) : shelfGroup)) * COSTS +
+        (level * GROUPS + (habit ? habitGroup(habit, named) : shelfGroup)) * COSTS +
         (cost < COSTS ? cost : COSTS - 1);
       const place = found.length;
       found[place] = id;

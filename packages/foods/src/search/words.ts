@@ -10,8 +10,8 @@ export function stem(word: string): string {
   let end = word.length;
   if (end <= 3) return word;
   if (word === 'leaves' || word === 'loaves' || word === 'halves') return `${word.slice(0, -3)}f`;
-  if (word[end - 1] === 'y') return `${word.slice(0, -1)}i`;
   if (word[end - 1] === 'x' || (word[end - 1] === 's' && word[end - 2] !== 's')) end--;
+  if (end > 3 && word[end - 1] === 'y') return `${word.slice(0, end - 1)}i`;
   if (end > 3 && word[end - 1] === 'e') end--;
   if (end > 4 && word[end - 1] === 'e') end--;
   return word.slice(0, end);

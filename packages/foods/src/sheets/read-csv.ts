@@ -1,12 +1,14 @@
 import { eachInSlices, stage, type OnProgress } from '@carb-diary/core/slices';
-import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
+import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import { rowCollector } from './row-collector';
 import { SheetError, type Sheet, type SheetRow } from './sheet';
 
-/** What spreadsheets write with no byte order mark. */
-const ENCODINGS = ['utf-8', 'windows-1252'];
+/** What spreadsheets write. */
+const ENCODINGS = ['utf-8', 'windows-1252', 'utf-16'];
+/** The library reads them in one task. */
+const ENCODING_SAMPLE_BYTES = 1_000_000;
 const SLICE_BYTES = 32_000;
 const SLICE_CHARACTERS = 100_000;
 const SAMPLE_CHARACTERS = 20_000;
@@ -35,33 +37,22 @@ function cutRow(text: string, rows: readonly SheetRow[]): SheetRow | null {
   return table.every(({ cells }) => cells.length > last.cells.length) ? last : null;
 }
 
-/** The sample runs past the slice, so that a character on its edge is seen whole. */
-function encodingFrom(bytes: Uint8Array): string {
-  const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: 2 * SLICE_BYTES });
-  if (!encoding) throw new SheetError({ code: 'notASpreadsheet' });
-  return encoding;
-}
-
-/** In slices, since a whole large file would freeze a phone. Plain ASCII leaves the encoding open. */
+/** In slices, since decoding a whole large file would freeze a phone. */
 async function textOf(bytes: Uint8Array, onProgress: OnProgress): Promise<string> {
+  const { encoding } = chardet.detect(bytes, {
+    includeEncodings: ENCODINGS,
+    maxBytes: ENCODING_SAMPLE_BYTES,
+  });
+  if (!encoding) throw new SheetError({ code: 'notASpreadsheet' });
+  const decoder = new TextDecoder(encoding);
   const parts: string[] = [];
-  let decoder = new TextDecoder(getBOMEncoding(bytes) ?? encodingFrom(bytes));
-  let asciiSoFar = true;
-  let afterReturn = false;
   const decode = (start: number): void => {
-    const slice = bytes.subarray(start, start + SLICE_BYTES);
-    if (asciiSoFar && slice.some((byte) => byte > 0x7f)) {
-      asciiSoFar = false;
-      if (start > 0) decoder = new TextDecoder(encodingFrom(bytes.subarray(start)));
-    }
-    const part = decoder.decode(slice, { stream: start + SLICE_BYTES < bytes.length });
-    // A slice may end between the two characters of a Windows line end.
-    parts.push((afterReturn ? part.replace(/^\n/, '') : part).replace(/\r\n?/g, '\n'));
-    afterReturn = part.endsWith('\r');
+    const end = start + SLICE_BYTES;
+    parts.push(decoder.decode(bytes.subarray(start, end), { stream: end < bytes.length }));
   };
   const starts = Array.from({ length: Math.ceil(bytes.length / SLICE_BYTES) }, (_, at) => at * SLICE_BYTES);
   await eachInSlices(starts, decode, onProgress);
-  return parts.join('');
+  return parts.join('').replace(/\r\n?/g, '\n');
 }
 
 export async function readCsv(bytes: Uint8Array, onProgress?: OnProgress): Promise<Sheet> {

@@ -4,6 +4,7 @@ import * as Expo from 'expo';
 import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY } from 'expo-secure-store';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { DeviceEventEmitter } from 'react-native';
+import { currentSession } from '@/features/session/session';
 import { settings } from './native/device';
 import { secrets } from './native/secure-store';
 import { databases, disk } from './native/sqlite';
@@ -27,13 +28,17 @@ async function continueAs({ email }) {
   await tap('Continue');
 }
 
-async function signIn(user) {
+function answerHostedPage(user) {
   browser.mockImplementationOnce(async (page) => {
     const url = await enterPassword(page, user);
     // Android has no sign-in session: the link opens the app, so the router hears it too.
     if (!isIos) DeviceEventEmitter.emit('url', { url });
     return { type: 'success', url };
   });
+}
+
+async function signIn(user) {
+  answerHostedPage(user);
   await continueAs(user);
 }
 
@@ -66,6 +71,36 @@ test('signs in through the hosted page, syncs a meal logged offline, and leaves 
 
   await signIn(user);
   await expectShown('person', '45.0');
+});
+
+test('follows a server to a new address with a meal that it has not sent', async () => {
+  const user = await newUser();
+  await launch();
+  await signIn(user);
+  await addPerson('Léa');
+  // The same server, whose API now answers only under another name.
+  const moved = 'https://moved.test';
+  const { fetch } = globalThis;
+  const names = jest
+    .spyOn(globalThis, 'fetch')
+    .mockImplementation((url, options) =>
+      String(url).startsWith(`${admin.url}/api/`)
+        ? Promise.reject(new TypeError('Network request failed'))
+        : fetch(String(url).replace(moved, admin.url), options),
+    );
+  await logMeal('45 g carbs');
+  await expectShown('meal', 'Pending');
+
+  await tap('Settings', 'tab');
+  await tap(/^Server address/);
+  await type('Server', 'moved.test/a/pasted/link');
+  answerHostedPage(user);
+  await tap('Sign in', 'button', await sheet());
+  await waitFor(() => expect(currentSession()).toMatchObject({ server: { url: moved } }));
+  await tap('Diary', 'tab');
+  await expectShown('meal-carbs', '45.0 g');
+  await waitFor(() => expect(screen.getByTestId('meal')).not.toHaveTextContent(/Pending/));
+  names.mockRestore();
 });
 
 test('finishes signing in when the app was killed behind the hosted page', async () => {

@@ -7,8 +7,6 @@ import { SheetError, type Sheet, type SheetRow } from './sheet';
 
 /** What spreadsheets write. */
 const ENCODINGS = ['utf-8', 'windows-1252', 'utf-16'];
-/** The library reads them in one task. */
-const ENCODING_SAMPLE_BYTES = 1_000_000;
 const SLICE_BYTES = 32_000;
 const SLICE_CHARACTERS = 100_000;
 const SAMPLE_CHARACTERS = 20_000;
@@ -39,18 +37,24 @@ function cutRow(text: string, rows: readonly SheetRow[]): SheetRow | null {
 
 /** In slices, since decoding a whole large file would freeze a phone. */
 async function textOf(bytes: Uint8Array, onProgress: OnProgress): Promise<string> {
-  const { encoding } = chardet.detect(bytes, {
+  const starts = Array.from({ length: Math.ceil(bytes.length / SLICE_BYTES) }, (_, at) => at * SLICE_BYTES);
+  const sliceAt = (start: number): Uint8Array => bytes.subarray(start, start + SLICE_BYTES);
+  // The library reads only a sample, and years of plain rows may come before the first accent.
+  let sampleStart: number | undefined;
+  await eachInSlices(starts, (start) => {
+    sampleStart ??= sliceAt(start).some((byte) => byte > 0x7f) ? start : undefined;
+  });
+  const { encoding } = chardet.detect(bytes.subarray(sampleStart), {
     includeEncodings: ENCODINGS,
-    maxBytes: ENCODING_SAMPLE_BYTES,
+    maxBytes: 2 * SLICE_BYTES,
   });
   if (!encoding) throw new SheetError({ code: 'notASpreadsheet' });
+
   const decoder = new TextDecoder(encoding);
   const parts: string[] = [];
   const decode = (start: number): void => {
-    const end = start + SLICE_BYTES;
-    parts.push(decoder.decode(bytes.subarray(start, end), { stream: end < bytes.length }));
+    parts.push(decoder.decode(sliceAt(start), { stream: start !== starts.at(-1) }));
   };
-  const starts = Array.from({ length: Math.ceil(bytes.length / SLICE_BYTES) }, (_, at) => at * SLICE_BYTES);
   await eachInSlices(starts, decode, onProgress);
   return parts.join('').replace(/\r\n?/g, '\n');
 }

@@ -36,6 +36,11 @@ describe('CSV', () => {
     expect([rows.length, new Set(rows.flat())]).toEqual([20_000, new Set(['é😀€', 'b'])]);
   });
 
+  it.each(['utf8', 'latin1'])('reads %s whose first accent comes after a megabyte', async (encoding) => {
+    const file = Buffer.from(`${`${'plain '.repeat(100)};1\n`.repeat(2000)}${TEXT}`, encoding);
+    expect((await cellsOf(file)).at(-1)).toEqual(ROWS[1]);
+  });
+
   it('keeps semicolons under titles that hold commas, and numbers rows as a spreadsheet does', async () => {
     const [{ rows }] = await readSheets(strToU8(`Hôpital, Lyon\nDiète, 2026\n\n"a\nb"\n${TEXT}`));
     expect(rows.at(-1)).toEqual({ number: 6, cells: ROWS[1] });

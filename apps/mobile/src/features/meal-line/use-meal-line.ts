@@ -42,8 +42,13 @@ export function useMealLine({ draft, person, addItems }: DraftHandle): MealLineS
   );
   const ready = read && catalog && recentMeals;
   const entries = useMemo(
-    () => (ready ? read(line, { catalog, language, habits }).map((part) => entryOf(part, counting)) : []),
-    [ready, read, line, catalog, language, habits, counting],
+    () =>
+      ready
+        ? read(line, { catalog, language, habits, american: fibreInCarbs }).map((part) =>
+            entryOf(part, counting),
+          )
+        : [],
+    [ready, read, line, catalog, language, habits, fibreInCarbs, counting],
   );
 
   const settled = entries.filter((entry) => entry.item !== undefined);

@@ -81,6 +81,8 @@ export const readingTheDiary: Leg = async (guide) => {
   await guide.back();
   await guide.tap('Trends|Tendances');
   await guide.stop('trends', guide.part('daily-average'));
+  await guide.tap('Show each day|Afficher chaque jour');
+  await guide.stop('trends-each-day', guide.part('each-day'));
   await guide.tap('Report|Rapport');
   await guide.stop('report', guide.text('Average over|Moyenne de'));
   await guide.back();

@@ -1,5 +1,5 @@
 import { directItem } from '@carb-diary/core/items';
-import { sampleMeal } from '@carb-diary/core/samples';
+import { sampleMeal, samplePerson } from '@carb-diary/core/samples';
 import { entryOf, sync } from '@carb-diary/server/test/diary-client';
 import { expect, type Page } from '@playwright/test';
 import { cutOffServer, returnToApp } from './devices';
@@ -103,13 +103,23 @@ export const firstSteps: Leg = async (guide) => {
   await guide.stop('move-diary', guide.button('Move into|Transférer dans'));
   await guide.tap('Not now|Plus tard');
   await guide.stop('persons', guide.button('Marie'));
+  await page.route(SYNC, (route) => route.fulfill({ status: 401, json: { error: 'unauthenticated' } }));
+  await returnToApp(page);
+  await guide.stop('session-expired', guide.text('Your session|Votre session'));
   await page.goto('/nowhere');
   await guide.stop('not-found', guide.text('There is no|Cette page'));
 };
 
 export const trouble: Leg = async (guide) => {
   const { page } = guide;
+  await page.addInitScript(() => {
+    // What a browser says once a new version has been downloaded.
+    const registration = Object.assign(new EventTarget(), { waiting: {}, update: async () => {} });
+    Object.defineProperty(navigator.serviceWorker, 'ready', { value: Promise.resolve(registration) });
+  });
   const device = await guide.arrive();
+  await guide.openTab('Diary|Journal');
+  await guide.stop('update-ready', guide.button('Update now|Mettre à jour'));
   const { breakfast } = guide.family;
   const rival = sampleMeal({ ...breakfast, items: [directItem('toast', 38)], totalCarbs: 38 });
   await sync(device, { changes: [entryOf({ ...rival, updatedAt: NOW.toISOString() }, 'tablet')] });
@@ -133,6 +143,11 @@ export const trouble: Leg = async (guide) => {
   await guide.stopAtSheet('sign-out-unsent', guide.button('Discard and|Abandonner et'));
 
   await page.unrouteAll();
+  const deletion = { writer: 'phone', counter: 2, updatedAt: NOW.toISOString(), record: null };
+  await sync(device, { changes: [{ ...entryOf(samplePerson()), seen: { phone: 2 }, versions: [deletion] }] });
+  await page.goto('/sync');
+  await guide.stop('stranded-meals', guide.button('Move to Tom|Attribuer à Tom'));
+
   const userVersion = 60;
   await reopenWithHeader(page, userVersion, [0, 0, 1, 0]);
   await guide.stop('newer-database', guide.text('A newer version|Ce journal vient'));

@@ -19,8 +19,9 @@ interface Props {
   testID: string;
 }
 
-/** With less room than this beside the figure, the captions go under it. */
-const CAPTIONS_WIDTH = 104;
+/** The captions go under the figure when fewer of their letters than this fit beside it. */
+const CAPTION_LETTERS = 15;
+const LETTER_WIDTH = 7;
 
 const styles = StyleSheet.create({
   panel: { borderRadius: radius.panel, paddingHorizontal: 20, paddingBottom: space.lg, paddingTop: space.xs },
@@ -34,6 +35,8 @@ export function Readout({ grams, size = 'readout', captions, header, children, t
   const { accentWash } = useTheme();
   const { fontScale } = useWindowDimensions();
   const [below, setBelow] = useState(false);
+  const lines = captions.filter((caption) => typeof caption === 'string');
+  const letters = Math.min(CAPTION_LETTERS, Math.max(...lines.map(({ length }) => length)));
   return (
     <Column style={[styles.panel, { backgroundColor: accentWash }, !header && { paddingTop: space.md }]}>
       {header}
@@ -42,10 +45,10 @@ export function Readout({ grams, size = 'readout', captions, header, children, t
         <Text
           variant="small"
           tone="muted"
-          style={[below ? styles.below : styles.beside, { flexBasis: CAPTIONS_WIDTH * fontScale }]}
+          style={[below ? styles.below : styles.beside, { flexBasis: letters * LETTER_WIDTH * fontScale }]}
           onLayout={({ nativeEvent }) => setBelow(nativeEvent.layout.x === 0)}
         >
-          {captions.filter(Boolean).join('\n')}
+          {lines.join('\n')}
         </Text>
       </Row>
       <Column gap="sm">{children}</Column>

@@ -18,7 +18,7 @@ import { Button, IconButton } from '@/ui/button';
 import { HYPO_GLYPH } from '@/ui/food-glyphs';
 import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
-import { radius } from '@/ui/theme';
+import { radius, space } from '@/ui/theme';
 import { hideToast, showToast } from '@/ui/toast';
 import { IncomingFood } from './incoming-food';
 import { ItemList } from './item-list';
@@ -97,7 +97,13 @@ export function useBuilder(handle: DraftHandle, { onSaved, onCopied, onDelete }:
     <>
       {draft.hypo ? (
         <Notice glyph={HYPO_GLYPH} message={format.words.hypo}>
-          <Button compact kind="plain" label={t.unmarkHypo} onPress={() => change({ hypo: false })} />
+          <Button
+            compact
+            kind="plain"
+            label={t.unmarkHypo}
+            style={{ marginLeft: -space.md }}
+            onPress={() => change({ hypo: false })}
+          />
         </Notice>
       ) : (
         <MealTypeSelector value={draftType(draft, now)} onChange={(type) => change({ type })} />

@@ -12,7 +12,7 @@ import { Section } from '@/ui/list';
 import { foodFormStrings } from './strings';
 
 const UNITS = ['g', 'ml'] as const;
-const OTHER_NUTRIENTS: Nutrient[] = ['sugars', 'fibre', 'protein', 'fat', 'salt', 'kcal', 'polyols'];
+const OTHER_NUTRIENTS: Nutrient[] = ['sugars', 'polyols', 'fibre', 'protein', 'fat', 'salt', 'kcal'];
 
 const styles = StyleSheet.create({
   grid: { alignItems: 'flex-start' },

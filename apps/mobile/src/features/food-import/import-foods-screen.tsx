@@ -3,6 +3,7 @@ import { planImport } from '@carb-diary/foods/import/plan-import';
 import { refusalText } from '@carb-diary/foods/import/problems';
 import { useLocalSearchParams } from 'expo-router';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useFoodRecords } from '@/data/food-queries';
 import { ProgressCard } from '@/features/catalog/progress-card';
@@ -48,7 +49,7 @@ export function ImportFoodsScreen(): ReactNode {
   function footer(): ReactNode {
     if (share !== null) return <ProgressCard label={t.reading} share={share} />;
     if (saving.share !== null) return <ProgressCard label={t.saving} share={saving.share} />;
-    if (!file) return <Button label={t.choose} onPress={pick} />;
+    if (!file) return <Button glyph={FolderOpen} label={t.choose} onPress={pick} />;
     if (found?.kind === 'ciqual')
       return <Button label={catalog.install} onPress={() => void saving.savePack(found.pack)} />;
     if (!plan) return null;

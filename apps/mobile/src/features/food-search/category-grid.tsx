@@ -26,7 +26,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-start',
     gap: space.sm,
-    paddingLeft: space.md,
+    paddingLeft: 10,
     paddingRight: space.xs,
     borderRadius: radius.group,
   },
@@ -56,7 +56,7 @@ export function CategoryGrid({
               style={[styles.tile, { backgroundColor: surface, flexBasis }]}
               onPress={() => onOpen(category)}
             >
-              <IconTile glyph={category ? CATEGORY_GLYPHS[category] : List} />
+              <IconTile glyph={category ? CATEGORY_GLYPHS[category] : List} size={36} />
               <Text variant="label">{category ? words.category[category] : t.allFoods}</Text>
             </Touchable>
           ))}

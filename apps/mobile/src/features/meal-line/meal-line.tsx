@@ -66,7 +66,7 @@ export function MealLine({ handle, line }: { handle: DraftHandle; line: MealLine
         <ScrollView
           ref={list}
           keyboardShouldPersistTaps="always"
-          style={[styles.parts, { maxHeight: height * 0.4, borderColor: theme.line }]}
+          style={[styles.parts, { maxHeight: height * 0.4, borderColor: theme.accent }]}
           onContentSizeChange={() => list.current?.scrollToEnd({ animated: false })}
         >
           <Group testID="line-parts">{line.entries.map(entryRow)}</Group>

@@ -128,6 +128,7 @@ export function AmountSheet<Item extends MealItem>(props: Props<Item>): ReactNod
           kind="neutral"
           label={t.yes(format.amount(doubt.served, unit))}
           disabled={paused}
+          style={{ backgroundColor: theme.ground }}
           onPress={() => finish(doubt.then)}
         />
         <Button

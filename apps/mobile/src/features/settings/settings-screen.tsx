@@ -71,7 +71,14 @@ function Settings(): ReactNode {
         </Section>
       )}
       <Section title={t.language}>
-        <Choice hideLabel label={t.language} options={languages} value={language} onChange={chooseLanguage} />
+        <Choice
+          fill
+          hideLabel
+          label={t.language}
+          options={languages}
+          value={language}
+          onChange={chooseLanguage}
+        />
       </Section>
       <Section title={t.data}>
         <Group>

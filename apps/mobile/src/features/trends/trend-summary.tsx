@@ -52,10 +52,14 @@ export function TrendSummary({ summary, period }: { summary: DiarySummary; perio
   const t = useStrings(trendStrings);
   const format = useFormat();
   const highest = Math.max(...days.map(({ carbs }) => carbs ?? 0));
-  const captions = [t.average, loggedDays > 0 && t.highest(format.carbs(highest))];
   return (
     <>
-      <Readout testID="daily-average" grams={dailyAverage} captions={captions}>
+      <Readout testID="daily-average" grams={dailyAverage} captions={[t.average]}>
+        {loggedDays > 0 && (
+          <Text variant="caption" tone="muted" style={{ marginBottom: -space.md }}>
+            {t.highest(format.carbs(highest))}
+          </Text>
+        )}
         <DayBars days={days} height={96} />
         <Row style={{ justifyContent: 'space-between' }}>
           {[period.from, period.to].map((day) => (

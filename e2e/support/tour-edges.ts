@@ -87,6 +87,7 @@ export const firstSteps: Leg = async (guide) => {
   await guide.type('Lunch|Déjeuner', '');
   await guide.tap('Save|Enregistrer');
   await guide.tap('Léa');
+  // In French, this is also where Ciqual is offered.
   await guide.stop('first-meal', guide.text('No food yet|Aucun aliment'));
   await logFigure(guide, 45);
   await guide.openTab('Settings|Réglages');

@@ -71,8 +71,8 @@ function HypoSheet({
     0,
     PAST_TREATMENTS,
   );
-  const describe = (item: MealItem): string =>
-    item.kind === 'food' ? `${item.name}, ${format.quantity(item)}` : format.itemName(item);
+  const amountOf = (item: MealItem): string =>
+    item.kind === 'food' ? format.quantity(item) : format.carbs(item.carbs);
   return (
     <Sheet title={format.words.hypo} subtitle={t.help(person.name)} onClose={onClose}>
       {catalog && past.length > 0 && (
@@ -83,7 +83,8 @@ function HypoSheet({
               return (
                 <ListRow
                   key={meal.id}
-                  title={items.map(describe).join('\n')}
+                  title={items.map((item) => format.itemName(item)).join(' + ')}
+                  subtitle={items.map(amountOf).join(' + ')}
                   trailing={<CarbFigure grams={totalCarbs(items)} />}
                   onPress={() => void save(items)}
                 />

@@ -186,8 +186,8 @@ export function AmountSheet<Item extends MealItem>(props: Props<Item>): ReactNod
             <Text variant="small" tone="muted">
               {common.ofCarbs}
             </Text>
-            {item?.kind === 'food' && `\n${format.quantity(item)}`}
-            {item && item.eaten < item.served && `\n${t.eatenOf(format.amount(item.eaten, unit))}`}
+            {item?.kind === 'food' &&
+              `\n${item.eaten < item.served ? t.inEaten(format.amount(item.eaten, unit)) : t.inAmount(format.quantity(item))}`}
           </Text>
         </Row>
         <Row style={styles.amount}>

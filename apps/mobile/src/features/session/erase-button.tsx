@@ -11,7 +11,7 @@ export function EraseButton({ diaryKey, next }: { diaryKey: string; next: Sessio
   const [asking, setAsking] = useState(false);
   return (
     <>
-      <Button compact kind="danger" label={t.action} onPress={() => setAsking(true)} />
+      <Button compact kind="plain" label={t.action} onPress={() => setAsking(true)} />
       {asking && (
         <ConfirmSheet
           title={t.title}

@@ -8,7 +8,7 @@ export const trendStrings = defineStrings({
     days: (count: number) => `${count} days`,
     average: 'a day on average',
     loggedDays: (logged: number, days: number) =>
-      `${logged} of ${days} days logged. Days with nothing logged are left out of averages, and today counts in the daily average once it is over.`,
+      `${logged} of ${days} days logged. The daily average leaves out today and days with nothing logged.`,
     highest: (carbs: string) => `Highest day: ${carbs}`,
     mixed: 'Some of these meals were counted with fibre and some without.',
     byMeal: 'Average by meal',
@@ -28,7 +28,7 @@ export const trendStrings = defineStrings({
     days: (count) => `${count} jours`,
     average: 'par jour en moyenne',
     loggedDays: (logged, days) =>
-      `${logged} ${plural('fr', logged, 'jour renseigné', 'jours renseignés')} sur ${days}. Les jours vides ne comptent pas dans les moyennes, et aujourd’hui ne compte dans celle par jour qu’une fois terminé.`,
+      `${logged} ${plural('fr', logged, 'jour renseigné', 'jours renseignés')} sur ${days}. La moyenne par jour exclut la journée en cours et les jours vides.`,
     highest: (carbs) => `Maximum\u00a0: ${carbs}`,
     mixed: 'Certains de ces repas ont été comptés avec les fibres, d’autres sans.',
     byMeal: 'Moyenne par repas',

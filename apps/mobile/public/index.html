@@ -29,6 +29,16 @@
       /* A field that takes the focus brings its error into view too. */
       input {
         scroll-margin-bottom: 72px;
+        text-overflow: ellipsis;
+      }
+      /* Drawn inside the control, where no list can clip it, and in two tones, for any fill. */
+      :is(button, a, [tabindex]):not(input, textarea, [role='none']):focus-visible {
+        outline: 2px solid CanvasText;
+        outline-offset: -2px;
+        box-shadow: inset 0 0 0 4px Canvas;
+      }
+      ::selection {
+        background: rgba(149, 138, 123, 0.35);
       }
       #root {
         display: flex;

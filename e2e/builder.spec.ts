@@ -101,7 +101,7 @@ test('the quantity editor opens selected, reads numbers as people type them, and
   await enterAmount(page, '1/2', /^bowl/);
   await expect(readout).toContainText('15.0 g');
   await enterAmount(page, '3', 'oz');
-  await expect(readout).toHaveText('51.0 g3 oz · 85 g');
+  await expect(readout).toHaveText('51.0 gof carbs in 3 oz · 85 g');
 
   // Added with the keyboard still up.
   await enterAmount(page, '40', 'g');

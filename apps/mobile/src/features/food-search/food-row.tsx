@@ -31,7 +31,7 @@ export function FoodRow({ food, fibreInCarbs, onPress }: Props): ReactNode {
   const figure = (
     <Column style={{ alignItems: 'flex-end' }}>
       <CarbFigure grams={carbsIn(nutrition, amount, fibreInCarbs)} />
-      <Text variant="caption" tone="muted">
+      <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.2}>
         {t.per(format.amount(amount, nutrition.unit))}
       </Text>
     </Column>

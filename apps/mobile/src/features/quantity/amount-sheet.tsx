@@ -184,10 +184,10 @@ export function AmountSheet<Item extends MealItem>(props: Props<Item>): ReactNod
           <CarbFigure grams={item?.carbs} size="large" tone="accent" />
           <Text variant="small" style={{ textAlign: 'right' }}>
             <Text variant="small" tone="muted">
-              {common.ofCarbs}
+              {item?.kind === 'food' ? t.ofCarbsIn : common.ofCarbs}
             </Text>
             {item?.kind === 'food' &&
-              `\n${item.eaten < item.served ? t.inEaten(format.amount(item.eaten, unit)) : t.inAmount(format.quantity(item))}`}
+              `\n${item.eaten < item.served ? t.eatenOf(format.amount(item.eaten, unit)) : format.quantity(item)}`}
           </Text>
         </Row>
         <Row style={styles.amount}>

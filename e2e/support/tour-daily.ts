@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { sheet, shown } from './app';
+import { sheet } from './app';
 import { barsOf } from './fake-camera';
 import type { Leg } from './tour';
 
@@ -34,7 +34,8 @@ export const buildingAMeal: Leg = async (guide) => {
 
   await guide.tap('Add food|Ajouter un aliment');
   await page.getByRole('searchbox').fill(guide.say('apple', 'pomme'));
-  const apple = shown(page, 'food').getByText(/^(Apple|Pomme)$/);
+  // In the first row: lower down, it may be in the list that the results are about to replace.
+  const apple = guide.part('food').getByText(/^(Apple|Pomme)$/);
   await guide.stop('search', apple);
   await apple.click();
   await guide.stop('amount', guide.control('textbox', AMOUNT));
@@ -110,7 +111,10 @@ export const keepingFoods: Leg = async (guide, { camera, services }) => {
   await guide.tap('Category|Catégorie');
   await guide.stopAtSheet('categories');
   await page.getByRole('searchbox').fill(guide.say('banana', 'banane'));
-  await guide.part('food').getByRole('button').first().click();
+  await guide
+    .part('food')
+    .getByText(/^Banan/)
+    .click();
   await guide.stop('food', guide.part('food-carbs'));
   await guide.back();
 
@@ -124,7 +128,10 @@ export const keepingFoods: Leg = async (guide, { camera, services }) => {
   await guide.tap('Discard|Abandonner');
   await guide.tap('Add an ingredient|Ajouter un ingrédient');
   await page.getByRole('searchbox').fill(guide.say('flour', 'farine'));
-  await guide.part('food').getByRole('button').first().click();
+  await guide
+    .part('food')
+    .getByText(/^(Flour|Farine)/)
+    .click();
   await guide.type(AMOUNT, '250');
   await guide.tap('Add$|Ajouter$');
   await guide.type('Servings|Portions', '8');

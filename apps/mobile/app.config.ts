@@ -42,7 +42,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single' },
   plugins: [
-    ['expo-router', { asyncRoutes: { web: 'production' }, sitemap: false }],
+    ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
       {

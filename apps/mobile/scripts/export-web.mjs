@@ -1,20 +1,21 @@
-// `node export-web.mjs DIR` exports the web app with its service worker and compressed copies.
+// `node export-web.mjs DIR [PROJECT]` exports the web app, or another Expo project, with its service worker
+// and compressed copies.
 import { execFileSync } from 'node:child_process';
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
-import { join, resolve } from 'node:path';
+import { basename, join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants } from 'node:zlib';
 import { generateSW } from 'workbox-build';
 
 const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf|wasm|webmanifest)$/;
-/** The two levels above save a tenth more and take ten times as long. */
-const BROTLI_QUALITY = 9;
+/** The best saves a tenth more and takes ten times as long, so it is kept for what start-up waits on. */
+const BROTLI_QUALITY = { usual: 9, best: 11 };
 
-function exportApp(output) {
+function exportApp(output, project = new URL('..', import.meta.url)) {
   const expo = createRequire(import.meta.url).resolve('expo/bin/cli');
   execFileSync(process.execPath, [expo, 'export', '--platform', 'web', '--output-dir', output], {
-    cwd: new URL('..', import.meta.url),
+    cwd: project,
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     stdio: ['ignore', process.stderr, process.stderr],
   });
@@ -42,15 +43,19 @@ async function writeServiceWorker(output) {
   if (warnings.length > 0) throw new Error(warnings.join('\n'));
 }
 
-async function compress(file) {
-  const params = { [constants.BROTLI_PARAM_QUALITY]: BROTLI_QUALITY };
+async function compress(file, quality) {
+  const params = { [constants.BROTLI_PARAM_QUALITY]: quality };
   await writeFile(`${file}.br`, await promisify(brotliCompress)(await readFile(file), { params }));
 }
 
 const output = resolve(process.argv[2]);
-exportApp(output);
+exportApp(output, process.argv[3]);
 await writeServiceWorker(output);
 const names = await readdir(output, { recursive: true });
+const page = await readFile(join(output, 'index.html'), 'utf8');
+const qualityOf = (name) => BROTLI_QUALITY[page.includes(basename(name)) ? 'best' : 'usual'];
 await Promise.all(
-  names.filter((name) => COMPRESSIBLE.test(name)).map((name) => compress(join(output, name))),
+  names
+    .filter((name) => COMPRESSIBLE.test(name))
+    .map((name) => compress(join(output, name), qualityOf(name))),
 );

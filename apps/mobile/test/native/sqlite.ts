@@ -21,8 +21,14 @@ export async function openDatabaseAsync(name: string) {
     };
   return {
     execAsync: later(driver.exec),
-    runAsync: later(driver.run),
-    getAllAsync: later(driver.all),
+    prepareAsync: async (sql: string) => ({
+      executeAsync: later(async (parameters) => {
+        const { reader } = entry.file.prepare(sql);
+        const rows = await (reader ? driver.all : driver.run)(sql, parameters);
+        return { getAllAsync: async () => rows ?? [] };
+      }),
+      finalizeAsync: async () => {},
+    }),
     closeAsync: async () => void (entry.connections -= 1),
   };
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { commonStrings } from '@/i18n/common-strings';
 import { useFormat } from '@/i18n/language';
@@ -21,7 +21,12 @@ const styles = StyleSheet.create({
 });
 
 /** Grams of carbohydrate: "90.0 g", with the unit set smaller. */
-export function CarbFigure({ grams, size = 'row', tone = 'text', testID }: Props): ReactNode {
+export const CarbFigure = memo(function CarbFigure({
+  grams,
+  size = 'row',
+  tone = 'text',
+  testID,
+}: Props): ReactNode {
   const format = useFormat();
   const t = useStrings(commonStrings);
   const fontSize = SIZES[size];
@@ -48,4 +53,4 @@ export function CarbFigure({ grams, size = 'row', tone = 'text', testID }: Props
       </Text>
     </Text>
   );
-}
+});

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { radius, type Tone } from './theme';
 import { useTheme } from './use-theme';
@@ -14,17 +14,17 @@ interface Props {
 }
 
 /** Decoration only: whatever holds it carries the name. */
-export function Icon({ glyph: Drawing, size = 22, tone = 'text' }: Props): ReactNode {
+export const Icon = memo(function Icon({ glyph: Drawing, size = 22, tone = 'text' }: Props): ReactNode {
   const color = useTheme()[tone];
   return (
     <View aria-hidden>
       <Drawing size={size} color={color} strokeWidth={2} />
     </View>
   );
-}
+});
 
 /** An icon on a wash of the accent, to lead a row or an empty state. */
-export function IconTile({ glyph, size = 40, tone = 'accent' }: Props): ReactNode {
+export const IconTile = memo(function IconTile({ glyph, size = 40, tone = 'accent' }: Props): ReactNode {
   const theme = useTheme();
   const washes: Partial<Record<Tone, string>> = {
     accent: theme.accentWash,
@@ -42,4 +42,4 @@ export function IconTile({ glyph, size = 40, tone = 'accent' }: Props): ReactNod
       <Icon glyph={glyph} size={size / 2} tone={tone} />
     </View>
   );
-}
+});

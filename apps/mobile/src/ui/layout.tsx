@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from './theme';
 
 interface LayoutProps extends ViewProps {
@@ -8,13 +8,20 @@ interface LayoutProps extends ViewProps {
   grow?: boolean;
 }
 
-const GROW = { flex: 1, minWidth: 0 } as const;
+// Not inline: react-native-web compiles a sheet once, and an inline style at every render.
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+);
+const styles = StyleSheet.create({
+  grow: { flex: 1, minWidth: 0 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+});
 
 export function Column({ gap, grow, style, ...props }: LayoutProps): ReactNode {
-  return <View style={[gap && { gap: space[gap] }, grow && GROW, style]} {...props} />;
+  return <View style={[gap && gaps[gap], grow && styles.grow, style]} {...props} />;
 }
 
 export function Row({ wrap, gap = 'sm', style, ...props }: LayoutProps & { wrap?: boolean }): ReactNode {
-  const row = { flexDirection: 'row', alignItems: 'center', flexWrap: wrap ? 'wrap' : 'nowrap' } as const;
-  return <Column gap={gap} style={[row, style]} {...props} />;
+  return <Column gap={gap} style={[styles.row, wrap && styles.wrap, style]} {...props} />;
 }

@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { memo, Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, IconTile, type Glyph } from './icon';
 import { Column, Row } from './layout';
@@ -26,9 +26,9 @@ const styles = StyleSheet.create({
   accessory: { paddingRight: space.xs },
 });
 
-export function Divider(): ReactNode {
+export const Divider = memo(function Divider(): ReactNode {
   return <View style={[styles.divider, { backgroundColor: useTheme().line }]} />;
-}
+});
 
 /** Rows on one surface, with a hairline between them. */
 export function Group({ children, testID }: { children: ReactNode; testID?: string }): ReactNode {

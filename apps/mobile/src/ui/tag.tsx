@@ -1,5 +1,5 @@
 import type { CarbLevel } from '@carb-diary/core/carbs';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { commonStrings } from '@/i18n/common-strings';
 import { useStrings } from '@/i18n/strings';
@@ -25,7 +25,7 @@ const styles = StyleSheet.create({
 });
 
 /** A short status beside something. */
-export function Tag({
+export const Tag = memo(function Tag({
   label,
   glyph,
   tone = 'muted',
@@ -43,10 +43,10 @@ export function Tag({
       </Text>
     </Row>
   );
-}
+});
 
 /** Low, medium or high, as rising bars and a word. No food is good or bad, so none is green or red. */
-export function CarbLevelBadge({ level }: { level: CarbLevel }): ReactNode {
+export const CarbLevelBadge = memo(function CarbLevelBadge({ level }: { level: CarbLevel }): ReactNode {
   const theme = useTheme();
   const t = useStrings(commonStrings);
   return (
@@ -69,4 +69,4 @@ export function CarbLevelBadge({ level }: { level: CarbLevel }): ReactNode {
       <Text variant="caption">{t.level[level]}</Text>
     </Row>
   );
-}
+});

@@ -58,8 +58,12 @@ export class DraftKeeper {
         drafts.find((draft) => this.isOwn(draft, null)) ??
         this.own(person.id, null) ??
         newDraft(person, this.device, this.newId, new Date());
-      this.loaded.set(person.id, { person, drafts: drafts.includes(own) ? drafts : [own, ...drafts] });
-      this.notify();
+      const next = drafts.includes(own) ? drafts : [own, ...drafts];
+      const shown = this.drafts(person.id);
+      // Each keystroke's write comes back here, and must not draw the builder a second time.
+      const isNews = !shown || withoutStamps(shown) !== withoutStamps(next);
+      this.loaded.set(person.id, { person, drafts: isNews ? next : shown });
+      if (isNews) this.notify();
       return own;
     });
   }
@@ -148,6 +152,10 @@ export class DraftKeeper {
     this.turn = result.catch(() => undefined);
     return result;
   }
+}
+
+function withoutStamps(drafts: readonly OpenDraft[]): string {
+  return JSON.stringify(drafts.map((draft) => ({ ...draft, updatedAt: undefined })));
 }
 
 function writeOf(id: string, draft: OpenDraft | null): Write {

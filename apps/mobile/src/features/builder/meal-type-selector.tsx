@@ -1,5 +1,5 @@
 import { MEAL_TYPES, type MealType } from '@carb-diary/core/meal';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStrings } from '@/i18n/strings';
 import { MEAL_TYPE_GLYPHS } from '@/ui/food-glyphs';
@@ -23,7 +23,7 @@ const styles = StyleSheet.create({
   label: { fontFamily: font.strong },
 });
 
-export function MealTypeSelector({
+export const MealTypeSelector = memo(function MealTypeSelector({
   value,
   onChange,
 }: {
@@ -58,4 +58,4 @@ export function MealTypeSelector({
       })}
     </Row>
   );
-}
+});

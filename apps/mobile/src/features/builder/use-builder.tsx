@@ -1,7 +1,7 @@
 import { totalCarbs } from '@carb-diary/core/carbs';
 import { draftTarget, draftType } from '@carb-diary/core/drafts';
 import { LIMITS } from '@carb-diary/core/limits';
-import type { MealItem } from '@carb-diary/core/meal';
+import type { MealItem, MealType } from '@carb-diary/core/meal';
 import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
@@ -20,6 +20,7 @@ import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { radius, space } from '@/ui/theme';
 import { hideToast, showToast } from '@/ui/toast';
+import { useStableCallback } from '@/ui/use-stable-callback';
 import { IncomingFood } from './incoming-food';
 import { ItemList } from './item-list';
 import { MealMenu } from './meal-menu';
@@ -54,6 +55,8 @@ export function useBuilder(handle: DraftHandle, { onSaved, onCopied, onDelete }:
   const report = useReportFailure();
   const line = useMealLine(handle);
   const [menuOpen, setMenuOpen] = useState(false);
+
+  const chooseType = useStableCallback((type: MealType) => change({ type }));
 
   const items = [...draft.items, ...line.items];
   const total = line.reading ? undefined : totalCarbs(items);
@@ -106,7 +109,7 @@ export function useBuilder(handle: DraftHandle, { onSaved, onCopied, onDelete }:
           />
         </Notice>
       ) : (
-        <MealTypeSelector value={draftType(draft, now)} onChange={(type) => change({ type })} />
+        <MealTypeSelector value={draftType(draft, now)} onChange={chooseType} />
       )}
       <MealReadout
         handle={handle}

@@ -9,9 +9,14 @@ const PACK_KEY = 'ciqual';
 const VERSION_KEY = 'ciqual-version';
 const INSTALLED_HERE = 'here';
 
+/** The catalog and the exchange both read it at start-up. */
+let parsed: { json: string; pack: Pack | null } | undefined;
+
 export async function readStoredCiqual(): Promise<Pack | null> {
   const json = await AsyncStorage.getItem(PACK_KEY);
-  return json === null ? null : parsePack(json);
+  if (json === null) return null;
+  if (json !== parsed?.json) parsed = { json, pack: parsePack(json) };
+  return parsed.pack;
 }
 
 export async function storeCiqual(pack: Pack, version = INSTALLED_HERE): Promise<void> {

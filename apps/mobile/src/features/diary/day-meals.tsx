@@ -35,7 +35,10 @@ export function DayMeals({ person, meals, nearby, isToday }: Props): ReactNode {
   const cards = (hypo: boolean): ReactNode[] =>
     meals
       .filter((meal) => meal.hypo === hypo)
-      .map((meal) => <MealCard key={meal.id} meal={meal} person={person} flagged={flagged.has(meal.id)} />);
+      // By place, so that another day refills the cards rather than building new ones.
+      .map((meal, place) => (
+        <MealCard key={place} meal={meal} person={person} flagged={flagged.has(meal.id)} />
+      ));
   const [ordinary, hypos] = [cards(false), cards(true)];
   return (
     <>

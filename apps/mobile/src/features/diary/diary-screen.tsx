@@ -3,7 +3,7 @@ import { addDays, daysEnding } from '@carb-diary/core/days';
 import { router, useFocusEffect } from 'expo-router';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Search from 'lucide-react-native/icons/search';
-import { useCallback, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactNode } from 'react';
 import { useToday } from '@/data/clock';
 import { useDayTotals, useMeals } from '@/data/meal-queries';
 import { usePerson } from '@/data/persons';
@@ -35,7 +35,8 @@ export function DiaryScreen(): ReactNode {
   const { day: chosenDay, savedMealId } = useDiaryDay();
   const day = chosenDay ?? today;
   const weekEnd = chartEnd(day, today);
-  const nearby = useMeals(person.id, addDays(day, -1), addDays(day, 1));
+  // The whole week and a day on either side, so that most changes of day wait for nothing.
+  const nearby = useMeals(person.id, addDays(weekEnd, -7), addDays(weekEnd, 1));
   const week = useDayTotals(person.id, addDays(weekEnd, -6), weekEnd);
   const complete = useDiaryComplete();
   useLiveSync();
@@ -46,10 +47,14 @@ export function DiaryScreen(): ReactNode {
   const hypoCarbs = carbsOfMeals(meals.filter((meal) => meal.hypo));
   const saved = meals.find(({ id }) => id === savedMealId);
   const totals = week.isSuccess && complete ? week.data : undefined;
-  const bars = daysEnding(weekEnd, 7).map((date) => ({
-    day: date,
-    carbs: totals?.find((entry) => entry.day === date)?.carbs ?? null,
-  }));
+  const bars = useMemo(
+    () =>
+      daysEnding(weekEnd, 7).map((date) => ({
+        day: date,
+        carbs: totals?.find((entry) => entry.day === date)?.carbs ?? null,
+      })),
+    [weekEnd, totals],
+  );
 
   const actions = (
     <>

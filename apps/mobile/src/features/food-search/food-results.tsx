@@ -2,7 +2,7 @@ import type { Food } from '@carb-diary/core/food';
 import type { FoodQuery } from '@carb-diary/foods/catalog';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useFoodRecords } from '@/data/food-queries';
 import { CiqualOffer } from '@/features/catalog/ciqual-offer';
@@ -35,6 +35,15 @@ export const FoodResults = memo(function FoodResults({ query, onPick, onCreate }
   const ids = useMemo(() => catalog?.search(query), [catalog, query]);
   const list = useRef<FlashListRef<string>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+  const { fibreInCarbs } = query;
+  // Stable, so that a row whose food stays in its place is not drawn again.
+  const renderFood = useCallback(
+    ({ item: id }: { item: string }) => {
+      const food = catalog?.get(id);
+      return food ? <FoodRow food={food} fibreInCarbs={fibreInCarbs} onPress={() => onPick(food)} /> : null;
+    },
+    [catalog, fibreInCarbs, onPick],
+  );
 
   if (failed) return <LoadFailed retry={failed.refetch} />;
   if (!catalog || !ids) return <Loading />;
@@ -49,16 +58,12 @@ export const FoodResults = memo(function FoodResults({ query, onPick, onCreate }
       </ScrollView>
     );
   }
-  const renderFood = ({ item: id }: { item: string }): ReactNode => {
-    const food = catalog.get(id);
-    return food && <FoodRow food={food} fibreInCarbs={query.fibreInCarbs} onPress={() => onPick(food)} />;
-  };
   return (
     <View style={[styles.list, { backgroundColor: surface }]}>
       <FlashList
         ref={list}
         data={ids}
-        renderItem={(row) => <>{renderFood(row)}</>}
+        renderItem={renderFood}
         ItemSeparatorComponent={Divider}
         keyboardShouldPersistTaps="handled"
         // New results start from the top, rather than following a food that they share with the last.

@@ -5,9 +5,10 @@ import { distinctMeals, usualItems } from '@carb-diary/core/habits';
 import { foodItem, snapshotOf } from '@carb-diary/core/items';
 import { currentQuantity, logAgain } from '@carb-diary/core/log-again';
 import type { FoodItem, Meal, MealItem, MealType } from '@carb-diary/core/meal';
+import type { Person } from '@carb-diary/core/person';
 import type { Catalog } from '@carb-diary/foods/catalog';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { useNow } from '@/data/clock';
 import { useRecentMeals } from '@/data/meal-queries';
 import { reportFoodChanges } from '@/features/builder/builder-state';
@@ -21,6 +22,7 @@ import { useDayName } from '@/i18n/use-day-name';
 import { newId } from '@/platform/ids';
 import { IconTile } from '@/ui/icon';
 import { Group, ListRow, Section } from '@/ui/list';
+import { useStableCallback } from '@/ui/use-stable-callback';
 import { useTapPause } from '@/ui/use-tap-pause';
 import { PinButton } from './pin-button';
 import { habitStrings } from './strings';
@@ -60,24 +62,26 @@ function offersOf(
 /** Offers are quieter than items, and lead with a plus, so that neither is taken for the other. */
 const ADD = <IconTile glyph={Plus} tone="muted" size={32} />;
 
-interface Props {
-  handle: DraftHandle;
-  /** All that the meal holds, the meal line's items included. */
-  items: readonly MealItem[];
+interface OffersProps {
+  person: Person;
+  meals: readonly Meal[];
+  type: MealType;
+  fibreInCarbs: boolean;
+  /** The ids of the foods that the meal holds, between spaces. */
+  heldFoods: string;
+  isEmpty: boolean;
+  onRepeat: (past: readonly MealItem[], catalog: Catalog) => void;
 }
 
-function Offers({
-  handle: { draft, person, addItems },
-  items: held,
-  meals,
-}: Props & { meals: readonly Meal[] }): ReactNode {
+/** Its props are not the draft, so that a keystroke in the meal line does not redraw it. */
+const Offers = memo(function Offers(props: OffersProps): ReactNode {
+  const { person, meals, type, fibreInCarbs, heldFoods, isEmpty, onRepeat } = props;
   const t = useStrings(habitStrings);
   const format = useFormat();
   const words = useMealWords();
   const dayName = useDayName();
   const catalog = useCatalog();
   const { paused, pause } = useTapPause();
-  const type = draftType(draft, useNow());
   const offers = useMemo(
     () => (catalog ? offersOf(meals, type, person.pinnedFoodIds, catalog) : []),
     [meals, type, person.pinnedFoodIds, catalog],
@@ -89,13 +93,12 @@ function Offers({
   if (!catalog) return null;
 
   const repeat = (past: readonly MealItem[]): void => {
-    const { items, changes } = logAgain(past, catalog.get, draft.fibreInCarbs, newId);
     pause();
-    if (addItems(items)) reportFoodChanges(draft.mealId, changes);
+    onRepeat(past, catalog);
   };
   const foodRow = ({ food, last, pinnedId }: Offer): ReactNode => {
     const quantity = last && currentQuantity(last, food);
-    const item = quantity && foodItem(food.id, snapshotOf(food), quantity, draft.fibreInCarbs);
+    const item = quantity && foodItem(food.id, snapshotOf(food), quantity, fibreInCarbs);
     return (
       <ListRow
         key={food.id}
@@ -109,7 +112,7 @@ function Offers({
     );
   };
   const mealRow = (meal: Meal): ReactNode => {
-    const { items } = logAgain(meal.items, catalog.get, draft.fibreInCarbs, () => meal.id);
+    const { items } = logAgain(meal.items, catalog.get, fibreInCarbs, () => meal.id);
     return (
       <ListRow
         key={meal.id}
@@ -121,7 +124,7 @@ function Offers({
     );
   };
   // A food in the meal is no longer offered, so it cannot be added twice by mistake.
-  const inMeal = new Set(held.map((item) => item.kind === 'food' && item.foodId));
+  const inMeal = new Set(heldFoods.split(' '));
   const open = offers.filter(({ food }) => !inMeal.has(food.id));
   return (
     <>
@@ -130,18 +133,39 @@ function Offers({
           <Group testID="usual-foods">{open.map(foodRow)}</Group>
         </Section>
       )}
-      {recent.length > 0 && isEmptyDraft(draft) && (
+      {recent.length > 0 && isEmpty && (
         <Section title={t.recent}>
           <Group testID="recent-meals">{recent.map(mealRow)}</Group>
         </Section>
       )}
     </>
   );
+});
+
+interface Props {
+  handle: DraftHandle;
+  /** All that the meal holds, the meal line's items included. */
+  items: readonly MealItem[];
 }
 
 /** This person's usual foods and recent meals for this meal, one tap each. */
-export function Habits({ handle, items }: Props): ReactNode {
-  const { data: meals } = useRecentMeals(handle.person.id);
-  const any = meals && (meals.length > 0 || handle.person.pinnedFoodIds.length > 0);
-  return any && !handle.draft.hypo && <Offers handle={handle} items={items} meals={meals} />;
+export function Habits({ handle: { draft, person, addItems }, items: held }: Props): ReactNode {
+  const { data: meals } = useRecentMeals(person.id);
+  const type = draftType(draft, useNow());
+  const repeat = useStableCallback((past: readonly MealItem[], catalog: Catalog) => {
+    const { items, changes } = logAgain(past, catalog.get, draft.fibreInCarbs, newId);
+    if (addItems(items)) reportFoodChanges(draft.mealId, changes);
+  });
+  if (!meals || draft.hypo || meals.length + person.pinnedFoodIds.length === 0) return null;
+  return (
+    <Offers
+      person={person}
+      meals={meals}
+      type={type}
+      fibreInCarbs={draft.fibreInCarbs}
+      heldFoods={held.flatMap((item) => (item.kind === 'food' ? item.foodId : [])).join(' ')}
+      isEmpty={isEmptyDraft(draft)}
+      onRepeat={repeat}
+    />
+  );
 }

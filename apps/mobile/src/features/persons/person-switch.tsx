@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Users from 'lucide-react-native/icons/users';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePerson, usePersons, useSelectPerson } from '@/data/persons';
 import { useStrings } from '@/i18n/strings';
@@ -23,7 +23,7 @@ const styles = StyleSheet.create({
 });
 
 /** The selected person's name, which opens the list of the others. */
-export function PersonSwitch(): ReactNode {
+export const PersonSwitch = memo(function PersonSwitch(): ReactNode {
   const t = useStrings(personStrings);
   const person = usePerson();
   const persons = usePersons();
@@ -72,4 +72,4 @@ export function PersonSwitch(): ReactNode {
       )}
     </>
   );
-}
+});

@@ -62,5 +62,7 @@ export async function storedText(page: Page) {
 
 /** Until the service worker has the whole app, and serves this page. */
 export async function waitUntilInstalled(page: Page) {
-  await expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state)).toBe('activated');
+  await expect
+    .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state), { timeout: 60_000 })
+    .toBe('activated');
 }

@@ -35,6 +35,10 @@ export class BuiltServer {
     private readonly program = COMMAND,
   ) {}
 
+  get pid() {
+    return this.child!.pid!;
+  }
+
   get client() {
     return new HomeClient(this.url);
   }

@@ -1,6 +1,6 @@
 import { addDays, momentAt, type Day } from '@carb-diary/core/days';
 import { directItem, foodItem, snapshotOf, withShareEaten } from '@carb-diary/core/items';
-import { MEAL_TYPES, type Meal } from '@carb-diary/core/meal';
+import { MEAL_TYPES, type Meal, type MealItem, type MealType } from '@carb-diary/core/meal';
 import { UNIT_MEASURE } from '@carb-diary/core/measures';
 import { sampleFood, sampleMeal, sampleNutrition } from '@carb-diary/core/samples';
 
@@ -30,24 +30,28 @@ const FOODS = (
 const TIMES = ['07:30', '12:20', '16:30', '19:15'];
 const SLICE = { kind: 'portion', label: 'tranche', size: 25 } as const;
 
-/** Four meals a day of four foods each, with some leftovers, notes and hypo treatments. */
-export function mealsOver(days: number, lastDay: Day, personId: string): Meal[] {
+function fourFoods(_type: MealType, index: number): MealItem[] {
+  return [0, 1, 2, 3].map((place) => {
+    const count = 20 + ((index * index * 7 + place * 13) % 53);
+    const quantity =
+      place === 0 ? { measure: SLICE, count: 1 + (index % 3) } : { measure: UNIT_MEASURE, count };
+    const item = foodItem(crypto.randomUUID(), FOODS[(index * 3 + place) % FOODS.length]!, quantity, false);
+    return (index + place) % 23 === 0 ? withShareEaten(item, 0.5, false) : item;
+  });
+}
+
+/** Four meals a day, with some notes and hypo treatments. By default each has four foods, some left over. */
+export function mealsOver(days: number, lastDay: Day, personId: string, foodsOf = fourFoods): Meal[] {
   return Array.from({ length: days * 4 }, (_, index) => {
     const day = addDays(lastDay, Math.floor(index / 4) + 1 - days);
     const hypo = index % 44 === 2;
-    const foods = [0, 1, 2, 3].map((place) => {
-      const count = 20 + ((index * index * 7 + place * 13) % 53);
-      const quantity =
-        place === 0 ? { measure: SLICE, count: 1 + (index % 3) } : { measure: UNIT_MEASURE, count };
-      const item = foodItem(crypto.randomUUID(), FOODS[(index * 3 + place) % FOODS.length]!, quantity, false);
-      return (index + place) % 23 === 0 ? withShareEaten(item, 0.5, false) : item;
-    });
+    const type = MEAL_TYPES[index % 4]!;
     return sampleMeal({
       ...momentAt(day, TIMES[index % 4]!, 60),
       id: crypto.randomUUID(),
       personId,
-      type: MEAL_TYPES[index % 4],
-      items: hypo ? [directItem(crypto.randomUUID(), 15, 'Jus de pomme')] : foods,
+      type,
+      items: hypo ? [directItem(crypto.randomUUID(), 15, 'Jus de pomme')] : foodsOf(type, index),
       hypo,
       note: index % 17 === 0 ? 'Anniversaire chez Zoé, quantités estimées.\nPiscine ensuite.' : null,
     });

@@ -12,6 +12,7 @@ import {
   shown,
   startWithPerson,
   typeLine,
+  tapFood,
 } from './support/app';
 import { expect, test } from './support/fixtures';
 import { addOwnFood } from './support/own-foods';
@@ -117,10 +118,7 @@ test('real foods: several in one visit, a baguette slice, and a banana in its pe
   await button(page, 'Add and pick another').click();
   await expect(button(page, /^Done/)).toHaveText('Done · 26.3 g');
   await page.getByRole('searchbox').fill('baguette');
-  await shown(page, 'food')
-    .filter({ hasText: /^Baguette/ })
-    .first()
-    .click();
+  await tapFood(page, 'Baguette');
   await option(page, /^slice/).click();
   await button(page, 'Add').click();
   await expect(shown(page, 'item')).toContainText(['180 g weighed whole · 115.2 g', '1 slice · ~25 g']);
@@ -169,9 +167,11 @@ test('search filters, sorts, and offers to create what it lacks', async ({ page 
         .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
         .map((row) => Number(/Fruit([\d.]+)\sg/.exec(row.textContent)[1])),
     );
-  await expect.poll(async () => (await figures())[0]).toBeLessThan(13.8);
-  const sorted = await figures();
-  expect(sorted).toEqual([...sorted].sort((a, b) => a - b));
+  await expect(async () => {
+    const sorted = await figures();
+    expect(sorted[0]).toBeLessThan(13.8);
+    expect(sorted).toEqual([...sorted].sort((a, b) => a - b));
+  }).toPass();
 
   await page.getByRole('searchbox').fill('zorblat');
   await expect(button(page, 'Scan')).toBeVisible();

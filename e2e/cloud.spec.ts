@@ -83,7 +83,7 @@ test('acceptance 8 (cloud): a deleted person and their meals are gone after a re
   await field(page, 'Type “Léa” to confirm').fill('Léa');
   await button(sheet(page), 'Delete').click();
   await expect(shown(page, 'person')).toHaveText([/Tom/]);
-  await page.reload();
+  await page.goto('/persons');
   await expect(shown(page, 'person')).toHaveText([/Tom/]);
   await expect.poll(() => stored(member, 'meal')).toEqual([]);
   expect(await stored(member, 'person')).toMatchObject([{ name: 'Tom' }]);

@@ -43,6 +43,7 @@ test.describe(() => {
     await page.reload();
     await logMeal(page, '45 g carbs');
     const totals = await recordDayTotals(page);
+    await expect(page).toHaveURL(/\/diary$/);
     await page.reload();
     await expect(shown(page, 'meal')).toContainText('Pending');
     await expect(shown(page, 'day-total')).toHaveText(/^45\.0/);

@@ -37,7 +37,7 @@ test('acceptance 8: a deleted person and their meals are gone after a reload', a
   await expect(shown(page, 'person')).toHaveText([/Tom0\sg today/]);
 
   for (const device of [page, other]) {
-    await device.reload();
+    await device.goto('/persons');
     await expect(shown(device, 'person')).toHaveText([/Tom0\sg today/]);
   }
   await choosePerson(page, 'Tom');
@@ -108,7 +108,7 @@ test.describe('on a French phone', () => {
     await option(page, 'English').click();
     await openTab(page, 'Meal');
     await expect(shown(page, 'meal-total')).toHaveText('12.5 g');
-    await page.reload();
+    await page.goto('/');
     await expect(button(page, 'Add food')).toBeVisible();
     await expect(page.locator('html')).toHaveAttribute('lang', 'en');
   });

@@ -9,6 +9,7 @@ import {
   sheet,
   shown,
   startWithPerson,
+  tapFood,
 } from './support/app';
 import { expect, test } from './support/fixtures';
 import { createFood, openFood } from './support/food-form';
@@ -31,7 +32,7 @@ test('a recipe made offline counts by its cooked weight, syncs, and never change
   await button(page, 'Home-made? Make a recipe').click();
   await button(page, 'Add an ingredient').click();
   await page.getByRole('searchbox').fill('Dry penne');
-  await shown(page, 'food').getByText('Dry penne').click();
+  await tapFood(page, 'Dry penne');
   await enterAmount(page, '200');
   await button(sheet(page), 'Add').click();
   await expect(shown(page, 'recipe-carbs')).toHaveText('140.0 g');

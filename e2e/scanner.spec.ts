@@ -162,7 +162,7 @@ test('a failed lookup says why and can be repeated, and a found product is cache
 
   await page.waitForFunction(() => Object.values(localStorage).some((text) => text.includes('Hazelnut')));
   await context.route('**/api/lookup', (route) => route.abort());
-  await page.reload();
+  await page.goto('/');
   await scan(page);
   await typeBarcode(page, CODE);
   await expect(carbsField(page)).toHaveValue('57');

@@ -86,7 +86,7 @@ test.describe('when travelling', () => {
     await logMeal(page, '45 g carbs');
     await device.send('Emulation.setTimezoneOverride', { timezoneId: 'America/Toronto' });
     await page.clock.setFixedTime(new Date('2026-06-14T12:00:00-04:00'));
-    await page.reload();
+    await page.goto('/diary');
     await button(page, 'Friday 12 June: 45.0 g').click();
     await expect(shown(page, 'meal')).toContainText('00:30');
     await openMeal(page, '00:30');
@@ -113,7 +113,7 @@ test('the night that clocks go back is one bar, and quick taps land on the right
     ]);
 
   await returnAt(page, '2026-11-04T12:00:00+01:00');
-  await page.reload();
+  await page.goto('/diary');
   await button(page, 'Previous day').evaluate((previous) =>
     Array.from({ length: 10 }, () => previous.click()),
   );

@@ -33,6 +33,8 @@ export async function saveFood(page: Page, food: TypedFood = {}) {
   await fillFood(page, food);
   await button(page, 'Save').click();
   await expect(shown(page, 'food-carbs')).toBeVisible();
+  // The address follows a moment later, and a reload would open the form again.
+  await expect(page).not.toHaveURL(/\/(edit|new)\b/);
 }
 
 /** From any tab to the new food's detail. */

@@ -3,7 +3,7 @@ import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { font, type Tone } from './theme';
 import { useTheme } from './use-theme';
 
-export const textStyles = StyleSheet.create({
+const textStyles = StyleSheet.create({
   title: { fontFamily: font.heavy, fontSize: 28, lineHeight: 34, letterSpacing: -0.4 },
   heading: { fontFamily: font.heavy, fontSize: 20, lineHeight: 26, letterSpacing: -0.2 },
   body: { fontFamily: font.regular, fontSize: 17, lineHeight: 23 },

@@ -2,7 +2,7 @@ import { Query, type Models, type TablesDB } from 'node-appwrite';
 import { DATABASE_ID, type TableId } from './layout';
 
 /** Rows in one reply or bulk call, and values in one query. Every plan allows this many. */
-export const PAGE = 100;
+const PAGE = 100;
 
 export function pagesOf<Item>(items: readonly Item[]): Item[][] {
   const length = Math.ceil(items.length / PAGE);

@@ -1,4 +1,6 @@
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { referenceFile } from '../test/reference-data';
 import { flatFood } from '@carb-diary/core/flat-food';
 import { foodFormSchema } from '@carb-diary/core/food-form-schema';
 import { foodFormValues } from '@carb-diary/core/food-form-values';
@@ -160,12 +162,10 @@ test('no reply makes it throw, or fills the form with what the form refuses', ()
   );
 });
 
-const REAL = new URL('../../../../../shared/data/open-food-facts/', import.meta.url);
-
-test('real products give their own carbohydrate per 100 g, or a blank', ({ skip }) => {
-  skip(!existsSync(REAL), 'the sample of Open Food Facts is not beside the project');
-  for (const file of readdirSync(REAL).filter((name) => /^\d/.test(name))) {
-    const fields = JSON.parse(readFileSync(new URL(file, REAL), 'utf8'));
+test('real products give their own carbohydrate per 100 g, or a blank', (context) => {
+  const folder = referenceFile(context, 'open-food-facts');
+  for (const file of readdirSync(folder).filter((name) => /^\d/.test(name))) {
+    const fields = JSON.parse(readFileSync(join(folder, file), 'utf8'));
     const product = offProduct(fields, fields.code, 'en');
     expect([null, fields.nutriments?.carbohydrates_100g]).toContain(flatFood(product.food).carbs);
     expectSaveable(product);

@@ -1,4 +1,6 @@
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { referenceFile } from '@carb-diary/foods/test/reference-data';
 import { wallTime } from '@carb-diary/core/days';
 import type { Meal } from '@carb-diary/core/meal';
 import { workbook } from '@carb-diary/foods/test/workbook';
@@ -114,11 +116,10 @@ test('exports pasted together are read only if they have the same columns', asyn
   await expect(read(ZINC + other)).rejects.toMatchObject({ code: 'secondHeader', row: 3 });
 });
 
-const REAL = new URL('../../../../../shared/data/diary-exports/', import.meta.url);
-test('the headers of real exports are recognised', ({ skip }) => {
-  skip(!existsSync(REAL), 'the reference exports are absent');
-  for (const name of readdirSync(REAL)) {
-    const [cells = []] = Papa.parse<string[]>(readFileSync(new URL(name, REAL), 'utf8')).data;
+test('the headers of real exports are recognised', (context) => {
+  const folder = referenceFile(context, 'diary-exports');
+  for (const name of readdirSync(folder)) {
+    const [cells = []] = Papa.parse<string[]>(readFileSync(join(folder, name), 'utf8')).data;
     const table = findDiaryTable({ name, rows: [{ number: 1, cells }] });
     expect(table?.source.source).toBe(name.split('-')[0]);
     const absent = Object.entries(table?.columns ?? {}).flatMap(([column, place]) =>

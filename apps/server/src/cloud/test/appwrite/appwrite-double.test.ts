@@ -75,7 +75,7 @@ test("a token works once, and the session's secret is not in the reply", async (
 });
 
 test('traffic that departs from the OpenAPI files is noticed', ({ skip }) => {
-  skip(!hasOpenApi, "Appwrite's OpenAPI files are not in ../shared/data");
+  skip(!hasOpenApi, "Appwrite's OpenAPI files are not in the reference data");
   const call = { withKey: true, method: 'POST', path: '/users/ann/tokens', query: [], status: 201 };
   expect(departures({ ...call, body: { length: '64', ttl: 60 }, reply: {} })).toEqual([
     'unknown parameter ttl',

@@ -1,17 +1,18 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
+import { findReference } from '@carb-diary/foods/test/reference-data';
 import { Ajv } from 'ajv';
 
-const FOLDER = new URL('../../../../../../../shared/data/appwrite-1.8.1/', import.meta.url);
+const FOLDER = findReference('appwrite-1.8.1');
 
 /** Calls that the SDK has and that version 1.8.1 of the API, which the files describe, had not. */
 const NEWER_ROUTES = /^\/(project|proxy)\/|\/columns\/(varchar|longtext)$/;
 const NEWER_FIELDS = ['variableId'];
 
-export const hasOpenApi = existsSync(FOLDER);
+export const hasOpenApi = FOLDER !== null;
 
 function loadApi(side: 'client' | 'server') {
   // Columns of several types fit the same reply, and a discriminator that Ajv cannot read tells them apart.
-  const text = readFileSync(new URL(`openapi-${side}.json`, FOLDER), 'utf8').replaceAll('"oneOf"', '"anyOf"');
+  const text = readFileSync(`${FOLDER}/openapi-${side}.json`, 'utf8').replaceAll('"oneOf"', '"anyOf"');
   const { paths, components } = JSON.parse(text, (key, value) =>
     /^(x-)?example$/.test(key) ? undefined : value,
   );

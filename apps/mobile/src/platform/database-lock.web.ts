@@ -5,6 +5,7 @@ const TAKE_OVER_WAIT_MS = 10_000;
 
 const otherTabs = new BroadcastChannel(NAME);
 let held = false;
+let claiming: Promise<boolean> | null = null;
 
 function acquire(waitMs: number, onHandOver: () => Promise<void>): Promise<boolean> {
   if (held) return Promise.resolve(true);
@@ -24,7 +25,8 @@ function acquire(waitMs: number, onHandOver: () => Promise<void>): Promise<boole
 }
 
 export function claimDatabases(onHandOver: () => Promise<void>): Promise<boolean> {
-  return acquire(CLAIM_WAIT_MS, onHandOver);
+  // A second request would wait behind this tab's own first one.
+  return (claiming ??= acquire(CLAIM_WAIT_MS, onHandOver).finally(() => (claiming = null)));
 }
 
 export function takeOverDatabases(onHandOver: () => Promise<void>): Promise<boolean> {

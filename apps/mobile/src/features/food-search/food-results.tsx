@@ -63,6 +63,8 @@ export const FoodResults = memo(function FoodResults({ query, onPick, onCreate }
       <FlashList
         ref={list}
         data={ids}
+        // Rows beyond the edges are drawn at each keystroke too.
+        drawDistance={120}
         renderItem={renderFood}
         ItemSeparatorComponent={Divider}
         keyboardShouldPersistTaps="handled"

@@ -8,7 +8,7 @@ import type { FoodItem, Meal, MealItem, MealType } from '@carb-diary/core/meal';
 import type { Person } from '@carb-diary/core/person';
 import type { Catalog } from '@carb-diary/foods/catalog';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, useMemo, type ReactNode } from 'react';
+import { memo, useDeferredValue, useMemo, type ReactNode } from 'react';
 import { useNow } from '@/data/clock';
 import { useRecentMeals } from '@/data/meal-queries';
 import { reportFoodChanges } from '@/features/builder/builder-state';
@@ -156,6 +156,11 @@ export function Habits({ handle: { draft, person, addItems }, items: held }: Pro
     const { items, changes } = logAgain(past, catalog.get, draft.fibreInCarbs, newId);
     if (addItems(items)) reportFoodChanges(draft.mealId, changes);
   });
+  // What was typed is drawn first.
+  const heldFoods = useDeferredValue(
+    held.flatMap((item) => (item.kind === 'food' ? item.foodId : [])).join(' '),
+  );
+  const isEmpty = useDeferredValue(isEmptyDraft(draft));
   if (!meals || draft.hypo || meals.length + person.pinnedFoodIds.length === 0) return null;
   return (
     <Offers
@@ -163,8 +168,8 @@ export function Habits({ handle: { draft, person, addItems }, items: held }: Pro
       meals={meals}
       type={type}
       fibreInCarbs={draft.fibreInCarbs}
-      heldFoods={held.flatMap((item) => (item.kind === 'food' ? item.foodId : [])).join(' ')}
-      isEmpty={isEmptyDraft(draft)}
+      heldFoods={heldFoods}
+      isEmpty={isEmpty}
       onRepeat={repeat}
     />
   );

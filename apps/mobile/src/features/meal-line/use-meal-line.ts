@@ -2,7 +2,7 @@ import { LIMITS } from '@carb-diary/core/limits';
 import type { MealItem } from '@carb-diary/core/meal';
 import { lineWithout, type LinePart } from '@carb-diary/foods/meal-line/line-part';
 import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useRecentMeals } from '@/data/meal-queries';
 import { useHabits } from '@/data/use-habits';
 import type { DraftHandle } from '@/features/builder/use-draft';
@@ -24,6 +24,8 @@ export interface MealLineState {
   /** Takes a part out of the line, and puts the item, if any, in its place in the meal. */
   settle: (part: LinePart, item: MealItem | null) => void;
 }
+
+const WARM_UP_LINE = '2 bananes, 100 g pizza, 1 s';
 
 export function useMealLine({ draft, person, addItems }: DraftHandle): MealLineState {
   const { line, fibreInCarbs, hypo } = draft;
@@ -50,6 +52,11 @@ export function useMealLine({ draft, person, addItems }: DraftHandle): MealLineS
         : [],
     [ready, read, line, catalog, language, habits, fibreInCarbs, counting],
   );
+  // The reader's first run costs several keystrokes' worth, so it is made before anyone types.
+  useEffect(() => {
+    const timer = setTimeout(() => catalog && read?.(WARM_UP_LINE, { catalog, language }));
+    return () => clearTimeout(timer);
+  }, [read, catalog, language]);
 
   const settled = entries.filter((entry) => entry.item !== undefined);
   const items = settled.map(({ item }) => item);

@@ -65,11 +65,15 @@ export function currentSession(): Session | null {
 }
 
 /** Reads only the device. A session that cannot be read erases nothing: its owner signs in again. */
-export async function loadSession(): Promise<Session> {
-  await useDeviceMemory.persist.rehydrate();
-  const session = await readSecret(SECRET)
+export function readSession(): Promise<Session> {
+  return readSecret(SECRET)
     .then((text) => (text === null ? SIGNED_OUT : (JSON.parse(text) as Session)))
     .catch(() => SIGNED_OUT);
+}
+
+export async function loadSession(): Promise<Session> {
+  await useDeviceMemory.persist.rehydrate();
+  const session = await readSession();
   useStoredSession.setState({ session });
   return session;
 }

@@ -4,7 +4,7 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import Download from 'lucide-react-native/icons/download';
 import Split from 'lucide-react-native/icons/split';
 import UserX from 'lucide-react-native/icons/user-x';
-import { useEffect, useState, type ReactNode } from 'react';
+import { memo, useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { OnlyCopyReminder } from '@/features/session/device-diary/only-copy-reminder';
 import { closeDiaries } from '@/features/session/diaries';
@@ -51,7 +51,7 @@ function UpdateNotice(): ReactNode {
   );
 }
 
-export function ProblemNotices(): ReactNode {
+export const ProblemNotices = memo(function ProblemNotices(): ReactNode {
   const t = useStrings(syncStrings);
   const problems = useSyncProblems().data;
   if (!problems) return null;
@@ -77,7 +77,7 @@ export function ProblemNotices(): ReactNode {
       )}
     </>
   );
-}
+});
 
 /** All that syncing has to tell the user, as siblings in the caller's column. Mostly it is nothing. */
 export function SyncNotices(): ReactNode {

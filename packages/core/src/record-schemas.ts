@@ -5,6 +5,7 @@ import { CATEGORIES, FOOD_SOURCES, FOOD_UNITS } from './food';
 import { LIMITS } from './limits';
 import { MEAL_TYPES, MEASURE_KINDS, type MealItem } from './meal';
 import { EXCHANGE_SIZES, PERSON_COLORS } from './person';
+import { quickCheck } from './quick-check';
 import type { RecordKind } from './record';
 
 // These accept any real food and keep fields that they do not know. Forms add stricter rules.
@@ -84,7 +85,7 @@ const mealContent = {
 
 const target = number().defined().nullable().min(0).max(LIMITS.target);
 
-const SCHEMAS: Record<RecordKind, Schema> = {
+export const RECORD_SCHEMAS: Record<RecordKind, Schema> = {
   person: object({
     ...stamp,
     name: string().required().max(LIMITS.personName),
@@ -137,7 +138,7 @@ const SCHEMAS: Record<RecordKind, Schema> = {
 };
 
 function isKind(kind: unknown): kind is RecordKind {
-  return typeof kind === 'string' && Object.hasOwn(SCHEMAS, kind);
+  return typeof kind === 'string' && Object.hasOwn(RECORD_SCHEMAS, kind);
 }
 
 export interface RecordProblem {
@@ -152,7 +153,9 @@ export function recordProblem(value: unknown): RecordProblem | null {
   const record = (value ?? {}) as { kind?: unknown; items: MealItem[]; totalCarbs: number };
   if (!isKind(record.kind)) return { path: 'kind', rule: 'oneOf' };
   try {
-    SCHEMAS[record.kind].validateSync(record, { strict: true });
+    const schema = RECORD_SCHEMAS[record.kind];
+    // yup is asked only to name the fault.
+    if (!quickCheck(schema)(record)) schema.validateSync(record, { strict: true });
   } catch (error) {
     if (!ValidationError.isError(error)) throw error;
     return { path: error.path ?? '', rule: error.type ?? 'invalid' };

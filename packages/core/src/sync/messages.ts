@@ -14,8 +14,10 @@ export const SYNC_LIMITS = {
   pullRecords: 500,
 } as const;
 
+const encoder = new TextEncoder();
+
 export function jsonBytes(value: unknown): number {
-  return new TextEncoder().encode(JSON.stringify(value)).length;
+  return encoder.encode(JSON.stringify(value)).length;
 }
 
 /** As many of the first items as fit in a page. */

@@ -119,6 +119,7 @@ const Offers = memo(function Offers(props: OffersProps): ReactNode {
         leading={ADD}
         title={words.contents({ items })}
         subtitle={t.offer(dayName(meal.day), format.carbs(totalCarbs(items)))}
+        disabled={paused}
         onPress={() => repeat(meal.items)}
       />
     );

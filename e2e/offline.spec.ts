@@ -124,6 +124,8 @@ test('a new version waits for its turn, and the meal in progress comes through',
     await openTab(page, 'Diary');
     await waitUntilInstalled(page);
 
+    const devTools = await context.newCDPSession(page);
+    await devTools.send('ServiceWorker.enable');
     for (const [version, update] of [
       ['second', () => button(page, 'Update now').click()],
       ['third', () => page.reload()],
@@ -132,8 +134,14 @@ test('a new version waits for its turn, and the meal in progress comes through',
       await returnToApp(page);
       await expect(button(page, 'Update now')).toBeVisible();
       await expect(page.locator('body')).not.toHaveAttribute('data-version', version);
-      await update();
-      await expect(page.locator('body')).toHaveAttribute('data-version', version);
+      // The new version takes over once the old worker is idle, which Chromium can be minutes in noticing.
+      // The app then opens on the old one, and takes the new one at the next go.
+      let goes = 0;
+      await expect(async () => {
+        if (goes++ > 0) await devTools.send('ServiceWorker.stopAllWorkers');
+        if ((await page.locator('body').getAttribute('data-version')) !== version) await update();
+        await expect(page.locator('body')).toHaveAttribute('data-version', version, { timeout: 10_000 });
+      }).toPass();
       await openTab(page, 'Diary');
       await expect(shown(page, 'day-total')).toHaveText(/^45\.0/);
     }

@@ -6,6 +6,9 @@ const ACTIVATION_WAIT_MS = 5000;
 /** Missing in development, where nothing builds it, and on a page that is not served securely. */
 const workers = __DEV__ ? undefined : (navigator.serviceWorker as ServiceWorkerContainer | undefined);
 
+/** The new version has taken over from the one that this page runs. */
+let outdated = false;
+
 /** Fails when the server is out of reach, and the next check tries again. */
 export function checkForUpdate(): void {
   if (isInForeground()) workers?.ready.then((registration) => registration.update()).catch(() => {});
@@ -30,7 +33,7 @@ export function onUpdateReady(listener: () => void): () => void {
   const { signal } = listening;
   void workers?.ready.then((registration) => {
     const look = (): void => {
-      if (registration.waiting && !signal.aborted) listener();
+      if ((registration.waiting || outdated) && !signal.aborted) listener();
       registration.installing?.addEventListener('statechange', look, { signal });
     };
     registration.addEventListener('updatefound', look, { signal });
@@ -43,14 +46,18 @@ export function onUpdateReady(listener: () => void): () => void {
 export async function restartIfUpdated(beforeRestart: () => Promise<void>): Promise<void> {
   const registration = await workers?.getRegistration();
   const waiting = registration?.active && registration.waiting;
-  if (!waiting) return;
-  // The browser first lets the old version finish its requests, and the diary must not wait on those.
-  const activated = await new Promise<boolean>((resolve) => {
-    waiting.addEventListener('statechange', () => resolve(true));
-    setTimeout(() => resolve(false), ACTIVATION_WAIT_MS);
-    waiting.postMessage({ type: 'SKIP_WAITING' });
-  });
-  if (!activated) return;
+  if (waiting) {
+    // The browser first lets the old version finish its requests, and the diary must not wait on those.
+    await new Promise<void>((resolve) => {
+      waiting.addEventListener('statechange', () => {
+        outdated = true;
+        resolve();
+      });
+      setTimeout(resolve, ACTIVATION_WAIT_MS);
+      waiting.postMessage({ type: 'SKIP_WAITING' });
+    });
+  }
+  if (!outdated) return;
   await beforeRestart();
   location.reload();
   await new Promise(() => {});

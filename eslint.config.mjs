@@ -1,6 +1,8 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
 import typescript from 'typescript-eslint';
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
@@ -8,11 +10,13 @@ const TESTS = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
 /** Which workspaces each one may import. Tests may import any. */
 const MAY_IMPORT = {
   'packages/core': [],
+  'packages/cloud-project': [],
+  'packages/samples': ['core'],
   'packages/foods': ['core'],
   'packages/replica': ['core'],
   'packages/transfer': ['core', 'foods'],
-  'apps/server': ['core', 'foods', 'transfer'],
-  'apps/mobile': ['core', 'foods', 'replica', 'transfer'],
+  'apps/server': ['core', 'cloud-project', 'foods', 'transfer'],
+  'apps/mobile': ['core', 'cloud-project', 'foods', 'replica', 'transfer'],
   'apps/cli': ['core', 'foods', 'replica', 'transfer', 'server'],
 };
 
@@ -32,7 +36,6 @@ const importDirections = Object.entries(MAY_IMPORT).map(([folder, allowed]) => (
             regex: '(\\.\\./)+(packages|apps|core|foods|replica|transfer|server|mobile|cli)/(.+/)?src/',
             message: 'Import another workspace by its name.',
           },
-          { regex: '^@carb-diary/core/samples$', message: 'Sample records are for tests.' },
           { regex: '^lucide-react-native$', allowTypeImports: true, message: 'Import one icon by its path.' },
           ...(folder.startsWith('packages/') || folder === 'apps/mobile'
             ? [{ regex: '^node:', message: 'This code also runs on phones.' }]
@@ -42,6 +45,38 @@ const importDirections = Object.entries(MAY_IMPORT).map(([folder, allowed]) => (
     ],
   },
 }));
+
+/** The app's folders, lowest first. Each may import only those before it. */
+const LAYERS = ['platform', 'i18n', 'ui', 'state', 'parts', 'features', 'shell', 'app'];
+const APP = join(import.meta.dirname, 'apps/mobile/src');
+const FEATURES = readdirSync(join(APP, 'features'));
+
+/** This rule resolves each import, so a relative path cannot get around it. */
+const appLayers = {
+  files: ['apps/mobile/src/**'],
+  settings: { 'import/resolver': { typescript: { project: join(APP, '../tsconfig.json') } } },
+  rules: {
+    'import/no-restricted-paths': [
+      'error',
+      {
+        basePath: APP,
+        zones: [
+          ...LAYERS.slice(0, -1).map((layer, index) => ({
+            target: layer,
+            from: LAYERS.slice(index + 1),
+            message: `The layers, lowest first: ${LAYERS.join(', ')}.`,
+          })),
+          ...FEATURES.map((feature) => ({
+            target: `features/${feature}`,
+            from: 'features',
+            except: [feature],
+            message: 'No feature imports another. Move what they share to parts or state.',
+          })),
+        ],
+      },
+    ],
+  },
+};
 
 const NOT_ON_HERMES = 'Hermes, which runs this code on phones, lacks it or gets it wrong.';
 
@@ -117,6 +152,7 @@ export default defineConfig(
     },
   },
   importDirections,
+  appLayers,
   hermes,
   // Jest's mocks are made in functions that it hoists above the imports.
   { files: ['apps/mobile/test/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },

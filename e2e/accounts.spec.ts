@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { ACCOUNT_PATHS } from '@carb-diary/core/account-api';
+import { ACCOUNT_PATHS } from '@carb-diary/core/api/account-api';
 import { freshEmail, PASSWORD } from '@carb-diary/server/test/home-client';
 import type { Page } from '@playwright/test';
 import { button } from './support/app';

@@ -1,8 +1,8 @@
+import { startCloud } from '@carb-diary/server/cloud/test/test-cloud';
+import { test as base, type Page } from '@playwright/test';
 import { execFile } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
-import { startCloud } from '@carb-diary/server/cloud/test/test-cloud';
-import { test as base, type Page } from '@playwright/test';
 import { waitUntilSignedIn } from './support/fixtures';
 import { continueAs } from './support/session';
 

@@ -1,7 +1,7 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import { userActionPath } from '@carb-diary/core/account-api';
+import { userActionPath } from '@carb-diary/core/api/account-api';
 import { recordsOf, sync } from '@carb-diary/server/test/diary-client';
 import { expect } from '@playwright/test';
+import { readdirSync, readFileSync } from 'node:fs';
 import { command, passWorkos, signIn, test } from './cloud-fixtures';
 import { addPerson, button, field, logMeal, openTab, sheet, shown, startWithPerson } from './support/app';
 

@@ -1,7 +1,7 @@
-import { writeFileSync } from 'node:fs';
 import { SMALL_CIQUAL } from '@carb-diary/foods/test/small-ciqual';
 import { workbook } from '@carb-diary/foods/test/workbook';
 import type { Page } from '@playwright/test';
+import { writeFileSync } from 'node:fs';
 import { button, field, openTab, option, shown, startWithPerson } from './support/app';
 import { expect, test } from './support/fixtures';
 

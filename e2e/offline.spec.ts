@@ -1,10 +1,10 @@
+import { webApp } from '@carb-diary/server/home/web-app';
+import { serve } from '@hono/node-server';
+import type { Page } from '@playwright/test';
 import { once } from 'node:events';
 import { cpSync, readFileSync, writeFileSync } from 'node:fs';
 import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
-import { webApp } from '@carb-diary/server/home/web-app';
-import { serve } from '@hono/node-server';
-import type { Page } from '@playwright/test';
 import { button, field, logMeal, openTab, shown, startWithPerson, typeLine } from './support/app';
 import { openLea, returnToApp, seedAccount, waitUntilInstalled } from './support/devices';
 import { expect, test } from './support/fixtures';

@@ -19,9 +19,9 @@ import {
   switchPerson,
   typeLine,
 } from './support/app';
+import { waitUntilInstalled } from './support/devices';
 import { expect, test } from './support/fixtures';
 import { addOwnFood, correctCarbs } from './support/own-foods';
-import { waitUntilInstalled } from './support/devices';
 
 // Each feature is used with the network cut, and what it saved is then read on a second device.
 test.use({ serviceWorkers: 'allow' });

@@ -1,6 +1,6 @@
-import { join } from 'node:path';
-import { sampleMeal, samplePerson } from '@carb-diary/core/samples';
+import { sampleMeal, samplePerson } from '@carb-diary/samples/records';
 import { recordsOf, save } from '@carb-diary/server/test/diary-client';
+import { join } from 'node:path';
 import { expect, test } from './support/fixtures';
 
 test.use({ ownServer: {} });

@@ -1,7 +1,7 @@
-import { readFile } from 'node:fs/promises';
-import { ACCOUNT_PATHS, userActionPath } from '@carb-diary/core/account-api';
-import { sampleMeal } from '@carb-diary/core/samples';
+import { ACCOUNT_PATHS, userActionPath } from '@carb-diary/core/api/account-api';
+import { sampleMeal } from '@carb-diary/samples/records';
 import type { Page } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
 import {
   button,
   choosePerson,

@@ -1,7 +1,7 @@
-import { localDay } from '@carb-diary/core/days';
-import { directItem } from '@carb-diary/core/items';
-import { sampleMeal, samplePerson } from '@carb-diary/core/samples';
+import { directItem } from '@carb-diary/core/counting/items';
+import { localDay } from '@carb-diary/core/records/days';
 import { SYNC_LIMITS } from '@carb-diary/core/sync/messages';
+import { sampleMeal, samplePerson } from '@carb-diary/samples/records';
 import { entryOf, save, sync } from '@carb-diary/server/test/diary-client';
 import type { Page } from '@playwright/test';
 import {

@@ -1,6 +1,6 @@
+import type { Page } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import type { Page } from '@playwright/test';
 import { button, choosePerson, logMeal, openTab, option, shown, startWithPerson } from './support/app';
 import { expect, test } from './support/fixtures';
 import { startOnDevice } from './support/session';

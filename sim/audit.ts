@@ -1,4 +1,4 @@
-import { RECORD_KINDS, type DiaryRecord } from '@carb-diary/core/record';
+import { RECORD_KINDS, type DiaryRecord } from '@carb-diary/core/records/record';
 import { backupEntries } from '@carb-diary/server/api/sync/record-backup';
 import { SHARED_OWNER, type RecordStore } from '@carb-diary/server/api/sync/record-store';
 import type { Device } from './device';

@@ -1,5 +1,5 @@
-import type { ApiTransport } from '@carb-diary/core/api-transport';
-import type { Meal } from '@carb-diary/core/meal';
+import type { ApiTransport } from '@carb-diary/core/api/api-transport';
+import type { Meal } from '@carb-diary/core/records/meal';
 import type { SyncRequest } from '@carb-diary/core/sync/messages';
 import { openReplica, type DeviceReplica } from '@carb-diary/replica/open-replica';
 import type { SqlDriver } from '@carb-diary/replica/sql-driver';

@@ -1,4 +1,4 @@
-import type { DiaryRecord } from '@carb-diary/core/record';
+import type { DiaryRecord } from '@carb-diary/core/records/record';
 import type { Device } from './device';
 import type { AccountId } from './server';
 

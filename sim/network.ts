@@ -1,4 +1,4 @@
-import type { ApiReply, ApiRequest } from '@carb-diary/core/api-transport';
+import type { ApiReply, ApiRequest } from '@carb-diary/core/api/api-transport';
 import type { Dice } from './dice';
 import type { AccountId, SimServer } from './server';
 

@@ -1,6 +1,6 @@
-import { setImmediate as settle } from 'node:timers/promises';
 import { ReplicaError } from '@carb-diary/replica/replica-error';
 import { backupEntries, restoreEntries, type BackupEntry } from '@carb-diary/server/api/sync/record-backup';
+import { setImmediate as settle } from 'node:timers/promises';
 import { audit, type Findings } from './audit';
 import { Device, type Surroundings } from './device';
 import { Dice } from './dice';

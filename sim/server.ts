@@ -1,6 +1,6 @@
-import type { ApiReply, ApiRequest } from '@carb-diary/core/api-transport';
-import { createApi } from '@carb-diary/server/api/create-api';
+import type { ApiReply, ApiRequest } from '@carb-diary/core/api/api-transport';
 import type { ApiServices } from '@carb-diary/server/api/api-services';
+import { createApi } from '@carb-diary/server/api/create-api';
 import { Refusal } from '@carb-diary/server/api/refusal';
 import type { RecordStore, Row } from '@carb-diary/server/api/sync/record-store';
 import { bearerSessions } from '@carb-diary/server/home/auth/bearer-sessions';

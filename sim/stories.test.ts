@@ -1,7 +1,7 @@
-import { directItem } from '@carb-diary/core/items';
-import { sampleFood, sampleMeal, samplePerson } from '@carb-diary/core/samples';
+import { directItem } from '@carb-diary/core/counting/items';
 import { roundTrip } from '@carb-diary/replica/round-trip';
 import { testReplica } from '@carb-diary/replica/test/test-replica';
+import { sampleFood, sampleMeal, samplePerson } from '@carb-diary/samples/records';
 import { backupEntries, isBackupEntry, restoreEntries } from '@carb-diary/server/api/sync/record-backup';
 import { listSharedFoods, saveSharedFoods } from '@carb-diary/server/api/sync/shared-foods';
 import { beforeEach, describe, expect, it } from 'vitest';

@@ -1,8 +1,8 @@
-import { newDraft } from '@carb-diary/core/drafts';
-import { directItem } from '@carb-diary/core/items';
-import type { Meal } from '@carb-diary/core/meal';
-import type { DiaryRecord, RecordKind, RecordOf } from '@carb-diary/core/record';
-import { sampleFood, sampleMeal, samplePerson } from '@carb-diary/core/samples';
+import { directItem } from '@carb-diary/core/counting/items';
+import { newDraft } from '@carb-diary/core/records/drafts';
+import type { Meal } from '@carb-diary/core/records/meal';
+import type { DiaryRecord, RecordKind, RecordOf } from '@carb-diary/core/records/record';
+import { sampleFood, sampleMeal, samplePerson } from '@carb-diary/samples/records';
 import type { Device } from './device';
 import type { Dice } from './dice';
 import { photoOf, type Model } from './model';

@@ -1,5 +1,5 @@
 import './src/platform/plural-rules';
 import 'expo-router/entry';
-import { openDiaryEarly } from './src/features/session/open-early';
+import { openDiaryEarly } from './src/state/session/open-early';
 
 openDiaryEarly().catch(() => undefined);

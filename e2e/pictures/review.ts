@@ -1,5 +1,5 @@
 // `npm run pictures:review` writes every stop of the tour to .cache/screens, to be looked at.
-import { LANGUAGES } from '@carb-diary/core/language';
+import { LANGUAGES } from '@carb-diary/core/text/language';
 import { tour } from '../support/tour';
 import { settle, withLargeText } from '../support/tour-looks';
 

@@ -1,5 +1,5 @@
-import type { DiaryRecord } from '@carb-diary/core/record';
-import { samplePerson } from '@carb-diary/core/samples';
+import type { DiaryRecord } from '@carb-diary/core/records/record';
+import { samplePerson } from '@carb-diary/samples/records';
 import { recordsOf, save } from '@carb-diary/server/test/diary-client';
 import type { User } from '@carb-diary/server/test/home-client';
 import { expect, type Page } from '@playwright/test';

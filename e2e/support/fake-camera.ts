@@ -1,7 +1,7 @@
+import bwipjs from 'bwip-js';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import bwipjs from 'bwip-js';
 
 const WIDTH = 640;
 const HEIGHT = 480;

@@ -1,4 +1,4 @@
-import { CONTINUE_SIGN_IN_PREFIX } from '@carb-diary/core/account-api';
+import { CONTINUE_SIGN_IN_PREFIX } from '@carb-diary/core/api/account-api';
 import type { User } from '@carb-diary/server/test/home-client';
 import { test as base, type BrowserContext, type BrowserContextOptions, type Page } from '@playwright/test';
 import { BuiltServer } from './server';

@@ -1,3 +1,5 @@
+import type { Role } from '@carb-diary/core/api/account';
+import { HomeClient, type Device } from '@carb-diary/server/test/home-client';
 import { execFile, spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
@@ -7,8 +9,6 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
-import type { Role } from '@carb-diary/core/account';
-import { HomeClient, type Device } from '@carb-diary/server/test/home-client';
 
 const COMMAND = fileURLToPath(new URL('../../dist/cli/main.js', import.meta.url));
 

@@ -1,5 +1,5 @@
-import { directItem } from '@carb-diary/core/items';
-import { sampleMeal, samplePerson } from '@carb-diary/core/samples';
+import { directItem } from '@carb-diary/core/counting/items';
+import { sampleMeal, samplePerson } from '@carb-diary/samples/records';
 import { entryOf, sync } from '@carb-diary/server/test/diary-client';
 import { expect, type Page } from '@playwright/test';
 import { cutOffServer, returnToApp } from './devices';

@@ -1,12 +1,12 @@
-import { addDays, momentAt } from '@carb-diary/core/days';
-import { directItem, foodItem, snapshotOf, withShareEaten } from '@carb-diary/core/items';
-import type { Language } from '@carb-diary/core/language';
-import type { Meal, MealType } from '@carb-diary/core/meal';
-import { sampleFood, sampleMeal, sampleNutrition, samplePerson } from '@carb-diary/core/samples';
+import { directItem, foodItem, snapshotOf, withShareEaten } from '@carb-diary/core/counting/items';
+import { addDays, momentAt } from '@carb-diary/core/records/days';
+import type { Meal, MealType } from '@carb-diary/core/records/meal';
+import type { Language } from '@carb-diary/core/text/language';
 import { bundledTables } from '@carb-diary/foods/bundled';
 import { createCatalog } from '@carb-diary/foods/catalog';
 import { readMealLine } from '@carb-diary/foods/meal-line/read-line';
 import { openTables } from '@carb-diary/foods/tables/tables';
+import { sampleFood, sampleMeal, sampleNutrition, samplePerson } from '@carb-diary/samples/records';
 
 // The diary that the tour shows: a family's last weeks, in real foods.
 

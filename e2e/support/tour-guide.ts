@@ -1,4 +1,4 @@
-import type { Language } from '@carb-diary/core/language';
+import type { Language } from '@carb-diary/core/text/language';
 import { save } from '@carb-diary/server/test/diary-client';
 import { expect, type Locator, type Page } from '@playwright/test';
 import { sheet, shown } from './app';

@@ -1,4 +1,4 @@
-import type { Language } from '@carb-diary/core/language';
+import type { Language } from '@carb-diary/core/text/language';
 import type { startLookupServices } from '@carb-diary/foods/lookup/test/lookup-services';
 import type { fakeCamera } from './fake-camera';
 import { test } from './scanning';

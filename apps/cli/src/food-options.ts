@@ -1,4 +1,4 @@
-import { LANGUAGES, type Language } from '@carb-diary/core/language';
+import { LANGUAGES, type Language } from '@carb-diary/core/text/language';
 import { Option, type Command } from 'commander';
 import { dataOption } from './data-option';
 

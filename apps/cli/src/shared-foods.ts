@@ -1,8 +1,8 @@
-import { existsSync } from 'node:fs';
-import type { FoodRecord } from '@carb-diary/core/food';
+import type { FoodRecord } from '@carb-diary/core/records/food';
 import { listSharedFoods } from '@carb-diary/server/api/sync/shared-foods';
 import { databasePath, withExistingDatabase } from '@carb-diary/server/home/database';
 import { sqliteRecordStore } from '@carb-diary/server/home/sqlite-record-store';
+import { existsSync } from 'node:fs';
 
 /** None where no server has run: reading creates nothing. */
 export async function sharedFoodsIn(dataFolder: string): Promise<FoodRecord[]> {

@@ -1,10 +1,10 @@
 // What Expo generates from app.config.ts for the native projects, which are never committed.
+import { PHONE_APP_ID } from '@carb-diary/cloud-project/appwrite';
+import { APP_CALLBACK_URI } from '@carb-diary/core/api/account-api';
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
-import { APP_CALLBACK_URI } from '@carb-diary/core/account-api';
-import { PHONE_APP_ID } from '@carb-diary/core/appwrite-project';
 import { expect, test } from 'vitest';
 
 const require = createRequire(import.meta.url);

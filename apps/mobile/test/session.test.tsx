@@ -4,7 +4,7 @@ import * as Expo from 'expo';
 import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY } from 'expo-secure-store';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { DeviceEventEmitter } from 'react-native';
-import { currentSession } from '@/features/session/session';
+import { currentSession } from '@/state/session/session';
 import { settings } from './native/device';
 import { secrets } from './native/secure-store';
 import { databases, disk } from './native/sqlite';

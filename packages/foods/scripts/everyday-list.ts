@@ -1,8 +1,8 @@
+import { CATEGORIES, PORTION_KINDS } from '@carb-diary/core/records/food';
+import { LIMITS } from '@carb-diary/core/records/limits';
+import { fold } from '@carb-diary/core/text/fold';
+import { LANGUAGES, type Language } from '@carb-diary/core/text/language';
 import { readdirSync, readFileSync } from 'node:fs';
-import { CATEGORIES, PORTION_KINDS } from '@carb-diary/core/food';
-import { fold } from '@carb-diary/core/fold';
-import { LANGUAGES, type Language } from '@carb-diary/core/language';
-import { LIMITS } from '@carb-diary/core/limits';
 import { array, boolean, number, object, string, type InferType } from 'yup';
 import { buildIndex, phraseOf, type Phrase } from '../src/search/word-index';
 import type { EverydayList, EverydayNames } from '../src/tables/everyday';

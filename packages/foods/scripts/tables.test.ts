@@ -1,7 +1,7 @@
-import { correctionOf } from '@carb-diary/core/food-form-targets';
-import { recordProblem } from '@carb-diary/core/record-schemas';
-import { sampleFood } from '@carb-diary/core/samples';
+import { correctionOf } from '@carb-diary/core/forms/food-form-targets';
+import { recordProblem } from '@carb-diary/core/records/record-schemas';
 import { bundledTables } from '@carb-diary/foods/bundled';
+import { sampleFood } from '@carb-diary/samples/records';
 import { describe, expect, it } from 'vitest';
 import { openTables } from '../src/tables/tables';
 import { referenceFile } from '../src/test/reference-data';

@@ -1,6 +1,6 @@
-import { scale } from '@carb-diary/core/decimal';
-import { PORTION_KINDS, type PortionKind } from '@carb-diary/core/food';
-import { ML_PER_US_FLUID_OUNCE } from '@carb-diary/core/measures';
+import { scale } from '@carb-diary/core/counting/decimal';
+import { ML_PER_US_FLUID_OUNCE } from '@carb-diary/core/counting/measures';
+import { PORTION_KINDS, type PortionKind } from '@carb-diary/core/records/food';
 import type { TableRow } from '../src/tables/pack';
 
 export interface UsdaMeasure {

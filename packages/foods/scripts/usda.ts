@@ -1,7 +1,7 @@
+import { scale } from '@carb-diary/core/counting/decimal';
+import type { Category } from '@carb-diary/core/records/food';
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { scale } from '@carb-diary/core/decimal';
-import type { Category } from '@carb-diary/core/food';
 import Papa from 'papaparse';
 import type { TableRow } from '../src/tables/pack';
 import { readMeasures } from './usda-measures';

@@ -1,7 +1,7 @@
-import { readFileSync } from 'node:fs';
-import { sampleFood, sampleNutrition } from '@carb-diary/core/samples';
 import { bundledTables } from '@carb-diary/foods/bundled';
+import { sampleFood, sampleNutrition } from '@carb-diary/samples/records';
 import fc from 'fast-check';
+import { readFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
 import { createCatalog } from './catalog';
 import { readFoods } from './import/read-foods';

@@ -1,6 +1,6 @@
-import { fold } from '@carb-diary/core/fold';
-import { convertedCarbs, perReference } from '@carb-diary/core/carbs';
-import type { Category, Food, FoodRecord } from '@carb-diary/core/food';
+import { convertedCarbs, perReference } from '@carb-diary/core/counting/carbs';
+import type { Category, Food, FoodRecord } from '@carb-diary/core/records/food';
+import { fold } from '@carb-diary/core/text/fold';
 import { openOwnFoods, type OwnFoods } from './own-foods';
 import { namedFoods, type NamedFood } from './search/names';
 import { rank } from './search/rank';

@@ -1,8 +1,8 @@
-import { carbsIn } from '@carb-diary/core/carbs';
-import { foodItem, snapshotOf } from '@carb-diary/core/items';
-import { UNIT_MEASURE } from '@carb-diary/core/measures';
-import { recipeNutrition } from '@carb-diary/core/recipe';
-import { sampleFood, sampleNutrition } from '@carb-diary/core/samples';
+import { carbsIn } from '@carb-diary/core/counting/carbs';
+import { foodItem, snapshotOf } from '@carb-diary/core/counting/items';
+import { UNIT_MEASURE } from '@carb-diary/core/counting/measures';
+import { recipeNutrition } from '@carb-diary/core/counting/recipe';
+import { sampleFood, sampleNutrition } from '@carb-diary/samples/records';
 import { expect, test } from 'vitest';
 import { withCurrentRecipes } from './current-recipes';
 

@@ -1,6 +1,6 @@
-import type { FoodRecord } from '@carb-diary/core/food';
-import { atCurrentValue } from '@carb-diary/core/log-again';
-import { recipeNutrition } from '@carb-diary/core/recipe';
+import { atCurrentValue } from '@carb-diary/core/counting/log-again';
+import { recipeNutrition } from '@carb-diary/core/counting/recipe';
+import type { FoodRecord } from '@carb-diary/core/records/food';
 import { openOwnFoods } from './own-foods';
 
 /** Recipes within recipes, such as a roux in a sauce in a gratin. */

@@ -1,5 +1,5 @@
-import { barcodeKey } from '@carb-diary/core/barcode';
-import type { FoodRecord } from '@carb-diary/core/food';
+import { barcodeKey } from '@carb-diary/core/records/barcode';
+import type { FoodRecord } from '@carb-diary/core/records/food';
 import type { Shelf } from './search/shelf';
 import { buildIndex, phraseOf, type Phrase } from './search/word-index';
 

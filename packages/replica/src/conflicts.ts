@@ -1,4 +1,4 @@
-import type { DiaryRecord } from '@carb-diary/core/record';
+import type { DiaryRecord } from '@carb-diary/core/records/record';
 import { entryKey, versionId, type EntryName } from '@carb-diary/core/sync/entry';
 import { distinctVersions } from '@carb-diary/core/sync/merge';
 import type { Database } from './database';

@@ -1,6 +1,6 @@
-import { LIMITS } from '@carb-diary/core/limits';
-import type { DiaryRecord, Unstamped } from '@carb-diary/core/record';
-import { recordProblem } from '@carb-diary/core/record-schemas';
+import { LIMITS } from '@carb-diary/core/records/limits';
+import type { DiaryRecord, Unstamped } from '@carb-diary/core/records/record';
+import { recordProblem } from '@carb-diary/core/records/record-schemas';
 import {
   currentRecord,
   entryKey,

@@ -1,6 +1,6 @@
-import { fold } from '@carb-diary/core/fold';
-import type { Person } from '@carb-diary/core/person';
-import { RECORD_KINDS, type DiaryRecord, type RecordKind } from '@carb-diary/core/record';
+import type { Person } from '@carb-diary/core/records/person';
+import { RECORD_KINDS, type DiaryRecord, type RecordKind } from '@carb-diary/core/records/record';
+import { fold } from '@carb-diary/core/text/fold';
 import type { Replica, Write } from './replica';
 
 /** From a device-only person's id to the account's person that they are. The others are added. */

@@ -1,4 +1,4 @@
-import type { NewId } from '@carb-diary/core/record';
+import type { NewId } from '@carb-diary/core/records/record';
 import { openConflicts, type Conflicts } from './conflicts';
 import { queueDatabase, readState, writeState } from './database';
 import { openExchange, type Exchange } from './exchange';

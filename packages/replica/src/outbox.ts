@@ -1,5 +1,5 @@
-import type { Meal } from '@carb-diary/core/meal';
-import type { DiaryRecord, NewId, RecordKind } from '@carb-diary/core/record';
+import type { Meal } from '@carb-diary/core/records/meal';
+import type { DiaryRecord, NewId, RecordKind } from '@carb-diary/core/records/record';
 import { currentRecord, entryKey, hasSeen, possibleNames, type EntryName } from '@carb-diary/core/sync/entry';
 import type { Refusal } from '@carb-diary/core/sync/messages';
 import { IN_LIST, writeState, type Database } from './database';

@@ -1,6 +1,6 @@
-import { fold } from '@carb-diary/core/fold';
-import type { DiaryRecord, RecordKind, RecordOf } from '@carb-diary/core/record';
+import type { DiaryRecord, RecordKind, RecordOf } from '@carb-diary/core/records/record';
 import { entryKey, possibleNames } from '@carb-diary/core/sync/entry';
+import { fold } from '@carb-diary/core/text/fold';
 import { IN_LIST, type Database } from './database';
 import type { DayTotal, Replica } from './replica';
 import type { SqlValue } from './sql-driver';

@@ -1,5 +1,5 @@
-import type { RecordKind } from '@carb-diary/core/record';
-import type { RecordProblem } from '@carb-diary/core/record-schemas';
+import type { RecordKind } from '@carb-diary/core/records/record';
+import type { RecordProblem } from '@carb-diary/core/records/record-schemas';
 
 export type ReplicaProblem =
   | ({ code: 'invalid'; kind: RecordKind; id: string } & RecordProblem)

@@ -1,6 +1,6 @@
-import { directItem } from '@carb-diary/core/items';
-import { newDraft } from '@carb-diary/core/drafts';
-import { sampleFood, sampleMeal, samplePerson } from '@carb-diary/core/samples';
+import { directItem } from '@carb-diary/core/counting/items';
+import { newDraft } from '@carb-diary/core/records/drafts';
+import { sampleFood, sampleMeal, samplePerson } from '@carb-diary/samples/records';
 import { describe, expect, it } from 'vitest';
 import { moveDiary, suggestPersonMapping } from './move-diary';
 import { testReplica } from './test/test-replica';

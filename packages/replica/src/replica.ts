@@ -1,8 +1,8 @@
-import type { Day } from '@carb-diary/core/days';
-import type { FoodRecord } from '@carb-diary/core/food';
-import type { Draft, Meal } from '@carb-diary/core/meal';
-import type { Person } from '@carb-diary/core/person';
-import type { DiaryRecord, RecordKind, RecordOf, Unstamped } from '@carb-diary/core/record';
+import type { Day } from '@carb-diary/core/records/days';
+import type { FoodRecord } from '@carb-diary/core/records/food';
+import type { Draft, Meal } from '@carb-diary/core/records/meal';
+import type { Person } from '@carb-diary/core/records/person';
+import type { DiaryRecord, RecordKind, RecordOf, Unstamped } from '@carb-diary/core/records/record';
 
 export type Write =
   /** A `yielding` edit is stamped just after the version it was made on, so that any rival edit wins. */

@@ -1,7 +1,7 @@
-import { apiErrorCode } from '@carb-diary/core/api-errors';
-import type { ApiTransport } from '@carb-diary/core/api-transport';
-import { LIMITS } from '@carb-diary/core/limits';
-import { RECORD_FORMAT } from '@carb-diary/core/record';
+import { apiErrorCode } from '@carb-diary/core/api/api-errors';
+import type { ApiTransport } from '@carb-diary/core/api/api-transport';
+import { LIMITS } from '@carb-diary/core/records/limits';
+import { RECORD_FORMAT } from '@carb-diary/core/records/record';
 import { SYNC_PATH, type SyncReply, type SyncRequest } from '@carb-diary/core/sync/messages';
 import type { Exchange, Position } from './exchange';
 

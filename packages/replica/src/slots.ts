@@ -1,5 +1,4 @@
-import { fold } from '@carb-diary/core/fold';
-import type { DiaryRecord, RecordKind } from '@carb-diary/core/record';
+import type { DiaryRecord, RecordKind } from '@carb-diary/core/records/record';
 import {
   currentRecord,
   emptyEntry,
@@ -14,6 +13,7 @@ import {
 import { distinctVersions } from '@carb-diary/core/sync/merge';
 import type { Refusal } from '@carb-diary/core/sync/messages';
 import type { Stamp } from '@carb-diary/core/sync/write';
+import { fold } from '@carb-diary/core/text/fold';
 import { IN_LIST, insertRows, type Transaction } from './database';
 import type { SqlDriver, SqlValue } from './sql-driver';
 

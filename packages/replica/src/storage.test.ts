@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
-import { sampleMeal, samplePerson } from '@carb-diary/core/samples';
+import { sampleMeal, samplePerson } from '@carb-diary/samples/records';
 import Sqlite from 'better-sqlite3';
+import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { openReplica } from './open-replica';
 import { nodeDriver } from './test/node-driver';

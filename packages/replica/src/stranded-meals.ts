@@ -1,4 +1,4 @@
-import type { Meal } from '@carb-diary/core/meal';
+import type { Meal } from '@carb-diary/core/records/meal';
 import { IN_LIST, type Database, type Transaction } from './database';
 import { applyWrites, type Author } from './local-writes';
 

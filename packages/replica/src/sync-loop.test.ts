@@ -1,5 +1,5 @@
-import { newDraft } from '@carb-diary/core/drafts';
-import { sampleMeal } from '@carb-diary/core/samples';
+import { newDraft } from '@carb-diary/core/records/drafts';
+import { sampleMeal } from '@carb-diary/samples/records';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 import { startSyncLoop } from './sync-loop';
 import { testReplica } from './test/test-replica';

@@ -1,4 +1,4 @@
-import type { ApiReply, ApiTransport } from '@carb-diary/core/api-transport';
+import type { ApiReply, ApiTransport } from '@carb-diary/core/api/api-transport';
 import type { Exchange, Position } from './exchange';
 import type { DeviceReplica } from './open-replica';
 import { roundTrip, type Setback } from './round-trip';

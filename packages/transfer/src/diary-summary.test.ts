@@ -1,6 +1,6 @@
-import { directItem } from '@carb-diary/core/items';
-import { NO_TARGETS } from '@carb-diary/core/person';
-import { sampleMeal } from '@carb-diary/core/samples';
+import { directItem } from '@carb-diary/core/counting/items';
+import { NO_TARGETS } from '@carb-diary/core/records/person';
+import { sampleMeal } from '@carb-diary/samples/records';
 import { expect, test } from 'vitest';
 import { summarizeDiary } from './diary-summary';
 

@@ -1,8 +1,8 @@
-import { carbsOfMeals, targetDifference } from '@carb-diary/core/carbs';
-import { daysBetween, daysEnding, type Day } from '@carb-diary/core/days';
-import { scale } from '@carb-diary/core/decimal';
-import { MEAL_TYPES, type Meal, type MealType } from '@carb-diary/core/meal';
-import type { Targets } from '@carb-diary/core/person';
+import { carbsOfMeals, targetDifference } from '@carb-diary/core/counting/carbs';
+import { scale } from '@carb-diary/core/counting/decimal';
+import { daysBetween, daysEnding, type Day } from '@carb-diary/core/records/days';
+import { MEAL_TYPES, type Meal, type MealType } from '@carb-diary/core/records/meal';
+import type { Targets } from '@carb-diary/core/records/person';
 import { groupBy } from './group-by';
 
 /** Both days are included. */

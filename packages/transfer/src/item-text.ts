@@ -1,5 +1,5 @@
-import type { Format } from '@carb-diary/core/format';
-import type { MealItem } from '@carb-diary/core/meal';
+import type { MealItem } from '@carb-diary/core/records/meal';
+import type { Format } from '@carb-diary/core/text/format';
 
 const WORDS = {
   en: { served: (amount: string) => `${amount} served`, eaten: (amount: string) => `${amount} eaten` },

@@ -1,6 +1,6 @@
-import { Format } from '@carb-diary/core/format';
-import { directItem, foodItem, snapshotOf, withShareEaten } from '@carb-diary/core/items';
-import { sampleFood, sampleMeal } from '@carb-diary/core/samples';
+import { directItem, foodItem, snapshotOf, withShareEaten } from '@carb-diary/core/counting/items';
+import { Format } from '@carb-diary/core/text/format';
+import { sampleFood, sampleMeal } from '@carb-diary/samples/records';
 import { expect, test } from 'vitest';
 import { mealText } from './meal-text';
 

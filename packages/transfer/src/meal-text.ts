@@ -1,6 +1,6 @@
-import type { Format } from '@carb-diary/core/format';
-import { servedAndEaten } from '@carb-diary/core/items';
-import type { Meal, MealItem } from '@carb-diary/core/meal';
+import { servedAndEaten } from '@carb-diary/core/counting/items';
+import type { Meal, MealItem } from '@carb-diary/core/records/meal';
+import type { Format } from '@carb-diary/core/text/format';
 import { amountText } from './item-text';
 
 const WORDS = {

@@ -1,5 +1,5 @@
-import type { Person } from '@carb-diary/core/person';
-import type { DiaryRecord, RecordKind, RecordOf } from '@carb-diary/core/record';
+import type { Person } from '@carb-diary/core/records/person';
+import type { DiaryRecord, RecordKind, RecordOf } from '@carb-diary/core/records/record';
 
 export type StoreWrite = { restore: DiaryRecord } | { remove: { kind: RecordKind; id: string } };
 

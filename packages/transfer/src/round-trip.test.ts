@@ -1,11 +1,11 @@
-import { gunzipSync } from 'node:zlib';
-import { momentAt } from '@carb-diary/core/days';
-import { draftEditing } from '@carb-diary/core/drafts';
-import { CATEGORIES, FOOD_UNITS } from '@carb-diary/core/food';
-import { directItem, foodItem, withShareEaten } from '@carb-diary/core/items';
-import { MEAL_TYPES, type Meal, type Measure } from '@carb-diary/core/meal';
-import { sampleFood, sampleMeal, samplePerson } from '@carb-diary/core/samples';
+import { directItem, foodItem, withShareEaten } from '@carb-diary/core/counting/items';
+import { momentAt } from '@carb-diary/core/records/days';
+import { draftEditing } from '@carb-diary/core/records/drafts';
+import { CATEGORIES, FOOD_UNITS } from '@carb-diary/core/records/food';
+import { MEAL_TYPES, type Meal, type Measure } from '@carb-diary/core/records/meal';
+import { sampleFood, sampleMeal, samplePerson } from '@carb-diary/samples/records';
 import fc from 'fast-check';
+import { gunzipSync } from 'node:zlib';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
 import { backupOfAccount, backupOfRecords } from './backup/write-backup';

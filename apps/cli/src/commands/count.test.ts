@@ -1,7 +1,7 @@
+import { Command } from 'commander';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { Command } from 'commander';
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
 import { registerCount } from './count';
 

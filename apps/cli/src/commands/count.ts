@@ -1,8 +1,8 @@
-import { totalCarbs } from '@carb-diary/core/carbs';
-import { Format } from '@carb-diary/core/format';
-import { directItem, foodItem, snapshotOf } from '@carb-diary/core/items';
-import { LIMITS } from '@carb-diary/core/limits';
-import type { MealItem } from '@carb-diary/core/meal';
+import { totalCarbs } from '@carb-diary/core/counting/carbs';
+import { directItem, foodItem, snapshotOf } from '@carb-diary/core/counting/items';
+import { LIMITS } from '@carb-diary/core/records/limits';
+import type { MealItem } from '@carb-diary/core/records/meal';
+import { Format } from '@carb-diary/core/text/format';
 import type { LinePart, UnsettledReason } from '@carb-diary/foods/meal-line/line-part';
 import type { Command } from 'commander';
 import { fibreInCarbsOf, withCatalogOptions, type CatalogOptions } from '../food-options';

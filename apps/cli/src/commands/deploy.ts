@@ -1,5 +1,5 @@
-import { fileURLToPath } from 'node:url';
 import type { Command } from 'commander';
+import { fileURLToPath } from 'node:url';
 
 export function registerDeploy(program: Command): void {
   program

@@ -1,5 +1,5 @@
-import { hasValidCheckDigit, parseBarcode } from '@carb-diary/core/barcode';
-import { LANGUAGES, type Language } from '@carb-diary/core/language';
+import { hasValidCheckDigit, parseBarcode } from '@carb-diary/core/records/barcode';
+import { LANGUAGES, type Language } from '@carb-diary/core/text/language';
 import { Option, type Command } from 'commander';
 
 export function registerLookup(program: Command): void {

@@ -1,8 +1,8 @@
-import { flatFood } from '@carb-diary/core/flat-food';
-import { NUTRIENTS } from '@carb-diary/core/food';
-import { quotedFigure } from '@carb-diary/core/food-label';
-import { Format } from '@carb-diary/core/format';
-import type { Language } from '@carb-diary/core/language';
+import { quotedFigure } from '@carb-diary/core/forms/food-label';
+import { NUTRIENTS } from '@carb-diary/core/records/food';
+import { Format } from '@carb-diary/core/text/format';
+import type { Language } from '@carb-diary/core/text/language';
+import { flatFood } from '@carb-diary/foods/flat-food';
 import { createLookup, lookupSettingsFrom } from '@carb-diary/foods/lookup/lookup';
 import { LOOKUP_WORDS } from '@carb-diary/foods/lookup/lookup-words';
 import type { Product } from '@carb-diary/foods/lookup/product';

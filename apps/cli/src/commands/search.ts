@@ -1,6 +1,6 @@
-import { convertedCarbs, perReference, referenceAmount } from '@carb-diary/core/carbs';
-import type { Food } from '@carb-diary/core/food';
-import { Format } from '@carb-diary/core/format';
+import { convertedCarbs, perReference, referenceAmount } from '@carb-diary/core/counting/carbs';
+import type { Food } from '@carb-diary/core/records/food';
+import { Format } from '@carb-diary/core/text/format';
 import type { Command } from 'commander';
 import { fibreInCarbsOf, withCatalogOptions, type CatalogOptions } from '../food-options';
 import { inputLines } from '../input-lines';

@@ -1,5 +1,5 @@
-import { fileURLToPath } from 'node:url';
 import { InvalidArgumentError, Option, type Command } from 'commander';
+import { fileURLToPath } from 'node:url';
 import { dataOption } from '../data-option';
 
 interface ServeOptions {

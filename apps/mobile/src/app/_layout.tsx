@@ -1,1 +1,1 @@
-export { AppRoot as default } from '@/ui/app-root';
+export { AppRoot as default } from '@/shell/app-root';

@@ -1,1 +1,1 @@
-export { ContinueSignInScreen as default } from '@/features/session/sign-in/continue-sign-in-screen';
+export { ContinueSignInScreen as default } from '@/features/account/sign-in/continue-sign-in-screen';

@@ -2,6 +2,7 @@ import { defineStrings } from './strings';
 
 export const commonStrings = defineStrings({
   en: {
+    settings: 'Settings',
     back: 'Back',
     close: 'Close',
     cancel: 'Cancel',
@@ -31,6 +32,7 @@ export const commonStrings = defineStrings({
     level: { low: 'Low', medium: 'Medium', high: 'High' },
   },
   fr: {
+    settings: 'Réglages',
     back: 'Retour',
     close: 'Fermer',
     cancel: 'Annuler',

@@ -1,9 +1,9 @@
-import { Format } from '@carb-diary/core/format';
-import { LANGUAGES, regionIncludesFibre, type Language } from '@carb-diary/core/language';
+import { Format } from '@carb-diary/core/text/format';
+import { LANGUAGES, regionIncludesFibre, type Language } from '@carb-diary/core/text/language';
 import { getCalendars, getLocales, useLocales, type Locale } from 'expo-localization';
 import { createContext, use, useEffect, useMemo, type ReactNode } from 'react';
-import { usePreferences } from '@/data/preferences';
 import { setPageLanguage } from '@/platform/page-language';
+import { usePreferences } from '@/platform/preferences';
 
 const FormatContext = createContext(new Format('en'));
 

@@ -1,4 +1,4 @@
-import type { Language } from '@carb-diary/core/language';
+import type { Language } from '@carb-diary/core/text/language';
 import { useLanguage } from './language';
 
 export type Strings<Texts> = Record<Language, Texts>;

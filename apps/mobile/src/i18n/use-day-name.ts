@@ -1,6 +1,6 @@
-import { daysBetween, type Day } from '@carb-diary/core/days';
-import type { DayStyle } from '@carb-diary/core/format';
-import { useToday } from '@/data/clock';
+import { daysBetween, type Day } from '@carb-diary/core/records/days';
+import type { DayStyle } from '@carb-diary/core/text/format';
+import { useToday } from '@/platform/clock';
 import { commonStrings } from './common-strings';
 import { useFormat } from './language';
 import { useStrings } from './strings';

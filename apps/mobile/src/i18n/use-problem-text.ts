@@ -1,4 +1,4 @@
-import type { FieldProblem } from '@carb-diary/core/number-schema';
+import type { FieldProblem } from '@carb-diary/core/forms/number-schema';
 import { useFormat } from './language';
 import { defineStrings, useStrings } from './strings';
 

@@ -1,4 +1,4 @@
-import type { Language } from '@carb-diary/core/language';
+import type { Language } from '@carb-diary/core/text/language';
 
 export function setPageLanguage(language: Language): void {
   document.documentElement.lang = language;

@@ -1,4 +1,4 @@
-import type { Person } from '@carb-diary/core/person';
+import type { Person } from '@carb-diary/core/records/person';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from './text';

@@ -1,5 +1,5 @@
-import type { Category } from '@carb-diary/core/food';
-import type { Meal, MealItem, MealType } from '@carb-diary/core/meal';
+import type { Category } from '@carb-diary/core/records/food';
+import type { Meal, MealItem, MealType } from '@carb-diary/core/records/meal';
 import Apple from 'lucide-react-native/icons/apple';
 import Candy from 'lucide-react-native/icons/candy';
 import Carrot from 'lucide-react-native/icons/carrot';

@@ -1,4 +1,4 @@
-import type { CarbLevel } from '@carb-diary/core/carbs';
+import type { CarbLevel } from '@carb-diary/core/counting/carbs';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { commonStrings } from '@/i18n/common-strings';

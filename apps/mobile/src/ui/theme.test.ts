@@ -1,4 +1,4 @@
-import { PERSON_COLORS } from '@carb-diary/core/person';
+import { PERSON_COLORS } from '@carb-diary/core/records/person';
 import { expect, test } from 'vitest';
 import { themeOf } from './theme';
 

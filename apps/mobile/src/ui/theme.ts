@@ -1,4 +1,4 @@
-import type { PersonColor } from '@carb-diary/core/person';
+import type { PersonColor } from '@carb-diary/core/records/person';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radius = { control: 12, group: 18, panel: 28, round: 999 } as const;

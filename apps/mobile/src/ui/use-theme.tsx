@@ -1,4 +1,4 @@
-import type { PersonColor } from '@carb-diary/core/person';
+import type { PersonColor } from '@carb-diary/core/records/person';
 import { createContext, use, useMemo, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { themeOf, type Theme } from './theme';

@@ -1,6 +1,6 @@
-import { userActionPath } from '@carb-diary/core/account-api';
-import type { ApiRequest } from '@carb-diary/core/api-transport';
-import { sampleFood, sampleMeal, samplePerson } from '@carb-diary/core/samples';
+import { userActionPath } from '@carb-diary/core/api/account-api';
+import type { ApiRequest } from '@carb-diary/core/api/api-transport';
+import { sampleFood, sampleMeal, samplePerson } from '@carb-diary/samples/records';
 import { describe, expect, it } from 'vitest';
 import { createHomeApp } from '../home/create-home-app';
 import { openDatabase } from '../home/database';

@@ -1,5 +1,5 @@
-import { ACCOUNT_PATHS, type AccountReply } from '@carb-diary/core/account-api';
-import { accountDeletionSchema, passwordChangeSchema } from '@carb-diary/core/account-forms';
+import { ACCOUNT_PATHS, type AccountReply } from '@carb-diary/core/api/account-api';
+import { accountDeletionSchema, passwordChangeSchema } from '@carb-diary/core/forms/account-forms';
 import { Hono } from 'hono';
 import type { StoredAccount } from './account-store';
 import { withdrawPowers } from './accounts';

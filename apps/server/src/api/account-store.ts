@@ -1,4 +1,4 @@
-import type { Account } from '@carb-diary/core/account';
+import type { Account } from '@carb-diary/core/api/account';
 
 export interface StoredAccount extends Account {
   /** The identity provider's id for this user. Null until the invitation is accepted. */

@@ -1,7 +1,7 @@
+import { ACCOUNT_PATHS, userActionPath } from '@carb-diary/core/api/account-api';
+import { sampleMeal, samplePerson } from '@carb-diary/samples/records';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { ACCOUNT_PATHS, userActionPath } from '@carb-diary/core/account-api';
-import { sampleMeal, samplePerson } from '@carb-diary/core/samples';
 import { describe, expect, it } from 'vitest';
 import { openDatabase } from '../home/database';
 import { sqliteAccountStore } from '../home/sqlite-account-store';

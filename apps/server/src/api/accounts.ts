@@ -1,6 +1,6 @@
+import type { Account } from '@carb-diary/core/api/account';
+import type { NewUser } from '@carb-diary/core/forms/account-forms';
 import { randomUUID } from 'node:crypto';
-import type { Account } from '@carb-diary/core/account';
-import type { NewUser } from '@carb-diary/core/account-forms';
 import type { AccountChange, AccountStore, StoredAccount } from './account-store';
 import type { IdentifiedUser } from './identity';
 import { Refusal } from './refusal';

@@ -1,4 +1,4 @@
-import type { Account } from '@carb-diary/core/account';
+import type { Account } from '@carb-diary/core/api/account';
 
 /** What a route behind the sign-in check can rely on: `c.get('account')` is an active account. */
 export interface ApiEnv {

@@ -1,4 +1,4 @@
-import type { AppwriteProject } from '@carb-diary/core/appwrite-project';
+import type { AppwriteProject } from '@carb-diary/core/api/account-api';
 import type { Lookup } from '@carb-diary/foods/lookup/product';
 import type { Context } from 'hono';
 import type { AccountStore } from './account-store';

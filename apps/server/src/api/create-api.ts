@@ -1,4 +1,4 @@
-import { LIMITS } from '@carb-diary/core/limits';
+import { LIMITS } from '@carb-diary/core/records/limits';
 import { Hono, type MiddlewareHandler } from 'hono';
 import { accountRoutes } from './account-routes';
 import { publicAccount } from './accounts';

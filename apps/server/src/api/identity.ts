@@ -1,6 +1,6 @@
-import type { Invitation, SessionGrant, SignInKind } from '@carb-diary/core/account-api';
-import type { SignInFinish, SignInStart } from '@carb-diary/core/account-forms';
-import type { Language } from '@carb-diary/core/language';
+import type { Invitation, SessionGrant, SignInKind } from '@carb-diary/core/api/account-api';
+import type { SignInFinish, SignInStart } from '@carb-diary/core/forms/account-forms';
+import type { Language } from '@carb-diary/core/text/language';
 import type { StoredAccount } from './account-store';
 
 export interface IdentifiedUser {

@@ -1,4 +1,4 @@
-import { API_ERROR_STATUS } from '@carb-diary/core/api-errors';
+import { API_ERROR_STATUS } from '@carb-diary/core/api/api-errors';
 import type { Context } from 'hono';
 import { routePath } from 'hono/route';
 import { logFailure } from './log-failure';

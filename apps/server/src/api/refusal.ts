@@ -1,4 +1,4 @@
-import type { ApiErrorBody, ApiErrorCode } from '@carb-diary/core/api-errors';
+import type { ApiErrorBody, ApiErrorCode } from '@carb-diary/core/api/api-errors';
 
 /** Thrown anywhere under a route; the API answers with its code and that code's status. */
 export class Refusal extends Error {

@@ -1,13 +1,13 @@
-import { createHmac } from 'node:crypto';
 import {
   ACCOUNT_PATHS,
   APP_CALLBACK_URI,
   type ServerInfo,
   type SignedIn,
   type SignInPage,
-} from '@carb-diary/core/account-api';
-import { signInFinishSchema, signInStartSchema } from '@carb-diary/core/account-forms';
+} from '@carb-diary/core/api/account-api';
+import { signInFinishSchema, signInStartSchema } from '@carb-diary/core/forms/account-forms';
 import { Hono, type MiddlewareHandler } from 'hono';
+import { createHmac } from 'node:crypto';
 import { admit, publicAccount } from './accounts';
 import type { ApiServices } from './api-services';
 import { logFailure } from './log-failure';

@@ -1,5 +1,10 @@
-import { ACCOUNT_PATHS, type AccountReply, type Invited, type UserList } from '@carb-diary/core/account-api';
-import { invitationSchema, newUserSchema } from '@carb-diary/core/account-forms';
+import {
+  ACCOUNT_PATHS,
+  type AccountReply,
+  type Invited,
+  type UserList,
+} from '@carb-diary/core/api/account-api';
+import { invitationSchema, newUserSchema } from '@carb-diary/core/forms/account-forms';
 import { Hono } from 'hono';
 import type { StoredAccount } from './account-store';
 import { addInvitedAccount, changeAccount, publicAccount, withdrawPowers } from './accounts';

@@ -1,6 +1,6 @@
-import { ACCOUNT_STATUSES, ROLES } from '@carb-diary/core/account';
-import { displayNameField, emailField } from '@carb-diary/core/account-forms';
-import { ID_PATTERN } from '@carb-diary/core/record-schemas';
+import { ACCOUNT_STATUSES, ROLES } from '@carb-diary/core/api/account';
+import { displayNameField, emailField } from '@carb-diary/core/forms/account-forms';
+import { ID_PATTERN } from '@carb-diary/core/records/record-schemas';
 import { array, number, object, string, type InferType } from 'yup';
 import type { AccountStore } from '../api/account-store';
 import { backupEntries, isBackupEntry, restoreEntries, type BackupEntry } from '../api/sync/record-backup';

@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { Query, TablesDB, Users, type Client, type Models } from 'node-appwrite';
+import { randomUUID } from 'node:crypto';
 import type { AccountStore, StoredAccount } from '../api/account-store';
 import { orNull, ROW_MISSING, unlessExists } from './appwrite-errors';
 import { pagesOf, Table } from './table';

@@ -1,4 +1,4 @@
-import { PROVIDER_SESSION_HEADER } from '@carb-diary/core/appwrite-project';
+import { PROVIDER_SESSION_HEADER } from '@carb-diary/cloud-project/appwrite';
 import { decode } from 'hono/jwt';
 import { Users, type Client } from 'node-appwrite';
 import type { AccountStore } from '../api/account-store';

@@ -1,7 +1,7 @@
+import { ACCOUNT_PATHS } from '@carb-diary/core/api/account-api';
+import { sampleFood, sampleMeal, samplePerson } from '@carb-diary/samples/records';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { ACCOUNT_PATHS } from '@carb-diary/core/account-api';
-import { sampleFood, sampleMeal, samplePerson } from '@carb-diary/core/samples';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { backUpHome, restoreHome } from '../home/home-backup';
 import { recordsOf, save, sync } from '../test/diary-client';

@@ -1,4 +1,4 @@
-import { PHONE_APP_ID } from '@carb-diary/core/appwrite-project';
+import { PHONE_APP_ID } from '@carb-diary/cloud-project/appwrite';
 import { expect, test } from 'vitest';
 import appConfig from '../../../mobile/app.config';
 import { connectToCloud } from './connect';

@@ -1,8 +1,8 @@
-import type { AppwriteProject } from '@carb-diary/core/appwrite-project';
+import type { AppwriteProject } from '@carb-diary/core/api/account-api';
 import { Client } from 'node-appwrite';
 import { object, string, type StringSchema } from 'yup';
-import { workosSettings, type WorkosSettings } from '../workos/workos-settings';
 import { isLoopback } from '../home/site';
+import { workosSettings, type WorkosSettings } from '../workos/workos-settings';
 import { FUNCTION_ID } from './layout';
 
 export interface CloudSettings {

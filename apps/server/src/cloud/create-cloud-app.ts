@@ -1,5 +1,5 @@
-import { WEB_CALLBACK_PATH } from '@carb-diary/core/account-api';
-import type { AppwriteProject } from '@carb-diary/core/appwrite-project';
+import { WEB_CALLBACK_PATH } from '@carb-diary/core/api/account-api';
+import type { AppwriteProject } from '@carb-diary/core/api/account-api';
 import type { Lookup } from '@carb-diary/foods/lookup/product';
 import { Hono } from 'hono';
 import type { Client } from 'node-appwrite';

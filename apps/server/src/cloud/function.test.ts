@@ -1,11 +1,11 @@
-import { ACCOUNT_PATHS, userActionPath } from '@carb-diary/core/account-api';
-import { directItem } from '@carb-diary/core/items';
-import { LIMITS } from '@carb-diary/core/limits';
-import { sampleFood, sampleMeal, samplePerson } from '@carb-diary/core/samples';
+import { ACCOUNT_PATHS, userActionPath } from '@carb-diary/core/api/account-api';
+import { directItem } from '@carb-diary/core/counting/items';
+import { LIMITS } from '@carb-diary/core/records/limits';
 import { PACK_FORMAT } from '@carb-diary/foods/tables/pack';
 import { TABLE_PATHS } from '@carb-diary/foods/tables/shared-table';
 import { startSyncLoop } from '@carb-diary/replica/sync-loop';
 import { testReplica } from '@carb-diary/replica/test/test-replica';
+import { sampleFood, sampleMeal, samplePerson } from '@carb-diary/samples/records';
 import { TablesDB } from 'node-appwrite';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { entryOf, recordsOf, save, sync } from '../test/diary-client';

@@ -1,6 +1,6 @@
 // The entry point of the Appwrite Function.
-import { fileURLToPath } from 'node:url';
 import { createLookup, lookupSettingsFrom } from '@carb-diary/foods/lookup/lookup';
+import { fileURLToPath } from 'node:url';
 import { appwriteClient, cloudSettings } from './cloud-settings';
 import { createCloudApp } from './create-cloud-app';
 

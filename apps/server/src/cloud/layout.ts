@@ -1,5 +1,5 @@
+import { ACCOUNT_LIMITS } from '@carb-diary/core/forms/account-forms';
 import { createHash } from 'node:crypto';
-import { ACCOUNT_LIMITS } from '@carb-diary/core/account-forms';
 
 export const DATABASE_ID = 'carb-diary';
 export const FUNCTION_ID = 'carb-diary';

@@ -1,6 +1,6 @@
-import { fileURLToPath } from 'node:url';
-import { ACCOUNT_PATHS } from '@carb-diary/core/account-api';
+import { ACCOUNT_PATHS } from '@carb-diary/core/api/account-api';
 import { buildSync } from 'esbuild';
+import { fileURLToPath } from 'node:url';
 import { afterAll, afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
 import { connectToCloud } from './connect';
 import { deploy } from './deploy/deploy';
@@ -14,7 +14,7 @@ import { startCloud } from './test/test-cloud';
 const build = await buildFunction();
 const { outputFiles } = buildSync({
   entryPoints: [
-    fileURLToPath(new URL('../../../mobile/src/features/session/backend/backend-at.ts', import.meta.url)),
+    fileURLToPath(new URL('../../../mobile/src/state/session/backend/backend-at.ts', import.meta.url)),
   ],
   bundle: true,
   format: 'cjs',

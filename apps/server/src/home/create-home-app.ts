@@ -1,7 +1,7 @@
-import { dirname } from 'node:path';
 import type { Lookup } from '@carb-diary/foods/lookup/product';
 import { Hono } from 'hono';
 import { cors } from 'hono/cors';
+import { dirname } from 'node:path';
 import { createApi, guestRateLimit } from '../api/create-api';
 import { refusalReply } from '../api/refusal-reply';
 import { workosIdentity } from '../workos/workos-identity';

@@ -1,6 +1,6 @@
+import Sqlite from 'better-sqlite3';
 import { closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
 import { join } from 'node:path';
-import Sqlite from 'better-sqlite3';
 import { ACCOUNT_TABLES } from './account-tables';
 import { AUTH_TABLES } from './auth/auth-tables';
 import { RECORD_TABLES } from './sqlite-record-store';

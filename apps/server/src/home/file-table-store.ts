@@ -1,8 +1,8 @@
+import { parsePack, type Pack } from '@carb-diary/foods/tables/pack';
 import { randomUUID } from 'node:crypto';
 import { statSync } from 'node:fs';
 import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { parsePack, type Pack } from '@carb-diary/foods/tables/pack';
 import { packVersion, type TableStore } from '../api/tables/table-routes';
 
 /** A file beside the database. The command may replace it while the server runs. */

@@ -1,8 +1,8 @@
+import { ACCOUNT_PATHS } from '@carb-diary/core/api/account-api';
+import { LIMITS } from '@carb-diary/core/records/limits';
+import { samplePerson } from '@carb-diary/samples/records';
 import { mkdirSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { ACCOUNT_PATHS } from '@carb-diary/core/account-api';
-import { LIMITS } from '@carb-diary/core/limits';
-import { samplePerson } from '@carb-diary/core/samples';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { recordsOf, save, syncBody } from '../test/diary-client';
 import { PASSWORD, submit } from '../test/home-client';

@@ -1,7 +1,7 @@
+import { sampleFood, sampleMeal, samplePerson } from '@carb-diary/samples/records';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync, gzipSync } from 'node:zlib';
-import { sampleFood, sampleMeal, samplePerson } from '@carb-diary/core/samples';
 import { expect, it } from 'vitest';
 import { recordsOf, save, sync } from '../test/diary-client';
 import { startServer, startWithAdmin, temporaryFolder } from '../test/test-server';

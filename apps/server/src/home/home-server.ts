@@ -1,7 +1,7 @@
+import { getRequestListener } from '@hono/node-server';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { isIPv6, type AddressInfo } from 'node:net';
-import { getRequestListener } from '@hono/node-server';
 import { inviteFirstAdministrator } from '../workos/first-administrator';
 import { workosIdentity } from '../workos/workos-identity';
 import { homeAuth } from './auth/home-auth';

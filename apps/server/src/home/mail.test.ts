@@ -1,7 +1,7 @@
+import { ACCOUNT_PATHS } from '@carb-diary/core/api/account-api';
 import { EventEmitter, once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
-import { ACCOUNT_PATHS } from '@carb-diary/core/account-api';
 import { SMTPServer } from 'smtp-server';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { PASSWORD, submit } from '../test/home-client';

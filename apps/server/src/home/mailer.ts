@@ -1,5 +1,5 @@
-import type { Account } from '@carb-diary/core/account';
-import type { Language } from '@carb-diary/core/language';
+import type { Account } from '@carb-diary/core/api/account';
+import type { Language } from '@carb-diary/core/text/language';
 import { createTransport } from 'nodemailer';
 import { logFailure } from '../api/log-failure';
 import { isLoopback } from './site';

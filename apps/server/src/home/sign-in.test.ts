@@ -1,4 +1,4 @@
-import { ACCOUNT_PATHS, APP_CALLBACK_URI } from '@carb-diary/core/account-api';
+import { ACCOUNT_PATHS, APP_CALLBACK_URI } from '@carb-diary/core/api/account-api';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { PASSWORD, submit, VERIFIER, type Device } from '../test/home-client';
 import { startServer, startWithAdmin } from '../test/test-server';

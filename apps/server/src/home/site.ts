@@ -1,4 +1,4 @@
-import { WEB_CALLBACK_PATH } from '@carb-diary/core/account-api';
+import { WEB_CALLBACK_PATH } from '@carb-diary/core/api/account-api';
 import type { HttpBindings } from '@hono/node-server';
 import type { Context } from 'hono';
 import type { ApiHost } from '../api/api-services';

@@ -1,4 +1,4 @@
-import { RECORD_FORMAT, type DiaryRecord } from '@carb-diary/core/record';
+import { RECORD_FORMAT, type DiaryRecord } from '@carb-diary/core/records/record';
 import { currentRecord, nameOf, type Entry } from '@carb-diary/core/sync/entry';
 import { START, SYNC_PATH, type SyncPage, type SyncRequest } from '@carb-diary/core/sync/messages';
 import type { Device } from './home-client';

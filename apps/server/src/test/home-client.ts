@@ -1,7 +1,12 @@
+import type { Account, Role } from '@carb-diary/core/api/account';
+import {
+  ACCOUNT_PATHS,
+  WEB_CALLBACK_PATH,
+  type Invited,
+  type SignedIn,
+} from '@carb-diary/core/api/account-api';
+import type { ApiRequest } from '@carb-diary/core/api/api-transport';
 import { createHash, randomUUID } from 'node:crypto';
-import type { Account, Role } from '@carb-diary/core/account';
-import { ACCOUNT_PATHS, WEB_CALLBACK_PATH, type Invited, type SignedIn } from '@carb-diary/core/account-api';
-import type { ApiRequest } from '@carb-diary/core/api-transport';
 
 export const PASSWORD = 'a test passphrase';
 export const VERIFIER = 'verifier-'.repeat(6);

@@ -1,5 +1,5 @@
-import type { Invitation } from '@carb-diary/core/account-api';
-import type { Language } from '@carb-diary/core/language';
+import type { Invitation } from '@carb-diary/core/api/account-api';
+import type { Language } from '@carb-diary/core/text/language';
 import { AuthenticationException, NotFoundException, OauthException, WorkOS } from '@workos-inc/node';
 import { decode } from 'hono/jwt';
 import type { IdentifiedUser, Identity } from '../api/identity';

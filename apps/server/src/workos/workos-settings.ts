@@ -1,4 +1,4 @@
-import { emailField } from '@carb-diary/core/account-forms';
+import { emailField } from '@carb-diary/core/forms/account-forms';
 import { object, string } from 'yup';
 
 export interface WorkosSettings {

@@ -1,4 +1,4 @@
-import type { DiaryRecord, RecordKind } from '../record';
+import type { DiaryRecord, RecordKind } from '../records/record';
 
 /** One write. `writer` and `counter` are its id, so receiving it twice changes nothing. */
 export interface Version {

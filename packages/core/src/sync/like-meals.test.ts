@@ -1,8 +1,8 @@
+import { sampleFood, sampleMeal } from '@carb-diary/samples/records';
 import { expect, it } from 'vitest';
-import { momentAt } from '../days';
-import { directItem, foodItem, snapshotOf } from '../items';
-import { UNIT_MEASURE } from '../measures';
-import { sampleFood, sampleMeal } from '../samples';
+import { directItem, foodItem, snapshotOf } from '../counting/items';
+import { UNIT_MEASURE } from '../counting/measures';
+import { momentAt } from '../records/days';
 import { likeMeals } from './like-meals';
 
 const at = (time) => momentAt('2026-06-12', time, 120);

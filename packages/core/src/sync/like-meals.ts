@@ -1,4 +1,4 @@
-import type { Meal } from '../meal';
+import type { Meal } from '../records/meal';
 
 const HOUR_MS = 3_600_000;
 /** Two people who count one plate differ by about this share of it, or by a few grams. */

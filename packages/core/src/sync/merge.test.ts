@@ -1,6 +1,6 @@
+import { sampleMeal } from '@carb-diary/samples/records';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { sampleMeal } from '../samples';
 import { emptyEntry, nameOf } from './entry';
 import { mergeEntries } from './merge';
 import { versionsShown, written } from './write';

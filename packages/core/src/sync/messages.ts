@@ -1,4 +1,4 @@
-import type { RecordProblem } from '../record-schemas';
+import type { RecordProblem } from '../records/record-schemas';
 import type { Entry } from './entry';
 
 export const SYNC_PATH = '/api/sync';

@@ -1,4 +1,4 @@
-import { RECORD_FORMAT, type DiaryRecord, type Unstamped } from '../record';
+import { RECORD_FORMAT, type DiaryRecord, type Unstamped } from '../records/record';
 import { currentRecord, lastSeen, type Entry, type Version } from './entry';
 import { sameContent, withVersion } from './merge';
 

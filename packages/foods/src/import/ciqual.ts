@@ -1,5 +1,5 @@
-import { NUTRIENTS, type Category } from '@carb-diary/core/food';
-import type { OnProgress } from '@carb-diary/core/slices';
+import { NUTRIENTS, type Category } from '@carb-diary/core/records/food';
+import type { OnProgress } from '@carb-diary/core/tasks/slices';
 import { packBuilder, type Pack } from '../tables/pack';
 import { figureColumns, findColumn } from './columns';
 import { rowFigures, type FigureColumns } from './figures';

@@ -1,5 +1,5 @@
-import { fold } from '@carb-diary/core/fold';
-import type { Nutrient } from '@carb-diary/core/food';
+import type { Nutrient } from '@carb-diary/core/records/food';
+import { fold } from '@carb-diary/core/text/fold';
 
 /** What a column's figures are given for. */
 export type Basis = { amount: number; unit: 'g' | 'ml' } | 'portion';

@@ -1,8 +1,8 @@
-import { fold } from '@carb-diary/core/fold';
-import { scale } from '@carb-diary/core/decimal';
-import { NUTRIENTS, type Nutrient, type Nutrition } from '@carb-diary/core/food';
-import { excessOverCarbs, excessOverWeight, nutrientCeiling } from '@carb-diary/core/food-form-schema';
-import { numberText, parseNutrient } from '@carb-diary/core/food-form-values';
+import { scale } from '@carb-diary/core/counting/decimal';
+import { excessOverCarbs, excessOverWeight, nutrientCeiling } from '@carb-diary/core/forms/food-form-schema';
+import { numberText, parseNutrient } from '@carb-diary/core/forms/food-form-values';
+import { NUTRIENTS, type Nutrient, type Nutrition } from '@carb-diary/core/records/food';
+import { fold } from '@carb-diary/core/text/fold';
 import { readFigures, type Figure } from '../tables/pack';
 import type { FigureColumn } from './columns';
 import { RowError } from './problems';

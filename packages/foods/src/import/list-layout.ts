@@ -1,5 +1,5 @@
-import { NUTRIENTS, type Nutrient } from '@carb-diary/core/food';
-import type { Language } from '@carb-diary/core/language';
+import { NUTRIENTS, type Nutrient } from '@carb-diary/core/records/food';
+import type { Language } from '@carb-diary/core/text/language';
 import { basisIn, figureColumns, findColumn, headerWords, type Basis, type FigureColumn } from './columns';
 import type { FigureColumns } from './figures';
 import { FoodListError } from './problems';

@@ -1,5 +1,5 @@
-import { NUTRIENTS, type FoodRecord } from '@carb-diary/core/food';
-import type { NewId, Unstamped } from '@carb-diary/core/record';
+import { NUTRIENTS, type FoodRecord } from '@carb-diary/core/records/food';
+import type { NewId, Unstamped } from '@carb-diary/core/records/record';
 import { listedFoodKey, type ListedFood } from './food-list';
 
 export interface ImportPlan {

@@ -1,5 +1,5 @@
-import type { Language } from '@carb-diary/core/language';
-import { LIMITS } from '@carb-diary/core/limits';
+import { LIMITS } from '@carb-diary/core/records/limits';
+import type { Language } from '@carb-diary/core/text/language';
 import { fileProblemText, SheetError } from '../sheets/sheet';
 
 export type RowFault =

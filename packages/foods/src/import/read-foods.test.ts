@@ -1,9 +1,9 @@
+import { recordProblem } from '@carb-diary/core/records/record-schemas';
+import { sampleFood } from '@carb-diary/samples/records';
 import { readFileSync } from 'node:fs';
-import { flatFood } from '@carb-diary/core/flat-food';
-import { recordProblem } from '@carb-diary/core/record-schemas';
-import { sampleFood } from '@carb-diary/core/samples';
 import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
+import { flatFood } from '../flat-food';
 import { readSheets } from '../sheets/read-sheets';
 import { packFood } from '../tables/pack';
 import { receivedPack, sentPackSchema } from '../tables/shared-table';

@@ -1,4 +1,4 @@
-import type { OnProgress } from '@carb-diary/core/slices';
+import type { OnProgress } from '@carb-diary/core/tasks/slices';
 import type { Sheet } from '../sheets/sheet';
 import type { Pack } from '../tables/pack';
 import { isCiqualHeader, readCiqual } from './ciqual';

@@ -1,5 +1,5 @@
-import { LIMITS } from '@carb-diary/core/limits';
-import { eachInSlices, type OnProgress } from '@carb-diary/core/slices';
+import { LIMITS } from '@carb-diary/core/records/limits';
+import { eachInSlices, type OnProgress } from '@carb-diary/core/tasks/slices';
 import type { Sheet, SheetRow } from '../sheets/sheet';
 import { RowError, type RowProblem } from './problems';
 

@@ -1,4 +1,4 @@
-import type { Language } from '@carb-diary/core/language';
+import type { Language } from '@carb-diary/core/text/language';
 import type { Caution, LookupFailure, ProductSource } from './product';
 
 export const SOURCE_NAMES: Record<ProductSource, string> = {

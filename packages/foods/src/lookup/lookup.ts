@@ -1,6 +1,6 @@
-import { barcodeKey, unpaddedBarcode } from '@carb-diary/core/barcode';
-import { blankLabel } from '@carb-diary/core/food-label';
-import { LIMITS } from '@carb-diary/core/limits';
+import { blankLabel } from '@carb-diary/core/forms/food-label';
+import { barcodeKey, unpaddedBarcode } from '@carb-diary/core/records/barcode';
+import { LIMITS } from '@carb-diary/core/records/limits';
 import { version } from '../../package.json';
 import { fieldsOf, textOf } from './loose-json';
 import { OFF_FIELDS, offProduct } from './off-product';

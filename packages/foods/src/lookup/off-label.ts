@@ -1,6 +1,6 @@
-import { barcodeKey } from '@carb-diary/core/barcode';
-import { round, scale } from '@carb-diary/core/decimal';
-import type { Label } from '@carb-diary/core/food-label';
+import { round, scale } from '@carb-diary/core/counting/decimal';
+import type { Label } from '@carb-diary/core/forms/food-label';
+import { barcodeKey } from '@carb-diary/core/records/barcode';
 import { fieldsOf, figureOf, textOf, textsOf, type Fields } from './loose-json';
 import { plausibleLabel } from './plausible-label';
 import type { Caution } from './product';

@@ -1,11 +1,11 @@
+import { foodFormSchema } from '@carb-diary/core/forms/food-form-schema';
+import { foodFormValues } from '@carb-diary/core/forms/food-form-values';
+import fc from 'fast-check';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { referenceFile } from '../test/reference-data';
-import { flatFood } from '@carb-diary/core/flat-food';
-import { foodFormSchema } from '@carb-diary/core/food-form-schema';
-import { foodFormValues } from '@carb-diary/core/food-form-values';
-import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { flatFood } from '../flat-food';
+import { referenceFile } from '../test/reference-data';
 import { OFF_FIELDS, offProduct } from './off-product';
 
 const EUROPEAN = '3017620422003';

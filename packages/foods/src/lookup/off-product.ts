@@ -1,7 +1,7 @@
-import type { Category, Portion } from '@carb-diary/core/food';
-import { servingPortion } from '@carb-diary/core/food-label';
-import type { Language } from '@carb-diary/core/language';
-import { LIMITS } from '@carb-diary/core/limits';
+import { servingPortion } from '@carb-diary/core/forms/food-label';
+import type { Category, Portion } from '@carb-diary/core/records/food';
+import { LIMITS } from '@carb-diary/core/records/limits';
+import type { Language } from '@carb-diary/core/text/language';
 import { figureOf, textOf, textsOf, type Fields } from './loose-json';
 import { offLabel } from './off-label';
 import type { Product } from './product';

@@ -1,6 +1,6 @@
-import { NUTRIENTS, type Nutrient } from '@carb-diary/core/food';
-import { excessOverCarbs, excessOverWeight, nutrientCeiling } from '@carb-diary/core/food-form-schema';
-import type { Label } from '@carb-diary/core/food-label';
+import { excessOverCarbs, excessOverWeight, nutrientCeiling } from '@carb-diary/core/forms/food-form-schema';
+import type { Label } from '@carb-diary/core/forms/food-label';
+import { NUTRIENTS, type Nutrient } from '@carb-diary/core/records/food';
 
 /** Labels round each figure apart, by up to this many grams in all. */
 const ROUNDING = 1;

@@ -1,6 +1,6 @@
-import { foodFormValues } from '@carb-diary/core/food-form-values';
-import { blankLabel } from '@carb-diary/core/food-label';
-import { sampleFood } from '@carb-diary/core/samples';
+import { foodFormValues } from '@carb-diary/core/forms/food-form-values';
+import { blankLabel } from '@carb-diary/core/forms/food-label';
+import { sampleFood } from '@carb-diary/samples/records';
 import { expect, test } from 'vitest';
 import { offProduct } from './off-product';
 import { prefilled } from './prefill';

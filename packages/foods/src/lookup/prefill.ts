@@ -1,6 +1,6 @@
-import { NUTRIENTS } from '@carb-diary/core/food';
-import { foodFormValues, type FoodFormValues } from '@carb-diary/core/food-form-values';
-import type { Language } from '@carb-diary/core/language';
+import { foodFormValues, type FoodFormValues } from '@carb-diary/core/forms/food-form-values';
+import { NUTRIENTS } from '@carb-diary/core/records/food';
+import type { Language } from '@carb-diary/core/text/language';
 import type { Product } from './product';
 
 export function hasFigures(values: FoodFormValues): boolean {

@@ -1,5 +1,5 @@
-import type { FoodDetails } from '@carb-diary/core/food-label';
-import type { Language } from '@carb-diary/core/language';
+import type { FoodDetails } from '@carb-diary/core/forms/food-label';
+import type { Language } from '@carb-diary/core/text/language';
 
 export type ProductSource = 'openfoodfacts' | 'upcitemdb';
 

@@ -1,7 +1,7 @@
-import { scale } from '@carb-diary/core/decimal';
-import { fold } from '@carb-diary/core/fold';
-import { LIMITS } from '@carb-diary/core/limits';
-import { parseTypedNumber } from '@carb-diary/core/typed-number';
+import { scale } from '@carb-diary/core/counting/decimal';
+import { parseTypedNumber } from '@carb-diary/core/forms/typed-number';
+import { LIMITS } from '@carb-diary/core/records/limits';
+import { fold } from '@carb-diary/core/text/fold';
 
 type Unit = 'g' | 'ml';
 

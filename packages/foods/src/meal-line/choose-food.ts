@@ -1,7 +1,7 @@
-import { perReference } from '@carb-diary/core/carbs';
-import { fold } from '@carb-diary/core/fold';
-import type { Food } from '@carb-diary/core/food';
-import type { Language } from '@carb-diary/core/language';
+import { perReference } from '@carb-diary/core/counting/carbs';
+import type { Food } from '@carb-diary/core/records/food';
+import { fold } from '@carb-diary/core/text/fold';
+import type { Language } from '@carb-diary/core/text/language';
 import type { Catalog } from '../catalog';
 import type { NamedFood } from '../search/names';
 import type { ShelfKind } from '../search/shelf';

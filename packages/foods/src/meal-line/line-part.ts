@@ -1,5 +1,5 @@
-import type { Food } from '@carb-diary/core/food';
-import type { Quantity } from '@carb-diary/core/items';
+import type { Quantity } from '@carb-diary/core/counting/items';
+import type { Food } from '@carb-diary/core/records/food';
 import { CONJUNCTIONS, PLACES } from './line-words';
 import { withoutChatter } from './split-line';
 import { tokenize, type Token } from './tokens';

@@ -1,4 +1,4 @@
-import type { Language } from '@carb-diary/core/language';
+import type { Language } from '@carb-diary/core/text/language';
 import { anyOf, phrases } from './tokens';
 
 export const CONJUNCTIONS = anyOf('and|et|&|with|avec|plus|then|puis|ensuite|also|aussi|ainsi qu|ainsi que');

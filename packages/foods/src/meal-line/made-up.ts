@@ -1,4 +1,4 @@
-import { fold } from '@carb-diary/core/fold';
+import { fold } from '@carb-diary/core/text/fold';
 import type { Amount } from './amount';
 import type { FoodChoice } from './choose-food';
 

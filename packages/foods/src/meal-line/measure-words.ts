@@ -1,4 +1,4 @@
-import { GRAMS_PER_OUNCE, ML_PER_US_FLUID_OUNCE } from '@carb-diary/core/measures';
+import { GRAMS_PER_OUNCE, ML_PER_US_FLUID_OUNCE } from '@carb-diary/core/counting/measures';
 import { phrases } from './tokens';
 
 /** `size` is in the base unit. Ounces keep their name, since the app has measures for them. */

@@ -1,4 +1,4 @@
-import { parseTypedNumber } from '@carb-diary/core/typed-number';
+import { parseTypedNumber } from '@carb-diary/core/forms/typed-number';
 import { anyOf, phrases, type Found, type Token } from './tokens';
 
 const counting = (first: number, step: number, words: string): [number, string][] =>

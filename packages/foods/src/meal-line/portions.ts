@@ -1,5 +1,5 @@
-import { carbsIn } from '@carb-diary/core/carbs';
-import type { Food, Portion } from '@carb-diary/core/food';
+import { carbsIn } from '@carb-diary/core/counting/carbs';
+import type { Food, Portion } from '@carb-diary/core/records/food';
 import { stem } from '../search/words';
 import { NOUNS, SIZES, type Size } from './measure-words';
 import { asWords, tokenize, type Phrases, type Token } from './tokens';

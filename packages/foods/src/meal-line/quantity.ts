@@ -1,15 +1,15 @@
-import { scale } from '@carb-diary/core/decimal';
-import type { Food } from '@carb-diary/core/food';
-import type { Quantity } from '@carb-diary/core/items';
-import { LIMITS } from '@carb-diary/core/limits';
-import type { Measure } from '@carb-diary/core/meal';
+import { scale } from '@carb-diary/core/counting/decimal';
+import type { Quantity } from '@carb-diary/core/counting/items';
 import {
   measuredAmount,
   ML_PER_US_FLUID_OUNCE,
   portionMeasure,
   UNIT_MEASURE,
   unitMeasures,
-} from '@carb-diary/core/measures';
+} from '@carb-diary/core/counting/measures';
+import type { Food } from '@carb-diary/core/records/food';
+import { LIMITS } from '@carb-diary/core/records/limits';
+import type { Measure } from '@carb-diary/core/records/meal';
 import type { Amount } from './amount';
 import type { UnsettledReason } from './line-part';
 import type { Peel } from './line-words';

@@ -1,8 +1,8 @@
-import { readFileSync } from 'node:fs';
-import { LIMITS } from '@carb-diary/core/limits';
-import { measuredAmount } from '@carb-diary/core/measures';
-import { sampleFood, sampleNutrition } from '@carb-diary/core/samples';
+import { measuredAmount } from '@carb-diary/core/counting/measures';
+import { LIMITS } from '@carb-diary/core/records/limits';
+import { sampleFood, sampleNutrition } from '@carb-diary/samples/records';
 import fc from 'fast-check';
+import { readFileSync } from 'node:fs';
 import { describe, expect, test, vi } from 'vitest';
 import { createCatalog } from '../catalog';
 import { lineWithout } from './line-part';

@@ -1,7 +1,7 @@
-import { scale } from '@carb-diary/core/decimal';
-import type { Food } from '@carb-diary/core/food';
-import type { Language } from '@carb-diary/core/language';
-import { LIMITS } from '@carb-diary/core/limits';
+import { scale } from '@carb-diary/core/counting/decimal';
+import type { Food } from '@carb-diary/core/records/food';
+import { LIMITS } from '@carb-diary/core/records/limits';
+import type { Language } from '@carb-diary/core/text/language';
 import type { Catalog } from '../catalog';
 import { UNCLEAR, type Amount } from './amount';
 import type { FoodContext } from './choose-food';

@@ -1,4 +1,4 @@
-import type { Food } from '@carb-diary/core/food';
+import type { Food } from '@carb-diary/core/records/food';
 import { stem, wordsOf } from '../search/words';
 import { combined, type Amount } from './amount';
 import { haveLikeCarbs, type FoodChoice, type FoodContext } from './choose-food';

@@ -1,5 +1,5 @@
-import { fold } from '@carb-diary/core/fold';
-import type { Food } from '@carb-diary/core/food';
+import type { Food } from '@carb-diary/core/records/food';
+import { fold } from '@carb-diary/core/text/fold';
 import type { Amount } from './amount';
 import { chooseFood, isUnready, type FoodChoice, type FoodContext } from './choose-food';
 

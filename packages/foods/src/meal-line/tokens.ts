@@ -1,4 +1,4 @@
-import { fold } from '@carb-diary/core/fold';
+import { fold } from '@carb-diary/core/text/fold';
 
 /**
  * - `stop` ends an item, and `mark` is punctuation that does not.

@@ -1,4 +1,4 @@
-import { LIMITS } from '@carb-diary/core/limits';
+import { LIMITS } from '@carb-diary/core/records/limits';
 import type { Shelf } from './shelf';
 import { findWord } from './word-index';
 import { stem, wordsOf } from './words';

@@ -1,4 +1,4 @@
-import type { Language } from '@carb-diary/core/language';
+import type { Language } from '@carb-diary/core/text/language';
 import { stem, wordsOf } from './words';
 
 /** A typed word, then the words that a name may say it with. "Cru" is not "sec": think of apricots. */

@@ -1,4 +1,4 @@
-import { fold } from '@carb-diary/core/fold';
+import { fold } from '@carb-diary/core/text/fold';
 
 /** Words that link others, and that people leave out or get wrong. "The" is not one: it is tea. */
 const LINKS = new Set(

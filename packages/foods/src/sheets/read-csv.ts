@@ -1,4 +1,4 @@
-import { eachInSlices, stage, type OnProgress } from '@carb-diary/core/slices';
+import { eachInSlices, stage, type OnProgress } from '@carb-diary/core/tasks/slices';
 import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { chardet } from 'jschardet';
 import Papa from 'papaparse';

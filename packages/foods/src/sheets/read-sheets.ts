@@ -1,5 +1,5 @@
-import { LIMITS } from '@carb-diary/core/limits';
-import type { OnProgress } from '@carb-diary/core/slices';
+import { LIMITS } from '@carb-diary/core/records/limits';
+import type { OnProgress } from '@carb-diary/core/tasks/slices';
 import { SheetError, type Sheet } from './sheet';
 
 /** Call it before reading a file, so that a huge one is refused without being loaded. */

@@ -1,6 +1,6 @@
-import { scale } from '@carb-diary/core/decimal';
-import { numberText } from '@carb-diary/core/food-form-values';
-import type { OnProgress } from '@carb-diary/core/slices';
+import { scale } from '@carb-diary/core/counting/decimal';
+import { numberText } from '@carb-diary/core/forms/food-form-values';
+import type { OnProgress } from '@carb-diary/core/tasks/slices';
 import { rowCollector } from './row-collector';
 import { SheetError, type Sheet, type SheetRow } from './sheet';
 import { openZippedXml, type XmlReader } from './zipped-xml';

@@ -1,4 +1,4 @@
-import { LIMITS } from '@carb-diary/core/limits';
+import { LIMITS } from '@carb-diary/core/records/limits';
 import { SheetError, type SheetRow } from './sheet';
 
 /** Keeps the rows that are not blank, and counts them over all the sheets of a file. */

@@ -1,4 +1,4 @@
-import type { Language } from '@carb-diary/core/language';
+import type { Language } from '@carb-diary/core/text/language';
 
 export interface SheetRow {
   /** As a spreadsheet numbers it, from 1. */

@@ -1,7 +1,7 @@
 // eslint-disable-next-line @typescript-eslint/triple-slash-reference -- every workspace that imports this needs the types
 /// <reference path="./saxen.d.ts" />
-import { LIMITS } from '@carb-diary/core/limits';
-import { eachInSlices, type OnProgress } from '@carb-diary/core/slices';
+import { LIMITS } from '@carb-diary/core/records/limits';
+import { eachInSlices, type OnProgress } from '@carb-diary/core/tasks/slices';
 import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { Unzip, UnzipInflate, unzipSync } from 'fflate';
 import { Parser } from 'saxen';

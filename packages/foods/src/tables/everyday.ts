@@ -1,5 +1,5 @@
-import type { Category, Food, PortionKind } from '@carb-diary/core/food';
-import type { Language } from '@carb-diary/core/language';
+import type { Category, Food, PortionKind } from '@carb-diary/core/records/food';
+import type { Language } from '@carb-diary/core/text/language';
 import type { WordIndex } from '../search/word-index';
 
 export interface EverydayPortion extends Record<Language, string> {

@@ -1,5 +1,5 @@
-import { convertedCarbs } from '@carb-diary/core/carbs';
-import { scale } from '@carb-diary/core/decimal';
+import { convertedCarbs } from '@carb-diary/core/counting/carbs';
+import { scale } from '@carb-diary/core/counting/decimal';
 import {
   CATEGORIES,
   NUTRIENTS,
@@ -8,8 +8,8 @@ import {
   type Nutrient,
   type Nutrition,
   type PortionKind,
-} from '@carb-diary/core/food';
-import type { Language } from '@carb-diary/core/language';
+} from '@carb-diary/core/records/food';
+import type { Language } from '@carb-diary/core/text/language';
 import { buildIndex, phraseOf, type Phrase, type WordIndex } from '../search/word-index';
 
 /** Raise it when the layout or the way words are indexed changes: stored packs are then fetched again. */

@@ -1,5 +1,5 @@
-import { LIMITS } from '@carb-diary/core/limits';
-import { LANGUAGES } from '@carb-diary/core/language';
+import { LIMITS } from '@carb-diary/core/records/limits';
+import { LANGUAGES } from '@carb-diary/core/text/language';
 import { array, number, object, string } from 'yup';
 import { buildIndex, phraseOf } from '../search/word-index';
 import { PACK_FORMAT, type Pack } from './pack';

@@ -1,5 +1,5 @@
-import type { Category, Food } from '@carb-diary/core/food';
-import type { Language } from '@carb-diary/core/language';
+import type { Category, Food } from '@carb-diary/core/records/food';
+import type { Language } from '@carb-diary/core/text/language';
 import { sameMeaning } from '../search/same-meaning';
 import type { Shelf } from '../search/shelf';
 import { withEverydayName, type EverydayFood, type EverydayList } from './everyday';

@@ -1,9 +1,9 @@
-import { LIMITS } from '@carb-diary/core/limits';
+import { LIMITS } from '@carb-diary/core/records/limits';
+import { eachInSlices, type OnProgress } from '@carb-diary/core/tasks/slices';
 import { checkFileSize } from '@carb-diary/foods/sheets/read-sheets';
 import { SheetError } from '@carb-diary/foods/sheets/sheet';
 import { DecodeUTF8, Gunzip } from 'fflate';
 import { ImportError } from '../import/problems';
-import { eachInSlices, type OnProgress } from '@carb-diary/core/slices';
 import { BACKUP_APP, BACKUP_VERSION, CLOSING, OPENING_END } from './backup-format';
 
 const PLAIN_PIECE = 64_000;

@@ -1,9 +1,9 @@
-import { LIMITS } from '@carb-diary/core/limits';
-import { RECORD_KINDS, type DiaryRecord } from '@carb-diary/core/record';
+import { LIMITS } from '@carb-diary/core/records/limits';
+import { RECORD_KINDS, type DiaryRecord } from '@carb-diary/core/records/record';
+import { eachInSlices, inBatches, stage, type OnProgress } from '@carb-diary/core/tasks/slices';
 import { Gzip, strToU8 } from 'fflate';
 import { byteLength, type ExportedFile } from '../exported-file';
 import { pagesOf, type RecordStore } from '../record-store';
-import { eachInSlices, inBatches, stage, type OnProgress } from '@carb-diary/core/slices';
 import { BACKUP_APP, BACKUP_VERSION, CLOSING, OPENING_END } from './backup-format';
 
 const BATCH = 100;

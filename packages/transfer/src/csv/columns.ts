@@ -1,4 +1,4 @@
-import type { Language } from '@carb-diary/core/language';
+import type { Language } from '@carb-diary/core/text/language';
 
 /** What a dietitian reads comes first. The rest is what an import needs to rebuild the meal. */
 export const CSV_HEADERS = {

@@ -1,15 +1,15 @@
-import { wallTime, type Day } from '@carb-diary/core/days';
-import { directItem } from '@carb-diary/core/items';
-import type { Language } from '@carb-diary/core/language';
-import { LIMITS } from '@carb-diary/core/limits';
-import type { FoodItem, Meal, MealItem } from '@carb-diary/core/meal';
-import type { Person } from '@carb-diary/core/person';
-import { parseTypedNumber } from '@carb-diary/core/typed-number';
-import { WORDS } from '@carb-diary/core/words';
+import { directItem } from '@carb-diary/core/counting/items';
+import { parseTypedNumber } from '@carb-diary/core/forms/typed-number';
+import { wallTime, type Day } from '@carb-diary/core/records/days';
+import { LIMITS } from '@carb-diary/core/records/limits';
+import type { FoodItem, Meal, MealItem } from '@carb-diary/core/records/meal';
+import type { Person } from '@carb-diary/core/records/person';
+import { eachInSlices, inBatches, stage, type OnProgress } from '@carb-diary/core/tasks/slices';
+import type { Language } from '@carb-diary/core/text/language';
+import { WORDS } from '@carb-diary/core/text/words';
 import { strToU8 } from 'fflate';
 import Papa from 'papaparse';
 import { byteLength, type ExportedFile } from '../exported-file';
-import { eachInSlices, inBatches, stage, type OnProgress } from '@carb-diary/core/slices';
 import { guardText } from './cell-text';
 import { CSV_COLUMNS, CSV_HEADERS, CSV_WORDS, type CsvColumn } from './columns';
 

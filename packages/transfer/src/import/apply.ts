@@ -1,5 +1,5 @@
+import { eachInSlices, inBatches, type OnProgress } from '@carb-diary/core/tasks/slices';
 import { isLive, lookUp, type RecordStore, type StoreWrite } from '../record-store';
-import { eachInSlices, inBatches, type OnProgress } from '@carb-diary/core/slices';
 import { forgetImport, pastImports, piecesOf, readPiece, savePastImport, writePiece } from './history';
 import type { LogLine, PastImport } from './history';
 import { sameRecord, type Change, type ImportPlan } from './plan';

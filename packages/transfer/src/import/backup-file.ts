@@ -1,7 +1,7 @@
-import { RECORD_FORMAT, type DiaryRecord, type RecordKind } from '@carb-diary/core/record';
-import { recordProblem } from '@carb-diary/core/record-schemas';
+import { RECORD_FORMAT, type DiaryRecord, type RecordKind } from '@carb-diary/core/records/record';
+import { recordProblem } from '@carb-diary/core/records/record-schemas';
+import { eachInSlices, stage, type OnProgress } from '@carb-diary/core/tasks/slices';
 import { readBackup } from '../backup/read-backup';
-import { eachInSlices, stage, type OnProgress } from '@carb-diary/core/slices';
 import type { DiaryFile, FileRecord, Owner } from './diary-file';
 import { ImportError, type RowProblem } from './problems';
 

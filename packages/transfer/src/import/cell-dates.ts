@@ -1,5 +1,5 @@
-import { addDays, isDay, type Day } from '@carb-diary/core/days';
-import { fold } from '@carb-diary/core/fold';
+import { addDays, isDay, type Day } from '@carb-diary/core/records/days';
+import { fold } from '@carb-diary/core/text/fold';
 
 const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];

@@ -1,4 +1,4 @@
-import { LIMITS } from '@carb-diary/core/limits';
+import { LIMITS } from '@carb-diary/core/records/limits';
 import { RowRefusal } from './problems';
 
 export type DecimalMark = '.' | ',';

@@ -1,6 +1,6 @@
-import { LIMITS } from '@carb-diary/core/limits';
-import { NO_TARGETS, PERSON_COLORS, type Person } from '@carb-diary/core/person';
-import { RECORD_FORMAT } from '@carb-diary/core/record';
+import { LIMITS } from '@carb-diary/core/records/limits';
+import { NO_TARGETS, PERSON_COLORS, type Person } from '@carb-diary/core/records/person';
+import { RECORD_FORMAT } from '@carb-diary/core/records/record';
 import type { RecordStore } from '../record-store';
 import { derivedId } from './derived-id';
 import type { Owner } from './diary-file';

@@ -1,7 +1,7 @@
-import type { Language } from '@carb-diary/core/language';
-import type { Person } from '@carb-diary/core/person';
-import type { DiaryRecord } from '@carb-diary/core/record';
-import type { OnProgress } from '@carb-diary/core/slices';
+import type { Person } from '@carb-diary/core/records/person';
+import type { DiaryRecord } from '@carb-diary/core/records/record';
+import type { OnProgress } from '@carb-diary/core/tasks/slices';
+import type { Language } from '@carb-diary/core/text/language';
 import type { DateOrder, DateQuestion } from './cell-dates';
 import type { RowProblem } from './problems';
 

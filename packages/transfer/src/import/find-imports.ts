@@ -1,4 +1,4 @@
-import { inBatches } from '@carb-diary/core/slices';
+import { inBatches } from '@carb-diary/core/tasks/slices';
 import { addToGroup } from '../group-by';
 import { pagesOf, type RecordStore } from '../record-store';
 import { SOURCE_NAMES, type Source } from './diary-file';

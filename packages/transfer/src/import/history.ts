@@ -1,4 +1,4 @@
-import type { DiaryRecord } from '@carb-diary/core/record';
+import type { DiaryRecord } from '@carb-diary/core/records/record';
 import type { RecordKey, RecordStore } from '../record-store';
 import type { Source } from './diary-file';
 

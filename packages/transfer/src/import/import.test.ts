@@ -1,7 +1,7 @@
+import { directItem } from '@carb-diary/core/counting/items';
+import { LIMITS } from '@carb-diary/core/records/limits';
+import { sampleFood, sampleMeal, samplePerson } from '@carb-diary/samples/records';
 import { gzipSync } from 'node:zlib';
-import { directItem } from '@carb-diary/core/items';
-import { LIMITS } from '@carb-diary/core/limits';
-import { sampleFood, sampleMeal, samplePerson } from '@carb-diary/core/samples';
 import { expect, test } from 'vitest';
 import { backupOfRecords } from '../backup/write-backup';
 import { csvOfDiaries } from '../csv/write-csv';

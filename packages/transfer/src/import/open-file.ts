@@ -1,6 +1,6 @@
+import { stage, type OnProgress } from '@carb-diary/core/tasks/slices';
 import { readSheets } from '@carb-diary/foods/sheets/read-sheets';
 import { looksLikeBackup } from '../backup/read-backup';
-import { stage, type OnProgress } from '@carb-diary/core/slices';
 import { backupFile } from './backup-file';
 import type { DiaryFile } from './diary-file';
 import { findDiaryTable } from './find-table';

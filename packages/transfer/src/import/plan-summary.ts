@@ -1,4 +1,4 @@
-import type { Meal } from '@carb-diary/core/meal';
+import type { Meal } from '@carb-diary/core/records/meal';
 import type { Period } from '../diary-summary';
 import type { Change, ImportPlan } from './plan';
 

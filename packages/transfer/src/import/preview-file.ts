@@ -1,6 +1,6 @@
-import type { FoodRecord } from '@carb-diary/core/food';
-import type { Language } from '@carb-diary/core/language';
-import type { Meal } from '@carb-diary/core/meal';
+import type { FoodRecord } from '@carb-diary/core/records/food';
+import type { Meal } from '@carb-diary/core/records/meal';
+import type { Language } from '@carb-diary/core/text/language';
 import type { ReadOptions } from './diary-file';
 import { openDiaryFile } from './open-file';
 import { refusalText, rowProblemText } from './problem-words';

@@ -1,4 +1,4 @@
-import { wallTime } from '@carb-diary/core/days';
+import { wallTime } from '@carb-diary/core/records/days';
 import { isLive, type Held } from '../record-store';
 import type { FileRecord } from './diary-file';
 import { minutesOf, placeId, SITTING_MINUTES } from './table-meals';

@@ -1,16 +1,16 @@
+import { wallTime } from '@carb-diary/core/records/days';
+import type { Meal } from '@carb-diary/core/records/meal';
+import { referenceFile } from '@carb-diary/foods/test/reference-data';
+import { workbook } from '@carb-diary/foods/test/workbook';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { referenceFile } from '@carb-diary/foods/test/reference-data';
-import { wallTime } from '@carb-diary/core/days';
-import type { Meal } from '@carb-diary/core/meal';
-import { workbook } from '@carb-diary/foods/test/workbook';
+import Papa from 'papaparse';
 import { expect, test } from 'vitest';
 import { bytesOf, read, sampleFile } from '../test/importing';
 import { dateReadings, readTime } from './cell-dates';
 import { findDiaryTable } from './find-table';
 import { openDiaryFile } from './open-file';
 import { previewDiaryFile } from './preview-file';
-import Papa from 'papaparse';
 
 const lines = (meals: Meal[]) =>
   meals.map((meal) => `${meal.day} ${wallTime(meal)} ${meal.type} ${meal.totalCarbs}`);

@@ -1,6 +1,6 @@
-import { addDays, localDay, type Day } from '@carb-diary/core/days';
-import { LIMITS } from '@carb-diary/core/limits';
-import type { MealItem } from '@carb-diary/core/meal';
+import { addDays, localDay, type Day } from '@carb-diary/core/records/days';
+import { LIMITS } from '@carb-diary/core/records/limits';
+import type { MealItem } from '@carb-diary/core/records/meal';
 import type { SheetRow } from '@carb-diary/foods/sheets/sheet';
 import { unguardText } from '../csv/cell-text';
 import { dateReadings, readTime, timeInDate, type DateOrder } from './cell-dates';

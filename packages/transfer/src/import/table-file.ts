@@ -1,6 +1,6 @@
+import { eachInSlices, stage, type OnProgress } from '@carb-diary/core/tasks/slices';
 import type { SheetRow } from '@carb-diary/foods/sheets/sheet';
 import { addToGroup } from '../group-by';
-import { eachInSlices, stage, type OnProgress } from '@carb-diary/core/slices';
 import { DateOrderFinder } from './cell-dates';
 import { Cells, provenDecimalMark, type DecimalMark } from './cells';
 import type { DiaryFile, FileContent } from './diary-file';

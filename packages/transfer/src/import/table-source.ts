@@ -1,4 +1,4 @@
-import type { Meal, MealItem, MealType } from '@carb-diary/core/meal';
+import type { Meal, MealItem, MealType } from '@carb-diary/core/records/meal';
 import type { Cells } from './cells';
 import type { ReadOptions, Source } from './diary-file';
 import type { RowProblemCode } from './problems';

@@ -1,5 +1,5 @@
-import { round } from '@carb-diary/core/decimal';
-import type { Format } from '@carb-diary/core/format';
+import { round } from '@carb-diary/core/counting/decimal';
+import type { Format } from '@carb-diary/core/text/format';
 import type { DaySummary, DiarySummary } from '../diary-summary';
 import { markup, type Markup } from './markup';
 import { REPORT_WORDS } from './report-words';

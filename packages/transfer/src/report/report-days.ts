@@ -1,9 +1,9 @@
-import { isUnconverted } from '@carb-diary/core/carbs';
-import type { Format } from '@carb-diary/core/format';
-import type { Meal, MealItem } from '@carb-diary/core/meal';
+import { isUnconverted } from '@carb-diary/core/counting/carbs';
+import type { Meal, MealItem } from '@carb-diary/core/records/meal';
+import { eachInSlices } from '@carb-diary/core/tasks/slices';
+import type { Format } from '@carb-diary/core/text/format';
 import type { DaySummary, DiarySummary } from '../diary-summary';
 import { amountText } from '../item-text';
-import { eachInSlices } from '@carb-diary/core/slices';
 import { markup, type Markup } from './markup';
 import { REPORT_WORDS } from './report-words';
 

@@ -1,6 +1,6 @@
-import { Format } from '@carb-diary/core/format';
-import { directItem } from '@carb-diary/core/items';
-import { sampleMeal, samplePerson } from '@carb-diary/core/samples';
+import { directItem } from '@carb-diary/core/counting/items';
+import { Format } from '@carb-diary/core/text/format';
+import { sampleMeal, samplePerson } from '@carb-diary/samples/records';
 import { expect, test } from 'vitest';
 import { reportHtml } from './report-html';
 

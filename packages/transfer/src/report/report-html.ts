@@ -1,7 +1,7 @@
-import type { Day } from '@carb-diary/core/days';
-import type { Format } from '@carb-diary/core/format';
-import type { Meal } from '@carb-diary/core/meal';
-import type { Person } from '@carb-diary/core/person';
+import type { Day } from '@carb-diary/core/records/days';
+import type { Meal } from '@carb-diary/core/records/meal';
+import type { Person } from '@carb-diary/core/records/person';
+import type { Format } from '@carb-diary/core/text/format';
 import { summarizeDiary, type Period } from '../diary-summary';
 import { markup } from './markup';
 import { reportDays } from './report-days';

@@ -1,7 +1,7 @@
-import { inExchanges } from '@carb-diary/core/carbs';
-import type { Day } from '@carb-diary/core/days';
-import type { Format } from '@carb-diary/core/format';
-import type { Person } from '@carb-diary/core/person';
+import { inExchanges } from '@carb-diary/core/counting/carbs';
+import type { Day } from '@carb-diary/core/records/days';
+import type { Person } from '@carb-diary/core/records/person';
+import type { Format } from '@carb-diary/core/text/format';
 import type { DiarySummary, MealTypeSummary } from '../diary-summary';
 import { markup, type Markup } from './markup';
 import { reportChart } from './report-chart';

@@ -1,5 +1,5 @@
-import type { Language } from '@carb-diary/core/language';
-import { plural } from '@carb-diary/core/words';
+import type { Language } from '@carb-diary/core/text/language';
+import { plural } from '@carb-diary/core/text/words';
 
 const en = {
   title: 'Carbohydrate diary',

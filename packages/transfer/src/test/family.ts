@@ -1,8 +1,8 @@
-import { addDays, momentAt, type Day } from '@carb-diary/core/days';
-import { directItem, foodItem, snapshotOf, withShareEaten } from '@carb-diary/core/items';
-import { MEAL_TYPES, type Meal, type MealItem, type MealType } from '@carb-diary/core/meal';
-import { UNIT_MEASURE } from '@carb-diary/core/measures';
-import { sampleFood, sampleMeal, sampleNutrition } from '@carb-diary/core/samples';
+import { directItem, foodItem, snapshotOf, withShareEaten } from '@carb-diary/core/counting/items';
+import { UNIT_MEASURE } from '@carb-diary/core/counting/measures';
+import { addDays, momentAt, type Day } from '@carb-diary/core/records/days';
+import { MEAL_TYPES, type Meal, type MealItem, type MealType } from '@carb-diary/core/records/meal';
+import { sampleFood, sampleMeal, sampleNutrition } from '@carb-diary/samples/records';
 
 const FOODS = (
   [

@@ -1,8 +1,8 @@
-import { readFileSync } from 'node:fs';
-import type { Meal } from '@carb-diary/core/meal';
-import type { DiaryRecord } from '@carb-diary/core/record';
-import { RECORD_KINDS } from '@carb-diary/core/record';
+import type { Meal } from '@carb-diary/core/records/meal';
+import type { DiaryRecord } from '@carb-diary/core/records/record';
+import { RECORD_KINDS } from '@carb-diary/core/records/record';
 import { testReplica } from '@carb-diary/replica/test/test-replica';
+import { readFileSync } from 'node:fs';
 import type { ExportedFile } from '../exported-file';
 import { runImport } from '../import/apply';
 import { destinationsOf } from '../import/destinations';

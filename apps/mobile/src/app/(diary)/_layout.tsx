@@ -1,1 +1,1 @@
-export { DiaryLayout as default } from '@/features/navigation/diary-layout';
+export { DiaryLayout as default } from '@/shell/diary-layout';

@@ -1,1 +1,1 @@
-export { FoodTablesScreen as default } from '@/features/catalog/food-tables-screen';
+export { FoodTablesScreen as default } from '@/features/foods/tables/food-tables-screen';

@@ -1,1 +1,1 @@
-export { ImportFoodsScreen as default } from '@/features/food-import/import-foods-screen';
+export { ImportFoodsScreen as default } from '@/features/foods/import/import-foods-screen';

@@ -1,1 +1,1 @@
-export { PickFoodScreen as default } from '@/features/builder/pick-food-screen';
+export { PickFoodScreen as default } from '@/features/meal/builder/pick-food-screen';

@@ -1,1 +1,1 @@
-export { ScannerScreen as default } from '@/features/scanner/scanner-screen';
+export { ScannerScreen as default } from '@/features/foods/scanner/scanner-screen';

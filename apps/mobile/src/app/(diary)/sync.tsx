@@ -1,1 +1,1 @@
-export { SyncScreen as default } from '@/features/sync/settle/sync-screen';
+export { SyncScreen as default } from '@/features/account/settle/sync-screen';

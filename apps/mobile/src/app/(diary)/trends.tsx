@@ -1,1 +1,1 @@
-export { TrendsScreen as default } from '@/features/trends/trends-screen';
+export { TrendsScreen as default } from '@/features/diary/trends/trends-screen';

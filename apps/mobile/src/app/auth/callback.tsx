@@ -1,1 +1,1 @@
-export { SignInReturnScreen as default } from '@/features/session/sign-in/sign-in-return-screen';
+export { SignInReturnScreen as default } from '@/features/account/sign-in/sign-in-return-screen';

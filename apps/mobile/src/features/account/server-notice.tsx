@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useStrings } from '@/i18n/strings';
+import { NeedsConnection } from '@/parts/account/needs-connection';
 import { useOnline } from '@/platform/use-online';
+import type { FailureCode } from '@/state/session/server-call';
 import { Notice } from '@/ui/notice';
-import { NeedsConnection } from './needs-connection';
-import type { FailureCode } from './server-call';
 import { accountProblems } from './strings';
 
 /** Goes above a button that calls the server: why it cannot now, or why it last failed. */

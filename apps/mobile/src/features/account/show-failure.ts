@@ -1,5 +1,5 @@
 import type { FieldPath, FieldValues, UseFormSetError } from 'react-hook-form';
-import { failureCode, type FailureCode } from './server-call';
+import { failureCode, type FailureCode } from '@/state/session/server-call';
 
 const ABOUT_A_FIELD: FailureCode[] = ['wrong-password', 'wrong-confirmation', 'email-taken'];
 

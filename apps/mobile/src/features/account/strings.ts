@@ -1,6 +1,6 @@
-import { ACCOUNT_LIMITS, type AccountFieldProblem } from '@carb-diary/core/account-forms';
+import { ACCOUNT_LIMITS, type AccountFieldProblem } from '@carb-diary/core/forms/account-forms';
 import { defineStrings } from '@/i18n/strings';
-import type { FailureCode } from './server-call';
+import type { FailureCode } from '@/state/session/server-call';
 
 const { minPassword } = ACCOUNT_LIMITS;
 
@@ -42,7 +42,6 @@ export const accountProblems = defineStrings<Problems>({
 
 export const accountStrings = defineStrings({
   en: {
-    offline: 'This needs a connection.',
     showPassword: 'Show password',
     hidePassword: 'Hide password',
 
@@ -66,7 +65,6 @@ export const accountStrings = defineStrings({
     deleted: 'Your account has been deleted',
   },
   fr: {
-    offline: 'Une connexion est nécessaire.',
     showPassword: 'Afficher le mot de passe',
     hidePassword: 'Masquer le mot de passe',
 

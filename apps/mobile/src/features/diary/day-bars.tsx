@@ -1,4 +1,4 @@
-import type { Day } from '@carb-diary/core/days';
+import type { Day } from '@carb-diary/core/records/days';
 import { useQuery } from '@tanstack/react-query';
 import { memo, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

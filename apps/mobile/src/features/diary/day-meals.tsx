@@ -1,5 +1,5 @@
-import type { Meal } from '@carb-diary/core/meal';
-import type { Person } from '@carb-diary/core/person';
+import type { Meal } from '@carb-diary/core/records/meal';
+import type { Person } from '@carb-diary/core/records/person';
 import { likeMeals } from '@carb-diary/core/sync/like-meals';
 import { router } from 'expo-router';
 import NotebookText from 'lucide-react-native/icons/notebook-text';

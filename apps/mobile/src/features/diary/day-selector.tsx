@@ -1,19 +1,21 @@
-import { addDays, type Day } from '@carb-diary/core/days';
+import { addDays, type Day } from '@carb-diary/core/records/days';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
-import { useToday } from '@/data/clock';
 import { useStrings } from '@/i18n/strings';
 import { useDayName } from '@/i18n/use-day-name';
+import { CalendarSheet } from '@/parts/calendar/calendar-sheet';
+import { calendarStrings } from '@/parts/calendar/strings';
+import { useToday } from '@/platform/clock';
+import { showDiaryDay, useDiaryDay } from '@/state/diary/diary-day';
 import { Button, IconButton } from '@/ui/button';
 import { Row } from '@/ui/layout';
-import { CalendarSheet } from './calendar-sheet';
-import { showDiaryDay, useDiaryDay } from './diary-day';
 import { diaryStrings } from './strings';
 
 export function DaySelector({ personId, day }: { personId: string; day: Day }): ReactNode {
   const t = useStrings(diaryStrings);
+  const { chooseDay } = useStrings(calendarStrings);
   const name = useDayName()(day);
   const today = useToday();
   const [calendarOpen, setCalendarOpen] = useState(false);
@@ -31,7 +33,7 @@ export function DaySelector({ personId, day }: { personId: string; day: Day }): 
         kind="plain"
         glyph={CalendarDays}
         label={name}
-        aria-label={`${name}, ${t.chooseDay}`}
+        aria-label={`${name}, ${chooseDay}`}
         style={{ flex: 1 }}
         onPress={() => setCalendarOpen(true)}
       />

@@ -1,4 +1,4 @@
-import type { Meal } from '@carb-diary/core/meal';
+import type { Meal } from '@carb-diary/core/records/meal';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useFormat } from '@/i18n/language';

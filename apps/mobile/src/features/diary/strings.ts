@@ -4,7 +4,6 @@ export const diaryStrings = defineStrings({
   en: {
     previousDay: 'Previous day',
     nextDay: 'Next day',
-    chooseDay: 'Choose a day',
     dayTotal: 'for the whole day',
     ofWhichHypo: (carbs: string) => `${carbs} of it for hypos`,
     week: 'Carbohydrate over 7 days',
@@ -23,15 +22,10 @@ export const diaryStrings = defineStrings({
     noMatch: 'No meal matches',
     latestOnly: (count: number) => `These are the latest ${count} meals that match.`,
     trends: 'Trends',
-    previousMonth: 'Previous month',
-    nextMonth: 'Next month',
-    previousYear: 'Previous year',
-    nextYear: 'Next year',
   },
   fr: {
     previousDay: 'Jour précédent',
     nextDay: 'Jour suivant',
-    chooseDay: 'Choisir un jour',
     dayTotal: 'sur la journée',
     ofWhichHypo: (carbs) => `dont ${carbs} de resucrage`,
     week: 'Glucides sur 7 jours',
@@ -50,9 +44,5 @@ export const diaryStrings = defineStrings({
     noMatch: 'Aucun repas trouvé',
     latestOnly: (count) => `Voici les ${count} derniers repas trouvés.`,
     trends: 'Tendances',
-    previousMonth: 'Mois précédent',
-    nextMonth: 'Mois suivant',
-    previousYear: 'Année précédente',
-    nextYear: 'Année suivante',
   },
 });

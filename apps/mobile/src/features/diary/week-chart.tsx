@@ -1,4 +1,4 @@
-import type { Day } from '@carb-diary/core/days';
+import type { Day } from '@carb-diary/core/records/days';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { commonStrings } from '@/i18n/common-strings';

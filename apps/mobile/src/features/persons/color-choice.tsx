@@ -1,4 +1,4 @@
-import { PERSON_COLORS, type PersonColor } from '@carb-diary/core/person';
+import { PERSON_COLORS, type PersonColor } from '@carb-diary/core/records/person';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useStrings } from '@/i18n/strings';

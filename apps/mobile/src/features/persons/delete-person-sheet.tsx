@@ -1,10 +1,10 @@
-import type { Person } from '@carb-diary/core/person';
+import type { Person } from '@carb-diary/core/records/person';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
-import { useReplica } from '@/data/diary-provider';
-import { useDiaryComplete } from '@/features/sync/use-sync-state';
 import { commonStrings } from '@/i18n/common-strings';
 import { useStrings } from '@/i18n/strings';
+import { useReplica } from '@/state/diary/diary-provider';
+import { useDiaryComplete } from '@/state/sync/use-sync-state';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
 import { TextField } from '@/ui/text-field';
 import { personStrings } from './strings';

@@ -1,6 +1,6 @@
-import { MEAL_TYPES } from '@carb-diary/core/meal';
-import { EXCHANGE_SIZES } from '@carb-diary/core/person';
-import type { PersonForm } from '@carb-diary/core/person-form';
+import type { PersonForm } from '@carb-diary/core/forms/person-form';
+import { MEAL_TYPES } from '@carb-diary/core/records/meal';
+import { EXCHANGE_SIZES } from '@carb-diary/core/records/person';
 import type { ReactNode } from 'react';
 import { Controller, type Control } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions } from 'react-native';

@@ -1,22 +1,22 @@
-import { NO_TARGETS, PERSON_COLORS, type Person } from '@carb-diary/core/person';
 import {
   fromPersonForm,
   personFormSchema,
   toPersonForm,
   type PersonForm,
-} from '@carb-diary/core/person-form';
-import type { Unstamped } from '@carb-diary/core/record';
+} from '@carb-diary/core/forms/person-form';
+import { NO_TARGETS, PERSON_COLORS, type Person } from '@carb-diary/core/records/person';
+import type { Unstamped } from '@carb-diary/core/records/record';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { usePersons } from '@/data/persons';
-import { useWrite } from '@/data/use-write';
 import { commonStrings } from '@/i18n/common-strings';
 import { regionFibreConvention, useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
 import { newId } from '@/platform/ids';
+import { usePersons } from '@/state/diary/persons';
+import { useWrite } from '@/state/diary/use-write';
 import { Button } from '@/ui/button';
 import { goBack, Header, Screen } from '@/ui/screen';
 import { useDiscardGuard } from '@/ui/use-discard-guard';

@@ -1,26 +1,28 @@
-import { LIMITS } from '@carb-diary/core/limits';
-import type { Person } from '@carb-diary/core/person';
+import { LIMITS } from '@carb-diary/core/records/limits';
+import type { Person } from '@carb-diary/core/records/person';
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import { usePersons, useSelectedPerson, useSelectPerson } from '@/data/persons';
-import { navigationStrings } from '@/features/navigation/strings';
-import { SyncNotices } from '@/features/sync/sync-notices';
+import { commonStrings } from '@/i18n/common-strings';
 import { useStrings } from '@/i18n/strings';
+import { PersonRow } from '@/parts/persons/person-row';
+import { personChoiceStrings } from '@/parts/persons/strings';
+import { SyncNotices } from '@/parts/sync/sync-notices';
+import { usePersons, useSelectedPerson, useSelectPerson } from '@/state/diary/persons';
 import { Button, IconButton } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Group } from '@/ui/list';
 import { Notice } from '@/ui/notice';
 import { goBack, Header, Screen } from '@/ui/screen';
-import { PersonRow } from './person-row';
 import { personStrings } from './strings';
 
 export function PersonPickerScreen(): ReactNode {
   const t = useStrings(personStrings);
-  const { settings } = useStrings(navigationStrings);
+  const { settings } = useStrings(commonStrings);
+  const { pickerTitle, edit } = useStrings(personChoiceStrings);
   const persons = usePersons();
   const selected = useSelectedPerson();
   const selectPerson = useSelectPerson();
@@ -30,7 +32,7 @@ export function PersonPickerScreen(): ReactNode {
     router.dismissTo('/');
   };
   const header = (
-    <Header title={t.pickerTitle} onBack={selected && goBack}>
+    <Header title={pickerTitle} onBack={selected && goBack}>
       {/* With nobody selected there are no tabs, yet signing out and restoring must stay in reach. */}
       {!selected && (
         <IconButton label={settings} glyph={Settings} onPress={() => router.push('/preferences')} />
@@ -62,7 +64,7 @@ export function PersonPickerScreen(): ReactNode {
               onPress={() => open(person)}
               accessory={
                 <IconButton
-                  label={t.edit(person.name)}
+                  label={edit(person.name)}
                   glyph={Pencil}
                   onPress={() => router.push(`/persons/${person.id}`)}
                 />

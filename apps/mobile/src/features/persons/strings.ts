@@ -1,17 +1,12 @@
-import { plural } from '@carb-diary/core/words';
+import { plural } from '@carb-diary/core/text/words';
 import { defineStrings } from '@/i18n/strings';
 
 export const personStrings = defineStrings({
   en: {
-    pickerTitle: 'Who is eating?',
-    switchPerson: (name: string) => `${name}, switch person`,
-    manage: 'Manage persons',
     firstTitle: 'Add a first person',
     firstHelp: 'Each person has their own meals, diary and targets.',
     add: 'Add a person',
     tooMany: (limit: number) => `An account holds at most ${limit} persons.`,
-    edit: (name: string) => `Edit ${name}`,
-    today: ' today',
     newTitle: 'New person',
     name: 'Name',
     color: 'Colour',
@@ -33,15 +28,10 @@ export const personStrings = defineStrings({
     typeName: (name: string) => `Type “${name}” to confirm`,
   },
   fr: {
-    pickerTitle: 'Qui mange\u00a0?',
-    switchPerson: (name) => `${name}, changer de personne`,
-    manage: 'Gérer les personnes',
     firstTitle: 'Ajoutez une première personne',
     firstHelp: 'Chaque personne a ses repas, son journal et ses objectifs.',
     add: 'Ajouter une personne',
     tooMany: (limit) => `Un compte contient au plus ${limit} personnes.`,
-    edit: (name) => `Modifier ${name}`,
-    today: ' aujourd’hui',
     newTitle: 'Nouvelle personne',
     name: 'Prénom',
     color: 'Couleur',

@@ -1,4 +1,4 @@
-import type { Language } from '@carb-diary/core/language';
+import type { Language } from '@carb-diary/core/text/language';
 import Constants from 'expo-constants';
 import { router, type Href } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
@@ -12,19 +12,19 @@ import UserCog from 'lucide-react-native/icons/user-cog';
 import UserX from 'lucide-react-native/icons/user-x';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import { useSelectedPerson } from '@/data/persons';
-import { chooseLanguage, usePreferences } from '@/data/preferences';
-import { TabScreen } from '@/features/navigation/tab-screen';
-import { personStrings } from '@/features/persons/strings';
-import { AccountSettings } from '@/features/session/settings/account-settings';
-import { useSession } from '@/features/session/use-session';
 import { useStrings } from '@/i18n/strings';
+import { personChoiceStrings } from '@/parts/persons/strings';
+import { TabScreen } from '@/parts/persons/tab-screen';
+import { chooseLanguage, usePreferences } from '@/platform/preferences';
+import { useSelectedPerson } from '@/state/diary/persons';
+import { useSession } from '@/state/session/use-session';
 import { Avatar } from '@/ui/avatar';
 import { Choice, type Option } from '@/ui/choice';
 import type { Glyph } from '@/ui/icon';
 import { Group, ListRow, Section } from '@/ui/list';
 import { Header, Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
+import { AccountSettings } from './account/account-settings';
 import { settingsStrings } from './strings';
 
 function link(title: string, glyph: Glyph, href: Href): ReactNode {
@@ -33,7 +33,7 @@ function link(title: string, glyph: Glyph, href: Href): ReactNode {
 
 function Settings(): ReactNode {
   const t = useStrings(settingsStrings);
-  const persons = useStrings(personStrings);
+  const persons = useStrings(personChoiceStrings);
   const person = useSelectedPerson();
   const { account, server } = useSession();
   const language = usePreferences((preferences) => preferences.language);

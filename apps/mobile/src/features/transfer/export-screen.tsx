@@ -1,14 +1,16 @@
-import type { Language } from '@carb-diary/core/language';
+import type { Language } from '@carb-diary/core/text/language';
 import Archive from 'lucide-react-native/icons/archive';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Download from 'lucide-react-native/icons/download';
 import Sheet from 'lucide-react-native/icons/sheet';
 import { useState, type ReactNode } from 'react';
-import { useReplica } from '@/data/diary-provider';
-import { usePersons } from '@/data/persons';
-import { useDiaryComplete } from '@/features/sync/use-sync-state';
 import { useLanguage } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
+import { saveExport } from '@/parts/export/save-export';
+import { savedFileStrings } from '@/parts/export/strings';
+import { useReplica } from '@/state/diary/diary-provider';
+import { usePersons } from '@/state/diary/persons';
+import { useDiaryComplete } from '@/state/sync/use-sync-state';
 import { Button } from '@/ui/button';
 import { Choice } from '@/ui/choice';
 import { Notice } from '@/ui/notice';
@@ -16,7 +18,6 @@ import { Header, Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { JobProgress } from './job-progress';
 import { RadioRows } from './radio-rows';
-import { saveExport } from './save-export';
 import { exportStrings } from './strings';
 import { useJob } from './use-job';
 
@@ -27,6 +28,7 @@ const DIALECTS = [
 
 export function ExportScreen(): ReactNode {
   const t = useStrings(exportStrings);
+  const { failed } = useStrings(savedFileStrings);
   const replica = useReplica();
   const persons = usePersons();
   const complete = useDiaryComplete();
@@ -35,7 +37,7 @@ export function ExportScreen(): ReactNode {
   const [dialect, setDialect] = useState<Language>(useLanguage());
 
   const job = useJob(async (_: void, onProgress) => {
-    const { backupOfAccount, csvOfDiaries } = await import('./transfer-code');
+    const { backupOfAccount, csvOfDiaries } = await import('@/parts/export/transfer-code');
     const chosen = persons.filter(({ id }) => personId === null || id === personId);
     const ids = chosen.map(({ id }) => id);
     const file = await (kind === 'csv'
@@ -46,7 +48,7 @@ export function ExportScreen(): ReactNode {
   const footer = (
     <>
       {job.isPending && <JobProgress label={t.working} share={job.share} />}
-      {job.isError && <Notice kind="error" message={t.failed} />}
+      {job.isError && <Notice kind="error" message={failed} />}
       {job.data?.importable && (
         <Notice glyph={CircleCheck} title={t.done(job.data.meals)} message={job.data.name} />
       )}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useReplica } from '@/data/diary-provider';
 import { useStrings } from '@/i18n/strings';
 import { WRITE_BATCH } from '@/platform/write-batch';
+import { useReplica } from '@/state/diary/diary-provider';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 import { importStrings } from './import-strings';
@@ -11,7 +11,9 @@ import { useJob } from './use-job';
 export function FindImports(): ReactNode {
   const t = useStrings(importStrings);
   const replica = useReplica();
-  const job = useJob(async () => (await import('./transfer-code')).findOtherImports(replica, WRITE_BATCH));
+  const job = useJob(async () =>
+    (await import('@/parts/export/transfer-code')).findOtherImports(replica, WRITE_BATCH),
+  );
   if (job.isSuccess) return <Notice message={t.found(job.data)} />;
   return (
     <>

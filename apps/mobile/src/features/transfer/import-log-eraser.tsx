@@ -1,7 +1,7 @@
 import { pastImports } from '@carb-diary/transfer/import/history';
 import { useEffect, type ReactNode } from 'react';
-import { usePersons } from '@/data/persons';
-import { useConnection } from '@/features/session/use-session';
+import { usePersons } from '@/state/diary/persons';
+import { useConnection } from '@/state/session/use-session';
 
 /** An import's undo log may hold a person's meals, so it goes when they are deleted, on any device. */
 export function ImportLogEraser(): ReactNode {

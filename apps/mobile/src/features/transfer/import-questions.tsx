@@ -1,10 +1,10 @@
-import type { Person } from '@carb-diary/core/person';
+import type { Person } from '@carb-diary/core/records/person';
 import type { Destination } from '@carb-diary/transfer/import/destinations';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { usePersons } from '@/data/persons';
 import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
+import { usePersons } from '@/state/diary/persons';
 import { Button } from '@/ui/button';
 import { Choice } from '@/ui/choice';
 import { Notice } from '@/ui/notice';

@@ -18,8 +18,8 @@ import { importStrings } from './import-strings';
 import { ImportReadout, LatestMeals } from './import-summary';
 import { JobProgress } from './job-progress';
 import { RowReport } from './row-report';
-import { useRunImport } from './use-imports';
 import { suggestedAnswers, useImportPlan, type OpenedFile } from './use-import-plan';
+import { useRunImport } from './use-imports';
 
 /** The questions and the preview, then the progress and the result. */
 export function ImportReview({ opened, onClose }: { opened: OpenedFile; onClose: () => void }): ReactNode {

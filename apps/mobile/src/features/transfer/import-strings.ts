@@ -1,4 +1,4 @@
-import { plural } from '@carb-diary/core/words';
+import { plural } from '@carb-diary/core/text/words';
 import { defineStrings } from '@/i18n/strings';
 
 const en = (count: number, one: string, other = `${one}s`): string =>

@@ -1,13 +1,13 @@
-import { localDay } from '@carb-diary/core/days';
+import { localDay } from '@carb-diary/core/records/days';
 import { SOURCE_NAMES } from '@carb-diary/transfer/import/diary-file';
 import type { PastImport } from '@carb-diary/transfer/import/history';
 import { useIsMutating } from '@tanstack/react-query';
 import Redo from 'lucide-react-native/icons/redo-2';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
-import { usePersons } from '@/data/persons';
 import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
+import { usePersons } from '@/state/diary/persons';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
 import { Card, Section } from '@/ui/list';

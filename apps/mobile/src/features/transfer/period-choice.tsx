@@ -1,11 +1,11 @@
-import { addDays, daysBetween, type Day } from '@carb-diary/core/days';
+import { addDays, daysBetween, type Day } from '@carb-diary/core/records/days';
 import type { Period } from '@carb-diary/transfer/diary-summary';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactNode } from 'react';
-import { useToday } from '@/data/clock';
-import { CalendarSheet } from '@/features/diary/calendar-sheet';
 import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
+import { CalendarSheet } from '@/parts/calendar/calendar-sheet';
+import { useToday } from '@/platform/clock';
 import { Chip } from '@/ui/chip';
 import { Choice } from '@/ui/choice';
 import { Column, Row } from '@/ui/layout';

@@ -1,4 +1,4 @@
-import type { Meal } from '@carb-diary/core/meal';
+import type { Meal } from '@carb-diary/core/records/meal';
 import { summarizeDiary } from '@carb-diary/transfer/diary-summary';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
@@ -6,15 +6,15 @@ import List from 'lucide-react-native/icons/list';
 import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
-import { useToday } from '@/data/clock';
-import { useMeals } from '@/data/meal-queries';
-import { usePerson, usePersons } from '@/data/persons';
-import { RequirePerson } from '@/features/persons/require-person';
-import { SyncNotices } from '@/features/sync/sync-notices';
-import { useDiaryComplete } from '@/features/sync/use-sync-state';
 import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
+import { RequirePerson } from '@/parts/persons/require-person';
+import { SyncNotices } from '@/parts/sync/sync-notices';
+import { useToday } from '@/platform/clock';
 import { PRINTING, printPage } from '@/platform/print';
+import { useMeals } from '@/state/diary/meal-queries';
+import { usePerson, usePersons } from '@/state/diary/persons';
+import { useDiaryComplete } from '@/state/sync/use-sync-state';
 import { Button } from '@/ui/button';
 import { Choice } from '@/ui/choice';
 import { EmptyState } from '@/ui/empty-state';
@@ -43,7 +43,7 @@ function ReportForm(): ReactNode {
   const query = useMeals(person.id, period.from, period.to);
 
   const print = useJob(async (meals: Meal[]) => {
-    const { reportHtml } = await import('./transfer-code');
+    const { reportHtml } = await import('@/parts/export/transfer-code');
     await printPage(
       await reportHtml({ person, period, meals, today, summaryOnly: content === 'summary' }, format),
       `${t.fileName}-${period.to}`,

@@ -2,9 +2,9 @@ import type { Source } from '@carb-diary/transfer/import/diary-file';
 import { rowProblemText } from '@carb-diary/transfer/import/problem-words';
 import type { RowProblem } from '@carb-diary/transfer/import/problems';
 import type { ReactNode } from 'react';
-import { LongList } from '@/features/food-import/long-list';
 import { useLanguage } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
+import { LongList } from '@/parts/lists/long-list';
 import { ListRow } from '@/ui/list';
 import { importStrings } from './import-strings';
 

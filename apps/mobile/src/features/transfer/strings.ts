@@ -1,4 +1,4 @@
-import { plural } from '@carb-diary/core/words';
+import { plural } from '@carb-diary/core/text/words';
 import { defineStrings } from '@/i18n/strings';
 
 export const reportStrings = defineStrings({
@@ -22,8 +22,6 @@ export const reportStrings = defineStrings({
     action: { sharesPdf: 'Share the PDF', opensDialog: 'Print or save as PDF' },
     failed: 'The report could not be made. Try again.',
     fileName: 'carb-diary-report',
-    copied: 'Meal copied. Paste it into a message.',
-    shareFailed: 'The meal could not be shared.',
   },
   fr: {
     title: (name) => `Rapport · ${name}`,
@@ -46,8 +44,6 @@ export const reportStrings = defineStrings({
     action: { sharesPdf: 'Partager le PDF', opensDialog: 'Imprimer ou créer un PDF' },
     failed: 'Le rapport n’a pas pu être créé. Réessayez.',
     fileName: 'carb-diary-rapport',
-    copied: 'Repas copié. Collez-le dans un message.',
-    shareFailed: 'Le repas n’a pas pu être partagé.',
   },
 });
 
@@ -69,7 +65,6 @@ export const exportStrings = defineStrings({
     incomplete: 'This device is still receiving the diary. An export made now holds only part of it.',
     done: (meals: number) => `Exported ${meals} ${plural('en', meals, 'meal', 'meals')}`,
     tooLarge: 'This file is too large to import again. Export one person at a time.',
-    failed: 'The file could not be saved. Free some space and try again.',
   },
   fr: {
     title: 'Exporter',
@@ -89,6 +84,5 @@ export const exportStrings = defineStrings({
       'Cet appareil n’a pas fini de recevoir le journal. Un export n’en contiendrait qu’une partie.',
     done: (meals) => `${meals} repas ${plural('fr', meals, 'exporté', 'exportés')}`,
     tooLarge: 'Ce fichier est trop gros pour être réimporté. Exportez une personne à la fois.',
-    failed: 'Le fichier n’a pas pu être enregistré. Libérez de l’espace et réessayez.',
   },
 });

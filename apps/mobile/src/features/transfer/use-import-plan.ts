@@ -1,11 +1,11 @@
-import type { Person } from '@carb-diary/core/person';
+import type { Person } from '@carb-diary/core/records/person';
 import type { Destination } from '@carb-diary/transfer/import/destinations';
 import type { DiaryFile, ReadOptions } from '@carb-diary/transfer/import/diary-file';
 import type { ImportPlan } from '@carb-diary/transfer/import/plan';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useId } from 'react';
-import { useReplica } from '@/data/diary-provider';
 import { useLanguage } from '@/i18n/language';
+import { useReplica } from '@/state/diary/diary-provider';
 import { useProgress } from './use-job';
 
 export interface OpenedFile {
@@ -53,7 +53,7 @@ export function useImportPlan(
     structuralSharing: false,
     async queryFn({ signal }) {
       setShare(0);
-      const { planImport } = await import('./transfer-code');
+      const { planImport } = await import('@/parts/export/transfer-code');
       return planImport(file, { ...answers, language, now: new Date() }, replica, (done) => {
         if (signal.aborted) throw new Error('The answers have changed');
         setShare(done);

@@ -1,8 +1,8 @@
 import { pastImports, type PastImport } from '@carb-diary/transfer/import/history';
 import type { ImportPlan } from '@carb-diary/transfer/import/plan';
 import { useIsMutating, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useReplica } from '@/data/diary-provider';
 import { WRITE_BATCH } from '@/platform/write-batch';
+import { useReplica } from '@/state/diary/diary-provider';
 import { useJob, type Job } from './use-job';
 
 /** Read afresh whenever a job starts or ends, since the list is outside the replica's topics. */
@@ -20,7 +20,7 @@ export function usePastImports(): UseQueryResult<PastImport[]> {
 export function useRunImport(): Job<{ plan: ImportPlan; fileName: string; replace: boolean }, PastImport> {
   const replica = useReplica();
   return useJob(async ({ plan, ...run }, onProgress) => {
-    const { runImport } = await import('./transfer-code');
+    const { runImport } = await import('@/parts/export/transfer-code');
     return runImport(plan, { ...run, pieceSize: WRITE_BATCH, now: new Date() }, replica, onProgress);
   });
 }
@@ -28,7 +28,7 @@ export function useRunImport(): Job<{ plan: ImportPlan; fileName: string; replac
 export function useUndoOrRedo(): Job<{ entry: PastImport; action: 'undo' | 'redo' }, PastImport> {
   const replica = useReplica();
   return useJob(async ({ entry, action }, onProgress) => {
-    const { redoImport, undoImport } = await import('./transfer-code');
+    const { redoImport, undoImport } = await import('@/parts/export/transfer-code');
     return (action === 'undo' ? undoImport : redoImport)(entry, replica, onProgress);
   });
 }

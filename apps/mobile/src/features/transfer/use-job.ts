@@ -1,4 +1,4 @@
-import type { OnProgress } from '@carb-diary/core/slices';
+import type { OnProgress } from '@carb-diary/core/tasks/slices';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
 

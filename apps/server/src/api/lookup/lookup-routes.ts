@@ -1,5 +1,5 @@
-import { hasValidCheckDigit } from '@carb-diary/core/barcode';
-import { LANGUAGES } from '@carb-diary/core/language';
+import { hasValidCheckDigit } from '@carb-diary/core/records/barcode';
+import { LANGUAGES } from '@carb-diary/core/text/language';
 import type { Lookup } from '@carb-diary/foods/lookup/product';
 import { Hono } from 'hono';
 import { object, string } from 'yup';

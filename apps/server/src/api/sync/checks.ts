@@ -1,6 +1,6 @@
-import { LIMITS } from '@carb-diary/core/limits';
-import { RECORD_FORMAT, RECORD_KINDS } from '@carb-diary/core/record';
-import { ID_PATTERN, recordProblem } from '@carb-diary/core/record-schemas';
+import { LIMITS } from '@carb-diary/core/records/limits';
+import { RECORD_FORMAT, RECORD_KINDS } from '@carb-diary/core/records/record';
+import { ID_PATTERN, recordProblem } from '@carb-diary/core/records/record-schemas';
 import { entryKey, hasSeen, nameOf, versionId, type Entry, type Version } from '@carb-diary/core/sync/entry';
 import {
   jsonBytes,

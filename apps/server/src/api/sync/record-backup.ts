@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import type { Entry } from '@carb-diary/core/sync/entry';
 import { SYNC_LIMITS } from '@carb-diary/core/sync/messages';
+import { randomUUID } from 'node:crypto';
 import { eraseStep } from './cascade';
 import { entryRefusal, isEntry } from './checks';
 import { commitPlan } from './commit';

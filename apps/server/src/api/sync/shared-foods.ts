@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
-import type { FoodRecord } from '@carb-diary/core/food';
-import type { Unstamped } from '@carb-diary/core/record';
+import type { FoodRecord } from '@carb-diary/core/records/food';
+import type { Unstamped } from '@carb-diary/core/records/record';
 import { currentRecord, emptyEntry, entryKey, type EntryName } from '@carb-diary/core/sync/entry';
 import { versionsShown, written } from '@carb-diary/core/sync/write';
+import { randomUUID } from 'node:crypto';
 import { entryRefusal } from './checks';
 import { commitPlan } from './commit';
 import { entriesOf } from './record-backup';

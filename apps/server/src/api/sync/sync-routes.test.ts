@@ -1,6 +1,6 @@
-import { sampleFood, sampleMeal, samplePerson } from '@carb-diary/core/samples';
 import { entryKey, nameOf } from '@carb-diary/core/sync/entry';
 import { START } from '@carb-diary/core/sync/messages';
+import { sampleFood, sampleMeal, samplePerson } from '@carb-diary/samples/records';
 import { Hono } from 'hono';
 import { beforeEach, expect, it, vi } from 'vitest';
 import { openDatabase } from '../../home/database';

@@ -1,4 +1,4 @@
-import type { Account } from '@carb-diary/core/account';
+import type { Account } from '@carb-diary/core/api/account';
 import { entryKey, type Entry } from '@carb-diary/core/sync/entry';
 import { sameEntry } from '@carb-diary/core/sync/merge';
 import { SYNC_PATH, type Cursor, type SyncReply, type SyncRequest } from '@carb-diary/core/sync/messages';

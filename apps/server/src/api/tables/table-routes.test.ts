@@ -1,8 +1,8 @@
-import { writeFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { readFoods } from '@carb-diary/foods/import/read-foods';
 import { TABLE_PATHS } from '@carb-diary/foods/tables/shared-table';
 import { SMALL_CIQUAL } from '@carb-diary/foods/test/small-ciqual';
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { expect, it } from 'vitest';
 import { fileTableStore } from '../../home/file-table-store';
 import { startWithAdmin } from '../../test/test-server';

@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import type { Pack } from '@carb-diary/foods/tables/pack';
 import {
   receivedPack,
@@ -7,6 +6,7 @@ import {
   type TablesStatus,
 } from '@carb-diary/foods/tables/shared-table';
 import { Hono } from 'hono';
+import { createHash } from 'node:crypto';
 import type { ApiEnv } from '../api-env';
 import { readBody } from '../read-body';
 import { Refusal } from '../refusal';

@@ -1,7 +1,7 @@
+import { samplePerson } from '@carb-diary/samples/records';
+import { Account, TablesDB } from 'node-appwrite';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { samplePerson } from '@carb-diary/core/samples';
-import { Account, TablesDB } from 'node-appwrite';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { recordsOf, save } from '../../test/diary-client';
 import { appwriteClient } from '../cloud-settings';

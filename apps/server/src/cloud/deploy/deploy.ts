@@ -1,4 +1,4 @@
-import { PHONE_APP_ID } from '@carb-diary/core/appwrite-project';
+import { PHONE_APP_ID } from '@carb-diary/cloud-project/appwrite';
 import { inviteFirstAdministrator } from '../../workos/first-administrator';
 import { connectToCloud } from '../connect';
 import { deployDomain, deployFunction } from './deploy-function';

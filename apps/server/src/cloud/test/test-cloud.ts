@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
-import { ACCOUNT_PATHS } from '@carb-diary/core/account-api';
+import { ACCOUNT_PATHS } from '@carb-diary/core/api/account-api';
 import { startLookupServices } from '@carb-diary/foods/lookup/test/lookup-services';
 import { Account, Functions } from 'node-appwrite';
+import { randomUUID } from 'node:crypto';
 import { newAttempt, passHostedPage, startWorkos } from '../../workos/test/workos-emulator';
 import { appwriteClient } from '../cloud-settings';
 import { FUNCTION_ID } from '../layout';

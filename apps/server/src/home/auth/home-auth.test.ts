@@ -1,8 +1,8 @@
+import { ACCOUNT_PATHS } from '@carb-diary/core/api/account-api';
+import { getMigrations } from 'better-auth/db/migration';
 import { readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
-import { ACCOUNT_PATHS } from '@carb-diary/core/account-api';
-import { getMigrations } from 'better-auth/db/migration';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { PASSWORD } from '../../test/home-client';
 import { startServer, startWithAdmin, temporaryFolder } from '../../test/test-server';

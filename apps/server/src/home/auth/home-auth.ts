@@ -1,7 +1,7 @@
-import { hash } from 'node:crypto';
 import { betterAuth, type Auth, type BetterAuthOptions } from 'better-auth';
 import { bearer } from 'better-auth/plugins/bearer';
 import { SqliteDialect } from 'kysely';
+import { hash } from 'node:crypto';
 import type { HomeDatabase } from '../database';
 import { DAY } from './durations';
 import { sessionSecret } from './session-secret';

@@ -1,6 +1,6 @@
+import { generateRandomString } from 'better-auth/crypto';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
-import { generateRandomString } from 'better-auth/crypto';
 import type { HomeDatabase } from '../database';
 
 const LENGTH = 43;

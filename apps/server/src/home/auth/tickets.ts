@@ -1,4 +1,4 @@
-import type { SignInStart } from '@carb-diary/core/account-forms';
+import type { SignInStart } from '@carb-diary/core/forms/account-forms';
 import type { Verification } from 'better-auth';
 import { generateRandomString } from 'better-auth/crypto';
 import { DAY, HOUR, MINUTE } from './durations';

@@ -1,4 +1,4 @@
-import { API_ERROR_STATUS, type ApiErrorBody } from '@carb-diary/core/api-errors';
+import { API_ERROR_STATUS, type ApiErrorBody } from '@carb-diary/core/api/api-errors';
 import { Hono, type Context } from 'hono';
 import { limitBody } from '../../api/limit-body';
 import type { RateLimit } from '../../api/rate-limit';

@@ -1,5 +1,5 @@
-import { CONTINUE_SIGN_IN_PREFIX } from '@carb-diary/core/account-api';
-import { displayNameField, emailField, newPasswordField } from '@carb-diary/core/account-forms';
+import { CONTINUE_SIGN_IN_PREFIX } from '@carb-diary/core/api/account-api';
+import { displayNameField, emailField, newPasswordField } from '@carb-diary/core/forms/account-forms';
 import { Hono, type Context } from 'hono';
 import { object } from 'yup';
 import type { StoredAccount } from '../../api/account-store';

@@ -1,5 +1,5 @@
-import type { AccountFieldProblem } from '@carb-diary/core/account-forms';
-import { LANGUAGES, type Language } from '@carb-diary/core/language';
+import type { AccountFieldProblem } from '@carb-diary/core/forms/account-forms';
+import { LANGUAGES, type Language } from '@carb-diary/core/text/language';
 import type { Context } from 'hono';
 import { accepts } from 'hono/accepts';
 import { html } from 'hono/html';

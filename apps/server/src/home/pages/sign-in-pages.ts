@@ -1,4 +1,4 @@
-import { emailField, passwordField, type SignInStart } from '@carb-diary/core/account-forms';
+import { emailField, passwordField, type SignInStart } from '@carb-diary/core/forms/account-forms';
 import { Hono, type Context } from 'hono';
 import { html } from 'hono/html';
 import { object } from 'yup';

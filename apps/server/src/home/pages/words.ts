@@ -1,4 +1,4 @@
-import { ACCOUNT_LIMITS } from '@carb-diary/core/account-forms';
+import { ACCOUNT_LIMITS } from '@carb-diary/core/forms/account-forms';
 
 const { minPassword } = ACCOUNT_LIMITS;
 

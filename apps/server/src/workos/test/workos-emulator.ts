@@ -1,6 +1,6 @@
-import { createHash, randomUUID } from 'node:crypto';
-import { createEmulator } from '@workos/emulate';
 import { WorkOS } from '@workos-inc/node';
+import { createEmulator } from '@workos/emulate';
+import { createHash, randomUUID } from 'node:crypto';
 
 /** One device's PKCE pair and state. */
 export function newAttempt(email: string, redirectUri = 'carbdiary://auth/callback') {

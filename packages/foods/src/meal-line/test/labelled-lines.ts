@@ -1,4 +1,4 @@
-import { measuredAmount } from '@carb-diary/core/measures';
+import { measuredAmount } from '@carb-diary/core/counting/measures';
 import { bundledTables } from '@carb-diary/foods/bundled';
 import { createCatalog } from '../../catalog';
 import { openTables } from '../../tables/tables';

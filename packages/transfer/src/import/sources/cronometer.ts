@@ -1,7 +1,7 @@
-import type { FoodUnit } from '@carb-diary/core/food';
-import { LIMITS } from '@carb-diary/core/limits';
-import type { Measure } from '@carb-diary/core/meal';
-import { UNIT_MEASURE } from '@carb-diary/core/measures';
+import { UNIT_MEASURE } from '@carb-diary/core/counting/measures';
+import type { FoodUnit } from '@carb-diary/core/records/food';
+import { LIMITS } from '@carb-diary/core/records/limits';
+import type { Measure } from '@carb-diary/core/records/meal';
 import type { TableSource } from '../table-source';
 import { loggedItem } from './logged-item';
 import { namedMeal } from './meal-names';

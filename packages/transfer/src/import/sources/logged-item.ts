@@ -1,7 +1,7 @@
-import type { CarbBasis } from '@carb-diary/core/food';
-import { foodItem } from '@carb-diary/core/items';
-import type { FoodItem, Measure } from '@carb-diary/core/meal';
-import { UNIT_MEASURE } from '@carb-diary/core/measures';
+import { foodItem } from '@carb-diary/core/counting/items';
+import { UNIT_MEASURE } from '@carb-diary/core/counting/measures';
+import type { CarbBasis } from '@carb-diary/core/records/food';
+import type { FoodItem, Measure } from '@carb-diary/core/records/meal';
 import { derivedId } from '../derived-id';
 
 /** The id that an imported food goes by. No food has it: the item stands on its snapshot. */

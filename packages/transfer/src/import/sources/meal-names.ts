@@ -1,4 +1,4 @@
-import { MEAL_TYPES, type MealType } from '@carb-diary/core/meal';
+import { MEAL_TYPES, type MealType } from '@carb-diary/core/records/meal';
 import { matchKey } from '../match-key';
 
 // Model-written: English, French, German, Danish, Spanish, Italian and Dutch. A name that is not

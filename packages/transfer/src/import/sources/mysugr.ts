@@ -1,6 +1,6 @@
-import { scale } from '@carb-diary/core/decimal';
-import { directItem } from '@carb-diary/core/items';
-import { LIMITS } from '@carb-diary/core/limits';
+import { scale } from '@carb-diary/core/counting/decimal';
+import { directItem } from '@carb-diary/core/counting/items';
+import { LIMITS } from '@carb-diary/core/records/limits';
 import { matchKey } from '../match-key';
 import { ImportError, RowRefusal } from '../problems';
 import type { TableSource } from '../table-source';

@@ -1,1 +1,1 @@
-export { TabsLayout as default } from '@/features/navigation/tabs-layout';
+export { TabsLayout as default } from '@/shell/tabs-layout';

@@ -1,1 +1,1 @@
-export { FoodsScreen as default } from '@/features/food-search/foods-screen';
+export { FoodsScreen as default } from '@/features/foods/foods-screen';

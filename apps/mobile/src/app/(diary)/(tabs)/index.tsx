@@ -1,1 +1,1 @@
-export { MealScreen as default } from '@/features/builder/meal-screen';
+export { MealScreen as default } from '@/features/meal/builder/meal-screen';

@@ -1,1 +1,1 @@
-export { SharedFoodsScreen as default } from '@/features/shared-foods/shared-foods-screen';
+export { SharedFoodsScreen as default } from '@/features/foods/shared/shared-foods-screen';

@@ -1,1 +1,1 @@
-export { UsersScreen as default } from '@/features/admin/users-screen';
+export { UsersScreen as default } from '@/features/account/admin/users-screen';

@@ -1,1 +1,1 @@
-export { NewFoodScreen as default } from '@/features/food-form/new-food-screen';
+export { NewFoodScreen as default } from '@/features/foods/form/new-food-screen';

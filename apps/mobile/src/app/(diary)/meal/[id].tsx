@@ -1,1 +1,1 @@
-export { EditMealScreen as default } from '@/features/builder/edit-meal-screen';
+export { EditMealScreen as default } from '@/features/meal/builder/edit-meal-screen';

@@ -1,1 +1,1 @@
-export { EditRecipeScreen as default } from '@/features/recipes/recipe-screens';
+export { EditRecipeScreen as default } from '@/features/foods/recipes/recipe-screens';

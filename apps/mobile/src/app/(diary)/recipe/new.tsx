@@ -1,1 +1,1 @@
-export { NewRecipeScreen as default } from '@/features/recipes/recipe-screens';
+export { NewRecipeScreen as default } from '@/features/foods/recipes/recipe-screens';

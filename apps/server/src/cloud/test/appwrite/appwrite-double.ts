@@ -1,8 +1,8 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { getRequestListener } from '@hono/node-server';
 import { Hono } from 'hono';
 import { cors } from 'hono/cors';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
 import { callerOf, GUEST, isRegistered } from './callers';
 import { Executor } from './executor';
 import { functionRoutes } from './function-routes';

@@ -1,6 +1,6 @@
+import { Hono } from 'hono';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
-import { Hono } from 'hono';
 import type { Executor } from './executor';
 import { blanks, checkId, checkRange, fail, needKey, stamps, uniqueId, type Project } from './project';
 

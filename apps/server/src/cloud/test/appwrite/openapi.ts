@@ -1,6 +1,6 @@
-import { readFileSync } from 'node:fs';
 import { findReference } from '@carb-diary/foods/test/reference-data';
 import { Ajv } from 'ajv';
+import { readFileSync } from 'node:fs';
 
 const FOLDER = findReference('appwrite-1.8.1');
 

@@ -1,1 +1,1 @@
-export { EditFoodScreen as default } from '@/features/food-form/edit-food-screen';
+export { EditFoodScreen as default } from '@/features/foods/form/edit-food-screen';

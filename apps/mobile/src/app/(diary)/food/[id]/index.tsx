@@ -1,1 +1,1 @@
-export { FoodDetailScreen as default } from '@/features/food-detail/food-detail-screen';
+export { FoodDetailScreen as default } from '@/features/foods/detail/food-detail-screen';

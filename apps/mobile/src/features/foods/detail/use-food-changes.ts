@@ -1,0 +1,34 @@
+import { correctionOf } from '@carb-diary/core/forms/food-form-targets';
+import type { Food, FoodRecord } from '@carb-diary/core/records/food';
+import { useStrings } from '@/i18n/strings';
+import { newId } from '@/platform/ids';
+import { useWrite } from '@/state/diary/use-write';
+import { showToast } from '@/ui/toast';
+import { foodDetailStrings } from './strings';
+
+/** Each offers undo, and is true once it is on disk. */
+interface FoodChanges {
+  /** Removing a correction, or what hides a food, restores that food. */
+  remove: (record: FoodRecord) => Promise<boolean>;
+  hideForEveryone: (food: Food) => Promise<boolean>;
+}
+
+export function useFoodChanges(): FoodChanges {
+  const t = useStrings(foodDetailStrings);
+  const write = useWrite();
+  const erase = (id: string): Promise<boolean> => write([{ remove: { kind: 'food', id } }]);
+  return {
+    async remove(record) {
+      if (!(await erase(record.id))) return false;
+      const message = record.overrides ? t.restored(record.name) : t.deleted(record.name);
+      showToast({ message, undo: () => write([{ put: record }]) });
+      return true;
+    },
+    async hideForEveryone(food) {
+      const mask = { ...correctionOf(food, newId(), 'shared'), hidden: true };
+      if (!(await write([{ put: mask }]))) return false;
+      showToast({ message: t.hidden(food.name), undo: () => erase(mask.id) });
+      return true;
+    },
+  };
+}

@@ -1,0 +1,60 @@
+import { recounted } from '@carb-diary/core/counting/items';
+import type { FoodItem } from '@carb-diary/core/records/meal';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { useStrings } from '@/i18n/strings';
+import { ItemRow } from '@/parts/meal/item-row';
+import { QuantitySheet } from '@/parts/quantity/quantity-sheet';
+import { useCatalog } from '@/state/catalog/use-catalog';
+import { useFibreConvention } from '@/state/diary/persons';
+import { IconButton } from '@/ui/button';
+import { Group } from '@/ui/list';
+import { showToast } from '@/ui/toast';
+import { recipeStrings } from './strings';
+
+interface Props {
+  items: FoodItem[];
+  change: (changed: (current: FoodItem[]) => FoodItem[]) => void;
+}
+
+export function IngredientList({ items, change }: Props): ReactNode {
+  const t = useStrings(recipeStrings);
+  const fibreInCarbs = useFibreConvention();
+  const catalog = useCatalog();
+  const [edited, setEdited] = useState<FoodItem | null>(null);
+
+  const remove = (item: FoodItem, at: number): void => {
+    change((current) => current.filter(({ id }) => id !== item.id));
+    const undo = (): void => change((current) => [...current.slice(0, at), item, ...current.slice(at)]);
+    showToast({ message: t.removed(item.name), undo });
+  };
+  const replace = (next: FoodItem): void => {
+    setEdited(null);
+    change((current) => current.map((item) => (item.id === next.id ? next : item)));
+  };
+  return (
+    <>
+      <Group>
+        {items.map((item, at) => (
+          <ItemRow
+            key={item.id}
+            item={recounted(item, fibreInCarbs)}
+            fibreInCarbs={fibreInCarbs}
+            onPress={() => setEdited(item)}
+            accessory={<IconButton label={t.remove(item.name)} glyph={X} onPress={() => remove(item, at)} />}
+          />
+        ))}
+      </Group>
+      {edited && (
+        <QuantitySheet
+          item={edited}
+          food={catalog?.get(edited.foodId) ?? null}
+          fibreInCarbs={fibreInCarbs}
+          past={[]}
+          onConfirm={replace}
+          onClose={() => setEdited(null)}
+        />
+      )}
+    </>
+  );
+}

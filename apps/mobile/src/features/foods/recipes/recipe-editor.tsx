@@ -1,0 +1,109 @@
+import { foodFromRecipe, recipeFormSchema, type RecipeFormValues } from '@carb-diary/core/forms/recipe-form';
+import type { Food, FoodRecord } from '@carb-diary/core/records/food';
+import { LIMITS } from '@carb-diary/core/records/limits';
+import type { FoodItem } from '@carb-diary/core/records/meal';
+import { yupResolver } from '@hookform/resolvers/yup';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { useLanguage } from '@/i18n/language';
+import { useStrings } from '@/i18n/strings';
+import { useCatalog } from '@/state/catalog/use-catalog';
+import { useWrite } from '@/state/diary/use-write';
+import { Button } from '@/ui/button';
+import { FormField } from '@/ui/form-field';
+import { Row } from '@/ui/layout';
+import { Section } from '@/ui/list';
+import { Notice } from '@/ui/notice';
+import { Header, Screen } from '@/ui/screen';
+import { useDiscardGuard } from '@/ui/use-discard-guard';
+import { useRevalidation } from '../form/use-revalidation';
+import { IngredientList } from './ingredient-list';
+import { IngredientPicker } from './ingredient-picker';
+import { RecipeReadout } from './recipe-readout';
+import { recipeStrings } from './strings';
+
+interface Props {
+  title: string;
+  saveLabel: string;
+  note?: string;
+  target: FoodRecord | Pick<FoodRecord, 'id' | 'scope'>;
+  defaultValues: RecipeFormValues;
+  onSaved: (food: Food) => void;
+}
+
+const styles = StyleSheet.create({
+  made: { alignItems: 'flex-start' },
+  cell: { flexGrow: 1, flexBasis: '40%' },
+});
+
+export function RecipeEditor({ title, saveLabel, note, target, defaultValues, onSaved }: Props): ReactNode {
+  const t = useStrings(recipeStrings);
+  const language = useLanguage();
+  const catalog = useCatalog();
+  const write = useWrite();
+  const form = useForm<RecipeFormValues>({ resolver: yupResolver(recipeFormSchema), defaultValues });
+  const { control, formState } = form;
+  const [ingredients, weight, servings] = useWatch({ control, name: ['ingredients', 'weight', 'servings'] });
+  const guard = useDiscardGuard(formState.isDirty);
+  const [picking, setPicking] = useState(false);
+  useRevalidation(form);
+
+  const change = (changed: (current: FoodItem[]) => FoodItem[]): void =>
+    form.setValue('ingredients', changed(form.getValues('ingredients')), { shouldDirty: true });
+  const add = (item: FoodItem): void => {
+    setPicking(false);
+    // By id, so that a double tap adds it once.
+    change((current) => [...current.filter(({ id }) => id !== item.id), item]);
+  };
+  const save = form.handleSubmit(async (values) => {
+    const food = foodFromRecipe(values, target, (id) => catalog?.get(id) ?? null, language);
+    if (await write([{ put: food }])) guard.leave(() => onSaved(food));
+  });
+
+  if (picking) {
+    return (
+      <>
+        <IngredientPicker onAdd={add} onBack={() => setPicking(false)} />
+        {guard.question}
+      </>
+    );
+  }
+  const number = { control, inputMode: 'decimal', problems: t.problems, style: styles.cell } as const;
+  return (
+    <>
+      <Screen
+        header={<Header title={title} />}
+        footer={<Button label={saveLabel} busy={formState.isSubmitting} onPress={() => void save()} />}
+      >
+        <RecipeReadout {...{ ingredients, weight, servings }} />
+        <FormField control={control} name="name" label={t.name} hint={note} autoComplete="off" />
+        <Section title={t.ingredients}>
+          {ingredients.length > 0 && <IngredientList items={ingredients} change={change} />}
+          {formState.errors.ingredients && ingredients.length === 0 && (
+            <Notice kind="error" message={t.problems.noIngredients} />
+          )}
+          {ingredients.length < LIMITS.itemsPerMeal ? (
+            <Button
+              compact
+              kind="secondary"
+              glyph={Plus}
+              label={t.addIngredient}
+              onPress={() => setPicking(true)}
+            />
+          ) : (
+            <Notice message={t.problems.tooManyIngredients} />
+          )}
+        </Section>
+        <Section title={t.makes} hint={t.makesHelp}>
+          <Row gap="md" wrap style={styles.made}>
+            <FormField {...number} name="weight" label={t.weight} unit="g" />
+            <FormField {...number} name="servings" label={t.servings} />
+          </Row>
+        </Section>
+      </Screen>
+      {guard.question}
+    </>
+  );
+}

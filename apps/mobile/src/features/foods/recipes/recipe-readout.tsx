@@ -1,0 +1,42 @@
+import { carbsIn } from '@carb-diary/core/counting/carbs';
+import { recipeCarbs, recipeNutrition } from '@carb-diary/core/counting/recipe';
+import type { RecipeFormValues } from '@carb-diary/core/forms/recipe-form';
+import { parseTypedNumber } from '@carb-diary/core/forms/typed-number';
+import type { ReactNode } from 'react';
+import { useFormat } from '@/i18n/language';
+import { useStrings } from '@/i18n/strings';
+import { useFibreConvention } from '@/state/diary/persons';
+import { Row } from '@/ui/layout';
+import { Readout } from '@/ui/readout';
+import { Tag } from '@/ui/tag';
+import { recipeStrings } from './strings';
+
+/** The whole dish, and what a serving or 100 g of it will count. */
+export function RecipeReadout({ ingredients, weight, servings }: Omit<RecipeFormValues, 'name'>): ReactNode {
+  const t = useStrings(recipeStrings);
+  const format = useFormat();
+  const convention = useFibreConvention();
+  const share = (typed: string, amount: number, word: (carbs: string) => string): string | null => {
+    const per = parseTypedNumber(typed).value;
+    if (!per || ingredients.length === 0) return null;
+    const dish = recipeNutrition(ingredients, { per, unit: 'g' }, () => null);
+    return word(format.carbs(carbsIn(dish, amount, convention)));
+  };
+  const shares = [share(servings, 1, t.perServing), share(weight, 100, t.per100)].filter(
+    (text) => text !== null,
+  );
+  return (
+    <Readout
+      testID="recipe-carbs"
+      grams={ingredients.length === 0 ? null : recipeCarbs(ingredients, convention)}
+      captions={t.wholeDish}
+    >
+      <Row wrap>
+        {shares.map((text) => (
+          <Tag key={text} label={text} />
+        ))}
+        <Tag label={format.words.convention(convention)} />
+      </Row>
+    </Readout>
+  );
+}

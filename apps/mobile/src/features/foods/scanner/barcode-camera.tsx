@@ -1,0 +1,117 @@
+import { hasValidCheckDigit } from '@carb-diary/core/records/barcode';
+import {
+  CameraView,
+  useCameraPermissions,
+  type BarcodeScanningResult,
+  type BarcodeSettings,
+} from 'expo-camera';
+import { impactAsync } from 'expo-haptics';
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import Flashlight from 'lucide-react-native/icons/flashlight';
+import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { AppState, StyleSheet, View } from 'react-native';
+import { commonStrings } from '@/i18n/common-strings';
+import { useStrings } from '@/i18n/strings';
+import { Button, IconButton } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { Text } from '@/ui/text';
+import { radius, space, themeOf } from '@/ui/theme';
+import { Loading } from '@/ui/when-loaded';
+import { CameraDenied } from './camera-denied';
+import { scannerStrings } from './strings';
+
+const FOOD_BARCODES: BarcodeSettings = { barcodeTypes: ['ean13', 'ean8', 'upc_a', 'upc_e', 'itf14'] };
+
+/** A picture is dark or light whatever the theme, so what is drawn on it does not follow the theme. */
+const OVERLAY = themeOf('dark', 'teal');
+
+const styles = StyleSheet.create({
+  finder: {
+    flexGrow: 1,
+    minHeight: 240,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.md,
+    padding: space.lg,
+    borderRadius: radius.panel,
+    overflow: 'hidden',
+    backgroundColor: OVERLAY.ground,
+  },
+  frame: {
+    width: '90%',
+    maxWidth: 360,
+    aspectRatio: 1.9,
+    borderWidth: 3,
+    borderRadius: radius.group,
+    borderColor: OVERLAY.text,
+    boxShadow: `0 0 0 1000px ${OVERLAY.scrim}`,
+  },
+  aim: { color: OVERLAY.text },
+  torch: { position: 'absolute', top: space.sm, right: space.sm, borderRadius: radius.round },
+});
+
+/** An ITF has no fixed length, so part of one can be read as a shorter code that happens to add up. */
+function isWholeBarcode({ type, data }: BarcodeScanningResult): boolean {
+  return hasValidCheckDigit(data) && (type !== 'itf14' || data.length === 14);
+}
+
+/** Calls `onBarcode` once, with the first barcode that it reads. */
+export function BarcodeCamera({ onBarcode }: { onBarcode: (barcode: string) => void }): ReactNode {
+  const t = useStrings(scannerStrings);
+  const common = useStrings(commonStrings);
+  const [permission, askPermission, checkPermission] = useCameraPermissions({ request: true });
+  const [torch, setTorch] = useState(false);
+  const [failed, setFailed] = useState(false);
+  // The camera reports a barcode many times a second, and on the web keeps its first callback.
+  const [barcode, setBarcode] = useState<string | null>(null);
+  const report = useEffectEvent(onBarcode);
+  useEffect(() => {
+    if (barcode === null) return;
+    impactAsync().catch(() => undefined); // Not every device can tick.
+    report(barcode);
+  }, [barcode]);
+
+  const denied = permission?.granted === false;
+  useEffect(() => {
+    if (!denied) return;
+    // The user may be back from the settings.
+    const returned = AppState.addEventListener('change', () => void checkPermission());
+    return () => returned.remove();
+  }, [denied, checkPermission]);
+
+  if (!permission) return <Loading />;
+  if (denied) return <CameraDenied askAgain={askPermission} />;
+  if (failed) {
+    return (
+      <EmptyState glyph={CameraOff} title={t.failedTitle} message={t.failed}>
+        <Button label={common.retry} onPress={() => setFailed(false)} />
+      </EmptyState>
+    );
+  }
+  return (
+    <View style={styles.finder}>
+      <CameraView
+        style={StyleSheet.absoluteFill}
+        facing="back"
+        enableTorch={torch}
+        barcodeScannerSettings={FOOD_BARCODES}
+        onBarcodeScanned={(scan) => {
+          if (isWholeBarcode(scan)) setBarcode((first) => first ?? scan.data);
+        }}
+        onMountError={() => setFailed(true)}
+      />
+      <View style={styles.frame} />
+      <Text variant="label" center style={styles.aim}>
+        {t.aim}
+      </Text>
+      <IconButton
+        kind={torch ? 'primary' : 'neutral'}
+        label={torch ? t.torchOff : t.torchOn}
+        glyph={torch ? FlashlightOff : Flashlight}
+        onPress={() => setTorch(!torch)}
+        style={styles.torch}
+      />
+    </View>
+  );
+}

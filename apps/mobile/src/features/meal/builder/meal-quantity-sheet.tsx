@@ -1,0 +1,36 @@
+import { targetDifference, totalCarbs } from '@carb-diary/core/counting/carbs';
+import { pastItems } from '@carb-diary/core/counting/habits';
+import { draftTarget } from '@carb-diary/core/records/drafts';
+import type { FoodItem, MealItem } from '@carb-diary/core/records/meal';
+import type { ReactNode } from 'react';
+import type { AmountActions } from '@/parts/quantity/amount-sheet';
+import { QuantitySheet, type QuantitySubject } from '@/parts/quantity/quantity-sheet';
+import { useNow } from '@/platform/clock';
+import { useRecentMeals } from '@/state/diary/meal-queries';
+import type { DraftHandle } from '@/state/drafts/use-draft';
+import { PinButton } from '../habits/pin-button';
+
+type Props = QuantitySubject &
+  AmountActions<FoodItem> & {
+    handle: DraftHandle;
+    /** What the meal line adds to the draft's items. */
+    lineItems?: readonly MealItem[];
+  };
+
+/** The quantity editor with what the meal and its person add: target, habit and pin. */
+export function MealQuantitySheet({ handle: { draft, person }, lineItems = [], ...props }: Props): ReactNode {
+  const recent = useRecentMeals(person.id);
+  const target = draftTarget(draft, person, useNow());
+  if (recent.isPending) return null;
+  const { food, item } = props;
+  const others = [...draft.items, ...lineItems].filter(({ id }) => id !== item?.id);
+  return (
+    <QuantitySheet
+      {...props}
+      fibreInCarbs={draft.fibreInCarbs}
+      past={pastItems(recent.data ?? [], item?.foodId ?? food?.id ?? '')}
+      carbsToTarget={target === null ? null : -targetDifference(totalCarbs(others), target)}
+      actions={food && <PinButton person={person} food={food} />}
+    />
+  );
+}

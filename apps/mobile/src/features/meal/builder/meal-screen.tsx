@@ -1,0 +1,56 @@
+import { isEmptyDraft } from '@carb-diary/core/records/drafts';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { TabScreen } from '@/parts/persons/tab-screen';
+import { ProblemNotices } from '@/parts/sync/sync-notices';
+import { CiqualOffer } from '@/parts/tables/ciqual-offer';
+import { usePerson } from '@/state/diary/persons';
+import { useDraft, type DraftHandle } from '@/state/drafts/use-draft';
+import { useLiveSync } from '@/state/sync/use-live-sync';
+import { WhenLoaded } from '@/ui/when-loaded';
+import { Habits } from '../habits/habits';
+import { HypoButton } from '../hypo/hypo-button';
+import { CurrentValues } from './current-values';
+import { DraftNotices } from './draft-notices';
+import { IncomingMeal } from './incoming-meal';
+import { useBuilder } from './use-builder';
+import { useDiscardDraft } from './use-meal-commands';
+
+function NewMeal({ handle }: { handle: DraftHandle }): ReactNode {
+  const discard = useDiscardDraft();
+  // A food corrected, or this meal saved, on another phone must show before it is counted here.
+  useLiveSync();
+  const { menu, content, footer, items } = useBuilder(handle, {
+    onSaved: () => router.navigate('/diary'),
+    onDelete: () => discard(handle.draft),
+  });
+  const actions = (
+    <>
+      <HypoButton handle={handle} />
+      {menu}
+    </>
+  );
+  return (
+    <TabScreen actions={actions} footer={footer}>
+      <ProblemNotices />
+      <DraftNotices handle={handle} />
+      {content}
+      <Habits handle={handle} items={items} />
+      <IncomingMeal handle={handle} />
+      {handle.draft.items.some(({ kind }) => kind === 'food') && <CurrentValues handle={handle} />}
+      {isEmptyDraft(handle.draft) && <CiqualOffer />}
+    </TabScreen>
+  );
+}
+
+/** The Meal tab: the selected person's new meal. */
+export function MealScreen(): ReactNode {
+  const person = usePerson();
+  const { query, handle } = useDraft(person, null);
+  if (handle) return <NewMeal key={person.id} handle={handle} />;
+  return (
+    <TabScreen>
+      <WhenLoaded query={query}>{() => null}</WhenLoaded>
+    </TabScreen>
+  );
+}

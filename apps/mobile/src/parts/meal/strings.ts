@@ -1,0 +1,28 @@
+import { plural } from '@carb-diary/core/text/words';
+import { defineStrings } from '@/i18n/strings';
+
+export const mealPartStrings = defineStrings({
+  en: {
+    target: (target: string) => `Target ${target}`,
+    over: (grams: string) => `+${grams} over target`,
+    under: (grams: string) => `${grams} under target`,
+    onTarget: 'On target',
+    exchanges: (figure: string, count: number) => `${figure} ${plural('en', count, 'exchange', 'exchanges')}`,
+    servedAndEaten: (served: string, eaten: string, left: string) =>
+      `Served ${served} · eaten ${eaten} · not eaten ${left}`,
+    eaten: (amount: string) => `${amount} eaten`,
+    notEaten: 'Not eaten',
+    unconverted: 'Fibre unknown',
+  },
+  fr: {
+    target: (target) => `Objectif ${target}`,
+    over: (grams) => `+${grams} au-dessus de l’objectif`,
+    under: (grams) => `${grams} sous l’objectif`,
+    onTarget: 'Objectif atteint',
+    exchanges: (figure, count) => `${figure} ${plural('fr', count, 'équivalent', 'équivalents')}`,
+    servedAndEaten: (served, eaten, left) => `Servi ${served} · mangé ${eaten} · non mangé ${left}`,
+    eaten: (amount) => `Mangé\u00a0: ${amount}`,
+    notEaten: 'Non mangé',
+    unconverted: 'Fibres inconnues',
+  },
+});

@@ -1,0 +1,75 @@
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Users from 'lucide-react-native/icons/users';
+import { memo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStrings } from '@/i18n/strings';
+import { usePerson, usePersons, useSelectPerson } from '@/state/diary/persons';
+import { Avatar } from '@/ui/avatar';
+import { Button } from '@/ui/button';
+import { Icon } from '@/ui/icon';
+import { Group } from '@/ui/list';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+import { PersonRow } from './person-row';
+import { personChoiceStrings } from './strings';
+
+const styles = StyleSheet.create({
+  switch: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: space.sm },
+  current: { padding: space.md },
+});
+
+/** The selected person's name, which opens the list of the others. */
+export const PersonSwitch = memo(function PersonSwitch(): ReactNode {
+  const t = useStrings(personChoiceStrings);
+  const person = usePerson();
+  const persons = usePersons();
+  const selectPerson = useSelectPerson();
+  const [open, setOpen] = useState(false);
+
+  const choose = (personId: string): void => {
+    setOpen(false);
+    selectPerson(personId);
+  };
+  const manage = (): void => {
+    setOpen(false);
+    router.push('/persons');
+  };
+  const current = (
+    <View style={styles.current}>
+      <Icon glyph={Check} tone="accent" />
+    </View>
+  );
+  return (
+    <>
+      <Touchable aria-label={t.switchPerson(person.name)} style={styles.switch} onPress={() => setOpen(true)}>
+        <Avatar person={person} size={34} />
+        <Text variant="heading" numberOfLines={1}>
+          {person.name}
+        </Text>
+        <Icon glyph={ChevronDown} size={20} tone="muted" />
+      </Touchable>
+      {open && (
+        <Sheet
+          title={t.pickerTitle}
+          onClose={() => setOpen(false)}
+          footer={<Button kind="neutral" glyph={Users} label={t.manage} onPress={manage} />}
+        >
+          <Group>
+            {persons.map((other) => (
+              <PersonRow
+                key={other.id}
+                person={other}
+                onPress={() => choose(other.id)}
+                accessory={other.id === person.id && current}
+              />
+            ))}
+          </Group>
+        </Sheet>
+      )}
+    </>
+  );
+});

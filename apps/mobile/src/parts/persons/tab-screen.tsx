@@ -1,0 +1,35 @@
+import { useIsFocused } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { inert } from '@/platform/inert';
+import { Row } from '@/ui/layout';
+import { Screen, type ScreenProps } from '@/ui/screen';
+import { PersonSwitch } from './person-switch';
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: { minHeight: 56, justifyContent: 'space-between' },
+  title: { flexShrink: 1 },
+});
+
+/** A tab's frame: whose diary this is, and the tab's own `actions` beside it. */
+export function TabScreen({
+  actions,
+  ...props
+}: Omit<ScreenProps, 'header'> & { actions?: ReactNode }): ReactNode {
+  // In a browser a covered tab stays in the page.
+  const covered = !useIsFocused();
+  const header = (
+    <Row style={styles.header}>
+      <View role="heading" aria-level={1} style={styles.title}>
+        <PersonSwitch />
+      </View>
+      <Row gap="xs">{actions}</Row>
+    </Row>
+  );
+  return (
+    <View style={styles.fill} {...inert(covered)}>
+      <Screen aboveTabs header={header} {...props} />
+    </View>
+  );
+}

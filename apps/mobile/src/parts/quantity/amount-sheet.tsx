@@ -1,0 +1,228 @@
+import type { SecondLook } from '@carb-diary/core/counting/second-look';
+import { isCounted, stepCount } from '@carb-diary/core/forms/quantity-form';
+import type { FoodUnit } from '@carb-diary/core/records/food';
+import type { MealItem } from '@carb-diary/core/records/meal';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
+import { commonStrings } from '@/i18n/common-strings';
+import { useFormat } from '@/i18n/language';
+import { useStrings } from '@/i18n/strings';
+import { useProblemText } from '@/i18n/use-problem-text';
+import { focusAndSelect } from '@/platform/select-text';
+import { Button, IconButton } from '@/ui/button';
+import { CarbFigure } from '@/ui/carb-figure';
+import { Column, Row } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import { TextField } from '@/ui/text-field';
+import { radius, space } from '@/ui/theme';
+import { useTapPause } from '@/ui/use-tap-pause';
+import { useTheme } from '@/ui/use-theme';
+import { LeftoverFields } from './leftover-fields';
+import { quantityStrings } from './strings';
+import type { AmountForm } from './use-amount-form';
+
+export interface AmountActions<Item> {
+  onConfirm: (item: Item) => void;
+  /** Where confirming does more than add the item. */
+  confirmLabel?: string;
+  /** A second way to confirm, such as adding and staying to pick another food. */
+  alternative?: { label: string; onConfirm: (item: Item) => void };
+  onRemove?: () => void;
+  onClose: () => void;
+  /** Icon buttons beside the title. */
+  actions?: ReactNode;
+  /** The item is already in a meal, so some of it may have been left. */
+  leftovers?: boolean;
+}
+
+interface Props<Item extends MealItem> extends AmountActions<Item> {
+  form: AmountForm<Item>;
+  unit: FoodUnit;
+  title: string;
+  subtitle: string;
+  amountLabel: string;
+  /** Shown in the field, after the number. */
+  measureName?: string;
+  isNew: boolean;
+  secondLook: (item: Item) => SecondLook | null;
+  children?: ReactNode;
+}
+
+const styles = StyleSheet.create({
+  readout: {
+    justifyContent: 'space-between',
+    borderRadius: radius.group,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+  amount: { alignItems: 'flex-start' },
+  stepper: { width: 52, height: 54 },
+  grow: { flex: 1 },
+  alternative: { flex: 1, borderRadius: radius.group },
+});
+
+/** The quantity editor: a number, its carbohydrate live, and a second look at an odd amount. */
+export function AmountSheet<Item extends MealItem>(props: Props<Item>): ReactNode {
+  const { form, unit, alternative, onRemove } = props;
+  const { item, measure, count, problems } = form;
+  const t = useStrings(quantityStrings);
+  const common = useStrings(commonStrings);
+  const format = useFormat();
+  const problemText = useProblemText();
+  const theme = useTheme();
+  const input = useRef<TextInput>(null);
+  const { paused, pause } = useTapPause();
+  const confirmed = useRef(false);
+  const [submitted, setSubmitted] = useState(false);
+  const [doubt, setDoubt] = useState<{ served: number; look: SecondLook; then: (item: Item) => void } | null>(
+    null,
+  );
+
+  const finish = (then: (item: Item) => void): void => {
+    if (!item || confirmed.current) return;
+    confirmed.current = true;
+    then(item);
+  };
+  const submit = (then = props.onConfirm): void => {
+    setSubmitted(true);
+    const look = item && props.secondLook(item);
+    if (!item || !look) return finish(then);
+    setDoubt({ served: item.served, look, then });
+    pause();
+  };
+  // Half-typed text such as "0" or "1/" is not a mistake until it is submitted.
+  const errorOf = (problem?: string): string | undefined =>
+    problem && (submitted || problem.startsWith('tooLarge')) ? problemText(problem) : undefined;
+  const focusAmount = (): void => {
+    if (input.current) focusAndSelect(input.current, form.text.length);
+  };
+  // Another measure brings another number, selected for typing over.
+  const onMeasureChange = useEffectEvent(focusAmount);
+  useEffect(() => onMeasureChange(), [measure]);
+  const stepper = (direction: 1 | -1): ReactNode =>
+    isCounted(measure, unit) && (
+      <IconButton
+        kind="neutral"
+        label={direction === 1 ? t.more : t.fewer}
+        glyph={direction === 1 ? Plus : Minus}
+        style={styles.stepper}
+        onPress={() => form.setQuantity({ measure, count: stepCount(count ?? 0.5, direction) })}
+      />
+    );
+
+  // The question goes by itself once the amount is changed.
+  const footer =
+    doubt && doubt.served === item?.served ? (
+      <Notice
+        kind="caution"
+        title={t.secondLook(format.amount(doubt.served, unit))}
+        message={t.because[doubt.look.reason](format.amount(doubt.look.usual ?? 0, unit))}
+      >
+        <Button
+          compact
+          kind="neutral"
+          label={t.yes(format.amount(doubt.served, unit))}
+          disabled={paused}
+          style={{ backgroundColor: theme.ground }}
+          onPress={() => finish(doubt.then)}
+        />
+        <Button
+          compact
+          label={common.edit}
+          disabled={paused}
+          style={styles.grow}
+          onPress={() => {
+            setDoubt(null);
+            focusAmount();
+          }}
+        />
+      </Notice>
+    ) : (
+      <Row style={{ alignItems: 'stretch' }}>
+        {onRemove && (
+          <IconButton kind="danger" label={t.remove} glyph={Trash} style={{ width: 52 }} onPress={onRemove} />
+        )}
+        {alternative && (
+          <Button
+            compact
+            kind="secondary"
+            label={alternative.label}
+            style={styles.alternative}
+            onPress={() => submit(alternative.onConfirm)}
+          />
+        )}
+        <Button
+          label={props.confirmLabel ?? (props.isNew ? t.add : common.done)}
+          style={styles.grow}
+          onPress={() => submit()}
+        />
+      </Row>
+    );
+
+  return (
+    <Sheet
+      title={props.title}
+      subtitle={props.subtitle}
+      actions={props.actions}
+      footer={footer}
+      onClose={props.onClose}
+      // Selecting once typing has begun would make the next digit replace those before it.
+      onShow={() => !form.typed && focusAmount()}
+    >
+      <Column gap="sm">
+        <Row
+          testID="amount-readout"
+          aria-live="polite"
+          aria-atomic
+          style={[styles.readout, { backgroundColor: theme.accentWash }]}
+        >
+          <CarbFigure grams={item?.carbs} size="large" tone="accent" />
+          <Text variant="small" style={{ textAlign: 'right' }}>
+            <Text variant="small" tone="muted">
+              {item?.kind === 'food' ? t.ofCarbsIn : common.ofCarbs}
+            </Text>
+            {item?.kind === 'food' &&
+              `\n${item.eaten < item.served ? t.eatenOf(format.amount(item.eaten, unit)) : format.quantity(item)}`}
+          </Text>
+        </Row>
+        <Row style={styles.amount}>
+          {stepper(-1)}
+          <TextField
+            ref={input}
+            large
+            hideLabel
+            selectTextOnFocus
+            label={props.amountLabel}
+            inputMode="decimal"
+            enterKeyHint="done"
+            autoComplete="off"
+            submitBehavior="submit"
+            unit={props.measureName}
+            value={form.text}
+            error={errorOf(problems.count)}
+            style={styles.grow}
+            onChangeText={form.type}
+            onSubmitEditing={() => submit()}
+          />
+          {stepper(1)}
+        </Row>
+      </Column>
+      {props.children}
+      {props.leftovers && (
+        <LeftoverFields
+          leftover={form.leftover}
+          unit={unit === 'serving' ? format.words.servings(2) : unit}
+          hint={measure.kind === 'whole' ? t.leftOfWhole : undefined}
+          error={errorOf(problems.left)}
+          onChange={form.setLeftover}
+          onSubmitEditing={() => submit()}
+        />
+      )}
+    </Sheet>
+  );
+}

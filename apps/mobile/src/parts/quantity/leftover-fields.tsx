@@ -1,0 +1,41 @@
+import { EATEN_SHARES, type Leftover } from '@carb-diary/core/forms/quantity-form';
+import type { ReactNode } from 'react';
+import { useStrings } from '@/i18n/strings';
+import { Choice } from '@/ui/choice';
+import { TextField, type TextFieldProps } from '@/ui/text-field';
+import { quantityStrings } from './strings';
+
+export function ShareChoice({
+  value,
+  onChange,
+}: {
+  value: number | null;
+  onChange: (share: number) => void;
+}): ReactNode {
+  const t = useStrings(quantityStrings);
+  const options = EATEN_SHARES.map((share) => ({ value: share, label: t.shares[share] }));
+  return (
+    <Choice<number> fill label={t.eaten} options={options} value={value ?? undefined} onChange={onChange} />
+  );
+}
+
+interface Props extends Pick<TextFieldProps, 'unit' | 'error' | 'hint' | 'onSubmitEditing'> {
+  leftover: Leftover;
+  onChange: (leftover: Leftover) => void;
+}
+
+export function LeftoverFields({ leftover, onChange, ...field }: Props): ReactNode {
+  const t = useStrings(quantityStrings);
+  return (
+    <>
+      <ShareChoice value={leftover.share} onChange={(share) => onChange({ share, left: '' })} />
+      <TextField
+        label={t.left}
+        inputMode="decimal"
+        value={leftover.left}
+        onChangeText={(left) => onChange({ share: left === '' ? 1 : null, left })}
+        {...field}
+      />
+    </>
+  );
+}

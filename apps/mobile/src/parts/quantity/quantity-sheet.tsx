@@ -1,0 +1,137 @@
+import { carbsIn, isUnconverted, referenceAmount } from '@carb-diary/core/counting/carbs';
+import { amountForCarbs } from '@carb-diary/core/counting/fit-to-target';
+import {
+  foodItem,
+  sameBasis,
+  snapshotOf,
+  type FoodSnapshot,
+  type Quantity,
+} from '@carb-diary/core/counting/items';
+import { currentQuantity } from '@carb-diary/core/counting/log-again';
+import { portionMeasure, sameMeasure, UNIT_MEASURE, unitMeasures } from '@carb-diary/core/counting/measures';
+import { secondLook } from '@carb-diary/core/counting/second-look';
+import { countRule } from '@carb-diary/core/forms/quantity-form';
+import type { CarbBasis, Food } from '@carb-diary/core/records/food';
+import type { FoodItem, Measure } from '@carb-diary/core/records/meal';
+import Target from 'lucide-react-native/icons/target';
+import { useState, type ReactNode } from 'react';
+import { useFormat } from '@/i18n/language';
+import { useStrings } from '@/i18n/strings';
+import { newId } from '@/platform/ids';
+import { Button } from '@/ui/button';
+import { Choice } from '@/ui/choice';
+import { Notice } from '@/ui/notice';
+import { AmountSheet, type AmountActions } from './amount-sheet';
+import { quantityStrings } from './strings';
+import { useAmountForm } from './use-amount-form';
+
+/** A new food, or an item with its food as it stands today, which may be gone. */
+export type QuantitySubject =
+  | { food: Food; item?: undefined; quantity?: Quantity | null }
+  | { food: Food | null; item: FoodItem; quantity?: undefined };
+
+type Props = QuantitySubject &
+  AmountActions<FoodItem> & {
+    fibreInCarbs: boolean;
+    /** The person's earlier items of this food, newest first. Without it, no amount is questioned. */
+    past?: readonly FoodItem[];
+    /** The carbohydrate that this item would need for the meal to meet its target. */
+    carbsToTarget?: number | null;
+  };
+
+/** The food's own unit, its portions, then the other scales. An item keeps a measure that is gone. */
+function measuresOf(basis: CarbBasis, food: Food | null, kept: Measure): Measure[] {
+  const [own = UNIT_MEASURE, ...scales] = unitMeasures(food ?? { nutrition: basis });
+  const measures = [own, ...(food?.portions.map(portionMeasure) ?? []), ...scales];
+  return measures.some((measure) => sameMeasure(measure, kept)) ? measures : [...measures, kept];
+}
+
+/** The quantity editor for a food. An item is counted by its snapshot unless the user takes the new value. */
+export function QuantitySheet(props: Props): ReactNode {
+  const { item, fibreInCarbs, past, carbsToTarget } = props;
+  const t = useStrings(quantityStrings);
+  const format = useFormat();
+  const [id] = useState(() => item?.id ?? newId());
+  const [snapshot, setSnapshot] = useState<FoodSnapshot>(() =>
+    props.item === undefined ? snapshotOf(props.food) : props.item,
+  );
+  const { basis } = snapshot;
+  const { unit } = basis;
+  // Portions in ml mean nothing to an item that was counted in grams.
+  const food = props.food?.nutrition.unit === unit ? props.food : null;
+
+  const given = item ?? props.quantity;
+  const lastTime = food && past?.[0] && currentQuantity(past[0], food);
+  const initial = given ?? lastTime ?? { measure: UNIT_MEASURE, count: referenceAmount(basis) };
+  const form = useAmountForm({
+    unit,
+    fibreInCarbs,
+    initial,
+    proposed: !given,
+    edited: item,
+    ruleOf: (measure) => countRule(measure, unit),
+    build: (quantity) => foodItem(id, snapshot, quantity, fibreInCarbs),
+  });
+
+  const offered = measuresOf(basis, food, initial.measure);
+  // Above the leftovers they take one line, which must start with the one in use.
+  const measures = props.leftovers
+    ? [initial.measure, ...offered.filter((measure) => !sameMeasure(measure, initial.measure))]
+    : offered;
+  const nameOf = ({ kind, label, size, estimate }: Measure): string => {
+    if (kind === 'portion') return `${label} · ${estimate ? '~' : ''}${format.amount(size, unit)}`;
+    const own = unit === 'serving' ? format.words.servings(1) : unit;
+    return { unit: own, oz: 'oz', floz: 'fl oz', ml: 'ml', whole: t.whole }[kind];
+  };
+  const carbsPer = (of: CarbBasis): string =>
+    t.per(
+      format.carbs(carbsIn(of, referenceAmount(of), fibreInCarbs)),
+      format.amount(referenceAmount(of), of.unit),
+    );
+  const fitted =
+    typeof carbsToTarget === 'number' ? amountForCarbs(basis, carbsToTarget, fibreInCarbs) : null;
+
+  return (
+    <AmountSheet
+      {...props}
+      form={form}
+      unit={unit}
+      title={snapshot.name}
+      subtitle={`${carbsPer(basis)} · ${format.words.convention(fibreInCarbs).toLowerCase()}`}
+      amountLabel={t.amount}
+      measureName={form.measure.kind === 'portion' || unit === 'serving' ? undefined : nameOf(form.measure)}
+      isNew={!item}
+      secondLook={(next) =>
+        past && next.served !== item?.served ? secondLook(next, food?.portions ?? [], past) : null
+      }
+    >
+      {food && !sameBasis(basis, food.nutrition) && (
+        <Notice message={t.changed(carbsPer(food.nutrition))}>
+          <Button
+            compact
+            label={t.useNew}
+            onPress={() => setSnapshot({ ...snapshot, ...snapshotOf(food) })}
+          />
+        </Notice>
+      )}
+      <Choice
+        hideLabel
+        scroll={props.leftovers}
+        label={t.measure}
+        hint={isUnconverted(basis, fibreInCarbs) ? t.unconverted : undefined}
+        options={measures.map((measure) => ({ value: measure, label: nameOf(measure) }))}
+        value={measures.find((measure) => sameMeasure(measure, form.measure))}
+        onChange={form.chooseMeasure}
+      />
+      {fitted !== null && (
+        <Button
+          compact
+          kind="secondary"
+          glyph={Target}
+          label={t.fit(format.amount(fitted, unit))}
+          onPress={() => form.setQuantity({ measure: UNIT_MEASURE, count: fitted })}
+        />
+      )}
+    </AmountSheet>
+  );
+}

@@ -1,0 +1,31 @@
+import { router, Stack } from 'expo-router';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { SessionGate } from '@/features/account/gate/session-gate';
+import { ImportLogEraser } from '@/features/transfer/import-log-eraser';
+import { PersonsProvider } from '@/state/diary/persons';
+
+/** The router rewrites the address only when its state changes, and tabs that mount late change nothing. */
+function RefreshAddress(): ReactNode {
+  useEffect(() => router.setParams({}), []);
+  return null;
+}
+
+function withOpenDiary({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <SessionGate>
+      <PersonsProvider>
+        {children}
+        <RefreshAddress />
+        <ImportLogEraser />
+      </PersonsProvider>
+    </SessionGate>
+  );
+}
+
+/**
+ * Every screen that needs an open diary. The gate is inside the stack: while no stack is mounted, the
+ * router replaces the address with that of an arbitrary screen.
+ */
+export function DiaryLayout(): ReactNode {
+  return <Stack layout={withOpenDiary} screenOptions={{ headerShown: false }} />;
+}

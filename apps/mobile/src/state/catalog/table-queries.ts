@@ -1,0 +1,63 @@
+import type { Pack } from '@carb-diary/foods/tables/pack';
+import { openTables, type Tables } from '@carb-diary/foods/tables/tables';
+import { useQuery, useQueryClient, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useLanguage } from '@/i18n/language';
+import { useApi, useSession } from '@/state/session/use-session';
+import { exchangeCiqual, readStoredCiqual, storeCiqual, type Exchange } from './stored-ciqual';
+
+const TABLES_KEY = ['tables'];
+const EXCHANGE_KEY = ['table-exchange'];
+const EXCHANGE_EVERY_MS = 600_000;
+
+async function reopenTables(client: QueryClient): Promise<void> {
+  // A read that began before the table was stored must not pass for fresh.
+  await client.cancelQueries({ queryKey: TABLES_KEY });
+  await client.invalidateQueries({ queryKey: TABLES_KEY });
+}
+
+/** Runs beside the screens, which never wait for it. */
+export function useTableExchange(): UseQueryResult<Exchange> {
+  const api = useApi();
+  const client = useQueryClient();
+  const { account } = useSession();
+  return useQuery({
+    queryKey: EXCHANGE_KEY,
+    queryFn: async () => {
+      const exchange = await exchangeCiqual(api, account?.role === 'admin');
+      if (exchange.received) await reopenTables(client);
+      return exchange;
+    },
+    enabled: account !== null,
+    staleTime: EXCHANGE_EVERY_MS,
+  });
+}
+
+export function useTables(): UseQueryResult<Tables> {
+  const language = useLanguage();
+  useTableExchange();
+  return useQuery({
+    queryKey: [...TABLES_KEY, language],
+    queryFn: async () => {
+      const [{ bundledTables }, ciqual] = await Promise.all([
+        import('@carb-diary/foods/bundled'),
+        // The bundled foods must stay usable when the stored table cannot be read.
+        readStoredCiqual().catch(() => null),
+      ]);
+      return openTables(bundledTables, ciqual ? [ciqual] : [], language);
+    },
+    // On the web they are a file of their own, which a weak connection can fail to bring.
+    retry: true,
+    gcTime: Infinity,
+    structuralSharing: false,
+  });
+}
+
+export async function installPack(client: QueryClient, pack: Pack): Promise<void> {
+  await storeCiqual(pack);
+  await reopenTables(client);
+  void client.invalidateQueries({ queryKey: EXCHANGE_KEY });
+}
+
+export function ciqualIn({ packs }: Tables): Pack | undefined {
+  return packs.find(({ source }) => source === 'ciqual');
+}

@@ -1,0 +1,39 @@
+import type { Day } from '@carb-diary/core/records/days';
+import type { Meal } from '@carb-diary/core/records/meal';
+import type { DayTotal } from '@carb-diary/replica/replica';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useReplica } from './diary-provider';
+
+/** About a month of meals: habits follow what is eaten now, and cost the same in any year. */
+const RECENT_MEALS = 150;
+/** After a save, the diary is read and drawn first. */
+const REREAD_AFTER_MS = 400;
+
+export function useMeals(personId: string, from: Day, to: Day): UseQueryResult<Meal[]> {
+  const replica = useReplica();
+  return useQuery({
+    queryKey: ['meal', 'between', personId, from, to],
+    queryFn: () => replica.meals(personId, from, to),
+  });
+}
+
+export function useDayTotals(personId: string, from: Day, to: Day): UseQueryResult<DayTotal[]> {
+  const replica = useReplica();
+  return useQuery({
+    queryKey: ['meal', 'totals', personId, from, to],
+    queryFn: () => replica.dayTotals(personId, from, to),
+  });
+}
+
+export function useRecentMeals(personId: string): UseQueryResult<Meal[]> {
+  const replica = useReplica();
+  return useQuery({
+    queryKey: ['meal', 'recent', personId],
+    queryFn: async ({ client, queryKey, signal }) => {
+      if (client.getQueryData(queryKey)) await new Promise((done) => setTimeout(done, REREAD_AFTER_MS));
+      return signal.aborted ? [] : replica.recentMeals(personId, RECENT_MEALS);
+    },
+    // A new meal moves every other along, so comparing them would find nothing to share.
+    structuralSharing: false,
+  });
+}

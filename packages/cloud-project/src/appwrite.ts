@@ -1,0 +1,5 @@
+/** Appwrite's session cannot hold WorkOS's, so the app keeps that id and sends it here when signing out. */
+export const PROVIDER_SESSION_HEADER = 'x-provider-session';
+
+/** The bundle identifier and package name in the app's configuration. Appwrite answers no other app. */
+export const PHONE_APP_ID = 'app.carbdiary';

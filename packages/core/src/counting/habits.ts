@@ -1,0 +1,55 @@
+import type { FoodItem, Meal, MealType } from '../records/meal';
+
+// Every function here takes a person's recent meals, newest first.
+
+/** A meal counts half as much as one this many meals later: about two weeks. */
+const HALF_LIFE_MEALS = 60;
+/** A food eaten at other meals is offered too, but after those of this one. */
+const OTHER_MEAL_WEIGHT = 0.1;
+
+const withoutHypos = (meals: readonly Meal[]): Meal[] => meals.filter((meal) => !meal.hypo);
+
+function foodItemsOf(meals: readonly Meal[]): FoodItem[] {
+  return meals.flatMap((meal) => meal.items.filter((item) => item.kind === 'food'));
+}
+
+/** How many times each food id was logged. */
+export function foodCounts(meals: readonly Meal[]): Map<string, number> {
+  const counts = new Map<string, number>();
+  for (const { foodId } of foodItemsOf(withoutHypos(meals)))
+    counts.set(foodId, (counts.get(foodId) ?? 0) + 1);
+  return counts;
+}
+
+/** Each time that the food was logged, newest first. */
+export function pastItems(meals: readonly Meal[], foodId: string): FoodItem[] {
+  return foodItemsOf(withoutHypos(meals)).filter((item) => item.foodId === foodId);
+}
+
+/** The person's foods for a meal, most usual first, each as it was last logged at that meal. */
+export function usualItems(meals: readonly Meal[], type: MealType): FoodItem[] {
+  const habits = new Map<string, { item: FoodItem; atThisMeal: boolean; score: number }>();
+  withoutHypos(meals).forEach((meal, age) => {
+    const atThisMeal = meal.type === type;
+    const weight = (atThisMeal ? 1 : OTHER_MEAL_WEIGHT) * 0.5 ** (age / HALF_LIFE_MEALS);
+    for (const item of foodItemsOf([meal])) {
+      const known = habits.get(item.foodId);
+      const latest = known && (known.atThisMeal || !atThisMeal) ? known : { item, atThisMeal };
+      habits.set(item.foodId, { ...latest, score: (known?.score ?? 0) + weight });
+    }
+  });
+  return [...habits.values()].sort((a, b) => b.score - a.score).map(({ item }) => item);
+}
+
+/** The latest of each distinct set of foods and amounts. */
+export function distinctMeals(meals: readonly Meal[]): Meal[] {
+  const latest = new Map<string, Meal>();
+  for (const meal of meals) {
+    const parts = meal.items.map(
+      (item) => `${item.kind === 'food' ? item.foodId : item.name}:${item.served}`,
+    );
+    const key = parts.sort().join();
+    if (!latest.has(key)) latest.set(key, meal);
+  }
+  return [...latest.values()];
+}

@@ -1,0 +1,68 @@
+import type { Food } from '../records/food';
+import type { FoodItem, MealItem } from '../records/meal';
+import type { NewId } from '../records/record';
+import { foodItem, recounted, sameBasis, snapshotOf, withShareEaten, type Quantity } from './items';
+import { portionMeasure, UNIT_MEASURE } from './measures';
+
+/** A past amount in the food's measures of today. Null when its unit has changed, as from g to ml. */
+export function currentQuantity(item: FoodItem, food: Food): Quantity | null {
+  if (food.nutrition.unit !== item.basis.unit) return null;
+  if (item.measure.kind !== 'portion') return { measure: item.measure, count: item.count };
+  const named = food.portions.filter(({ label }) => label === item.measure.label);
+  // Where two portions share the label and neither has the old size, only the weight is sure.
+  const portion = named.length === 1 ? named[0] : named.find(({ size }) => size === item.measure.size);
+  return portion
+    ? { measure: portionMeasure(portion), count: item.count }
+    : { measure: UNIT_MEASURE, count: item.served };
+}
+
+/** The same amounts as a new serving, eaten whole, by a convention. */
+export function servedAgain<Item extends MealItem>(item: Item, id: string, fibreInCarbs: boolean): Item {
+  return withShareEaten({ ...item, id }, 1, fibreInCarbs);
+}
+
+/** `after` is null when the food is gone or cannot take that amount: the old figures were kept. */
+export interface FoodChange {
+  name: string;
+  before: number;
+  after: number | null;
+}
+
+export interface LoggedAgain {
+  items: MealItem[];
+  changes: FoodChange[];
+}
+
+/** Past items with their foods' current values, and what that changed. */
+export function logAgain(
+  past: readonly MealItem[],
+  foodById: (id: string) => Food | null,
+  fibreInCarbs: boolean,
+  newId: NewId,
+): LoggedAgain {
+  const changes: FoodChange[] = [];
+  const items = past.map((pastItem) => {
+    const asBefore = servedAgain(pastItem, newId(), fibreInCarbs);
+    if (asBefore.kind === 'direct') return asBefore;
+    const food = foodById(asBefore.foodId);
+    const quantity = food && currentQuantity(asBefore, food);
+    const today = food && quantity && foodItem(asBefore.id, snapshotOf(food), quantity, fibreInCarbs);
+    if (today?.carbs !== asBefore.carbs) {
+      changes.push({ name: (today ?? asBefore).name, before: asBefore.carbs, after: today?.carbs ?? null });
+    }
+    return today ?? asBefore;
+  });
+  return { items, changes };
+}
+
+/** The item at its food's current value, with the same amounts. It is the same object when nothing differs. */
+export function atCurrentValue<Item extends MealItem>(
+  item: Item,
+  food: Food | null,
+  fibreInCarbs: boolean,
+): Item {
+  if (item.kind !== 'food' || food?.nutrition.unit !== item.basis.unit) return item;
+  return sameBasis(item.basis, food.nutrition)
+    ? item
+    : recounted({ ...item, ...snapshotOf(food) }, fibreInCarbs);
+}

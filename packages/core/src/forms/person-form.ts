@@ -1,0 +1,45 @@
+import { boolean, mixed, object, string, type InferType } from 'yup';
+import { round } from '../counting/decimal';
+import { LIMITS } from '../records/limits';
+import { MEAL_TYPES, type MealType } from '../records/meal';
+import type { ExchangeSize, Person, PersonColor } from '../records/person';
+import type { Format } from '../text/format';
+import { problemMessage, typedNumberSchema } from './number-schema';
+import { parseTypedNumber } from './typed-number';
+
+const target = typedNumberSchema({ min: 0, max: LIMITS.target, optional: true });
+
+export const personFormSchema = object({
+  name: string()
+    .trim()
+    .required(problemMessage({ code: 'required' }))
+    .max(LIMITS.personName, problemMessage({ code: 'tooLong', limit: LIMITS.personName })),
+  color: mixed<PersonColor>().required(),
+  targets: object({ breakfast: target, lunch: target, snack: target, dinner: target }),
+  fibreInCarbs: boolean().required(),
+  exchangeGrams: mixed<ExchangeSize>().defined().nullable(),
+});
+
+export type PersonForm = InferType<typeof personFormSchema>;
+export type PersonSettings = Pick<Person, keyof PersonForm>;
+
+function byMealType<Value>(valueOf: (type: MealType) => Value): Record<MealType, Value> {
+  return Object.fromEntries(MEAL_TYPES.map((type) => [type, valueOf(type)])) as Record<MealType, Value>;
+}
+
+export function toPersonForm(person: PersonSettings, format: Format): PersonForm {
+  const { name, color, fibreInCarbs, exchangeGrams } = person;
+  const targets = byMealType((type) => {
+    const grams = person.targets[type];
+    return grams === null ? '' : format.number(grams);
+  });
+  return { name, color, targets, fibreInCarbs, exchangeGrams };
+}
+
+export function fromPersonForm(form: PersonForm): PersonSettings {
+  const targets = byMealType((type) => {
+    const { value } = parseTypedNumber(form.targets[type]);
+    return value === undefined ? null : round(value, 1);
+  });
+  return { ...form, targets };
+}

@@ -1,0 +1,105 @@
+import { object, ValidationError } from 'yup';
+import { add, round, scale } from '../counting/decimal';
+import type { Quantity } from '../counting/items';
+import { measuredAmount } from '../counting/measures';
+import type { FoodUnit } from '../records/food';
+import { LIMITS } from '../records/limits';
+import type { MealItem, Measure } from '../records/meal';
+import { numberProblem, typedNumberSchema, type NumberRule } from './number-schema';
+import { parseTypedNumber } from './typed-number';
+
+/** Portions and servings are counted; the rest is read off a scale or a jug. */
+export function isCounted(measure: Measure, unit: FoodUnit): boolean {
+  return measure.kind === 'portion' || unit === 'serving';
+}
+
+/** The limits on an amount, as a count of the measure. */
+export function countRule(measure: Measure, unit: FoodUnit): NumberRule {
+  return {
+    min: Math.ceil(scale(LIMITS.minAmount, 100, measure.size, 6)) / 100,
+    max: Math.floor(scale(LIMITS.maxAmount, 100, measure.size, 6)) / 100,
+    fractions: true,
+    belowThousand: isCounted(measure, unit),
+  };
+}
+
+export const DIRECT_RULE: NumberRule = { min: 0, max: LIMITS.directCarbs };
+
+/** The typed number, or null while it breaks the rule. */
+export function validNumber(text: string, rule: NumberRule): number | null {
+  return numberProblem(text, rule) ? null : (parseTypedNumber(text, rule).value ?? null);
+}
+
+/** More than this many portions, or fewer grams, is not what someone has just typed on purpose. */
+const LARGEST_COUNT = 12;
+
+/**
+ * The count after another measure is chosen. A number that was just typed stays when it suits the
+ * new measure, since people type "2" and then tap "slice". Otherwise the amount stays: 60 g is 2 slices.
+ */
+export function countInMeasure(
+  { measure, count }: Quantity,
+  to: Measure,
+  unit: FoodUnit,
+  justTyped: boolean,
+): number {
+  const sameSort = isCounted(measure, unit) === isCounted(to, unit);
+  const suits = sameSort || isCounted(to, unit) === count <= LARGEST_COUNT;
+  return justTyped && suits ? count : scale(measuredAmount(measure, count), 1, to.size, 6);
+}
+
+/** One tap of a stepper: halves up to 2, then whole numbers. */
+export function stepCount(count: number, direction: 1 | -1): number {
+  const step = count + direction * 0.001 < 2 ? 0.5 : 1;
+  const next = (direction === 1 ? Math.floor(count / step) + 1 : Math.ceil(count / step) - 1) * step;
+  return next > 0 ? next : count;
+}
+
+export const EATEN_SHARES = [1, 0.75, 0.5, 0.25, 0] as const;
+
+/** How much was eaten: a share of the serving or, when that is null, all but the amount `left`. */
+export interface Leftover {
+  share: number | null;
+  left: string;
+}
+
+export const ALL_EATEN: Leftover = { share: 1, left: '' };
+
+/** The share of the item that was eaten, when it is one of those offered. */
+export function shareEaten({ served, eaten }: MealItem): number | null {
+  return EATEN_SHARES.find((share) => round(eaten, 6) === scale(served, share, 1, 6)) ?? null;
+}
+
+const leftRule = (served: number): NumberRule => ({ min: 0, max: round(served, 2), optional: true });
+
+/** Null while what is left is not a number, or is more than was served. */
+export function amountEaten(served: number, { share, left }: Leftover): number | null {
+  if (share === 1 || (share === null && left.trim() === '')) return served;
+  if (share !== null) return scale(served, share, 1, 6);
+  const amountLeft = validNumber(left, leftRule(served));
+  return amountLeft === null ? null : add(served, -amountLeft);
+}
+
+export interface QuantityForm {
+  count: string;
+  left: string;
+}
+
+/** Each field's problem. `served` is null while the count is not valid. */
+export function quantityProblems(
+  form: QuantityForm,
+  rule: NumberRule,
+  served: number | null,
+): Partial<QuantityForm> {
+  const schema = object({
+    count: typedNumberSchema(rule),
+    left: typedNumberSchema(leftRule(served ?? LIMITS.maxAmount)),
+  });
+  try {
+    schema.validateSync(form, { abortEarly: false });
+    return {};
+  } catch (error) {
+    if (!ValidationError.isError(error)) throw error;
+    return Object.fromEntries(error.inner.map(({ path, message }) => [path, message]));
+  }
+}

@@ -1,0 +1,123 @@
+import { totalCarbs } from '../counting/carbs';
+import { recounted } from '../counting/items';
+import { mealTypeAt } from '../counting/meal-type';
+import { momentOf, type Moment } from './days';
+import type { Draft, Meal, MealType } from './meal';
+import type { Person } from './person';
+import type { NewId, Unstamped } from './record';
+
+export interface Device {
+  id: string;
+  name: string;
+}
+
+export type OpenDraft = Unstamped<Draft>;
+
+export function newDraft(
+  person: Pick<Person, 'id' | 'fibreInCarbs'>,
+  device: Device,
+  newId: NewId,
+  now: Date,
+): OpenDraft {
+  return {
+    kind: 'draft',
+    id: newId(),
+    mealId: newId(),
+    editsVersion: null,
+    personId: person.id,
+    type: null,
+    moment: null,
+    items: [],
+    line: '',
+    note: null,
+    hypo: false,
+    fibreInCarbs: person.fibreInCarbs,
+    deviceId: device.id,
+    deviceName: device.name,
+    startedAt: now.toISOString(),
+  };
+}
+
+/** A draft that edits a saved meal, with that meal's snapshots and convention. */
+export function draftEditing(meal: Meal, device: Device, newId: NewId, now: Date): OpenDraft {
+  const { personId, fibreInCarbs, type, items, note, hypo, eatenAt, day, offsetMinutes } = meal;
+  return {
+    ...newDraft({ id: personId, fibreInCarbs }, device, newId, now),
+    mealId: meal.id,
+    editsVersion: meal.updatedAt,
+    moment: { eatenAt, day, offsetMinutes },
+    type,
+    items,
+    note,
+    hypo,
+  };
+}
+
+export function draftMoment(draft: OpenDraft, now: Date): Moment {
+  return draft.moment ?? momentOf(now);
+}
+
+export function draftType(draft: OpenDraft, now: Date): MealType {
+  return draft.type ?? mealTypeAt(draftMoment(draft, now));
+}
+
+/** `edited` is the meal as now stored: it keeps the device that logged it and any newer app's fields. */
+export function mealFromDraft(draft: OpenDraft, now: Date, edited: Meal | null = null): Unstamped<Meal> {
+  const note = draft.note?.trim() ?? '';
+  return {
+    deviceId: draft.deviceId,
+    deviceName: draft.deviceName,
+    ...edited,
+    ...(draft.editsVersion === null ? {} : { updatedAt: draft.editsVersion }),
+    ...draftMoment(draft, now),
+    kind: 'meal',
+    id: draft.mealId,
+    personId: draft.personId,
+    type: draftType(draft, now),
+    items: draft.items,
+    totalCarbs: totalCarbs(draft.items),
+    note: note === '' ? null : note,
+    hypo: draft.hypo,
+    fibreInCarbs: draft.fibreInCarbs,
+  };
+}
+
+export function isEmptyDraft({ items, line, note }: OpenDraft): boolean {
+  return items.length === 0 && line.trim() === '' && !note;
+}
+
+/** Ready for the next meal. A device reuses its draft, so that saving leaves no tombstone behind. */
+export function emptied(draft: OpenDraft, newId: NewId): OpenDraft {
+  return {
+    ...draft,
+    mealId: newId(),
+    type: null,
+    moment: null,
+    items: [],
+    line: '',
+    note: null,
+    hypo: false,
+  };
+}
+
+const CHOICES_KEPT_MS = 30 * 60_000;
+
+/** A type, time or hypo mark chosen for a meal that was never begun must not pass to a later one. */
+export function withoutStaleChoices(draft: OpenDraft, now: Date): OpenDraft {
+  const stale =
+    draft.editsVersion === null &&
+    isEmptyDraft(draft) &&
+    now.getTime() - Date.parse(draft.startedAt) > CHOICES_KEPT_MS;
+  return stale ? { ...draft, type: null, moment: null, hypo: false } : draft;
+}
+
+/** A new meal follows the person's convention until it is saved; an edit keeps its meal's. */
+export function inConvention(draft: OpenDraft, fibreInCarbs: boolean): OpenDraft {
+  if (draft.editsVersion !== null || draft.fibreInCarbs === fibreInCarbs) return draft;
+  return { ...draft, fibreInCarbs, items: draft.items.map((item) => recounted(item, fibreInCarbs)) };
+}
+
+/** The person's target for this meal. A hypo treatment has none. */
+export function draftTarget(draft: OpenDraft, { targets }: Person, now: Date): number | null {
+  return draft.hypo ? null : targets[draftType(draft, now)];
+}

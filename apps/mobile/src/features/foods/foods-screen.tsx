@@ -13,7 +13,7 @@ const openDetail = (food: Food): void => router.push(`/food/${food.id}`);
 export function FoodsScreen(): ReactNode {
   const person = usePerson();
   const habits = useHabits(person.id);
-  const create = useCallback((name: string) => createFood({ name, pick: false }), [createFood]);
+  const create = useCallback((name: string) => createFood({ name, pick: false }), []);
   return (
     <TabScreen scroll={false} footer={<SearchFooter pick={false} />}>
       <FoodPicker

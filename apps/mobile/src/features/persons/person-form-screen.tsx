@@ -14,6 +14,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { commonStrings } from '@/i18n/common-strings';
 import { regionFibreConvention, useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
+import { personChoiceStrings } from '@/parts/persons/strings';
 import { newId } from '@/platform/ids';
 import { usePersons } from '@/state/diary/persons';
 import { useWrite } from '@/state/diary/use-write';
@@ -42,6 +43,7 @@ function newPerson(others: readonly Person[]): Unstamped<Person> {
 
 function PersonEditor({ person, isNew }: { person: Unstamped<Person>; isNew: boolean }): ReactNode {
   const t = useStrings(personStrings);
+  const { edit } = useStrings(personChoiceStrings);
   const common = useStrings(commonStrings);
   const format = useFormat();
   const write = useWrite();
@@ -64,7 +66,7 @@ function PersonEditor({ person, isNew }: { person: Unstamped<Person>; isNew: boo
   return (
     <AccentProvider color={color}>
       <Screen
-        header={<Header title={isNew ? t.newTitle : t.edit(person.name)} />}
+        header={<Header title={isNew ? t.newTitle : edit(person.name)} />}
         footer={<Button label={common.save} busy={formState.isSubmitting} onPress={() => void save()} />}
       >
         <PersonFields control={control} isNew={isNew} />

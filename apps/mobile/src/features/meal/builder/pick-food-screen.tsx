@@ -33,7 +33,7 @@ function PickFood({ handle }: { handle: DraftHandle }): ReactNode {
   const format = useFormat();
   const now = useNow();
   const habits = useHabits(person.id);
-  const create = useCallback((name: string) => createFood({ name, pick: true }), [createFood]);
+  const create = useCallback((name: string) => createFood({ name, pick: true }), []);
   const [picked, setPicked] = useState<Food | 'direct' | null>(null);
   const [added, setAdded] = useState(0);
 

@@ -1,27 +1,41 @@
 import { mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
-import { readFoods } from '../src/import/read-foods';
 import { readSheets } from '../src/sheets/read-sheets';
-import { packBuilder, type Pack } from '../src/tables/pack';
+import type { BuiltInTable, InstallableTable } from '../src/tables/definition';
+import { packBuilder, type Pack, type TableRow } from '../src/tables/pack';
+import { readTable } from '../src/tables/read-table';
+import { TABLES } from '../src/tables/registry';
 import type { BundledTables } from '../src/tables/tables';
 import { buildEverydayList, readEverydayEntries } from './everyday-list';
 import { buildGlossary } from './glossary';
 import { readUsda } from './usda';
 
-async function embeddedCiqual(file: string | undefined): Promise<Pack[]> {
-  if (!file) return [];
-  const found = await readFoods(await readSheets(readFileSync(file)));
-  if (found.kind !== 'ciqual')
-    throw new Error(`CARB_DIARY_CIQUAL names ${file}, which is not the Ciqual table.`);
-  return [found.pack];
-}
-
 const usda = readUsda();
 const entries = readEverydayEntries();
-const builder = packBuilder({ source: 'usda', edition: 'SR28', language: 'en', fibreInCarbs: true });
-for (const row of usda) builder.add(row);
+const BUILT_IN_ROWS: Record<string, readonly TableRow[]> = { usda };
 
+function builtInPack({ id, edition, language, fibreInCarbs }: BuiltInTable): Pack {
+  const rows = BUILT_IN_ROWS[id];
+  if (!rows) throw new Error(`The built-in table ${id} has no rows.`);
+  const builder = packBuilder({ source: id, edition, language, fibreInCarbs });
+  for (const row of rows) builder.add(row);
+  return builder.finish();
+}
+
+async function embeddedPack(table: InstallableTable): Promise<Pack | null> {
+  const setting = `CARB_DIARY_${table.id.toUpperCase()}`;
+  const file = process.env[setting];
+  if (!file) return null;
+  const found = await readTable(await readSheets(readFileSync(file)));
+  if (found?.table !== table)
+    throw new Error(`${setting} names ${file}, which is not the ${table.name} table.`);
+  return found.pack;
+}
+
+const packs = await Promise.all(
+  TABLES.map(async (table) => (table.builtIn ? builtInPack(table) : embeddedPack(table))),
+);
 const tables: BundledTables = {
-  packs: [builder.finish(), ...(await embeddedCiqual(process.env.CARB_DIARY_CIQUAL))],
+  packs: packs.filter((pack) => pack !== null),
   everyday: buildEverydayList(entries, usda),
   glossary: buildGlossary(entries),
 };

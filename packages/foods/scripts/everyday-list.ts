@@ -6,6 +6,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { array, boolean, number, object, string, type InferType } from 'yup';
 import { buildIndex, phraseOf, type Phrase } from '../src/search/word-index';
 import type { EverydayList, EverydayNames } from '../src/tables/everyday';
+import { TABLES } from '../src/tables/registry';
 import type { UsdaRow } from './usda';
 
 const FOLDER = new URL('../everyday/', import.meta.url);
@@ -19,9 +20,20 @@ const portion = object({
   grams: number().required().min(LIMITS.minAmount).max(LIMITS.maxAmount),
   estimate: boolean(),
 }).noUnknown();
+
+/** A line gives its row in a table under that table's id. */
+const rowCodes = Object.fromEntries(TABLES.map(({ id, code }) => [id, string().matches(code)]));
+
+function codeIn(table: string, entry: object): string | undefined {
+  return (entry as Record<string, string | undefined>)[table];
+}
+
+function rowIds(entry: object): string[] {
+  return TABLES.filter(({ id }) => codeIn(id, entry)).map(({ id }) => `${id}-${codeIn(id, entry)}`);
+}
+
 const entrySchema = object({
-  usda: string().matches(/^\d{5}$/),
-  ciqual: string().matches(/^\d{1,6}$/),
+  ...rowCodes,
   category: string().required().oneOf(CATEGORIES),
   rank: number().required().integer().min(1).max(COMMONEST),
   en: name,
@@ -33,7 +45,7 @@ const entrySchema = object({
   portions: array(portion).required().min(1).max(LIMITS.portionsPerFood),
 })
   .noUnknown()
-  .test('row', 'needs a usda or a ciqual row', ({ usda, ciqual }) => Boolean(usda ?? ciqual));
+  .test('row', 'needs a row of a table', (entry) => rowIds(entry).length > 0);
 
 export type EverydayEntry = InferType<typeof entrySchema>;
 
@@ -55,8 +67,7 @@ export function readEverydayEntries(): EverydayEntry[] {
 
 function assertUnique(entries: readonly EverydayEntry[]): void {
   const keys = entries.flatMap((entry) => [
-    ...(entry.usda ? [`USDA row ${entry.usda}`] : []),
-    ...(entry.ciqual ? [`Ciqual row ${entry.ciqual}`] : []),
+    ...rowIds(entry).map((id) => `row ${id}`),
     ...LANGUAGES.map((language) => `${language} name "${fold(entry[language])}"`),
   ]);
   const seen = new Set<string>();
@@ -95,14 +106,15 @@ export function buildEverydayList(
   assertUnique(unsorted);
   const entries = [...unsorted].sort((a, b) => b.rank - a.rank);
   const rows = new Map(usda.map((row) => [row.code, row]));
-  const foods = entries.map(({ usda: code, ciqual, category, en, fr, density, weighWhole, portions }) => {
+  const foods = entries.map((entry) => {
+    const { category, en, fr, density, weighWhole, portions } = entry;
+    const code = codeIn('usda', entry);
     const row = code ? rows.get(code) : undefined;
     if (code && !row) throw new Error(`"${en}" points at USDA row ${code}, which does not exist.`);
     if (weighWhole && !row?.refusePercent)
       throw new Error(`"${en}" is weighed whole, but USDA gives no refuse.`);
     return {
-      usda: code && `usda-${code}`,
-      ciqual: ciqual && `ciqual-${ciqual}`,
+      rows: rowIds(entry),
       refusePercent: weighWhole ? row?.refusePercent : undefined,
       category,
       en,

@@ -225,6 +225,8 @@ describe('with Ciqual', () => {
     );
     const catalog = open('fr', [], [pack]);
     for (const text of ['Crêpe', 'Quiche', 'Fromage blanc']) expect(names(catalog, text)[0]).toContain(text);
-    expect(bundledTables.everyday.foods.filter(({ ciqual: id }) => id && !catalog.get(id))).toEqual([]);
+    expect(bundledTables.everyday.foods.flatMap(({ rows }) => rows).filter((id) => !catalog.get(id))).toEqual(
+      [],
+    );
   });
 });

@@ -64,7 +64,7 @@ function replacements(
   for (const { overrides } of records) {
     if (!overrides) continue;
     replaced.set(overrides, own.shownAs(overrides));
-    // Correcting or hiding a USDA food still holds once Ciqual has brought its twin.
+    // Correcting or hiding a built-in food still holds once an installed table has brought its twin.
     const twin = tables.twins.get(overrides);
     if (twin && own.shownAs(twin) === twin) replaced.set(twin, own.shownAs(overrides));
   }

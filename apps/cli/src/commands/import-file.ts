@@ -3,9 +3,10 @@ import { Format } from '@carb-diary/core/text/format';
 import { flatFood, type FlatFood } from '@carb-diary/foods/flat-food';
 import { planImport } from '@carb-diary/foods/import/plan-import';
 import { FoodListError, rowProblemText, type RowProblem } from '@carb-diary/foods/import/problems';
-import { readFoods, type CiqualImport, type ListImport } from '@carb-diary/foods/import/read-foods';
+import { readFoods, type ListImport } from '@carb-diary/foods/import/read-foods';
 import { checkFileSize, readSheets } from '@carb-diary/foods/sheets/read-sheets';
 import { packFood } from '@carb-diary/foods/tables/pack';
+import type { TableImport } from '@carb-diary/foods/tables/read-table';
 import { saveSharedFoods } from '@carb-diary/server/api/sync/shared-foods';
 import { openHomeDatabase } from '@carb-diary/server/home/database';
 import { fileTableStore } from '@carb-diary/server/home/file-table-store';
@@ -34,14 +35,14 @@ function worded(problems: readonly RowProblem[], { lang }: ImportOptions): Repor
   return problems.map((problem) => ({ row: problem.row, message: rowProblemText(problem, lang) }));
 }
 
-async function importCiqual({ pack, problems }: CiqualImport, options: ImportOptions): Promise<Report> {
+async function importTable({ table, pack, problems }: TableImport, options: ImportOptions): Promise<Report> {
   const installed = !options.dryRun && (await fileTableStore(options.data).write(pack));
   const outcome = installed ? 'Installed.' : options.dryRun ? '' : 'It was already installed.';
   return {
     foods: pack.ids.map((id, row) => ({ id, ...flatFood(packFood(pack, row, pack.language)) })),
     meals: [],
     problems: worded(problems, options),
-    summary: `Anses's Ciqual table, with ${pack.ids.length} foods. ${outcome}`,
+    summary: `${table.publisher}'s ${table.name} table, with ${pack.ids.length} foods. ${outcome}`,
   };
 }
 
@@ -77,7 +78,7 @@ async function importFoods(bytes: Uint8Array, options: ImportOptions): Promise<R
     const unclear = error instanceof FoodListError && error.problem === 'unclearBasis';
     throw unclear ? new Error(`${error.message} Add --per 100g or --per portion.`) : error;
   });
-  return found.kind === 'ciqual' ? importCiqual(found, options) : importList(found, options);
+  return found.kind === 'table' ? importTable(found, options) : importList(found, options);
 }
 
 /** Null when the file is no diary. */

@@ -21,16 +21,10 @@ export type FoodUnit = (typeof FOOD_UNITS)[number];
 export const NUTRIENTS = ['kcal', 'carbs', 'sugars', 'polyols', 'fibre', 'protein', 'fat', 'salt'] as const;
 export type Nutrient = (typeof NUTRIENTS)[number];
 
-export const FOOD_SOURCES = [
-  'user',
-  'recipe',
-  'import',
-  'usda',
-  'ciqual',
-  'openfoodfacts',
-  'upcitemdb',
-] as const;
-export type FoodSource = (typeof FOOD_SOURCES)[number];
+/** Where a food's figures come from: `user`, `recipe`, `import`, a barcode service, or the id of a food table. */
+export type FoodSource = string;
+/** Any such id is valid in a record, so that a device can hold a food from a table that it does not know. */
+export const FOOD_SOURCE_PATTERN = /^[a-z]{1,20}$/;
 
 /**
  * The figures that decide a count, exactly as the label gives them: for `per` of `unit`, which is

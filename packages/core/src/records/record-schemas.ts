@@ -1,7 +1,7 @@
 import { array, boolean, lazy, mixed, number, object, string, ValidationError, type Schema } from 'yup';
 import { totalCarbs } from '../counting/carbs';
 import { isDay } from './days';
-import { CATEGORIES, FOOD_SOURCES, FOOD_UNITS } from './food';
+import { CATEGORIES, FOOD_SOURCE_PATTERN, FOOD_UNITS } from './food';
 import { LIMITS } from './limits';
 import { MEAL_TYPES, MEASURE_KINDS, type MealItem } from './meal';
 import { EXCHANGE_SIZES, PERSON_COLORS } from './person';
@@ -99,7 +99,7 @@ export const RECORD_SCHEMAS: Record<RecordKind, Schema> = {
   food: object({
     ...stamp,
     scope: string().required().oneOf(['shared', 'personal']),
-    source: string().required().oneOf(FOOD_SOURCES),
+    source: string().required().matches(FOOD_SOURCE_PATTERN),
     name: foodName,
     brand: string().defined().nullable().max(LIMITS.brand),
     barcode: string()

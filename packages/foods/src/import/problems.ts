@@ -24,7 +24,13 @@ export class RowError extends Error {
 }
 
 export type ListProblem =
-  'noHeader' | 'noCarbsColumn' | 'noNameColumn' | 'twoCarbsColumns' | 'unclearBasis' | 'noRows';
+  | 'noHeader'
+  | 'noCarbsColumn'
+  | 'noNameColumn'
+  | 'twoCarbsColumns'
+  | 'unclearBasis'
+  | 'noRows'
+  | 'missingSheet';
 
 const LIST_TEXTS: Record<Language, Record<ListProblem, string>> = {
   en: {
@@ -35,6 +41,7 @@ const LIST_TEXTS: Record<Language, Record<ListProblem, string>> = {
     twoCarbsColumns: 'Two columns give the carbohydrate. Keep only one of them.',
     unclearBasis: 'The list has portions, and does not say whether its figures are per 100 g or per portion.',
     noRows: 'The list has a header and no foods.',
+    missingSheet: 'This is only part of a food table. All its sheets are needed together.',
   },
   fr: {
     noHeader:
@@ -44,6 +51,7 @@ const LIST_TEXTS: Record<Language, Record<ListProblem, string>> = {
     twoCarbsColumns: 'Deux colonnes donnent les glucides. N’en gardez qu’une.',
     unclearBasis: 'La liste a des portions, sans dire si ses valeurs sont pour 100\u00a0g ou par portion.',
     noRows: 'La liste a un en-tête, mais aucun aliment.',
+    missingSheet: 'Ce n’est qu’une partie d’une table d’aliments. Il faut toutes ses feuilles à la fois.',
   },
 };
 

@@ -1,18 +1,11 @@
 import type { OnProgress } from '@carb-diary/core/tasks/slices';
 import type { Sheet } from '../sheets/sheet';
-import type { Pack } from '../tables/pack';
-import { isCiqualHeader, readCiqual } from './ciqual';
+import { readTable, type TableImport } from '../tables/read-table';
 import { figureColumns } from './columns';
 import { readFoodList, type FoodList } from './food-list';
 import { listLayout, nameColumn, type ListLayout, type ListOptions } from './list-layout';
-import { FoodListError, type RowProblem } from './problems';
+import { FoodListError } from './problems';
 import { findTable, type Table } from './table-rows';
-
-export interface CiqualImport {
-  kind: 'ciqual';
-  pack: Pack;
-  problems: RowProblem[];
-}
 
 export interface ListImport extends FoodList, Pick<ListLayout, 'basis' | 'fibreInCarbs' | 'fibreIsAssumed'> {
   kind: 'list';
@@ -26,12 +19,12 @@ export async function readFoods(
   sheets: readonly Sheet[],
   options: ListOptions = {},
   onProgress?: OnProgress,
-): Promise<CiqualImport | ListImport> {
+): Promise<TableImport | ListImport> {
   const tablesWith = (isHeader: (cells: string[]) => boolean): Table[] =>
     sheets.flatMap((sheet) => findTable(sheet, isHeader) ?? []);
 
-  const [ciqual] = tablesWith(isCiqualHeader);
-  if (ciqual) return { kind: 'ciqual', ...(await readCiqual(ciqual, onProgress)) };
+  const table = await readTable(sheets, onProgress);
+  if (table) return table;
 
   const found = tablesWith((cells) => hasName(cells) && hasCarbs(cells));
   if (found.length === 0) {

@@ -10,8 +10,8 @@ export interface EverydayPortion extends Record<Language, string> {
 
 /** A table row under the name that families use. Its nutrients come only from the table. */
 export interface EverydayFood extends Record<Language, string> {
-  usda?: string;
-  ciqual?: string;
+  /** The id of its row in each table that has it, in the registry's order. */
+  rows: string[];
   category: Category;
   density?: number;
   refusePercent?: number;

@@ -15,8 +15,6 @@ import { buildIndex, phraseOf, type Phrase, type WordIndex } from '../search/wor
 /** Raise it when the layout or the way words are indexed changes: stored packs are then fetched again. */
 export const PACK_FORMAT = 1;
 
-export type TableSource = 'usda' | 'ciqual';
-
 export interface PortionLabel extends Record<Language, string> {
   kind?: PortionKind;
 }
@@ -24,7 +22,8 @@ export interface PortionLabel extends Record<Language, string> {
 /** A read-only food table, per 100 g, in columns with one entry for each food. */
 export interface Pack {
   format: number;
-  source: TableSource;
+  /** The id of its table. */
+  source: string;
   /** "SR28", "2025"; empty when the file does not say. */
   edition: string;
   language: Language;

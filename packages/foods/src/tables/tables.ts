@@ -1,9 +1,11 @@
 import type { Category, Food } from '@carb-diary/core/records/food';
 import type { Language } from '@carb-diary/core/text/language';
+import { REGION_OF_LANGUAGE, type Region } from '@carb-diary/core/text/region';
 import { sameMeaning } from '../search/same-meaning';
 import type { Shelf } from '../search/shelf';
 import { withEverydayName, type EverydayFood, type EverydayList } from './everyday';
 import { packCarbs, packCategory, packFood, type Pack } from './pack';
+import { tableById } from './registry';
 
 /** What the build puts in the app. */
 export interface BundledTables {
@@ -28,7 +30,7 @@ export interface Tables extends FoodFacts {
   /** Everyday foods, the commonest first, then each table's rows. An id may come twice. */
   listed(): string[];
   get(id: string): Food | null;
-  /** The Ciqual food that French users see in the place of a USDA one. */
+  /** The row of the region's table that is shown in the place of another table's. */
   twins: ReadonlyMap<string, string>;
 }
 
@@ -36,7 +38,12 @@ export interface Tables extends FoodFacts {
 const FOREIGN_TABLE_COST = 200;
 
 /** An installed pack takes the place of a bundled one from the same source. */
-export function openTables(bundled: BundledTables, installed: readonly Pack[], language: Language): Tables {
+export function openTables(
+  bundled: BundledTables,
+  installed: readonly Pack[],
+  language: Language,
+  region: Region = REGION_OF_LANGUAGE[language],
+): Tables {
   const packs = [
     ...new Map([...bundled.packs, ...installed].map((pack) => [pack.source, pack])).values(),
   ].sort((a, b) => Number(b.language === language) - Number(a.language === language));
@@ -45,7 +52,7 @@ export function openTables(bundled: BundledTables, installed: readonly Pack[], l
     pack.ids.forEach((id, row) => byId.set(id, row));
     return byId;
   });
-  const has = (id: string | undefined): id is string => id !== undefined && rows.some((byId) => byId.has(id));
+  const has = (id: string): boolean => rows.some((byId) => byId.has(id));
   function read<Value>(id: string, reader: (pack: Pack, row: number) => Value): Value | undefined {
     for (let at = 0; at < packs.length; at++) {
       const row = rows[at]?.get(id);
@@ -57,13 +64,16 @@ export function openTables(bundled: BundledTables, installed: readonly Pack[], l
 
   const everydayById = new Map<string, EverydayFood>();
   const twins = new Map<string, string>();
+  const regional = new Set(packs.filter(({ source }) => tableById(source)?.regions.includes(region)));
+  const isRegional = (id: string): boolean => read(id, (pack) => regional.has(pack)) ?? false;
   const everydayIds = bundled.everyday.foods.map((food) => {
-    const { usda, ciqual } = food;
-    if (usda) everydayById.set(usda, food);
-    if (!has(ciqual) || (usda && language !== 'fr')) return usda ?? null;
-    everydayById.set(ciqual, food);
-    if (usda) twins.set(usda, ciqual);
-    return ciqual;
+    const held = food.rows.filter(has);
+    const [first] = held;
+    if (!first) return null;
+    const shown = held.filter(isRegional).pop() ?? first;
+    everydayById.set(first, food).set(shown, food);
+    if (shown !== first) twins.set(first, shown);
+    return shown;
   });
 
   const alsoSaid = sameMeaning(language);

@@ -40,7 +40,7 @@ export function useCiqualInstall(): InstallState & Record<'download' | 'pick', (
     useInstallState.setState({ share: fromShare, failure: null });
     const sheets = await readSheets(bytes, stage(showProgress, fromShare, SHEETS_SHARE));
     const found = await readFoods(sheets, { per: 'hundred' }, stage(showProgress, SHEETS_SHARE, 1));
-    if (found.kind !== 'ciqual') return t.notCiqual;
+    if (found.kind !== 'table') return t.notCiqual;
     try {
       await installPack(client, found.pack);
     } catch {

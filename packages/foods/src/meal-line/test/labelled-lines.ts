@@ -30,7 +30,7 @@ export function readFoodLabels(text, hasCiqual) {
 }
 
 const englishName = ({ id, name }) =>
-  bundledTables.everyday.foods.find(({ usda, ciqual }) => id === usda || id === ciqual)?.en ?? name;
+  bundledTables.everyday.foods.find(({ rows }) => rows.includes(id))?.en ?? name;
 const gramsOf = ({ quantity }) => measuredAmount(quantity.measure, quantity.count);
 const carbsOf = ({ food }) => food.nutrition.carbs;
 const foodIn = (label) => label.replace(/ [\d.-]+$/, '');

@@ -1,6 +1,7 @@
 import { unpaddedBarcode } from '@carb-diary/core/records/barcode';
 import type { Food } from '@carb-diary/core/records/food';
 import { LOOKUP_WORDS } from '@carb-diary/foods/lookup/lookup-words';
+import { tableById } from '@carb-diary/foods/tables/registry';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
@@ -15,12 +16,13 @@ import { foodDetailStrings } from './strings';
 /** Whose figures these are. Open Food Facts' licence also asks for a link. */
 export function SourceCredit({ source, barcode }: Pick<Food, 'source' | 'barcode'>): ReactNode {
   const t = useStrings(foodDetailStrings);
-  const credits = { ...t.source, ...LOOKUP_WORDS[useLanguage()].credit };
+  const language = useLanguage();
+  const credits: Record<string, string> = { ...t.source, ...LOOKUP_WORDS[language].credit };
   const page = `https://world.openfoodfacts.org/${barcode ? `product/${unpaddedBarcode(barcode)}` : ''}`;
   return (
     <Column>
       <Text variant="caption" tone="muted">
-        {credits[source]}
+        {tableById(source)?.words[language].source ?? credits[source]}
       </Text>
       {source === 'openfoodfacts' && (
         <Button

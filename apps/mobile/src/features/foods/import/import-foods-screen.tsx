@@ -50,7 +50,7 @@ export function ImportFoodsScreen(): ReactNode {
     if (share !== null) return <ProgressCard label={t.reading} share={share} />;
     if (saving.share !== null) return <ProgressCard label={t.saving} share={saving.share} />;
     if (!file) return <Button glyph={FolderOpen} label={t.choose} onPress={pick} />;
-    if (found?.kind === 'ciqual')
+    if (found?.kind === 'table')
       return <Button label={catalog.install} onPress={() => void saving.savePack(found.pack)} />;
     if (!plan) return null;
     const count = plan.added.length + plan.changed.length;
@@ -115,7 +115,7 @@ export function ImportFoodsScreen(): ReactNode {
       {plan && plan.changed.length + plan.unchanged > 0 && (
         <Notice message={t.plan(plan.added.length, plan.changed.length, plan.unchanged)} />
       )}
-      {found?.kind === 'ciqual' && <Notice message={t.ciqual(found.pack.ids.length)} />}
+      {found?.kind === 'table' && <Notice message={t.table(found.table.name, found.pack.ids.length)} />}
       {list && <ListPreview foods={list.foods} />}
       {found && <RowProblems problems={found.problems} />}
     </Screen>

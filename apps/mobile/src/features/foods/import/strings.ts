@@ -27,8 +27,8 @@ export const foodImportStrings = defineStrings({
     import: (count: number) => `Import ${foodCount.en(count)}`,
     nothingNew: 'Nothing to import',
     imported: (count: number) => `${foodCount.en(count)} imported.`,
-    ciqual: (count: number) =>
-      `This is the Ciqual table, with ${foodCount.en(count)}. It is installed as a table.`,
+    table: (name: string, count: number) =>
+      `This is the ${name} table, with ${foodCount.en(count)}. It is installed as a table.`,
     problems: (count: number) => `${count} ${plural('en', count, 'row', 'rows')} left out or incomplete`,
     row: (row: number) => `Row ${row}`,
   },
@@ -57,7 +57,8 @@ export const foodImportStrings = defineStrings({
     import: (count) => `Importer ${foodCount.fr(count)}`,
     nothingNew: 'Rien à importer',
     imported: (count) => `${foodCount.fr(count)} ${plural('fr', count, 'importé', 'importés')}.`,
-    ciqual: (count) => `C’est la table Ciqual, avec ${foodCount.fr(count)}. Elle s’installe comme une table.`,
+    table: (name, count) =>
+      `C’est la table ${name}, avec ${foodCount.fr(count)}. Elle s’installe comme une table.`,
     problems: (count) =>
       `${count} ${plural('fr', count, 'ligne écartée ou incomplète', 'lignes écartées ou incomplètes')}`,
     row: (row) => `Ligne ${row}`,

@@ -1,9 +1,10 @@
 import { stage } from '@carb-diary/core/tasks/slices';
 import type { ListOptions } from '@carb-diary/foods/import/list-layout';
 import { FoodListError } from '@carb-diary/foods/import/problems';
-import { readFoods, type CiqualImport, type ListImport } from '@carb-diary/foods/import/read-foods';
+import { readFoods, type ListImport } from '@carb-diary/foods/import/read-foods';
 import { readSheets } from '@carb-diary/foods/sheets/read-sheets';
 import type { Sheet } from '@carb-diary/foods/sheets/sheet';
+import type { TableImport } from '@carb-diary/foods/tables/read-table';
 import { useState } from 'react';
 import { regionFibreConvention } from '@/i18n/language';
 import { pickFile } from '@/platform/pick-file';
@@ -13,7 +14,7 @@ interface OpenFile {
   sheets: Sheet[];
   options: ListOptions;
   /** Null until the user says what the figures are for. */
-  found: CiqualImport | ListImport | null;
+  found: TableImport | ListImport | null;
 }
 
 export interface FoodFile {

@@ -1,0 +1,92 @@
+import { NUTRIENTS, type Nutrient } from '@carb-diary/core/records/food';
+import type { OnProgress } from '@carb-diary/core/tasks/slices';
+import { figureColumns, findColumn } from '../import/columns';
+import { rowFigures, type FigureColumns } from '../import/figures';
+import { FoodListError, RowError, type RowProblem } from '../import/problems';
+import { findTable, takeRows, type Table } from '../import/table-rows';
+import type { Sheet } from '../sheets/sheet';
+import type { InstallableTable } from './definition';
+import { packBuilder, type Figure, type Pack } from './pack';
+import { INSTALLABLE_TABLES } from './registry';
+
+export interface ReadingTools {
+  /** Patterns meet headers in lower case, with no accents or punctuation. */
+  findColumn: typeof findColumn;
+  /** Reads and checks a row's figures per 100 g, each from the first column that is headed like it. */
+  figureReader(headers: readonly string[]): (cells: readonly string[]) => Record<Nutrient, Figure>;
+}
+
+export interface TableImport {
+  kind: 'table';
+  table: InstallableTable;
+  pack: Pack;
+  problems: RowProblem[];
+}
+
+function toolsFor({ fibreInCarbs }: InstallableTable): ReadingTools {
+  return {
+    findColumn,
+    figureReader(headers) {
+      const columns: FigureColumns = Object.fromEntries(
+        NUTRIENTS.map((nutrient) => [nutrient, figureColumns(headers, nutrient)[0]]),
+      );
+      if (!columns.carbs) throw new FoodListError('noCarbsColumn');
+      return (cells) => rowFigures(cells, columns, { per: 100, unit: 'g', fibreInCarbs });
+    },
+  };
+}
+
+/** Null when none of the sheets is this table's. Some without the rest are refused. */
+function findSheets({ reader }: InstallableTable, sheets: readonly Sheet[]): Record<string, Table> | null {
+  const found: Record<string, Table> = {};
+  for (const [part, headers] of Object.entries(reader.sheets)) {
+    const isHeader = (cells: string[]): boolean => headers.every((header) => findColumn(cells, header) >= 0);
+    const [sheet] = sheets.flatMap((one) => findTable(one, isHeader) ?? []);
+    if (sheet) found[part] = sheet;
+  }
+  const count = Object.keys(found).length;
+  if (count === 0) return null;
+  if (count < Object.keys(reader.sheets).length) throw new FoodListError('missingSheet');
+  return found;
+}
+
+/** Spreadsheet programs write a number as "1000.0" or "01000". */
+function plainCode(cell: string): string {
+  return /^\d+([.,]0)?$/.test(cell) ? String(parseInt(cell, 10)) : cell;
+}
+
+/** The table that the sheets of one or more files hold, or null when they hold none. Nothing is stored. */
+export async function readTable(
+  sheets: readonly Sheet[],
+  onProgress?: OnProgress,
+  tables: readonly InstallableTable[] = INSTALLABLE_TABLES,
+): Promise<TableImport | null> {
+  for (const table of tables) {
+    const found = findSheets(table, sheets);
+    if (!found?.foods) continue;
+    const { edition, language, codeAt, nameAt, read } = table.reader.open(found, toolsFor(table));
+    const builder = packBuilder({ source: table.id, edition, language, fibreInCarbs: table.fibreInCarbs });
+    const column = found.foods.headers[codeAt] ?? '';
+    const firstRows = new Map<string, number>();
+    const problems: RowProblem[] = [];
+    await takeRows(
+      found.foods,
+      nameAt,
+      (name, { cells, number }) => {
+        const value = cells[codeAt] ?? '';
+        const code = plainCode(value);
+        if (!table.code.test(code)) throw new RowError({ code: 'notANumber', column, value });
+        const firstRow = firstRows.get(code);
+        if (firstRow) throw new RowError({ code: 'repeated', firstRow });
+        builder.add({ code, name, ...read(cells, code) });
+        firstRows.set(code, number);
+      },
+      problems,
+      onProgress,
+    );
+    if (firstRows.size === 0) throw new FoodListError('noRows');
+    const unsheeted = problems.map((problem) => ({ ...problem, sheet: '' }));
+    return { kind: 'table', table, pack: builder.finish(), problems: unsheeted };
+  }
+  return null;
+}

@@ -1,0 +1,13 @@
+import type { InstallableTable, TableDefinition } from './definition';
+import { ciqual } from './definitions/ciqual';
+import { usda } from './definitions/usda';
+
+/** Every food table, the built-in ones first. A later table's row wins in a region that two serve. */
+export const TABLES: readonly TableDefinition[] = [usda, ciqual];
+
+export const INSTALLABLE_TABLES = TABLES.filter((table): table is InstallableTable => !table.builtIn);
+
+/** Undefined for a food's `source` that is no table. */
+export function tableById(id: string): TableDefinition | undefined {
+  return TABLES.find((table) => table.id === id);
+}

@@ -53,7 +53,7 @@ test('Users deactivates and reactivates others, and says when it needs a connect
   await userRow(page, member.email).click();
   await button(page, 'Deactivate').click();
   await expect(userRow(page, member.email)).toContainText('Deactivated');
-  await expect(server.client.signIn(member)).rejects.toThrow('sign-in-not-allowed');
+  await expect(server.client.signIn(member)).rejects.toThrow('account-disabled');
   await expect(userRow(page, admin.email).getByRole('button')).toHaveCount(0);
 
   await page.context().setOffline(true);

@@ -67,7 +67,7 @@ describe('deactivating', () => {
     await act(admin, member.id, 'deactivate');
     expect(await whoAmI(member)).toEqual({ status: 403, body: { error: 'account-disabled' } });
     const refused = await client.finishSignIn(await client.codeFor(member));
-    expect(refused).toEqual({ status: 403, body: { error: 'sign-in-not-allowed' } });
+    expect(refused).toEqual({ status: 403, body: { error: 'account-disabled' } });
 
     await act(admin, member.id, 'reactivate');
     expect((await whoAmI(member)).status).toBe(401);
@@ -155,6 +155,13 @@ describe('the rules over any store', () => {
     await expect(enter('b@example.test')).rejects.toThrow('sign-in-not-allowed');
     await expect(enter('a@example.test', 'user_1', false)).rejects.toThrow('sign-in-not-allowed');
     expect(await enter('A@example.test', 'user_1')).toMatchObject({ status: 'active', authUserId: 'user_1' });
+  });
+
+  it('says that an account is disabled only to someone who has proved its address', async () => {
+    const { accounts, enter } = await storeWith('a@example.test');
+    await accounts.update((await enter('a@example.test')).id, { status: 'deactivated' });
+    await expect(enter('a@example.test')).rejects.toThrow('account-disabled');
+    await expect(enter('a@example.test', 'stranger', false)).rejects.toThrow('sign-in-not-allowed');
   });
 
   it('leaves an administrator when two remove each other at once', async () => {

@@ -47,7 +47,9 @@ export async function admit(
   const account =
     (await accounts.byAuthUserId(user.authUserId)) ??
     (user.emailVerified ? await accounts.byEmail(user.email.toLowerCase()) : null);
-  if (!account || account.status === 'deactivated') throw new Refusal('sign-in-not-allowed');
+  if (!account) throw new Refusal('sign-in-not-allowed');
+  // They have just proved that the account is theirs, so this tells a stranger nothing.
+  if (account.status === 'deactivated') throw new Refusal('account-disabled');
   if (account.status === 'active' && account.authUserId === user.authUserId) return account;
   return changeAccount(accounts, account, { status: 'active', authUserId: user.authUserId });
 }

@@ -83,7 +83,7 @@ describe('accounts', () => {
     await post(admin, userActionPath(member.id, 'deactivate'));
     expect(await sync(member)).toEqual({ status: 403, body: { error: 'account-disabled' } });
     expect(await readDirectly(member, 'records')).toEqual([]);
-    expect((await cloud.trySignIn(member.email)).status).toBe(403);
+    expect(await cloud.trySignIn(member.email)).toEqual({ status: 403, body: { error: 'account-disabled' } });
 
     await post(admin, userActionPath(member.id, 'reactivate'));
     expect((await ownAccount(member)).status).toBe(401);

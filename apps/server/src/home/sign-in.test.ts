@@ -1,4 +1,4 @@
-import { ACCOUNT_PATHS, APP_CALLBACK_URI } from '@carb-diary/core/api/account-api';
+import { ACCOUNT_PATHS, APP_CALLBACK_URI, userActionPath } from '@carb-diary/core/api/account-api';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { PASSWORD, submit, VERIFIER, type Device } from '../test/home-client';
 import { startServer, startWithAdmin } from '../test/test-server';
@@ -85,12 +85,14 @@ describe('signing in', () => {
     );
   });
 
-  it('answers alike for a wrong password, an invited address and an unknown one', async () => {
+  it('answers alike for a wrong password, an invited address, a deactivated one and an unknown one', async () => {
     const { client, admin } = await startWithAdmin();
     const { account: invited } = await client.invite(admin);
+    const disabled = await client.createUser(admin);
+    await admin.api({ method: 'POST', path: userActionPath(disabled.id, 'deactivate') });
     const page = await client.signInPage('nobody@example.test');
     const replies = new Set<string>();
-    for (const email of [admin.email, invited.email, 'nobody@example.test']) {
+    for (const email of [admin.email, invited.email, disabled.email, 'nobody@example.test']) {
       const reply = await submit(page, { email, password: 'not the password' });
       replies.add(reply.status + (await reply.text()).replace(email, ''));
     }

@@ -6,7 +6,7 @@ export const ACCOUNT_PATHS = {
   server: '/api/server',
   /** POST SignInStart, open to guests → SignInPage. It answers alike for every address. */
   signInStart: '/api/sign-in/start',
-  /** POST SignInFinish, open to guests → SignedIn, `invalid-code` or `sign-in-not-allowed` */
+  /** POST SignInFinish, open to guests → SignedIn, `invalid-code`, `sign-in-not-allowed` or `account-disabled` */
   signInFinish: '/api/sign-in/finish',
   /** POST → {}. Succeeds even when the session has already ended. */
   signOut: '/api/sign-out',

@@ -4,7 +4,6 @@ import { createApi } from '@carb-diary/server/api/create-api';
 import { Refusal } from '@carb-diary/server/api/refusal';
 import type { RecordStore, Row } from '@carb-diary/server/api/sync/record-store';
 import { bearerSessions } from '@carb-diary/server/home/auth/bearer-sessions';
-import { homeAuth } from '@carb-diary/server/home/auth/home-auth';
 import { openDatabase } from '@carb-diary/server/home/database';
 import { sqliteAccountStore } from '@carb-diary/server/home/sqlite-account-store';
 import { sqliteRecordStore } from '@carb-diary/server/home/sqlite-record-store';
@@ -31,7 +30,7 @@ export interface SimServer {
 /** The real API with its real accounts and sessions, called without a socket. */
 export async function openServer(store: RecordStore): Promise<SimServer> {
   const database = openDatabase(':memory:');
-  const [accounts, sessions] = [sqliteAccountStore(database), bearerSessions(homeAuth(database), database)];
+  const [accounts, sessions] = [sqliteAccountStore(database), bearerSessions(database)];
   const tokens = new Map<AccountId | null, string>();
   for (const id of ACCOUNTS) {
     const user = { authUserId: id, email: `${id}@example.test` };

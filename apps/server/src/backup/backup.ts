@@ -16,8 +16,8 @@ export interface BackupStores {
   records: RecordStore;
   /** Absent where the identity provider keeps the passwords. */
   passwords?: {
-    hashOf(accountId: string): Promise<string | null>;
-    setHash(accountId: string, hash: string): Promise<void>;
+    hashOf(accountId: string): string | null;
+    setHash(accountId: string, hash: string): void;
   };
 }
 
@@ -67,7 +67,7 @@ export async function writeBackup(
     accounts: [],
   };
   for (const account of await accounts.list()) {
-    header.accounts.push({ ...account, passwordHash: (await passwords?.hashOf(account.id)) ?? null });
+    header.accounts.push({ ...account, passwordHash: passwords?.hashOf(account.id) ?? null });
   }
   const summary = { accounts: header.accounts.length, records: 0 };
   async function* lines(): AsyncGenerator<Header | BackupEntry> {
@@ -117,7 +117,7 @@ export async function restoreBackup({ file, header }: CheckedBackup, stores: Bac
     header.accounts.map(({ passwordHash, ...account }) => account),
   );
   for (const { id, passwordHash } of header.accounts)
-    if (passwordHash) await stores.passwords?.setHash(id, passwordHash);
+    if (passwordHash) stores.passwords?.setHash(id, passwordHash);
 
   const lines = readLines(file);
   await lines.next();

@@ -8,7 +8,6 @@ import { workosIdentity } from '../workos/workos-identity';
 import type { WorkosSettings } from '../workos/workos-settings';
 import { bearerSessions } from './auth/bearer-sessions';
 import { Credentials } from './auth/credentials';
-import { homeAuth } from './auth/home-auth';
 import { Tickets } from './auth/tickets';
 import type { HomeDatabase } from './database';
 import { fileTableStore } from './file-table-store';
@@ -34,12 +33,11 @@ export interface HomeAppSettings {
 
 /** All that the home server answers: the API, the hosted sign-in pages and the web app. */
 export function createHomeApp(database: HomeDatabase, site: Site, settings: HomeAppSettings): Hono {
-  const auth = homeAuth(database);
   const services: PasswordServices = {
     accounts: sqliteAccountStore(database),
-    sessions: bearerSessions(auth, database),
-    passwords: new Credentials(auth),
-    tickets: new Tickets(auth),
+    sessions: bearerSessions(database),
+    passwords: new Credentials(database),
+    tickets: new Tickets(database),
     mailer: settings.mail ? smtpMailer(settings.mail) : null,
     site,
   };

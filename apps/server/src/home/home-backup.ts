@@ -7,7 +7,6 @@ import {
   type BackupSummary,
 } from '../backup/backup';
 import { Credentials } from './auth/credentials';
-import { homeAuth } from './auth/home-auth';
 import { secretPath } from './auth/session-secret';
 import { databasePath, openHomeDatabase, withExistingDatabase, type HomeDatabase } from './database';
 import { sqliteAccountStore } from './sqlite-account-store';
@@ -17,7 +16,7 @@ function storesOf(database: HomeDatabase): BackupStores {
   return {
     accounts: sqliteAccountStore(database),
     records: sqliteRecordStore(database),
-    passwords: new Credentials(homeAuth(database)),
+    passwords: new Credentials(database),
   };
 }
 

@@ -4,7 +4,6 @@ import { createServer } from 'node:http';
 import { isIPv6, type AddressInfo } from 'node:net';
 import { inviteFirstAdministrator } from '../workos/first-administrator';
 import { workosIdentity } from '../workos/workos-identity';
-import { homeAuth } from './auth/home-auth';
 import { Tickets } from './auth/tickets';
 import { createHomeApp, type HomeAppSettings } from './create-home-app';
 import { openHomeDatabase, type HomeDatabase } from './database';
@@ -52,7 +51,7 @@ async function firstEntry(
   const accounts = sqliteAccountStore(database);
   const none = { setUpLink: null, invitation: null };
   if (await accounts.hasActiveAdministrator()) return none;
-  if (!workos) return { ...none, setUpLink: await setUpLink(new Tickets(homeAuth(database)), origin) };
+  if (!workos) return { ...none, setUpLink: setUpLink(new Tickets(database), origin) };
   const identity = workosIdentity(workos, origin);
   return {
     ...none,

@@ -1,88 +1,108 @@
-import type { Session } from 'better-auth';
-import { constantTimeEqual, generateRandomString, makeSignature } from 'better-auth/crypto';
+import { createHmac, timingSafeEqual } from 'node:crypto';
 import type { Sessions } from '../../api/identity';
 import { Refusal } from '../../api/refusal';
 import type { HomeDatabase } from '../database';
-import { ensureUser, removeExpired, SESSION_RENEWAL_AGE, type HomeAuth } from './home-auth';
+import { DAY, fromNow, SESSION_IDLE_LIFETIME } from './durations';
+import { randomToken } from './random-token';
+import { sessionSecret } from './session-secret';
 import { Tickets } from './tickets';
 
-/** A device holds `USER~RANDOM.SIGNATURE`. The database has what comes before the dot. */
-const AUTHORIZATION = /^Bearer ((([\w-]+)~[\w-]+)\.\S+)$/i;
+/** A session's use is written down only this often, so that reading the diary writes nothing. */
+const RENEWAL_AGE = DAY;
 
-function bearerOf(request: Request | undefined): { signed: string; token: string; userId: string } {
-  const [, signed = '', token = '', userId = ''] =
-    AUTHORIZATION.exec(request?.headers.get('Authorization') ?? '') ?? [];
-  return { signed, token, userId };
+/** A device holds `USER~RANDOM.SIGNATURE`. What comes before the dot is the session's id, and opens nothing. */
+const AUTHORIZATION = /^Bearer (([\w-]+)~[\w-]+)\.([\w+/]{43}=)$/i;
+
+interface Bearer {
+  id: string;
+  authUserId: string;
+  signature: string;
 }
 
-export function bearerSessions(auth: HomeAuth, database: HomeDatabase): Sessions {
-  const tickets = new Tickets(auth);
-  // better-auth's check costs more than the rest of a sync, so it is asked at a token's first use and when
-  // renewal is due. In between, every request still reads the row, so a session that has ended is refused.
-  const verified = new Map<string, string>();
-  const renewalOf = database
-    .prepare<[string], string>('SELECT updatedAt FROM auth_sessions WHERE token = ?')
-    .pluck();
+interface Session {
+  id: string;
+  authUserId: string;
+  providerSessionId: string | null;
+  renewedAt: string;
+}
 
-  async function check(signed: string): Promise<(Session & { providerSessionId?: string | null }) | null> {
-    const found = await auth.api.getSession({ headers: new Headers({ Authorization: `Bearer ${signed}` }) });
-    return found?.session ?? null;
+function bearerOf(request: Request | undefined): Bearer | null {
+  const [, id, authUserId, signature] = AUTHORIZATION.exec(request?.headers.get('Authorization') ?? '') ?? [];
+  return id && authUserId && signature ? { id, authUserId, signature } : null;
+}
+
+/** One row for each signed-in device. Every request reads its row, so a session that has ended is refused at once. */
+export function bearerSessions(database: HomeDatabase): Sessions {
+  const secret = sessionSecret(database);
+  const tickets = new Tickets(database);
+  const readSession = database.prepare<[string, string], Session>(
+    `SELECT id, auth_user_id AS authUserId, provider_session_id AS providerSessionId, renewed_at AS renewedAt
+     FROM sessions WHERE id = ? AND renewed_at > ?`,
+  );
+  const readAccount = database.prepare('SELECT 1 FROM accounts WHERE auth_user_id = ?');
+  const run = (sql: string, ...values: unknown[]): void => void database.prepare(sql).run(...values);
+  const sign = (id: string): string => createHmac('sha256', secret).update(id).digest('base64');
+
+  function liveSession(bearer: Bearer | null): Session | undefined {
+    if (!bearer || !timingSafeEqual(Buffer.from(bearer.signature), Buffer.from(sign(bearer.id))))
+      return undefined;
+    return readSession.get(bearer.id, fromNow(-SESSION_IDLE_LIFETIME));
+  }
+
+  /** Only a deletion says so. An account that a restore left out must keep its devices' copies. */
+  function wasDeleted(authUserId: string): boolean {
+    return tickets.peek('deleted', authUserId) !== null && readAccount.get(authUserId) === undefined;
+  }
+
+  async function closeAll(authUserId: string, except?: Request): Promise<void> {
+    run(
+      'DELETE FROM sessions WHERE auth_user_id = ? AND id IS NOT ?',
+      authUserId,
+      bearerOf(except)?.id ?? null,
+    );
   }
 
   return {
     async open({ authUserId, providerSessionId }) {
-      const context = await auth.$context;
-      await removeExpired(context, 'session');
-      await ensureUser(context, authUserId);
-      const token = `${authUserId}~${generateRandomString(32)}`;
-      await context.internalAdapter.createSession(authUserId, false, { token, providerSessionId }, true);
-      const signed = `${token}.${await makeSignature(token, context.secret)}`;
-      verified.set(token, signed);
-      return { kind: 'bearer', token: signed };
+      const id = `${authUserId}~${randomToken()}`;
+      database.transaction(() => {
+        run('DELETE FROM sessions WHERE renewed_at <= ?', fromNow(-SESSION_IDLE_LIFETIME));
+        // A restore has brought this user back, if they were ever deleted.
+        tickets.redeem('deleted', authUserId);
+        run(
+          `INSERT INTO sessions (id, auth_user_id, provider_session_id, created_at, renewed_at)
+           VALUES (@id, @authUserId, @providerSessionId, @now, @now)`,
+          { id, authUserId, providerSessionId, now: fromNow(0) },
+        );
+      })();
+      return { kind: 'bearer', token: `${id}.${sign(id)}` };
     },
 
     async userOf(request) {
-      const { signed, token, userId } = bearerOf(request);
-      if (!signed) return null;
-      const renewedAt = renewalOf.get(token);
-      if (renewedAt) {
-        const isRecent = Date.now() - Date.parse(renewedAt) < SESSION_RENEWAL_AGE;
-        if (isRecent && constantTimeEqual(verified.get(token) ?? '', signed)) return userId;
-        if (!(await check(signed))) return null;
-        verified.set(token, signed);
-        return userId;
+      const bearer = bearerOf(request);
+      const session = liveSession(bearer);
+      if (!session) {
+        if (bearer && wasDeleted(bearer.authUserId)) throw new Refusal('account-deleted');
+        return null;
       }
-      verified.delete(token);
-      // Only a deletion says so. An account that a restore left out must keep its devices' copies.
-      const { internalAdapter } = await auth.$context;
-      const deleted =
-        (await tickets.peek('deleted', userId)) && !(await internalAdapter.findUserById(userId));
-      if (deleted) throw new Refusal('account-deleted');
-      return null;
+      if (session.renewedAt <= fromNow(-RENEWAL_AGE)) {
+        run('UPDATE sessions SET renewed_at = ? WHERE id = ?', fromNow(0), session.id);
+      }
+      return session.authUserId;
     },
 
     async close(request) {
-      const session = await check(bearerOf(request).signed);
+      const session = liveSession(bearerOf(request));
       if (!session) return null;
-      await (await auth.$context).internalAdapter.deleteSession(session.token);
-      verified.delete(session.token);
-      return session.providerSessionId ?? null;
+      run('DELETE FROM sessions WHERE id = ?', session.id);
+      return session.providerSessionId;
     },
 
-    async closeAll(authUserId, except) {
-      const { adapter } = await auth.$context;
-      await adapter.deleteMany({
-        model: 'session',
-        where: [
-          { field: 'userId', value: authUserId },
-          { field: 'token', operator: 'ne', value: bearerOf(except).token },
-        ],
-      });
-    },
+    closeAll,
 
     async forget(authUserId) {
-      await tickets.issue('deleted', {}, authUserId);
-      await (await auth.$context).internalAdapter.deleteUser(authUserId);
+      tickets.issue('deleted', {}, authUserId);
+      await closeAll(authUserId);
     },
   };
 }

@@ -1,9 +1,7 @@
-import { generateRandomString } from 'better-auth/crypto';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import type { HomeDatabase } from '../database';
-
-const LENGTH = 43;
+import { randomToken, TOKEN_LENGTH } from './random-token';
 
 export function secretPath(dataFolder: string): string {
   return join(dataFolder, 'session-secret');
@@ -11,7 +9,7 @@ export function secretPath(dataFolder: string): string {
 
 /** Signs session tokens. It is in neither the database nor a backup, so a copy of those opens no session. */
 export function sessionSecret(database: HomeDatabase): string {
-  const fresh = generateRandomString(LENGTH);
+  const fresh = randomToken();
   if (database.memory) return fresh;
   const file = secretPath(dirname(database.name));
   try {
@@ -20,7 +18,8 @@ export function sessionSecret(database: HomeDatabase): string {
     if ((error as NodeJS.ErrnoException).code !== 'EEXIST') throw error;
   }
   const secret = readFileSync(file, 'utf8');
-  // Given an empty one, better-auth would sign with its published default.
-  if (secret.length < LENGTH) throw new Error(`${file} is damaged. Delete it; everyone then signs in again.`);
+  // Anyone could sign with an empty key.
+  if (secret.length < TOKEN_LENGTH)
+    throw new Error(`${file} is damaged. Delete it; everyone then signs in again.`);
   return secret;
 }

@@ -1,8 +1,8 @@
 import type { SignInStart } from '@carb-diary/core/forms/account-forms';
-import type { Verification } from 'better-auth';
-import { generateRandomString } from 'better-auth/crypto';
-import { DAY, HOUR, MINUTE } from './durations';
-import { removeExpired, SESSION_IDLE_LIFETIME, type HomeAuth } from './home-auth';
+import { hash } from 'node:crypto';
+import type { HomeDatabase } from '../database';
+import { DAY, fromNow, HOUR, MINUTE, SESSION_IDLE_LIFETIME } from './durations';
+import { randomToken } from './random-token';
 
 /** Each kind of expiring token, with what it stands for. */
 interface TicketContents {
@@ -29,50 +29,57 @@ export const TICKET_LIFETIMES: Record<Purpose, number> = {
   deleted: 4 * SESSION_IDLE_LIFETIME,
 };
 
-/** better-auth also looks an identifier up unhashed. The prefix keeps a stored hash from passing as a token. */
-const identifierOf = (purpose: Purpose, token: string): string => `${purpose}:${token}`;
+/** Only this is stored, so a copy of the database holds no link that works. */
+const hashOf = (purpose: Purpose, token: string): string =>
+  hash('sha256', `${purpose}:${token}`, 'base64url');
 
-function contentOf<Content>(ticket: Verification | null): Content | null {
-  return ticket && ticket.expiresAt > new Date() ? JSON.parse(ticket.value) : null;
-}
+const LIVE = 'FROM tickets WHERE hash = ? AND expires_at > ?';
 
-/** One-time tokens, as better-auth's verification values. */
+/** One-time tokens: the links that are mailed or passed on, and the steps of a sign-in. */
 export class Tickets {
-  constructor(private readonly auth: HomeAuth) {}
+  constructor(private readonly database: HomeDatabase) {}
 
-  async issue<P extends Purpose>(
-    purpose: P,
-    content: TicketContents[P],
-    token = generateRandomString(43),
-  ): Promise<string> {
-    const context = await this.auth.$context;
-    await removeExpired(context, 'verification');
-    const ticket = {
-      identifier: identifierOf(purpose, token),
-      value: JSON.stringify(content),
-      expiresAt: new Date(Date.now() + TICKET_LIFETIMES[purpose]),
-      purpose,
-      accountId: 'accountId' in content ? content.accountId : null,
-    };
-    await context.internalAdapter.createVerificationValue(ticket);
+  issue<P extends Purpose>(purpose: P, content: TicketContents[P], token = randomToken()): string {
+    this.database.transaction(() => {
+      this.database.prepare('DELETE FROM tickets WHERE expires_at <= ?').run(fromNow(0));
+      this.database
+        .prepare(
+          'INSERT OR REPLACE INTO tickets (hash, purpose, content, account_id, expires_at) VALUES (?, ?, ?, ?, ?)',
+        )
+        .run(
+          hashOf(purpose, token),
+          purpose,
+          JSON.stringify(content),
+          'accountId' in content ? content.accountId : null,
+          fromNow(TICKET_LIFETIMES[purpose]),
+        );
+    })();
     return token;
   }
 
   /** Reads without using up: mail scanners open links before their readers do. */
-  async peek<P extends Purpose>(purpose: P, token: string): Promise<TicketContents[P] | null> {
-    const { internalAdapter } = await this.auth.$context;
-    return contentOf(await internalAdapter.findVerificationValue(identifierOf(purpose, token)));
+  peek<P extends Purpose>(purpose: P, token: string): TicketContents[P] | null {
+    return this.contentFrom(`SELECT content ${LIVE}`, purpose, token);
   }
 
   /** Of all who present one token, only the first gets its content. */
-  async redeem<P extends Purpose>(purpose: P, token: string): Promise<TicketContents[P] | null> {
-    const { internalAdapter } = await this.auth.$context;
-    return contentOf(await internalAdapter.consumeVerificationValue(identifierOf(purpose, token)));
+  redeem<P extends Purpose>(purpose: P, token: string): TicketContents[P] | null {
+    return this.contentFrom(`DELETE ${LIVE} RETURNING content`, purpose, token);
   }
 
-  async revoke(which: { purpose: Purpose } | { accountId: string; purpose?: Purpose }): Promise<void> {
-    const { adapter } = await this.auth.$context;
-    const where = Object.entries(which).map(([field, value]) => ({ field, value }));
-    await adapter.deleteMany({ model: 'verification', where });
+  /** Without a purpose, all of an account's. Without an account, those that belong to none. */
+  revoke(which: { purpose: Purpose } | { accountId: string; purpose?: Purpose }): void {
+    this.database
+      .prepare('DELETE FROM tickets WHERE account_id IS @accountId AND purpose = coalesce(@purpose, purpose)')
+      .run({ accountId: null, purpose: null, ...which });
+  }
+
+  private contentFrom<P extends Purpose>(sql: string, purpose: P, token: string): TicketContents[P] | null {
+    // `get` would stop at the first row, before SQLite has said whether a deletion reached the disk.
+    const [content] = this.database
+      .prepare<string[], string>(sql)
+      .pluck()
+      .all(hashOf(purpose, token), fromNow(0));
+    return content === undefined ? null : JSON.parse(content);
   }
 }

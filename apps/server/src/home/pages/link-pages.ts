@@ -51,16 +51,16 @@ export function linkPages(services: PasswordServices): Hono {
     await admit(accounts, { authUserId: id, email, emailVerified: true });
     await passwords.set(id, password);
     await sessions.closeAll(id);
-    await givePass(c, services, id);
+    givePass(c, services, id);
     return c.redirect(CONTINUE_SIGN_IN_PREFIX + encodeURIComponent(email), 303);
   }
 
   async function canSetUp(c: Context): Promise<boolean> {
-    return (await tickets.peek('set-up', tokenOf(c))) !== null && !(await accounts.hasActiveAdministrator());
+    return tickets.peek('set-up', tokenOf(c)) !== null && !(await accounts.hasActiveAdministrator());
   }
 
   async function accountBehind(c: Context, link: AccountLink): Promise<StoredAccount | null> {
-    const ticket = await tickets.peek(link, tokenOf(c));
+    const ticket = tickets.peek(link, tokenOf(c));
     const account = ticket && (await accounts.byId(ticket.accountId));
     return account?.status === STATUS_FOR_LINK[link] ? account : null;
   }
@@ -71,7 +71,7 @@ export function linkPages(services: PasswordServices): Hono {
       const form = await readForm(c, setUpSchema);
       if (!(await canSetUp(c))) return deadLink(c);
       if (!form.values) return setUpForm(c, form);
-      if (!(await tickets.redeem('set-up', tokenOf(c)))) return deadLink(c);
+      if (!tickets.redeem('set-up', tokenOf(c))) return deadLink(c);
       const account = await addInvitedAccount(accounts, { ...form.values, role: 'admin' });
       return openAccount(c, account, form.values.password);
     });
@@ -86,7 +86,7 @@ export function linkPages(services: PasswordServices): Hono {
       const account = await accountBehind(c, link);
       if (!account) return deadLink(c);
       if (!form.values) return choiceForm(c, link, account.email, form.problems);
-      if (!(await tickets.redeem(link, tokenOf(c)))) return deadLink(c);
+      if (!tickets.redeem(link, tokenOf(c))) return deadLink(c);
       return openAccount(c, account, form.values.password);
     });
   }

@@ -8,12 +8,8 @@ const NAME = 'carb-diary-pass';
 const path = PAGE_PATHS['sign-in'];
 
 /** Lets this browser through the sign-in page once, in the next few minutes, without the password. */
-export async function givePass(
-  c: Context,
-  { tickets, site }: PasswordServices,
-  accountId: string,
-): Promise<void> {
-  setCookie(c, NAME, await tickets.issue('pass', { accountId }), {
+export function givePass(c: Context, { tickets, site }: PasswordServices, accountId: string): void {
+  setCookie(c, NAME, tickets.issue('pass', { accountId }), {
     path,
     httpOnly: true,
     sameSite: 'Strict',
@@ -23,7 +19,7 @@ export async function givePass(
 }
 
 /** Uses up the browser's pass, and tells whose it was. */
-export async function takePass(c: Context, { tickets }: PasswordServices): Promise<string | null> {
+export function takePass(c: Context, { tickets }: PasswordServices): string | null {
   const token = deleteCookie(c, NAME, { path });
-  return token ? ((await tickets.redeem('pass', token))?.accountId ?? null) : null;
+  return token ? (tickets.redeem('pass', token)?.accountId ?? null) : null;
 }

@@ -37,7 +37,7 @@ export function signInPages(services: PasswordServices): Hono {
   const resetsByEmail = new RateLimit(3, 60);
 
   const during = (handle: SignInHandler) => async (c: Context) => {
-    const request = await tickets.peek('sign-in', tokenOf(c));
+    const request = tickets.peek('sign-in', tokenOf(c));
     if (request) return handle(c, request);
     const page = new Page(c);
     const { signInExpired: title, signInExpiredIntro: intro, openApp } = page.words;
@@ -49,13 +49,13 @@ export function signInPages(services: PasswordServices): Hono {
     { redirectUri, state, codeChallenge }: SignInStart,
     accountId: string,
   ): Promise<Response> {
-    const code = await tickets.issue('code', { accountId, codeChallenge });
+    const code = tickets.issue('code', { accountId, codeChallenge });
     return c.redirect(`${redirectUri}?${new URLSearchParams({ code, state })}`, 303);
   }
 
   const askPassword: SignInHandler = async (c, request) => {
     // Any app can claim a custom scheme, so a pass serves only the web app.
-    const holder = request.redirectUri.startsWith('http') ? await takePass(c, services) : null;
+    const holder = request.redirectUri.startsWith('http') ? takePass(c, services) : null;
     if (holder && (await accounts.byId(holder))?.email === request.email)
       return returnToApp(c, request, holder);
     return signInForm(c, request, { typed: { email: request.email } });
@@ -102,7 +102,7 @@ export function signInPages(services: PasswordServices): Hono {
     await mailer?.sendLink(
       'reset',
       account,
-      await passwordLink(tickets, site.origin, 'reset', account.id),
+      passwordLink(tickets, site.origin, 'reset', account.id),
       language,
     );
   }

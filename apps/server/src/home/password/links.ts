@@ -13,18 +13,18 @@ export function pageAddress(page: keyof typeof PAGE_PATHS, token: string): strin
 }
 
 /** A link that lets its holder choose an account's password. Earlier ones of its kind stop working. */
-export async function passwordLink(
+export function passwordLink(
   tickets: Tickets,
   origin: string,
   purpose: 'invitation' | 'reset',
   accountId: string,
-): Promise<string> {
-  await tickets.revoke({ purpose, accountId });
-  return origin + pageAddress(purpose, await tickets.issue(purpose, { accountId }));
+): string {
+  tickets.revoke({ purpose, accountId });
+  return origin + pageAddress(purpose, tickets.issue(purpose, { accountId }));
 }
 
 /** A link that creates the first administrator. Earlier ones stop working. */
-export async function setUpLink(tickets: Tickets, origin: string): Promise<string> {
-  await tickets.revoke({ purpose: 'set-up' });
-  return origin + pageAddress('set-up', await tickets.issue('set-up', {}));
+export function setUpLink(tickets: Tickets, origin: string): string {
+  tickets.revoke({ purpose: 'set-up' });
+  return origin + pageAddress('set-up', tickets.issue('set-up', {}));
 }

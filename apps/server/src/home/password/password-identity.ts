@@ -1,5 +1,6 @@
-import { generateCodeChallenge } from 'better-auth/oauth2';
+import { hash } from 'node:crypto';
 import type { Identity } from '../../api/identity';
+import { fromNow } from '../auth/durations';
 import { TICKET_LIFETIMES } from '../auth/tickets';
 import { pageAddress, passwordLink } from './links';
 import type { PasswordServices } from './password-services';
@@ -11,11 +12,11 @@ export function passwordIdentity({ accounts, passwords, tickets, mailer, site }:
     sendsMail: mailer !== null,
     passwords,
 
-    signInUrl: async (request) => pageAddress('sign-in', await tickets.issue('sign-in', request)),
+    signInUrl: async (request) => pageAddress('sign-in', tickets.issue('sign-in', request)),
 
     async exchange({ code, codeVerifier }) {
-      const codeChallenge = await generateCodeChallenge(codeVerifier);
-      const grant = await tickets.redeem('code', code);
+      const codeChallenge = hash('sha256', codeVerifier, 'base64url');
+      const grant = tickets.redeem('code', code);
       if (grant?.codeChallenge !== codeChallenge) return null;
       const account = await accounts.byId(grant.accountId);
       return (
@@ -29,8 +30,8 @@ export function passwordIdentity({ accounts, passwords, tickets, mailer, site }:
     },
 
     async invite(account, language) {
-      const link = await passwordLink(tickets, site.origin, 'invitation', account.id);
-      const expiresAt = new Date(Date.now() + TICKET_LIFETIMES.invitation).toISOString();
+      const link = passwordLink(tickets, site.origin, 'invitation', account.id);
+      const expiresAt = fromNow(TICKET_LIFETIMES.invitation);
       const sent = await mailer?.sendLink('invitation', account, link, language);
       return sent ? { delivery: 'email', expiresAt } : { delivery: 'link', link, expiresAt };
     },

@@ -1,4 +1,3 @@
-import { homeAuth } from '../auth/home-auth';
 import { Tickets } from '../auth/tickets';
 import type { HomeDatabase } from '../database';
 import { lastOrigin } from '../last-origin';
@@ -13,5 +12,5 @@ export async function resetLink(database: HomeDatabase, email: string): Promise<
   const origin = lastOrigin(database);
   if (!origin) throw new Error('Start the server first, so that the link can have its address.');
   const purpose = account.status === 'invited' ? 'invitation' : 'reset';
-  return passwordLink(new Tickets(homeAuth(database)), origin, purpose, account.id);
+  return passwordLink(new Tickets(database), origin, purpose, account.id);
 }

@@ -3,6 +3,7 @@ import { version } from '../package.json';
 import { registerBackup } from './commands/backup';
 import { registerCount } from './commands/count';
 import { registerDeploy } from './commands/deploy';
+import { registerExtractDiary } from './commands/extract-diary';
 import { registerImport } from './commands/import';
 import { registerLookup } from './commands/lookup';
 import { registerResetPassword } from './commands/reset-password';
@@ -20,6 +21,7 @@ const COMMANDS: ((program: Command) => void)[] = [
   registerServe,
   registerBackup,
   registerRestore,
+  registerExtractDiary,
   registerResetPassword,
   registerDeploy,
   registerSearch,

@@ -110,16 +110,21 @@ export async function checkBackup(file: string): Promise<CheckedBackup> {
   }
 }
 
+/** The lines after the first. */
+export async function* entriesIn({ file }: CheckedBackup): AsyncGenerator<BackupEntry> {
+  const lines = readLines(file);
+  await lines.next();
+  yield* lines as AsyncIterable<BackupEntry>;
+}
+
 /** Replaces all that the stores hold and starts a new epoch, so devices send their changes again. */
-export async function restoreBackup({ file, header }: CheckedBackup, stores: BackupStores): Promise<void> {
+export async function restoreBackup(backup: CheckedBackup, stores: BackupStores): Promise<void> {
+  const { header } = backup;
   await stores.accounts.replaceAll(
     header.serverId,
     header.accounts.map(({ passwordHash, ...account }) => account),
   );
   for (const { id, passwordHash } of header.accounts)
     if (passwordHash) stores.passwords?.setHash(id, passwordHash);
-
-  const lines = readLines(file);
-  await lines.next();
-  await restoreEntries(stores.records, lines as AsyncIterable<BackupEntry>);
+  await restoreEntries(stores.records, entriesIn(backup));
 }

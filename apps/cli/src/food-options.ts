@@ -20,7 +20,7 @@ export function withCatalogOptions(
     .option('--json', 'print one line of JSON for each input');
 }
 
-/** By default, the convention of the language's own table: USDA's or Ciqual's. */
+/** By default, the convention of the language's own table. */
 export function fibreInCarbsOf({ fibre, lang }: CatalogOptions): boolean {
   return fibre ? fibre === 'included' : lang === 'en';
 }

@@ -1,8 +1,7 @@
 import { mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
-import { readSheets } from '../src/sheets/read-sheets';
 import type { BuiltInTable, InstallableTable } from '../src/tables/definition';
 import { packBuilder, type Pack, type TableRow } from '../src/tables/pack';
-import { readTable } from '../src/tables/read-table';
+import { readTableFiles } from '../src/tables/read-table';
 import { TABLES } from '../src/tables/registry';
 import type { BundledTables } from '../src/tables/tables';
 import { buildEverydayList, readEverydayEntries } from './everyday-list';
@@ -25,7 +24,7 @@ async function embeddedPack(table: InstallableTable): Promise<Pack | null> {
   const setting = `CARB_DIARY_${table.id.toUpperCase()}`;
   const file = process.env[setting];
   if (!file) return null;
-  const found = await readTable(await readSheets(readFileSync(file)));
+  const found = await readTableFiles([readFileSync(file)]);
   if (found?.table !== table)
     throw new Error(`${setting} names ${file}, which is not the ${table.name} table.`);
   return found.pack;

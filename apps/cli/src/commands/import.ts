@@ -1,3 +1,4 @@
+import { INSTALLABLE_TABLES } from '@carb-diary/foods/tables/registry';
 import { Option, type Command } from 'commander';
 import { withCatalogOptions, type CatalogOptions } from '../food-options';
 
@@ -9,11 +10,12 @@ export interface ImportOptions extends CatalogOptions {
 }
 
 export function registerImport(program: Command): void {
+  const tables = INSTALLABLE_TABLES.map(({ name }) => name).join(', ');
   withCatalogOptions(
     program.command('import'),
     "whether a list's carbohydrate includes fibre, or how to count a diary's",
   )
-    .description("add Ciqual or a list of foods to a server's shared foods, or preview a diary")
+    .description(`add ${tables} or a list of foods to a server's shared foods, or preview a diary`)
     .argument('<file>', 'a CSV file or an xlsx workbook')
     .option('--dry-run', 'show what the file holds, and change nothing')
     .addOption(

@@ -1,5 +1,6 @@
 import { userActionPath } from '@carb-diary/core/api/account-api';
 import type { ApiRequest } from '@carb-diary/core/api/api-transport';
+import { INSTALLABLE_TABLES } from '@carb-diary/foods/tables/registry';
 import { sampleFood, sampleMeal, samplePerson } from '@carb-diary/samples/records';
 import { describe, expect, it } from 'vitest';
 import { createHomeApp } from '../home/create-home-app';
@@ -36,8 +37,12 @@ const RULES: Record<string, Rule> = {
   'POST /api/sync': { access: 'member', body: syncBody },
   'POST /api/lookup': { access: 'member', body: () => ({ barcode: '3017620422003', language: 'en' }) },
   'GET /api/tables': { access: 'member' },
-  'GET /api/tables/ciqual': { access: 'member', refusal: 'not-found' },
-  'PUT /api/tables/ciqual': { access: 'admin', body: () => ({}), refusal: 'invalid-request' },
+  ...Object.fromEntries(
+    INSTALLABLE_TABLES.flatMap(({ id }) => [
+      [`GET /api/tables/${id}`, { access: 'member', refusal: 'not-found' }],
+      [`PUT /api/tables/${id}`, { access: 'admin', body: () => ({}), refusal: 'invalid-request' }],
+    ]),
+  ),
   'GET /api/users': { access: 'admin' },
   'POST /api/users': {
     access: 'admin',

@@ -4,7 +4,7 @@ import type { Context } from 'hono';
 import type { AccountStore } from './account-store';
 import type { Identity, Sessions } from './identity';
 import type { RecordStore } from './sync/record-store';
-import type { TableStore } from './tables/table-routes';
+import type { TableStore } from './tables/table-store';
 
 /** What only the host knows about a request. */
 export interface ApiHost {

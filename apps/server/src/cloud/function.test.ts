@@ -168,7 +168,7 @@ describe('data', () => {
 
   test("an administrator's Ciqual table reaches members, and a newer one replaces it", async () => {
     const get = async (path) => (await admin.api({ method: 'GET', path })).body;
-    expect(await get(TABLE_PATHS.status)).toEqual({ ciqual: null });
+    expect(await get(TABLE_PATHS.status)).toMatchObject({ ciqual: null });
     for (const name of ['Pomme', 'Poire']) {
       const columns = { ids: ['ciqual-1'], names: [name], categories: '2', otherCarbs: [0], costs: [0] };
       const body = {
@@ -178,9 +178,9 @@ describe('data', () => {
         language: 'fr',
         figures: ['50|12||||||'],
       };
-      const put = await admin.api({ method: 'PUT', path: TABLE_PATHS.ciqual, body });
+      const put = await admin.api({ method: 'PUT', path: TABLE_PATHS.pack('ciqual'), body });
       expect(await get(TABLE_PATHS.status)).toEqual(put.body);
-      expect(await get(TABLE_PATHS.ciqual)).toMatchObject({ names: [name] });
+      expect(await get(TABLE_PATHS.pack('ciqual'))).toMatchObject({ names: [name] });
     }
   });
 });

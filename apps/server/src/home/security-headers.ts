@@ -1,11 +1,13 @@
+import { INSTALLABLE_TABLES } from '@carb-diary/foods/tables/registry';
 import type { MiddlewareHandler } from 'hono';
 
-/** The web app calls these itself: Open Food Facts for barcodes, and the hosts of Ciqual's files. */
+/** The web app calls these itself: Open Food Facts for barcodes, and the hosts of the tables' files. */
 const DATA_ORIGINS = [
   'https://world.openfoodfacts.org',
-  'https://entrepot.recherche.data.gouv.fr',
-  'https://ciqual.anses.fr',
-  'https://zenodo.org',
+  ...INSTALLABLE_TABLES.flatMap(({ files, otherOrigins }) => [
+    ...files.map(({ url }) => new URL(url).origin),
+    ...otherOrigins,
+  ]),
 ];
 
 interface Policy {

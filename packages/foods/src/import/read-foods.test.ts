@@ -6,7 +6,8 @@ import { describe, expect, it } from 'vitest';
 import { flatFood } from '../flat-food';
 import { readSheets } from '../sheets/read-sheets';
 import { packFood } from '../tables/pack';
-import { receivedPack, sentPackSchema } from '../tables/shared-table';
+import { ciqual } from '../tables/definitions/ciqual';
+import { receivedPack, sentPackSchema } from '../tables/sent-pack';
 import { referenceFile } from '../test/reference-data';
 import { SMALL_CIQUAL } from '../test/small-ciqual';
 import { workbook } from '../test/workbook';
@@ -65,7 +66,7 @@ describe('Ciqual', () => {
     expect(pack.ids).toHaveLength(3414);
     expect(problems.map(({ fault }) => fault.code)).toEqual(Array(70).fill('noCarbs'));
     expect((await read(fileOf('csv'))).pack).toEqual(pack);
-    expect(receivedPack(sentPackSchema.validateSync(pack))).toEqual(pack);
+    expect(receivedPack(ciqual, sentPackSchema(ciqual).validateSync(pack))).toEqual(pack);
 
     const published = new Map(
       Papa.parse(fileOf('csv').toString('latin1'), { delimiter: ';' }).data.map((row) => [

@@ -31,11 +31,16 @@ export interface BuiltInTable extends CommonDefinition {
   language: Language;
 }
 
+export interface TableFile {
+  url: string;
+  /** Roughly, for the button and the progress bar. */
+  bytes: number;
+}
+
 export interface InstallableTable extends CommonDefinition {
   builtIn: false;
   publisher: string;
-  /** The download. The sizes are rough, for the button and the progress bar. */
-  files: readonly { url: string; bytes: number }[];
+  files: readonly TableFile[];
   /** Where a person can get the files by hand. */
   page: string;
   /** The publisher's other origins, to which a download may be redirected. */
@@ -46,3 +51,7 @@ export interface InstallableTable extends CommonDefinition {
 }
 
 export type TableDefinition = BuiltInTable | InstallableTable;
+
+export function downloadSize({ files }: InstallableTable): number {
+  return files.reduce((sum, { bytes }) => sum + bytes, 0);
+}

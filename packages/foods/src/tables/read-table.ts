@@ -1,9 +1,10 @@
 import { NUTRIENTS, type Nutrient } from '@carb-diary/core/records/food';
-import type { OnProgress } from '@carb-diary/core/tasks/slices';
+import { stage, type OnProgress } from '@carb-diary/core/tasks/slices';
 import { figureColumns, findColumn } from '../import/columns';
 import { rowFigures, type FigureColumns } from '../import/figures';
 import { FoodListError, RowError, type RowProblem } from '../import/problems';
 import { findTable, takeRows, type Table } from '../import/table-rows';
+import { readSheets } from '../sheets/read-sheets';
 import type { Sheet } from '../sheets/sheet';
 import type { InstallableTable } from './definition';
 import { packBuilder, type Figure, type Pack } from './pack';
@@ -89,4 +90,17 @@ export async function readTable(
     return { kind: 'table', table, pack: builder.finish(), problems: unsheeted };
   }
   return null;
+}
+
+const UNPACKING_SHARE = 0.8;
+
+export async function readTableFiles(
+  files: readonly Uint8Array[],
+  onProgress: OnProgress = () => undefined,
+): Promise<TableImport | null> {
+  const sheets: Sheet[] = [];
+  const share = UNPACKING_SHARE / files.length;
+  for (const [at, bytes] of files.entries())
+    sheets.push(...(await readSheets(bytes, stage(onProgress, at * share, (at + 1) * share))));
+  return readTable(sheets, stage(onProgress, UNPACKING_SHARE, 1));
 }

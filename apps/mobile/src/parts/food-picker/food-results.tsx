@@ -5,7 +5,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useCallback, useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStrings } from '@/i18n/strings';
-import { CiqualOffer } from '@/parts/tables/ciqual-offer';
+import { TableOffer } from '@/parts/tables/table-offer';
 import { useTables } from '@/state/catalog/table-queries';
 import { useCatalog } from '@/state/catalog/use-catalog';
 import { useFoodRecords } from '@/state/diary/food-queries';
@@ -54,7 +54,7 @@ export const FoodResults = memo(function FoodResults({ query, onPick, onCreate }
         <EmptyState glyph={SearchX} title={t.nothingTitle} message={t.nothingHelp}>
           {onCreate && name !== '' && <Button label={t.create(name)} onPress={() => onCreate(name)} />}
         </EmptyState>
-        <CiqualOffer afterEmptySearch />
+        <TableOffer afterEmptySearch />
       </ScrollView>
     );
   }

@@ -3,7 +3,8 @@ import { openTables, type Tables } from '@carb-diary/foods/tables/tables';
 import { useQuery, useQueryClient, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useLanguage } from '@/i18n/language';
 import { useApi, useSession } from '@/state/session/use-session';
-import { exchangeCiqual, readStoredCiqual, storeCiqual, type Exchange } from './stored-ciqual';
+import { exchangeTables } from './exchange-tables';
+import { readStoredPacks, storePack } from './stored-packs';
 
 const TABLES_KEY = ['tables'];
 const EXCHANGE_KEY = ['table-exchange'];
@@ -15,18 +16,15 @@ async function reopenTables(client: QueryClient): Promise<void> {
   await client.invalidateQueries({ queryKey: TABLES_KEY });
 }
 
-/** Runs beside the screens, which never wait for it. */
-export function useTableExchange(): UseQueryResult<Exchange> {
+/** The ids of the server's tables. It runs beside the screens, which never wait for it. */
+export function useTableExchange(): UseQueryResult<string[]> {
   const api = useApi();
   const client = useQueryClient();
   const { account } = useSession();
   return useQuery({
     queryKey: EXCHANGE_KEY,
-    queryFn: async () => {
-      const exchange = await exchangeCiqual(api, account?.role === 'admin');
-      if (exchange.received) await reopenTables(client);
-      return exchange;
-    },
+    queryFn: () =>
+      exchangeTables({ api, isAdmin: account?.role === 'admin', onReceived: () => reopenTables(client) }),
     enabled: account !== null,
     staleTime: EXCHANGE_EVERY_MS,
   });
@@ -38,12 +36,11 @@ export function useTables(): UseQueryResult<Tables> {
   return useQuery({
     queryKey: [...TABLES_KEY, language],
     queryFn: async () => {
-      const [{ bundledTables }, ciqual] = await Promise.all([
+      const [{ bundledTables }, installed] = await Promise.all([
         import('@carb-diary/foods/bundled'),
-        // The bundled foods must stay usable when the stored table cannot be read.
-        readStoredCiqual().catch(() => null),
+        readStoredPacks(),
       ]);
-      return openTables(bundledTables, ciqual ? [ciqual] : [], language);
+      return openTables(bundledTables, installed, language);
     },
     // On the web they are a file of their own, which a weak connection can fail to bring.
     retry: true,
@@ -53,11 +50,11 @@ export function useTables(): UseQueryResult<Tables> {
 }
 
 export async function installPack(client: QueryClient, pack: Pack): Promise<void> {
-  await storeCiqual(pack);
+  await storePack(pack);
   await reopenTables(client);
   void client.invalidateQueries({ queryKey: EXCHANGE_KEY });
 }
 
-export function ciqualIn({ packs }: Tables): Pack | undefined {
-  return packs.find(({ source }) => source === 'ciqual');
+export function packIn({ packs }: Tables, table: string): Pack | undefined {
+  return packs.find(({ source }) => source === table);
 }

@@ -11,15 +11,15 @@ const { pack } = await readFoods([
   { name: '', rows: SMALL_CIQUAL.map((cells, at) => ({ number: at + 1, cells })) },
 ]);
 const get = async (device, path) => (await device.api({ method: 'GET', path })).body;
-const put = (device, body) => device.api({ method: 'PUT', path: TABLE_PATHS.ciqual, body });
+const put = (device, body) => device.api({ method: 'PUT', path: TABLE_PATHS.pack('ciqual'), body });
 
 it('hands an administrator’s table to members, and takes it only once', async () => {
   const { admin, addMember, dataFolder } = await startWithAdmin();
   const member = await addMember();
-  expect(await get(member, TABLE_PATHS.status)).toEqual({ ciqual: null });
+  expect(await get(member, TABLE_PATHS.status)).toMatchObject({ ciqual: null });
   const { body: status } = await put(admin, pack);
-  expect(await get(member, TABLE_PATHS.status)).toEqual(status);
-  expect(await get(member, TABLE_PATHS.ciqual)).toEqual(pack);
+  expect(await get(member, TABLE_PATHS.status)).toMatchObject(status);
+  expect(await get(member, TABLE_PATHS.pack('ciqual'))).toEqual(pack);
   expect(await fileTableStore(dataFolder).write(pack)).toBe(false);
 });
 
@@ -28,13 +28,13 @@ it('refuses a table with a food that has no carbohydrate, or with a short column
   for (const change of [{ figures: pack.figures.map(() => '1|||||||') }, { names: ['One'] }]) {
     expect((await put(admin, { ...pack, ...change })).status).toBe(400);
   }
-  expect(await get(admin, TABLE_PATHS.status)).toEqual({ ciqual: null });
+  expect(await get(admin, TABLE_PATHS.status)).toMatchObject({ ciqual: null });
 });
 
 it('sees a table that the command installs while it runs, and ignores a damaged one', async () => {
   const { admin, dataFolder } = await startWithAdmin();
   writeFileSync(join(dataFolder, 'ciqual.json'), '{"format"');
-  expect(await get(admin, TABLE_PATHS.status)).toEqual({ ciqual: null });
+  expect(await get(admin, TABLE_PATHS.status)).toMatchObject({ ciqual: null });
   await fileTableStore(dataFolder).write(pack);
-  expect(await get(admin, TABLE_PATHS.ciqual)).toEqual(pack);
+  expect(await get(admin, TABLE_PATHS.pack('ciqual'))).toEqual(pack);
 });

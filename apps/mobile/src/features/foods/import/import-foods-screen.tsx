@@ -51,7 +51,7 @@ export function ImportFoodsScreen(): ReactNode {
     if (saving.share !== null) return <ProgressCard label={t.saving} share={saving.share} />;
     if (!file) return <Button glyph={FolderOpen} label={t.choose} onPress={pick} />;
     if (found?.kind === 'table')
-      return <Button label={catalog.install} onPress={() => void saving.savePack(found.pack)} />;
+      return <Button label={catalog.install} onPress={() => void saving.saveTable(found)} />;
     if (!plan) return null;
     const count = plan.added.length + plan.changed.length;
     return (

@@ -1,6 +1,6 @@
 import { inBatches } from '@carb-diary/core/tasks/slices';
 import type { ImportPlan } from '@carb-diary/foods/import/plan-import';
-import type { Pack } from '@carb-diary/foods/tables/pack';
+import type { TableImport } from '@carb-diary/foods/tables/read-table';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { commonStrings } from '@/i18n/common-strings';
@@ -19,7 +19,7 @@ interface SaveFoods {
   /** Null unless saving. */
   share: number | null;
   savePlan(plan: ImportPlan): Promise<void>;
-  savePack(pack: Pack): Promise<void>;
+  saveTable(found: TableImport): Promise<void>;
 }
 
 /** Leaves the screen once all is saved. After a failure, importing again adds only what is missing. */
@@ -45,11 +45,11 @@ export function useSaveFoods(): SaveFoods {
       }
       done(t.imported(added.length + changed.length));
     },
-    async savePack(pack) {
+    async saveTable({ table, pack }) {
       setShare(0);
       try {
         await installPack(client, pack);
-        done(installed(pack.ids.length));
+        done(installed(table.name, pack.ids.length));
       } catch {
         showToast({ message: writeFailed, failure: true });
         setShare(null);

@@ -1,4 +1,6 @@
-import type { Tables } from '@carb-diary/foods/tables/tables';
+import type { InstallableTable, TableDefinition } from '@carb-diary/foods/tables/definition';
+import type { Pack } from '@carb-diary/foods/tables/pack';
+import { INSTALLABLE_TABLES, TABLES } from '@carb-diary/foods/tables/registry';
 import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
@@ -6,11 +8,11 @@ import Download from 'lucide-react-native/icons/download';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactNode } from 'react';
+import { useLanguage } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
-import { catalogStrings } from '@/parts/tables/strings';
-import { useCiqualInstall } from '@/parts/tables/use-ciqual-install';
-import { CIQUAL_PAGE_URL } from '@/state/catalog/download-ciqual';
-import { ciqualIn, useTableExchange, useTables } from '@/state/catalog/table-queries';
+import { catalogStrings, downloadSizeText } from '@/parts/tables/strings';
+import { useLeftOutRows, useTableInstall } from '@/parts/tables/use-table-install';
+import { packIn, useTableExchange, useTables } from '@/state/catalog/table-queries';
 import { useSession } from '@/state/session/use-session';
 import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
@@ -23,93 +25,85 @@ import { Text } from '@/ui/text';
 import { WhenLoaded } from '@/ui/when-loaded';
 import { RowProblems } from '../import/row-problems';
 
-interface TableCardProps {
-  name: string;
+/** Those that the user can act on come first. */
+const LISTED = [...INSTALLABLE_TABLES, ...TABLES.filter(({ builtIn }) => builtIn)];
+
+interface TableProps<Table> {
+  table: Table;
   /** Undefined when it is not installed. */
-  count: number | undefined;
-  about: string;
-  credit: string;
-  children?: ReactNode;
+  pack: Pack | undefined;
 }
 
-function TableCard({ name, count, about, credit, children }: TableCardProps): ReactNode {
+function TableCard({ table, pack }: TableProps<TableDefinition>): ReactNode {
   const t = useStrings(catalogStrings);
+  const { title, about, credit } = table.words[useLanguage()];
   return (
     <Card>
       <Column gap="xs">
         <Text variant="strong" role="heading" aria-level={2}>
-          {name}
+          {title}
         </Text>
-        {count === undefined ? (
+        {pack === undefined ? (
           <Tag label={t.notInstalled} />
         ) : (
-          <Tag tone="accent" glyph={Check} label={t.offline(count)} />
+          <Tag tone="accent" glyph={Check} label={t.offline(pack.ids.length)} />
         )}
       </Column>
       <Text variant="small">{about}</Text>
-      {children}
+      {!table.builtIn && <InstallActions table={table} pack={pack} />}
       <Text variant="caption" tone="muted">
-        {credit}
+        {credit(pack?.edition ?? table.edition)}
       </Text>
     </Card>
   );
 }
 
-function CiqualCard({ tables }: { tables: Tables }): ReactNode {
+function InstallActions({ table, pack }: TableProps<InstallableTable>): ReactNode {
   const t = useStrings(catalogStrings);
-  const pack = ciqualIn(tables);
-  const onServer = useTableExchange().data?.onServer;
+  const size = downloadSizeText(table, useLanguage());
+  const onServer = useTableExchange().data?.includes(table.id);
   const mayReplace = useSession().account?.role === 'admin' || !onServer;
-  const { share, failure, download, pick } = useCiqualInstall();
+  const { share, failure, download, pick } = useTableInstall(table);
   return (
-    <TableCard
-      name={t.ciqual}
-      count={pack?.ids.length}
-      about={t.ciqualAbout}
-      credit={t.ciqualCredit(pack?.edition ?? '2025')}
-    >
+    <>
       {onServer && <Notice message={t.onServer} />}
       {failure && <Notice kind="error" message={failure} />}
       {share !== null ? (
         <Column gap="sm">
-          <Text variant="label">{t.installing}</Text>
-          <ProgressBar label={t.installing} share={share} />
+          <Text variant="label">{t.installing(table.name)}</Text>
+          <ProgressBar label={t.installing(table.name)} share={share} />
         </Column>
       ) : (
         <Column gap="sm">
-          {!pack && <Button glyph={Download} label={t.download} onPress={download} />}
+          {!pack && <Button glyph={Download} label={t.download(size)} onPress={download} />}
           {mayReplace && <Button compact kind="secondary" label={pack ? t.replace : t.pick} onPress={pick} />}
           {failure && (
             <Button
               compact
               kind="plain"
               glyph={ExternalLink}
-              label={t.openPage}
-              onPress={() => void openURL(CIQUAL_PAGE_URL)}
+              label={t.openPage(table.name)}
+              onPress={() => void openURL(table.page)}
             />
           )}
         </Column>
       )}
-    </TableCard>
+    </>
   );
 }
 
 export function FoodTablesScreen(): ReactNode {
   const t = useStrings(catalogStrings);
   const query = useTables();
-  const { leftOut } = useCiqualInstall();
+  const { leftOut } = useLeftOutRows();
   return (
     <Screen header={<Header title={t.title} />}>
       <WhenLoaded query={query}>
         {(tables) => (
           <>
-            <CiqualCard tables={tables} />
-            <TableCard
-              name={t.usda}
-              count={tables.packs.find(({ source }) => source === 'usda')?.ids.length}
-              about={t.usdaAbout}
-              credit={t.usdaCredit}
-            />
+            {LISTED.map((table) => (
+              <TableCard key={table.id} table={table} pack={packIn(tables, table.id)} />
+            ))}
             <Group>
               <ListRow
                 chevron

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { TabScreen } from '@/parts/persons/tab-screen';
 import { ProblemNotices } from '@/parts/sync/sync-notices';
-import { CiqualOffer } from '@/parts/tables/ciqual-offer';
+import { TableOffer } from '@/parts/tables/table-offer';
 import { usePerson } from '@/state/diary/persons';
 import { useDraft, type DraftHandle } from '@/state/drafts/use-draft';
 import { useLiveSync } from '@/state/sync/use-live-sync';
@@ -38,7 +38,7 @@ function NewMeal({ handle }: { handle: DraftHandle }): ReactNode {
       <Habits handle={handle} items={items} />
       <IncomingMeal handle={handle} />
       {handle.draft.items.some(({ kind }) => kind === 'food') && <CurrentValues handle={handle} />}
-      {isEmptyDraft(handle.draft) && <CiqualOffer />}
+      {isEmptyDraft(handle.draft) && <TableOffer />}
     </TabScreen>
   );
 }

@@ -1,23 +1,18 @@
-import type { OnProgress } from '@carb-diary/core/tasks/slices';
+import { stage, type OnProgress } from '@carb-diary/core/tasks/slices';
 import { checkFileSize } from '@carb-diary/foods/sheets/read-sheets';
+import { downloadSize, type InstallableTable, type TableFile } from '@carb-diary/foods/tables/definition';
 import { fetch } from 'expo/fetch';
 
-/** Anses's French workbook of the 2025 edition, and the page that lists all its files. */
-const WORKBOOK_URL = 'https://entrepot.recherche.data.gouv.fr/api/access/datafile/666260';
-export const CIQUAL_PAGE_URL = 'https://zenodo.org/records/17550133';
-
-/** For the progress bar, when the host does not state the size. */
-const USUAL_BYTES = 1_550_000;
 const SILENCE_MS = 30_000;
 
-export async function downloadCiqual(onProgress: OnProgress): Promise<Uint8Array> {
+async function downloadFile(file: TableFile, onProgress: OnProgress): Promise<Uint8Array> {
   const download = new AbortController();
   const watch = (): ReturnType<typeof setTimeout> => setTimeout(() => download.abort(), SILENCE_MS);
   let watchdog = watch();
   try {
-    const response = await fetch(WORKBOOK_URL, { signal: download.signal, credentials: 'omit' });
+    const response = await fetch(file.url, { signal: download.signal, credentials: 'omit' });
     if (!response.ok || !response.body) throw new Error(`The download was refused: ${response.status}`);
-    const expected = Number(response.headers.get('content-length')) || USUAL_BYTES;
+    const expected = Number(response.headers.get('content-length')) || file.bytes;
     const reader = response.body.getReader();
     const chunks: Uint8Array[] = [];
     let size = 0;
@@ -39,4 +34,15 @@ export async function downloadCiqual(onProgress: OnProgress): Promise<Uint8Array
     clearTimeout(watchdog);
     download.abort();
   }
+}
+
+export async function downloadTable(table: InstallableTable, onProgress: OnProgress): Promise<Uint8Array[]> {
+  const files: Uint8Array[] = [];
+  let done = 0;
+  for (const file of table.files) {
+    const share = file.bytes / downloadSize(table);
+    files.push(await downloadFile(file, stage(onProgress, done, done + share)));
+    done += share;
+  }
+  return files;
 }

@@ -1,3 +1,4 @@
+import { createQueue } from '@carb-diary/core/tasks/queue';
 import type { ReplicaTopic } from './replica';
 import { ReplicaError } from './replica-error';
 import type { SqlDriver, SqlValue } from './sql-driver';
@@ -20,16 +21,12 @@ export interface Database {
 /** The driver has one connection, so each piece of work waits for the one before it. */
 export function queueDatabase(sql: SqlDriver): Database {
   const listeners = new Set<Listener>();
-  let last: Promise<unknown> = Promise.resolve();
+  const inTurn = createQueue();
 
   function read<Result>(work: (sql: SqlDriver) => Promise<Result>): Promise<Result> {
-    const result = last
-      .then(() => work(sql))
-      .catch((error: unknown) => {
-        throw error instanceof ReplicaError ? error : new ReplicaError({ code: 'storage' }, error);
-      });
-    last = result.catch(() => undefined);
-    return result;
+    return inTurn(() => work(sql)).catch((error: unknown) => {
+      throw error instanceof ReplicaError ? error : new ReplicaError({ code: 'storage' }, error);
+    });
   }
 
   async function transact<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {

@@ -1,6 +1,7 @@
 import { LIMITS } from '@carb-diary/core/records/limits';
 import type { DiaryRecord, Unstamped } from '@carb-diary/core/records/record';
 import { recordProblem } from '@carb-diary/core/records/record-schemas';
+import { isSizeLimit } from '@carb-diary/core/records/record-size';
 import {
   currentRecord,
   entryKey,
@@ -10,7 +11,6 @@ import {
   type EntryName,
   type Version,
 } from '@carb-diary/core/sync/entry';
-import { jsonBytes, SYNC_LIMITS } from '@carb-diary/core/sync/messages';
 import { versionsReplaced, versionsShown, written, type Pen } from '@carb-diary/core/sync/write';
 import { readState, writeState, type Transaction } from './database';
 import { erasePerson } from './erase-person';
@@ -46,10 +46,10 @@ export function personKeysNeeded(record: Unstamped<DiaryRecord> | null): string[
 
 function check(record: DiaryRecord, slots: Slots): void {
   const problem = recordProblem(record);
-  if (problem) throw new ReplicaError({ code: 'invalid', kind: record.kind, id: record.id, ...problem });
-  if (jsonBytes(record) > SYNC_LIMITS.recordBytes) {
-    throw new ReplicaError({ code: 'limit', limit: 'recordBytes', max: SYNC_LIMITS.recordBytes });
+  if (problem && isSizeLimit(problem.rule)) {
+    throw new ReplicaError({ code: 'limit', limit: problem.rule, max: LIMITS[problem.rule] });
   }
+  if (problem) throw new ReplicaError({ code: 'invalid', kind: record.kind, id: record.id, ...problem });
   const personId = personNeeded(record);
   if (personId !== null && slots.isDeleted(personId)) {
     throw new ReplicaError({ code: 'personDeleted', personId });

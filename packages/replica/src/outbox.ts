@@ -6,7 +6,7 @@ import { IN_LIST, writeState, type Database } from './database';
 import { strandMeals } from './erase-person';
 import { forgetCursors } from './exchange';
 import { applyWrites, type Author } from './local-writes';
-import { parseBodies } from './queries';
+import { parseBodies } from './record-body';
 import { selectSlots, Slots, UNSENT_RECORDS } from './slots';
 
 export interface UnsentCount {

@@ -1,12 +1,16 @@
+import type { Draft } from '@carb-diary/core/records/meal';
+import type { Person } from '@carb-diary/core/records/person';
 import type { DiaryRecord, RecordKind, RecordOf } from '@carb-diary/core/records/record';
 import { entryKey, possibleNames } from '@carb-diary/core/sync/entry';
 import { fold } from '@carb-diary/core/text/fold';
 import { IN_LIST, type Database } from './database';
+import { parseBodies } from './record-body';
 import type { DayTotal, Replica } from './replica';
 import type { SqlValue } from './sql-driver';
 
-export function parseBodies<R extends DiaryRecord>(rows: readonly { body: string }[]): R[] {
-  return rows.map(({ body }) => JSON.parse(body) as R);
+/** Sorting is done here and not in SQL, whose JSON functions fail a whole query over one bad row. */
+function byInstant<R>(instantOf: (record: R) => string): (a: R, b: R) => number {
+  return (a, b) => Date.parse(instantOf(a)) - Date.parse(instantOf(b));
 }
 
 const LIVE = 'kind = ? AND body IS NOT NULL';
@@ -37,7 +41,10 @@ export function replicaQueries(
         [JSON.stringify(keys)],
       );
       return new Map(
-        rows.map(({ id, body }) => [id, body === null ? 'removed' : (JSON.parse(body) as RecordOf<Kind>)]),
+        rows.flatMap(({ id, body }) => {
+          const held = body === null ? (['removed'] as const) : parseBodies<RecordOf<Kind>>([{ body }]);
+          return held.map((record) => [id, record] as const);
+        }),
       );
     });
   }
@@ -48,10 +55,15 @@ export function replicaQueries(
       const record = (await lookup(kind, [id])).get(id);
       return record === undefined || record === 'removed' ? null : record;
     },
-    persons: () => select(`${LIVE} ORDER BY json_extract(body, '$.createdAt'), id`, ['person']),
+    async persons() {
+      const persons = await select<Person>(`${LIVE} ORDER BY id`, ['person']);
+      return persons.sort(byInstant(({ createdAt }) => createdAt));
+    },
     foods: () => select(`${LIVE} AND ${UNHIDDEN} ORDER BY id`, ['food']),
-    drafts: (personId) =>
-      select(`kind = 'draft' AND person_id = ? ORDER BY json_extract(body, '$.updatedAt') DESC`, [personId]),
+    async drafts(personId) {
+      const drafts = await select<Draft>(`kind = 'draft' AND person_id = ?`, [personId]);
+      return drafts.sort(byInstant(({ updatedAt }) => updatedAt)).reverse();
+    },
     meals: (personId, from, to) => select(`${IN_DAYS} ORDER BY day, eaten_at, id`, [personId, from, to]),
     recentMeals: (personId, limit) => select(`${MEALS} ORDER BY eaten_at DESC LIMIT ?`, [personId, limit]),
     searchMeals(personId, text, limit) {

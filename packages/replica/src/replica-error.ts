@@ -1,9 +1,8 @@
-import type { RecordKind } from '@carb-diary/core/records/record';
-import type { RecordProblem } from '@carb-diary/core/records/record-schemas';
+import type { RecordKind, RecordProblem } from '@carb-diary/core/records/record';
 
 export type ReplicaProblem =
   | ({ code: 'invalid'; kind: RecordKind; id: string } & RecordProblem)
-  | { code: 'limit'; limit: 'personsPerAccount' | 'recordBytes'; max: number }
+  | { code: 'limit'; limit: 'personsPerAccount' | 'recordBytes' | 'recordDepth'; max: number }
   /** Deleting a person is final: their id takes no more writes. */
   | { code: 'personDeleted'; personId: string }
   /** The database cannot be read or written: it is damaged, or the disk is full. */

@@ -1,4 +1,4 @@
-import type { DiaryRecord, RecordKind } from '@carb-diary/core/records/record';
+import type { RecordKind } from '@carb-diary/core/records/record';
 import {
   currentRecord,
   emptyEntry,
@@ -15,6 +15,7 @@ import type { Refusal } from '@carb-diary/core/sync/messages';
 import type { Stamp } from '@carb-diary/core/sync/write';
 import { fold } from '@carb-diary/core/text/fold';
 import { IN_LIST, insertRows, type Transaction } from './database';
+import { parseBody } from './record-body';
 import type { SqlDriver, SqlValue } from './sql-driver';
 
 /** A record's place in the outbox. It has one however often it was written since. */
@@ -57,7 +58,7 @@ function slotOf(row: SlotRow): HeldSlot {
   const versions = JSON.parse(row.versions) as Version[];
   const [winner] = versions;
   // A lost body fails to parse here. It must never read as a deletion.
-  if (winner && winner.record !== null) winner.record = JSON.parse(row.body ?? '') as DiaryRecord;
+  if (winner && winner.record !== null) winner.record = parseBody(row.body ?? '');
   const seen = JSON.parse(row.seen) as Entry['seen'];
   const entry = { kind: row.kind, id: row.id, shared: row.shared === 1, seen, versions };
   const stamps = JSON.parse(row.stamps) as Stamp[];

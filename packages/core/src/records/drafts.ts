@@ -2,7 +2,7 @@ import { totalCarbs } from '../counting/carbs';
 import { recounted } from '../counting/items';
 import { mealTypeAt } from '../counting/meal-type';
 import { momentOf, type Moment } from './days';
-import type { Draft, Meal, MealType } from './meal';
+import type { Draft, EditableFields, Meal, MealType } from './meal';
 import type { Person } from './person';
 import type { NewId, Unstamped } from './record';
 
@@ -12,6 +12,20 @@ export interface Device {
 }
 
 export type OpenDraft = Unstamped<Draft>;
+
+/** Every function below takes the editable fields from here, so none can forget a new one. */
+const BLANK_MEAL: EditableFields = { items: [], note: null, hypo: false };
+
+export const BLANK_DRAFT = { ...BLANK_MEAL, type: null, moment: null, line: '' };
+
+function fieldsOf<From, Key extends keyof From>(from: From, blank: Record<Key, unknown>): Pick<From, Key> {
+  return Object.fromEntries(Object.keys(blank).map((key) => [key, from[key as Key]])) as Pick<From, Key>;
+}
+
+/** All that was entered in a draft, to carry on with in another. */
+export function draftContent(draft: OpenDraft): Pick<OpenDraft, keyof typeof BLANK_DRAFT> {
+  return fieldsOf(draft, BLANK_DRAFT);
+}
 
 export function newDraft(
   person: Pick<Person, 'id' | 'fibreInCarbs'>,
@@ -25,12 +39,7 @@ export function newDraft(
     mealId: newId(),
     editsVersion: null,
     personId: person.id,
-    type: null,
-    moment: null,
-    items: [],
-    line: '',
-    note: null,
-    hypo: false,
+    ...BLANK_DRAFT,
     fibreInCarbs: person.fibreInCarbs,
     deviceId: device.id,
     deviceName: device.name,
@@ -40,16 +49,14 @@ export function newDraft(
 
 /** A draft that edits a saved meal, with that meal's snapshots and convention. */
 export function draftEditing(meal: Meal, device: Device, newId: NewId, now: Date): OpenDraft {
-  const { personId, fibreInCarbs, type, items, note, hypo, eatenAt, day, offsetMinutes } = meal;
+  const { personId, fibreInCarbs, type, eatenAt, day, offsetMinutes } = meal;
   return {
     ...newDraft({ id: personId, fibreInCarbs }, device, newId, now),
     mealId: meal.id,
     editsVersion: meal.updatedAt,
     moment: { eatenAt, day, offsetMinutes },
     type,
-    items,
-    note,
-    hypo,
+    ...fieldsOf(meal, BLANK_MEAL),
   };
 }
 
@@ -74,10 +81,9 @@ export function mealFromDraft(draft: OpenDraft, now: Date, edited: Meal | null =
     id: draft.mealId,
     personId: draft.personId,
     type: draftType(draft, now),
-    items: draft.items,
+    ...fieldsOf(draft, BLANK_MEAL),
     totalCarbs: totalCarbs(draft.items),
     note: note === '' ? null : note,
-    hypo: draft.hypo,
     fibreInCarbs: draft.fibreInCarbs,
   };
 }
@@ -88,16 +94,7 @@ export function isEmptyDraft({ items, line, note }: OpenDraft): boolean {
 
 /** Ready for the next meal. A device reuses its draft, so that saving leaves no tombstone behind. */
 export function emptied(draft: OpenDraft, newId: NewId): OpenDraft {
-  return {
-    ...draft,
-    mealId: newId(),
-    type: null,
-    moment: null,
-    items: [],
-    line: '',
-    note: null,
-    hypo: false,
-  };
+  return { ...draft, ...BLANK_DRAFT, mealId: newId() };
 }
 
 const CHOICES_KEPT_MS = 30 * 60_000;
@@ -108,7 +105,7 @@ export function withoutStaleChoices(draft: OpenDraft, now: Date): OpenDraft {
     draft.editsVersion === null &&
     isEmptyDraft(draft) &&
     now.getTime() - Date.parse(draft.startedAt) > CHOICES_KEPT_MS;
-  return stale ? { ...draft, type: null, moment: null, hypo: false } : draft;
+  return stale ? { ...draft, ...BLANK_DRAFT } : draft;
 }
 
 /** A new meal follows the person's convention until it is saved; an edit keeps its meal's. */

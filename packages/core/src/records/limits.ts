@@ -17,6 +17,10 @@ export const LIMITS = {
   deviceName: 80,
   pinnedFoods: 50,
   mealLine: 1000,
+  /** Above the largest meal or recipe that the schemas accept, with room for newer fields. */
+  recordBytes: 128_000,
+  /** Far deeper than any record, and far short of what SQLite and `JSON.stringify` can follow. */
+  recordDepth: 29,
   requestBytes: 2_000_000,
   requestRecords: 200,
   importBytes: 50_000_000,

@@ -47,12 +47,16 @@ export interface DirectItem extends ItemAmounts {
 
 export type MealItem = FoodItem | DirectItem;
 
-interface MealContent {
-  personId: string;
+/** What a user edits, and a draft and its meal hold alike. */
+export interface EditableFields {
   items: MealItem[];
   note: string | null;
   /** A hypo treatment counts in the day's total, but not in targets, averages or habits. */
   hypo: boolean;
+}
+
+interface MealContent extends EditableFields {
+  personId: string;
   /** The convention that the items were counted by. */
   fibreInCarbs: boolean;
   deviceId: string;

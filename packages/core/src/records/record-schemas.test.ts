@@ -38,3 +38,16 @@ test('any value in any field is judged without throwing', () => {
     { numRuns: 500 },
   );
 });
+
+test.each([null, undefined, 7, [], {}, { kind: 'toString' }])('refuses %j for its kind', (value) => {
+  expect(recordProblem(value)?.path).toBe('kind');
+});
+
+test('limits the depth and size of fields that it does not know', () => {
+  const nested = (depth) => JSON.parse('['.repeat(depth) + ']'.repeat(depth));
+  expect(recordProblem(samplePerson({ extra: nested(28) }))).toBeNull();
+  for (const depth of [29, 1001, 100_000]) {
+    expect(recordProblem(samplePerson({ extra: nested(depth) }))?.rule).toBe('recordDepth');
+  }
+  expect(recordProblem(samplePerson({ extra: 'é'.repeat(64_000) }))?.rule).toBe('recordBytes');
+});

@@ -1,12 +1,13 @@
-import { array, boolean, lazy, mixed, number, object, string, ValidationError, type Schema } from 'yup';
+import * as v from 'valibot';
 import { totalCarbs } from '../counting/carbs';
 import { isDay } from './days';
-import { CATEGORIES, FOOD_SOURCE_PATTERN, FOOD_UNITS } from './food';
+import { CATEGORIES, FOOD_UNITS } from './food';
+import { itemsProblem } from './item-rules';
 import { LIMITS } from './limits';
-import { MEAL_TYPES, MEASURE_KINDS, type MealItem } from './meal';
+import { MEAL_TYPES, MEASURE_KINDS } from './meal';
 import { EXCHANGE_SIZES, PERSON_COLORS } from './person';
-import { quickCheck } from './quick-check';
-import type { RecordKind } from './record';
+import type { DiaryRecord, RecordProblem } from './record';
+import { sizeProblem } from './record-size';
 
 // These accept any real food and keep fields that they do not know. Forms add stricter rules.
 
@@ -17,149 +18,155 @@ const INSTANT = /^\d{4}-\d{2}-\d{2}T\d{2}:\d{2}:\d{2}\.\d{3}Z$/;
 /** Fits a UUID and a table food's id, and is a valid row id on every store. */
 export const ID_PATTERN = /^[A-Za-z0-9][A-Za-z0-9._-]{0,35}$/;
 
-const id = string().required().matches(ID_PATTERN);
-const instant = string()
-  .required()
-  .matches(INSTANT)
-  .test('instant', '${path} is not a real time', (text) => !Number.isNaN(Date.parse(text)));
-const figure = number().required().min(0).max(MAX_FIGURE);
-const unknownOrFigure = number().defined().nullable().min(0).max(MAX_FIGURE);
-const size = figure.moreThan(0);
-const flag = boolean().required();
-const foodName = string().required().max(LIMITS.tableFoodName);
-const category = string().required().oneOf(CATEGORIES);
-const mealType = string().required().oneOf(MEAL_TYPES);
+function text(max: number, min = 0): v.GenericSchema<string> {
+  return v.pipe(v.string(), v.minLength(min), v.maxLength(max));
+}
 
-const stamp = { id, format: number().required().integer().min(1), updatedAt: instant };
+function matching(pattern: RegExp): v.GenericSchema<string> {
+  return v.pipe(v.string(), v.regex(pattern));
+}
 
-const basis = object({
+function between(min: number, max: number): v.GenericSchema<number> {
+  return v.pipe(v.number(), v.minValue(min), v.maxValue(max));
+}
+
+function list<Item>(item: v.GenericSchema<Item>, max: number, min = 0): v.GenericSchema<Item[]> {
+  return v.pipe(v.array(item), v.minLength(min), v.maxLength(max));
+}
+
+const id = matching(ID_PATTERN);
+const instant = v.pipe(
+  matching(INSTANT),
+  v.check((value) => !Number.isNaN(Date.parse(value))),
+);
+const figure = between(0, MAX_FIGURE);
+const unknownOrFigure = v.nullable(figure);
+const size = v.pipe(figure, v.gtValue(0));
+const flag = v.boolean();
+const foodName = text(LIMITS.tableFoodName, 1);
+const category = v.picklist(CATEGORIES);
+const mealType = v.picklist(MEAL_TYPES);
+const target = v.nullable(between(0, LIMITS.target));
+
+const stamp = { id, format: v.pipe(v.number(), v.integer(), v.minValue(1)), updatedAt: instant };
+
+const basis = {
   per: size,
-  unit: string().required().oneOf(FOOD_UNITS),
+  unit: v.picklist(FOOD_UNITS),
   carbs: figure,
   sugars: unknownOrFigure,
   fibre: unknownOrFigure,
   fibreInCarbs: flag,
-}).required();
+};
 
 const amounts = { id, served: figure, eaten: figure, carbs: figure };
 
-const foodItem = object({
+const foodItem = v.object({
+  kind: v.literal('food'),
   ...amounts,
-  kind: string().required().oneOf(['food']),
   foodId: id,
   name: foodName,
   category,
-  basis,
-  measure: object({
-    kind: string().required().oneOf(MEASURE_KINDS),
-    size,
-    label: string().max(LIMITS.portionLabel),
-  }).required(),
+  basis: v.object(basis),
+  measure: v.object({ kind: v.picklist(MEASURE_KINDS), size, label: v.optional(text(LIMITS.portionLabel)) }),
   count: size,
-}).required();
+});
 
-const directItem = object({ ...amounts, name: string().defined().max(LIMITS.tableFoodName) });
-
-const item = lazy((value: Partial<MealItem> | null | undefined) =>
-  value?.kind === 'direct' ? directItem : foodItem,
-);
+const directItem = v.object({ kind: v.literal('direct'), ...amounts, name: text(LIMITS.tableFoodName) });
 
 const moment = {
   eatenAt: instant,
-  day: string()
-    .required()
-    .test('day', '${path} is not a real date', (text) => isDay(text)),
-  offsetMinutes: number().required().integer().min(-1440).max(1440),
+  day: v.pipe(v.string(), v.check(isDay)),
+  offsetMinutes: v.pipe(between(-1440, 1440), v.integer()),
 };
 
 const mealContent = {
   ...stamp,
   personId: id,
-  items: array(item).required().max(LIMITS.itemsPerMeal),
-  note: string().defined().nullable().max(LIMITS.note),
+  items: list(v.variant('kind', [foodItem, directItem]), LIMITS.itemsPerMeal),
+  note: v.nullable(text(LIMITS.note)),
   hypo: flag,
   fibreInCarbs: flag,
   deviceId: id,
-  deviceName: string().defined().max(LIMITS.deviceName),
+  deviceName: text(LIMITS.deviceName),
 };
 
-const target = number().defined().nullable().min(0).max(LIMITS.target);
+const person = v.object({
+  kind: v.literal('person'),
+  ...stamp,
+  name: text(LIMITS.personName, 1),
+  color: v.picklist(PERSON_COLORS),
+  targets: v.object(v.entriesFromList(MEAL_TYPES, target)),
+  fibreInCarbs: flag,
+  exchangeGrams: v.nullable(v.picklist(EXCHANGE_SIZES)),
+  pinnedFoodIds: list(id, LIMITS.pinnedFoods),
+  createdAt: instant,
+});
 
-export const RECORD_SCHEMAS: Record<RecordKind, Schema> = {
-  person: object({
-    ...stamp,
-    name: string().required().max(LIMITS.personName),
-    color: string().required().oneOf(PERSON_COLORS),
-    targets: object({ breakfast: target, lunch: target, snack: target, dinner: target }).required(),
-    fibreInCarbs: flag,
-    exchangeGrams: number().defined().nullable().oneOf(EXCHANGE_SIZES),
-    pinnedFoodIds: array(id).required().max(LIMITS.pinnedFoods),
-    createdAt: instant,
+const food = v.object({
+  kind: v.literal('food'),
+  ...stamp,
+  scope: v.picklist(['shared', 'personal']),
+  source: id,
+  name: foodName,
+  brand: v.nullable(text(LIMITS.brand)),
+  barcode: v.nullable(matching(/^\d{8,14}$/)),
+  category,
+  nutrition: v.object({
+    ...basis,
+    ...v.entriesFromList(['kcal', 'polyols', 'protein', 'fat', 'salt'], unknownOrFigure),
   }),
-  food: object({
-    ...stamp,
-    scope: string().required().oneOf(['shared', 'personal']),
-    source: string().required().matches(FOOD_SOURCE_PATTERN),
-    name: foodName,
-    brand: string().defined().nullable().max(LIMITS.brand),
-    barcode: string()
-      .defined()
-      .nullable()
-      .matches(/^\d{8,14}$/),
-    category,
-    nutrition: basis.shape({
-      kcal: unknownOrFigure,
-      polyols: unknownOrFigure,
-      protein: unknownOrFigure,
-      fat: unknownOrFigure,
-      salt: unknownOrFigure,
-    }),
-    portions: array(object({ id, label: string().required().max(LIMITS.portionLabel), size }).required())
-      .required()
-      .max(LIMITS.portionsPerFood),
-    density: number().moreThan(0).max(5),
-    refusePercent: number().min(0).lessThan(100),
-    overrides: string().defined().nullable().matches(ID_PATTERN),
-    hidden: flag,
-    recipe: object({ ingredients: array(foodItem).required().min(1).max(LIMITS.itemsPerMeal) })
-      .defined()
-      .nullable(),
-  }),
-  meal: object({ ...mealContent, ...moment, type: mealType, totalCarbs: figure, importId: id.optional() }),
-  draft: object({
-    ...mealContent,
-    mealId: id,
-    editsVersion: string().defined().nullable().matches(INSTANT),
-    type: mixed().defined().nullable().oneOf(MEAL_TYPES),
-    moment: object(moment).defined().nullable(),
-    line: string().defined().max(LIMITS.mealLine),
-    startedAt: instant,
-  }),
-};
+  portions: list(v.object({ id, label: text(LIMITS.portionLabel, 1), size }), LIMITS.portionsPerFood),
+  density: v.optional(v.pipe(size, v.maxValue(5))),
+  refusePercent: v.optional(v.pipe(figure, v.ltValue(100))),
+  overrides: v.nullable(id),
+  hidden: flag,
+  recipe: v.nullable(v.object({ ingredients: list(foodItem, LIMITS.itemsPerMeal, 1) })),
+});
 
-function isKind(kind: unknown): kind is RecordKind {
-  return typeof kind === 'string' && Object.hasOwn(RECORD_SCHEMAS, kind);
+const meal = v.object({
+  kind: v.literal('meal'),
+  ...mealContent,
+  ...moment,
+  type: mealType,
+  totalCarbs: figure,
+  importId: v.optional(id),
+});
+
+const draft = v.object({
+  kind: v.literal('draft'),
+  ...mealContent,
+  mealId: id,
+  editsVersion: v.nullable(matching(INSTANT)),
+  type: v.nullable(mealType),
+  moment: v.nullable(v.object(moment)),
+  line: text(LIMITS.mealLine),
+  startedAt: instant,
+});
+
+/** With this type, the compiler asks for a rule for each field that a record must have. */
+const recordSchema: v.GenericSchema<DiaryRecord> = v.variant('kind', [person, food, meal, draft]);
+
+function problemOf({ path, type }: v.GenericIssue): RecordProblem {
+  const steps = path?.map(({ key }) => (typeof key === 'number' ? `[${key}]` : `.${String(key)}`));
+  return { path: steps?.join('').slice(1) ?? 'kind', rule: type };
 }
 
-export interface RecordProblem {
-  /** The field at fault, such as `items[2].carbs`. */
-  path: string;
-  /** The rule that it breaks. It never quotes the value, which may be health data. */
-  rule: string;
-}
-
-/** Why a value is not a valid record, or null when it is one. */
-export function recordProblem(value: unknown): RecordProblem | null {
-  const record = (value ?? {}) as { kind?: unknown; items: MealItem[]; totalCarbs: number };
-  if (!isKind(record.kind)) return { path: 'kind', rule: 'oneOf' };
-  try {
-    const schema = RECORD_SCHEMAS[record.kind];
-    // yup is asked only to name the fault.
-    if (!quickCheck(schema)(record)) schema.validateSync(record, { strict: true });
-  } catch (error) {
-    if (!ValidationError.isError(error)) throw error;
-    return { path: error.path ?? '', rule: error.type ?? 'invalid' };
-  }
+/**
+ * Why a value cannot be held as a record. It leaves out the items' arithmetic, which older servers did
+ * not check, so that one such item does not cost a server its whole backup.
+ */
+export function storedRecordProblem(value: unknown): RecordProblem | null {
+  const tooLarge = sizeProblem(value);
+  if (tooLarge) return tooLarge;
+  const result = v.safeParse(recordSchema, value, { abortEarly: true });
+  if (!result.success) return problemOf(result.issues[0]);
+  const record = result.output;
   const addsUp = record.kind !== 'meal' || record.totalCarbs === totalCarbs(record.items);
   return addsUp ? null : { path: 'totalCarbs', rule: 'sum' };
+}
+
+/** The one check of a record that is written, imported or sent: why it is refused, or null. */
+export function recordProblem(value: unknown): RecordProblem | null {
+  return storedRecordProblem(value) ?? itemsProblem(value as DiaryRecord);
 }

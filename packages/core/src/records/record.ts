@@ -23,5 +23,12 @@ export type Unstamped<R extends DiaryRecord> = R extends unknown
   ? Omit<R, keyof RecordStamp> & Partial<RecordStamp>
   : never;
 
+export interface RecordProblem {
+  /** The field at fault, such as `items[2].carbs`. */
+  path: string;
+  /** The rule that it breaks. It never quotes the value, which may be health data. */
+  rule: string;
+}
+
 /** Core does no I/O, so whoever calls it supplies the source of ids. */
 export type NewId = () => string;

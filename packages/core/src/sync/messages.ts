@@ -1,11 +1,10 @@
-import type { RecordProblem } from '../records/record-schemas';
+import type { RecordProblem } from '../records/record';
+import { jsonBytes } from '../records/record-size';
 import type { Entry } from './entry';
 
 export const SYNC_PATH = '/api/sync';
 
 export const SYNC_LIMITS = {
-  /** Above the largest meal or recipe that the schemas accept, with room for newer fields. */
-  recordBytes: 128_000,
   /** One record with the losers of its conflicts. */
   entryBytes: 1_000_000,
   versions: 20,
@@ -13,12 +12,6 @@ export const SYNC_LIMITS = {
   pageBytes: 1_000_000,
   pullRecords: 500,
 } as const;
-
-const encoder = new TextEncoder();
-
-export function jsonBytes(value: unknown): number {
-  return encoder.encode(JSON.stringify(value)).length;
-}
 
 /** As many of the first items as fit in a page. */
 export function firstPage<Item>(items: readonly Item[]): Item[] {

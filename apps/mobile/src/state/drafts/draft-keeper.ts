@@ -8,6 +8,7 @@ import {
 import type { Meal } from '@carb-diary/core/records/meal';
 import type { Person } from '@carb-diary/core/records/person';
 import type { NewId, Unstamped } from '@carb-diary/core/records/record';
+import { createQueue } from '@carb-diary/core/tasks/queue';
 import type { Replica, Write } from '@carb-diary/replica/replica';
 
 type Eater = Pick<Person, 'id' | 'fibreInCarbs'>;
@@ -23,7 +24,7 @@ export class DraftKeeper {
   private readonly unwritten = new Map<string, OpenDraft | null>();
   private readonly saving = new Set<string>();
   private readonly listeners = new Set<() => void>();
-  private turn: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = createQueue();
 
   constructor(
     private readonly replica: Replica,
@@ -151,12 +152,6 @@ export class DraftKeeper {
 
   private notify(): void {
     for (const listener of this.listeners) listener();
-  }
-
-  private inTurn<Result>(job: () => Promise<Result>): Promise<Result> {
-    const result = this.turn.then(job);
-    this.turn = result.catch(() => undefined);
-    return result;
   }
 }
 

@@ -1,3 +1,4 @@
+import { createQueue } from '@carb-diary/core/tasks/queue';
 import { openReplica, type DeviceReplica } from '@carb-diary/replica/open-replica';
 import type { SqlDriver } from '@carb-diary/replica/sql-driver';
 import { deleteDatabase, openDatabase } from '@/platform/database';
@@ -8,14 +9,9 @@ import { forgetDiary } from '@/state/diary/diary-provider';
 // Each server and account has a database of its own, named by its diary key.
 
 const replicas = new Map<string, DeviceReplica>();
-let lastTurn: Promise<unknown> = Promise.resolve();
 
 /** A file must be closed before it is deleted or opened again, whichever screens ask. */
-function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-  const result = lastTurn.then(work);
-  lastTurn = result.catch(() => undefined);
-  return result;
-}
+const inTurn = createQueue();
 
 async function readable(driver: SqlDriver): Promise<DeviceReplica> {
   try {

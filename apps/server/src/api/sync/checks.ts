@@ -1,9 +1,9 @@
 import { LIMITS } from '@carb-diary/core/records/limits';
 import { RECORD_FORMAT, RECORD_KINDS } from '@carb-diary/core/records/record';
 import { ID_PATTERN, recordProblem } from '@carb-diary/core/records/record-schemas';
+import { fitsDepth, isSizeLimit } from '@carb-diary/core/records/record-size';
 import { entryKey, hasSeen, nameOf, versionId, type Entry, type Version } from '@carb-diary/core/sync/entry';
 import {
-  jsonBytes,
   SYNC_LIMITS,
   type Cursor,
   type Refusal as ChangeRefusal,
@@ -71,39 +71,36 @@ export function isEntry(value: unknown): value is Entry {
   );
 }
 
-/** Deeper than any record, and far short of the depth at which writing JSON overflows the stack. */
-const MAX_DEPTH = 32;
+/** A record lies in a version, in the list of versions, in its entry. */
+const ENTRY_DEPTH = LIMITS.recordDepth + 3;
 
-function fitsDepth(value: unknown, depth: number): boolean {
-  if (typeof value !== 'object' || value === null) return true;
-  return depth > 0 && Object.values(value).every((inner) => fitsDepth(inner, depth - 1));
-}
+type RecordCheck = typeof recordProblem;
 
 function invalid(path: string, rule: string): ChangeRefusal {
   return { reason: 'invalid', path, rule };
 }
 
-function versionRefusal(entry: Entry, version: Version): ChangeRefusal | null {
+function versionRefusal(entry: Entry, version: Version, problemOf: RecordCheck): ChangeRefusal | null {
   const { record } = version;
   if (!hasSeen(entry, version)) return invalid('seen', 'covers');
   if (!record) return null;
   if (isCount(record.format) && record.format > RECORD_FORMAT) return { reason: 'serverTooOld' };
-  if (jsonBytes(record) > SYNC_LIMITS.recordBytes) return { reason: 'tooLarge' };
-  const problem = recordProblem(record);
-  if (problem) return invalid(problem.path, problem.rule);
+  const problem = problemOf(record);
+  if (problem)
+    return isSizeLimit(problem.rule) ? { reason: 'tooLarge' } : invalid(problem.path, problem.rule);
   if (entryKey(nameOf(record)) !== entryKey(entry)) return invalid('id', 'matches');
   return record.updatedAt === version.updatedAt ? null : invalid('updatedAt', 'matches');
 }
 
-export function entryRefusal(entry: Entry): ChangeRefusal | null {
+export function entryRefusal(entry: Entry, problemOf: RecordCheck = recordProblem): ChangeRefusal | null {
   const { kind, shared, versions } = entry;
   if (!RECORD_KINDS.includes(kind)) return { reason: 'serverTooOld' };
   if (shared && kind !== 'food') return invalid('shared', 'oneOf');
-  if (versions.length > SYNC_LIMITS.versions || !fitsDepth(entry, MAX_DEPTH)) return { reason: 'tooLarge' };
+  if (versions.length > SYNC_LIMITS.versions || !fitsDepth(entry, ENTRY_DEPTH)) return { reason: 'tooLarge' };
   if (kind === 'person' && versions.length === 0) return invalid('versions', 'min');
   if (new Set(versions.map(versionId)).size < versions.length) return invalid('versions', 'unique');
   for (const version of versions) {
-    const refusal = versionRefusal(entry, version);
+    const refusal = versionRefusal(entry, version, problemOf);
     if (refusal) return refusal;
   }
   return null;

@@ -1,4 +1,5 @@
 import { LIMITS } from '@carb-diary/core/records/limits';
+import { jsonBytes } from '@carb-diary/core/records/record-size';
 import {
   emptyEntry,
   entryKey,
@@ -10,7 +11,7 @@ import {
   type Entry,
 } from '@carb-diary/core/sync/entry';
 import { mergeEntries, sameEntry, withoutPersons } from '@carb-diary/core/sync/merge';
-import { jsonBytes, SYNC_LIMITS, type Refusal } from '@carb-diary/core/sync/messages';
+import { SYNC_LIMITS, type Refusal } from '@carb-diary/core/sync/messages';
 import { commitPlan, type Plan } from './commit';
 import { ROWS_PER_COMMIT, type Head, type RecordStore } from './record-store';
 

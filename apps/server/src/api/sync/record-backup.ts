@@ -1,3 +1,4 @@
+import { storedRecordProblem } from '@carb-diary/core/records/record-schemas';
 import type { Entry } from '@carb-diary/core/sync/entry';
 import { SYNC_LIMITS } from '@carb-diary/core/sync/messages';
 import { randomUUID } from 'node:crypto';
@@ -33,7 +34,7 @@ export async function* backupEntries(store: RecordStore): AsyncGenerator<BackupE
 export function isBackupEntry(value: unknown): value is BackupEntry {
   const { owner, entry } = (value ?? {}) as Partial<Record<keyof BackupEntry, unknown>>;
   if (typeof owner !== 'string' || !isEntry(entry)) return false;
-  return entry.shared === (owner === SHARED_OWNER) && entryRefusal(entry) === null;
+  return entry.shared === (owner === SHARED_OWNER) && entryRefusal(entry, storedRecordProblem) === null;
 }
 
 /**

@@ -1,5 +1,11 @@
 import { momentOf } from '@carb-diary/core/records/days';
-import { draftMoment, draftType, isEmptyDraft, type OpenDraft } from '@carb-diary/core/records/drafts';
+import {
+  draftContent,
+  draftMoment,
+  draftType,
+  isEmptyDraft,
+  type OpenDraft,
+} from '@carb-diary/core/records/drafts';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { commonStrings } from '@/i18n/common-strings';
@@ -88,8 +94,8 @@ function OtherDraftNotice({ handle, other }: { handle: DraftHandle; other: OpenD
   }
   const takeOver = (): void => {
     // Under the same id, so that saving it on both devices makes one meal.
-    const { mealId, type, moment, items, line, note, hypo, fibreInCarbs, startedAt } = other;
-    change({ mealId, type, moment, items, line, note, hypo, fibreInCarbs, startedAt });
+    const { mealId, fibreInCarbs, startedAt } = other;
+    change({ ...draftContent(other), mealId, fibreInCarbs, startedAt });
     // The other device's builder empties too, so that the meal is not saved twice.
     void report(keeper.discard(other));
   };

@@ -1,0 +1,53 @@
+import { randomUUID } from 'node:crypto';
+import { recordProblem } from '@carb-diary/core/records/record-schemas';
+import { sampleMeal, samplePerson } from '@carb-diary/samples/records';
+import Sqlite from 'better-sqlite3';
+import { expect, it } from 'vitest';
+import { openReplica } from './open-replica';
+import { nodeDriver } from './test/node-driver';
+
+const deep = JSON.parse('['.repeat(1001) + ']'.repeat(1001));
+const ids = (records) => records.map(({ id }) => id);
+
+async function diary() {
+  const database = new Sqlite(':memory:');
+  const replica = await openReplica(nodeDriver(database), { newId: randomUUID });
+  const records = [samplePerson(), samplePerson({ id: 'tom' }), sampleMeal(), sampleMeal({ id: 'tea' })];
+  await replica.write(records.map((put) => ({ put })));
+  const store = (id, body) => database.prepare('UPDATE records SET body = ? WHERE id = ?').run(body, id);
+  return { replica, store };
+}
+
+it('refuses a record nested too deep, and changes nothing', async () => {
+  const { replica } = await diary();
+  await expect(replica.write([{ restore: samplePerson({ id: 'zoe', deep }) }])).rejects.toMatchObject({
+    problem: { code: 'limit', limit: 'recordDepth' },
+  });
+  expect(ids(await replica.persons())).toEqual(['lea', 'tom']);
+});
+
+it('reads, sends and edits one that an older app stored', async () => {
+  const { replica, store } = await diary();
+  const lea = await replica.get('person', 'lea');
+  store('lea', JSON.stringify({ ...lea, deep, school: 'CM1' }));
+
+  expect(ids(await replica.persons())).toEqual(['lea', 'tom']);
+  const { changes } = await replica.exchange.nextBatch();
+  expect(changes.map(({ entry }) => recordProblem(entry.versions[0].record))).toEqual([
+    null,
+    null,
+    null,
+    null,
+  ]);
+  await replica.write([{ put: { ...lea, name: 'Léonie' } }]);
+  expect(await replica.get('person', 'lea')).toMatchObject({ name: 'Léonie', school: 'CM1' });
+});
+
+it('reads the records beside a damaged one', async () => {
+  const { replica, store } = await diary();
+  store('tom', '{"kind":"per');
+  store('tea', '{"kind":"me');
+  expect(ids(await replica.persons())).toEqual(['lea']);
+  expect(ids(await replica.meals('lea', '2026-06-12', '2026-06-12'))).toEqual(['lunch']);
+  expect([...(await replica.lookup('person', ['lea', 'tom'])).keys()]).toEqual(['lea']);
+});

@@ -3,11 +3,20 @@ import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 
 import { dirname, join } from 'node:path';
 import { ROOT } from './install.mjs';
 
-const INTRODUCTION = `Carb Diary is under the MIT licence: see LICENSE. It includes the work of others.
+async function tableCredits() {
+  const { tsImport } = await import('tsx/esm/api');
+  const { TABLES } = await tsImport('../packages/foods/src/tables/registry.ts', import.meta.url);
+  return TABLES.map(
+    ({ builtIn, edition, words }) =>
+      `- ${builtIn ? '' : 'Where it is installed: '}${words.en.credit(edition)}`,
+  ).join('\n');
+}
+
+const introduction =
+  async () => `Carb Diary is under the MIT licence: see LICENSE. It includes the work of others.
 
 Food data
-- US Department of Agriculture. National Nutrient Database for Standard Reference, release 28. Public domain.
-- Where it is installed: Anses. Ciqual French food composition table. CC BY 4.0.
+${await tableCredits()}
 - Products looked up by barcode: © Open Food Facts contributors, Open Database License; UPCitemdb.
 
 Compiled to WebAssembly
@@ -25,7 +34,7 @@ function licenceText(folder) {
     .join('\n\n');
 }
 
-export function writeNotices(file) {
+export async function writeNotices(file) {
   const { packages } = JSON.parse(readFileSync(join(ROOT, 'package-lock.json'), 'utf8'));
   // Many packages share one text, which is then given once.
   const namesByText = new Map();
@@ -38,5 +47,5 @@ export function writeNotices(file) {
   }
   const sections = [...namesByText].map(([text, names]) => `${[...names].join('\n')}\n\n${text}`);
   mkdirSync(dirname(file), { recursive: true });
-  writeFileSync(file, `${[INTRODUCTION, ...sections].join(`\n\n${'-'.repeat(80)}\n\n`)}\n`);
+  writeFileSync(file, `${[await introduction(), ...sections].join(`\n\n${'-'.repeat(80)}\n\n`)}\n`);
 }

@@ -58,7 +58,7 @@ describe('the everyday list', () => {
 
   it('is refused with a repeated row or name, or a row that does not exist', () => {
     const entry = entries.find(({ usda }) => usda);
-    expect(() => buildEverydayList([entry, entry], [])).toThrow(/repeats: USDA row.*en name/);
+    expect(() => buildEverydayList([entry, entry], [])).toThrow(/repeats: row usda-.*en name/);
     expect(() => buildEverydayList([entry], [])).toThrow(/does not exist/);
   });
 

@@ -3,6 +3,7 @@ import { directItem } from '@carb-diary/core/counting/items';
 import { LIMITS } from '@carb-diary/core/records/limits';
 import { PACK_FORMAT } from '@carb-diary/foods/tables/pack';
 import { TABLE_PATHS } from '@carb-diary/foods/tables/shared-table';
+import { RELEASED } from '@carb-diary/foods/test/released-pack';
 import { startSyncLoop } from '@carb-diary/replica/sync-loop';
 import { testReplica } from '@carb-diary/replica/test/test-replica';
 import { sampleFood, sampleMeal, samplePerson } from '@carb-diary/samples/records';
@@ -179,9 +180,16 @@ describe('data', () => {
         figures: ['50|12||||||'],
       };
       const put = await admin.api({ method: 'PUT', path: TABLE_PATHS.pack('ciqual'), body });
-      expect(await get(TABLE_PATHS.status)).toEqual(put.body);
+      expect(await get(TABLE_PATHS.status)).toMatchObject(put.body);
       expect(await get(TABLE_PATHS.pack('ciqual'))).toMatchObject({ names: [name] });
     }
+
+    // The row as the first release wrote it.
+    const { version, pack } = RELEASED;
+    const { rows } = cloud.appwrite.project.databases.get(DATABASE_ID).tables.get('packs');
+    Object.assign(rows.get('ciqual'), { version, pack: JSON.stringify(pack) });
+    expect(await get(TABLE_PATHS.status)).toMatchObject({ ciqual: version });
+    expect(await get('/api/tables/ciqual')).toEqual(pack);
   });
 });
 

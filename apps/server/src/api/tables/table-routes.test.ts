@@ -1,5 +1,6 @@
 import { readFoods } from '@carb-diary/foods/import/read-foods';
 import { TABLE_PATHS } from '@carb-diary/foods/tables/shared-table';
+import { RELEASED } from '@carb-diary/foods/test/released-pack';
 import { SMALL_CIQUAL } from '@carb-diary/foods/test/small-ciqual';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
@@ -37,4 +38,11 @@ it('sees a table that the command installs while it runs, and ignores a damaged 
   expect(await get(admin, TABLE_PATHS.status)).toMatchObject({ ciqual: null });
   await fileTableStore(dataFolder).write(pack);
   expect(await get(admin, TABLE_PATHS.pack('ciqual'))).toEqual(pack);
+});
+
+it('hands out the file that the first release wrote, under the same version', async () => {
+  const { admin, dataFolder } = await startWithAdmin();
+  writeFileSync(join(dataFolder, 'ciqual.json'), JSON.stringify(RELEASED.pack));
+  expect(await get(admin, TABLE_PATHS.status)).toMatchObject({ ciqual: RELEASED.version });
+  expect(await get(admin, '/api/tables/ciqual')).toEqual(RELEASED.pack);
 });

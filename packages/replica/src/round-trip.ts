@@ -10,6 +10,7 @@ export type Setback =
   | 'offline'
   /** It answered, but is busy, failing or not our server at all. */
   | 'server-error'
+  | 'server-full'
   | 'storage-error'
   | 'signed-out'
   | 'disabled'
@@ -20,7 +21,7 @@ function setbackOf(body: unknown): Setback {
   const code = apiErrorCode(body);
   if (code === 'unauthenticated' || code === 'account-deleted') return 'signed-out';
   if (code === 'account-disabled') return 'disabled';
-  return code === 'update-required' ? code : 'server-error';
+  return code === 'update-required' || code === 'server-full' ? code : 'server-error';
 }
 
 /** Sends one batch of the outbox and applies one page of changes. Rejects when storage fails. */

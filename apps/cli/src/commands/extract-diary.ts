@@ -17,6 +17,6 @@ export function registerExtractDiary(program: Command): void {
         personName: person,
       });
       console.log(`Wrote ${file}, as backed up at ${backedUpAt}. Persons: ${persons}. Meals: ${meals}.`);
-      console.log('Import it in the app, signed in to that account: Settings → Import.');
+      console.log('Import it in the app, signed in to that account: Settings → Import a diary.');
     });
 }

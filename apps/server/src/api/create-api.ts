@@ -14,6 +14,7 @@ import { syncRoutes } from './sync/sync-routes';
 import { tableRoutes } from './tables/table-routes';
 import { userRoutes } from './user-routes';
 
+export const HEALTH_PATH = '/api/health';
 const REQUESTS_PER_MINUTE = 6000;
 
 /** For each network address that calls without a session. */
@@ -61,7 +62,7 @@ export function createApi(services: ApiServices): Hono<ApiEnv> {
         return next();
       })
       .on(['POST', 'PUT', 'PATCH', 'DELETE'], '/api/*', limitBody(LIMITS.requestBytes), awaitBody)
-      .get('/api/health', (c) => c.json({ status: 'ok' }))
+      .get(HEALTH_PATH, (c) => c.json({ status: 'ok' }))
       .route('/', signInRoutes(services, limitGuests))
       // Every route below is closed to guests and to deactivated accounts.
       .use('/api/*', requireAccount)

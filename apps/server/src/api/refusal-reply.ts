@@ -3,19 +3,14 @@ import type { Context } from 'hono';
 import { routePath } from 'hono/route';
 import { logFailure } from './log-failure';
 import { Refusal } from './refusal';
-
-/** Another process, such as a restore, is writing to SQLite. */
-function isBusy(error: unknown): boolean {
-  if (!(error instanceof Error)) return false;
-  return ('code' in error && String(error.code).startsWith('SQLITE_BUSY')) || isBusy(error.cause);
-}
+import { isBusy, isDiskFull } from './storage-failure';
 
 /** What to tell the caller about an error. One that nobody foresaw is logged, by route and not by address. */
 export function refusalFor(error: Error, c: Context): Refusal {
   if (error instanceof Refusal) return error;
   if (isBusy(error)) return new Refusal('service-unavailable', { retryAfterSeconds: 5 });
   logFailure(`${c.req.method} ${routePath(c)}`, error);
-  return new Refusal('server-error');
+  return new Refusal(isDiskFull(error) ? 'server-full' : 'server-error');
 }
 
 export function refusalReply(error: Error, c: Context): Response {

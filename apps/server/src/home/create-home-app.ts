@@ -2,7 +2,7 @@ import type { Lookup } from '@carb-diary/foods/lookup/product';
 import { Hono } from 'hono';
 import { cors } from 'hono/cors';
 import { dirname } from 'node:path';
-import { createApi, guestRateLimit } from '../api/create-api';
+import { createApi, guestRateLimit, HEALTH_PATH } from '../api/create-api';
 import { refusalReply } from '../api/refusal-reply';
 import { workosIdentity } from '../workos/workos-identity';
 import type { WorkosSettings } from '../workos/workos-settings';
@@ -10,6 +10,7 @@ import { bearerSessions } from './auth/bearer-sessions';
 import { Credentials } from './auth/credentials';
 import { Tickets } from './auth/tickets';
 import type { HomeDatabase } from './database';
+import { diskHealth } from './disk-health';
 import { fileTableStore } from './file-table-store';
 import { smtpMailer, type MailSettings } from './mailer';
 import { hostedPages, refusalPage } from './pages/hosted-pages';
@@ -47,9 +48,10 @@ export function createHomeApp(database: HomeDatabase, site: Site, settings: Home
     .use(securityHeaders({ origin: site.origin, development: site.settings.development }))
     .use((c, next) => {
       // A supervisor or a proxy asks this in plain HTTP, by any name, and learns nothing else.
-      if (c.req.path !== '/api/health') site.check(c);
+      if (c.req.path !== HEALTH_PATH) site.check(c);
       return next();
-    });
+    })
+    .use(diskHealth(dirname(database.name)));
   if (site.settings.development) {
     app.use('/api/*', cors({ origin: (origin, c) => (site.trusts(origin, c) ? origin : null) }));
   }

@@ -26,6 +26,8 @@ export const API_ERROR_STATUS = {
   'server-error': 500,
   /** A service that the server relies on failed or took too long. */
   'service-unavailable': 503,
+  /** The server's disk has no room for a write. */
+  'server-full': 507,
 } as const;
 
 export type ApiErrorCode = keyof typeof API_ERROR_STATUS;

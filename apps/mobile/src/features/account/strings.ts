@@ -21,6 +21,7 @@ export const accountProblems = defineStrings<Problems>({
     'not-found': 'This account no longer exists.',
     'not-permitted': 'Not permitted.',
     'rate-limited': 'Too many attempts. Try again later.',
+    'server-full': 'The server’s disk is full. Tell whoever runs it.',
     unreachable: 'The server did not answer properly. Check your connection and try again.',
   },
   fr: {
@@ -36,6 +37,7 @@ export const accountProblems = defineStrings<Problems>({
     'not-found': 'Ce compte n’existe plus.',
     'not-permitted': 'Action non autorisée.',
     'rate-limited': 'Trop de tentatives. Réessayez plus tard.',
+    'server-full': 'Le disque du serveur est plein. Prévenez la personne qui le gère.',
     unreachable: 'Le serveur n’a pas répondu correctement. Vérifiez votre connexion et réessayez.',
   },
 });

@@ -40,6 +40,7 @@ export const signInStrings = defineStrings({
       timeout: { title: 'Sign-in failed', message: 'The server took too long to answer.' },
       'not-allowed': { title: 'Sign-in not allowed', message: 'Ask your administrator for an invitation.' },
       'rate-limited': { title: 'Too many attempts', message: 'Wait a few minutes.' },
+      'server-full': { title: 'The server’s disk is full', message: 'Tell whoever runs it.' },
       'not-a-server': { title: 'Sign-in failed', message: 'No Carb Diary server answers at this address.' },
       'wrong-address': {
         title: 'Sign-in failed',
@@ -90,6 +91,10 @@ export const signInStrings = defineStrings({
         message: 'Demandez une invitation à votre administrateur.',
       },
       'rate-limited': { title: 'Trop de tentatives', message: 'Patientez quelques minutes.' },
+      'server-full': {
+        title: 'Le disque du serveur est plein',
+        message: 'Prévenez la personne qui le gère.',
+      },
       'not-a-server': {
         title: 'Échec de la connexion',
         message: 'Aucun serveur Carb Diary ne répond à cette adresse.',

@@ -14,6 +14,9 @@ export const syncStrings = defineStrings({
     syncNow: 'Sync now',
     offline: 'No connection',
     unreachable: 'Server out of reach',
+    serverFull: 'The server’s disk is full',
+    serverFullHelp:
+      'Tell whoever runs it. Keep logging: your meals stay on this device, and reach the others once there is room.',
     storageError: 'This device cannot store changes',
     fetching: 'Fetching your diary',
     fetchingHelp: 'The latest meals come first. Totals appear once everything is here.',
@@ -50,6 +53,9 @@ export const syncStrings = defineStrings({
     syncNow: 'Synchroniser',
     offline: 'Pas de connexion',
     unreachable: 'Serveur injoignable',
+    serverFull: 'Le disque du serveur est plein',
+    serverFullHelp:
+      'Prévenez la personne qui le gère. Continuez à noter : vos repas restent sur cet appareil et partiront dès qu’il y aura de la place.',
     storageError: 'Cet appareil ne peut rien stocker',
     fetching: 'Récupération du journal',
     fetchingHelp: 'Les repas récents arrivent en premier. Les totaux s’affichent quand tout est là.',

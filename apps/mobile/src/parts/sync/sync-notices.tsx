@@ -51,6 +51,12 @@ function UpdateNotice(): ReactNode {
   );
 }
 
+function ServerFullNotice(): ReactNode {
+  const t = useStrings(syncStrings);
+  if (useSyncState('status') !== 'server-full') return null;
+  return <Notice kind="caution" glyph={CloudAlert} title={t.serverFull} message={t.serverFullHelp} />;
+}
+
 export const ProblemNotices = memo(function ProblemNotices(): ReactNode {
   const t = useStrings(syncStrings);
   const problems = useSyncProblems().data;
@@ -87,6 +93,7 @@ export function SyncNotices(): ReactNode {
     <>
       {!complete && <FetchingNotice />}
       {account ? <ProblemNotices /> : <OnlyCopyReminder />}
+      <ServerFullNotice />
       <UpdateNotice />
     </>
   );

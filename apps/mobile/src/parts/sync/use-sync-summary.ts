@@ -38,6 +38,8 @@ export function useSyncSummary(): SyncSummary {
         : { glyph: CloudSync, text: t.syncing, behind: false };
     case 'storage-error':
       return behind(CloudAlert, t.storageError);
+    case 'server-full':
+      return behind(CloudAlert, t.serverFull);
     case 'update-required':
       return behind(CloudAlert, t.updateRequired);
     default:

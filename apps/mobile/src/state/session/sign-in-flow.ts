@@ -24,6 +24,7 @@ export type SignInProblem =
   | 'disabled'
   | 'another-diary'
   | 'rate-limited'
+  | 'server-full'
   | 'not-a-server'
   | 'wrong-address';
 
@@ -54,6 +55,7 @@ const REFUSALS: Partial<Record<ApiErrorCode, SignInProblem>> = {
   'sign-in-not-allowed': 'not-allowed',
   'account-disabled': 'disabled',
   'rate-limited': 'rate-limited',
+  'server-full': 'server-full',
   'https-required': 'wrong-address',
   'wrong-host': 'wrong-address',
   'wrong-origin': 'wrong-address',

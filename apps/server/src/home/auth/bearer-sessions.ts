@@ -1,6 +1,7 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 import type { Sessions } from '../../api/identity';
 import { Refusal } from '../../api/refusal';
+import { isBusy, isDiskFull } from '../../api/storage-failure';
 import type { HomeDatabase } from '../database';
 import { DAY, fromNow, SESSION_IDLE_LIFETIME } from './durations';
 import { randomToken } from './random-token';
@@ -49,6 +50,15 @@ export function bearerSessions(database: HomeDatabase): Sessions {
     return readSession.get(bearer.id, fromNow(-SESSION_IDLE_LIFETIME));
   }
 
+  function renew({ id }: Session): void {
+    try {
+      run('UPDATE sessions SET renewed_at = ? WHERE id = ?', fromNow(0), id);
+    } catch (error) {
+      // The diary can still be read, and the next request renews the session.
+      if (!isBusy(error) && !isDiskFull(error)) throw error;
+    }
+  }
+
   /** Only a deletion says so. An account that a restore left out must keep its devices' copies. */
   function wasDeleted(authUserId: string): boolean {
     return tickets.peek('deleted', authUserId) !== null && readAccount.get(authUserId) === undefined;
@@ -85,9 +95,7 @@ export function bearerSessions(database: HomeDatabase): Sessions {
         if (bearer && wasDeleted(bearer.authUserId)) throw new Refusal('account-deleted');
         return null;
       }
-      if (session.renewedAt <= fromNow(-RENEWAL_AGE)) {
-        run('UPDATE sessions SET renewed_at = ? WHERE id = ?', fromNow(0), session.id);
-      }
+      if (session.renewedAt <= fromNow(-RENEWAL_AGE)) renew(session);
       return session.authUserId;
     },
 

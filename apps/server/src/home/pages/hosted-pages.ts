@@ -39,6 +39,7 @@ export function hostedPages(
 
 function explanation({ error, retryAfterSeconds = 0 }: ApiErrorBody, words: Words): string {
   if (error === 'rate-limited') return words.tooManyAttempts(Math.ceil(retryAfterSeconds / 60));
+  if (error === 'server-full') return words.serverFull;
   if (error === 'https-required') return words.httpsRequired;
   return error === 'wrong-host' ? words.wrongHost : words.tryAgain;
 }

@@ -39,6 +39,7 @@ const en = {
   tooManyAttempts: (minutes: number) => `Too many attempts. Try again in ${minutes} min.`,
   httpsRequired: 'This server answers other devices only over HTTPS. Use its https:// address.',
   wrongHost: 'This server does not go by this name. Whoever runs it can set its name with --public-url.',
+  serverFull: 'The server’s disk is full. Tell whoever runs it.',
   tryAgain: 'Something went wrong. Go back and try again.',
 
   required: 'Fill in this field.',
@@ -87,6 +88,7 @@ const fr: Words = {
   tooManyAttempts: (minutes) => `Trop de tentatives. Réessayez dans ${minutes}\u00a0min.`,
   httpsRequired: 'Ce serveur ne répond aux autres appareils qu’en HTTPS. Utilisez son adresse en https://.',
   wrongHost: 'Ce serveur ne porte pas ce nom. La personne qui le gère peut le nommer avec --public-url.',
+  serverFull: 'Le disque du serveur est plein. Prévenez la personne qui le gère.',
   tryAgain: 'Une erreur est survenue. Revenez en arrière et réessayez.',
 
   required: 'Remplissez ce champ.',

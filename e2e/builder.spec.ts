@@ -140,8 +140,12 @@ test('a swipe removes an item, as its editor does, and undo brings it back', asy
       touchPoints: type === 'touchEnd' ? [] : [{ x: x + width - left, y: y + 30 }],
     });
   await at('touchStart', 30);
-  for (const left of [60, 100, 160, 240]) await at('touchMove', left);
-  await at('touchEnd', 240);
+  await at('touchMove', 100);
+  await at('touchMove', 130);
+  // The list is drawn again in mid-swipe, as it is when a write or a sync ends.
+  await typeLine(page, ' ');
+  await at('touchMove', 170);
+  await at('touchEnd', 170);
   await expect(shown(page, 'meal-total')).toHaveText('15.0 g');
   await button(page, 'Undo').click();
   await expect(shown(page, 'item')).toContainText(['Honey', 'Carbohydrate']);

@@ -16,6 +16,7 @@ import {
   startWithPerson,
   typeLine,
 } from './support/app';
+import { returnToApp } from './support/devices';
 import { expect, test } from './support/fixtures';
 import { addOwnFood, correctCarbs } from './support/own-foods';
 import { startOnDevice } from './support/session';
@@ -94,7 +95,7 @@ test('choices made for a meal that was never begun do not pass to a later one', 
   await typeLine(page, '');
   await setMoment(page, '2026-06-12', '08:00');
   await page.clock.setFixedTime(new Date('2026-06-15T19:00:00+02:00'));
-  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await returnToApp(page);
   await expect(option(page, 'Dinner')).toBeChecked();
   await logMeal(page, '70 g carbs');
   await expect(shown(page, 'meal')).toContainText('Dinner19:00');

@@ -167,7 +167,6 @@ test('a meal that the server will not take stays on the device until it is settl
       changes: [{ ...entryOf(samplePerson()), seen: { phone: 2 }, versions: [deletion] }],
     });
     await reconnect();
-    await returnToApp(page);
     await expect(text(page, '1 unsent meal belongs to a deleted person.')).toBeVisible();
     await button(page, 'Review').click();
     await button(page, 'Move to Tom').click();

@@ -11,6 +11,7 @@ import {
   startWithPerson,
   typeLine,
 } from './support/app';
+import { returnToApp } from './support/devices';
 import { expect, test } from './support/fixtures';
 import { startOnDevice } from './support/session';
 
@@ -23,7 +24,7 @@ async function startAt(page, instant, options) {
 /** The user comes back to the app later. */
 async function returnAt(page, instant) {
   await page.clock.setFixedTime(new Date(instant));
-  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await returnToApp(page);
 }
 
 async function logAt(page, day, time, line) {

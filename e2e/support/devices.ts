@@ -30,10 +30,13 @@ export async function openLea(page: Page, user: User) {
   await choosePerson(page, 'Léa');
 }
 
-/** Every request to the API fails, while the app's own files still load. Returns the way to mend it. */
+/** Every request to the API fails, while the app's own files still load. Returns the way to reconnect. */
 export async function cutOffServer(page: Page) {
   await page.route('**/api/**', (route) => route.abort());
-  return () => page.unroute('**/api/**');
+  return async () => {
+    await page.unroute('**/api/**');
+    await returnToApp(page);
+  };
 }
 
 /** What the browser does when the user comes back to the app. */

@@ -13,7 +13,7 @@ import { SyncNotices } from '@/parts/sync/sync-notices';
 import { SyncStatusLine } from '@/parts/sync/sync-status-line';
 import { useToday } from '@/platform/clock';
 import { showDiaryDay, useDiaryDay } from '@/state/diary/diary-day';
-import { useDayTotals, useMeals } from '@/state/diary/meal-queries';
+import { useMeals } from '@/state/diary/meal-queries';
 import { usePerson } from '@/state/diary/persons';
 import { useLiveSync } from '@/state/sync/use-live-sync';
 import { useDiaryComplete } from '@/state/sync/use-sync-state';
@@ -37,7 +37,6 @@ export function DiaryScreen(): ReactNode {
   const weekEnd = chartEnd(day, today);
   // The whole week and a day on either side, so that most changes of day wait for nothing.
   const nearby = useMeals(person.id, addDays(weekEnd, -7), addDays(weekEnd, 1));
-  const week = useDayTotals(person.id, addDays(weekEnd, -6), weekEnd);
   const complete = useDiaryComplete();
   useLiveSync();
   useFocusEffect(useCallback(() => () => useDiaryDay.setState({ savedMealId: null }), []));
@@ -46,14 +45,14 @@ export function DiaryScreen(): ReactNode {
   const total = nearby.isSuccess && complete ? carbsOfMeals(meals) : undefined;
   const hypoCarbs = carbsOfMeals(meals.filter((meal) => meal.hypo));
   const saved = meals.find(({ id }) => id === savedMealId);
-  const totals = week.isSuccess && complete ? week.data : undefined;
+  const weekMeals = nearby.isSuccess && complete ? nearby.data : undefined;
   const bars = useMemo(
     () =>
-      daysEnding(weekEnd, 7).map((date) => ({
-        day: date,
-        carbs: totals?.find((entry) => entry.day === date)?.carbs ?? null,
-      })),
-    [weekEnd, totals],
+      daysEnding(weekEnd, 7).map((date) => {
+        const eaten = weekMeals?.filter((meal) => meal.day === date) ?? [];
+        return { day: date, carbs: eaten.length > 0 ? carbsOfMeals(eaten) : null };
+      }),
+    [weekEnd, weekMeals],
   );
 
   const actions = (
@@ -77,7 +76,7 @@ export function DiaryScreen(): ReactNode {
         captions={captions}
         header={<DaySelector personId={person.id} day={day} />}
       >
-        <WeekChart days={bars} loading={!totals} selected={day} onSelect={showDiaryDay} />
+        <WeekChart days={bars} loading={!weekMeals} selected={day} onSelect={showDiaryDay} />
       </Readout>
       <WhenLoaded query={nearby}>
         {(data) =>

@@ -6,8 +6,6 @@ import { useReplica } from './diary-provider';
 
 /** About a month of meals: habits follow what is eaten now, and cost the same in any year. */
 const RECENT_MEALS = 150;
-/** After a save, the diary is read and drawn first. */
-const REREAD_AFTER_MS = 400;
 
 export function useMeals(personId: string, from: Day, to: Day): UseQueryResult<Meal[]> {
   const replica = useReplica();
@@ -29,10 +27,7 @@ export function useRecentMeals(personId: string): UseQueryResult<Meal[]> {
   const replica = useReplica();
   return useQuery({
     queryKey: ['meal', 'recent', personId],
-    queryFn: async ({ client, queryKey, signal }) => {
-      if (client.getQueryData(queryKey)) await new Promise((done) => setTimeout(done, REREAD_AFTER_MS));
-      return signal.aborted ? [] : replica.recentMeals(personId, RECENT_MEALS);
-    },
+    queryFn: () => replica.recentMeals(personId, RECENT_MEALS),
     // A new meal moves every other along, so comparing them would find nothing to share.
     structuralSharing: false,
   });

@@ -1,8 +1,9 @@
-// `node scripts/build.mjs [tables] [cli] [function] [web] [notices]` brings dist/ up to date. A step reruns
+// `node scripts/build.mjs [tables] [routes] [cli] [function] [web] [notices]` brings dist/ up to date. A step reruns
 // only when the content of its inputs has changed. Packages are imported late, since they may not be
 // installed yet.
 import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { join, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { ensureInstalled, ROOT, run } from './install.mjs';
@@ -19,6 +20,12 @@ const STEPS = {
     output: 'packages/foods/generated',
     optionalInput: process.env.CARB_DIARY_CIQUAL,
     make: () => run(process.execPath, ['--import', 'tsx', 'packages/foods/scripts/build-tables.ts']),
+  },
+  routes: {
+    label: "the types of the app's routes",
+    inputs: ['apps/mobile/src/app'],
+    output: 'apps/mobile/.expo/types/router.d.ts',
+    make: writeRouteTypes,
   },
   cli: {
     label: 'the command',
@@ -45,6 +52,16 @@ const STEPS = {
     make: writeNotices,
   },
 };
+
+/** Expo's documented way to write them without a development server. */
+function writeRouteTypes() {
+  const expo = createRequire(join(ROOT, 'apps/mobile/package.json')).resolve('expo/bin/cli');
+  return run(process.execPath, [expo, 'customize', 'tsconfig.json'], {
+    cwd: join(ROOT, 'apps/mobile'),
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    stdio: ['ignore', 'ignore', 2],
+  });
+}
 
 async function bundleForNode(outdir, options) {
   const esbuild = await import('esbuild');
@@ -126,10 +143,10 @@ async function rebuild(name) {
   }
 }
 
-/** Installs, then builds the steps named and the tables that they embed. */
+/** Installs, then builds the steps named, after the tables and route types that the source refers to. */
 export async function build(names = Object.keys(STEPS)) {
   await ensureInstalled();
-  for (const name of new Set(['tables', ...names])) {
+  for (const name of new Set(['tables', 'routes', ...names])) {
     if (!(name in STEPS))
       throw new Error(`There is no step "${name}". Try: ${Object.keys(STEPS).join(', ')}.`);
     if (!isCurrent(name)) await rebuild(name);

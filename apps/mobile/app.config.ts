@@ -41,6 +41,7 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: MARK, backgroundColor: TEAL },
   },
   web: { output: 'single' },
+  experiments: { typedRoutes: true },
   plugins: [
     ['expo-router', { sitemap: false }],
     [

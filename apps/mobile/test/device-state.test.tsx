@@ -1,0 +1,31 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, renderHook } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
+import { useNow, useToday } from '@/platform/clock';
+import { chooseLanguage, rememberPerson } from '@/platform/preferences';
+
+afterEach(() => jest.useRealTimers());
+
+test('the clock moves on each minute, and catches up when the app wakes', () => {
+  jest.useFakeTimers({ now: new Date(2026, 2, 1, 23, 59, 30) });
+  const { result, unmount } = renderHook(() => [useNow(), useToday()]);
+  expect(result.current).toEqual([new Date(2026, 2, 1, 23, 59), '2026-03-01']);
+
+  act(() => jest.advanceTimersByTime(30_000));
+  expect(result.current).toEqual([new Date(2026, 2, 2, 0, 0), '2026-03-02']);
+
+  jest.setSystemTime(new Date(2026, 2, 4, 7, 15, 20));
+  act(() => DeviceEventEmitter.emit('appState:change', 'active'));
+  expect(result.current).toEqual([new Date(2026, 2, 4, 7, 15), '2026-03-04']);
+  unmount();
+});
+
+test("the language and each diary's last person are kept on the device", async () => {
+  chooseLanguage('fr');
+  rememberPerson('home', 'lea');
+  rememberPerson('cloud', 'tom');
+  expect(JSON.parse(await AsyncStorage.getItem('preferences')).state).toEqual({
+    language: 'fr',
+    lastPersonIds: { home: 'lea', cloud: 'tom' },
+  });
+});

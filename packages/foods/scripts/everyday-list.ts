@@ -2,11 +2,14 @@ import { CATEGORIES, PORTION_KINDS } from '@carb-diary/core/records/food';
 import { LIMITS } from '@carb-diary/core/records/limits';
 import { fold } from '@carb-diary/core/text/fold';
 import { LANGUAGES, type Language } from '@carb-diary/core/text/language';
+import { REGIONS } from '@carb-diary/core/text/region';
 import { readdirSync, readFileSync } from 'node:fs';
 import { array, boolean, number, object, string, type InferType } from 'yup';
 import { buildIndex, phraseOf, type Phrase } from '../src/search/word-index';
 import type { EverydayList, EverydayNames } from '../src/tables/everyday';
+import { WEIGHED_STATES, isUncooked, type FoodTraits } from '../src/tables/food-knowledge';
 import { TABLES } from '../src/tables/registry';
+import { readFoodWords } from './food-words';
 import type { UsdaRow } from './usda';
 
 const FOLDER = new URL('../everyday/', import.meta.url);
@@ -42,6 +45,12 @@ const entrySchema = object({
   frAlso: array(name),
   density: number().min(0.5).max(1.6),
   weighWhole: boolean(),
+  state: string().oneOf(WEIGHED_STATES),
+  /** The English name of another entry. */
+  uncooked: string(),
+  differsIn: array(string().required().oneOf(REGIONS)),
+  shopBought: boolean(),
+  anyFruit: boolean(),
   portions: array(portion).required().min(1).max(LIMITS.portionsPerFood),
 })
   .noUnknown()
@@ -99,6 +108,21 @@ function namesIn(language: Language, entries: readonly EverydayEntry[]): Everyda
   return { ...names, index: buildIndex(phrases) };
 }
 
+function traitsOf(entry: EverydayEntry, entries: readonly EverydayEntry[]): FoodTraits | undefined {
+  const { state, uncooked, differsIn, shopBought, anyFruit } = entry;
+  const before = uncooked ? entries.find(({ en }) => en === uncooked) : undefined;
+  if (uncooked && !(before && isUncooked({ state: before.state })))
+    throw new Error(`"${entry.en}" is cooked from "${uncooked}", which is no raw or dry food of the list.`);
+  const traits = {
+    state,
+    uncooked: before && { en: before.en, fr: before.fr },
+    differsIn,
+    shopBought,
+    anyFruit,
+  };
+  return Object.values(traits).some(Boolean) ? traits : undefined;
+}
+
 export function buildEverydayList(
   unsorted: readonly EverydayEntry[],
   usda: readonly UsdaRow[],
@@ -120,8 +144,9 @@ export function buildEverydayList(
       en,
       fr,
       density,
+      traits: traitsOf(entry, entries),
       portions,
     };
   });
-  return { foods, names: { en: namesIn('en', entries), fr: namesIn('fr', entries) } };
+  return { foods, names: { en: namesIn('en', entries), fr: namesIn('fr', entries) }, words: readFoodWords() };
 }

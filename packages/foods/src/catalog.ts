@@ -6,6 +6,7 @@ import { namedFoods, type NamedFood } from './search/names';
 import { rank } from './search/rank';
 import { respelt } from './search/respell';
 import type { Confidence, Ranking } from './search/results';
+import type { FoodTraits, FoodWords } from './tables/food-knowledge';
 import type { FoodFacts, Tables } from './tables/tables';
 
 export type FoodSort = 'best' | 'name' | 'carbs';
@@ -44,6 +45,9 @@ export interface Catalog {
   named(text: string): NamedFood[];
   /** The text with its one misspelt word mended, when that is beyond doubt. */
   respelt(text: string): string | null;
+  /** What the everyday list says of a food, or of the one that it corrects. Empty for any other food. */
+  traits(id: string): FoodTraits;
+  words: FoodWords;
 }
 
 function sortedBy<Key extends string | number>(ids: readonly string[], keyOf: (id: string) => Key): string[] {
@@ -103,6 +107,12 @@ export function createCatalog(tables: Tables, records: readonly FoodRecord[] = [
     return own.byId.get(current) ?? tables.get(current);
   }
 
+  const correctedTraits = new Map<string, FoodTraits>();
+  for (const { overrides } of records) {
+    const traits = overrides && tables.traits(overrides);
+    if (traits) correctedTraits.set(own.current(overrides), traits);
+  }
+
   function ranked(text: string, habits: FoodQuery['habits']): Ranking {
     const scanned = /^\s*\d{8,14}\s*$/.test(text) ? own.byBarcode(text.trim()) : null;
     if (scanned) return { ids: [scanned.id], confidences: ['exact'] };
@@ -127,6 +137,8 @@ export function createCatalog(tables: Tables, records: readonly FoodRecord[] = [
     },
     named: (text) => namedFoods([own.shelf(), ...tables.shelves], text, listedAs),
     respelt: (text) => respelt([own.shelf(), ...tables.shelves], text),
+    traits: (id) => tables.traits(id) ?? correctedTraits.get(id) ?? {},
+    words: tables.words,
     byBarcode: own.byBarcode,
     search({ text, category, sort = 'best', fibreInCarbs = true, habits, limit }) {
       let ids = text.trim() === '' ? browse(habits) : ranked(text, habits).ids;

@@ -1,5 +1,6 @@
 import type { Nutrient } from '@carb-diary/core/records/food';
 import { fold } from '@carb-diary/core/text/fold';
+import { GRAM, MILLILITRE, unitNamed, unitPattern } from '../words/units';
 
 /** What a column's figures are given for. */
 export type Basis = { amount: number; unit: 'g' | 'ml' } | 'portion';
@@ -25,17 +26,19 @@ export function headerWords(header: string): string {
     .trim();
 }
 
+const WEIGHT_OR_VOLUME = new RegExp(`\\b(\\d+(?:·\\d+)?) (${unitPattern(GRAM, MILLILITRE)})\\b`);
+
 export function basisIn(words: string): Basis | null {
-  const [, amount, unit] = /\b(\d+(?:·\d+)?) (g|gr|grams?|grammes?|ml)\b/.exec(words) ?? [];
+  const [, amount, unit = ''] = WEIGHT_OR_VOLUME.exec(words) ?? [];
   const size = Number(amount?.replace('·', '.'));
-  if (size > 0) return { amount: size, unit: unit === 'ml' ? 'ml' : 'g' };
+  if (size > 0) return { amount: size, unit: (unitNamed(unit) ?? GRAM).base };
   if (/\b100\b|%/.test(words)) return { amount: 100, unit: 'g' };
   return /\b(portion|serving)s?\b|\b(per|par|pour) (?!(g|kcal|kj|difference)\b)/.test(words)
     ? 'portion'
     : null;
 }
 
-const LEAD = '^(?:(?:dont|of which|total|teneur en|dietary|net|available|g|grams?|grammes?|de|of) )*';
+const LEAD = `^(?:(?:dont|of which|total|teneur en|dietary|net|available|${unitPattern(GRAM)}|de|of) )*`;
 const starts = (names: string): RegExp => new RegExp(`${LEAD}(?:${names})\\b`);
 
 const NUTRIENT_HEADERS: Record<Nutrient, RegExp> = {

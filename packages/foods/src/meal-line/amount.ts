@@ -1,5 +1,6 @@
+import { GRAM, type Unit } from '../words/units';
 import { CARBS, OF, PER, SHARING, TIMES, VAGUE } from './line-words';
-import { GRAM, NOUNS, SIZES, UNITS, type Size, type Unit } from './measure-words';
+import { NOUNS, SIZES, UNITS, type Size } from './measure-words';
 import { AND_A_HALF, readNumber } from './numbers';
 import type { Found, Token } from './tokens';
 
@@ -15,7 +16,7 @@ export interface Amount {
   sharing?: 'each' | 'all';
   /** `measured` is carbohydrate. */
   carbs?: boolean;
-  /** The count came with "x", so it is not a weight without its unit. */
+  /** The count came with "x", so the number cannot be a weight that lacks its unit. */
   times?: boolean;
   vague?: boolean;
 }
@@ -135,7 +136,7 @@ function readCounted(tokens: readonly Token[], at: number): Found<Amount> | null
 /** "glass of milk" is one glass. "slices of bread" has no amount. */
 function readUncounted(tokens: readonly Token[], at: number): Found<Amount> | null {
   const household = readHousehold(tokens, at);
-  // In "bar 17 g carbs" it is the figure's name.
+  // In "bar 17 g carbs", "bar" names the figure and is no measure.
   if (!household || readMeasured(tokens, household.next)?.meaning.carbs) return null;
   const plural = tokens
     .slice(at, household.next)

@@ -2,10 +2,13 @@ import { perReference } from '@carb-diary/core/counting/carbs';
 import type { Food } from '@carb-diary/core/records/food';
 import { fold } from '@carb-diary/core/text/fold';
 import type { Language } from '@carb-diary/core/text/language';
+import type { Region } from '@carb-diary/core/text/region';
 import type { Catalog } from '../catalog';
 import type { NamedFood } from '../search/names';
 import type { ShelfKind } from '../search/shelf';
 import { stem, wordsOf } from '../search/words';
+import { isUncooked } from '../tables/food-knowledge';
+import { UNCOOKED_WORDS } from '../words/states';
 import type { FindNamed } from './known-names';
 
 export interface FoodContext {
@@ -15,7 +18,7 @@ export interface FoodContext {
   habits?: ReadonlyMap<string, number>;
   /** The line is not in the catalog's language, where "raisins" and "prunes" are other foods. */
   foreign: boolean;
-  american: boolean;
+  region: Region;
 }
 
 /** The foods that a name may mean, best first. When `sure`, the first can be counted unasked. */
@@ -24,12 +27,10 @@ export interface FoodChoice {
   sure: boolean;
 }
 
-/** Words that mean foods of very different carbohydrate on the two sides of the Atlantic. */
-const REGIONAL = /^(chips?|jell(y|ies)|squash|pudding)$/;
-/** Canned fruit in syrup holds nearly twice what it does in juice. */
-const CANNED_IN_EITHER = /^(?!.*\b(juice|syrup|jus|sirop)\b).*\b(canned|tinned|en conserve|en boite)\b/;
-/** A North American recipe, where Europe's differs: its Fanta and its baked beans hold about half. */
-const AMERICAN = /\bameri[cq]/;
+/** Canned fruit in syrup holds nearly twice what it does in juice, so the line must say which. */
+const CANNED_WITHOUT_LIQUID = /^(?!.*\b(juice|syrup|jus|sirop)\b).*\b(canned|tinned|en conserve|en boite)\b/;
+/** Typed words that ask for the North American recipe, wherever the family lives. */
+const SAYS_AMERICAN = /\bameri[cq]/;
 const DRY_OVER_COOKED = 1.6;
 const NEGATION = /\b(?:sans|non|no|not|without) (?:added )?(\w+)|(\w+)[ -]free\b/g;
 
@@ -44,10 +45,9 @@ const negated = (text: string): string[] =>
 
 const carbsOf = ({ nutrition }: Food): number => perReference(nutrition, nutrition.carbs);
 
-export const isUnready = ({ name }: Pick<Food, 'name'>): boolean =>
-  /\b(raw|dry|dried|uncooked|crue?s?|secs?|sechee?s?|seches?|a cuire)\b/.test(fold(name));
+const saysUncooked = (text: string): boolean => wordsOf(text).some((word) => UNCOOKED_WORDS.includes(word));
 
-const swells = ({ category }: Food): boolean => category === 'starch' || category === 'dish';
+const swellsInCooking = ({ category }: Food): boolean => category === 'starch' || category === 'dish';
 
 /** Whether taking one for the other would hardly change a count. */
 export function haveLikeCarbs(a: Food, b: Food): boolean {
@@ -61,9 +61,9 @@ const FIT = { spelled: 0, same: 1, reordered: 2, described: 3, head: 4, none: 5 
 
 function fitOf(text: string, typed: readonly string[], names: readonly string[]): number {
   const lower = text.normalize('NFC').toLowerCase();
-  // "Thé sucré" has only words of "Thé non sucré".
+  // A word that the name denies must be denied in the line too: "thé sucré" is not "Thé non sucré".
   const denied = names.flatMap(negated).filter((word) => typed.includes(word));
-  // Half of a synonym says nothing: porridge is also "cooked oats", and "porridge oats" are dry.
+  // A synonym counts only when typed whole. Porridge is also "cooked oats", yet "porridge oats" are dry.
   const said = names.map(stemsOf).filter((words, at) => at === 0 || within(words, typed));
   const fits = names.map((name) => {
     const words = stemsOf(name);
@@ -92,7 +92,7 @@ function isSortOf(typed: readonly string[], { names, fit }: Candidate): boolean 
   });
 }
 
-/** "Chocolate milk" has the words of milk chocolate, and its own main word is a food of another sort. */
+/** Whether the name's words, typed in another order, may be another food: "chocolate milk", "milk chocolate". */
 function mayBeAnotherFood(text: string, food: Food, names: readonly string[], context: FoodContext): boolean {
   const typed = stemsOf(text);
   const inOrder = names.some((name) => {
@@ -133,27 +133,28 @@ export function chooseFood(text: string, context: FoodContext): FoodChoice | nul
   let tied = byHabit(foodsOf(best));
   if (tied.some((food) => habitOf(food) > 0) && bestFit <= FIT.same)
     tied = tied.filter((food) => habitOf(food) > 0);
-  const ready = tied.filter((food) => food.category !== 'starch' || !isUnready(food));
+  const ready = tied.filter((food) => food.category !== 'starch' || !isUncooked(catalog.traits(food.id)));
   if (bestFit === FIT.head && ready.length > 0) tied = ready;
   const [first] = tied;
   if (!first) return null;
 
   const shelf = best[0]?.shelf;
-  const english = (shelf === 'foreign') === (context.language === 'fr');
+  const otherLanguage = context.language === 'fr' ? 'en' : 'fr';
+  const traits = catalog.traits(first.id);
   const twoMeanings =
-    (english && REGIONAL.test(fold(text))) ||
-    (!context.american && AMERICAN.test(fold(first.name)) && !AMERICAN.test(fold(text))) ||
-    (first.category === 'fruit' && CANNED_IN_EITHER.test(fold(text)));
-  const open = twoMeanings && shelf !== 'own' && habitOf(first) === 0;
+    catalog.words.twoMeanings[shelf === 'foreign' ? otherLanguage : context.language].includes(fold(text)) ||
+    (traits.differsIn?.includes(context.region) && !SAYS_AMERICAN.test(fold(text))) ||
+    (first.category === 'fruit' && CANNED_WITHOUT_LIQUID.test(fold(text)));
+  const ambiguous = twoMeanings && shelf !== 'own' && habitOf(first) === 0;
   const names = best.find(({ id }) => id === first.id)?.names ?? [];
   // A starch is weighed cooked unless the line says otherwise, and a scanned pack of "Pasta" is dry.
   const cooked = foodsOf(candidates.filter((one) => one.shelf === 'everyday' && one.fit <= FIT.same)).filter(
-    ({ name, category }) => category === 'starch' && /cooked|cuit/.test(name),
+    ({ id }) => catalog.traits(id).state === 'cooked',
   );
   const mayBeDry =
     shelf === 'own'
       ? habitOf(first) === 0 && cooked.some((food) => carbsOf(first) > DRY_OVER_COOKED * carbsOf(food))
-      : bestFit === FIT.head && swells(first) && isUnready(first) && !isUnready({ name: text });
+      : bestFit === FIT.head && swellsInCooking(first) && isUncooked(traits) && !saysUncooked(text);
   // One ingredient does not pick a dish out of others that have it too: "bean burrito".
   const oneOfSeveral =
     bestFit === FIT.described &&
@@ -162,12 +163,12 @@ export function chooseFood(text: string, context: FoodContext): FoodChoice | nul
     candidates.some((one) => one.shelf === shelf && one.id !== first.id);
   const sure =
     !oneOfSeveral &&
-    !open &&
+    !ambiguous &&
     !mayBeDry &&
     tied.every((food) => haveLikeCarbs(food, first)) &&
     (bestFit <= FIT.same || !mayBeAnotherFood(text, first, names, context));
 
-  // What this person has more often under that name is taken if it counts the same, and else asked about.
+  // A food that this person eats more often under that name is taken if it counts the same, and else asked about.
   const usual = candidates.filter((one) => habitOf(one) > habitOf(first) && isSortOf(typed, one));
   const rivals = byHabit(foodsOf(usual).filter(({ category }) => category === first.category));
   if (shelf === 'own' || rivals.length === 0) return { foods: tied, sure };

@@ -17,20 +17,6 @@ const isWord = (token: Token | undefined): token is Token => token?.type === 'wo
 
 const GRAMMAR = [anyOf(','), CONJUNCTIONS, PLACES, NOUNS, SIZES, UNITS, CHATTER, PEEL, readNumber];
 
-/** One dish, whether or not a table has it: 300 g of fish and chips is not 300 g of fish. */
-const DISHES = [
-  'fish and chips',
-  'bangers and mash',
-
-  'peanut butter and jelly',
-  'peanut butter and jam sandwich',
-  'ham and cheese sandwich',
-  'sweet and sour',
-  'salt and vinegar',
-  'cheese and onion',
-  'cookies and cream',
-];
-
 /** A name as written, without its punctuation, and up to its first comma or bracket. */
 function spellings(name: string): string[][] {
   const tokens = tokenize(name).filter(({ word }) => !SKIPPED.test(word));
@@ -44,7 +30,11 @@ function spellings(name: string): string[][] {
  * cheese", "7up", "petit pain", "pomme de terre au four". The name must be there word for word, so
  * "milk and chocolate" is not milk chocolate.
  */
-export function withNamesMarked(tokens: readonly Token[], findNamed: FindNamed): Token[] {
+export function withNamesMarked(
+  tokens: readonly Token[],
+  findNamed: FindNamed,
+  singleDishes: readonly string[],
+): Token[] {
   const marked = tokens.map((token) => ({ ...token }));
   const telling = marked.filter(({ word }) => !SKIPPED.test(word));
   const keys = telling.map(keyOf);
@@ -64,7 +54,7 @@ export function withNamesMarked(tokens: readonly Token[], findNamed: FindNamed):
     for (const pair of pairs) {
       if (!pair.every((one) => one === token || isWord(one))) continue;
       const names = findNamed(pair.map((one) => one?.text).join(' ')).flatMap((food) => food.names);
-      for (const name of [...names, ...(key === 'and' ? DISHES : [])].flatMap(spellings)) {
+      for (const name of [...names, ...(key === 'and' ? singleDishes : [])].flatMap(spellings)) {
         const from = at - name.indexOf(key);
         if (name.length < 2 || from > at || !name.every((word, step) => keys[from + step] === word)) continue;
         // "Pasta, cooked ham" is not "Pasta, cooked".

@@ -1,4 +1,5 @@
 import type { Language } from '@carb-diary/core/text/language';
+import { COOKED_WORDS, UNCOOKED_WORDS } from '../words/states';
 import { anyOf, phrases } from './tokens';
 
 export const CONJUNCTIONS = anyOf('and|et|&|with|avec|plus|then|puis|ensuite|also|aussi|ainsi qu|ainsi que');
@@ -25,7 +26,7 @@ export const SHARING = phrases<'each' | 'all'>([
   ['all', 'total|in total|in all|altogether|en tout|au total'],
 ]);
 
-/** `skin` may only say that the skin is eaten. */
+/** `whole` says that the weight includes the peel. `skin` may say that, or only that the skin is eaten. */
 export type Peel = 'whole' | 'skin';
 export const PEEL = phrases<Peel>([
   ['whole', 'weighed whole|avec dechets|pese* entier|pesee entiere|pesees entieres'],
@@ -54,9 +55,10 @@ export const CHATTER = anyOf(
 
 /** Words that describe the food before them, even after a comma or its amount: "pasta, 80 g, dry". */
 export const DESCRIPTIONS = anyOf(
-  `raw|dry|dried|uncooked|cooked|boiled|steamed|baked|fried|grilled|roasted|toasted|mashed|canned|tinned|
+  `${[...UNCOOKED_WORDS, ...COOKED_WORDS].join('|')}|
+   boiled|steamed|baked|fried|grilled|roasted|toasted|mashed|canned|tinned|
    drained|frozen|fresh|peeled|sliced|chopped|plain|homemade|sweetened|unsweetened|white|brown|wholemeal|
-   whole wheat|skimmed|semi skimmed|weight|weighed|poids|pese*|pesee*|cru*|sec*|seche*|cuit*|bouilli*|vapeur|
+   whole wheat|skimmed|semi skimmed|weight|weighed|poids|pese*|pesee*|bouilli*|vapeur|
    grille*|grillee*|egoutte*|egouttee*|surgele*|surgelee*|nature|maison|complet*`,
 );
 

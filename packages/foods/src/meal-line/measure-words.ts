@@ -1,27 +1,7 @@
-import { GRAMS_PER_OUNCE, ML_PER_US_FLUID_OUNCE } from '@carb-diary/core/counting/measures';
+import { ALL_UNITS, type Unit } from '../words/units';
 import { phrases } from './tokens';
 
-/** `size` is in the base unit. Ounces keep their name, since the app has measures for them. */
-export interface Unit {
-  base: 'g' | 'ml';
-  size: number;
-  ounce?: boolean;
-}
-
-export const GRAM: Unit = { base: 'g', size: 1 };
-
-export const UNITS = phrases<Unit>([
-  [GRAM, 'g|gr|grs|gm|gms|gram*|gramm*'],
-  [{ base: 'g', size: 1000 }, 'kg|kgs|kilo*|kilogram*|kilogramm*'],
-  [{ base: 'g', size: 0.001 }, 'mg'],
-  [{ base: 'g', size: GRAMS_PER_OUNCE, ounce: true }, 'oz|ounce*|onces'],
-  [{ base: 'g', size: 16 * GRAMS_PER_OUNCE }, 'lb|lbs|pound*'],
-  [{ base: 'ml', size: 1 }, 'ml|mls|millilitre*|milliliter*'],
-  [{ base: 'ml', size: 10 }, 'cl|centilitre*|centiliter*'],
-  [{ base: 'ml', size: 100 }, 'dl|decilitre*|deciliter*'],
-  [{ base: 'ml', size: 1000 }, 'l|litre*|liter*'],
-  [{ base: 'ml', size: ML_PER_US_FLUID_OUNCE, ounce: true }, 'fl oz|floz|fluid ounce*|fluid oz'],
-]);
+export const UNITS = phrases<Unit>(ALL_UNITS.map((unit) => [unit, unit.names.join('|')]));
 
 const spoonsFor = (...uses: string[]): string =>
   ['c', 'cuil', 'cuill', 'cuiller*', 'cuilleree*']

@@ -16,7 +16,7 @@ interface Described {
   usual: boolean;
 }
 
-/** One of what was asked for is `per` of this portion. */
+/** `per` is how many of this portion make one of what was typed: 2 half cups for "a cup". */
 export interface PortionChoice {
   portion: Portion;
   per: number;
@@ -66,8 +66,6 @@ const NEAREST_SIZE: Partial<Record<Size, Size>> = {
   large: 'thick',
   small: 'thin',
 };
-/** Words that are a food and its slice at once. */
-const SLICE_WORDS = /^(toast|tartin|roti|bacon)$/;
 
 function ofSize(portions: readonly Described[], asked: readonly Size[]): Described | undefined {
   const sizes = asked.filter((size) => size !== 'whole');
@@ -96,13 +94,17 @@ function named(portions: readonly Described[], noun: string): Described[] {
   return [...new Set([...byLabel, ...byKind])];
 }
 
-/** "A salad" has no size, and no size of it would change a dose. */
+/** "A salad" gives no size, but a portion holds so little that its size cannot change a dose. */
 const isSideSalad = ({ category, nutrition }: Food, { size }: Portion): boolean =>
   category === 'vegetable' && carbsIn(nutrition, size, nutrition.fibreInCarbs) < 2;
 const isPlant = ({ category }: Food): boolean => category === 'fruit' || category === 'vegetable';
 
 /** The portions that are one of the food: an apple, an egg, a whole baguette, a pot of yogurt. */
-function wholeOnes(food: Food, portions: readonly Described[], typed: readonly string[]): Described[] {
+function wholeFoodPortions(
+  food: Food,
+  portions: readonly Described[],
+  typed: readonly string[],
+): Described[] {
   const [usual] = portions;
   const sliced = usual?.portion.kind === 'slice';
 
@@ -133,10 +135,14 @@ export interface PortionAsked {
   sizes: readonly Size[];
   /** The food's name as typed, which may hold the measure: "a chocolate bar". */
   name: readonly Token[];
+  /** Words that name a food and its slice at once: "toast". */
+  sliceWords: readonly string[];
 }
 
-/** Null when the food has no such portion. Nothing is made up from another. */
-export function choosePortion(food: Food, { count, noun, sizes, name }: PortionAsked): PortionChoice | null {
+/** Null when the food has no such portion. No portion is worked out from another. */
+export function choosePortion(food: Food, asked: PortionAsked): PortionChoice | null {
+  const { count, noun, sizes, name, sliceWords } = asked;
+  const isSlice = (wordStem: string): boolean => sliceWords.some((word) => stem(word) === wordStem);
   const portions = food.portions.map(describe);
   const typed = name.map(({ word }) => stem(word));
   const pick = (among: readonly Described[]): PortionChoice | null => {
@@ -148,7 +154,7 @@ export function choosePortion(food: Food, { count, noun, sizes, name }: PortionA
     return one ? { portion: one.portion, per: 1 / one.share } : null;
   };
   const byNoun = (word: string): Described[] => {
-    const nouns = SLICE_WORDS.test(stem(word)) ? ['slice'] : [word];
+    const nouns = isSlice(stem(word)) ? ['slice'] : [word];
     if (Object.hasOwn(STAND_INS, word)) nouns.push(...(STAND_INS[word] ?? []));
     return nouns.map((one) => named(portions, one)).find((found) => found.length > 0) ?? [];
   };
@@ -168,12 +174,12 @@ export function choosePortion(food: Food, { count, noun, sizes, name }: PortionA
     return pick(sized ? byNoun('slice') : found);
   }
 
-  const implied = [...meaningsIn(name, NOUNS), ...typed.filter((word) => SLICE_WORDS.test(word))];
-  const inName = implied.map((word) => named(portions, SLICE_WORDS.test(word) ? 'slice' : word));
-  const units = inName.find((found) => found.length > 0) ?? wholeOnes(food, portions, typed);
+  const implied = [...meaningsIn(name, NOUNS), ...typed.filter((word) => isSlice(word))];
+  const inName = implied.map((word) => named(portions, isSlice(word) ? 'slice' : word));
+  const units = inName.find((found) => found.length > 0) ?? wholeFoodPortions(food, portions, typed);
   const [usual] = portions;
   const unit = pick(units);
-  // One or two of what comes by the dozen are orders of it: "a small fries", "une frite", "a Skittles".
+  // For a food eaten by the dozen, a count of one or two means servings: "a small fries", "une frite".
   const pluralOne = count === 1 && name.some(({ word }) => word.endsWith('s')) && usual?.noun === 'handful';
   const inBulk = usual?.noun === 'serving' || usual?.noun === 'packet' || pluralOne;
   if (inBulk && count <= 2 && (!unit || unit.portion.size < CRUMB_GRAMS))

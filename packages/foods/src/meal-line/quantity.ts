@@ -10,12 +10,15 @@ import {
 import type { Food } from '@carb-diary/core/records/food';
 import { LIMITS } from '@carb-diary/core/records/limits';
 import type { Measure } from '@carb-diary/core/records/meal';
+import type { FoodWords } from '../tables/food-knowledge';
+import type { Unit } from '../words/units';
 import type { Amount } from './amount';
 import type { UnsettledReason } from './line-part';
 import type { Peel } from './line-words';
-import type { Unit } from './measure-words';
 import { choosePortion } from './portions';
 import type { TypedItem } from './split-line';
+
+type Item = TypedItem & { sliceWords: readonly string[] };
 
 type Outcome = Quantity | Extract<UnsettledReason, 'noAmount' | 'badAmount' | 'unknownMeasure'>;
 
@@ -28,7 +31,7 @@ const SAME_WEIGHT_RATIO = 1.35;
 const measureOf = (food: Food, kind: Measure['kind']): Measure | undefined =>
   unitMeasures(food).find((measure) => measure.kind === kind);
 
-function measuredQuantity(food: Food, value: number, unit: Unit, peel?: Peel): Outcome {
+function measuredQuantity(food: Food, value: number, unit: Omit<Unit, 'names'>, peel?: Peel): Outcome {
   const { unit: foodUnit } = food.nutrition;
   const inBase = (measure: Measure | undefined, size = unit.size): Outcome =>
     measure ? { measure, count: scale(value, size, 1, 2) } : 'unknownMeasure';
@@ -57,24 +60,30 @@ function spoonedQuantity(food: Food, count: number, { noun = '', sizes }: Amount
   const poured = measuredQuantity(food, count, { base: 'ml', size: ml });
   if (poured !== 'unknownMeasure') return poured;
   for (const [other, otherMl] of Object.entries(SPOON_ML).reverse()) {
-    const spoon = choosePortion(food, { count, noun: other, sizes: ['level'], name: [] });
+    const spoon = choosePortion(food, { count, noun: other, sizes: ['level'], name: [], sliceWords: [] });
     if (spoon && other !== 'cup')
       return { measure: portionMeasure(spoon.portion), count: (count * spoon.per * ml) / otherMl };
   }
   return 'unknownMeasure';
 }
 
-function countedQuantity(food: Food, count: number, amount: Amount, { name }: TypedItem): Outcome {
+function countedQuantity(food: Food, count: number, amount: Amount, { name, sliceWords }: Item): Outcome {
   const { noun, sizes } = amount;
-  const choice = choosePortion(food, { count, noun, sizes, name });
+  const choice = choosePortion(food, { count, noun, sizes, name, sliceWords });
   if (choice) return { measure: portionMeasure(choice.portion), count: count * choice.per };
   const servings = food.nutrition.unit === 'serving' && sizes.length === 0;
   if (servings && (!noun || noun === 'serving' || noun === 'share')) return { measure: UNIT_MEASURE, count };
   return spoonedQuantity(food, count, amount);
 }
 
-/** "2 slices of bread (60 g)" is 60 g or 120 g: the weight of a slice tells which, or nothing does. */
-function howMany(food: Food, one: Quantity, count: number, amount: Amount, item: TypedItem): number | null {
+/** "2 slices of bread (60 g)" is 60 g or 120 g. The weight of a slice tells which; null when it does not. */
+function weightMultiplier(
+  food: Food,
+  one: Quantity,
+  count: number,
+  amount: Amount,
+  item: Item,
+): number | null {
   if (count === 1 || amount.sharing === 'all') return 1;
   if (amount.sharing === 'each') return count;
   const counted = countedQuantity(food, count, amount, item);
@@ -91,12 +100,12 @@ function mayBeWeight(count: number, total: number, { name, amountLast }: TypedIt
   return plural ? count > 50 || (count > 12 && total > 400) : count > 12;
 }
 
-function unlimitedQuantity(food: Food, amount: Amount, item: TypedItem): Outcome {
+function uncheckedQuantity(food: Food, amount: Amount, item: Item): Outcome {
   const { count, measured } = amount;
   if (measured) {
     const one = measuredQuantity(food, measured.value, measured.unit, item.peel);
     if (typeof one === 'string' || count === undefined) return one;
-    const times = one.count > 0 ? howMany(food, one, count, amount, item) : null;
+    const times = one.count > 0 ? weightMultiplier(food, one, count, amount, item) : null;
     return times === null ? 'badAmount' : { ...one, count: scale(one.count, times, 1, 2) };
   }
   if (count === undefined) return 'noAmount';
@@ -107,11 +116,11 @@ function unlimitedQuantity(food: Food, amount: Amount, item: TypedItem): Outcome
 }
 
 /** The typed amount as it applies to a food, or why it does not. */
-export function quantityOf(food: Food, item: TypedItem): Outcome {
+export function quantityOf(food: Food, item: TypedItem, words: FoodWords): Outcome {
   const { amount } = item;
   if (!amount || amount.vague) return 'noAmount';
   if (![amount.count ?? 1, amount.measured?.value ?? 1].every((number) => number > 0)) return 'badAmount';
-  const quantity = unlimitedQuantity(food, amount, item);
+  const quantity = uncheckedQuantity(food, amount, { ...item, sliceWords: words.slices });
   if (typeof quantity === 'string') return quantity;
   const total = measuredAmount(quantity.measure, quantity.count);
   return total >= LIMITS.minAmount && total <= LIMITS.maxAmount ? quantity : 'badAmount';

@@ -3,12 +3,12 @@ import type { Food } from '@carb-diary/core/records/food';
 import { LIMITS } from '@carb-diary/core/records/limits';
 import type { Language } from '@carb-diary/core/text/language';
 import type { Catalog } from '../catalog';
+import { GRAM } from '../words/units';
 import { UNCLEAR, type Amount } from './amount';
 import type { FoodContext } from './choose-food';
 import { withNamesMarked, type FindNamed } from './known-names';
 import type { LineMatch, LinePart, Reading, UnsettledReason } from './line-part';
 import { LANGUAGE_SIGNS } from './line-words';
-import { GRAM } from './measure-words';
 import { quantityOf } from './quantity';
 import { readName, textOf } from './read-name';
 import { splitLine, type TypedItem } from './split-line';
@@ -73,7 +73,11 @@ function readDirect({ measured, count = 1, sharing }: Amount, name: readonly Tok
 function readFood(typed: TypedItem, context: FoodContext, memory: Memory): Reading {
   const { catalog, habits } = context;
   if (textOf(typed.name) === '') return unsettled(typed.amount === UNCLEAR ? 'badAmount' : 'noFood');
-  const { item, choice } = readName(typed, context, (food, one) => typeof quantityOf(food, one) !== 'string');
+  const { item, choice } = readName(
+    typed,
+    context,
+    (food, one) => typeof quantityOf(food, one, catalog.words) !== 'string',
+  );
   const name = textOf(item.name);
   const found = remembered(memory.matches, name, () =>
     catalog
@@ -83,14 +87,14 @@ function readFood(typed: TypedItem, context: FoodContext, memory: Memory): Readi
   );
   const foods = [...new Map([...(choice?.foods ?? []), ...found].map((food) => [food.id, food])).values()];
   const matches = foods.slice(0, MOST_OTHERS + 1).map((food): LineMatch => {
-    const quantity = quantityOf(food, item);
+    const quantity = quantityOf(food, item, catalog.words);
     return { food, quantity: typeof quantity === 'string' ? null : quantity };
   });
 
   const [food] = foods;
   if (!food) return unsettled('noFood');
   if (!choice?.sure) return unsettled('unsureFood', matches);
-  const quantity = quantityOf(food, item);
+  const quantity = quantityOf(food, item, catalog.words);
   if (typeof quantity === 'string') return unsettled(quantity, matches);
   return { status: 'food', food, quantity, others: matches.slice(1) };
 }
@@ -111,10 +115,11 @@ export function readMealLine(line: string, context: LineContext): LinePart[] {
   if (line.length > LIMITS.mealLine) return [partOf(0, line.length, unsettled('tooLong'))];
 
   const memory = memoryOf(context);
-  const tokens = withNamesMarked(tokenize(line), memory.findNamed);
+  const tokens = withNamesMarked(tokenize(line), memory.findNamed, context.catalog.words.singleDishes);
   const foreign = isForeign(tokens, context.language);
   const { american = context.language === 'en' } = context;
-  const foodContext = { ...context, findNamed: memory.findNamed, foreign, american };
+  const region = american ? 'US' : context.language === 'fr' ? 'FR' : 'GB';
+  const foodContext: FoodContext = { ...context, findNamed: memory.findNamed, foreign, region };
   const items = splitLine(tokens);
 
   const parts = items.slice(0, LIMITS.itemsPerMeal).map((item) => {
@@ -122,7 +127,7 @@ export function readMealLine(line: string, context: LineContext): LinePart[] {
     if (amount?.carbs) return partOf(start, end, readDirect(amount, name, line));
     const key = JSON.stringify([
       foreign,
-      american,
+      region,
       name.map(({ text }) => text),
       amount,
       item.amountLast,

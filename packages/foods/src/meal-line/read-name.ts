@@ -1,15 +1,17 @@
 import type { Food } from '@carb-diary/core/records/food';
 import { stem, wordsOf } from '../search/words';
+import type { FoodWords } from '../tables/food-knowledge';
+import { CONCENTRATE_WORDS, UNCOOKED_WORDS } from '../words/states';
+import { GRAM } from '../words/units';
 import { combined, type Amount } from './amount';
 import { haveLikeCarbs, type FoodChoice, type FoodContext } from './choose-food';
-import { dryOrMadeUp } from './made-up';
-import { GRAM, NOUNS, SIZES } from './measure-words';
+import { NOUNS, SIZES } from './measure-words';
+import { chooseByAmount } from './reconstituted';
 import { chooseReworded } from './rewordings';
 import type { TypedItem } from './split-line';
 import { asWords, type Token } from './tokens';
 
-const UNREADY =
-  /^(dry|dried|dehydrated|mix|powder|concentrate|uncooked|unprepared|raw|crue?s?|secs?|seches?|poudre|deshydratee?s?)$/;
+const NOT_AS_EATEN = [...UNCOOKED_WORDS, ...CONCENTRATE_WORDS];
 
 /** A food that only a table has is sure when every row of that name counts the same. */
 function chooseFromTables(text: string, { catalog, findNamed }: FoodContext): FoodChoice | null {
@@ -22,8 +24,8 @@ function chooseFromTables(text: string, { catalog, findNamed }: FoodContext): Fo
   const words = wordsOf(`${first.name} ${first.tableName ?? ''}`);
   // Translated word by word, fromage blanc is "Cheese, white".
   const translated = !typed.every((word) => words.map(stem).includes(word));
-  // The only row may be for a powder or the raw grain.
-  const unsaid = words.some((word) => UNREADY.test(word) && !typed.includes(stem(word)));
+  // The table's only row may be for a powder or a raw grain, which the line did not ask for.
+  const unsaid = words.some((word) => NOT_AS_EATEN.includes(word) && !typed.includes(stem(word)));
   return { foods, sure: !translated && !unsaid && foods.every((food) => haveLikeCarbs(food, first)) };
 }
 
@@ -33,8 +35,8 @@ export const textOf = (name: readonly Token[]): string =>
     .join(' ')
     .replace(/^(of|de|d|du|des) (the |la |l )?| (of|de|d)$/gi, '');
 
-/** The item again with a size or a measure taken off either end of its name: "large apple", "pizza slices". */
-function withMeasureTakenOff(item: TypedItem): TypedItem[] {
+/** Other readings of an item, in which a size or a measure at either end of its name joins the amount: "large apple", "pizza slices". */
+function withMeasureFromName(item: TypedItem, { singularOrders }: FoodWords): TypedItem[] {
   const { amount } = item;
   const name = item.name.slice(/^(of|de|d)$/.test(item.name[0]?.word ?? '') ? 1 : 0);
   const words = asWords(name);
@@ -42,8 +44,9 @@ function withMeasureTakenOff(item: TypedItem): TypedItem[] {
   const take = (from: number, to: number, measure: Amount): void => {
     if ((from > 0 && to < name.length) || to - from === name.length) return;
     const rest = [...name.slice(0, from), ...name.slice(to)];
-    // "Large banana" is one, and so is "small fries".
-    const one = measure.sizes.length > 0 && !rest.some(({ word }) => /s$/.test(word) && word !== 'fries');
+    // A size before a singular implies a count of one: "large banana".
+    const one =
+      measure.sizes.length > 0 && !rest.some(({ word }) => /s$/.test(word) && !singularOrders.includes(word));
     const implied = one ? { ...measure, count: 1 } : undefined;
     items.push({ ...item, name: rest, amount: amount ? combined(amount, measure) : implied });
   };
@@ -62,10 +65,10 @@ function withMeasureTakenOff(item: TypedItem): TypedItem[] {
 const SHAPES = /^(bar|square|loaf|stick|cup|scoop|tablet|pot)$/;
 
 /**
- * A weight needs no portion, so nothing else shows that 40 g of mini eggs are no eggs, a lemon bar no
- * lemon and a petit-beurre no butter. The food must come in the size or shape that was taken off its name.
+ * The portion that a weighed food must have for a size or shape in the typed name to be a mere measure.
+ * Eggs have no mini portion and lemons no bar, so "40 g mini eggs" and "40 g lemon bar" are other foods.
  */
-function oneOfWhatWasTakenOff(item: TypedItem, reading: TypedItem): TypedItem | null {
+function requiredPortion(item: TypedItem, reading: TypedItem): TypedItem | null {
   if (!item.amount?.measured || !reading.amount) return null;
   const { noun = '', sizes } = reading.amount;
   if (noun === 'bar' || (noun !== item.amount.noun && SHAPES.test(noun)))
@@ -74,8 +77,8 @@ function oneOfWhatWasTakenOff(item: TypedItem, reading: TypedItem): TypedItem | 
   return sized ? { ...reading, amount: { count: 1, sizes } } : null;
 }
 
-/** The same with any first or last word as the measure, which holds if the food has a portion so called. */
-function withLabelTakenOff(item: TypedItem): TypedItem[] {
+/** Other readings of an item, in which the first or last word of its name is the label of a portion. */
+function withPortionLabelFromName(item: TypedItem): TypedItem[] {
   const { amount, name } = item;
   if (name.length < 2 || amount?.count === undefined || amount.noun || amount.measured) return [];
   const measured = (token: Token | undefined, rest: Token[]): TypedItem => ({
@@ -98,24 +101,25 @@ export function readName(
   fits: (food: Food, item: TypedItem) => boolean,
 ): NamedItem {
   if (item.name.some(({ type }) => type === 'symbol')) return { item, choice: null };
-  const once = withMeasureTakenOff(item);
-  const readings = [item, ...once, ...once.flatMap(withMeasureTakenOff)];
+  const { words } = context.catalog;
+  const once = withMeasureFromName(item, words);
+  const readings = [item, ...once, ...once.flatMap((reading) => withMeasureFromName(reading, words))];
   const choose = ({ name, amount }: TypedItem, text = textOf(name)): FoodChoice | null =>
-    dryOrMadeUp(text, amount, (meant) => chooseReworded(meant, amount, context));
+    chooseByAmount(text, amount, words, (meant) => chooseReworded(meant, amount, context));
   const chooseMeasured = (reading: TypedItem, text?: string): FoodChoice | null => {
     const choice = choose(reading, text);
     const food = choice?.foods[0];
-    const one = oneOfWhatWasTakenOff(item, reading);
-    // "50 g of cola bottles" are sweets.
+    const required = requiredPortion(item, reading);
+    // A drink's container is not weighed in grams: "50 g of cola bottles" are sweets.
     const weighedDrink = food?.density && item.amount?.measured?.unit === GRAM;
     if (weighedDrink && reading.amount?.noun !== item.amount?.noun) return null;
-    return food && one && !fits(food, one) ? null : choice;
+    return food && required && !fits(food, required) ? null : choice;
   };
   for (const reading of readings) {
     const choice = chooseMeasured(reading);
     if (choice) return { item: reading, choice };
   }
-  for (const reading of readings.flatMap(withLabelTakenOff)) {
+  for (const reading of readings.flatMap(withPortionLabelFromName)) {
     const choice = choose(reading);
     if (choice?.foods[0] && fits(choice.foods[0], reading)) return { item: reading, choice };
   }

@@ -1,39 +1,33 @@
 import type { Food } from '@carb-diary/core/records/food';
 import { fold } from '@carb-diary/core/text/fold';
+import { isRaw, isUncooked, type FoodTraits } from '../tables/food-knowledge';
+import { RAW_WORDS, UNCOOKED_WORDS } from '../words/states';
 import type { Amount } from './amount';
-import { chooseFood, isUnready, type FoodChoice, type FoodContext } from './choose-food';
+import { chooseFood, type FoodChoice, type FoodContext } from './choose-food';
+
+/** Whether a rewording is true of the food that it found. */
+type Holds = (food: Food, traits: FoodTraits) => boolean;
 
 const isStarch = ({ category }: Food): boolean => category === 'starch';
 const isNotSweet = ({ category }: Food): boolean => category !== 'sweet';
 const isFruit = ({ category }: Food): boolean => category === 'fruit';
-const isRawInTable = ({ name, tableName = '' }: Food): boolean =>
-  /\b(raw|crue?s?)\b/i.test(tableName) && !/\b(cooked|cuit)/i.test(`${name} ${tableName}`);
-/** Dates are dried unless one says otherwise, and fresh pasta is weighed raw. */
-const isSameFresh = (food: Food): boolean => !isStarch(food) && (!isFruit(food) || isRawInTable(food));
-/** Meat, fish and greens hold about as little however they are cooked. */
-const isLight = (food: Food): boolean => !isUnready(food) && food.nutrition.carbs / food.nutrition.per < 0.08;
+/** "Fresh" changes some foods: dates are otherwise dried, and fresh pasta is weighed raw. */
+const isSameWhenFresh: Holds = (food, traits) => !isStarch(food) && (!isFruit(food) || isRaw(traits));
+/** Meat, fish and greens hold little carbohydrate however they are cooked. */
+const isSameWhenCooked: Holds = ({ nutrition }, traits) =>
+  !isUncooked(traits) && nutrition.carbs / nutrition.per < 0.08;
 const hasNoCarbs = ({ nutrition }: Food): boolean => nutrition.carbs / nutrition.per < 0.02;
-const isYogurt = ({ name }: Food): boolean => /yogurt|yaourt/i.test(name);
-const isMostlySugar = ({ name }: Food): boolean => /^(jam|confiture|sorbet)$/i.test(name);
 const always = (): boolean => true;
 
 const anyWord = (list: string): RegExp => new RegExp(`\\b(${list})\\b`, 'g');
-const DRY = anyWord('uncooked|raw|dry|dried|crue?s?|secs?|seches?|non cuite?s?');
-const DRY_WORDS = ['raw', 'dry', 'cru', 'sec', 'seche'];
-const COOKED = anyWord('cooked|boiled|cuite?s?');
-/** These change nothing of any food. */
-const IDLE = anyWord(
+const UNCOOKED = anyWord(`${UNCOOKED_WORDS.join('|')}|non cuite?s?`);
+/** Words that change no food's carbohydrate. */
+const NEUTRAL = anyWord(
   'weight|weighed|poids|pesee?s?|organic|bio|homemade|home made|maison|leftover|plain|natures?|' +
     'sliced|chopped|diced|grated|rapee?s?|peeled|epluchee?s?|en morceaux|en rondelles|en des',
 );
 
-const FRUIT_FLAVOUR = anyWord(
-  '(straw|rasp|blue|black)berry|blackcurrant|cherry|peach|apricot|mango|pineapple|lemon|plum|fig|rhubarb|' +
-    '(fraise|framboise|myrtille|bleuet|mure|cerise|peche|abricot|mangue|citron|prune|figue|poire)s?|' +
-    'cassis|ananas|rhubarbe|fruits rouges',
-);
-
-type Rewording = [said: RegExp, meant: string[], holds: (food: Food) => boolean];
+type Rewording = [said: RegExp, meant: string[], holds: Holds];
 
 /** Toasting changes what a slice weighs, and not what it holds. */
 const TOASTED: Rewording = [
@@ -44,13 +38,11 @@ const TOASTED: Rewording = [
 
 /** Other ways to say the same, tried in turn when the words name no food, each with the foods it holds for. */
 const REWORDINGS: Rewording[] = [
-  [anyWord('fresh|frais|fraiches?'), [''], isSameFresh],
-  [FRUIT_FLAVOUR, ['fruit'], isYogurt],
-  [FRUIT_FLAVOUR, [''], isMostlySugar],
+  [anyWord('fresh|frais|fraiches?'), [''], isSameWhenFresh],
   [anyWord('ripe|(bien )?mure?s?$'), [''], isFruit],
   [anyWord('warm|cold|chaude?s?|froide?s?|tiedes?'), [''], isNotSweet],
-  [DRY, DRY_WORDS, isStarch],
-  [anyWord('uncooked|raw|crue?s?'), [''], isRawInTable],
+  [UNCOOKED, ['raw', 'dry', 'cru', 'sec', 'seche'], isStarch],
+  [anyWord(RAW_WORDS.join('|')), [''], (_, traits) => isRaw(traits)],
   [
     anyWord('boiled|steamed|bouillie?s?|(cuite?s? )?((a la )?vapeur|a l eau)'),
     ['cooked', 'boiled', 'cuit'],
@@ -60,7 +52,7 @@ const REWORDINGS: Rewording[] = [
   [
     anyWord('cooked|grilled|roast|roasted|baked|steamed|cuite?s?|grillee?s?|rotie?s?|au four'),
     ['cooked', 'cuit', ''],
-    isLight,
+    isSameWhenCooked,
   ],
   [
     anyWord('without sugar|no sugar|sans sucres?( ajoutes?)?'),
@@ -70,17 +62,33 @@ const REWORDINGS: Rewording[] = [
   [anyWord('without sugar|no sugar|unsweetened|sans sucres?|non sucree?s?'), [''], hasNoCarbs],
 ];
 
-/** "Dry penne": penne is cooked pasta, so it is dry pasta. */
-function chooseUncooked(text: string, context: FoodContext): FoodChoice | null {
-  const bare = text.replace(DRY, '').trim();
-  const choice = bare === text ? null : chooseFood(bare, { ...context, habits: undefined });
-  const cooked = choice?.sure ? choice.foods[0] : undefined;
-  if (!cooked || !isStarch(cooked)) return null;
-  for (const word of DRY_WORDS) {
-    const dry = chooseFood(fold(cooked.name).replace(COOKED, word), { ...context, foreign: false });
-    if (dry?.foods[0] && isUnready(dry.foods[0])) return dry;
+/** A flavour that the list lacks is counted as the general food: "cherry yogurt" as fruit yogurt. */
+function chooseUnflavoured(text: string, context: FoodContext): FoodChoice | null {
+  const { catalog, findNamed } = context;
+  const flavour = anyWord(catalog.words.fruitFlavours.join('|'));
+  const standsForAny = ({ id }: { id: string }): boolean => catalog.traits(id).anyFruit === true;
+  for (const instead of ['fruit', '']) {
+    const general = text.replace(flavour, instead).trim();
+    const choice = general === text ? null : chooseFood(general, context);
+    const food = choice?.foods[0];
+    if (!food) continue;
+    // The family's own "Jam" has no traits, and is taken where the list's jam would be.
+    const listed =
+      food.scope === 'table'
+        ? []
+        : findNamed(general).filter(({ names }) => names.some((name) => fold(name) === fold(food.name)));
+    if ([food, ...listed].some(standsForAny)) return choice;
   }
   return null;
+}
+
+/** "Penne" names cooked pasta, so "dry penne" is the food that cooked pasta is made from. */
+function chooseUncooked(text: string, context: FoodContext): FoodChoice | null {
+  const bare = text.replace(UNCOOKED, '').trim();
+  const choice = bare === text ? null : chooseFood(bare, { ...context, habits: undefined });
+  const cooked = choice?.sure ? choice.foods[0] : undefined;
+  const name = cooked && context.catalog.traits(cooked.id).uncooked?.[context.language];
+  return name ? chooseFood(name, { ...context, foreign: false }) : null;
 }
 
 /** The food that the words name as typed, or else said another way. */
@@ -90,28 +98,28 @@ export function chooseReworded(
   context: FoodContext,
 ): FoodChoice | null {
   const plain = fold(text)
-    .replace(IDLE, '')
+    .replace(NEUTRAL, '')
     .replace(/\btinned\b/, 'canned')
     .replace(/\byoghurt/, 'yogurt')
     .replace(/\bwhole(wheat|meal)\b/, 'whole wheat')
     .trim();
   const direct = chooseFood(text, context) ?? (plain === fold(text) ? null : chooseFood(plain, context));
-  // A crêpe from a shop is much sweeter than one made at home.
-  if (
-    direct &&
-    /homemade|maison/.test(fold(text)) &&
-    /shop-bought|du commerce/.test(direct.foods[0]?.name ?? '')
-  )
-    return { ...direct, sure: false };
-  if (direct) return direct;
+  const traitsOf = ({ id }: Food): FoodTraits => context.catalog.traits(id);
+  if (direct) {
+    // A crêpe from a shop is much sweeter than one made at home.
+    const shopBought = direct.foods[0] && traitsOf(direct.foods[0]).shopBought;
+    return shopBought && /homemade|maison/.test(fold(text)) ? { ...direct, sure: false } : direct;
+  }
+  const unflavoured = chooseUnflavoured(plain, context);
+  if (unflavoured) return unflavoured;
   for (const [said, meant, holds] of amount?.measured ? REWORDINGS : [...REWORDINGS, TOASTED]) {
     for (const words of meant) {
       const reworded = plain.replace(said, words).trim();
       const choice = reworded === plain ? null : chooseFood(reworded, context);
-      if (choice?.foods[0] && holds(choice.foods[0])) return choice;
+      if (choice?.foods[0] && holds(choice.foods[0], traitsOf(choice.foods[0]))) return choice;
     }
   }
-  // "Pop-corn", "milk shake".
+  // Two words may be one in the list: "pop-corn", "milk shake".
   const joined = /^[a-z]+ [a-z]+$/.test(plain) ? chooseFood(plain.replace(' ', ''), context) : null;
   return joined ?? chooseUncooked(plain, context);
 }

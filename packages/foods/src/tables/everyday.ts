@@ -1,6 +1,7 @@
 import type { Category, Food, PortionKind } from '@carb-diary/core/records/food';
 import type { Language } from '@carb-diary/core/text/language';
 import type { WordIndex } from '../search/word-index';
+import type { FoodTraits, FoodWords } from './food-knowledge';
 
 export interface EverydayPortion extends Record<Language, string> {
   kind?: PortionKind;
@@ -15,6 +16,7 @@ export interface EverydayFood extends Record<Language, string> {
   category: Category;
   density?: number;
   refusePercent?: number;
+  traits?: FoodTraits;
   portions: EverydayPortion[];
 }
 
@@ -31,6 +33,7 @@ export interface EverydayList {
   /** The commonest first. */
   foods: EverydayFood[];
   names: Record<Language, EverydayNames>;
+  words: FoodWords;
 }
 
 export function withEverydayName(food: Food, everyday: EverydayFood, language: Language): Food {

@@ -4,6 +4,7 @@ import { REGION_OF_LANGUAGE, type Region } from '@carb-diary/core/text/region';
 import { sameMeaning } from '../search/same-meaning';
 import type { Shelf } from '../search/shelf';
 import { withEverydayName, type EverydayFood, type EverydayList } from './everyday';
+import type { FoodTraits, FoodWords } from './food-knowledge';
 import { packCarbs, packCategory, packFood, type Pack } from './pack';
 import { tableById } from './registry';
 
@@ -30,6 +31,8 @@ export interface Tables extends FoodFacts {
   /** Everyday foods, the commonest first, then each table's rows. An id may come twice. */
   listed(): string[];
   get(id: string): Food | null;
+  traits(id: string): FoodTraits | undefined;
+  words: FoodWords;
   /** The row of the region's table that is shown in the place of another table's. */
   twins: ReadonlyMap<string, string>;
 }
@@ -109,6 +112,8 @@ export function openTables(
       const everyday = everydayById.get(id);
       return food && everyday ? withEverydayName(food, everyday, language) : (food ?? null);
     },
+    traits: (id) => everydayById.get(id)?.traits,
+    words: bundled.everyday.words,
     name: (id) => everydayById.get(id)?.[language] ?? read(id, (pack, row) => pack.names[row]) ?? '',
     category: (id) => everydayById.get(id)?.category ?? read(id, packCategory) ?? 'other',
     carbs: (id, fibreInCarbs) => read(id, (pack, row) => packCarbs(pack, row, fibreInCarbs)) ?? 0,

@@ -1,0 +1,30 @@
+import { readFileSync } from 'node:fs';
+import { array, object, string } from 'yup';
+import type { FoodWords } from '../src/tables/food-knowledge';
+
+const word = string()
+  .required()
+  .matches(/^[a-z ]+$/, 'everyday/words.json: ${path} must be in lower case, without accents');
+const words = array(word).required();
+
+const wordsSchema = object({
+  twoMeanings: object({ en: words, fr: words }).noUnknown(),
+  dryOrPrepared: array(
+    object({
+      said: words,
+      dry: word,
+      prepared: word,
+      usually: string().required().oneOf<'dry' | 'prepared'>(['dry', 'prepared']),
+    }).noUnknown(),
+  ).required(),
+  syrups: array(object({ said: words, diluted: word }).noUnknown()).required(),
+  slices: words,
+  singularOrders: words,
+  singleDishes: words,
+  fruitFlavours: words,
+}).noUnknown();
+
+export function readFoodWords(): FoodWords {
+  const text = readFileSync(new URL('../everyday/words.json', import.meta.url), 'utf8');
+  return wordsSchema.validateSync(JSON.parse(text), { strict: true });
+}

@@ -1,0 +1,44 @@
+import type { Language } from '@carb-diary/core/text/language';
+import type { Region } from '@carb-diary/core/text/region';
+
+/**
+ * - `fresh`: raw, and usually eaten so (an apple). A fresh vegetable also stands for the cooked one.
+ * - `raw`: raw, and not the same food as the cooked one (a raw potato).
+ * - `dry`: dry or dried (rice before cooking, raisins).
+ * - `cooked`: a starch that is weighed cooked, and may be sold dry under the same name.
+ */
+export const WEIGHED_STATES = ['fresh', 'raw', 'dry', 'cooked'] as const;
+export type WeighedState = (typeof WEIGHED_STATES)[number];
+
+/** What the everyday list says of a food, so that the meal line need not guess from its name. */
+export interface FoodTraits {
+  state?: WeighedState;
+  /** The names of the food that this one is before cooking. */
+  uncooked?: Record<Language, string>;
+  /** The regions where its name is that of a recipe with quite other carbohydrate. */
+  differsIn?: Region[];
+  /** The homemade one holds quite other carbohydrate. */
+  shopBought?: boolean;
+  /** It stands for every fruit flavour that the list lacks. */
+  anyFruit?: boolean;
+}
+
+export const isUncooked = ({ state }: FoodTraits): boolean => state === 'raw' || state === 'dry';
+export const isRaw = ({ state }: FoodTraits): boolean => state === 'raw' || state === 'fresh';
+
+/** What the everyday list says of words that people type. All are folded, and foods are given by a synonym. */
+export interface FoodWords {
+  /** In each language, the words that name foods of very different carbohydrate from one region to another. */
+  twoMeanings: Record<Language, string[]>;
+  /** Words for both a dry food and what is made of it, which holds a fifth as much. */
+  dryOrPrepared: { said: string[]; dry: string; prepared: string; usually: 'dry' | 'prepared' }[];
+  /** Words for both a syrup and the drink that is diluted from it. */
+  syrups: { said: string[]; diluted: string }[];
+  /** Words that name a food and its slice at once. */
+  slices: string[];
+  /** Plurals that name one order: "small fries" is one portion. */
+  singularOrders: string[];
+  /** Names with "and" that are one dish, whether or not a table has it. */
+  singleDishes: string[];
+  fruitFlavours: string[];
+}

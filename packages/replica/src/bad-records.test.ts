@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { recordProblem } from '@carb-diary/core/records/record-schemas';
+import { emptyEntry, nameOf } from '@carb-diary/core/sync/entry';
+import { START } from '@carb-diary/core/sync/messages';
 import { sampleMeal, samplePerson } from '@carb-diary/samples/records';
 import Sqlite from 'better-sqlite3';
 import { expect, it } from 'vitest';
@@ -50,4 +52,24 @@ it('reads the records beside a damaged one', async () => {
   expect(ids(await replica.persons())).toEqual(['lea']);
   expect(ids(await replica.meals('lea', '2026-06-12', '2026-06-12'))).toEqual(['lunch']);
   expect([...(await replica.lookup('person', ['lea', 'tom'])).keys()]).toEqual(['lea']);
+});
+
+it('takes a pulled page without the record that is past the limits', async () => {
+  const { replica } = await diary();
+  const entries = [samplePerson({ id: 'deep', deep }), samplePerson({ id: 'zoe' })].map((record) => ({
+    ...emptyEntry(nameOf(record)),
+    seen: { tablet: 1 },
+    versions: [{ writer: 'tablet', counter: 1, updatedAt: record.updatedAt, record }],
+  }));
+  const page = {
+    type: 'page',
+    epoch: 'e',
+    refused: {},
+    entries,
+    cursors: START,
+    complete: true,
+    more: false,
+  };
+  await replica.exchange.apply(await replica.exchange.nextBatch(), page);
+  expect(ids(await replica.persons())).toEqual(['lea', 'tom', 'zoe']);
 });

@@ -1,4 +1,5 @@
 import { LIMITS } from '@carb-diary/core/records/limits';
+import { sizeProblem } from '@carb-diary/core/records/record-size';
 import {
   currentRecord,
   entryKey,
@@ -84,6 +85,11 @@ function acknowledge(slots: Slots, { changes }: Batch, { refused }: SyncPage): v
   }
 }
 
+/** No server of ours sends a record past the limits. Its fields are not judged: a newer app may have written them. */
+function isWithinLimits({ versions }: Entry): boolean {
+  return versions.every(({ record }) => sizeProblem(record) === null);
+}
+
 async function applyPage(tx: Transaction, batch: Batch, page: SyncPage): Promise<void> {
   const slots = new Slots(tx);
   const personIds = personsOf(page.entries);
@@ -93,7 +99,7 @@ async function applyPage(tx: Transaction, batch: Batch, page: SyncPage): Promise
 
   const deletedBefore = new Set(personIds.filter((id) => slots.isDeleted(id)));
   const deletedNow = new Map<string, string | null>();
-  for (const pulled of page.entries) {
+  for (const pulled of page.entries.filter(isWithinLimits)) {
     const incoming = withoutPersons(pulled, deletedBefore);
     const { entry, unsent } = slots.get(incoming);
     const merged = mergeEntries(entry, incoming);

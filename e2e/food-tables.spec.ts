@@ -64,7 +64,7 @@ test('a list of foods is previewed, asks what it cannot know, and is imported on
   await chooseFile(page, 'Choose a file', LIST);
   await option(page, 'Per portion').click();
   await expect(shown(page, 'preview')).toContainText(/Gâteau "zorblat"per 50.g24\.5/);
-  await expect(shown(page, 'row-problems')).toContainText(/Row 3 · Flan.*“beaucoup”/);
+  await expect(shown(page, 'row-report')).toContainText(/Row 3 · Flan.*“beaucoup”/);
   await expect(option(page, 'Shared foods')).toHaveCount(0);
   await button(page, 'Import 1 food').click();
   await expect(await search(page, 'Foods', 'zorblat')).toContainText('49.0');
@@ -86,7 +86,7 @@ test.describe('on a server of its own', () => {
     await page.goto('/food-tables');
     await chooseFile(page, 'Choose the file', CIQUAL);
     await expect(page.getByText('3 foods, offline')).toBeVisible();
-    await expect(shown(page, 'row-problems')).toContainText('No carbohydrate value.');
+    await expect(shown(page, 'row-report')).toContainText('No carbohydrate figure.');
     await expect(page.getByText('Your server hands this table')).toBeVisible();
 
     const other = await newDevice(member);

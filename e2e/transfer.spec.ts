@@ -21,7 +21,7 @@ test('a diary from another app is previewed, imported once, undone and imported 
   await startWithPerson(page, 'Léa', { choose: ['Fibre included'] });
   await page.goto('/import');
   await chooseFile(page, 'servings.csv', CRONOMETER);
-  await expect(shown(page, 'row-report')).toContainText('Row 7No carbohydrate figure for “House bread”');
+  await expect(shown(page, 'row-report')).toContainText('Row 7 · House breadNo carbohydrate figure');
   await expect(shown(page, 'latest-meals')).toContainText('60.5');
   await button(page, 'Import 5 meals').click();
   await button(page, 'Done').click();

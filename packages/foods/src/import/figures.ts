@@ -1,37 +1,35 @@
 import { scale } from '@carb-diary/core/counting/decimal';
 import { excessOverCarbs, excessOverWeight, nutrientCeiling } from '@carb-diary/core/forms/food-form-schema';
-import { numberText, parseNutrient } from '@carb-diary/core/forms/food-form-values';
 import { NUTRIENTS, type Nutrient, type Nutrition } from '@carb-diary/core/records/food';
 import { fold } from '@carb-diary/core/text/fold';
+import { cellNumber, type DecimalMark } from '../sheets/cell-number';
 import { readFigures, type Figure } from '../tables/pack';
 import type { FigureColumn } from './columns';
 import { RowError } from './problems';
 
 export type FigureColumns = Partial<Record<Nutrient, FigureColumn>>;
 
-const UNKNOWN = /^([-–—?]*|n[./]?[acd]\.?|#n\/a|null|unknown|inconnue?)$/;
 const TRACES = /^(traces?|tr\.?)$/;
 
-/** Writes out "1.75E+01", as programs export numbers. Other text is left for the number's own rules. */
-export function withoutExponent(text: string): string {
-  return /^\d([.,]\d+)?e[+-]\d\d$/i.test(text) ? numberText(Number(text.replace(',', '.')), 'en') : text;
+/** A cell may repeat its column's unit. In any other unit it is not a number of this column. */
+function ownUnit(nutrient: Nutrient, { over }: FigureColumn): RegExp {
+  if (nutrient === 'kcal') return over === 1 ? / ?kcal$/ : / ?kj$/;
+  return over === 1 ? / ?(gr?|%)$/ : / ?mg$/;
 }
 
-function readFigure(cell: string, nutrient: Nutrient, column: FigureColumn): Figure {
+function readFigure(cell: string, nutrient: Nutrient, column: FigureColumn, mark: DecimalMark | null): Figure {
   const text = fold(cell).replace(/\s+/g, ' ');
-  if (UNKNOWN.test(text)) return null;
   if (TRACES.test(text)) return 'traces';
   const below = text.startsWith('<');
-  // A cell may repeat its column's unit. In any other it is not a number of this column.
-  const ownUnit =
-    nutrient === 'kcal' ? (column.over === 1 ? 'kcal' : 'kj') : column.over === 1 ? 'gr?|%' : 'mg';
-  const digits = withoutExponent(text.replace(new RegExp(`^[<'] ?| ?(${ownUnit})$`, 'g'), ''));
-  const { value, problem } = parseNutrient(column.over === 1 ? nutrient : 'kcal', digits);
-  if (problem) {
-    const code = problem === 'ambiguous' ? problem : 'notANumber';
-    throw new RowError({ code, column: column.header, value: cell });
-  }
-  if (column.by === column.over) return below ? `< ${digits}` : value;
+  const digits = text.replace(/^< ?/, '');
+  const unit = ownUnit(nutrient, column);
+  const belowThousand = nutrient !== 'kcal' && column.over === 1;
+  const { value, problem } = cellNumber(digits, { mark, unit, belowThousand });
+  if (problem) throw new RowError({ code: problem, column: column.header, value: cell });
+  if (value === null) return null;
+  // A bound is shown as the table wrote it, provided that it is a plain decimal.
+  const bound = /^\d+([.,]\d+)?$/.test(digits) && value < 1000 ? digits : value;
+  if (column.by === column.over) return below ? `< ${bound}` : value;
   const converted = scale(value, column.by, column.over, nutrient === 'kcal' ? 0 : 4);
   return below ? `< ${converted}` : converted;
 }
@@ -44,11 +42,12 @@ export function rowFigures(
   cells: readonly string[],
   columns: FigureColumns,
   basis: Pick<Nutrition, 'per' | 'unit' | 'fibreInCarbs'>,
+  mark: DecimalMark | null = null,
 ): Record<Nutrient, Figure> {
   const figures = {} as Record<Nutrient, Figure>;
   for (const nutrient of NUTRIENTS) {
     const column = columns[nutrient];
-    figures[nutrient] = column ? readFigure(cells[column.at] ?? '', nutrient, column) : null;
+    figures[nutrient] = column ? readFigure(cells[column.at] ?? '', nutrient, column, mark) : null;
   }
   if (figures.carbs === null) throw new RowError({ code: 'noCarbs' });
 

@@ -1,5 +1,4 @@
 import { servingPortion } from '@carb-diary/core/forms/food-label';
-import { parseTypedNumber } from '@carb-diary/core/forms/typed-number';
 import { hasValidCheckDigit, parseBarcode } from '@carb-diary/core/records/barcode';
 import { CATEGORIES, type Category, type Food, type Portion } from '@carb-diary/core/records/food';
 import { LIMITS } from '@carb-diary/core/records/limits';
@@ -7,9 +6,10 @@ import type { OnProgress } from '@carb-diary/core/tasks/slices';
 import { fold } from '@carb-diary/core/text/fold';
 import { WORDS } from '@carb-diary/core/text/words';
 import { stem, wordsOf } from '../search/words';
+import { cellNumber } from '../sheets/cell-number';
 import { readFigures } from '../tables/pack';
 import { headerWords } from './columns';
-import { rowFigures, withoutExponent } from './figures';
+import { rowFigures } from './figures';
 import type { ListLayout } from './list-layout';
 import { RowError, type RowProblem } from './problems';
 import { cleanText, takeRows, type Table } from './table-rows';
@@ -80,10 +80,11 @@ function servingOf(cells: readonly string[], { headers }: Table, layout: ListLay
   );
   const unit = /ml\b/i.test(unitWords) ? 'ml' : 'g';
   // Ounces and the like are not weights that this reads.
-  if (digits === undefined || /^[-–]?$/.test(digits) || /\b(oz|lb|kg|cl)\b/.test(unitWords))
+  if (digits === undefined || /\b(oz|lb|kg|cl)\b/.test(unitWords))
     return { label, size: null, unit };
 
-  const { value, problem } = parseTypedNumber(withoutExponent(digits));
+  const { value, problem } = cellNumber(digits, { mark: layout.decimalMark });
+  if (value === null) return { label, size: null, unit };
   const cell =
     weight === ''
       ? { column: headers[layout.portion] ?? '', value: words }
@@ -128,7 +129,7 @@ function foodOf(name: string, cells: readonly string[], table: Table, layout: Li
     brand: cleanText(cells[layout.brand]).slice(0, LIMITS.brand) || null,
     barcode: barcodeOf(cells[layout.barcode] ?? ''),
     category: categoryOf(cells[layout.category]),
-    ...readFigures(rowFigures(cells, layout.figures, quoted), quoted),
+    ...readFigures(rowFigures(cells, layout.figures, quoted, layout.decimalMark), quoted),
     portions:
       size === null || (amount.unit === 'serving' && serving.label === '')
         ? []
@@ -161,7 +162,7 @@ export async function readFoodList(
         list.foods.push(food);
         const value = cells[layout.barcode];
         if (value && value !== '-' && !food.barcode)
-          throw new RowError({ code: 'badBarcode', column: '', value });
+          throw new RowError({ code: 'badBarcode', value });
       },
       list.problems,
       (share) => onProgress?.((done + share) / tables.length),

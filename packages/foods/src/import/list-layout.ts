@@ -1,5 +1,6 @@
 import { NUTRIENTS, type Nutrient } from '@carb-diary/core/records/food';
 import type { Language } from '@carb-diary/core/text/language';
+import { DecimalMarkFinder, type DecimalMark } from '../sheets/cell-number';
 import { basisIn, figureColumns, findColumn, headerWords, type Basis, type FigureColumn } from './columns';
 import type { FigureColumns } from './figures';
 import { FoodListError } from './problems';
@@ -21,6 +22,7 @@ export interface ListLayout {
   portion: number;
   weight: number;
   figures: FigureColumns;
+  decimalMark: DecimalMark | null;
   basis: Basis;
   fibreInCarbs: boolean;
   /** False when the headers settle it. */
@@ -61,7 +63,7 @@ function carbsColumn(headers: readonly string[]): { carbs: FigureColumn; besideN
   return { carbs, besideNet: totals.length < perHundred.length };
 }
 
-export function listLayout({ headers, title }: Table, options: ListOptions): ListLayout {
+export function listLayout({ headers, title, rows }: Table, options: ListOptions): ListLayout {
   const { carbs, besideNet } = carbsColumn(headers);
   const weight = findColumn(
     headers,
@@ -100,6 +102,10 @@ export function listLayout({ headers, title }: Table, options: ListOptions): Lis
     carbs,
   };
 
+  const marks = new DecimalMarkFinder();
+  const numberColumns = [weight, ...[...candidates.values()].flat().map(({ at }) => at)];
+  for (const { cells } of rows) for (const at of numberColumns) marks.add(cells[at] ?? '');
+
   const language = /gluc|hdc|carbone/.test(carbs.words) ? 'fr' : 'en';
   const statedFibre = EXCLUDES_FIBRE.test(carbs.words)
     ? false
@@ -114,6 +120,7 @@ export function listLayout({ headers, title }: Table, options: ListOptions): Lis
     portion,
     weight,
     figures,
+    decimalMark: marks.settle(),
     basis,
     fibreInCarbs: statedFibre ?? options.fibreInCarbs ?? american,
     fibreIsAssumed: statedFibre === null,

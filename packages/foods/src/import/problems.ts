@@ -1,26 +1,41 @@
-import { LIMITS } from '@carb-diary/core/records/limits';
 import type { Language } from '@carb-diary/core/text/language';
 import { fileProblemText, SheetError } from '../sheets/sheet';
 
-export type RowFault =
-  | { code: 'noName' | 'noCarbs' | 'nameTooLong' | 'extraCells' | 'total' }
-  | { code: 'sugarsOverCarbs' | 'fibreOverCarbs' | 'sumOverWeight' }
-  | { code: 'notANumber' | 'ambiguous' | 'tooLarge' | 'badBarcode'; column: string; value: string }
-  | { code: 'repeated'; firstRow: number };
+/** A row with one of these is taken all the same, or is in the diary already. */
+const REMARKS = ['badBarcode', 'unusedPortion', 'figureOnly', 'shortened', 'differs', 'regrouped'] as const;
 
-/** A row that was left out or, for `badBarcode`, taken without its barcode. */
+/** What is wrong with a row of a list of foods, a food table or a diary. */
+export interface RowFault {
+  code:
+    | ('noName' | 'noCarbs' | 'noDate' | 'nameTooLong' | 'extraCells' | 'total' | 'repeated')
+    | ('sugarsOverCarbs' | 'fibreOverCarbs' | 'sumOverWeight')
+    | ('notANumber' | 'ambiguous' | 'tooLarge' | 'tooMuchCarbs')
+    | ('badDate' | 'badTime' | 'futureDate' | 'badYesNo' | 'badRecord' | 'newerRecord')
+    | (typeof REMARKS)[number];
+  /** The cell or field concerned, and the header above it. */
+  value?: string;
+  column?: string;
+  /** The row that this one repeats. */
+  firstRow?: number;
+}
+
 export interface RowProblem {
+  /** As a spreadsheet numbers it or, in a backup, the record's place from 1. */
   row: number;
-  /** Empty unless the file has several sheets of foods. */
-  sheet: string;
-  name: string;
+  /** Given only when the file has several sheets of foods. */
+  sheet?: string;
+  /** The row's food. */
+  name?: string;
   fault: RowFault;
 }
 
-export class RowError extends Error {
-  constructor(readonly fault: RowFault) {
-    super(fault.code);
-  }
+export function isLeftOut({ code }: RowFault): boolean {
+  return !REMARKS.some((remark) => remark === code);
+}
+
+/** Stops the reading of one row, which is reported. It is no `Error`, since a stack trace for each row is slow. */
+export class RowError {
+  constructor(readonly fault: RowFault) {}
 }
 
 export type ListProblem =
@@ -66,55 +81,4 @@ export class FoodListError extends Error {
 export function refusalText(error: unknown, language: Language): string | null {
   if (error instanceof SheetError) return fileProblemText(error.problem, language);
   return error instanceof FoodListError ? LIST_TEXTS[language][error.problem] : null;
-}
-
-const oneLine = (text: string): string => text.replace(/\s+/g, ' ').slice(0, 60);
-
-/** `{column}`, `{value}` and `{firstRow}` are the fault's own. */
-const ROW_TEXTS: Record<Language, Record<RowFault['code'], string>> = {
-  en: {
-    noName: 'No name.',
-    noCarbs: 'No carbohydrate value.',
-    nameTooLong: `The name is longer than ${LIMITS.tableFoodName} characters.`,
-    extraCells: 'More cells than the header has. A comma in a name or a number may have split it.',
-    total: 'A total, not a food.',
-    sugarsOverCarbs: 'More sugars than carbohydrate.',
-    fibreOverCarbs: 'More fibre than carbohydrate, so this list’s carbohydrate may exclude fibre.',
-    sumOverWeight: 'Carbohydrate, protein and fat weigh more than the food.',
-    notANumber: '“{value}” under “{column}” is not a number of 0 or more.',
-    ambiguous:
-      '“{value}” under “{column}” could be thousands or decimals. Write it without a thousands mark.',
-    tooLarge: '“{value}” under “{column}” is more than any food holds.',
-    badBarcode: 'Taken without its barcode: “{value}” is not 8 to 14 digits.',
-    repeated: 'The same food as row {firstRow}, which is the one kept.',
-  },
-  fr: {
-    noName: 'Pas de nom.',
-    noCarbs: 'Pas de valeur de glucides.',
-    nameTooLong: `Le nom dépasse ${LIMITS.tableFoodName} caractères.`,
-    extraCells: 'Plus de cellules que l’en-tête. Une virgule a peut-être coupé un nom ou un nombre.',
-    total: 'Un total, et non un aliment.',
-    sugarsOverCarbs: 'Plus de sucres que de glucides.',
-    fibreOverCarbs:
-      'Plus de fibres que de glucides\u00a0: les glucides de cette liste sont peut-être hors fibres.',
-    sumOverWeight: 'Glucides, protéines et matières grasses pèsent plus que l’aliment.',
-    notANumber: '«\u00a0{value}\u00a0» sous «\u00a0{column}\u00a0» n’est pas un nombre positif ou nul.',
-    ambiguous:
-      '«\u00a0{value}\u00a0» sous «\u00a0{column}\u00a0»\u00a0: milliers ou décimales\u00a0? Écrivez-le sans séparateur de milliers.',
-    tooLarge: '«\u00a0{value}\u00a0» sous «\u00a0{column}\u00a0» dépasse ce qu’un aliment peut contenir.',
-    badBarcode: 'Importé sans son code-barres\u00a0: «\u00a0{value}\u00a0» n’a pas 8 à 14 chiffres.',
-    repeated: 'Même aliment qu’à la ligne {firstRow}, qui est gardée.',
-  },
-};
-
-export function rowFaultText(fault: RowFault, language: Language): string {
-  const values: Record<string, string | number> = fault;
-  return ROW_TEXTS[language][fault.code].replace(/\{(\w+)\}/g, (_, key: string) =>
-    oneLine(String(values[key])),
-  );
-}
-
-/** With the row's sheet and food, and without its number. */
-export function rowProblemText({ sheet, name, fault }: RowProblem, language: Language): string {
-  return [sheet, name, rowFaultText(fault, language)].filter(Boolean).join(' – ');
 }

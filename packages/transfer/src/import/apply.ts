@@ -1,6 +1,6 @@
 import { eachInSlices, inBatches, type OnProgress } from '@carb-diary/core/tasks/slices';
 import { isLive, lookUp, type RecordStore, type StoreWrite } from '../record-store';
-import { forgetImport, pastImports, piecesOf, readPiece, savePastImport, writePiece } from './history';
+import { eraseImport, eraseSpentImports, pastImports, piecesOf, readPiece, savePastImport, writePiece } from './history';
 import type { LogLine, PastImport } from './history';
 import { sameRecord, type Change, type ImportPlan } from './plan';
 import { changesOf } from './plan-summary';
@@ -34,7 +34,7 @@ export async function runImport(
 ): Promise<PastImport> {
   const { importId: id, source } = plan;
   const past = (await pastImports(store)).find((entry) => entry.id === id);
-  if (past?.state === 'undone') await forgetImport(store, past);
+  if (past?.state === 'undone') await eraseImport(store, past);
   const earlier = past?.state === 'undone' ? undefined : past;
   const logged = earlier ? await loggedEarlier(store, earlier) : new Map<string, LogLine['kind']>();
   const isNew = ({ record }: Change): boolean => !logged.has(`${record.kind} ${record.id}`);
@@ -63,6 +63,7 @@ export async function runImport(
     await store.write(batch.map(({ record }) => ({ restore: record })));
   };
   await eachInSlices(batches, writeBatch, onProgress);
+  await eraseSpentImports(store);
   return savePastImport(store, { ...entry, state: 'done' });
 }
 

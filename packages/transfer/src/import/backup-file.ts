@@ -1,17 +1,19 @@
 import { RECORD_FORMAT, type DiaryRecord, type RecordKind } from '@carb-diary/core/records/record';
 import { recordProblem } from '@carb-diary/core/records/record-schemas';
 import { eachInSlices, stage, type OnProgress } from '@carb-diary/core/tasks/slices';
+import type { RowFault, RowProblem } from '@carb-diary/foods/import/problems';
 import { readBackup } from '../backup/read-backup';
 import type { DiaryFile, FileRecord, Owner } from './diary-file';
-import { ImportError, type RowProblem } from './problems';
+import { ImportError } from './problems';
 
-function problemOf(value: unknown, seen: Set<string>): Omit<RowProblem, 'row'> | null {
+function faultOf(value: unknown, row: number, firstRows: Map<string, number>): RowFault | null {
   const { kind, id, format } = (value ?? {}) as Partial<DiaryRecord>;
-  if (typeof format === 'number' && format > RECORD_FORMAT) return { code: 'newerRecord', value: '' };
+  if (typeof format === 'number' && format > RECORD_FORMAT) return { code: 'newerRecord' };
   const fault = recordProblem(value);
   if (fault) return { code: 'badRecord', value: fault.path };
-  if (seen.has(`${kind} ${id}`)) return { code: 'repeatedRecord', value: '' };
-  seen.add(`${kind} ${id}`);
+  const firstRow = firstRows.get(`${kind} ${id}`);
+  if (firstRow) return { code: 'repeated', firstRow };
+  firstRows.set(`${kind} ${id}`, row);
   return null;
 }
 
@@ -22,11 +24,11 @@ export async function backupFile(bytes: Uint8Array, onProgress?: OnProgress): Pr
   const owners = new Map<string, Owner>();
   const byKind: Record<Exclude<RecordKind, 'person'>, FileRecord[]> = { food: [], meal: [], draft: [] };
   const problems: RowProblem[] = [];
-  const seen = new Set<string>();
+  const firstRows = new Map<string, number>();
   const check = (value: unknown, index: number): void => {
     const row = index + 1;
-    const problem = problemOf(value, seen);
-    if (problem) return void problems.push({ row, ...problem });
+    const fault = faultOf(value, row, firstRows);
+    if (fault) return void problems.push({ row, fault });
     const record = value as DiaryRecord;
     if (record.kind === 'person')
       return void owners.set(record.id, { key: record.id, name: record.name, person: record });

@@ -2,8 +2,8 @@ import type { Person } from '@carb-diary/core/records/person';
 import type { DiaryRecord } from '@carb-diary/core/records/record';
 import type { OnProgress } from '@carb-diary/core/tasks/slices';
 import type { Language } from '@carb-diary/core/text/language';
+import type { RowProblem } from '@carb-diary/foods/import/problems';
 import type { DateOrder, DateQuestion } from './cell-dates';
-import type { RowProblem } from './problems';
 
 export type Source = 'backup' | 'csv' | 'cronometer' | 'myfitnesspal' | 'mysugr';
 

@@ -45,12 +45,13 @@ export function piecesOf({ pieces }: Pick<PastImport, 'pieces'>): number[] {
   return Array.from({ length: pieces }, (_, piece) => piece);
 }
 
-async function readList(store: RecordStore): Promise<PastImport[]> {
+/** Newest first. */
+export async function pastImports(store: RecordStore): Promise<PastImport[]> {
   return ((await store.localValue(LIST_KEY)) ?? []) as PastImport[];
 }
 
 export async function savePastImport(store: RecordStore, entry: PastImport): Promise<PastImport> {
-  const others = (await readList(store)).filter(({ id }) => id !== entry.id);
+  const others = (await pastImports(store)).filter(({ id }) => id !== entry.id);
   await store.setLocalValue(
     LIST_KEY,
     [entry, ...others].sort((a, b) => b.at.localeCompare(a.at)),
@@ -58,21 +59,20 @@ export async function savePastImport(store: RecordStore, entry: PastImport): Pro
   return entry;
 }
 
-export async function forgetImport(store: RecordStore, entry: PastImport): Promise<void> {
+export async function eraseImport(store: RecordStore, entry: PastImport): Promise<void> {
   for (const piece of piecesOf(entry)) await writePiece(store, entry.id, piece, null);
   await store.setLocalValue(
     LIST_KEY,
-    (await readList(store)).filter(({ id }) => id !== entry.id),
+    (await pastImports(store)).filter(({ id }) => id !== entry.id),
   );
 }
 
-/** Newest first. The oldest are forgotten, and so is a deleted person's, since its log may hold their meals. */
-export async function pastImports(store: RecordStore): Promise<PastImport[]> {
-  const kept: PastImport[] = [];
-  for (const entry of await readList(store)) {
+/** Erases the oldest imports' logs, and those of a deleted person, since a log may hold their meals. */
+export async function eraseSpentImports(store: RecordStore): Promise<void> {
+  let kept = 0;
+  for (const entry of await pastImports(store)) {
     const persons = await store.lookup('person', entry.personIds);
-    if (kept.length < IMPORTS_KEPT && ![...persons.values()].includes('removed')) kept.push(entry);
-    else await forgetImport(store, entry);
+    if (kept < IMPORTS_KEPT && ![...persons.values()].includes('removed')) kept += 1;
+    else await eraseImport(store, entry);
   }
-  return kept;
 }

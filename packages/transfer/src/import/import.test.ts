@@ -10,7 +10,7 @@ import { mealsOver } from '../test/family';
 import { bytesOf, diaryWith, everything, importInto, NOW, planOf, sampleFile } from '../test/importing';
 import { redoImport, undoImport } from './apply';
 import { findOtherImports } from './find-imports';
-import { pastImports } from './history';
+import { eraseSpentImports, pastImports } from './history';
 import { openDiaryFile } from './open-file';
 import { refusalText } from './problem-words';
 
@@ -56,7 +56,7 @@ test('a later export adds its new meals, and one that grew is replaced only when
   const early = 'Date,Meal,Carbohydrates (g)\n2026-03-04,Lunch,40\n';
   const later = `${early}2026-03-04,Lunch,5\n2026-03-05,Lunch,60\n`;
   await importInto(diary, early);
-  expect((await importInto(diary, later)).plan.problems).toMatchObject([{ row: 2, code: 'differs' }]);
+  expect((await importInto(diary, later)).plan.problems).toMatchObject([{ row: 2, fault: { code: 'differs' } }]);
   expect(await totals(diary)).toEqual([40, 60]);
   const { entry } = await importInto(diary, later, { replace: true });
   expect(await totals(diary)).toEqual([45, 60]);
@@ -99,7 +99,7 @@ test('a figure corrected in the CSV wins over the amounts', async () => {
   const csv = bytesOf(await csvOfDiaries(await diaryWith(LEA, sampleMeal()), [LEA], 'en')).toString();
   const diary = await diaryWith();
   const { plan } = await importInto(diary, csv.replace('45,45,,45', '45,45,,30'));
-  expect([await totals(diary), plan.problems[0]?.code, plan.persons[0]?.name]).toEqual([
+  expect([await totals(diary), plan.problems[0]?.fault.code, plan.persons[0]?.name]).toEqual([
     [30],
     'figureOnly',
     'Léa',
@@ -110,7 +110,7 @@ test('a spoilt amount in the CSV does not cost its row’s carbohydrate', async 
   const csv = bytesOf(await csvOfDiaries(await diaryWith(LEA, sampleMeal()), [LEA], 'en')).toString();
   const diary = await diaryWith();
   const { plan } = await importInto(diary, csv.replace('45,45,,45', '#VALUE!,45,,45'));
-  expect([await totals(diary), plan.problems[0]?.code]).toEqual([[45], 'figureOnly']);
+  expect([await totals(diary), plan.problems[0]?.fault.code]).toEqual([[45], 'figureOnly']);
 });
 
 test('undo takes out only what was imported, and redo brings it back with later edits', async () => {
@@ -166,6 +166,8 @@ test('a deleted person comes back under a new id, once, however often they are d
   let id = 'lea';
   for (let round = 0; round < 2; round++) {
     await diary.write([{ remove: { kind: 'person', id } }]);
+    expect(await pastImports(diary)).toHaveLength(round);
+    await eraseSpentImports(diary);
     expect(await pastImports(diary)).toEqual([]);
     await importInto(diary, file);
     const [person] = await diary.persons();
@@ -197,10 +199,10 @@ test('a backup laid out anew still reads, and a bad record costs only itself', a
   ]) {
     const plan = await planOf(text, await diaryWith());
     expect(plan.additions).toHaveLength(2);
-    expect(plan.problems.map(({ row, code }) => `${row} ${code}`)).toEqual([
+    expect(plan.problems.map(({ row, fault }) => `${row} ${fault.code}`)).toEqual([
       '3 badRecord',
       '4 newerRecord',
-      '5 repeatedRecord',
+      '5 repeated',
     ]);
   }
 });

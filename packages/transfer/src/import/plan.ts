@@ -6,12 +6,13 @@ import type { Meal } from '@carb-diary/core/records/meal';
 import type { Person } from '@carb-diary/core/records/person';
 import type { DiaryRecord } from '@carb-diary/core/records/record';
 import { eachInSlices, inBatches, stage, type OnProgress } from '@carb-diary/core/tasks/slices';
+import type { RowProblem } from '@carb-diary/foods/import/problems';
 import isEqual from 'fast-deep-equal';
 import { groupBy } from '../group-by';
 import { isLive, lookUp, type Held, type RecordKey, type RecordStore } from '../record-store';
 import { derivedId } from './derived-id';
 import type { DiaryFile, FileRecord, ReadOptions, Source } from './diary-file';
-import { ImportError, type RowProblem } from './problems';
+import { ImportError } from './problems';
 import { placesOf, realigned } from './realign';
 
 const BATCH = 80;
@@ -118,7 +119,7 @@ class Planner {
       this.plan.known += 1;
     } else if (isLive(held)) {
       this.plan.differing.push({ record, before: held });
-      this.plan.problems.push({ row, code: 'differs', value: titleOf(record) });
+      this.plan.problems.push({ row, fault: { code: 'differs', value: titleOf(record) } });
     } else {
       this.plan.additions.push({ record, before: null });
       if (held === 'removed') this.plan.returning += 1;

@@ -1,9 +1,10 @@
 import type { FoodRecord } from '@carb-diary/core/records/food';
 import type { Meal } from '@carb-diary/core/records/meal';
 import type { Language } from '@carb-diary/core/text/language';
+import { rowProblemText } from '@carb-diary/foods/import/row-words';
 import type { ReadOptions } from './diary-file';
 import { openDiaryFile } from './open-file';
-import { refusalText, rowProblemText } from './problem-words';
+import { refusalText } from './problem-words';
 import { ImportError, type FileProblem } from './problems';
 
 export interface DiaryPreview {

@@ -29,7 +29,7 @@ test('Cronometer: foods become meals, and a blank figure is reported and named i
     { name: 'Oats, rolled', served: 40, basis: { unit: 'g' } },
     { name: 'Crème de marrons', count: 1.5, measure: { label: 'tbsp' }, basis: { fibre: null } },
   ]);
-  expect([problems, untimed]).toEqual([['7 blankCarbs'], 1]);
+  expect([problems, untimed]).toEqual([['7 noCarbs'], 1]);
   expect([meals[3]?.note, meals[4]?.note]).toEqual([expect.stringContaining('House bread'), 'Pre-workout']);
 });
 
@@ -51,7 +51,7 @@ test('MyFitnessPal: the rows of a meal add up, and a meal with no figure is not 
     '2026-03-04 12:30 lunch 60.2',
     '2026-03-15 15:30 snack 22',
   ]);
-  expect([meals[1]?.note, problems]).toEqual(['Café with Zoé', ['6 blankCarbs']]);
+  expect([meals[1]?.note, problems]).toEqual(['Café with Zoé', ['6 noCarbs']]);
 });
 
 test('mySugr: tags give the type and the hypo mark, and glucose readings are passed over', async () => {
@@ -61,7 +61,7 @@ test('mySugr: tags give the type and the hypo mark, and glucose readings are pas
     { type: 'snack', hypo: true },
     { day: '2026-03-04', eatenAt: '2026-03-04T05:10:00.000Z', offsetMinutes: -300 },
   ]);
-  expect(problems).toEqual(['6 blankCarbs']);
+  expect(problems).toEqual(['6 noCarbs']);
 });
 
 const german = (unit: string) =>
@@ -215,13 +215,13 @@ test('each bad row is reported with its cause, and the others are read', async (
   const { meals, problems } = await read(simple(...rows));
   expect(problems).toEqual([
     '2 badDate',
-    '3 blankDate',
+    '3 noDate',
     '4 futureDate',
-    '5 badNumber',
-    '6 badNumber',
+    '5 notANumber',
+    '6 notANumber',
     '7 tooMuchCarbs',
-    '8 blankCarbs',
-    '9 ambiguousNumber',
+    '8 noCarbs',
+    '9 ambiguous',
     '10 extraCells',
   ]);
   expect(lines(meals)).toEqual(['2026-01-07 12:30 lunch 0']);

@@ -1,13 +1,14 @@
 import { addDays, localDay, type Day } from '@carb-diary/core/records/days';
 import { LIMITS } from '@carb-diary/core/records/limits';
 import type { MealItem } from '@carb-diary/core/records/meal';
+import { RowError, type RowFault, type RowProblem } from '@carb-diary/foods/import/problems';
+import type { DecimalMark } from '@carb-diary/foods/sheets/cell-number';
 import type { SheetRow } from '@carb-diary/foods/sheets/sheet';
 import { unguardText } from '../csv/cell-text';
 import { dateReadings, readTime, timeInDate, type DateOrder } from './cell-dates';
-import { Cells, type DecimalMark } from './cells';
+import { Cells } from './cells';
 import type { ReadOptions } from './diary-file';
 import type { Table } from './find-table';
-import { RowRefusal, type RowProblem, type RowProblemCode } from './problems';
 import type { MealTypes } from './sources/meal-names';
 import type { MealFacts } from './table-source';
 
@@ -51,37 +52,37 @@ export class EntryReader {
   }
 
   read(row: SheetRow): Entry | null {
-    return this.reporting(row.number, () => this.entry(row));
+    return this.reporting({ row: row.number }, () => this.entry(row));
   }
 
   private entry({ number: row, cells: texts }: SheetRow): Entry | null {
-    const { source, header, columns, isCsv } = this.table;
+    const { source, header, isCsv } = this.table;
     const { decimalMark, mealTypes, width, gramsPerUnit } = this.habits;
     // The last column is often blank, so a shifted row may have nothing but a blank cell too many.
     if (isCsv && (texts.length > width || texts.slice(header.length).some(Boolean)))
-      throw new RowRefusal('extraCells', '');
-    const cells = new Cells(texts, columns, decimalMark);
+      throw new RowError({ code: 'extraCells' });
+    const cells = new Cells(texts, this.table, decimalMark);
     const time = this.timeOf(cells);
     const facts = source.meal(cells, time, mealTypes);
     if (facts === null) return null;
     const day = this.dayOf(cells.given('date'));
     const owner = ownerOf(cells);
     const fibreInCarbs = facts.fibreInCarbs ?? this.options.fibreInCarbs(owner);
-    const warn = (code: RowProblemCode, value: string): void => void this.problems.push({ row, code, value });
     const name = facts.food.slice(0, LIMITS.tableFoodName);
-    if (name !== facts.food) warn('shortened', name);
+    const warn = (fault: RowFault): void => void this.problems.push({ row, name, fault });
+    if (name !== facts.food) this.problems.push({ row, fault: { code: 'shortened', value: name } });
     const { sourceIncludesFibre } = this.options;
     const context = { name, fibreInCarbs, sourceIncludesFibre, gramsPerUnit, warn };
-    const item = this.reporting(row, () => source.item(cells, context));
+    const item = this.reporting({ row, name }, () => source.item(cells, context));
     return { ...facts, food: name, row, owner, day, time, fibreInCarbs, item };
   }
 
   private dayOf(text: string): Day {
-    if (text === '') throw new RowRefusal('blankDate', '');
+    if (text === '') throw new RowError({ code: 'noDate' });
     if (!this.days.has(text)) this.days.set(text, dateReadings(text)[this.habits.dateOrder]);
     const day = this.days.get(text);
-    if (!day) throw new RowRefusal('badDate', text);
-    if (day > this.lastDay) throw new RowRefusal('futureDate', text);
+    if (!day) throw new RowError({ code: 'badDate', value: text });
+    if (day > this.lastDay) throw new RowError({ code: 'futureDate', value: text });
     return day;
   }
 
@@ -89,16 +90,16 @@ export class EntryReader {
     const text = cells.given('time');
     if (text === '') return timeInDate(cells.text('date'));
     const time = readTime(text);
-    if (time === null) throw new RowRefusal('badTime', text);
+    if (time === null) throw new RowError({ code: 'badTime', value: text });
     return time;
   }
 
-  private reporting<Result>(row: number, read: () => Result): Result | null {
+  private reporting<Result>(place: Omit<RowProblem, 'fault'>, read: () => Result): Result | null {
     try {
       return read();
     } catch (error) {
-      if (!(error instanceof RowRefusal)) throw error;
-      this.problems.push({ row, code: error.code, value: error.value });
+      if (!(error instanceof RowError)) throw error;
+      this.problems.push({ ...place, fault: error.fault });
       return null;
     }
   }

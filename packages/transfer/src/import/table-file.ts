@@ -1,8 +1,9 @@
 import { eachInSlices, stage, type OnProgress } from '@carb-diary/core/tasks/slices';
+import { DecimalMarkFinder } from '@carb-diary/foods/sheets/cell-number';
 import type { SheetRow } from '@carb-diary/foods/sheets/sheet';
 import { addToGroup } from '../group-by';
 import { DateOrderFinder } from './cell-dates';
-import { Cells, provenDecimalMark, type DecimalMark } from './cells';
+import { Cells } from './cells';
 import type { DiaryFile, FileContent } from './diary-file';
 import type { Table } from './find-table';
 import { ImportError } from './problems';
@@ -17,21 +18,20 @@ export async function tableFile(table: Table, onProgress?: OnProgress): Promise<
   const carbsHeader = table.header[columns.carbs ?? 0] ?? '';
   const unit = source.carbUnit?.(carbsHeader) ?? { factor: 1, isDoubtful: false };
   const dates = new DateOrderFinder();
-  const marks = new Set<DecimalMark | null>();
+  const marks = new DecimalMarkFinder();
   const owners = new Set<string>();
   const mealNames = new Set<string>();
   const widths: number[] = [];
   const survey = (row: SheetRow): void => {
-    const cells = new Cells(row.cells, columns, null);
+    const cells = new Cells(row.cells, table, null);
     dates.add(row.number, cells.text('date'));
-    for (const column of source.figures) marks.add(provenDecimalMark(cells.text(column)));
+    for (const column of source.figures) marks.add(cells.text(column));
     mealNames.add(cells.text('meal'));
     widths[row.cells.length] = (widths[row.cells.length] ?? 0) + 1;
     if (cells.given('date') !== '') owners.add(ownerOf(cells));
   };
   await eachInSlices(rows, survey, onProgress);
-  marks.delete(null);
-  const decimalMark = marks.size === 1 ? ([...marks][0] ?? null) : null;
+  const decimalMark = marks.settle();
 
   const { order, question } = dates.settle();
   const mealTypes = mealTypesOf(mealNames);

@@ -89,7 +89,7 @@ export class MealAssembler {
       deviceName: first.deviceName ?? SOURCE_NAMES[this.source],
     };
     const fault = recordProblem(meal);
-    if (fault) return void this.content.problems.push({ row, code: 'badRecord', value: fault.path });
+    if (fault) return void this.content.problems.push({ row, fault: { code: 'badRecord', value: fault.path } });
     const ownId = id !== undefined && !this.usedIds.has(id);
     if (ownId) this.usedIds.add(id);
     if (time === null) this.content.untimed += 1;
@@ -106,7 +106,7 @@ export class MealAssembler {
     const warning = missing.length > 0 ? [notCountedNote(missing, this.options.language)] : [];
     const notes = new Set([...warning, ...entries.flatMap((entry) => entry.notes)].filter(Boolean));
     const note = [...notes].join('\n');
-    if (note.length > LIMITS.note) this.content.problems.push({ row, code: 'shortened', value: note });
+    if (note.length > LIMITS.note) this.content.problems.push({ row, fault: { code: 'shortened', value: note } });
     return note.slice(0, LIMITS.note) || null;
   }
 }

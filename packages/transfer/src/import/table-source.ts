@@ -1,7 +1,7 @@
 import type { Meal, MealItem, MealType } from '@carb-diary/core/records/meal';
+import type { RowFault } from '@carb-diary/foods/import/problems';
 import type { Cells } from './cells';
 import type { ReadOptions, Source } from './diary-file';
-import type { RowProblemCode } from './problems';
 import type { MealTypes } from './sources/meal-names';
 
 /** What a row says about its meal. */
@@ -24,10 +24,10 @@ export interface ItemContext extends Pick<ReadOptions, 'sourceIncludesFibre'> {
   fibreInCarbs: boolean;
   /** What one unit of the carbohydrate column stands for. */
   gramsPerUnit: number;
-  warn(code: RowProblemCode, value: string): void;
+  warn(fault: RowFault): void;
 }
 
-/** One app's export. Its methods throw a `RowRefusal` for a row that they cannot read. */
+/** One app's export. Its methods throw a `RowError` for a row that they cannot read. */
 export interface TableSource<Column extends string = string> {
   source: Source;
   /** For each column, the headers that it goes by. The first names it in messages. */

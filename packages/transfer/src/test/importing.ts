@@ -32,7 +32,7 @@ export async function everything(store: RecordStore) {
 export async function read(text: string | Uint8Array, options: Partial<ReadOptions> = {}) {
   const file = await openDiaryFile(bytesOf(text));
   const content = await file.read({ fibreInCarbs: () => true, language: 'en', now: NOW, ...options });
-  const problems = content.problems.map(({ row, code }) => `${row} ${code}`);
+  const problems = content.problems.map(({ row, fault }) => `${row} ${fault.code}`);
   return { ...content, problems, meals: content.records.map(({ record }) => record as Meal) };
 }
 

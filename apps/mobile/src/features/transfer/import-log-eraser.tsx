@@ -1,4 +1,4 @@
-import { pastImports } from '@carb-diary/transfer/import/history';
+import { eraseSpentImports } from '@carb-diary/transfer/import/history';
 import { useEffect, type ReactNode } from 'react';
 import { usePersons } from '@/state/diary/persons';
 import { useConnection } from '@/state/session/use-session';
@@ -9,7 +9,7 @@ export function ImportLogEraser(): ReactNode {
   const personIds = usePersons()
     .map(({ id }) => id)
     .join();
-  // Listing the imports erases those logs. A failure is tried again at the next start.
-  useEffect(() => void pastImports(replica).catch(() => undefined), [replica, personIds]);
+  // A failure is tried again at the next start.
+  useEffect(() => void eraseSpentImports(replica).catch(() => undefined), [replica, personIds]);
   return null;
 }

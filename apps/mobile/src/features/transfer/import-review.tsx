@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { commonStrings } from '@/i18n/common-strings';
 import { useLanguage } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
+import { RowReport } from '@/parts/lists/row-report';
 import { Button } from '@/ui/button';
 import { Choice } from '@/ui/choice';
 import { Group, ListRow } from '@/ui/list';
@@ -17,7 +18,6 @@ import { ImportQuestions } from './import-questions';
 import { importStrings } from './import-strings';
 import { ImportReadout, LatestMeals } from './import-summary';
 import { JobProgress } from './job-progress';
-import { RowReport } from './row-report';
 import { suggestedAnswers, useImportPlan, type OpenedFile } from './use-import-plan';
 import { useRunImport } from './use-imports';
 
@@ -84,7 +84,7 @@ export function ImportReview({ opened, onClose }: { opened: OpenedFile; onClose:
             {plan.untimed > 0 && summary.meals > 0 && <Notice message={t.untimed(plan.untimed)} />}
           </>
         )}
-        {plan && <RowReport source={plan.source} problems={plan.problems} />}
+        {plan && <RowReport problems={plan.problems} />}
         {plan && <LatestMeals plan={plan} summary={summary} />}
       </Screen>
     </AccentProvider>

@@ -55,9 +55,6 @@ export const importStrings = defineStrings({
     differing: (count: number) => `${en(count, 'entry differs', 'entries differ')} from the diary`,
     keep: 'Keep the diary’s',
     replace: 'Take the file’s',
-    problems: (count: number) => `Report by row (${count})`,
-    row: (number: number) => `Row ${number}`,
-    entry: (number: number) => `Entry ${number}`,
     start: (meals: number) => (meals === 0 ? 'Import' : `Import ${en(meals, 'meal')}`),
     imported: 'Imported',
 
@@ -123,9 +120,6 @@ export const importStrings = defineStrings({
     differing: (count) => `${fr(count, 'élément diffère', 'éléments diffèrent')} du journal`,
     keep: 'Garder le journal',
     replace: 'Prendre le fichier',
-    problems: (count) => `Bilan ligne par ligne (${count})`,
-    row: (number) => `Ligne ${number}`,
-    entry: (number) => `Élément ${number}`,
     start: (meals) => (meals === 0 ? 'Importer' : `Importer ${fr(meals, 'repas', 'repas')}`),
     imported: 'Import terminé',
 

@@ -51,7 +51,7 @@ export const CRONOMETER: TableSource<keyof typeof HEADERS> = {
   item(cells, { name, fibreInCarbs }) {
     const { per, unit, measure } = readAmount(cells.text('amount'));
     const figures = {
-      carbs: cells.carbs('carbs', name),
+      carbs: cells.carbs('carbs'),
       fibre: cells.number('fibre'),
       sugars: cells.number('sugars'),
     };

@@ -24,7 +24,7 @@ export const MYFITNESSPAL: TableSource<keyof typeof HEADERS> = {
   },
   item(cells, { fibreInCarbs, sourceIncludesFibre = true }) {
     const figures = {
-      carbs: cells.carbs('carbs', ''),
+      carbs: cells.carbs('carbs'),
       fibre: cells.number('fibre'),
       sugars: cells.number('sugars'),
     };

@@ -2,7 +2,7 @@ import { scale } from '@carb-diary/core/counting/decimal';
 import { directItem } from '@carb-diary/core/counting/items';
 import { LIMITS } from '@carb-diary/core/records/limits';
 import { matchKey } from '../match-key';
-import { ImportError, RowRefusal } from '../problems';
+import { ImportError } from '../problems';
 import type { TableSource } from '../table-source';
 
 // The English, German and Danish headers are those of real exports. The others are model-written.
@@ -50,8 +50,8 @@ export const MYSUGR: TableSource<keyof typeof HEADERS> = {
     return { group: `${time} ${hypo}`, type, hypo, food, notes: [cells.text('note')], offsetMinutes };
   },
   item(cells, { name, gramsPerUnit }) {
-    const grams = scale(cells.carbs('carbs', name), gramsPerUnit, 1, 2);
-    if (grams > LIMITS.directCarbs) throw new RowRefusal('tooMuchCarbs', cells.text('carbs'));
+    const grams = scale(cells.carbs('carbs'), gramsPerUnit, 1, 2);
+    if (grams > LIMITS.directCarbs) throw cells.error('tooMuchCarbs', 'carbs');
     return directItem('item', grams, name);
   },
 };

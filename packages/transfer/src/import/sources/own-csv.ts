@@ -6,11 +6,11 @@ import { MEASURE_KINDS, type FoodItem, type MealItem, type Measure } from '@carb
 import { ID_PATTERN } from '@carb-diary/core/records/record-schemas';
 import { LANGUAGES } from '@carb-diary/core/text/language';
 import { WORDS } from '@carb-diary/core/text/words';
+import { RowError } from '@carb-diary/foods/import/problems';
 import { unguardText } from '../../csv/cell-text';
 import { CSV_COLUMNS, CSV_HEADERS, CSV_WORDS, type CsvColumn } from '../../csv/columns';
 import type { Cells } from '../cells';
 import { matchKey } from '../match-key';
-import { RowRefusal } from '../problems';
 import type { TableSource } from '../table-source';
 import { importedFoodId } from './logged-item';
 import { namedMeal } from './meal-names';
@@ -35,7 +35,7 @@ const CATEGORY_NAMED = new Map(
 function yesOrNo(cells: Row, column: CsvColumn): boolean | undefined {
   const text = cells.given(column);
   if (text === '') return undefined;
-  if (!YES.test(text) && !NO.test(text)) throw new RowRefusal('badYesNo', text);
+  if (!YES.test(text) && !NO.test(text)) throw cells.error('badYesNo', column);
   return YES.test(text);
 }
 
@@ -50,7 +50,7 @@ function offsetIn(cells: Row): number | undefined {
     .replace('−', '-')
     .replace(/([.,]0+)?\s*(min)?$/, '');
   if (text === '') return undefined;
-  if (!/^[+-]?\d{1,4}$/.test(text)) throw new RowRefusal('badNumber', text);
+  if (!/^[+-]?\d{1,4}$/.test(text)) throw cells.error('notANumber', 'offset');
   return Number(text);
 }
 
@@ -101,7 +101,7 @@ function itemFromAmounts(cells: Row, name: string, fibreInCarbs: boolean): MealI
     if (served === null || eaten === null || what === null) return null;
     return recounted({ ...what, id: 'item', served, eaten, carbs: 0 }, fibreInCarbs);
   } catch (error) {
-    if (error instanceof RowRefusal) return 'unreadable';
+    if (error instanceof RowError) return 'unreadable';
     throw error;
   }
 }
@@ -133,9 +133,9 @@ export const OWN_CSV: TableSource<CsvColumn> = {
   item(cells, { name, fibreInCarbs, warn }) {
     const amounts = itemFromAmounts(cells, name, fibreInCarbs);
     const item = amounts === 'unreadable' ? null : amounts;
-    const carbs = cells.carbs('carbs', name, Math.max(LIMITS.directCarbs, item?.carbs ?? 0));
+    const carbs = cells.carbs('carbs', Math.max(LIMITS.directCarbs, item?.carbs ?? 0));
     if (item?.carbs === round(carbs, 1)) return item;
-    if (amounts) warn('figureOnly', name || cells.text('carbs'));
+    if (amounts) warn({ code: 'figureOnly' });
     return directItem('item', carbs, name);
   },
 };

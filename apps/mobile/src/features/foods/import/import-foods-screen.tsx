@@ -7,6 +7,7 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
+import { RowReport } from '@/parts/lists/row-report';
 import { ProgressCard } from '@/parts/tables/progress-card';
 import { catalogStrings } from '@/parts/tables/strings';
 import { newId } from '@/platform/ids';
@@ -19,7 +20,6 @@ import { Group, ListRow } from '@/ui/list';
 import { Notice } from '@/ui/notice';
 import { Header, Screen } from '@/ui/screen';
 import { ListPreview } from './list-preview';
-import { RowProblems } from './row-problems';
 import { foodImportStrings } from './strings';
 import { useFoodFile } from './use-food-file';
 import { useSaveFoods } from './use-save-foods';
@@ -117,7 +117,7 @@ export function ImportFoodsScreen(): ReactNode {
       )}
       {found?.kind === 'table' && <Notice message={t.table(found.table.name, found.pack.ids.length)} />}
       {list && <ListPreview foods={list.foods} />}
-      {found && <RowProblems problems={found.problems} />}
+      {found && <RowReport problems={found.problems} />}
     </Screen>
   );
 }

@@ -30,7 +30,6 @@ export const foodImportStrings = defineStrings({
     table: (name: string, count: number) =>
       `This is the ${name} table, with ${foodCount.en(count)}. It is installed as a table.`,
     problems: (count: number) => `${count} ${plural('en', count, 'row', 'rows')} left out or incomplete`,
-    row: (row: number) => `Row ${row}`,
   },
   fr: {
     title: 'Importer des aliments',
@@ -61,6 +60,5 @@ export const foodImportStrings = defineStrings({
       `C’est la table ${name}, avec ${foodCount.fr(count)}. Elle s’installe comme une table.`,
     problems: (count) =>
       `${count} ${plural('fr', count, 'ligne écartée ou incomplète', 'lignes écartées ou incomplètes')}`,
-    row: (row) => `Ligne ${row}`,
   },
 });

@@ -10,6 +10,7 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactNode } from 'react';
 import { useLanguage } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
+import { RowReport } from '@/parts/lists/row-report';
 import { catalogStrings, downloadSizeText } from '@/parts/tables/strings';
 import { useLeftOutRows, useTableInstall } from '@/parts/tables/use-table-install';
 import { packIn, useTableExchange, useTables } from '@/state/catalog/table-queries';
@@ -23,7 +24,6 @@ import { Header, Screen } from '@/ui/screen';
 import { Tag } from '@/ui/tag';
 import { Text } from '@/ui/text';
 import { WhenLoaded } from '@/ui/when-loaded';
-import { RowProblems } from '../import/row-problems';
 
 /** Those that the user can act on come first. */
 const LISTED = [...INSTALLABLE_TABLES, ...TABLES.filter(({ builtIn }) => builtIn)];
@@ -116,7 +116,7 @@ export function FoodTablesScreen(): ReactNode {
             <Text variant="caption" tone="muted">
               {t.typical}
             </Text>
-            <RowProblems problems={leftOut} />
+            <RowReport problems={leftOut} />
           </>
         )}
       </WhenLoaded>

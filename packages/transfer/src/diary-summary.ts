@@ -1,5 +1,6 @@
 import { carbsOfMeals, targetDifference } from '@carb-diary/core/counting/carbs';
 import { scale } from '@carb-diary/core/counting/decimal';
+import { countedType } from '@carb-diary/core/counting/meal-type';
 import { daysBetween, daysEnding, type Day } from '@carb-diary/core/records/days';
 import { MEAL_TYPES, type Meal, type MealType } from '@carb-diary/core/records/meal';
 import type { Targets } from '@carb-diary/core/records/person';
@@ -54,7 +55,7 @@ function summarizeDay(day: Day, meals: Meal[]): DaySummary {
 }
 
 function summarizeType(type: MealType, meals: readonly Meal[], target: number | null): MealTypeSummary {
-  const ofType = meals.filter((meal) => meal.type === type && !meal.hypo);
+  const ofType = meals.filter((meal) => countedType(meal) === type);
   const average = averageOver(ofType, ofType.length);
   const difference = average === null || target === null ? null : targetDifference(average, target);
   return { type, count: ofType.length, average, target, difference };

@@ -1,4 +1,5 @@
 import type { FoodItem, Meal, MealType } from '../records/meal';
+import { countedType } from './meal-type';
 
 // Every function here takes a person's recent meals, newest first.
 
@@ -30,7 +31,7 @@ export function pastItems(meals: readonly Meal[], foodId: string): FoodItem[] {
 export function usualItems(meals: readonly Meal[], type: MealType): FoodItem[] {
   const habits = new Map<string, { item: FoodItem; atThisMeal: boolean; score: number }>();
   withoutHypos(meals).forEach((meal, age) => {
-    const atThisMeal = meal.type === type;
+    const atThisMeal = countedType(meal) === type;
     const weight = (atThisMeal ? 1 : OTHER_MEAL_WEIGHT) * 0.5 ** (age / HALF_LIFE_MEALS);
     for (const item of foodItemsOf([meal])) {
       const known = habits.get(item.foodId);

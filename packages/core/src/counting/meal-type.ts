@@ -1,5 +1,5 @@
 import { wallTime, type Moment } from '../records/days';
-import type { MealType } from '../records/meal';
+import type { Meal, MealType } from '../records/meal';
 
 const STARTS: readonly (readonly [string, MealType])[] = [
   ['22:00', 'snack'],
@@ -14,4 +14,14 @@ const STARTS: readonly (readonly [string, MealType])[] = [
 export function mealTypeAt(moment: Moment): MealType {
   const time = wallTime(moment);
   return STARTS.find(([start]) => time >= start)?.[1] ?? 'snack';
+}
+
+/** Foods that an import could give to no meal, often a whole day's. Choosing another type for them ends this. */
+export function isUnsorted({ type, unsorted = false }: Pick<Meal, 'type' | 'unsorted'>): boolean {
+  return unsorted && type === 'snack';
+}
+
+/** The type whose target, average and habits a meal counts in. Null when it counts only for its day. */
+export function countedType(meal: Pick<Meal, 'type' | 'unsorted' | 'hypo'>): MealType | null {
+  return meal.hypo || isUnsorted(meal) ? null : meal.type;
 }

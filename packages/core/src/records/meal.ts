@@ -70,6 +70,8 @@ export interface Meal extends MealContent, Moment, RecordStamp {
   totalCarbs: number;
   /** The import that brought it, so that the import can be undone. */
   importId?: string;
+  /** Imported with no meal type and no time, and so filed as a snack. Ask `isUnsorted` or `countedType`. */
+  unsorted?: boolean;
 }
 
 /** A meal being built or edited. Never counted. */

@@ -131,6 +131,7 @@ const meal = v.object({
   type: mealType,
   totalCarbs: figure,
   importId: v.optional(id),
+  unsorted: v.optional(flag),
 });
 
 const draft = v.object({

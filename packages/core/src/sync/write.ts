@@ -70,6 +70,7 @@ const OPTIONAL_FIELDS: Record<OptionalField<DiaryRecord>, true> = {
   tableName: true,
   published: true,
   importId: true,
+  unsorted: true,
 };
 
 function newerFields(old: object, record: object): object {

@@ -1,4 +1,5 @@
 import { round } from '../counting/decimal';
+import { isUnsorted } from '../counting/meal-type';
 import { dayAsUtcDate, wallClock, type Day, type Moment } from '../records/days';
 import type { FoodUnit } from '../records/food';
 import type { FoodItem, Meal, MealItem } from '../records/meal';
@@ -100,8 +101,9 @@ export class Format {
     return item.name === '' ? this.words.directCarbs : item.name;
   }
 
-  mealTitle({ type, hypo }: Pick<Meal, 'type' | 'hypo'>): string {
-    return hypo ? this.words.hypo : this.words.mealType[type];
+  mealTitle(meal: Pick<Meal, 'type' | 'hypo' | 'unsorted'>): string {
+    if (meal.hypo) return this.words.hypo;
+    return isUnsorted(meal) ? this.words.unsorted : this.words.mealType[meal.type];
   }
 
   day(day: Day, style: DayStyle): string {

@@ -8,6 +8,8 @@ export interface Words {
   category: Record<Category, string>;
   nutrient: Record<Nutrient, string>;
   hypo: string;
+  /** The title of imported foods that belong to no meal type. */
+  unsorted: string;
   /** The name of a direct figure that was given none. */
   directCarbs: string;
   unknown: string;
@@ -49,6 +51,7 @@ export const WORDS: Record<Language, Words> = {
       salt: 'Salt',
     },
     hypo: 'Hypo treatment',
+    unsorted: 'Unsorted',
     directCarbs: 'Carbohydrate',
     unknown: 'Unknown',
     convention: (fibreInCarbs) => (fibreInCarbs ? 'Fibre included' : 'Fibre excluded'),
@@ -79,6 +82,7 @@ export const WORDS: Record<Language, Words> = {
       salt: 'Sel',
     },
     hypo: 'Resucrage',
+    unsorted: 'Non classé',
     directCarbs: 'Glucides',
     unknown: 'Inconnu',
     convention: (fibreInCarbs) => (fibreInCarbs ? 'Fibres comprises' : 'Hors fibres'),

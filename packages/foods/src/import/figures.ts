@@ -17,7 +17,12 @@ function ownUnit(nutrient: Nutrient, { over }: FigureColumn): RegExp {
   return over === 1 ? / ?(gr?|%)$/ : / ?mg$/;
 }
 
-function readFigure(cell: string, nutrient: Nutrient, column: FigureColumn, mark: DecimalMark | null): Figure {
+function readFigure(
+  cell: string,
+  nutrient: Nutrient,
+  column: FigureColumn,
+  mark: DecimalMark | null,
+): Figure {
   const text = fold(cell).replace(/\s+/g, ' ');
   if (TRACES.test(text)) return 'traces';
   const below = text.startsWith('<');

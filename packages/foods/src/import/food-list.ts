@@ -80,8 +80,7 @@ function servingOf(cells: readonly string[], { headers }: Table, layout: ListLay
   );
   const unit = /ml\b/i.test(unitWords) ? 'ml' : 'g';
   // Ounces and the like are not weights that this reads.
-  if (digits === undefined || /\b(oz|lb|kg|cl)\b/.test(unitWords))
-    return { label, size: null, unit };
+  if (digits === undefined || /\b(oz|lb|kg|cl)\b/.test(unitWords)) return { label, size: null, unit };
 
   const { value, problem } = cellNumber(digits, { mark: layout.decimalMark });
   if (value === null) return { label, size: null, unit };
@@ -161,8 +160,7 @@ export async function readFoodList(
         firstRows.set(listedFoodKey(food), number);
         list.foods.push(food);
         const value = cells[layout.barcode];
-        if (value && value !== '-' && !food.barcode)
-          throw new RowError({ code: 'badBarcode', value });
+        if (value && value !== '-' && !food.barcode) throw new RowError({ code: 'badBarcode', value });
       },
       list.problems,
       (share) => onProgress?.((done + share) / tables.length),

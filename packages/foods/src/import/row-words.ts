@@ -73,7 +73,8 @@ const fr: RowWords = {
     newerRecord: 'Écrit par une version plus récente de Carb Diary\u00a0: mettez l’application à jour.',
     repeated: 'Déjà à la ligne {firstRow}, qui est gardée.',
     badBarcode: 'Importé sans son code-barres\u00a0: {value} n’a pas 8 à 14 chiffres.',
-    unusedPortion: 'Importé sans sa portion\u00a0: {value} ne donne pas de quantité dans l’unité des valeurs.',
+    unusedPortion:
+      'Importé sans sa portion\u00a0: {value} ne donne pas de quantité dans l’unité des valeurs.',
     figureOnly: 'Les quantités ne donnent pas les glucides. Seul ce chiffre est gardé.',
     shortened: '{value} est trop long et a été raccourci.',
     differs: '{value} est déjà dans le journal, avec un autre contenu.',

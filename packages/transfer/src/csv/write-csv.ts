@@ -1,4 +1,5 @@
 import { directItem } from '@carb-diary/core/counting/items';
+import { isUnsorted } from '@carb-diary/core/counting/meal-type';
 import { parseTypedNumber } from '@carb-diary/core/forms/typed-number';
 import { wallTime, type Day } from '@carb-diary/core/records/days';
 import { LIMITS } from '@carb-diary/core/records/limits';
@@ -57,7 +58,7 @@ function mealRows(meal: Meal, person: Person, language: Language): Row[] {
     person: person.name,
     date: meal.day,
     time,
-    meal: WORDS[language].mealType[meal.type],
+    meal: isUnsorted(meal) ? WORDS[language].unsorted : WORDS[language].mealType[meal.type],
     food: item.name,
     served: item.served,
     eaten: item.eaten,

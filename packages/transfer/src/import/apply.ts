@@ -1,6 +1,14 @@
 import { eachInSlices, inBatches, type OnProgress } from '@carb-diary/core/tasks/slices';
 import { isLive, lookUp, type RecordStore, type StoreWrite } from '../record-store';
-import { eraseImport, eraseSpentImports, pastImports, piecesOf, readPiece, savePastImport, writePiece } from './history';
+import {
+  eraseImport,
+  eraseSpentImports,
+  pastImports,
+  piecesOf,
+  readPiece,
+  savePastImport,
+  writePiece,
+} from './history';
 import type { LogLine, PastImport } from './history';
 import { sameRecord, type Change, type ImportPlan } from './plan';
 import { changesOf } from './plan-summary';

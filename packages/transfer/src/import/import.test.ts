@@ -56,7 +56,9 @@ test('a later export adds its new meals, and one that grew is replaced only when
   const early = 'Date,Meal,Carbohydrates (g)\n2026-03-04,Lunch,40\n';
   const later = `${early}2026-03-04,Lunch,5\n2026-03-05,Lunch,60\n`;
   await importInto(diary, early);
-  expect((await importInto(diary, later)).plan.problems).toMatchObject([{ row: 2, fault: { code: 'differs' } }]);
+  expect((await importInto(diary, later)).plan.problems).toMatchObject([
+    { row: 2, fault: { code: 'differs' } },
+  ]);
   expect(await totals(diary)).toEqual([40, 60]);
   const { entry } = await importInto(diary, later, { replace: true });
   expect(await totals(diary)).toEqual([45, 60]);

@@ -1,5 +1,6 @@
 import { totalCarbs } from '@carb-diary/core/counting/carbs';
 import { recounted } from '@carb-diary/core/counting/items';
+import { isUnsorted } from '@carb-diary/core/counting/meal-type';
 import { wallTime } from '@carb-diary/core/records/days';
 import { LIMITS } from '@carb-diary/core/records/limits';
 import type { Meal } from '@carb-diary/core/records/meal';
@@ -59,6 +60,7 @@ function countsTheSame(held: Meal, read: Meal): boolean {
   return (
     held.day === read.day &&
     held.type === read.type &&
+    isUnsorted(held) === isUnsorted(read) &&
     held.hypo === read.hypo &&
     held.totalCarbs === totalCarbs(items)
   );

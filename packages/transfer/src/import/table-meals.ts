@@ -71,6 +71,7 @@ export class MealAssembler {
     const first = entries.find((entry) => entry.time !== null) ?? entries[0];
     if (!first || items.length === 0) return;
     const { row, id, time, type } = first;
+    const unsorted = first.unsorted ?? (type === null && time === null);
     const moment = momentOfEntry(first, time ?? USUAL_TIMES[type ?? 'snack']);
     const meal: Meal = {
       kind: 'meal',
@@ -79,7 +80,7 @@ export class MealAssembler {
       format: RECORD_FORMAT,
       updatedAt: this.options.now.toISOString(),
       ...moment,
-      type: type ?? mealTypeAt(moment),
+      ...(unsorted ? { type: 'snack', unsorted } : { type: type ?? mealTypeAt(moment) }),
       items,
       totalCarbs: totalCarbs(items),
       note: this.noteOf(row, entries),
@@ -89,7 +90,8 @@ export class MealAssembler {
       deviceName: first.deviceName ?? SOURCE_NAMES[this.source],
     };
     const fault = recordProblem(meal);
-    if (fault) return void this.content.problems.push({ row, fault: { code: 'badRecord', value: fault.path } });
+    if (fault)
+      return void this.content.problems.push({ row, fault: { code: 'badRecord', value: fault.path } });
     const ownId = id !== undefined && !this.usedIds.has(id);
     if (ownId) this.usedIds.add(id);
     if (time === null) this.content.untimed += 1;
@@ -106,7 +108,8 @@ export class MealAssembler {
     const warning = missing.length > 0 ? [notCountedNote(missing, this.options.language)] : [];
     const notes = new Set([...warning, ...entries.flatMap((entry) => entry.notes)].filter(Boolean));
     const note = [...notes].join('\n');
-    if (note.length > LIMITS.note) this.content.problems.push({ row, fault: { code: 'shortened', value: note } });
+    if (note.length > LIMITS.note)
+      this.content.problems.push({ row, fault: { code: 'shortened', value: note } });
     return note.slice(0, LIMITS.note) || null;
   }
 }

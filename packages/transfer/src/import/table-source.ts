@@ -6,7 +6,7 @@ import type { MealTypes } from './sources/meal-names';
 
 /** What a row says about its meal. */
 export interface MealFacts extends Partial<
-  Pick<Meal, 'id' | 'hypo' | 'fibreInCarbs' | 'offsetMinutes' | 'eatenAt' | 'deviceName'>
+  Pick<Meal, 'id' | 'unsorted' | 'hypo' | 'fibreInCarbs' | 'offsetMinutes' | 'eatenAt' | 'deviceName'>
 > {
   /** Rows of one day and one group, close in time, are one meal. */
   group: string;

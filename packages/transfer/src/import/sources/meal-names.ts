@@ -1,4 +1,5 @@
 import { MEAL_TYPES, type MealType } from '@carb-diary/core/records/meal';
+import { WORDS } from '@carb-diary/core/text/words';
 import { matchKey } from '../match-key';
 
 // Model-written: English, French, German, Danish, Spanish, Italian and Dutch. A name that is not
@@ -10,6 +11,8 @@ const NAMES: Record<MealType, string> = {
     'snack,snacks,collation,collations,goûter,en-cas,Zwischenmahlzeit,mellemmåltid,merienda,spuntino,tussendoortje',
   dinner: 'dinner,supper,dîner,souper,Abendessen,aftensmad,cena,avondeten',
 };
+
+const UNSORTED = Object.values(WORDS).map(({ unsorted }) => matchKey(unsorted));
 
 export type MealTypes = ReadonlyMap<string, MealType>;
 
@@ -28,8 +31,9 @@ export function mealTypesOf(names: Iterable<string>): MealTypes {
 export function namedMeal(
   name: string,
   types: MealTypes,
-): { group: string; type: MealType | null; notes: string[] } {
+): { group: string; type: MealType | null; notes: string[]; unsorted?: boolean } {
   const key = matchKey(name);
+  if (UNSORTED.includes(key)) return { group: key, type: null, notes: [], unsorted: true };
   const type = types.get(key);
   // By the usual meaning, so that a meal keeps its id whatever else an export holds.
   if (type) return { group: key === 'souper' ? key : (TYPES.get(key) ?? type), type, notes: [] };

@@ -114,12 +114,13 @@ export const OWN_CSV: TableSource<CsvColumn> = {
   signature: ['date', 'meal', 'food'],
   figures: ['carbs', 'served', 'eaten', 'labelCarbs', 'labelSugars', 'labelFibre', 'measureSize'],
   meal(cells, time, mealTypes) {
-    const { group, type, notes } = namedMeal(cells.text('meal'), mealTypes);
+    const { group, type, notes, unsorted } = namedMeal(cells.text('meal'), mealTypes);
     const [id, hypo] = [idIn(cells, 'mealId'), yesOrNo(cells, 'hypo')];
     return {
       id,
       group: id ?? `${group} ${time} ${hypo ?? false}`,
       type,
+      unsorted,
       hypo,
       notes: [...notes, unguardText(cells.text('note'))],
       food: unguardText(cells.text('food')),

@@ -7,6 +7,7 @@ import { Dice } from './dice';
 import { Model } from './model';
 import { Network } from './network';
 import { ACCOUNTS, type SimServer } from './server';
+import { copyStore, putBack, type StoreCopy } from './store-copy';
 import { User } from './user';
 
 const DAY_MS = 86_400_000;
@@ -22,9 +23,10 @@ export class Run {
   private readonly around: Surroundings;
   private readonly devices: Device[];
   private readonly model = new Model();
-  /** A run has restores or a disabled account: together they may rightly drop a meal's last copy. */
+  /** A run has restores and rollbacks, or a disabled account: together they may rightly drop a meal's last copy. */
   private readonly restores: boolean;
   private backup: BackupEntry[] = [];
+  private readonly copies: StoreCopy[] = [];
 
   constructor(
     seed: number,
@@ -89,6 +91,8 @@ export class Run {
       [2, () => (server.crash = { commitsLeft: dice.below(3), after: dice.chance(0.5) })],
       [this.restores ? 3 : 0, () => this.takeBackup()],
       [this.restores ? 2 : 0, () => restoreEntries(server.store, this.backup)],
+      [this.restores ? 4 : 0, async () => this.copies.push(await copyStore(server.store))],
+      [this.restores ? 4 : 0, () => putBack(server.store, dice.pick(this.copies) ?? [])],
       [this.restores ? 0 : 2, () => server.setDisabled(device.account, true)],
     ];
   }

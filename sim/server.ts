@@ -2,7 +2,7 @@ import type { ApiReply, ApiRequest } from '@carb-diary/core/api/api-transport';
 import type { ApiServices } from '@carb-diary/server/api/api-services';
 import { createApi } from '@carb-diary/server/api/create-api';
 import { Refusal } from '@carb-diary/server/api/refusal';
-import type { RecordStore, Row } from '@carb-diary/server/api/sync/record-store';
+import { HISTORY_START, type RecordStore, type Row } from '@carb-diary/server/api/sync/record-store';
 import { bearerSessions } from '@carb-diary/server/home/auth/bearer-sessions';
 import { openDatabase } from '@carb-diary/server/home/database';
 import { sqliteAccountStore } from '@carb-diary/server/home/sqlite-account-store';
@@ -50,13 +50,13 @@ export async function openServer(store: RecordStore): Promise<SimServer> {
   const records: RecordStore = {
     head: (...values) => server.store.head(...values),
     get: (...values) => server.store.get(...values),
-    range: (...values) => server.store.range(...values),
+    range: (owner, range) => server.store.range(owner, range),
     erase: (...values) => server.store.erase(...values),
     owners: () => server.store.owners(),
     async commit(owner, fromSeq, head, rows) {
       const crash = server.crash && server.crash.commitsLeft-- === 0 ? server.crash : null;
       const done = (!crash || crash.after) && (await server.store.commit(owner, fromSeq, head, rows));
-      if (done) server.onCommit(rows);
+      if (done) server.onCommit(rows.filter((row): row is Row => row.seq < HISTORY_START));
       if (crash) throw new Refusal('service-unavailable');
       return done;
     },

@@ -1,44 +1,19 @@
-import { directItem } from '@carb-diary/core/counting/items';
-import { roundTrip } from '@carb-diary/replica/round-trip';
-import { testReplica } from '@carb-diary/replica/test/test-replica';
 import { sampleFood, sampleMeal, samplePerson } from '@carb-diary/samples/records';
 import { backupEntries, isBackupEntry, restoreEntries } from '@carb-diary/server/api/sync/record-backup';
 import { listSharedFoods, saveSharedFoods } from '@carb-diary/server/api/sync/shared-foods';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { memoryStore, openServer } from './server';
+import { openPhone, syncInTurn, withCarbs } from './test/phone';
 
 // The stories that the design tells, one by one, between real replicas and the real API.
 
 let server, mum, dad, time;
 
-async function phone(account = 'family') {
-  const replica = await testReplica({ now: () => new Date((time += 1000)) });
-  const transport = (request) => server.handle(account, request);
-  const trip = (send = transport) => roundTrip(replica.exchange, account, send);
-  return {
-    ...replica,
-    trip,
-    tripLosingReply: () =>
-      trip((request) => transport(request).then(() => Promise.reject(new Error('Lost')))),
-    async sync() {
-      while ((await trip()).more || (await replica.exchange.waiting()) !== 'nothing');
-    },
-    put: (...records) => replica.write(records.map((put) => ({ put }))),
-    lunch: () => replica.get('meal', 'lunch'),
-    choices: async () =>
-      (await replica.conflicts.list()).flatMap(({ choices }) =>
-        choices.map(({ record }) => record?.totalCarbs ?? null),
-      ),
-  };
-}
-
-const withCarbs = (meal, grams) => ({ ...meal, items: [directItem('i', grams)], totalCarbs: grams });
+const phone = (account = 'family') => openPhone(server, account, () => new Date((time += 1000)));
 const manyMeals = (count, fields) =>
   Array.from({ length: count }, (_, n) => sampleMeal({ id: `m${n}`, ...fields }));
 
-async function syncBoth() {
-  for (const device of [mum, dad, mum]) await device.sync();
-}
+const syncBoth = () => syncInTurn(mum, dad, mum);
 
 async function serverEntries() {
   const lines = [];

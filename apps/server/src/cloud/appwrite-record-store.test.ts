@@ -1,5 +1,6 @@
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { simulate } from '../../../../sim/simulate';
+import { describeRollbacks } from '../../../../sim/test/rollback-stories';
 import { describeRecordStore } from '../api/sync/test/record-store-contract';
 import { appwriteRecordStore } from './appwrite-record-store';
 import { appwriteClient } from './cloud-settings';
@@ -26,6 +27,7 @@ async function openStore() {
 }
 
 describeRecordStore("Appwrite's double", openStore);
+describeRollbacks("Appwrite's double", openStore);
 
 describe.each([0, 1])('from number %i', (from) => {
   test.each([

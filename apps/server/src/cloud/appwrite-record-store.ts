@@ -22,8 +22,8 @@ interface StoredRow {
 /** The shortest that Appwrite allows. A transaction that is abandoned holds no lock, and expires. */
 const TRANSACTION_SECONDS = 60;
 
-function toRow({ key, seq, entry }: StoredRow): Row {
-  return { key, seq, entry: JSON.parse(entry) as Entry };
+function toRow<Content = Entry>({ key, seq, entry }: StoredRow): Row<Content> {
+  return { key, seq, entry: JSON.parse(entry) as Content };
 }
 
 export function appwriteRecordStore(client: Client): RecordStore {
@@ -57,7 +57,8 @@ export function appwriteRecordStore(client: Client): RecordStore {
 
     async range(owner, { after, before, order, limit }) {
       const filters = [of(owner), Query.greaterThan('seq', after), Query.lessThan('seq', before)];
-      return (await records.scan(filters, 'seq', { descending: order === 'newest', limit })).map(toRow);
+      const rows = await records.scan(filters, 'seq', { descending: order === 'newest', limit });
+      return rows.map((row) => toRow(row));
     },
 
     /**

@@ -23,8 +23,8 @@ interface Waiting {
   reject: (error: unknown) => void;
 }
 
-function parseRow({ key, seq, entry }: StoredRow): Row {
-  return { key, seq, entry: JSON.parse(entry) as Entry };
+function parseRow<Content = Entry>({ key, seq, entry }: StoredRow): Row<Content> {
+  return { key, seq, entry: JSON.parse(entry) as Content };
 }
 
 /** Writes that arrive together share one transaction, and so one wait for the disk. */
@@ -75,7 +75,7 @@ export function sqliteRecordStore(database: Database): RecordStore {
     },
     get: async (owner, keys) => keys.flatMap((key) => readRow.get(owner, key) ?? []).map(parseRow),
     range: async (owner, { after, before, order, limit }) =>
-      ranges[order].all(owner, after, before, limit).map(parseRow),
+      ranges[order].all(owner, after, before, limit).map((row) => parseRow(row)),
     commit(owner, fromSeq, head, changed) {
       const plannedOn = dataVersion.get();
       return grouped(() => {

@@ -28,6 +28,8 @@ export interface Cursor {
   done: number;
   /** While it catches up, newest first: it also has those from `before` to `top`. */
   pass: { top: number; before: number } | null;
+  /** The store's last commit when it answered. A store that no longer holds it has been rolled back. */
+  witness?: { seq: number; mark: string };
 }
 
 export interface Cursors {
@@ -65,7 +67,7 @@ export interface SyncPage {
   more: boolean;
 }
 
-/** The server was restored from a backup and stored nothing: send everything again. */
+/** The server has gone back to an older copy of its data, and stored nothing: send everything again. */
 export interface SyncReset {
   type: 'reset';
   epoch: string;

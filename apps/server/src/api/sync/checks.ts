@@ -31,9 +31,14 @@ function isInstant(value: unknown): boolean {
   return typeof value === 'string' && value.length === 24 && new Date(value).toJSON() === value;
 }
 
+function isWitness(value: unknown): boolean {
+  return isObject(value) && isCount(value.seq) && typeof value.mark === 'string';
+}
+
 function isCursor(value: unknown): value is Cursor {
   if (!isObject(value) || !isCount(value.done)) return false;
-  const { done, pass } = value;
+  const { done, pass, witness } = value;
+  if (witness !== undefined && !isWitness(witness)) return false;
   if (pass === null) return true;
   return (
     isObject(pass) &&

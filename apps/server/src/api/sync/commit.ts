@@ -1,5 +1,6 @@
 import { entryKey, type Entry } from '@carb-diary/core/sync/entry';
 import { Refusal } from '../refusal';
+import { markCommit } from './history';
 import type { Head, RecordStore } from './record-store';
 
 /** Each lost attempt is another request's success, so only a crowd on one account runs out. */
@@ -31,7 +32,9 @@ export async function commitPlan<Result>(
       entry,
     }));
     const seq = head.seq + Math.max(1, rows.length);
-    if (await store.commit(owner, head.seq, { ...change.head, seq }, rows)) return result;
+    const { marks, archived } = markCommit(head);
+    if (await store.commit(owner, head.seq, { ...change.head, seq, marks }, [...rows, ...archived]))
+      return result;
   }
   throw new Refusal('service-unavailable');
 }

@@ -6,7 +6,7 @@ import { eraseStep } from './cascade';
 import { entryRefusal, isEntry } from './checks';
 import { commitPlan } from './commit';
 import { pushEntries } from './push';
-import { ROWS_PER_COMMIT, SHARED_OWNER, type RecordStore } from './record-store';
+import { HISTORY_START, ROWS_PER_COMMIT, SHARED_OWNER, type RecordStore, type Row } from './record-store';
 
 /** One line of a backup. It says nothing of the host, so it can be restored on another. */
 export interface BackupEntry {
@@ -18,7 +18,7 @@ export interface BackupEntry {
 export async function* entriesOf(store: RecordStore, owner: string): AsyncGenerator<Entry> {
   const limit = SYNC_LIMITS.pullRecords;
   for (let after: number | undefined = 0; after !== undefined;) {
-    const rows = await store.range(owner, { after, before: Number.MAX_SAFE_INTEGER, order: 'oldest', limit });
+    const rows: Row[] = await store.range(owner, { after, before: HISTORY_START, order: 'oldest', limit });
     for (const { entry } of rows) yield entry;
     after = rows[limit - 1]?.seq;
   }

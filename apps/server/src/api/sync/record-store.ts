@@ -3,8 +3,14 @@ import type { Entry } from '@carb-diary/core/sync/entry';
 /** The owner of shared foods. It is a valid row id, and no account has it. */
 export const SHARED_OWNER = 'shared';
 
-/** With the head's own writes, a commit stays within the 100 operations of an Appwrite transaction. */
+/** With the head's and the history's own writes, a commit stays within the 100 operations of an Appwrite transaction. */
 export const ROWS_PER_COMMIT = 90;
+
+/** Rows of older commits' marks are numbered from here, far above any change. */
+export const HISTORY_START = 2 ** 40;
+
+/** A commit's first number, and the random text that tells it from any other with that number. */
+export type CommitMark = [first: number, mark: string];
 
 /** An owner's small summary, written with every commit. Stores read only `seq`; keep the rest as JSON. */
 export interface Head {
@@ -16,15 +22,17 @@ export interface Head {
   erasing: { persons: string[]; before: number } | null;
   /** In the shared owner's head, once the server has been restored. */
   epoch?: string;
+  /** Of the latest commits, oldest first. */
+  marks?: CommitMark[];
 }
 
-export interface Row {
+export interface Row<Content = Entry> {
   /** Unique for its owner, and at most 43 characters. */
   key: string;
-  /** Unique for its owner: the number of its last change. */
+  /** Unique for its owner: the number of its last change, or a number above `HISTORY_START`. */
   seq: number;
   /** JSON of up to 1 MB, which stores do not look into. */
-  entry: Entry;
+  entry: Content;
 }
 
 export interface RowRange {
@@ -41,12 +49,12 @@ export interface RecordStore {
   head(owner: string): Promise<Head | null>;
   /** Those that exist, in any order. */
   get(owner: string, keys: readonly string[]): Promise<Row[]>;
-  range(owner: string, range: RowRange): Promise<Row[]>;
+  range<Content = Entry>(owner: string, range: RowRange): Promise<Row<Content>[]>;
   /**
-   * Durably writes the head and creates or replaces at most `ROWS_PER_COMMIT` rows, all or none.
+   * Durably writes the head and creates or replaces at most `ROWS_PER_COMMIT` + 1 rows, all or none.
    * False, with nothing written, unless the stored head's `seq` (0 with no head) is `fromSeq`.
    */
-  commit(owner: string, fromSeq: number, head: Head, rows: readonly Row[]): Promise<boolean>;
+  commit(owner: string, fromSeq: number, head: Head, rows: readonly Row<unknown>[]): Promise<boolean>;
   /** Deletes all of an owner's rows, then its head. After a failure, call it again. */
   erase(owner: string): Promise<void>;
   /** Every owner that has a head. */

@@ -1,7 +1,7 @@
 import type { Account } from '@carb-diary/core/api/account';
 import { entryKey, type Entry } from '@carb-diary/core/sync/entry';
 import { sameEntry } from '@carb-diary/core/sync/merge';
-import { SYNC_PATH, type Cursor, type SyncReply, type SyncRequest } from '@carb-diary/core/sync/messages';
+import { SYNC_PATH, type SyncReply, type SyncRequest } from '@carb-diary/core/sync/messages';
 import { Hono } from 'hono';
 import type { ApiEnv } from '../api-env';
 import { readJson } from '../read-body';
@@ -9,19 +9,15 @@ import { Refusal } from '../refusal';
 import { eraseStep } from './cascade';
 import { entryRefusal, readSyncRequest } from './checks';
 import { readHead } from './commit';
+import { sharesHistory, witnessed } from './history';
 import { pullPage } from './pull';
 import { pushEntries, type Refusals } from './push';
-import { SHARED_OWNER, type Head, type RecordStore } from './record-store';
+import { SHARED_OWNER, type RecordStore } from './record-store';
 
 /** Until the first restore. */
 const FIRST_EPOCH = 'first';
 /** Keeps a request well inside a cloud Function's 30 s. */
 const ERASE_STEPS = 3;
-
-/** A device cannot be ahead of the store, unless the store was put back to an older copy by hand. */
-function isAhead({ done, pass }: Cursor, head: Head): boolean {
-  return (pass?.top ?? done) > head.seq;
-}
 
 async function pushChanges(store: RecordStore, account: Account, changes: Entry[]): Promise<Refusals> {
   const refused: Refusals = {};
@@ -44,13 +40,11 @@ async function sync(store: RecordStore, account: Account, request: SyncRequest):
   const { cursors, changes } = request;
   let [head, sharedHead] = await Promise.all([readHead(store, account.id), readHead(store, SHARED_OWNER)]);
   const epoch = sharedHead.epoch ?? FIRST_EPOCH;
-  if (
-    (request.epoch ?? epoch) !== epoch ||
-    isAhead(cursors.own, head) ||
-    isAhead(cursors.shared, sharedHead)
-  ) {
-    return { type: 'reset', epoch, mayShare: account.role === 'admin' };
-  }
+  const isSameHistory =
+    (request.epoch ?? epoch) === epoch &&
+    (await sharesHistory(store, account.id, head, cursors.own)) &&
+    (await sharesHistory(store, SHARED_OWNER, sharedHead, cursors.shared));
+  if (!isSameHistory) return { type: 'reset', epoch, mayShare: account.role === 'admin' };
 
   const refused = await pushChanges(store, account, changes);
   if (changes.some(({ shared }) => shared)) sharedHead = await readHead(store, SHARED_OWNER);
@@ -72,7 +66,10 @@ async function sync(store: RecordStore, account: Account, request: SyncRequest):
     epoch,
     refused,
     entries: [...own.entries, ...(shared?.entries ?? [])].filter((entry) => !isEcho(entry)),
-    cursors: { own: own.cursor, shared: shared?.cursor ?? cursors.shared },
+    cursors: {
+      own: witnessed(own.cursor, head),
+      shared: witnessed(shared?.cursor ?? cursors.shared, sharedHead),
+    },
     complete: own.caughtUp,
     more: !shared?.caughtUp || head.erasing !== null,
   };

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
-import { ROWS_PER_COMMIT, type Head, type RecordStore, type Row } from '../record-store';
+import { HISTORY_START, ROWS_PER_COMMIT, type Head, type RecordStore, type Row } from '../record-store';
 
 const head = (seq: number): Head => ({ seq, persons: [], erasing: null });
 
@@ -60,6 +60,13 @@ export function describeRecordStore(name: string, openStore: () => Promise<Recor
       await store.commit(ann, 0, head(2), [row('a', 1), row('A', 2)]);
       await store.commit(ann, 2, head(3), [row('a', 3)]);
       expect(await store.range(ann, ALL)).toEqual([row('A', 2), row('a', 3)]);
+    });
+
+    it("takes a row of the history, with its high number, beside a full commit's rows", async () => {
+      const history = row('history', HISTORY_START + 1);
+      const rows = [...upTo(ROWS_PER_COMMIT).map((seq) => row(`m${seq}`, seq)), history];
+      expect(await store.commit(ann, 0, head(ROWS_PER_COMMIT), rows)).toBe(true);
+      expect(await store.range(ann, { ...ALL, after: HISTORY_START })).toEqual([history]);
     });
 
     it('commits a head alone', async () => {

@@ -1,13 +1,13 @@
 import { ACCOUNT_STATUSES, ROLES } from '@carb-diary/core/api/account';
 import { displayNameField, emailField } from '@carb-diary/core/forms/account-forms';
 import { ID_PATTERN } from '@carb-diary/core/records/record-schemas';
+import { SERVER_BACKUP_FORMAT as FORMAT } from '@carb-diary/transfer/backup/server-backup';
 import { array, number, object, string, type InferType } from 'yup';
 import type { AccountStore } from '../api/account-store';
 import { backupEntries, isBackupEntry, restoreEntries, type BackupEntry } from '../api/sync/record-backup';
 import type { RecordStore } from '../api/sync/record-store';
 import { readLines, writeLines } from './backup-file';
 
-const FORMAT = 'carb-diary-server-backup';
 const VERSION = 1;
 
 /** Either host's stores. The file says nothing of the host, so a diary can move between them. */

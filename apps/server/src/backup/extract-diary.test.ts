@@ -1,9 +1,12 @@
 import { startSyncLoop } from '@carb-diary/replica/sync-loop';
 import { testReplica } from '@carb-diary/replica/test/test-replica';
 import { sampleFood, sampleMeal, samplePerson } from '@carb-diary/samples/records';
+import { openDiaryFile } from '@carb-diary/transfer/import/open-file';
+import { refusalText } from '@carb-diary/transfer/import/problem-words';
 import { everything, importInto } from '@carb-diary/transfer/test/importing';
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { gunzipSync } from 'node:zlib';
 import { expect, it } from 'vitest';
 import { backUpHome } from '../home/home-backup';
 import { entryOf, save } from '../test/diary-client';
@@ -106,4 +109,15 @@ it('says what the backup has when asked for something else, and replaces no file
   await expect(extractDiary({ ...job, file: job.backupFile })).rejects.toThrow('exists already');
   expect(existsSync(job.file)).toBe(false);
   expect((await extractDiary(job)).meals).toBe(3);
+});
+
+it("is what the app points to when given a server's backup, small or large, packed or not", async () => {
+  const { admin, dataFolder, job } = await backedUpFamily();
+  const small = readFileSync(job.backupFile);
+  await save(admin, ...Array.from({ length: 200 }, () => sampleMeal({ id: crypto.randomUUID() })));
+  await backUpHome(dataFolder, job.backupFile);
+  for (const bytes of [small, gunzipSync(small), readFileSync(job.backupFile)]) {
+    const error = await openDiaryFile(bytes).catch((refusal) => refusal);
+    expect(refusalText(error, 'en')).toMatch(/backup of a whole server.*extract-diary/);
+  }
 });

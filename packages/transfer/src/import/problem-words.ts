@@ -24,6 +24,8 @@ const en: ProblemWords = {
     hugeBackup: () => `This backup unpacks to more than the limit of ${UNPACKED_MB} MB.`,
     damagedBackup: () => 'This backup is damaged or cut short. Use another copy of it.',
     newerBackup: () => 'This backup comes from a newer Carb Diary. Update the app, then import it.',
+    serverBackup: () =>
+      'This is the backup of a whole server. Whoever runs it can take your diary out with the command “carb-diary extract-diary”. Import the file that it writes.',
     ambiguousDate: (date, row) => `Row ${row}: ${date} could be more than one day.`,
     ambiguousUnit: (name) => `The column ${name} could hold grams or exchanges.`,
     tooManyPersons: () =>
@@ -47,6 +49,8 @@ const fr: ProblemWords = {
     damagedBackup: () => 'Cette sauvegarde est abîmée ou tronquée. Utilisez-en une autre copie.',
     newerBackup: () =>
       'Cette sauvegarde vient d’une version plus récente de Carb Diary. Mettez l’application à jour.',
+    serverBackup: () =>
+      'Ceci est la sauvegarde d’un serveur entier. La personne qui le gère peut en extraire votre journal avec la commande «\u00a0carb-diary extract-diary\u00a0». Importez ensuite le fichier obtenu.',
     ambiguousDate: (date, row) => `Ligne ${row}\u00a0: ${date} peut désigner plusieurs jours.`,
     ambiguousUnit: (name) => `La colonne ${name} peut être en grammes ou en équivalents.`,
     tooManyPersons: () => `La limite de ${LIMITS.personsPerAccount} personnes par compte serait dépassée.`,

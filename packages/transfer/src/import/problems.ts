@@ -9,6 +9,7 @@ export type FileProblem =
   | 'hugeBackup'
   | 'damagedBackup'
   | 'newerBackup'
+  | 'serverBackup'
   | 'ambiguousDate'
   | 'ambiguousUnit'
   | 'tooManyPersons';

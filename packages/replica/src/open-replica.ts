@@ -1,7 +1,9 @@
 import type { NewId } from '@carb-diary/core/records/record';
+import { openClockCheck, type ClockCheck } from './clock-check';
 import { openConflicts, type Conflicts } from './conflicts';
 import { queueDatabase, readState, writeState } from './database';
 import { openExchange, type Exchange } from './exchange';
+import { followingMerges } from './follow-merges';
 import { applyWrites } from './local-writes';
 import { migrate } from './migrations';
 import { openOutbox, type Outbox } from './outbox';
@@ -21,6 +23,7 @@ export interface DeviceReplica extends Replica {
   outbox: Outbox;
   conflicts: Conflicts;
   stranded: StrandedMeals;
+  clock: ClockCheck;
   exchange: Exchange;
   /** Waits for the work under way, then closes the driver. */
   close(): Promise<void>;
@@ -29,13 +32,13 @@ export interface DeviceReplica extends Replica {
 /** Creates or migrates the database. When it rejects, the driver is still the caller's to close. */
 export async function openReplica(driver: SqlDriver, options: ReplicaOptions): Promise<DeviceReplica> {
   const { newId, now = (): Date => new Date(), random = Math.random } = options;
-  const database = queueDatabase(driver);
+  const queue = queueDatabase(driver);
   // "Saved" must outlast a flat battery, and what is erased must leave the file.
   // The web's file system has no room for temporary files.
-  await database.read((sql) =>
+  await queue.read((sql) =>
     sql.exec('PRAGMA synchronous = FULL; PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY;'),
   );
-  const writer = await database.transact(async ({ sql }) => {
+  const writer = await queue.transact(async ({ sql }) => {
     await migrate(sql);
     const stored = await readState<string>(sql, 'writer');
     if (stored !== null) return stored;
@@ -44,6 +47,7 @@ export async function openReplica(driver: SqlDriver, options: ReplicaOptions): P
     return made;
   });
   const author = { writer, now, random };
+  const database = followingMerges(queue, author);
 
   return {
     ...replicaQueries(database),
@@ -54,6 +58,7 @@ export async function openReplica(driver: SqlDriver, options: ReplicaOptions): P
     outbox: openOutbox(database, author, newId),
     conflicts: openConflicts(database, author),
     stranded: openStrandedMeals(database, author),
+    clock: openClockCheck(database, author),
     exchange: openExchange(database, now),
     close: () => database.read((sql) => sql.close()),
   };

@@ -1,4 +1,5 @@
 import type { Draft } from '@carb-diary/core/records/meal';
+import { mergeTargets, withoutMerged } from '@carb-diary/core/records/merged-persons';
 import type { Person } from '@carb-diary/core/records/person';
 import type { DiaryRecord, RecordKind, RecordOf } from '@carb-diary/core/records/record';
 import { entryKey, possibleNames } from '@carb-diary/core/sync/entry';
@@ -49,16 +50,19 @@ export function replicaQueries(
     });
   }
 
+  async function everyPerson(): Promise<Person[]> {
+    const persons = await select<Person>(`${LIVE} ORDER BY id`, ['person']);
+    return persons.sort(byInstant(({ createdAt }) => createdAt));
+  }
+
   return {
     lookup,
     async get(kind, id) {
       const record = (await lookup(kind, [id])).get(id);
       return record === undefined || record === 'removed' ? null : record;
     },
-    async persons() {
-      const persons = await select<Person>(`${LIVE} ORDER BY id`, ['person']);
-      return persons.sort(byInstant(({ createdAt }) => createdAt));
-    },
+    everyPerson,
+    persons: async () => withoutMerged(await everyPerson()),
     foods: () => select(`${LIVE} AND ${UNHIDDEN} ORDER BY id`, ['food']),
     async drafts(personId) {
       const drafts = await select<Draft>(`kind = 'draft' AND person_id = ?`, [personId]);
@@ -90,7 +94,10 @@ export function replicaQueries(
           [personId, from, to],
         ),
       ),
-    page: (kind, afterId, limit) =>
-      select(`${LIVE} AND id > ? AND ${UNHIDDEN} ORDER BY id LIMIT ?`, [kind, afterId ?? '', limit]),
+    async page(kind, afterId, limit) {
+      const merged = kind === 'person' ? [...mergeTargets(await everyPerson()).keys()] : [];
+      const where = `${LIVE} AND id > ? AND id NOT ${IN_LIST} AND ${UNHIDDEN} ORDER BY id LIMIT ?`;
+      return select(where, [kind, afterId ?? '', JSON.stringify(merged), limit]);
+    },
   };
 }

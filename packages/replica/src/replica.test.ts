@@ -149,8 +149,9 @@ it('moves a device-only diary into an account, once however often it runs', asyn
   const mapping = suggestPersonMapping(await device.persons(), await account.persons());
   expect([...mapping]).toEqual([['lea', 'known']]);
 
-  await moveDiary(device, account, mapping);
-  await moveDiary(device, account, mapping);
+  await moveDiary(device, account, { mapping, choices: {} });
+  const again = suggestPersonMapping(await device.persons(), await account.persons());
+  await moveDiary(device, account, { mapping: again, choices: {} });
   expect(ids(await account.persons())).toEqual(['known', 'tom']);
   expect([await account.countMeals('known'), await account.countMeals('tom')]).toEqual([1, 1]);
   expect(await account.foods()).toHaveLength(1);

@@ -33,8 +33,10 @@ export interface Replica {
     kind: Kind,
     ids: readonly string[],
   ): Promise<Map<string, RecordOf<Kind> | 'removed'>>;
-  /** Oldest first. */
+  /** Oldest first, without those who were merged into another. */
   persons(): Promise<Person[]>;
+  /** Those who were merged too. */
+  everyPerson(): Promise<Person[]>;
   /** Personal and shared. */
   foods(): Promise<FoodRecord[]>;
   /** Every device's, newest first. */

@@ -1,5 +1,5 @@
 import type { Meal } from '@carb-diary/core/records/meal';
-import { IN_LIST, type Database, type Transaction } from './database';
+import { IN_LIST, insertRows, type Database, type Transaction } from './database';
 import { applyWrites, type Author } from './local-writes';
 
 export interface StrandedGroup {
@@ -13,6 +13,8 @@ export interface StrandedGroup {
 /** Unsent meals of persons deleted on another device. They change under the topic `sync`. */
 export interface StrandedMeals {
   list(): Promise<StrandedGroup[]>;
+  /** Takes over those of another diary. */
+  add(groups: readonly StrandedGroup[]): Promise<void>;
   move(group: StrandedGroup, toPersonId: string): Promise<void>;
   discard(group: StrandedGroup): Promise<void>;
 }
@@ -39,6 +41,15 @@ export function openStrandedMeals(database: Database, author: Author): StrandedM
           groups.set(meal.personId, group);
         }
         return [...groups.values()];
+      }),
+
+    add: (groups) =>
+      database.transact(async ({ sql, topics }) => {
+        const rows = groups.flatMap(({ personName, meals }) =>
+          meals.map((meal) => [meal.id, personName, JSON.stringify(meal)]),
+        );
+        await insertRows(sql, 'INSERT OR REPLACE INTO stranded_meals', rows);
+        topics.add('sync');
       }),
 
     move: (group, personId) =>

@@ -22,6 +22,7 @@ const RULES: Record<string, Rule> = {
   'GET /api/health': { access: 'guest' },
   'GET /api/server': { access: 'guest' },
   'POST /api/sign-in/start': { access: 'guest', refusal: 'invalid-request' },
+  'POST /api/sign-in/standing': { access: 'guest', refusal: 'invalid-request' },
   'POST /api/sign-in/finish': { access: 'guest', refusal: 'invalid-request' },
   'GET /api/account': { access: 'member' },
   'POST /api/account/password': {

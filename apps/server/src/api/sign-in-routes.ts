@@ -1,11 +1,12 @@
 import {
   ACCOUNT_PATHS,
   APP_CALLBACK_URI,
+  type AccountStanding,
   type ServerInfo,
   type SignedIn,
   type SignInPage,
 } from '@carb-diary/core/api/account-api';
-import { signInFinishSchema, signInStartSchema } from '@carb-diary/core/forms/account-forms';
+import { signInFinishSchema, signInStartSchema, standingQuestionSchema } from '@carb-diary/core/forms/account-forms';
 import { Hono, type MiddlewareHandler } from 'hono';
 import { createHmac } from 'node:crypto';
 import { admit, publicAccount } from './accounts';
@@ -48,6 +49,16 @@ export function signInRoutes(
         session: await sessions.open(user),
         diarySecret: createHmac('sha256', serverId).update(account.id).digest('hex'),
       } satisfies SignedIn);
+    })
+
+    .post(ACCOUNT_PATHS.standing, limit, async (c) => {
+      const { accountId } = await readBody(c, standingQuestionSchema);
+      // A home server refuses a deleted account's session here. The cloud keeps no trace of a deletion,
+      // but ends its sessions, so there only a live session shows that the account was not deleted.
+      const authUserId = await sessions.userOf(c.req.raw);
+      const mayBeDeleted = appwrite !== undefined && authUserId === null;
+      const unknown = !mayBeDeleted && (await accounts.byId(accountId)) === null;
+      return c.json({ unknown } satisfies AccountStanding);
     })
 
     .post(ACCOUNT_PATHS.signOut, limit, async (c) => {

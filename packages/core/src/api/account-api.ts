@@ -10,6 +10,8 @@ export const ACCOUNT_PATHS = {
   signInFinish: '/api/sign-in/finish',
   /** POST → {}. Succeeds even when the session has already ended. */
   signOut: '/api/sign-out',
+  /** POST `{accountId}`, with the session that has ended → AccountStanding or `account-deleted` */
+  standing: '/api/sign-in/standing',
   /** GET → AccountReply */
   account: '/api/account',
   /** POST PasswordChange → {} or `wrong-password`. Signs the account's other devices out. */
@@ -62,6 +64,11 @@ export type SessionGrant =
   | { kind: 'bearer'; token: string }
   /** Given to Appwrite's `account.createSession`. */
   | { kind: 'appwrite'; userId: string; secret: string; providerSessionId: string | null };
+
+export interface AccountStanding {
+  /** The server has no trace of the account, as after a restore that predates it. Never true of a deleted one. */
+  unknown: boolean;
+}
 
 export interface AccountReply {
   account: Account;

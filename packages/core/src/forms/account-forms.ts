@@ -47,6 +47,8 @@ export const signInFinishSchema = object({
 });
 export type SignInFinish = InferType<typeof signInFinishSchema>;
 
+export const standingQuestionSchema = object({ accountId: string().required().matches(ID_PATTERN) });
+
 /** The language is that of the invitation. */
 export const invitationSchema = object({ language });
 

@@ -101,6 +101,7 @@ const person = v.object({
   exchangeGrams: v.nullable(v.picklist(EXCHANGE_SIZES)),
   pinnedFoodIds: list(id, LIMITS.pinnedFoods),
   createdAt: instant,
+  mergedInto: v.optional(id),
 });
 
 const food = v.object({

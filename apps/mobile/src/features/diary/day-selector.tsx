@@ -2,11 +2,14 @@ import { addDays, type Day } from '@carb-diary/core/records/days';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
+import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
 import { useDayName } from '@/i18n/use-day-name';
 import { CalendarSheet } from '@/parts/calendar/calendar-sheet';
 import { calendarStrings } from '@/parts/calendar/strings';
+import { useDaysAhead } from '@/parts/calendar/use-days-ahead';
 import { useToday } from '@/platform/clock';
 import { showDiaryDay, useDiaryDay } from '@/state/diary/diary-day';
 import { Button, IconButton } from '@/ui/button';
@@ -15,9 +18,11 @@ import { diaryStrings } from './strings';
 
 export function DaySelector({ personId, day }: { personId: string; day: Day }): ReactNode {
   const t = useStrings(diaryStrings);
-  const { chooseDay } = useStrings(calendarStrings);
+  const { chooseDay, mealAhead } = useStrings(calendarStrings);
+  const format = useFormat();
   const name = useDayName()(day);
   const today = useToday();
+  const nextAhead = useDaysAhead(personId).find((each) => each > day);
   const [calendarOpen, setCalendarOpen] = useState(false);
   // From the store, not the last render, so that every one of several quick taps counts.
   const step = (days: number): void => showDiaryDay(addDays(useDiaryDay.getState().day ?? today, days));
@@ -26,6 +31,7 @@ export function DaySelector({ personId, day }: { personId: string; day: Day }): 
     showDiaryDay(to);
   };
   return (
+    <>
     <Row style={{ gap: 0, marginHorizontal: -14 }}>
       <IconButton label={t.previousDay} glyph={ChevronLeft} onPress={() => step(-1)} />
       <Button
@@ -37,7 +43,7 @@ export function DaySelector({ personId, day }: { personId: string; day: Day }): 
         style={{ flex: 1 }}
         onPress={() => setCalendarOpen(true)}
       />
-      <IconButton label={t.nextDay} glyph={ChevronRight} disabled={day > today} onPress={() => step(1)} />
+      <IconButton label={t.nextDay} glyph={ChevronRight} disabled={day > today && !nextAhead} onPress={() => (day > today && nextAhead ? showDiaryDay(nextAhead) : step(1))} />
       {calendarOpen && (
         <CalendarSheet
           personId={personId}
@@ -47,5 +53,9 @@ export function DaySelector({ personId, day }: { personId: string; day: Day }): 
         />
       )}
     </Row>
+    {nextAhead && day === today && (
+      <Button compact kind="plain" glyph={TriangleAlert} label={mealAhead(format.day(nextAhead, 'medium'))} onPress={() => showDiaryDay(nextAhead)} />
+    )}
+    </>
   );
 }

@@ -17,6 +17,7 @@ import { EmptyState } from '@/ui/empty-state';
 import { Group } from '@/ui/list';
 import { Notice } from '@/ui/notice';
 import { goBack, Header, Screen } from '@/ui/screen';
+import { NamesakeNotice } from './namesake-notice';
 import { personStrings } from './strings';
 
 export function PersonPickerScreen(): ReactNode {
@@ -53,6 +54,7 @@ export function PersonPickerScreen(): ReactNode {
   return (
     <Screen header={header} footer={footer}>
       <SyncNotices />
+      <NamesakeNotice />
       {persons.length === 0 ? (
         <EmptyState glyph={Users} title={t.firstTitle} message={t.firstHelp} />
       ) : (

@@ -21,10 +21,26 @@ export const personStrings = defineStrings({
     noExchanges: 'None',
     delete: 'Delete this person',
     deleteTitle: 'Delete this person and all their meals?',
-    deleteHelp: (name: string, meals: number) =>
-      meals === 0
-        ? `${name} will be removed from every device. This cannot be undone.`
-        : `${name} and ${meals} ${plural('en', meals, 'meal', 'meals')} will be erased from every device. This cannot be undone.`,
+    deleteEmpty: (name: string) => `${name} will be removed from every device. This cannot be undone.`,
+    deleteMeals: (name: string, meals: number) =>
+      `${name} and ${meals} ${plural('en', meals, 'meal', 'meals')} will be erased from every device. This cannot be undone.`,
+    deleteUnseen: (name: string) =>
+      `${name} will be erased from every device, with any meals that this one has not received yet. This cannot be undone.`,
+    nameInUse: (name: string) => `There is already a person called ${name}`,
+    nameInUseHelp: 'If this is someone else, choose a name that tells them apart.',
+    samePerson: 'It is the same person',
+    samePersonMerge: 'Same person: merge them',
+    anotherName: 'Choose another name',
+    twoCalled: (name: string) => `Two persons are called ${name}`,
+    twoCalledHelp: 'If they are the same person, merge them so that all the meals are in one diary.',
+    rename: 'Rename',
+    mergeWith: 'Merge with another person',
+    mergeTitle: 'Merge two persons',
+    sameAs: (name: string) => `${name} is the same person as`,
+    mergeHelp: (name: string, meals: number | undefined) =>
+      `${meals ? `${meals} ${plural('en', meals, 'meal joins', 'meals join')}` : 'Any meals join'} ${name}’s diary, on every device. Saved figures do not change. This cannot be undone.`,
+    merge: 'Merge',
+    merged: (name: string) => `All the meals are now in ${name}’s diary`,
     typeName: (name: string) => `Type “${name}” to confirm`,
   },
   fr: {
@@ -53,10 +69,26 @@ export const personStrings = defineStrings({
     noExchanges: 'Aucun',
     delete: 'Supprimer cette personne',
     deleteTitle: 'Supprimer cette personne et tous ses repas\u00a0?',
-    deleteHelp: (name, meals) =>
-      meals === 0
-        ? `Le profil «\u00a0${name}\u00a0» sera retiré de tous les appareils. C’est définitif.`
-        : `Le profil «\u00a0${name}\u00a0» et ${meals} repas seront effacés de tous les appareils. C’est définitif.`,
+    deleteEmpty: (name) => `Le profil «\u00a0${name}\u00a0» sera retiré de tous les appareils. C’est définitif.`,
+    deleteMeals: (name, meals) =>
+      `Le profil «\u00a0${name}\u00a0» et ${meals} repas seront effacés de tous les appareils. C’est définitif.`,
+    deleteUnseen: (name) =>
+      `Le profil «\u00a0${name}\u00a0» sera effacé de tous les appareils, avec les repas que celui-ci n’aurait pas encore reçus. C’est définitif.`,
+    nameInUse: (name) => `Quelqu’un s’appelle déjà ${name}`,
+    nameInUseHelp: 'S’il s’agit d’une autre personne, choisissez un prénom qui les distingue.',
+    samePerson: 'C’est la même personne',
+    samePersonMerge: 'Fusionner les deux profils',
+    anotherName: 'Choisir un autre prénom',
+    twoCalled: (name) => `Deux personnes s’appellent ${name}`,
+    twoCalledHelp: 'S’il s’agit de la même, fusionnez-les pour réunir tous ses repas dans un seul journal.',
+    rename: 'Renommer',
+    mergeWith: 'Fusionner avec une autre personne',
+    mergeTitle: 'Fusionner deux personnes',
+    sameAs: (name) => `${name} est la même personne que`,
+    mergeHelp: (name, meals) =>
+      `${meals ? `${meals} ${plural('fr', meals, 'repas rejoint', 'repas rejoignent')}` : 'Ses éventuels repas rejoignent'} le journal «\u00a0${name}\u00a0», sur tous les appareils. Les valeurs enregistrées ne changent pas. C’est définitif.`,
+    merge: 'Fusionner',
+    merged: (name) => `Tous les repas sont dans le journal «\u00a0${name}\u00a0»`,
     typeName: (name) => `Saisissez «\u00a0${name}\u00a0» pour confirmer`,
   },
 });

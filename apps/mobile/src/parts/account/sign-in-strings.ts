@@ -9,6 +9,7 @@ export const signInStrings = defineStrings({
     continue: 'Continue',
     deviceOnly: 'Use on this device only',
     backToDeviceDiary: 'Back to this device’s diary',
+    keepHere: 'Keep it on this device',
     signOutFirst: (email: string) => `This device is signed in as ${email}. Sign out first, in Settings.`,
     fieldProblems: {
       required: 'Fill this in',
@@ -31,9 +32,13 @@ export const signInStrings = defineStrings({
         title: 'Account deleted',
         message: 'Its diary has been removed from this device, except for anything that was never sent.',
       },
+      unknown: {
+        title: 'The server no longer knows this diary',
+        message: 'This device may have the last copy. Keep it here to use or export it, or sign in to a new account and move it there.',
+      },
       'another-diary': {
         title: 'Sign-in failed',
-        message: 'That account has another diary. To open it, sign out of this one first.',
+        message: 'That account has another diary. To open it, export this one and sign out first.',
       },
       failed: { title: 'Sign-in failed', message: 'Something went wrong.' },
       unreachable: { title: 'Sign-in failed', message: 'The server could not be reached.' },
@@ -56,6 +61,7 @@ export const signInStrings = defineStrings({
     continue: 'Continuer',
     deviceOnly: 'Utiliser sans compte',
     backToDeviceDiary: 'Revenir au journal de l’appareil',
+    keepHere: 'Le garder sur cet appareil',
     signOutFirst: (email) =>
       `Cet appareil est connecté au compte ${email}. Déconnectez-le d’abord dans les Réglages.`,
     fieldProblems: {
@@ -79,9 +85,13 @@ export const signInStrings = defineStrings({
         title: 'Compte supprimé',
         message: 'Son journal a été retiré de cet appareil, sauf ce qui n’a jamais été envoyé.',
       },
+      unknown: {
+        title: 'Le serveur ne connaît plus ce journal',
+        message: 'Cet appareil en a peut-être le dernier exemplaire. Gardez-le ici pour l’utiliser ou l’exporter, ou connectez-vous à un nouveau compte pour l’y transférer.',
+      },
       'another-diary': {
         title: 'Échec de la connexion',
-        message: 'Ce compte a un autre journal. Pour l’ouvrir, déconnectez-vous d’abord de celui-ci.',
+        message: 'Ce compte a un autre journal. Pour l’ouvrir, exportez celui-ci puis déconnectez-vous.',
       },
       failed: { title: 'Échec de la connexion', message: 'Une erreur est survenue.' },
       unreachable: { title: 'Échec de la connexion', message: 'Le serveur est injoignable.' },

@@ -10,6 +10,7 @@ import { commonStrings } from '@/i18n/common-strings';
 import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
 import { useToday } from '@/platform/clock';
+import { useReplica } from '@/state/diary/diary-provider';
 import { useDayTotals } from '@/state/diary/meal-queries';
 import { useDiaryComplete } from '@/state/sync/use-sync-state';
 import { Button, IconButton } from '@/ui/button';
@@ -22,6 +23,7 @@ import { Touchable } from '@/ui/touchable';
 import { useTheme } from '@/ui/use-theme';
 import { monthStart, monthWeeks } from './month-grid';
 import { calendarStrings } from './strings';
+import { FIRST_DAY, useDaysAhead } from './use-days-ahead';
 
 interface Props {
   personId: string;
@@ -35,6 +37,7 @@ const styles = StyleSheet.create({
   week: { gap: 0 },
   cell: { flex: 1, minWidth: 0, minHeight: 44, alignItems: 'center', borderRadius: radius.control },
   weekday: { flex: 1 },
+  jump: { flexGrow: 1 },
   dot: { width: 5, height: 5, borderRadius: radius.round },
 });
 
@@ -48,7 +51,8 @@ export function CalendarSheet({ personId, selected, onSelect, onClose }: Props):
   const [month, setMonth] = useState(monthStart(selected));
   const totals = useDayTotals(personId, month, addDays(monthStart(month, 1), -1)).data;
   const complete = useDiaryComplete();
-  const lastDay = addDays(today, 1);
+  const lastDay = useDaysAhead(personId).at(-1) ?? addDays(today, 1);
+  const replica = useReplica();
   // expo-localization counts Sunday as 1.
   const weeks = monthWeeks(month, (getCalendars()[0]?.firstWeekday ?? 2) - 1);
 
@@ -91,12 +95,19 @@ export function CalendarSheet({ personId, selected, onSelect, onClose }: Props):
       </Touchable>
     );
   };
+  // A clock that has reset can file a meal decades back, which is too far to go by years.
+  const toOldest = async (): Promise<void> => {
+    const [oldest] = await replica.dayTotals(personId, FIRST_DAY, today).catch(() => []);
+    onSelect(oldest?.day ?? today);
+  };
+  const footer = (
+    <Row wrap>
+      <Button kind="neutral" label={t.oldestMeal} style={styles.jump} onPress={() => void toOldest()} />
+      <Button kind="secondary" label={common.today} style={styles.jump} onPress={() => onSelect(today)} />
+    </Row>
+  );
   return (
-    <Sheet
-      title={t.chooseDay}
-      footer={<Button kind="secondary" label={common.today} onPress={() => onSelect(today)} />}
-      onClose={onClose}
-    >
+    <Sheet title={t.chooseDay} footer={footer} onClose={onClose}>
       <Column style={styles.month}>
         <Row style={styles.week}>
           {move(t.previousYear, ChevronsLeft, -12)}

@@ -7,6 +7,8 @@ export const calendarStrings = defineStrings({
     nextMonth: 'Next month',
     previousYear: 'Previous year',
     nextYear: 'Next year',
+    oldestMeal: 'Oldest meal',
+    mealAhead: (day: string) => `A meal is dated in the future: ${day}`,
   },
   fr: {
     chooseDay: 'Choisir un jour',
@@ -14,5 +16,7 @@ export const calendarStrings = defineStrings({
     nextMonth: 'Mois suivant',
     previousYear: 'Année précédente',
     nextYear: 'Année suivante',
+    oldestMeal: 'Premier repas',
+    mealAhead: (day) => `Un repas est daté dans le futur\u00a0: ${day}`,
   },
 });

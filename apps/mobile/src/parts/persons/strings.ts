@@ -16,3 +16,22 @@ export const personChoiceStrings = defineStrings({
     today: ' aujourd’hui',
   },
 });
+
+export const settingChoiceStrings = defineStrings({
+  en: {
+    differ: 'These settings differ. Choose which to keep.',
+    filled: 'Set on one side only, and kept:',
+    fibreInCarbs: 'How carbohydrate is counted',
+    exchangeGrams: 'Exchanges',
+    target: (meal: string) => `${meal} target`,
+    setting: (name: string, value: string) => `${name}: ${value}`,
+  },
+  fr: {
+    differ: 'Ces réglages diffèrent. Choisissez lesquels garder.',
+    filled: 'Définis d’un seul côté, et conservés\u00a0:',
+    fibreInCarbs: 'Comptage des glucides',
+    exchangeGrams: 'Équivalents glucidiques',
+    target: (meal) => `Objectif (${meal.toLowerCase()})`,
+    setting: (name, value) => `${name}\u00a0: ${value}`,
+  },
+});

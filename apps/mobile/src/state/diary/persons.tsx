@@ -1,3 +1,4 @@
+import { mergeTargets, withoutMerged } from '@carb-diary/core/records/merged-persons';
 import type { Person } from '@carb-diary/core/records/person';
 import { useQuery } from '@tanstack/react-query';
 import { createContext, use, useCallback, type ReactNode } from 'react';
@@ -14,12 +15,20 @@ const SelectedPersonContext = createContext<Person | null>(null);
 /** Loads the account's persons before any screen, and gives the app the selected one's colour. */
 export function PersonsProvider({ children }: { children: ReactNode }): ReactNode {
   const { replica, diaryKey } = useDiary();
-  const query = useQuery({ queryKey: ['person'], queryFn: () => replica.persons() });
-  const selectedId = usePreferences(({ lastPersonIds }) => lastPersonIds[diaryKey]);
-  const selected = query.data?.find(({ id }) => id === selectedId) ?? null;
+  const query = useQuery({
+    queryKey: ['person'],
+    queryFn: async () => {
+      const everyone = await replica.everyPerson();
+      return { persons: withoutMerged(everyone), mergedInto: Object.fromEntries(mergeTargets(everyone)) };
+    },
+  });
+  const lastId = usePreferences(({ lastPersonIds }) => lastPersonIds[diaryKey]) ?? '';
+  // Someone who is merged away while selected gives way to the person that they now are.
+  const selectedId = query.data?.mergedInto[lastId] ?? lastId;
+  const selected = query.data?.persons.find(({ id }) => id === selectedId) ?? null;
   return (
     <WhenLoaded query={query}>
-      {(persons) => (
+      {({ persons }) => (
         <PersonsContext value={persons}>
           <SelectedPersonContext value={selected}>
             <AccentProvider color={selected?.color}>{children}</AccentProvider>

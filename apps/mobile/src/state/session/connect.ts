@@ -1,3 +1,4 @@
+import { comparingClocks } from '@carb-diary/replica/comparing-clocks';
 import { startSyncLoop } from '@carb-diary/replica/sync-loop';
 import { isInForeground, onForegroundChange } from '@/platform/foreground';
 import { keepStorage } from '@/platform/installation';
@@ -6,6 +7,7 @@ import { accountApi, refreshAccount } from './account-api';
 import { backendAt } from './backend/backend-at';
 import { loadDevice } from './device';
 import { openDiary } from './diaries';
+import { checkCopy, noteSyncs } from './lost-copy';
 import type { OpenSession } from './session';
 import { useSignInState } from './sign-in-state';
 import type { Connection } from './use-session';
@@ -14,6 +16,7 @@ import type { Connection } from './use-session';
 export async function connect(session: OpenSession): Promise<Connection & { disconnect: () => void }> {
   const [replica] = await Promise.all([openDiary(session.diaryKey), loadDevice()]);
   keepStorage();
+  await checkCopy(session.diaryKey, replica);
   // An attempt that failed before this must not greet whoever signs in next.
   useSignInState.setState({ problem: null });
   if (session.kind === 'device') {
@@ -24,7 +27,8 @@ export async function connect(session: OpenSession): Promise<Connection & { disc
   const { account, server, credential } = session;
   const api = accountApi(session);
   const pollMs = backendAt(server).livePollMs;
-  const loop = await startSyncLoop({ replica, accountId: account.id, transport: api, pollMs });
+  const transport = comparingClocks(api, replica.clock);
+  const loop = await startSyncLoop({ replica, accountId: account.id, transport, pollMs });
   refreshAccount(api, credential).catch(() => undefined);
 
   const stops = [
@@ -34,6 +38,7 @@ export async function connect(session: OpenSession): Promise<Connection & { disc
       const wanted = isInForeground() || (await replica.exchange.waiting().catch(() => null)) === 'drafts';
       if (wanted) await loop.syncNow();
     }),
+    noteSyncs(session.diaryKey, loop),
     loop.stop,
   ];
   return { replica, api, loop, disconnect: () => stops.forEach((stop) => stop()) };

@@ -5,6 +5,8 @@ import { deleteDatabase, openDatabase } from '@/platform/database';
 import { newId } from '@/platform/ids';
 import { clearOutgoingFiles } from '@/platform/save-file';
 import { forgetDiary } from '@/state/diary/diary-provider';
+import { releaseDiary } from './device-memory';
+import { forgetCopy } from './lost-copy';
 
 // Each server and account has a database of its own, named by its diary key.
 
@@ -51,9 +53,11 @@ export function eraseDiary(diaryKey: string): Promise<void> {
   return inTurn(async () => {
     await close(diaryKey);
     await forgetDiary(diaryKey);
+    await forgetCopy(diaryKey);
     // A phone refuses to delete a file that is missing, as it is when an erasure is resumed.
     await (await openDatabase(diaryKey)).close();
     await deleteDatabase(diaryKey);
+    releaseDiary(diaryKey);
     clearOutgoingFiles();
   });
 }
@@ -61,6 +65,7 @@ export function eraseDiary(diaryKey: string): Promise<void> {
 /** For a disabled account: what the server has leaves the device, and the rest waits for its owner. */
 export async function keepOnlyUnsent(diaryKey: string): Promise<void> {
   const { outbox } = await openDiary(diaryKey);
+  await forgetCopy(diaryKey);
   await outbox.keepOnlyUnsent();
   await forgetDiary(diaryKey);
   await inTurn(() => close(diaryKey));

@@ -2,7 +2,7 @@ import type { Account } from '@carb-diary/core/api/account';
 import type { ServerInfo } from '@carb-diary/core/api/account-api';
 import { create } from 'zustand';
 import { readSecret, writeSecret } from '@/platform/secure-storage';
-import { useDeviceMemory } from './device-memory';
+import { DEVICE_DIARY_KEY, useDeviceMemory } from './device-memory';
 
 export interface Server extends ServerInfo {
   url: string;
@@ -24,11 +24,20 @@ export interface DeviceSession {
   diaryKey: string;
 }
 
+export interface LapsedSession {
+  server: Server;
+  credential: string;
+  accountId: string;
+}
+
 /** The server ended the session. The diary stays closed until the same account signs in again. */
 export interface EndedSession {
-  kind: 'expired' | 'disabled' | 'deleted';
+  /** `unknown`: the server has lost the account, so the diary is the device's to open. */
+  kind: 'expired' | 'disabled' | 'deleted' | 'unknown';
   email: string;
   diaryKey: string;
+  /** Of an expired one: what it takes to ask its server whether the account is still known. */
+  lapsed?: LapsedSession;
 }
 
 export type OpenSession = AccountSession | DeviceSession;
@@ -47,7 +56,7 @@ export const DEVICE_SESSION: DeviceSession = {
   kind: 'device',
   account: null,
   server: null,
-  diaryKey: 'device',
+  diaryKey: DEVICE_DIARY_KEY,
 };
 export const SIGNED_OUT: Session = { kind: 'signed-out' };
 

@@ -2,7 +2,7 @@ import type { Language } from '@carb-diary/core/text/language';
 import { parse } from 'expo-linking';
 import { create } from 'zustand';
 import { openHostedPage } from '@/platform/hosted-page';
-import { useDeviceMemory } from './device-memory';
+import { keepDiary, releaseDiary, useDeviceMemory } from './device-memory';
 import { currentSession, saveSession, type AccountSession } from './session';
 import {
   beginSignIn,
@@ -11,6 +11,7 @@ import {
   type SignInAnswer,
   type SignInProblem,
 } from './sign-in-flow';
+import { isAccountUnknown, keepIfUnknown } from './unknown-account';
 
 /** Outside the screen, since the hosted page's answer arrives at another route. */
 export const useSignInState = create<{ busy: boolean; problem: SignInProblem | null }>(() => ({
@@ -36,7 +37,11 @@ async function switchTo(next: AccountSession): Promise<void> {
     // Unless its account was made anew, so that the open session is one that has ended.
     const isSuccessor = open.server.url === next.server.url && open.account.email === next.account.email;
     if (!isSuccessor) throw new SignInError('another-diary');
+    if (await isAccountUnknown({ ...open, accountId: open.account.id })) keepDiary(open.diaryKey);
   }
+  if (open?.kind === 'expired' && open.diaryKey !== next.diaryKey) await keepIfUnknown(open);
+  // A server that was started on the wrong folder has its accounts back, and the diary syncs again.
+  releaseDiary(next.diaryKey);
   await saveSession(next);
 }
 

@@ -1,13 +1,14 @@
 import { LIMITS } from '@carb-diary/core/records/limits';
-import { moveDiary, suggestPersonMapping, type PersonMapping } from '@carb-diary/replica/move-diary';
+import { isAllChosen, type SettingChoices } from '@carb-diary/core/records/person-settings';
+import { moveDiary, planMove, suggestPersonMapping, type MoveChoices, type PersonMapping, type PersonMatch } from '@carb-diary/replica/move-diary';
 import { ReplicaError } from '@carb-diary/replica/replica-error';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useStrings } from '@/i18n/strings';
+import { SettingChoiceFields } from '@/parts/persons/setting-choices';
+import { newId } from '@/platform/ids';
 import { useReplica } from '@/state/diary/diary-provider';
-import { removeDeviceDiary } from '@/state/session/device-diary';
-import { openDiary } from '@/state/session/diaries';
-import { DEVICE_SESSION } from '@/state/session/session';
+import { eraseDiary, openDiary } from '@/state/session/diaries';
 import { useDeviceDiary, type DeviceDiary } from '@/state/session/use-device-diary';
 import { useSession } from '@/state/session/use-session';
 import { Avatar } from '@/ui/avatar';
@@ -22,63 +23,77 @@ import { showToast } from '@/ui/toast';
 import { LoadFailed, Loading } from '@/ui/when-loaded';
 import { deviceDiaryStrings } from './strings';
 
-interface MatchesProps {
+interface MatchProps extends PersonMatch {
   diary: DeviceDiary;
-  mapping: PersonMapping;
-  onChange: (mapping: PersonMapping) => void;
+  choices: SettingChoices;
+  onMatch: (accountPersonId: string | null) => void;
+  onChoose: (choices: SettingChoices) => void;
 }
 
-function PersonMatches({ diary, mapping, onChange }: MatchesProps): ReactNode {
+function PersonMatchCard({ diary, person, kept, choices, onMatch, onChoose }: MatchProps): ReactNode {
   const t = useStrings(deviceDiaryStrings);
   const options = [
     ...diary.accountPersons.map(({ id, name }) => ({ value: id, label: name })),
     { value: null, label: t.newPerson },
   ];
-  const match = (personId: string, to: string | null): void => {
-    const next = new Map(mapping);
-    if (to === null) next.delete(personId);
-    else next.set(personId, to);
-    onChange(next);
-  };
-  return diary.persons.map(({ person, meals }) => (
-    <Card key={person.id}>
+  return (
+    <Card>
       <Row gap="md">
         <Avatar person={person} />
         <Column grow>
           <Text variant="strong">{person.name}</Text>
           <Text variant="small" tone="muted">
-            {t.meals(meals)}
+            {t.meals(diary.meals[person.id] ?? 0)}
           </Text>
         </Column>
       </Row>
       {diary.accountPersons.length > 0 && (
-        <Choice
-          label={t.whoIs(person.name)}
-          options={options}
-          value={mapping.get(person.id) ?? null}
-          onChange={(to) => match(person.id, to)}
-        />
+        <Choice label={t.whoIs(person.name)} options={options} value={kept?.id ?? null} onChange={onMatch} />
       )}
+      {kept && <SettingChoiceFields kept={kept} other={person} choices={choices} onChange={onChoose} />}
     </Card>
-  ));
+  );
+}
+
+interface Props {
+  /** That of the diary to move. */
+  diaryKey: string;
+  onLater: () => void;
 }
 
 /** The device's diary is removed only once all of it is in the account's, so a retry is always safe. */
-export function MoveDiaryScreen({ onLater }: { onLater: () => void }): ReactNode {
+export function MoveDiaryScreen({ diaryKey, onLater }: Props): ReactNode {
   const t = useStrings(deviceDiaryStrings);
   const { account } = useSession();
   const replica = useReplica();
-  const query = useDeviceDiary();
+  const query = useDeviceDiary(diaryKey);
   const diary = query.data;
   const [chosen, setChosen] = useState<PersonMapping | null>(null);
-  const devicePersons = diary?.persons.map(({ person }) => person) ?? [];
-  const mapping = chosen ?? suggestPersonMapping(devicePersons, diary?.accountPersons ?? []);
+  const [choices, setChoices] = useState<MoveChoices>({});
+  const { persons = [], accountPersons = [] } = diary ?? {};
+  const mapping = chosen ?? suggestPersonMapping(persons, accountPersons);
+  const { matches } = planMove(persons, accountPersons, mapping, choices);
+  const isReady = matches.every(({ person, kept }) => !kept || isAllChosen(kept, person, choices[person.id] ?? {}));
+
+  const match = (personId: string, to: string | null): void => {
+    const next = new Map(mapping);
+    if (to === null) next.delete(personId);
+    else next.set(personId, to);
+    setChosen(next);
+    setChoices({ ...choices, [personId]: {} });
+  };
 
   const move = useMutation({
     mutationFn: async () => {
-      await moveDiary(await openDiary(DEVICE_SESSION.diaryKey), replica, mapping);
-      await removeDeviceDiary();
+      await moveDiary(await openDiary(diaryKey), replica, { mapping, choices, newId });
+      await eraseDiary(diaryKey);
       showToast({ message: t.moved });
+    },
+    // Persons that were added before it failed must be matched, not added again.
+    onError: async () => {
+      const { data } = await query.refetch();
+      const added = data?.accountPersons.filter(({ id }) => persons.some((person) => person.id === id)) ?? [];
+      setChosen(new Map([...added.map(({ id }) => [id, id] as const), ...mapping]));
     },
   });
   const tooMany = move.error instanceof ReplicaError && move.error.problem.code === 'limit';
@@ -88,7 +103,7 @@ export function MoveDiaryScreen({ onLater }: { onLater: () => void }): ReactNode
       {move.isError && (
         <Notice kind="error" message={tooMany ? t.tooMany(LIMITS.personsPerAccount) : t.failed} />
       )}
-      <Button label={t.move} disabled={!diary} busy={move.isPending} onPress={() => move.mutate()} />
+      <Button label={t.move} disabled={!diary || !isReady} busy={move.isPending} onPress={() => move.mutate()} />
       <Button compact kind="plain" label={t.notNow} disabled={move.isPending} onPress={onLater} />
     </>
   );
@@ -99,7 +114,17 @@ export function MoveDiaryScreen({ onLater }: { onLater: () => void }): ReactNode
       {diary && (
         <>
           <Text>{t.moveHelp(account?.email ?? '')}</Text>
-          <PersonMatches diary={diary} mapping={mapping} onChange={setChosen} />
+          {matches.map(({ person, kept }) => (
+            <PersonMatchCard
+              key={person.id}
+              diary={diary}
+              person={person}
+              kept={kept}
+              choices={choices[person.id] ?? {}}
+              onMatch={(to) => match(person.id, to)}
+              onChoose={(own) => setChoices({ ...choices, [person.id]: own })}
+            />
+          ))}
           {diary.foods > 0 && (
             <Text variant="small" tone="muted">
               {t.foods(diary.foods)}

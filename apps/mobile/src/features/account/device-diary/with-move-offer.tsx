@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useDeviceMemory } from '@/state/session/device-memory';
+import { deviceDiaryKey, useDeviceMemory } from '@/state/session/device-memory';
 import { useSession } from '@/state/session/use-session';
 import { useDiaryComplete } from '@/state/sync/use-sync-state';
 import { MoveDiaryScreen } from './move-diary-screen';
@@ -8,7 +8,7 @@ import { MoveDiaryScreen } from './move-diary-screen';
 export function WithMoveOffer({ children }: { children: ReactNode }): ReactNode {
   const { kind, diaryKey } = useSession();
   const complete = useDiaryComplete();
-  const wanted = useDeviceMemory((memory) => memory.hasDeviceDiary && memory.moveDeclinedFor !== diaryKey);
-  if (kind !== 'account' || !complete || !wanted) return children;
-  return <MoveDiaryScreen onLater={() => useDeviceMemory.setState({ moveDeclinedFor: diaryKey })} />;
+  const offered = useDeviceMemory((memory) => (memory.moveDeclinedFor === diaryKey ? null : deviceDiaryKey(memory)));
+  if (kind !== 'account' || !complete || offered === null || offered === diaryKey) return children;
+  return <MoveDiaryScreen key={offered} diaryKey={offered} onLater={() => useDeviceMemory.setState({ moveDeclinedFor: diaryKey })} />;
 }

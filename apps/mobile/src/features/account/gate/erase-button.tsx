@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useStrings } from '@/i18n/strings';
-import { DEVICE_SESSION, eraseDiaryThen, type Session } from '@/state/session/session';
+import { deviceDiaryKey, useDeviceMemory } from '@/state/session/device-memory';
+import { eraseDiaryThen, type Session } from '@/state/session/session';
 import { Button } from '@/ui/button';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
 import { sessionStrings } from './strings';
@@ -9,13 +10,14 @@ import { sessionStrings } from './strings';
 export function EraseButton({ diaryKey, next }: { diaryKey: string; next: Session }): ReactNode {
   const { erase: t } = useStrings(sessionStrings);
   const [asking, setAsking] = useState(false);
+  const isOnlyCopy = useDeviceMemory(deviceDiaryKey) === diaryKey;
   return (
     <>
       <Button compact kind="plain" label={t.action} onPress={() => setAsking(true)} />
       {asking && (
         <ConfirmSheet
           title={t.title}
-          message={diaryKey === DEVICE_SESSION.diaryKey ? t.onlyCopy : t.accountCopy}
+          message={isOnlyCopy ? t.onlyCopy : t.accountCopy}
           confirmLabel={t.confirm}
           onConfirm={() => eraseDiaryThen(diaryKey, next)}
           onCancel={() => setAsking(false)}

@@ -9,6 +9,7 @@ import { parseServerAddress } from '@/state/session/backend/server-address';
 import { closeDiaries } from '@/state/session/diaries';
 import { forgetScreensOnClosing } from '@/state/session/forget-screens';
 import { isOpen, loadSession, useStoredSession } from '@/state/session/session';
+import { LiveSync } from '@/state/sync/live-sync';
 import { EmptyState } from '@/ui/empty-state';
 import { Screen } from '@/ui/screen';
 import { WithMoveOffer } from '../device-diary/with-move-offer';
@@ -59,6 +60,7 @@ export function SessionGate({ children }: { children: ReactNode }): ReactNode {
     case 'expired':
     case 'disabled':
     case 'deleted':
+    case 'unknown':
       return <SignInScreen ended={session} />;
     case 'clearing':
       return (
@@ -70,7 +72,8 @@ export function SessionGate({ children }: { children: ReactNode }): ReactNode {
     case 'device':
       return (
         <WithDatabases>
-          <WithOpenDiary key={session.kind === 'account' ? session.credential : 'device'} session={session}>
+          <WithOpenDiary key={session.kind === 'account' ? session.credential : session.diaryKey} session={session}>
+            <LiveSync />
             <WithFirstSync>
               <WithMoveOffer>{children}</WithMoveOffer>
             </WithFirstSync>

@@ -5,7 +5,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Mail from 'lucide-react-native/icons/mail';
 import Server from 'lucide-react-native/icons/server';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { object } from 'yup';
@@ -17,10 +17,11 @@ import { ownOrigin } from '@/platform/hosted-page';
 import { chooseLanguage } from '@/platform/preferences';
 import { useOnline } from '@/platform/use-online';
 import { openDeviceDiary } from '@/state/session/device-diary';
-import { useDeviceMemory } from '@/state/session/device-memory';
+import { deviceDiaryKey, useDeviceMemory } from '@/state/session/device-memory';
 import { serverField } from '@/state/session/server-field';
 import { SIGNED_OUT, type EndedSession } from '@/state/session/session';
 import { signIn, useSignInState } from '@/state/session/sign-in-state';
+import { keepIfUnknown } from '@/state/session/unknown-account';
 import { Button } from '@/ui/button';
 import { FormField } from '@/ui/form-field';
 import { Column, Row } from '@/ui/layout';
@@ -56,14 +57,19 @@ function LanguageSwitch(): ReactNode {
 }
 
 function SignInNotice({ ended }: { ended: EndedSession | undefined }): ReactNode {
-  const { notices } = useStrings(signInStrings);
+  const { notices, keepHere } = useStrings(signInStrings);
   const online = useOnline();
   const problem = useSignInState((state) => state.problem);
+  useEffect(() => {
+    if (ended && online) void keepIfUnknown(ended);
+  }, [ended, online]);
   if (online && problem) return <Notice kind="error" {...notices[problem]} />;
+  const isUnknown = ended?.kind === 'unknown';
   return (
     <>
       {ended && (
-        <Notice kind="caution" glyph={Lock} {...notices[ended.kind]}>
+        <Notice kind="caution" glyph={isUnknown ? Server : Lock} {...notices[ended.kind]}>
+          {isUnknown && <Button compact label={keepHere} onPress={openDeviceDiary} />}
           <EraseButton diaryKey={ended.diaryKey} next={SIGNED_OUT} />
         </Notice>
       )}
@@ -78,7 +84,8 @@ export function SignInScreen({ ended }: { ended?: EndedSession }): ReactNode {
   const language = useLanguage();
   const online = useOnline();
   const { busy, problem } = useSignInState();
-  const { email, serverUrl, hasDeviceDiary } = useDeviceMemory();
+  const { email, serverUrl } = useDeviceMemory();
+  const hasDeviceDiary = useDeviceMemory(deviceDiaryKey) !== null;
   const { control, handleSubmit } = useForm({
     resolver: yupResolver(schema),
     defaultValues: {

@@ -10,7 +10,7 @@ import { useStrings } from '@/i18n/strings';
 import { useSyncSummary } from '@/parts/sync/use-sync-summary';
 import { ownOrigin } from '@/platform/hosted-page';
 import { useDiary } from '@/state/diary/diary-provider';
-import { useDeviceMemory } from '@/state/session/device-memory';
+import { deviceDiaryKey, useDeviceMemory } from '@/state/session/device-memory';
 import { saveSession, SIGNED_OUT } from '@/state/session/session';
 import { useSession } from '@/state/session/use-session';
 import { Group, ListRow, Section } from '@/ui/list';
@@ -33,7 +33,7 @@ export function AccountSettings({ children }: { children?: ReactNode }): ReactNo
   const session = useSession();
   const { account, server } = session;
   const { device } = useDiary();
-  const hasDeviceDiary = useDeviceMemory((memory) => memory.hasDeviceDiary);
+  const hasDeviceDiary = useDeviceMemory(deviceDiaryKey) !== null;
   const [sheet, setSheet] = useState<'name' | 'server' | 'sign-out' | null>(null);
 
   return (

@@ -1,5 +1,6 @@
 import { object, string, type InferType } from 'yup';
 import { ROLES } from '../api/account';
+import { ID_PATTERN } from '../records/record-schemas';
 import { LANGUAGES } from '../text/language';
 
 export const ACCOUNT_LIMITS = { email: 254, displayName: 80, minPassword: 10, maxPassword: 200 } as const;

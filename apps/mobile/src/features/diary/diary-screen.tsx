@@ -15,7 +15,6 @@ import { useToday } from '@/platform/clock';
 import { showDiaryDay, useDiaryDay } from '@/state/diary/diary-day';
 import { useMeals } from '@/state/diary/meal-queries';
 import { usePerson } from '@/state/diary/persons';
-import { useLiveSync } from '@/state/sync/use-live-sync';
 import { useDiaryComplete } from '@/state/sync/use-sync-state';
 import { IconButton } from '@/ui/button';
 import { Readout } from '@/ui/readout';
@@ -38,7 +37,6 @@ export function DiaryScreen(): ReactNode {
   // The whole week and a day on either side, so that most changes of day wait for nothing.
   const nearby = useMeals(person.id, addDays(weekEnd, -7), addDays(weekEnd, 1));
   const complete = useDiaryComplete();
-  useLiveSync();
   useFocusEffect(useCallback(() => () => useDiaryDay.setState({ savedMealId: null }), []));
 
   const meals = nearby.isSuccess ? nearby.data.filter((meal) => meal.day === day) : [];

@@ -7,6 +7,8 @@ import UserX from 'lucide-react-native/icons/user-x';
 import { memo, useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStrings } from '@/i18n/strings';
+import { ClockNotices } from '@/parts/account/clock-notices';
+import { LostCopyNotice } from '@/parts/account/lost-copy-notice';
 import { OnlyCopyReminder } from '@/parts/account/only-copy-reminder';
 import { checkForUpdate, onUpdateReady, restartIfUpdated } from '@/platform/installation';
 import { closeDiaries } from '@/state/session/diaries';
@@ -91,7 +93,9 @@ export function SyncNotices(): ReactNode {
   const complete = useDiaryComplete();
   return (
     <>
+      <LostCopyNotice />
       {!complete && <FetchingNotice />}
+      <ClockNotices />
       {account ? <ProblemNotices /> : <OnlyCopyReminder />}
       <ServerFullNotice />
       <UpdateNotice />

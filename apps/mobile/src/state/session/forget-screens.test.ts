@@ -8,7 +8,7 @@ import { DEVICE_SESSION, saveSession, SIGNED_OUT } from './session';
 
 vi.mock('@/ui/toast', () => ({ hideToast: vi.fn() }));
 vi.mock('@/platform/secure-storage', () => ({ writeSecret: async () => {} }));
-vi.mock('./device-memory', () => ({}));
+vi.mock('./device-memory', () => ({ DEVICE_DIARY_KEY: 'device' }));
 
 test('closing a diary drops its toast, its chosen food and its day, and nothing else does', async () => {
   const stop = forgetScreensOnClosing();

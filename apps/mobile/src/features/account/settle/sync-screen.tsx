@@ -7,7 +7,6 @@ import { SyncNowButton } from '@/parts/sync/sync-now-button';
 import { useSyncSummary } from '@/parts/sync/use-sync-summary';
 import { useSession } from '@/state/session/use-session';
 import { useSyncProblems, useUnsent, type SyncProblems } from '@/state/sync/sync-queries';
-import { useLiveSync } from '@/state/sync/use-live-sync';
 import { EmptyState } from '@/ui/empty-state';
 import { Section } from '@/ui/list';
 import { Header, Screen } from '@/ui/screen';
@@ -75,7 +74,6 @@ export function SyncScreen(): ReactNode {
   const t = useStrings(settleStrings);
   const { account } = useSession();
   const problems = useSyncProblems();
-  useLiveSync();
   if (!account) return <Redirect href="/" />;
   return (
     <Screen header={<Header title={t.title} />} footer={<SyncNowButton />}>

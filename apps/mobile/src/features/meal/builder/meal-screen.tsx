@@ -1,12 +1,13 @@
 import { isEmptyDraft } from '@carb-diary/core/records/drafts';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { ClockNotices } from '@/parts/account/clock-notices';
+import { LostCopyNotice } from '@/parts/account/lost-copy-notice';
 import { TabScreen } from '@/parts/persons/tab-screen';
 import { ProblemNotices } from '@/parts/sync/sync-notices';
 import { TableOffer } from '@/parts/tables/table-offer';
 import { usePerson } from '@/state/diary/persons';
 import { useDraft, type DraftHandle } from '@/state/drafts/use-draft';
-import { useLiveSync } from '@/state/sync/use-live-sync';
 import { WhenLoaded } from '@/ui/when-loaded';
 import { Habits } from '../habits/habits';
 import { HypoButton } from '../hypo/hypo-button';
@@ -18,8 +19,6 @@ import { useDiscardDraft } from './use-meal-commands';
 
 function NewMeal({ handle }: { handle: DraftHandle }): ReactNode {
   const discard = useDiscardDraft();
-  // A food corrected, or this meal saved, on another phone must show before it is counted here.
-  useLiveSync();
   const { menu, content, footer, items } = useBuilder(handle, {
     onSaved: () => router.navigate('/diary'),
     onDelete: () => discard(handle.draft),
@@ -32,6 +31,8 @@ function NewMeal({ handle }: { handle: DraftHandle }): ReactNode {
   );
   return (
     <TabScreen actions={actions} footer={footer}>
+      <LostCopyNotice />
+      <ClockNotices />
       <ProblemNotices />
       <DraftNotices handle={handle} />
       {content}

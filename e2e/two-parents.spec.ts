@@ -17,7 +17,12 @@ test('the picker keeps syncing, asks about a name in use, merges, and deletes on
   await signIn(page, member);
   await expect(shown(page, 'person')).toHaveCount(2);
 
-  const twin = samplePerson({ id: 'twin', name: 'Lea', targets: { ...NO_TARGETS, lunch: 33 }, fibreInCarbs: true });
+  const twin = samplePerson({
+    id: 'twin',
+    name: 'Lea',
+    targets: { ...NO_TARGETS, lunch: 33 },
+    fibreInCarbs: true,
+  });
   const meal = sampleMeal({ personId: 'twin', ...momentOf(new Date()) });
   await save(device, twin, meal);
   await expect(text(page, 'Two persons are called Lea')).toBeVisible();

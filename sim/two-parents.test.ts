@@ -39,7 +39,9 @@ async function phone() {
     log: (id, personId, grams = 10, fields = {}) =>
       device.put(meal(id, personId, grams, { ...momentOf(now()), ...fields })),
     merge: async (keptId, otherId, choices = {}) =>
-      replica.write(mergeWrites(await replica.get('person', keptId), await replica.get('person', otherId), choices)),
+      replica.write(
+        mergeWrites(await replica.get('person', keptId), await replica.get('person', otherId), choices),
+      ),
     /** Each person's id, with the figures of their meals. */
     async diary() {
       const meals = await replica.page('meal', null, 99);
@@ -50,9 +52,23 @@ async function phone() {
 }
 
 const meal = (id, personId, grams, fields) =>
-  sampleMeal({ id, personId, items: [directItem('i', grams)], totalCarbs: grams, updatedAt: undefined, ...fields });
+  sampleMeal({
+    id,
+    personId,
+    items: [directItem('i', grams)],
+    totalCarbs: grams,
+    updatedAt: undefined,
+    ...fields,
+  });
 const person = (id, fields) =>
-  samplePerson({ id, targets: NO_TARGETS, exchangeGrams: null, fibreInCarbs: false, updatedAt: undefined, ...fields });
+  samplePerson({
+    id,
+    targets: NO_TARGETS,
+    exchangeGrams: null,
+    fibreInCarbs: false,
+    updatedAt: undefined,
+    ...fields,
+  });
 const targets = (some) => ({ ...NO_TARGETS, ...some });
 
 async function syncBoth() {
@@ -155,7 +171,13 @@ describe('moving a diary into the account', () => {
     await own.put(person('own', { ...settings, fibreInCarbs: true, pinnedFoodIds: ['honey'] }));
     await move(own, account, { own: { fibreInCarbs: 'other', lunch: 'other', dinner: 'kept' } });
     expect(await account.persons()).toMatchObject([
-      { id: 'lea', targets: { lunch: 55, snack: 15, dinner: 70 }, exchangeGrams: 10, fibreInCarbs: true, pinnedFoodIds: ['honey'] },
+      {
+        id: 'lea',
+        targets: { lunch: 55, snack: 15, dinner: 70 },
+        exchangeGrams: 10,
+        fibreInCarbs: true,
+        pinnedFoodIds: ['honey'],
+      },
     ]);
   });
 

@@ -1,4 +1,5 @@
 import type { ApiTransport } from '@carb-diary/core/api/api-transport';
+import type { ServerTime } from '@carb-diary/core/sync/messages';
 import type { ClockCheck } from './clock-check';
 
 /** A reply that took longer, as one does while a phone sleeps, no longer tells the time. */
@@ -13,7 +14,7 @@ export function comparingClocks(
   return async (request) => {
     const sentAt = now();
     const reply = await transport(request);
-    const serverTime = Date.parse((reply.body as { serverTime?: string } | null)?.serverTime ?? '');
+    const serverTime = Date.parse((reply.body as ServerTime | null)?.serverTime ?? '');
     if (!Number.isNaN(serverTime) && Math.abs(now() - sentAt) <= LONGEST_TRIP_MS) {
       // Applying the reply meets the same storage failure, and reports it.
       await clock.compare(new Date(serverTime)).catch(() => undefined);

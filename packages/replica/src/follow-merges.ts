@@ -21,7 +21,10 @@ const MEALS_AND_DRAFTS = `${READABLE} AND key IN (
 function rewrite(slots: Slots, record: Person | Meal | Draft, replaced: readonly Version[], pen: Pen): void {
   const before = slots.get(nameOf(record));
   const { entry } = written(before.entry, record, replaced, pen);
-  slots.set({ entry, unsent: { turn: pen.counter, base: before.unsent?.base ?? before.entry, refusal: null } });
+  slots.set({
+    entry,
+    unsent: { turn: pen.counter, base: before.unsent?.base ?? before.entry, refusal: null },
+  });
 }
 
 function personVersions({ versions }: Entry): Person[] {

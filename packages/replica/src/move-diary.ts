@@ -101,7 +101,12 @@ function writesFor(record: DiaryRecord, held: DiaryRecord | 'removed' | undefine
   return !isShared && record.updatedAt > held.updatedAt ? [{ put: record, yielding: true }] : [];
 }
 
-async function copy(to: Replica, kind: RecordKind, records: DiaryRecord[], ids: PersonMapping): Promise<void> {
+async function copy(
+  to: Replica,
+  kind: RecordKind,
+  records: DiaryRecord[],
+  ids: PersonMapping,
+): Promise<void> {
   const held = await to.lookup(
     kind,
     records.map(({ id }) => id),

@@ -6,7 +6,11 @@ import {
   type SignedIn,
   type SignInPage,
 } from '@carb-diary/core/api/account-api';
-import { signInFinishSchema, signInStartSchema, standingQuestionSchema } from '@carb-diary/core/forms/account-forms';
+import {
+  signInFinishSchema,
+  signInStartSchema,
+  standingQuestionSchema,
+} from '@carb-diary/core/forms/account-forms';
 import { Hono, type MiddlewareHandler } from 'hono';
 import { createHmac } from 'node:crypto';
 import { admit, publicAccount } from './accounts';

@@ -73,6 +73,21 @@ test('a restore that fails shows devices nothing, and the next one finishes and 
   expect(await recordsOf(admin)).toEqual(RECORDS);
 });
 
+test('an account that a restore left out is unknown, and one that was deleted is not', async () => {
+  await cloud.admin();
+  await backUpCloud(cloud.environment, file);
+  const [lost, deleted] = [await cloud.newMember(), await cloud.newMember()];
+  await deleted.api({
+    method: 'POST',
+    path: ACCOUNT_PATHS.deleteAccount,
+    body: { confirmation: deleted.email },
+  });
+  await restoreCloud(cloud.environment, file);
+  const standing = async ({ id, api }) =>
+    (await api({ method: 'POST', path: ACCOUNT_PATHS.standing, body: { accountId: id } })).body;
+  expect([await standing(lost), await standing(deleted)]).toEqual([{ unknown: true }, { unknown: false }]);
+});
+
 test('a damaged file changes nothing, and a restore can be undone from the copy that it keeps', async () => {
   const admin = await cloud.admin();
   await backUpCloud(cloud.environment, file);

@@ -12,7 +12,9 @@ export type Counting = Pick<Person, 'targets' | 'fibreInCarbs' | 'exchangeGrams'
 export type SettingChoices = Partial<Record<CountingSetting, 'kept' | 'other'>>;
 
 export function settingValue(person: Counting, setting: CountingSetting): number | boolean | null {
-  return setting === 'fibreInCarbs' || setting === 'exchangeGrams' ? person[setting] : person.targets[setting];
+  return setting === 'fibreInCarbs' || setting === 'exchangeGrams'
+    ? person[setting]
+    : person.targets[setting];
 }
 
 export function unequalSettings(a: Counting, b: Counting): CountingSetting[] {

@@ -75,3 +75,9 @@ export interface SyncReset {
 }
 
 export type SyncReply = SyncPage | SyncReset;
+
+/** Comes with each reply, so that a device can tell when its clock is wrong. An older server sends none. */
+export interface ServerTime {
+  /** ISO instant. */
+  serverTime?: string;
+}

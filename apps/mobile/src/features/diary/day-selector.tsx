@@ -32,30 +32,41 @@ export function DaySelector({ personId, day }: { personId: string; day: Day }): 
   };
   return (
     <>
-    <Row style={{ gap: 0, marginHorizontal: -14 }}>
-      <IconButton label={t.previousDay} glyph={ChevronLeft} onPress={() => step(-1)} />
-      <Button
-        compact
-        kind="plain"
-        glyph={CalendarDays}
-        label={name}
-        aria-label={`${name}, ${chooseDay}`}
-        style={{ flex: 1 }}
-        onPress={() => setCalendarOpen(true)}
-      />
-      <IconButton label={t.nextDay} glyph={ChevronRight} disabled={day > today && !nextAhead} onPress={() => (day > today && nextAhead ? showDiaryDay(nextAhead) : step(1))} />
-      {calendarOpen && (
-        <CalendarSheet
-          personId={personId}
-          selected={day}
-          onSelect={jump}
-          onClose={() => setCalendarOpen(false)}
+      <Row style={{ gap: 0, marginHorizontal: -14 }}>
+        <IconButton label={t.previousDay} glyph={ChevronLeft} onPress={() => step(-1)} />
+        <Button
+          compact
+          kind="plain"
+          glyph={CalendarDays}
+          label={name}
+          aria-label={`${name}, ${chooseDay}`}
+          style={{ flex: 1 }}
+          onPress={() => setCalendarOpen(true)}
+        />
+        <IconButton
+          label={t.nextDay}
+          glyph={ChevronRight}
+          disabled={day > today && !nextAhead}
+          onPress={() => (day > today && nextAhead ? showDiaryDay(nextAhead) : step(1))}
+        />
+        {calendarOpen && (
+          <CalendarSheet
+            personId={personId}
+            selected={day}
+            onSelect={jump}
+            onClose={() => setCalendarOpen(false)}
+          />
+        )}
+      </Row>
+      {nextAhead && day === today && (
+        <Button
+          compact
+          kind="plain"
+          glyph={TriangleAlert}
+          label={mealAhead(format.day(nextAhead, 'medium'))}
+          onPress={() => showDiaryDay(nextAhead)}
         />
       )}
-    </Row>
-    {nextAhead && day === today && (
-      <Button compact kind="plain" glyph={TriangleAlert} label={mealAhead(format.day(nextAhead, 'medium'))} onPress={() => showDiaryDay(nextAhead)} />
-    )}
     </>
   );
 }

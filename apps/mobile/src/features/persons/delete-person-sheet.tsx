@@ -43,7 +43,9 @@ export function DeletePersonSheet({ person, onConfirm, onCancel }: Props): React
     const { data, isSuccess } = await shownEmpty.refetch();
     if (isSuccess && data && isOpen.current) onConfirm();
   };
-  const message = meals ? t.deleteMeals(person.name, meals) : (mustType ? t.deleteUnseen : t.deleteEmpty)(person.name);
+  const message = meals
+    ? t.deleteMeals(person.name, meals)
+    : (mustType ? t.deleteUnseen : t.deleteEmpty)(person.name);
   return (
     <ConfirmSheet
       title={t.deleteTitle}

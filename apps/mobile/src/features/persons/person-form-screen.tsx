@@ -117,11 +117,7 @@ function PersonEditor({ person, isNew }: { person: Unstamped<Person>; isNew: boo
         />
       )}
       {sheet === 'delete' && (
-        <DeletePersonSheet
-          person={person}
-          onConfirm={() => void remove()}
-          onCancel={() => setSheet(null)}
-        />
+        <DeletePersonSheet person={person} onConfirm={() => void remove()} onCancel={() => setSheet(null)} />
       )}
       {guard.question}
     </AccentProvider>

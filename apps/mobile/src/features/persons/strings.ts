@@ -69,7 +69,8 @@ export const personStrings = defineStrings({
     noExchanges: 'Aucun',
     delete: 'Supprimer cette personne',
     deleteTitle: 'Supprimer cette personne et tous ses repas\u00a0?',
-    deleteEmpty: (name) => `Le profil «\u00a0${name}\u00a0» sera retiré de tous les appareils. C’est définitif.`,
+    deleteEmpty: (name) =>
+      `Le profil «\u00a0${name}\u00a0» sera retiré de tous les appareils. C’est définitif.`,
     deleteMeals: (name, meals) =>
       `Le profil «\u00a0${name}\u00a0» et ${meals} repas seront effacés de tous les appareils. C’est définitif.`,
     deleteUnseen: (name) =>

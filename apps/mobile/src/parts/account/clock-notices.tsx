@@ -25,7 +25,14 @@ function WrongClockNotice({ error }: { error: number }): ReactNode {
   const textOf = useMomentText();
   const now = useNow();
   const [here, there] = [momentOf(now), momentOf(new Date(now.getTime() - error))];
-  return <Notice kind="caution" glyph={ClockAlert} title={t.wrong} message={t.wrongHelp(textOf(here), textOf(there))} />;
+  return (
+    <Notice
+      kind="caution"
+      glyph={ClockAlert}
+      title={t.wrong}
+      message={t.wrongHelp(textOf(here), textOf(there))}
+    />
+  );
 }
 
 function MisdatedNotice({ meals }: { meals: MisdatedMeal[] }): ReactNode {
@@ -49,7 +56,11 @@ function MisdatedNotice({ meals }: { meals: MisdatedMeal[] }): ReactNode {
 /** Says that this device's clock is far from the server's, and offers to re-date the meals that it dated. */
 export function ClockNotices(): ReactNode {
   const { replica, loop } = useConnection();
-  const { data } = useQuery({ queryKey: ['sync', 'clock'], enabled: loop !== null, queryFn: replica.clock.status });
+  const { data } = useQuery({
+    queryKey: ['sync', 'clock'],
+    enabled: loop !== null,
+    queryFn: replica.clock.status,
+  });
   if (!data) return null;
   return (
     <>

@@ -34,7 +34,8 @@ export const signInStrings = defineStrings({
       },
       unknown: {
         title: 'The server no longer knows this diary',
-        message: 'This device may have the last copy. Keep it here to use or export it, or sign in to a new account and move it there.',
+        message:
+          'This device may have the last copy. Keep it here to use or export it, or sign in to a new account and move it there.',
       },
       'another-diary': {
         title: 'Sign-in failed',
@@ -87,7 +88,8 @@ export const signInStrings = defineStrings({
       },
       unknown: {
         title: 'Le serveur ne connaît plus ce journal',
-        message: 'Cet appareil en a peut-être le dernier exemplaire. Gardez-le ici pour l’utiliser ou l’exporter, ou connectez-vous à un nouveau compte pour l’y transférer.',
+        message:
+          'Cet appareil en a peut-être le dernier exemplaire. Gardez-le ici pour l’utiliser ou l’exporter, ou connectez-vous à un nouveau compte pour l’y transférer.',
       },
       'another-diary': {
         title: 'Échec de la connexion',

@@ -42,7 +42,8 @@ export const lostCopyStrings = defineStrings({
     title: 'This device’s copy of the diary was lost',
     sinceSync: (when: string) =>
       `Its storage was cleared, so the diary comes from the server again. It last synced ${when}: check for any meal saved here since, and log it again.`,
-    onlyCopy: 'Its storage was cleared, and it had the only copy. If you have a backup, import it in Settings.',
+    onlyCopy:
+      'Its storage was cleared, and it had the only copy. If you have a backup, import it in Settings.',
     understood: 'Got it',
   },
   fr: {

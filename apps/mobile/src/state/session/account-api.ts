@@ -13,14 +13,22 @@ function sessionHolding(credential: string): AccountSession | null {
 }
 
 /** By our own code, not the status: a proxy's 401 must not lock a diary that no sign-in could reopen. */
-async function endIfRefused({ account, server, credential, diaryKey }: AccountSession, { body }: ApiReply): Promise<void> {
+async function endIfRefused(
+  { account, server, credential, diaryKey }: AccountSession,
+  { body }: ApiReply,
+): Promise<void> {
   const { email } = account;
   const code = apiErrorCode(body);
   if (code === 'account-disabled' || code === 'account-deleted') {
     const kind = code === 'account-disabled' ? 'disabled' : 'deleted';
     await saveSession({ kind: 'clearing', diaryKey, keep: 'unsent', next: { kind, email, diaryKey } });
   } else if (code === 'unauthenticated') {
-    await saveSession({ kind: 'expired', email, diaryKey, lapsed: { server, credential, accountId: account.id } });
+    await saveSession({
+      kind: 'expired',
+      email,
+      diaryKey,
+      lapsed: { server, credential, accountId: account.id },
+    });
   }
 }
 

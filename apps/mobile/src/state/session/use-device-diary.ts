@@ -25,7 +25,8 @@ export function useDeviceDiary(diaryKey: string): UseQueryResult<DeviceDiary | n
       for (const { id } of persons) meals[id] = await diary.countMeals(id);
       const foods = (await diary.foods()).length;
       const stranded = (await diary.stranded.list()).length;
-      if (persons.length + foods + stranded > 0) return { persons, meals, foods, accountPersons: await account.persons() };
+      if (persons.length + foods + stranded > 0)
+        return { persons, meals, foods, accountPersons: await account.persons() };
       await eraseDiary(diaryKey);
       return null;
     },

@@ -1,7 +1,7 @@
 import type { Account } from '@carb-diary/core/api/account';
 import { entryKey, type Entry } from '@carb-diary/core/sync/entry';
 import { sameEntry } from '@carb-diary/core/sync/merge';
-import { SYNC_PATH, type SyncReply, type SyncRequest } from '@carb-diary/core/sync/messages';
+import { SYNC_PATH, type ServerTime, type SyncReply, type SyncRequest } from '@carb-diary/core/sync/messages';
 import { Hono } from 'hono';
 import type { ApiEnv } from '../api-env';
 import { readJson } from '../read-body';
@@ -82,6 +82,7 @@ export function syncRoutes(store: RecordStore): Hono<ApiEnv> {
     const request = readSyncRequest(await readJson(c));
     // One account's database must never be emptied into another's session.
     if (request.accountId !== account.id) throw new Refusal('unauthenticated');
-    return c.json(await sync(store, account, request));
+    const reply = await sync(store, account, request);
+    return c.json({ ...reply, serverTime: new Date().toISOString() } satisfies ServerTime);
   });
 }

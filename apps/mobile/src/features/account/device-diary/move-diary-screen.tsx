@@ -1,16 +1,22 @@
 import { LIMITS } from '@carb-diary/core/records/limits';
 import { isAllChosen, type SettingChoices } from '@carb-diary/core/records/person-settings';
-import { moveDiary, planMove, suggestPersonMapping, type MoveChoices, type PersonMapping, type PersonMatch } from '@carb-diary/replica/move-diary';
+import {
+  moveDiary,
+  planMove,
+  suggestPersonMapping,
+  type MoveChoices,
+  type PersonMapping,
+  type PersonMatch,
+} from '@carb-diary/replica/move-diary';
 import { ReplicaError } from '@carb-diary/replica/replica-error';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useStrings } from '@/i18n/strings';
 import { SettingChoiceFields } from '@/parts/persons/setting-choices';
 import { newId } from '@/platform/ids';
-import { useReplica } from '@/state/diary/diary-provider';
 import { eraseDiary, openDiary } from '@/state/session/diaries';
 import { useDeviceDiary, type DeviceDiary } from '@/state/session/use-device-diary';
-import { useSession } from '@/state/session/use-session';
+import { useConnection } from '@/state/session/use-session';
 import { Avatar } from '@/ui/avatar';
 import { Button } from '@/ui/button';
 import { Choice } from '@/ui/choice';
@@ -64,8 +70,7 @@ interface Props {
 /** The device's diary is removed only once all of it is in the account's, so a retry is always safe. */
 export function MoveDiaryScreen({ diaryKey, onLater }: Props): ReactNode {
   const t = useStrings(deviceDiaryStrings);
-  const { account } = useSession();
-  const replica = useReplica();
+  const { replica, session } = useConnection();
   const query = useDeviceDiary(diaryKey);
   const diary = query.data;
   const [chosen, setChosen] = useState<PersonMapping | null>(null);
@@ -73,7 +78,9 @@ export function MoveDiaryScreen({ diaryKey, onLater }: Props): ReactNode {
   const { persons = [], accountPersons = [] } = diary ?? {};
   const mapping = chosen ?? suggestPersonMapping(persons, accountPersons);
   const { matches } = planMove(persons, accountPersons, mapping, choices);
-  const isReady = matches.every(({ person, kept }) => !kept || isAllChosen(kept, person, choices[person.id] ?? {}));
+  const isReady = matches.every(
+    ({ person, kept }) => !kept || isAllChosen(kept, person, choices[person.id] ?? {}),
+  );
 
   const match = (personId: string, to: string | null): void => {
     const next = new Map(mapping);
@@ -103,7 +110,12 @@ export function MoveDiaryScreen({ diaryKey, onLater }: Props): ReactNode {
       {move.isError && (
         <Notice kind="error" message={tooMany ? t.tooMany(LIMITS.personsPerAccount) : t.failed} />
       )}
-      <Button label={t.move} disabled={!diary || !isReady} busy={move.isPending} onPress={() => move.mutate()} />
+      <Button
+        label={t.move}
+        disabled={!diary || !isReady}
+        busy={move.isPending}
+        onPress={() => move.mutate()}
+      />
       <Button compact kind="plain" label={t.notNow} disabled={move.isPending} onPress={onLater} />
     </>
   );
@@ -113,7 +125,7 @@ export function MoveDiaryScreen({ diaryKey, onLater }: Props): ReactNode {
       {query.isPending && <Loading />}
       {diary && (
         <>
-          <Text>{t.moveHelp(account?.email ?? '')}</Text>
+          <Text>{t.moveHelp(session.account?.email ?? '')}</Text>
           {matches.map(({ person, kept }) => (
             <PersonMatchCard
               key={person.id}

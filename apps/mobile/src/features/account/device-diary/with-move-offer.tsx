@@ -8,7 +8,15 @@ import { MoveDiaryScreen } from './move-diary-screen';
 export function WithMoveOffer({ children }: { children: ReactNode }): ReactNode {
   const { kind, diaryKey } = useSession();
   const complete = useDiaryComplete();
-  const offered = useDeviceMemory((memory) => (memory.moveDeclinedFor === diaryKey ? null : deviceDiaryKey(memory)));
+  const offered = useDeviceMemory((memory) =>
+    memory.moveDeclinedFor === diaryKey ? null : deviceDiaryKey(memory),
+  );
   if (kind !== 'account' || !complete || offered === null || offered === diaryKey) return children;
-  return <MoveDiaryScreen key={offered} diaryKey={offered} onLater={() => useDeviceMemory.setState({ moveDeclinedFor: diaryKey })} />;
+  return (
+    <MoveDiaryScreen
+      key={offered}
+      diaryKey={offered}
+      onLater={() => useDeviceMemory.setState({ moveDeclinedFor: diaryKey })}
+    />
+  );
 }

@@ -72,7 +72,10 @@ export function SessionGate({ children }: { children: ReactNode }): ReactNode {
     case 'device':
       return (
         <WithDatabases>
-          <WithOpenDiary key={session.kind === 'account' ? session.credential : session.diaryKey} session={session}>
+          <WithOpenDiary
+            key={session.kind === 'account' ? session.credential : session.diaryKey}
+            session={session}
+          >
             <LiveSync />
             <WithFirstSync>
               <WithMoveOffer>{children}</WithMoveOffer>

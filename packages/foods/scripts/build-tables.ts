@@ -4,13 +4,15 @@ import { packBuilder, type Pack, type TableRow } from '../src/tables/pack';
 import { readTableFiles } from '../src/tables/read-table';
 import { TABLES } from '../src/tables/registry';
 import type { BundledTables } from '../src/tables/tables';
-import { buildEverydayList, readEverydayEntries } from './everyday-list';
+import { dishRows } from './dishes';
+import { readEverydayEntries } from './everyday-entries';
+import { buildEverydayList } from './everyday-list';
 import { buildGlossary } from './glossary';
 import { readUsda } from './usda';
 
 const usda = readUsda();
 const entries = readEverydayEntries();
-const BUILT_IN_ROWS: Record<string, readonly TableRow[]> = { usda };
+const BUILT_IN_ROWS: Record<string, readonly TableRow[]> = { usda, dish: dishRows(entries, usda) };
 
 function builtInPack({ id, edition, language, fibreInCarbs }: BuiltInTable): Pack {
   const rows = BUILT_IN_ROWS[id];

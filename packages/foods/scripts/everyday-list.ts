@@ -1,83 +1,24 @@
-import { CATEGORIES, PORTION_KINDS } from '@carb-diary/core/records/food';
-import { LIMITS } from '@carb-diary/core/records/limits';
 import { fold } from '@carb-diary/core/text/fold';
 import { LANGUAGES, type Language } from '@carb-diary/core/text/language';
-import { REGIONS } from '@carb-diary/core/text/region';
-import { readdirSync, readFileSync } from 'node:fs';
-import { array, boolean, number, object, string, type InferType } from 'yup';
 import { buildIndex, phraseOf, type Phrase } from '../src/search/word-index';
-import type { EverydayList, EverydayNames } from '../src/tables/everyday';
-import { WEIGHED_STATES, isUncooked, type FoodTraits } from '../src/tables/food-knowledge';
-import { TABLES } from '../src/tables/registry';
+import { meaningKey, type EverydayList, type EverydayNames } from '../src/tables/everyday';
+import { isUncooked, type FoodTraits } from '../src/tables/food-knowledge';
+import { recipeOf } from './dishes';
+import { codeIn, COMMONEST, entryFinder, rowIds, type EverydayEntry } from './everyday-entries';
 import { readFoodWords } from './food-words';
 import type { UsdaRow } from './usda';
 
-const FOLDER = new URL('../everyday/', import.meta.url);
-const COMMONEST = 5;
-
-const name = string().required().trim().max(LIMITS.typedFoodName);
-const portion = object({
-  kind: string().oneOf(PORTION_KINDS),
-  en: name,
-  fr: name,
-  grams: number().required().min(LIMITS.minAmount).max(LIMITS.maxAmount),
-  estimate: boolean(),
-}).noUnknown();
-
-/** A line gives its row in a table under that table's id. */
-const rowCodes = Object.fromEntries(TABLES.map(({ id, code }) => [id, string().matches(code)]));
-
-function codeIn(table: string, entry: object): string | undefined {
-  return (entry as Record<string, string | undefined>)[table];
-}
-
-function rowIds(entry: object): string[] {
-  return TABLES.filter(({ id }) => codeIn(id, entry)).map(({ id }) => `${id}-${codeIn(id, entry)}`);
-}
-
-const entrySchema = object({
-  ...rowCodes,
-  category: string().required().oneOf(CATEGORIES),
-  rank: number().required().integer().min(1).max(COMMONEST),
-  en: name,
-  fr: name,
-  enAlso: array(name),
-  frAlso: array(name),
-  density: number().min(0.5).max(1.6),
-  weighWhole: boolean(),
-  state: string().oneOf(WEIGHED_STATES),
-  /** The English name of another entry. */
-  uncooked: string(),
-  differsIn: array(string().required().oneOf(REGIONS)),
-  shopBought: boolean(),
-  anyFruit: boolean(),
-  portions: array(portion).required().min(1).max(LIMITS.portionsPerFood),
-})
-  .noUnknown()
-  .test('row', 'needs a row of a table', (entry) => rowIds(entry).length > 0);
-
-export type EverydayEntry = InferType<typeof entrySchema>;
-
-export function readEverydayEntries(): EverydayEntry[] {
-  const files = readdirSync(FOLDER).filter((file) => file.endsWith('.jsonl'));
-  return files.sort().flatMap((file) =>
-    readFileSync(new URL(file, FOLDER), 'utf8')
-      .trimEnd()
-      .split('\n')
-      .map((line, at) => {
-        try {
-          return entrySchema.validateSync(JSON.parse(line), { strict: true });
-        } catch (cause) {
-          throw new Error(`everyday/${file}, line ${at + 1}: ${String(cause)}`);
-        }
-      }),
-  );
+function meaningKeys({ means = {} }: EverydayEntry): string[] {
+  return Object.entries(means).flatMap(([locale, texts = []]) => texts.map((text) => meaningKey(locale, text)));
 }
 
 function assertUnique(entries: readonly EverydayEntry[]): void {
   const keys = entries.flatMap((entry) => [
     ...rowIds(entry).map((id) => `row ${id}`),
-    ...LANGUAGES.map((language) => `${language} name "${fold(entry[language])}"`),
+    ...(entry.replaces
+      ? (entry.regions ?? []).map((region) => `the version of "${entry.replaces}" in ${region}`)
+      : LANGUAGES.map((language) => `${language} name "${fold(entry[language])}"`)),
+    ...new Set(meaningKeys(entry).map((key) => `the meaning of "${key}"`)),
   ]);
   const seen = new Set<string>();
   const repeated = keys.filter((key) => seen.size === seen.add(key).size);
@@ -108,9 +49,9 @@ function namesIn(language: Language, entries: readonly EverydayEntry[]): Everyda
   return { ...names, index: buildIndex(phrases) };
 }
 
-function traitsOf(entry: EverydayEntry, entries: readonly EverydayEntry[]): FoodTraits | undefined {
-  const { state, uncooked, differsIn, shopBought, anyFruit } = entry;
-  const before = uncooked ? entries.find(({ en }) => en === uncooked) : undefined;
+function traitsOf(entry: EverydayEntry, find: ReturnType<typeof entryFinder>): FoodTraits | undefined {
+  const { state, uncooked, differsIn, shopBought, anyFruit, spread, regions } = entry;
+  const before = uncooked ? find(uncooked) : undefined;
   if (uncooked && !(before && isUncooked({ state: before.state })))
     throw new Error(`"${entry.en}" is cooked from "${uncooked}", which is no raw or dry food of the list.`);
   const traits = {
@@ -119,6 +60,10 @@ function traitsOf(entry: EverydayEntry, entries: readonly EverydayEntry[]): Food
     differsIn,
     shopBought,
     anyFruit,
+    spread,
+    regions,
+    recipe: recipeOf(entry, find),
+    typicalLabel: entry.label && true,
   };
   return Object.values(traits).some(Boolean) ? traits : undefined;
 }
@@ -130,6 +75,7 @@ export function buildEverydayList(
   assertUnique(unsorted);
   const entries = [...unsorted].sort((a, b) => b.rank - a.rank);
   const rows = new Map(usda.map((row) => [row.code, row]));
+  const find = entryFinder(entries);
   const foods = entries.map((entry) => {
     const { category, en, fr, density, weighWhole, portions } = entry;
     const code = codeIn('usda', entry);
@@ -144,9 +90,11 @@ export function buildEverydayList(
       en,
       fr,
       density,
-      traits: traitsOf(entry, entries),
+      traits: traitsOf(entry, find),
+      replaces: entry.replaces ? entries.findIndex((one) => one.en === entry.replaces && !one.replaces) : undefined,
       portions,
     };
   });
-  return { foods, names: { en: namesIn('en', entries), fr: namesIn('fr', entries) }, words: readFoodWords() };
+  const meanings = entries.flatMap((entry, place) => meaningKeys(entry).map((key) => [key, place] as const));
+  return { foods, names: { en: namesIn('en', entries), fr: namesIn('fr', entries) }, meanings: Object.fromEntries(meanings), words: readFoodWords() };
 }

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { phraseOf } from '../src/search/word-index';
 import type { BundledTables } from '../src/tables/tables';
-import type { EverydayEntry } from './everyday-list';
+import type { EverydayEntry } from './everyday-entries';
 
 /** Lines of `French, French = English, English`, one word each. */
 const FILE = new URL('../everyday/glossary.txt', import.meta.url);

@@ -5,7 +5,8 @@ import { sampleFood } from '@carb-diary/samples/records';
 import { describe, expect, it } from 'vitest';
 import { openTables } from '../src/tables/tables';
 import { referenceFile } from '../src/test/reference-data';
-import { buildEverydayList, readEverydayEntries } from './everyday-list';
+import { readEverydayEntries } from './everyday-entries';
+import { buildEverydayList } from './everyday-list';
 import { readUsdaFile } from './usda';
 import { readMeasures } from './usda-measures';
 
@@ -76,12 +77,12 @@ describe('the everyday list', () => {
     expect(mixedUp.map(({ en }) => en)).toEqual([]);
   });
 
-  it('marks as an estimate every weight that USDA does not publish', (context) => {
+  it('marks as an estimate every weight of a USDA row that USDA does not publish', (context) => {
     const measures = readUsdaFile(referenceFile(context, 'usda-sr28/WEIGHT.txt'));
     const weights = new Map();
     for (const [code, , count, , grams] of measures)
       weights.set(code, [...(weights.get(code) ?? []), +grams, grams / count]);
-    const unfounded = entries.flatMap(({ usda, en, portions }) =>
+    const unfounded = entries.filter(({ usda }) => usda).flatMap(({ usda, en, portions }) =>
       portions
         .filter(
           ({ grams, estimate }) =>

@@ -1,6 +1,7 @@
 import { convertedCarbs, perReference } from '@carb-diary/core/counting/carbs';
 import type { Category, Food, FoodRecord } from '@carb-diary/core/records/food';
 import { fold } from '@carb-diary/core/text/fold';
+import type { Region } from '@carb-diary/core/text/region';
 import { openOwnFoods, type OwnFoods } from './own-foods';
 import { namedFoods, type NamedFood } from './search/names';
 import { rank } from './search/rank';
@@ -47,6 +48,9 @@ export interface Catalog {
   respelt(text: string): string | null;
   /** What the everyday list says of a food, or of the one that it corrects. Empty for any other food. */
   traits(id: string): FoodTraits;
+  /** The food that these words mean in the region, when that depends on the region. */
+  meant(text: string): string | null;
+  region: Region;
   words: FoodWords;
 }
 
@@ -113,10 +117,19 @@ export function createCatalog(tables: Tables, records: readonly FoodRecord[] = [
     if (traits) correctedTraits.set(own.current(overrides), traits);
   }
 
+  function meant(text: string): string | null {
+    const id = tables.meant(text);
+    return id && listedAs(id);
+  }
+
   function ranked(text: string, habits: FoodQuery['habits']): Ranking {
     const scanned = /^\s*\d{8,14}\s*$/.test(text) ? own.byBarcode(text.trim()) : null;
     if (scanned) return { ids: [scanned.id], confidences: ['exact'] };
-    return rank([own.shelf(), ...tables.shelves], text, { replaced, habits: shownHabits(habits) });
+    const { ids, confidences } = rank([own.shelf(), ...tables.shelves], text, { replaced, habits: shownHabits(habits) });
+    const first = meant(text);
+    if (!first) return { ids, confidences };
+    const isOther = (_: unknown, at: number): boolean => ids[at] !== first;
+    return { ids: [first, ...ids.filter(isOther)], confidences: ['exact', ...confidences.filter(isOther)] };
   }
 
   let everything: Set<string> | undefined;
@@ -138,6 +151,8 @@ export function createCatalog(tables: Tables, records: readonly FoodRecord[] = [
     named: (text) => namedFoods([own.shelf(), ...tables.shelves], text, listedAs),
     respelt: (text) => respelt([own.shelf(), ...tables.shelves], text),
     traits: (id) => tables.traits(id) ?? correctedTraits.get(id) ?? {},
+    meant,
+    region: tables.region,
     words: tables.words,
     byBarcode: own.byBarcode,
     search({ text, category, sort = 'best', fibreInCarbs = true, habits, limit }) {

@@ -1,6 +1,7 @@
 import type { Category, Food, PortionKind } from '@carb-diary/core/records/food';
 import type { Language } from '@carb-diary/core/text/language';
-import type { WordIndex } from '../search/word-index';
+import { phraseOf, type WordIndex } from '../search/word-index';
+import { dish } from './definitions/dish';
 import type { FoodTraits, FoodWords } from './food-knowledge';
 
 export interface EverydayPortion extends Record<Language, string> {
@@ -17,6 +18,8 @@ export interface EverydayFood extends Record<Language, string> {
   density?: number;
   refusePercent?: number;
   traits?: FoodTraits;
+  /** The place in the list of the food that this one stands in for, in its regions. */
+  replaces?: number;
   portions: EverydayPortion[];
 }
 
@@ -33,7 +36,14 @@ export interface EverydayList {
   /** The commonest first. */
   foods: EverydayFood[];
   names: Record<Language, EverydayNames>;
+  /** The place in `foods` of what a plain word means in one region, by `meaningKey`. */
+  meanings: Record<string, number>;
   words: FoodWords;
+}
+
+/** `locale` is a language and a region: "en-GB". */
+export function meaningKey(locale: string, text: string): string {
+  return `${locale} ${phraseOf(text).stems.join(' ')}`;
 }
 
 export function withEverydayName(food: Food, everyday: EverydayFood, language: Language): Food {
@@ -48,7 +58,7 @@ export function withEverydayName(food: Food, everyday: EverydayFood, language: L
   return {
     ...food,
     name: everyday[language],
-    tableName: food.name,
+    ...(food.source === dish.id ? {} : { tableName: food.name }),
     category,
     portions,
     ...(density ? { density } : {}),

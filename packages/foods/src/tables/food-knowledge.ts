@@ -10,6 +10,14 @@ import type { Region } from '@carb-diary/core/text/region';
 export const WEIGHED_STATES = ['fresh', 'raw', 'dry', 'cooked'] as const;
 export type WeighedState = (typeof WEIGHED_STATES)[number];
 
+/** What one of our own dishes is made of. */
+export interface DishRecipe {
+  /** Built-in foods, the main one first. */
+  parts: { id: string; grams: number }[];
+  /** The grams of dish that the parts make. */
+  yield: number;
+}
+
 /** What the everyday list says of a food, so that the meal line need not guess from its name. */
 export interface FoodTraits {
   state?: WeighedState;
@@ -21,6 +29,13 @@ export interface FoodTraits {
   shopBought?: boolean;
   /** It stands for every fruit flavour that the list lacks. */
   anyFruit?: boolean;
+  /** Real ones vary widely in size or in carbohydrate. */
+  spread?: boolean;
+  /** Where it is eaten, when that is not everywhere. */
+  regions?: Region[];
+  recipe?: DishRecipe;
+  /** Our own figures for it are a typical label's, as a model recalled them. */
+  typicalLabel?: boolean;
 }
 
 export const isUncooked = ({ state }: FoodTraits): boolean => state === 'raw' || state === 'dry';

@@ -1,9 +1,10 @@
 import type { InstallableTable, TableDefinition } from './definition';
 import { ciqual } from './definitions/ciqual';
+import { dish } from './definitions/dish';
 import { usda } from './definitions/usda';
 
 /** Every food table, the built-in ones first. A later table's row wins in a region that two serve. */
-export const TABLES: readonly TableDefinition[] = [usda, ciqual];
+export const TABLES: readonly TableDefinition[] = [usda, dish, ciqual];
 
 export const INSTALLABLE_TABLES = TABLES.filter((table): table is InstallableTable => !table.builtIn);
 

@@ -3,10 +3,12 @@ import type { Language } from '@carb-diary/core/text/language';
 import { REGION_OF_LANGUAGE, type Region } from '@carb-diary/core/text/region';
 import { sameMeaning } from '../search/same-meaning';
 import type { Shelf } from '../search/shelf';
-import { withEverydayName, type EverydayFood, type EverydayList } from './everyday';
+import { dish } from './definitions/dish';
+import { meaningKey, withEverydayName, type EverydayList } from './everyday';
 import type { FoodTraits, FoodWords } from './food-knowledge';
 import { packCarbs, packCategory, packFood, type Pack } from './pack';
 import { tableById } from './registry';
+import { shownRows } from './shown-rows';
 
 /** What the build puts in the app. */
 export interface BundledTables {
@@ -26,7 +28,10 @@ export interface FoodFacts {
 
 /** The installed tables as one language sees them. */
 export interface Tables extends FoodFacts {
+  region: Region;
   packs: readonly Pack[];
+  /** The food that these words mean in the region, when that depends on the region. */
+  meant(text: string): string | null;
   shelves: readonly Shelf[];
   /** Everyday foods, the commonest first, then each table's rows. An id may come twice. */
   listed(): string[];
@@ -39,6 +44,8 @@ export interface Tables extends FoodFacts {
 
 /** Puts a table in the user's language ahead of one that is not. */
 const FOREIGN_TABLE_COST = 200;
+/** Puts a food of the user's region ahead of one from elsewhere that has the same name. */
+const OTHER_REGION_COST = 26;
 
 /** An installed pack takes the place of a bundled one from the same source. */
 export function openTables(
@@ -65,29 +72,25 @@ export function openTables(
     return undefined;
   }
 
-  const everydayById = new Map<string, EverydayFood>();
-  const twins = new Map<string, string>();
   const regional = new Set(packs.filter(({ source }) => tableById(source)?.regions.includes(region)));
   const isRegional = (id: string): boolean => read(id, (pack) => regional.has(pack)) ?? false;
-  const everydayIds = bundled.everyday.foods.map((food) => {
-    const held = food.rows.filter(has);
-    const [first] = held;
-    if (!first) return null;
-    const shown = held.filter(isRegional).pop() ?? first;
-    everydayById.set(first, food).set(shown, food);
-    if (shown !== first) twins.set(first, shown);
-    return shown;
-  });
+  const { foods: everydayFoods, meanings } = bundled.everyday;
+  const { everydayById, everydayIds, twins } = shownRows(everydayFoods, region, has, isRegional);
+  const costsHere = everydayFoods.map(({ traits }) =>
+    traits?.regions?.includes(region) === false ? OTHER_REGION_COST : 0,
+  );
 
   const alsoSaid = sameMeaning(language);
   const everydayShelves = Object.entries(bundled.everyday.names).map(([namesLanguage, names]): Shelf => ({
     ...names,
     kind: namesLanguage === language ? 'everyday' : 'foreign',
     ids: names.foods.map((place) => everydayIds[place] ?? null),
+    costs: names.costs.map((cost, phrase) => cost + (costsHere[names.foods[phrase] ?? 0] ?? 0)),
     baseCost: 0,
     translate: namesLanguage === language ? alsoSaid : undefined,
   }));
-  const tableShelves = packs.map((pack): Shelf => {
+  // Our dishes are found by their everyday names alone.
+  const tableShelves = packs.filter(({ source }) => source !== dish.id).map((pack): Shelf => {
     const glossary = bundled.glossary[pack.language];
     const shelf = {
       kind: 'table',
@@ -104,9 +107,15 @@ export function openTables(
 
   return {
     packs,
+    region,
     twins,
+    meant(text) {
+      const place = meanings[meaningKey(`${language}-${region}`, text)];
+      if (place === undefined) return null;
+      return everydayIds[place] ?? twins.get(everydayFoods[place]?.rows[0] ?? '') ?? null;
+    },
     shelves: [...everydayShelves, ...tableShelves],
-    listed: () => everydayIds.filter((id) => id !== null).concat(...packs.map((pack) => pack.ids)),
+    listed: () => everydayIds.filter((id) => id !== null).concat(...tableShelves.map(({ ids }) => ids.filter((id) => id !== null))),
     get(id) {
       const food = read(id, (pack, row) => packFood(pack, row, language));
       const everyday = everydayById.get(id);

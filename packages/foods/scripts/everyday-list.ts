@@ -9,7 +9,9 @@ import { readFoodWords } from './food-words';
 import type { UsdaRow } from './usda';
 
 function meaningKeys({ means = {} }: EverydayEntry): string[] {
-  return Object.entries(means).flatMap(([locale, texts = []]) => texts.map((text) => meaningKey(locale, text)));
+  return Object.entries(means).flatMap(([locale, texts = []]) =>
+    texts.map((text) => meaningKey(locale, text)),
+  );
 }
 
 function assertUnique(entries: readonly EverydayEntry[]): void {
@@ -91,10 +93,17 @@ export function buildEverydayList(
       fr,
       density,
       traits: traitsOf(entry, find),
-      replaces: entry.replaces ? entries.findIndex((one) => one.en === entry.replaces && !one.replaces) : undefined,
+      replaces: entry.replaces
+        ? entries.findIndex((one) => one.en === entry.replaces && !one.replaces)
+        : undefined,
       portions,
     };
   });
   const meanings = entries.flatMap((entry, place) => meaningKeys(entry).map((key) => [key, place] as const));
-  return { foods, names: { en: namesIn('en', entries), fr: namesIn('fr', entries) }, meanings: Object.fromEntries(meanings), words: readFoodWords() };
+  return {
+    foods,
+    names: { en: namesIn('en', entries), fr: namesIn('fr', entries) },
+    meanings: Object.fromEntries(meanings),
+    words: readFoodWords(),
+  };
 }

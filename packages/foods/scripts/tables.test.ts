@@ -82,15 +82,17 @@ describe('the everyday list', () => {
     const weights = new Map();
     for (const [code, , count, , grams] of measures)
       weights.set(code, [...(weights.get(code) ?? []), +grams, grams / count]);
-    const unfounded = entries.filter(({ usda }) => usda).flatMap(({ usda, en, portions }) =>
-      portions
-        .filter(
-          ({ grams, estimate }) =>
-            !estimate &&
-            !weights.get(usda)?.some((weight) => Math.abs(weight - grams) <= Math.max(0.06, grams / 100)),
-        )
-        .map((portion) => `${en}: ${portion.en}`),
-    );
+    const unfounded = entries
+      .filter(({ usda }) => usda)
+      .flatMap(({ usda, en, portions }) =>
+        portions
+          .filter(
+            ({ grams, estimate }) =>
+              !estimate &&
+              !weights.get(usda)?.some((weight) => Math.abs(weight - grams) <= Math.max(0.06, grams / 100)),
+          )
+          .map((portion) => `${en}: ${portion.en}`),
+      );
     expect(unfounded).toEqual([]);
   });
 });

@@ -6,6 +6,7 @@ import { describe, expect, it } from 'vitest';
 import { createCatalog } from './catalog';
 import { readFoods } from './import/read-foods';
 import { readSheets } from './sheets/read-sheets';
+import { tableById } from './tables/registry';
 import { openTables } from './tables/tables';
 import { referenceFile } from './test/reference-data';
 import { SMALL_CIQUAL } from './test/small-ciqual';
@@ -13,11 +14,14 @@ import { workbook } from './test/workbook';
 
 const APPLE = 'usda-09003';
 // Without a Ciqual that the build may have embedded.
-const usdaOnly = { ...bundledTables, packs: bundledTables.packs.slice(0, 1) };
+const builtInOnly = {
+  ...bundledTables,
+  packs: bundledTables.packs.filter(({ source }) => tableById(source).builtIn),
+};
 const packOf = async (bytes) => (await readFoods(await readSheets(bytes))).pack;
 const ciqual = await packOf(workbook({ Table: SMALL_CIQUAL }));
 const open = (language, records = [], packs = []) =>
-  createCatalog(openTables(usdaOnly, packs, language), records);
+  createCatalog(openTables(builtInOnly, packs, language), records);
 const catalogs = { en: open('en'), fr: open('fr') };
 const names = (catalog, text, query = {}) =>
   catalog.search({ text, limit: 60, ...query }).map((id) => catalog.get(id).name);

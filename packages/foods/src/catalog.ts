@@ -125,7 +125,10 @@ export function createCatalog(tables: Tables, records: readonly FoodRecord[] = [
   function ranked(text: string, habits: FoodQuery['habits']): Ranking {
     const scanned = /^\s*\d{8,14}\s*$/.test(text) ? own.byBarcode(text.trim()) : null;
     if (scanned) return { ids: [scanned.id], confidences: ['exact'] };
-    const { ids, confidences } = rank([own.shelf(), ...tables.shelves], text, { replaced, habits: shownHabits(habits) });
+    const { ids, confidences } = rank([own.shelf(), ...tables.shelves], text, {
+      replaced,
+      habits: shownHabits(habits),
+    });
     const first = meant(text);
     if (!first) return { ids, confidences };
     const isOther = (_: unknown, at: number): boolean => ids[at] !== first;

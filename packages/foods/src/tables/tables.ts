@@ -90,20 +90,22 @@ export function openTables(
     translate: namesLanguage === language ? alsoSaid : undefined,
   }));
   // Our dishes are found by their everyday names alone.
-  const tableShelves = packs.filter(({ source }) => source !== dish.id).map((pack): Shelf => {
-    const glossary = bundled.glossary[pack.language];
-    const shelf = {
-      kind: 'table',
-      index: pack.index,
-      ids: pack.ids,
-      texts: pack.names,
-      costs: pack.costs,
-    } as const;
-    if (pack.language === language) return { ...shelf, baseCost: 0, translate: alsoSaid };
-    const translate = (word: string): string[] =>
-      Object.hasOwn(glossary, word) ? (glossary[word] ?? []) : [];
-    return { ...shelf, baseCost: FOREIGN_TABLE_COST, translate };
-  });
+  const tableShelves = packs
+    .filter(({ source }) => source !== dish.id)
+    .map((pack): Shelf => {
+      const glossary = bundled.glossary[pack.language];
+      const shelf = {
+        kind: 'table',
+        index: pack.index,
+        ids: pack.ids,
+        texts: pack.names,
+        costs: pack.costs,
+      } as const;
+      if (pack.language === language) return { ...shelf, baseCost: 0, translate: alsoSaid };
+      const translate = (word: string): string[] =>
+        Object.hasOwn(glossary, word) ? (glossary[word] ?? []) : [];
+      return { ...shelf, baseCost: FOREIGN_TABLE_COST, translate };
+    });
 
   return {
     packs,
@@ -115,7 +117,10 @@ export function openTables(
       return everydayIds[place] ?? twins.get(everydayFoods[place]?.rows[0] ?? '') ?? null;
     },
     shelves: [...everydayShelves, ...tableShelves],
-    listed: () => everydayIds.filter((id) => id !== null).concat(...tableShelves.map(({ ids }) => ids.filter((id) => id !== null))),
+    listed: () =>
+      everydayIds
+        .filter((id) => id !== null)
+        .concat(...tableShelves.map(({ ids }) => ids.filter((id) => id !== null))),
     get(id) {
       const food = read(id, (pack, row) => packFood(pack, row, language));
       const everyday = everydayById.get(id);

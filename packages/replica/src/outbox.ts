@@ -30,7 +30,7 @@ export interface Outbox {
   /** For an export before signing out: unsent persons, foods and meals, stranded ones included. */
   records(): Promise<DiaryRecord[]>;
   refused(): Promise<RefusedChange[]>;
-  /** Queues a refused change again. Editing its record does so too. */
+  /** Queues a refused change again. Editing its record does so too. Those that the quota held back go with it. */
   retry(change: EntryName): Promise<void>;
   /** Goes back to the server's version. A person that it never had leaves their meals stranded. */
   discard(change: EntryName): Promise<void>;
@@ -81,7 +81,10 @@ export function openOutbox(database: Database, author: Author, newId: NewId): Ou
 
     retry: (change) =>
       database.transact(async ({ sql, topics }) => {
-        await sql.run('UPDATE outbox SET refusal = NULL WHERE key = ?', [entryKey(change)]);
+        await sql.run(
+          `UPDATE outbox SET refusal = NULL WHERE key = ? OR json_extract(refusal, '$.reason') = 'quota'`,
+          [entryKey(change)],
+        );
         topics.add('sync');
       }),
 
@@ -92,7 +95,10 @@ export function openOutbox(database: Database, author: Author, newId: NewId): Ou
         const { entry, unsent } = slots.get(change);
         if (!unsent?.refusal) return;
         const record = currentRecord(entry);
-        if (record?.kind === 'person' && unsent.refusal.reason === 'personLimit') {
+        const { reason } = unsent.refusal;
+        const hadNoRoom =
+          reason === 'personLimit' || (reason === 'quota' && unsent.base.versions.length === 0);
+        if (record?.kind === 'person' && hadNoRoom) {
           await strandMeals(tx, record.id, record.name);
           return applyWrites(tx, [{ remove: record }], author);
         }

@@ -29,4 +29,6 @@ export interface ApiServices {
   appwrite?: AppwriteProject;
   /** For each account. A guest's address gets a tenth of it. */
   requestsPerMinute?: number;
+  /** What each account may store. */
+  quotaBytes?: number;
 }

@@ -68,7 +68,7 @@ export function createApi(services: ApiServices): Hono<ApiEnv> {
       .use('/api/*', requireAccount)
       .route('/', accountRoutes(services))
       .route('/', userRoutes(services))
-      .route('/', syncRoutes(services.records))
+      .route('/', syncRoutes(services.records, services.quotaBytes))
       .route('/', lookupRoutes(services.lookup))
       .route('/', services.tables ? tableRoutes(services.tables) : new Hono<ApiEnv>())
       .all('/api/*', () => {

@@ -1,6 +1,7 @@
 import type { AppwriteProject } from '@carb-diary/core/api/account-api';
 import { Client } from 'node-appwrite';
 import { object, string, type StringSchema } from 'yup';
+import { quotaFrom } from '../api/sync/quota';
 import { isLoopback } from '../home/site';
 import { workosSettings, type WorkosSettings } from '../workos/workos-settings';
 import { FUNCTION_ID } from './layout';
@@ -10,6 +11,7 @@ export interface CloudSettings {
   origin: string;
   appwrite: AppwriteProject;
   workos: WorkosSettings;
+  quotaBytes: number;
 }
 
 function address(path: RegExp, example: string): StringSchema<string> {
@@ -43,6 +45,7 @@ export function cloudSettings(environment: NodeJS.ProcessEnv): CloudSettings {
       functionId: FUNCTION_ID,
     },
     workos,
+    quotaBytes: quotaFrom(environment),
   };
 }
 

@@ -23,11 +23,12 @@ interface CloudAppSettings {
   workos: WorkosSettings;
   lookup: Lookup;
   webRoot: string;
+  quotaBytes: number;
 }
 
 /** All that the Function answers: the API, and on its own domain the web app. */
 export function createCloudApp(client: Client, settings: CloudAppSettings): Hono {
-  const { origin, appwrite, workos, lookup, webRoot } = settings;
+  const { origin, appwrite, workos, lookup, webRoot, quotaBytes } = settings;
   const accounts = appwriteAccountStore(client);
   const api = createApi({
     accounts,
@@ -42,6 +43,7 @@ export function createCloudApp(client: Client, settings: CloudAppSettings): Hono
     },
     lookup,
     appwrite,
+    quotaBytes,
     requestsPerMinute: REQUESTS_PER_MINUTE,
   });
   return new Hono()

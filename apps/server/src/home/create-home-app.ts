@@ -30,6 +30,7 @@ export interface HomeAppSettings {
   /** Signs people in instead of passwords. */
   workos?: WorkosSettings;
   requestsPerMinute?: number;
+  quotaBytes?: number;
 }
 
 /** All that the home server answers: the API, the hosted sign-in pages and the web app. */
@@ -67,6 +68,7 @@ export function createHomeApp(database: HomeDatabase, site: Site, settings: Home
       host: site,
       lookup: settings.lookup,
       requestsPerMinute: settings.requestsPerMinute,
+      quotaBytes: settings.quotaBytes,
     }),
   );
   if (!settings.workos) {

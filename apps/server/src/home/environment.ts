@@ -1,5 +1,6 @@
 import { createLookup, lookupSettingsFrom } from '@carb-diary/foods/lookup/lookup';
 import { number, object, string } from 'yup';
+import { quotaFrom } from '../api/sync/quota';
 import { workosSettings } from '../workos/workos-settings';
 import type { HomeAppSettings } from './create-home-app';
 
@@ -26,6 +27,7 @@ export function settingsFromEnvironment(environment: NodeJS.ProcessEnv): HomeApp
   return {
     lookup: createLookup(lookupSettingsFrom(environment)),
     requestsPerMinute,
+    quotaBytes: quotaFrom(environment),
     workos: workosSettings(environment) ?? undefined,
     mail: smtpUrl && from ? { smtpUrl: new URL(smtpUrl), from } : undefined,
   };

@@ -52,7 +52,7 @@ export interface SyncRequest {
 
 export type Refusal =
   | ({ reason: 'invalid' } & RecordProblem)
-  | { reason: 'notPermitted' | 'personLimit' | 'personDeleted' | 'tooLarge' | 'serverTooOld' };
+  | { reason: 'notPermitted' | 'personLimit' | 'personDeleted' | 'tooLarge' | 'quota' | 'serverTooOld' };
 
 export interface SyncPage {
   type: 'page';

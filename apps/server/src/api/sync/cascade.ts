@@ -1,5 +1,6 @@
 import { withoutPersons } from '@carb-diary/core/sync/merge';
 import { commitPlan } from './commit';
+import { bytesAfter } from './quota';
 import { ROWS_PER_COMMIT, type RecordStore } from './record-store';
 
 /**
@@ -12,12 +13,15 @@ export function eraseStep(store: RecordStore, owner: string): Promise<boolean> {
     const { persons, before } = head.erasing;
     const gone = new Set(persons);
     const rows = await store.range(owner, { after: 0, before, order: 'newest', limit: ROWS_PER_COMMIT });
+    let { bytes = 0 } = head;
     const entries = rows.flatMap(({ entry }) => {
       const erased = withoutPersons(entry, gone);
-      return erased === entry ? [] : erased;
+      if (erased === entry) return [];
+      bytes = bytesAfter(bytes, entry, erased);
+      return erased;
     });
     const last = rows[ROWS_PER_COMMIT - 1];
     const erasing = last ? { persons, before: last.seq } : null;
-    return { change: { head: { ...head, erasing }, entries }, result: erasing !== null };
+    return { change: { head: { ...head, erasing, bytes }, entries }, result: erasing !== null };
   });
 }

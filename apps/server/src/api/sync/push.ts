@@ -13,10 +13,17 @@ import {
 import { mergeEntries, sameEntry, withoutPersons } from '@carb-diary/core/sync/merge';
 import { SYNC_LIMITS, type Refusal } from '@carb-diary/core/sync/messages';
 import { commitPlan, type Plan } from './commit';
+import { bytesAfter, exceedsQuota, QUOTA_BYTES } from './quota';
 import { ROWS_PER_COMMIT, type Head, type RecordStore } from './record-store';
 
 /** By entry key. */
 export type Refusals = Record<string, Refusal>;
+
+interface PushOptions {
+  /** Refuses nothing, since no device would be there to keep it. */
+  fromBackup?: boolean;
+  quotaBytes?: number;
+}
 
 /** What a push has to know of one owner, kept up to date as its changes are merged. */
 interface Ledger {
@@ -49,21 +56,31 @@ function refusalOf(change: Entry, stored: Entry, merged: Entry, { living, delete
   return tooLarge ? { reason: 'tooLarge' } : null;
 }
 
-function planChanges(head: Head, ledger: Ledger, changes: Entry[], refuses: boolean): Plan<Refusals> {
+function planChanges(
+  head: Head,
+  ledger: Ledger,
+  changes: Entry[],
+  { fromBackup = false, quotaBytes = QUOTA_BYTES }: PushOptions,
+): Plan<Refusals> {
   const { entries, living, deleted } = ledger;
   const changed = new Map<string, Entry>();
   const refused: Refusals = {};
-  let { erasing } = head;
+  let { erasing, bytes = 0 } = head;
   for (const change of changes) {
     const key = entryKey(change);
     const stored = entries.get(key) ?? emptyEntry(change);
     const merged = withoutPersons(mergeEntries(stored, change), deleted);
     if (sameEntry(merged, stored)) continue;
-    const refusal = refuses ? refusalOf(change, stored, merged, ledger) : null;
+    const newBytes = bytesAfter(bytes, stored, merged);
+    const overQuota: Refusal | null = exceedsQuota(change, bytes, newBytes, quotaBytes)
+      ? { reason: 'quota' }
+      : null;
+    const refusal = fromBackup ? null : (refusalOf(change, stored, merged, ledger) ?? overQuota);
     if (refusal) {
       refused[key] = refusal;
       continue;
     }
+    bytes = newBytes;
     entries.set(key, merged);
     changed.set(key, merged);
     if (merged.kind !== 'person' || deleted.has(merged.id)) continue;
@@ -73,25 +90,22 @@ function planChanges(head: Head, ledger: Ledger, changes: Entry[], refuses: bool
       erasing = { persons: [...(erasing?.persons ?? []), merged.id], before: head.seq + changed.size };
     } else living.add(merged.id);
   }
-  const change = { head: { ...head, persons: [...living], erasing }, entries: [...changed.values()] };
+  const change = { head: { ...head, persons: [...living], erasing, bytes }, entries: [...changed.values()] };
   return { change: changed.size > 0 ? change : null, result: refused };
 }
 
-/**
- * Merges valid entries into an owner's rows. A refused one holds up no other.
- * `fromBackup` refuses nothing, since no device would be there to keep it.
- */
+/** Merges valid entries into an owner's rows. A refused one holds up no other. */
 export async function pushEntries(
   store: RecordStore,
   owner: string,
   changes: readonly Entry[],
-  { fromBackup = false } = {},
+  options: PushOptions = {},
 ): Promise<Refusals> {
   const refused: Refusals = {};
   for (let start = 0; start < changes.length; start += ROWS_PER_COMMIT) {
     const some = changes.slice(start, start + ROWS_PER_COMMIT);
     const plan = async (head: Head): Promise<Plan<Refusals>> =>
-      planChanges(head, await readLedger(store, owner, head, some), some, !fromBackup);
+      planChanges(head, await readLedger(store, owner, head, some), some, options);
     Object.assign(refused, await commitPlan(store, owner, plan));
   }
   return refused;

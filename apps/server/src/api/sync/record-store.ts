@@ -20,6 +20,8 @@ export interface Head {
   persons: string[];
   /** A cascade under way: rows numbered below `before` may still hold these deleted persons' content. */
   erasing: { persons: string[]; before: number } | null;
+  /** The size of the entries as JSON, for the quota. The first release did not count what it wrote. */
+  bytes?: number;
   /** In the shared owner's head, once the server has been restored. */
   epoch?: string;
   /** Of the latest commits, oldest first. */

@@ -19,7 +19,12 @@ const FIRST_EPOCH = 'first';
 /** Keeps a request well inside a cloud Function's 30 s. */
 const ERASE_STEPS = 3;
 
-async function pushChanges(store: RecordStore, account: Account, changes: Entry[]): Promise<Refusals> {
+async function pushChanges(
+  store: RecordStore,
+  account: Account,
+  changes: Entry[],
+  quotaBytes?: number,
+): Promise<Refusals> {
   const refused: Refusals = {};
   const own: Entry[] = [];
   const shared: Entry[] = [];
@@ -31,12 +36,17 @@ async function pushChanges(store: RecordStore, account: Account, changes: Entry[
   }
   return {
     ...refused,
-    ...(await pushEntries(store, account.id, own)),
-    ...(await pushEntries(store, SHARED_OWNER, shared)),
+    ...(await pushEntries(store, account.id, own, { quotaBytes })),
+    ...(await pushEntries(store, SHARED_OWNER, shared, { quotaBytes })),
   };
 }
 
-async function sync(store: RecordStore, account: Account, request: SyncRequest): Promise<SyncReply> {
+async function sync(
+  store: RecordStore,
+  account: Account,
+  request: SyncRequest,
+  quotaBytes?: number,
+): Promise<SyncReply> {
   const { cursors, changes } = request;
   let [head, sharedHead] = await Promise.all([readHead(store, account.id), readHead(store, SHARED_OWNER)]);
   const epoch = sharedHead.epoch ?? FIRST_EPOCH;
@@ -46,7 +56,7 @@ async function sync(store: RecordStore, account: Account, request: SyncRequest):
     (await sharesHistory(store, SHARED_OWNER, sharedHead, cursors.shared));
   if (!isSameHistory) return { type: 'reset', epoch, mayShare: account.role === 'admin' };
 
-  const refused = await pushChanges(store, account, changes);
+  const refused = await pushChanges(store, account, changes, quotaBytes);
   if (changes.some(({ shared }) => shared)) sharedHead = await readHead(store, SHARED_OWNER);
   if (changes.some(({ shared }) => !shared)) head = await readHead(store, account.id);
   for (let step = 0; head.erasing && step < ERASE_STEPS; step += 1) {
@@ -76,13 +86,13 @@ async function sync(store: RecordStore, account: Account, request: SyncRequest):
 }
 
 /** One round trip stores a device's changes and returns everyone else's. */
-export function syncRoutes(store: RecordStore): Hono<ApiEnv> {
+export function syncRoutes(store: RecordStore, quotaBytes?: number): Hono<ApiEnv> {
   return new Hono<ApiEnv>().post(SYNC_PATH, async (c) => {
     const account = c.get('account');
     const request = readSyncRequest(await readJson(c));
     // One account's database must never be emptied into another's session.
     if (request.accountId !== account.id) throw new Refusal('unauthenticated');
-    const reply = await sync(store, account, request);
+    const reply = await sync(store, account, request, quotaBytes);
     return c.json({ ...reply, serverTime: new Date().toISOString() } satisfies ServerTime);
   });
 }

@@ -23,6 +23,8 @@ export const settleStrings = defineStrings({
       personLimit: 'The account already has as many persons as it can hold. Delete one, then try again.',
       personDeleted: 'This person has been deleted.',
       tooLarge: 'This is too large for the server. Shorten it to send it again.',
+      quota:
+        'This account has used all its space on the server. Delete what you no longer need, or ask whoever runs the server for more, then try again.',
       serverTooOld: 'The server is older than this app. Try again once it has been updated.',
     },
     discardChange: 'Discard this change?',
@@ -64,6 +66,8 @@ export const settleStrings = defineStrings({
       personLimit: 'Le compte a atteint son maximum de personnes. Supprimez-en une, puis réessayez.',
       personDeleted: 'Cette personne a été supprimée.',
       tooLarge: 'Cet élément est trop volumineux. Raccourcissez-le pour le renvoyer.',
+      quota:
+        'Ce compte a utilisé tout son espace sur le serveur. Supprimez ce qui ne sert plus, ou demandez plus d’espace à la personne qui le gère, puis réessayez.',
       serverTooOld: 'Le serveur est plus ancien que l’application. Réessayez après sa mise à jour.',
     },
     discardChange: 'Abandonner cette modification ?',

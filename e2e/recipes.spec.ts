@@ -73,6 +73,7 @@ test('a meal becomes a recipe, of which half and double count', async ({ memberP
   await startWithPerson(page);
   await createFood(page, { name: 'Topping', carbs: '80' });
   await button(page, 'Add to meal').click();
+  await enterAmount(page, '100');
   await button(sheet(page), 'Add').click();
   await chooseFromMealMenu(page, 'Save as a recipe');
   await field(page, 'Name').fill('Crumble');

@@ -29,13 +29,18 @@ test.beforeEach(async ({ page }) => {
   await startWithPerson(page, 'Léa', { targets: { Lunch: '60' } });
 });
 
-/** Taps, and once that is drawn taps the control that has this text, as a double tap would. */
-const tapThen = (first, text) =>
-  first.evaluate(async (target, next) => {
-    target.click();
-    await Promise.resolve();
-    [...document.querySelectorAll('button')].findLast((other) => other.textContent.startsWith(next)).click();
-  }, text);
+/** Two taps in one place, 150 ms apart by their own stamps however busy the machine is. */
+async function doubleTap(target) {
+  await target.tap({ trial: true });
+  const { x, y, width, height } = await target.boundingBox();
+  const touch = await target.page().context().newCDPSession(target.page());
+  const start = Date.now() / 1000;
+  for (const timestamp of [start, start + 0.15]) {
+    const touchPoints = [{ x: x + width / 2, y: y + height / 2 }];
+    await touch.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints, timestamp });
+    await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [], timestamp });
+  }
+}
 
 test('a corrected food is recounted in the unsaved meal, and a recipe takes the place of its pot', async ({
   page,
@@ -53,19 +58,27 @@ test('a corrected food is recounted in the unsaved meal, and a recipe takes the 
   await page.getByRole('textbox', { name: /weight/i }).fill('400');
   await button(page, 'Save').click();
   await button(page, 'Add to meal').click();
+  await enterAmount(page, '100');
   await button(page, 'Put in place of its ingredients').click();
   await expect(shown(page, 'item')).toHaveText([/^Bars100\sg15\.0\sg$/]);
 });
 
-test('a double tap neither confirms an odd amount nor adds a second usual food', async ({ page }) => {
+test('a double tap adds one usual food, removes one part, and confirms no odd amount', async ({ page }) => {
   await logMeal(page, '100 g banana, 20 g honey');
   await openTab(page, 'Meal');
-  await tapThen(button(shown(page, 'usual-foods'), /^Honey/), 'Banana');
+  await doubleTap(button(shown(page, 'usual-foods'), /^Honey/));
   await expect(shown(page, 'item')).toHaveText([/^Honey/]);
+
+  await typeLine(page, 'zorblat, quuxel');
+  await doubleTap(button(page, 'Remove “quuxel”'));
+  await expect(shown(page, 'unsettled')).toHaveText([/zorblat/]);
+  await button(page, 'Undo').click();
+  await expect(field(page, 'Type a meal')).toHaveValue('zorblat, quuxel');
+  await typeLine(page, '');
 
   await pickFood(page, 'Banana');
   await enterAmount(page, '1000');
-  await tapThen(button(page, 'Add and pick another'), 'Yes');
+  await doubleTap(button(page, 'Add and pick another'));
   await expect(sheet(page).getByRole('alert')).toContainText('Is 1000 g right?');
 });
 

@@ -2,6 +2,7 @@ import { router, Stack } from 'expo-router';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { SessionGate } from '@/features/account/gate/session-gate';
 import { ImportLogEraser } from '@/features/transfer/import-log-eraser';
+import { RecipeKeeper } from '@/state/catalog/recipe-keeper';
 import { PersonsProvider } from '@/state/diary/persons';
 
 /** The router rewrites the address only when its state changes, and tabs that mount late change nothing. */
@@ -16,6 +17,7 @@ function withOpenDiary({ children }: { children: ReactNode }): ReactElement {
       <PersonsProvider>
         {children}
         <RefreshAddress />
+        <RecipeKeeper />
         <ImportLogEraser />
       </PersonsProvider>
     </SessionGate>

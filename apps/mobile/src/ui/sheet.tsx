@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonStrings } from '@/i18n/common-strings';
 import { useStrings } from '@/i18n/strings';
+import { isRepeatedTap } from '@/platform/double-tap';
 import { AboveKeyboard, FormScrollView, useKeyboardShown } from '@/platform/keyboard';
 import { OpenModal } from '@/platform/open-modal';
 import { IconButton } from './button';
@@ -94,7 +95,7 @@ export function Sheet({ title, subtitle, actions, footer, onClose, onShow, child
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={onClose}
+          onPress={(event) => isRepeatedTap(event) || onClose()}
           style={[StyleSheet.absoluteFill, { backgroundColor: theme.scrim, zIndex: -1 }]}
         />
       </AboveKeyboard>

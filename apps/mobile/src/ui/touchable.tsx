@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { choiceKeys } from '@/platform/choice-keys';
+import { isRepeatedTap } from '@/platform/double-tap';
 import { TOUCH_SIZE } from './theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   style?: StyleProp<ViewStyle>;
+  /** Every one of several quick taps counts, as on a stepper. */
+  repeatable?: boolean;
   children: ReactNode;
 }
 
@@ -14,8 +17,14 @@ const styles = StyleSheet.create({
   disabled: { opacity: 0.45 },
 });
 
-/** Everything tappable: big enough for a thumb, and visibly pressed or disabled. */
-export function Touchable({ style, disabled, ...props }: TouchableProps): ReactNode {
+/**
+ * Everything tappable: big enough for a thumb, and visibly pressed or disabled. A double tap is one
+ * action, since its second half would hit whatever the first put under the finger.
+ */
+export function Touchable({ style, disabled, repeatable, ...props }: TouchableProps): ReactNode {
+  const press: TouchableProps['onPress'] = (event) => {
+    if (!isRepeatedTap(event) || repeatable) props.onPress?.(event);
+  };
   return (
     <Pressable
       role="button"
@@ -23,6 +32,7 @@ export function Touchable({ style, disabled, ...props }: TouchableProps): ReactN
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
       {...props}
       {...choiceKeys(props)}
+      onPress={press}
     />
   );
 }

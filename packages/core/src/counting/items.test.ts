@@ -76,6 +76,12 @@ describe('leftovers', () => {
     expect(withShareEaten(directItem('item', 45), 0.5, false)).toMatchObject({ served: 45, carbs: 22.5 });
   });
 
+  test('what is left is counted in the measure of the item, with fractions', () => {
+    const eaten = (left) => amountEaten(90, { share: null, left }, 30);
+    expect(['1', '1/3', '1 ½', '3', '4'].map(eaten)).toEqual([60, 80, 45, 0, null]);
+    expect(amountEaten(90, { share: 2 / 3, left: '' }, 30)).toBe(60);
+  });
+
   test('the weight left is taken off, and cannot be more than was served', () => {
     expect(amountEaten(150, { share: null, left: '40,1' })).toBe(109.9);
     expect(amountEaten(150, { share: null, left: '151' })).toBeNull();

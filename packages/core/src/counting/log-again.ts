@@ -1,7 +1,8 @@
 import type { Food } from '../records/food';
 import type { FoodItem, MealItem } from '../records/meal';
 import type { NewId } from '../records/record';
-import { foodItem, recounted, sameBasis, snapshotOf, withShareEaten, type Quantity } from './items';
+import { scale } from './decimal';
+import { foodItem, sameBasis, snapshotOf, withEaten, withShareEaten, type Quantity } from './items';
 import { portionMeasure, UNIT_MEASURE } from './measures';
 
 /** A past amount in the food's measures of today. Null when its unit has changed, as from g to ml. */
@@ -55,14 +56,23 @@ export function logAgain(
   return { items, changes };
 }
 
-/** The item at its food's current value, with the same amounts. It is the same object when nothing differs. */
+/**
+ * The item at its food's current value and portion size, with the same share eaten. It is the same
+ * object when nothing differs, and when the food is gone or has another unit.
+ */
 export function atCurrentValue<Item extends MealItem>(
   item: Item,
   food: Food | null,
   fibreInCarbs: boolean,
 ): Item {
-  if (item.kind !== 'food' || food?.nutrition.unit !== item.basis.unit) return item;
-  return sameBasis(item.basis, food.nutrition)
-    ? item
-    : recounted({ ...item, ...snapshotOf(food) }, fibreInCarbs);
+  if (item.kind !== 'food' || !food) return item;
+  const today = currentQuantity(item, food);
+  if (!today) return item;
+  // A table row never changes, though the meal line may have sized one of its portions.
+  const fixed = food.scope === 'table' && food.id === item.foodId;
+  const resized = !fixed && today.measure.kind === 'portion' && today.measure.size !== item.measure.size;
+  if (!resized && sameBasis(item.basis, food.nutrition)) return item;
+  const next = { ...item, ...foodItem(item.id, snapshotOf(food), resized ? today : item, fibreInCarbs) };
+  const eaten = item.eaten === item.served ? next.served : scale(item.eaten, next.served, item.served, 6);
+  return withEaten(next, eaten, fibreInCarbs);
 }

@@ -1,4 +1,4 @@
-import type { CarbBasis, Food, Nutrient, Nutrition } from '../records/food';
+import type { CarbBasis, Food, FoodRecord, Nutrient, Nutrition } from '../records/food';
 import type { FoodItem, MealItem } from '../records/meal';
 import { carbsIn } from './carbs';
 import { add, round, scale, sumTenths } from './decimal';
@@ -24,6 +24,11 @@ export function ingredientsOf(
     const snapshot = { foodId: item.id, name: item.name || unnamed, category: 'other' as const, basis };
     return foodItem(item.id, snapshot, { measure: UNIT_MEASURE, count: 1 }, fibreInCarbs);
   });
+}
+
+/** The ingredients whose amounts must be given again before the food can be logged. */
+export function unsettledIngredients(food: (Food & Partial<Pick<FoodRecord, 'recipe'>>) | null): FoodItem[] {
+  return food?.recipe?.ingredients.filter(({ id }) => food.recipe?.unsettled?.includes(id)) ?? [];
 }
 
 /** The carbohydrate in the whole dish: what the same items would count in a meal. */

@@ -55,29 +55,37 @@ export function stepCount(count: number, direction: 1 | -1): number {
   return next > 0 ? next : count;
 }
 
-export const EATEN_SHARES = [1, 0.75, 0.5, 0.25, 0] as const;
+export const EATEN_SHARES = [1, 3 / 4, 2 / 3, 1 / 2, 1 / 3, 1 / 4, 0] as const;
 
-/** How much was eaten: a share of the serving or, when that is null, all but the amount `left`. */
+/** How much was eaten: a share of the serving or, when that is null, all but `left` of the item's measure. */
 export interface Leftover {
   share: number | null;
   left: string;
 }
-
-export const ALL_EATEN: Leftover = { share: 1, left: '' };
 
 /** The share of the item that was eaten, when it is one of those offered. */
 export function shareEaten({ served, eaten }: MealItem): number | null {
   return EATEN_SHARES.find((share) => round(eaten, 6) === scale(served, share, 1, 6)) ?? null;
 }
 
-const leftRule = (served: number): NumberRule => ({ min: 0, max: round(served, 2), optional: true });
+/** How much of the food's unit one of what is left is. Peel is not eaten, so the rest is weighed without it. */
+export function leftoverSize({ kind, size }: Measure): number {
+  return kind === 'whole' ? 1 : size;
+}
 
-/** Null while what is left is not a number, or is more than was served. */
-export function amountEaten(served: number, { share, left }: Leftover): number | null {
+const leftRule = (served: number, size: number): NumberRule => ({
+  min: 0,
+  max: scale(served, 1, size, 2),
+  optional: true,
+  fractions: true,
+});
+
+/** Null while what is left is not a number, or is more than was served. `size` is the `leftoverSize`. */
+export function amountEaten(served: number, { share, left }: Leftover, size = 1): number | null {
   if (share === 1 || (share === null && left.trim() === '')) return served;
   if (share !== null) return scale(served, share, 1, 6);
-  const amountLeft = validNumber(left, leftRule(served));
-  return amountLeft === null ? null : add(served, -amountLeft);
+  const countLeft = validNumber(left, leftRule(served, size));
+  return countLeft === null ? null : Math.max(0, add(served, -scale(countLeft, size, 1, 6)));
 }
 
 export interface QuantityForm {
@@ -90,10 +98,11 @@ export function quantityProblems(
   form: QuantityForm,
   rule: NumberRule,
   served: number | null,
+  leftSize = 1,
 ): Partial<QuantityForm> {
   const schema = object({
     count: typedNumberSchema(rule),
-    left: typedNumberSchema(leftRule(served ?? LIMITS.maxAmount)),
+    left: typedNumberSchema(leftRule(served ?? LIMITS.maxAmount, leftSize)),
   });
   try {
     schema.validateSync(form, { abortEarly: false });

@@ -97,15 +97,37 @@ export function emptied(draft: OpenDraft, newId: NewId): OpenDraft {
   return { ...draft, ...BLANK_DRAFT, mealId: newId() };
 }
 
-const CHOICES_KEPT_MS = 30 * 60_000;
+const CHOICES_KEPT_MS = 2 * 3_600_000;
+
+export const NO_CHOICES = { type: null, moment: null, hypo: false } as const;
+
+const isOld = ({ startedAt }: OpenDraft, now: Date): boolean =>
+  now.getTime() - Date.parse(startedAt) > CHOICES_KEPT_MS;
 
 /** A type, time or hypo mark chosen for a meal that was never begun must not pass to a later one. */
-export function withoutStaleChoices(draft: OpenDraft, now: Date): OpenDraft {
-  const stale =
-    draft.editsVersion === null &&
-    isEmptyDraft(draft) &&
-    now.getTime() - Date.parse(draft.startedAt) > CHOICES_KEPT_MS;
-  return stale ? { ...draft, ...BLANK_DRAFT } : draft;
+export function hasStaleChoices(draft: OpenDraft, now: Date): boolean {
+  const chosen = draft.type !== null || draft.moment !== null || draft.hypo;
+  return chosen && isEmptyDraft(draft) && isOld(draft, now);
+}
+
+/** The draft holding another meal. What that meal leaves open stays as chosen, unless the draft was abandoned. */
+export function replacedBy(
+  draft: OpenDraft,
+  meal: Pick<OpenDraft, 'items' | 'type' | 'moment' | 'hypo'>,
+  now: Date,
+): OpenDraft {
+  const empty = isEmptyDraft(draft);
+  const chosen = !empty && isOld(draft, now) ? NO_CHOICES : draft;
+  return {
+    ...draft,
+    items: meal.items,
+    type: meal.type ?? (meal.moment ? null : chosen.type),
+    moment: meal.moment ?? chosen.moment,
+    hypo: meal.hypo || (empty && draft.hypo),
+    line: '',
+    note: null,
+    startedAt: now.toISOString(),
+  };
 }
 
 /** A new meal follows the person's convention until it is saved; an edit keeps its meal's. */

@@ -112,6 +112,8 @@ export interface Food {
 export interface Recipe {
   /** Their sum is the food's `nutrition`, whose `per` is the cooked weight or the servings. */
   ingredients: FoodItem[];
+  /** The ids of ingredients that cannot be counted as they stand. It is worked out at each reading. */
+  unsettled?: string[];
 }
 
 export interface FoodRecord extends Food, RecordStamp {

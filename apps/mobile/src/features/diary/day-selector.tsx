@@ -33,7 +33,7 @@ export function DaySelector({ personId, day }: { personId: string; day: Day }): 
   return (
     <>
       <Row style={{ gap: 0, marginHorizontal: -14 }}>
-        <IconButton label={t.previousDay} glyph={ChevronLeft} onPress={() => step(-1)} />
+        <IconButton repeatable label={t.previousDay} glyph={ChevronLeft} onPress={() => step(-1)} />
         <Button
           compact
           kind="plain"
@@ -44,6 +44,7 @@ export function DaySelector({ personId, day }: { personId: string; day: Day }): 
           onPress={() => setCalendarOpen(true)}
         />
         <IconButton
+          repeatable
           label={t.nextDay}
           glyph={ChevronRight}
           disabled={day > today && !nextAhead}

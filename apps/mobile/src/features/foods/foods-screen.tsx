@@ -13,9 +13,9 @@ const openDetail = (food: Food): void => router.push(`/food/${food.id}`);
 export function FoodsScreen(): ReactNode {
   const person = usePerson();
   const habits = useHabits(person.id);
-  const create = useCallback((name: string) => createFood({ name, pick: false }), []);
+  const create = useCallback((name: string) => createFood({ name, pick: null }), []);
   return (
-    <TabScreen scroll={false} footer={<SearchFooter pick={false} />}>
+    <TabScreen scroll={false} footer={<SearchFooter pick={null} />}>
       <FoodPicker
         browse
         fibreInCarbs={person.fibreInCarbs}

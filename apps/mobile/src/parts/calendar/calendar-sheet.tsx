@@ -63,6 +63,7 @@ export function CalendarSheet({ personId, selected, onSelect, onClose }: Props):
       <IconButton
         label={label}
         glyph={glyph}
+        repeatable
         disabled={reached === month}
         onPress={() => setMonth(reached)}
       />

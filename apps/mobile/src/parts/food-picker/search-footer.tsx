@@ -2,13 +2,13 @@ import Plus from 'lucide-react-native/icons/plus';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import type { ReactNode } from 'react';
 import { useStrings } from '@/i18n/strings';
-import { scanFood, createFood } from '@/state/navigation/to-food-form';
+import { scanFood, createFood, type Picking } from '@/state/navigation/to-food-form';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { searchStrings } from './strings';
 
-/** The two ways to a food that search does not have. `pick` is true when adding to a meal. */
-export function SearchFooter({ pick }: { pick: boolean }): ReactNode {
+/** The two ways to a food that search does not have. */
+export function SearchFooter({ pick }: { pick: Picking }): ReactNode {
   const t = useStrings(searchStrings);
   return (
     <Row style={{ alignItems: 'stretch' }}>

@@ -15,10 +15,12 @@ interface Props {
   fibreInCarbs: boolean;
   onPress: () => void;
   accessory?: ReactNode;
+  /** Its food is now measured differently, so its figure is not shown. */
+  unsettled?: boolean;
 }
 
 /** An item of a meal: its name, the amount with its weight, and its carbohydrate. */
-export function ItemRow({ item, fibreInCarbs, ...row }: Props): ReactNode {
+export function ItemRow({ item, fibreInCarbs, unsettled, ...row }: Props): ReactNode {
   const t = useStrings(mealPartStrings);
   const format = useFormat();
   const eaten = useMealWords().eaten(item);
@@ -29,9 +31,10 @@ export function ItemRow({ item, fibreInCarbs, ...row }: Props): ReactNode {
       glyph={itemGlyph(item)}
       title={format.itemName(item)}
       subtitle={food ? format.quantity(food) : undefined}
-      trailing={<CarbFigure grams={item.carbs} />}
+      trailing={<CarbFigure grams={unsettled ? null : item.carbs} />}
       {...row}
     >
+      {unsettled && <Tag tone="caution" label={t.remeasure} />}
       {eaten && <Tag label={eaten} />}
       {food && isUnconverted(food.basis, fibreInCarbs) && <Tag tone="caution" label={t.unconverted} />}
     </ListRow>

@@ -13,6 +13,10 @@ export const mealPartStrings = defineStrings({
     eaten: (amount: string) => `${amount} eaten`,
     notEaten: 'Not eaten',
     unconverted: 'Fibre unknown',
+    unsettledRecipe: (recipe: string, foods: string) =>
+      `${recipe} cannot be counted until you check what is now measured differently: ${foods}.`,
+    openRecipe: 'Open the recipe',
+    remeasure: 'Check its amount',
   },
   fr: {
     target: (target) => `Objectif ${target}`,
@@ -24,5 +28,9 @@ export const mealPartStrings = defineStrings({
     eaten: (amount) => `Mangé\u00a0: ${amount}`,
     notEaten: 'Non mangé',
     unconverted: 'Fibres inconnues',
+    unsettledRecipe: (recipe, foods) =>
+      `Pour compter «\u00a0${recipe}\u00a0», vérifiez d’abord ce qui se mesure désormais autrement\u00a0: ${foods}.`,
+    openRecipe: 'Ouvrir la recette',
+    remeasure: 'Quantité à vérifier',
   },
 });

@@ -20,7 +20,6 @@ import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
 import { radius, space } from '@/ui/theme';
-import { useTapPause } from '@/ui/use-tap-pause';
 import { useTheme } from '@/ui/use-theme';
 import { LeftoverFields } from './leftover-fields';
 import { quantityStrings } from './strings';
@@ -76,7 +75,6 @@ export function AmountSheet<Item extends MealItem>(props: Props<Item>): ReactNod
   const problemText = useProblemText();
   const theme = useTheme();
   const input = useRef<TextInput>(null);
-  const { paused, pause } = useTapPause();
   const confirmed = useRef(false);
   const [submitted, setSubmitted] = useState(false);
   const [doubt, setDoubt] = useState<{ served: number; look: SecondLook; then: (item: Item) => void } | null>(
@@ -93,7 +91,6 @@ export function AmountSheet<Item extends MealItem>(props: Props<Item>): ReactNod
     const look = item && props.secondLook(item);
     if (!item || !look) return finish(then);
     setDoubt({ served: item.served, look, then });
-    pause();
   };
   // Half-typed text such as "0" or "1/" is not a mistake until it is submitted.
   const errorOf = (problem?: string): string | undefined =>
@@ -110,10 +107,14 @@ export function AmountSheet<Item extends MealItem>(props: Props<Item>): ReactNod
         kind="neutral"
         label={direction === 1 ? t.more : t.fewer}
         glyph={direction === 1 ? Plus : Minus}
+        repeatable
         style={styles.stepper}
         onPress={() => form.setQuantity({ measure, count: stepCount(count ?? 0.5, direction) })}
       />
     );
+
+  const servings = unit === 'serving' ? format.words.servings(2) : undefined;
+  const leftUnit = measure.kind === 'whole' ? unit : (measure.label ?? servings ?? props.measureName);
 
   // The question goes by itself once the amount is changed.
   const footer =
@@ -127,14 +128,12 @@ export function AmountSheet<Item extends MealItem>(props: Props<Item>): ReactNod
           compact
           kind="neutral"
           label={t.yes(format.amount(doubt.served, unit))}
-          disabled={paused}
           style={{ backgroundColor: theme.ground }}
           onPress={() => finish(doubt.then)}
         />
         <Button
           compact
           label={common.edit}
-          disabled={paused}
           style={styles.grow}
           onPress={() => {
             setDoubt(null);
@@ -216,7 +215,7 @@ export function AmountSheet<Item extends MealItem>(props: Props<Item>): ReactNod
       {props.leftovers && (
         <LeftoverFields
           leftover={form.leftover}
-          unit={unit === 'serving' ? format.words.servings(2) : unit}
+          unit={leftUnit}
           hint={measure.kind === 'whole' ? t.leftOfWhole : undefined}
           error={errorOf(problems.left)}
           onChange={form.setLeftover}

@@ -13,7 +13,8 @@ export function ShareChoice({
   onChange: (share: number) => void;
 }): ReactNode {
   const t = useStrings(quantityStrings);
-  const options = EATEN_SHARES.map((share) => ({ value: share, label: t.shares[share] }));
+  const labels = [t.all, '¾', '⅔', t.half, '⅓', '¼', t.none];
+  const options = EATEN_SHARES.map((share, at) => ({ value: share, label: labels[at] ?? '' }));
   return (
     <Choice<number> fill label={t.eaten} options={options} value={value ?? undefined} onChange={onChange} />
   );

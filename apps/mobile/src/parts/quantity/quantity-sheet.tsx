@@ -9,6 +9,7 @@ import {
 } from '@carb-diary/core/counting/items';
 import { currentQuantity } from '@carb-diary/core/counting/log-again';
 import { portionMeasure, sameMeasure, UNIT_MEASURE, unitMeasures } from '@carb-diary/core/counting/measures';
+import { unsettledIngredients } from '@carb-diary/core/counting/recipe';
 import { secondLook } from '@carb-diary/core/counting/second-look';
 import { countRule } from '@carb-diary/core/forms/quantity-form';
 import type { CarbBasis, Food } from '@carb-diary/core/records/food';
@@ -17,10 +18,12 @@ import Target from 'lucide-react-native/icons/target';
 import { useState, type ReactNode } from 'react';
 import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
+import { UnsettledRecipe } from '@/parts/meal/unsettled-recipe';
 import { newId } from '@/platform/ids';
 import { Button } from '@/ui/button';
 import { Choice } from '@/ui/choice';
 import { Notice } from '@/ui/notice';
+import { Sheet } from '@/ui/sheet';
 import { AmountSheet, type AmountActions } from './amount-sheet';
 import { quantityStrings } from './strings';
 import { useAmountForm } from './use-amount-form';
@@ -62,7 +65,8 @@ export function QuantitySheet(props: Props): ReactNode {
 
   const given = item ?? props.quantity;
   const lastTime = food && past?.[0] && currentQuantity(past[0], food);
-  const initial = given ?? lastTime ?? { measure: UNIT_MEASURE, count: referenceAmount(basis) };
+  // The 100 g that a label quotes is nobody's helping, so a first weight starts blank.
+  const initial = given ?? lastTime ?? { measure: UNIT_MEASURE, count: unit === 'serving' ? 1 : null };
   const form = useAmountForm({
     unit,
     fibreInCarbs,
@@ -91,6 +95,13 @@ export function QuantitySheet(props: Props): ReactNode {
   const fitted =
     typeof carbsToTarget === 'number' ? amountForCarbs(basis, carbsToTarget, fibreInCarbs) : null;
 
+  if (!item && props.food && unsettledIngredients(props.food).length > 0) {
+    return (
+      <Sheet title={props.food.name} onClose={props.onClose}>
+        <UnsettledRecipe food={props.food} onLeave={props.onClose} />
+      </Sheet>
+    );
+  }
   return (
     <AmountSheet
       {...props}
@@ -105,7 +116,7 @@ export function QuantitySheet(props: Props): ReactNode {
         past && next.served !== item?.served ? secondLook(next, food?.portions ?? [], past) : null
       }
     >
-      {food && !sameBasis(basis, food.nutrition) && (
+      {food && !sameBasis(basis, food.nutrition) && unsettledIngredients(food).length === 0 && (
         <Notice message={t.changed(carbsPer(food.nutrition))}>
           <Button
             compact

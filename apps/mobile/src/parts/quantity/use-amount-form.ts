@@ -1,9 +1,10 @@
+import { add } from '@carb-diary/core/counting/decimal';
 import { withEaten, type Quantity } from '@carb-diary/core/counting/items';
 import type { NumberRule } from '@carb-diary/core/forms/number-schema';
 import {
-  ALL_EATEN,
   amountEaten,
   countInMeasure,
+  leftoverSize,
   quantityProblems,
   shareEaten,
   validNumber,
@@ -52,6 +53,11 @@ interface Entry {
   proposed: boolean;
 }
 
+interface Rest extends Leftover {
+  /** What is left, exactly and in the food's unit, until it is typed over. */
+  amount: number | null;
+}
+
 export function useAmountForm<Item extends MealItem>(subject: AmountSubject<Item>): AmountForm<Item> {
   const { unit, initial, edited, ruleOf, build, fibreInCarbs } = subject;
   const format = useFormat();
@@ -62,10 +68,9 @@ export function useAmountForm<Item extends MealItem>(subject: AmountSubject<Item
     text: exact === null ? '' : format.number(exact, 2),
   });
   const [entry, setEntry] = useState(() => entryOf(initial.measure, initial.count, subject.proposed));
-  const [leftover, setLeftover] = useState<Leftover>(() => {
-    if (!edited) return ALL_EATEN;
-    const share = shareEaten(edited);
-    return { share, left: share === null ? format.number(edited.served - edited.eaten, 2) : '' };
+  const [rest, setRest] = useState<Rest>(() => {
+    const share = edited ? shareEaten(edited) : 1;
+    return { share, left: '', amount: edited && share === null ? add(edited.served, -edited.eaten) : null };
   });
 
   const { measure, text } = entry;
@@ -73,9 +78,20 @@ export function useAmountForm<Item extends MealItem>(subject: AmountSubject<Item
   const typed = validNumber(text, rule);
   const count = typed === null ? null : (entry.exact ?? typed);
   const served = count === null ? null : build({ measure, count });
-  const eaten = served && amountEaten(served.served, leftover);
+  const size = leftoverSize(measure);
+  const leftover = rest.amount === null ? rest : { share: null, left: format.number(rest.amount / size, 2) };
+  const checked = served && amountEaten(served.served, leftover, size);
+  const eaten =
+    served && checked !== null && rest.amount !== null ? add(served.served, -rest.amount) : checked;
+
+  /** 1 slice left must not become 1 g left. */
+  const keepAmountLeft = (): void => {
+    const left = validNumber(rest.left, { min: 0, max: Infinity, fractions: true });
+    if (left !== null) setRest({ share: null, left: '', amount: left * size });
+  };
 
   const chooseMeasure = (to: Measure): void => {
+    keepAmountLeft();
     // Out of range for this measure, 150 may still be just right for the next.
     const number = entry.exact ?? validNumber(text, { ...rule, min: 0, max: Infinity });
     if (to.kind === 'portion' && (entry.proposed || number === null)) setEntry(entryOf(to, 1, true));
@@ -94,10 +110,13 @@ export function useAmountForm<Item extends MealItem>(subject: AmountSubject<Item
     count,
     leftover,
     item: served && eaten !== null ? withEaten(served, eaten, fibreInCarbs) : null,
-    problems: quantityProblems({ count: text, left: leftover.left }, rule, served?.served ?? null),
+    problems: quantityProblems({ count: text, left: leftover.left }, rule, served?.served ?? null, size),
     type: (next) => setEntry({ measure, text: next, exact: null, proposed: false }),
-    setQuantity: (quantity) => setEntry(entryOf(quantity.measure, quantity.count)),
+    setQuantity: (quantity) => {
+      keepAmountLeft();
+      setEntry(entryOf(quantity.measure, quantity.count));
+    },
     chooseMeasure,
-    setLeftover,
+    setLeftover: (next) => setRest({ ...next, amount: null }),
   };
 }

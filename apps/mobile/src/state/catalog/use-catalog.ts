@@ -1,23 +1,34 @@
-import type { FoodRecord } from '@carb-diary/core/records/food';
 import { createCatalog, type Catalog } from '@carb-diary/foods/catalog';
+import { currentRecipes, type CurrentRecipes } from '@carb-diary/foods/current-recipes';
 import type { Tables } from '@carb-diary/foods/tables/tables';
-import { useFoodRecords } from '@/state/diary/food-queries';
+import { useStoredFoods, type StoredFoods } from '@/state/diary/food-queries';
 import { useTables } from './table-queries';
 
-/** One catalog for all the screens that are open, so that own foods are indexed once. */
-const catalogs = new WeakMap<readonly FoodRecord[], { tables: Tables; catalog: Catalog }>();
+interface CurrentFoods extends CurrentRecipes {
+  tables: Tables;
+  catalog: Catalog;
+}
 
-function catalogOf(tables: Tables, records: readonly FoodRecord[]): Catalog {
-  const made = catalogs.get(records);
-  if (made?.tables === tables) return made.catalog;
-  const catalog = createCatalog(tables, records);
-  catalogs.set(records, { tables, catalog });
-  return catalog;
+/** One catalog for all the screens that are open, so that own foods are indexed once. */
+const made = new WeakMap<StoredFoods, CurrentFoods>();
+
+function currentFoods(tables: Tables, stored: StoredFoods): CurrentFoods {
+  const known = made.get(stored);
+  if (known?.tables === tables) return known;
+  const recipes = currentRecipes(stored.records, (id) => tables.get(id), stored.lastSeen);
+  const foods = { ...recipes, tables, catalog: createCatalog(tables, recipes.records) };
+  made.set(stored, foods);
+  return foods;
+}
+
+/** Undefined while loading. */
+export function useCurrentFoods(): CurrentFoods | undefined {
+  const tables = useTables().data;
+  const stored = useStoredFoods().data;
+  return tables && stored && currentFoods(tables, stored);
 }
 
 /** Every food that the user can choose. Undefined while loading. */
 export function useCatalog(): Catalog | undefined {
-  const tables = useTables().data;
-  const records = useFoodRecords().data;
-  return tables && records && catalogOf(tables, records);
+  return useCurrentFoods()?.catalog;
 }

@@ -2,7 +2,6 @@ import {
   draftEditing,
   inConvention,
   isEmptyDraft,
-  withoutStaleChoices,
   type Device,
   type OpenDraft,
 } from '@carb-diary/core/records/drafts';
@@ -13,7 +12,6 @@ import type { Replica } from '@carb-diary/replica/replica';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo, useSyncExternalStore } from 'react';
 import { useStrings } from '@/i18n/strings';
-import { useNow } from '@/platform/clock';
 import { newId } from '@/platform/ids';
 import { useDiary } from '@/state/diary/diary-provider';
 import { useReportFailure } from '@/state/diary/use-write';
@@ -49,10 +47,7 @@ function useDraftEditors(): (person: Person, base: OpenDraft) => DraftEditor {
   return (person, base) => {
     const latest = (): OpenDraft =>
       inConvention(
-        withoutStaleChoices(
-          keeper.own(person.id, base.editsVersion === null ? null : base.mealId) ?? base,
-          new Date(),
-        ),
+        keeper.own(person.id, base.editsVersion === null ? null : base.mealId) ?? base,
         person.fibreInCarbs,
       );
     const change: DraftEditor['change'] = (fields) => {
@@ -94,7 +89,6 @@ export function useDraft(
   const { replica, device } = useDiary();
   const keeper = useDraftKeeper();
   const editorOf = useDraftEditors();
-  const now = useNow();
   const drafts = useSyncExternalStore(keeper.subscribe, () => keeper.drafts(person.id));
   const query = useQuery({
     queryKey: [mealId === null ? 'drafts' : 'meal', 'builder', person.id, mealId],
@@ -113,7 +107,7 @@ export function useDraft(
   const base = own ?? opened;
   if (!base) return { query, handle: null };
   const draft = {
-    ...inConvention(withoutStaleChoices(base, now), person.fibreInCarbs),
+    ...inConvention(base, person.fibreInCarbs),
     deviceName: device.name,
   };
   const others = drafts.filter((other) => other !== own && !isEmptyDraft(other));

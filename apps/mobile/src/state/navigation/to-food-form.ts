@@ -1,6 +1,9 @@
+import type { Food } from '@carb-diary/core/records/food';
 import type { LookupResult } from '@carb-diary/foods/lookup/product';
-import { router, type Href } from 'expo-router';
+import { router, useLocalSearchParams, type Href } from 'expo-router';
 import { createHandoff } from './handoff';
+import { addToMeal } from './to-builder';
+import { addToRecipe } from './to-recipe-editor';
 
 /** What is already known of a food that is about to be created. */
 export interface FoodSeed {
@@ -11,17 +14,28 @@ export interface FoodSeed {
 
 export const foodSeed = createHandoff<FoodSeed>();
 
-/** `pick` is true while the user is adding to a meal, so that the flow goes on to the amount. */
-export function newFoodHref(pick: boolean): Href {
-  return pick ? '/food/new?pick=1' : '/food/new';
+/** What the user is adding a food to, if anything, so that the flow goes on to its amount. */
+export type Picking = 'meal' | 'recipe' | null;
+
+export const ADD_TO: Record<NonNullable<Picking>, (food: Food) => void> = {
+  meal: addToMeal,
+  recipe: addToRecipe,
+};
+
+export function usePicking(): Picking {
+  const { pick } = useLocalSearchParams<{ pick?: string }>();
+  return pick === 'meal' || pick === 'recipe' ? pick : null;
 }
 
-export function createFood({ name, pick }: { name?: string; pick: boolean }): void {
+export function newFoodHref(pick: Picking): Href {
+  return pick ? `/food/new?pick=${pick}` : '/food/new';
+}
+
+export function createFood({ name, pick }: { name?: string; pick: Picking }): void {
   foodSeed.give({ name });
-  // `navigate`, unlike `push`, opens one screen on a double tap.
   router.navigate(newFoodHref(pick));
 }
 
-export function scanFood({ pick }: { pick: boolean }): void {
-  router.navigate(pick ? '/scan?pick=1' : '/scan');
+export function scanFood({ pick }: { pick: Picking }): void {
+  router.navigate(pick ? `/scan?pick=${pick}` : '/scan');
 }

@@ -1,5 +1,7 @@
+import type { Food } from '@carb-diary/core/records/food';
 import type { MealItem } from '@carb-diary/core/records/meal';
 import { router } from 'expo-router';
+import { create } from 'zustand';
 import { createHandoff } from './handoff';
 
 export const recipeSeed = createHandoff<{ name?: string; items?: readonly MealItem[] }>();
@@ -8,4 +10,15 @@ export const recipeSeed = createHandoff<{ name?: string; items?: readonly MealIt
 export function startRecipeFrom(items: readonly MealItem[]): void {
   recipeSeed.give({ items });
   router.navigate('/recipe/new');
+}
+
+/** The food whose amount the ingredient picker is asking for. */
+export const usePickedIngredient = create<{ food: Food | null }>(() => ({ food: null }));
+
+/** From the screen just over the recipe editor, which has kept its unsaved recipe meanwhile. */
+export function addToRecipe(food: Food): void {
+  // After a reload there is no editor underneath.
+  if (!router.canGoBack()) return router.replace(`/food/${food.id}`);
+  usePickedIngredient.setState({ food });
+  router.back();
 }

@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
 import { ItemRow } from '@/parts/meal/item-row';
+import { UnsettledRecipe } from '@/parts/meal/unsettled-recipe';
 import { SyncMark } from '@/parts/sync/sync-mark';
 import { useFibreConvention, useSelectedPerson } from '@/state/diary/persons';
 import { addToMeal } from '@/state/navigation/to-builder';
@@ -94,6 +95,7 @@ function FoodDetail({ food }: { food: Food }): ReactNode {
       footer={person && <Button glyph={Plus} label={t.addToMeal} onPress={() => addToMeal(food)} />}
     >
       <FoodTitle food={food} />
+      <UnsettledRecipe food={food} />
       <CarbReadout food={food} />
       <Portions food={food} />
       {ingredients && (

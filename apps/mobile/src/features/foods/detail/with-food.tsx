@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { useStrings } from '@/i18n/strings';
-import { useCatalog } from '@/state/catalog/use-catalog';
+import { useCatalog, useCurrentFoods } from '@/state/catalog/use-catalog';
 import { useFoodRecords } from '@/state/diary/food-queries';
 import { EmptyState } from '@/ui/empty-state';
 import { Header, Screen } from '@/ui/screen';
@@ -37,12 +37,12 @@ export function WithFood({ children }: Props): ReactNode {
 export function WithStoredFood({ children }: Props): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const records = useFoodRecords();
-  const catalog = useCatalog();
+  const current = useCurrentFoods();
   const [opened, setOpened] = useState<Food | null>(null);
   if (opened) return children(opened);
   const food = records.isFetching
     ? null
-    : (records.data?.find((record) => record.id === id) ?? catalog?.get(id));
+    : (current?.records.find((record) => record.id === id) ?? current?.catalog.get(id));
   if (food) setOpened(food);
   return <NoFood />;
 }

@@ -20,6 +20,7 @@ import { newId } from '@/platform/ids';
 import { useOnline } from '@/platform/use-online';
 import { useWrite } from '@/state/diary/use-write';
 import { Button } from '@/ui/button';
+import { ConfirmSheet } from '@/ui/confirm-sheet';
 import { FormField } from '@/ui/form-field';
 import { Notice } from '@/ui/notice';
 import { Header, Screen } from '@/ui/screen';
@@ -32,7 +33,7 @@ import { BasisFields, CarbFields, OtherNutrientFields, StateField } from './labe
 import { LookupNotice } from './lookup-notice';
 import { PortionFields } from './portion-fields';
 import { foodFormStrings } from './strings';
-import { useFormLookup } from './use-form-lookup';
+import { isOtherBarcode, useFormLookup } from './use-form-lookup';
 import { useRevalidation } from './use-revalidation';
 
 interface Props {
@@ -73,12 +74,13 @@ export function FoodEditor({
   const form = useForm<FoodFormValues>(options);
   const { isDirty, dirtyFields, isSubmitting } = form.formState;
   const guard = useDiscardGuard(isDirty);
-  const lookup = useFormLookup(form, firstLookup);
+  const lookup = useFormLookup(form, firstLookup, foodFormValues(target, language));
+  const [askingBarcode, setAskingBarcode] = useState(false);
   const product = lookup.figuresKept ? undefined : lookup.result?.product;
 
   useRevalidation(form);
 
-  const save = form.handleSubmit(
+  const submit = form.handleSubmit(
     async (values) => {
       const found = product && { source: product.source, portions: product.food.portions };
       const food = foodFromForm(values, { ...target, ...found }, language, newId);
@@ -87,6 +89,12 @@ export function FoodEditor({
     // Chips take no focus, so their error may be out of sight.
     ({ state }) => state && showToast({ message: t.state }),
   );
+  const save = (): void => {
+    if (lookup.dropOtherProduct()) return;
+    const hadLabel = target.barcode !== null && target.nutrition.carbs !== null;
+    if (hadLabel && isOtherBarcode(form.getValues('barcode'), target.barcode ?? '')) setAskingBarcode(true);
+    else void submit();
+  };
   const makeRecipe = (): void => {
     const open = (): void => onMakeRecipe?.(form.getValues('name'));
     // The name goes along. Anything else that was typed would be lost, so the guard asks.
@@ -100,7 +108,7 @@ export function FoodEditor({
         footer={
           <>
             {blocked && <NeedsConnection />}
-            <Button label={saveLabel} busy={isSubmitting} disabled={blocked} onPress={() => void save()} />
+            <Button label={saveLabel} busy={isSubmitting} disabled={blocked} onPress={save} />
           </>
         }
       >
@@ -131,6 +139,18 @@ export function FoodEditor({
         <DetailFields target={target} lookingUp={lookup.busy} onScan={lookup.fillFrom} />
         {product && <SourceCredit source={product.source} barcode={product.food.barcode} />}
       </Screen>
+      {askingBarcode && (
+        <ConfirmSheet
+          title={t.sameProduct}
+          message={t.sameProductHelp(form.getValues('name'))}
+          confirmLabel={t.yesSameProduct}
+          onConfirm={() => {
+            setAskingBarcode(false);
+            void submit();
+          }}
+          onCancel={() => setAskingBarcode(false)}
+        />
+      )}
       {guard.question}
     </FormProvider>
   );

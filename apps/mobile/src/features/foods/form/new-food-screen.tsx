@@ -31,7 +31,7 @@ function NewFood({ scope }: { scope: 'personal' | 'shared' }): ReactNode {
   }
   const makeRecipe = (name: string): void => {
     recipeSeed.give({ name });
-    router.replace(pick ? '/recipe/new?pick=1' : '/recipe/new');
+    router.replace(pick ? `/recipe/new?pick=${pick}` : '/recipe/new');
   };
   return (
     <FoodEditor

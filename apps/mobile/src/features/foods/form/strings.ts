@@ -48,6 +48,12 @@ export const foodFormStrings = defineStrings({
     typeLabel: 'Type the name and the carbohydrate from the label.',
     figuresKept: 'The figures that were already here have been kept.',
     lookUpAgain: 'Look up again',
+    saveAsIngredient: 'Save and add to recipe',
+    otherProduct: (name: string) => `Another barcode: the details of ${name} were removed.`,
+    sameProduct: 'Is this the same product?',
+    sameProductHelp: (name: string) =>
+      `The new barcode will open ${name}, with these figures. Another product needs a food of its own.`,
+    yesSameProduct: 'Yes, change its barcode',
     problems: {
       barcodeDigits: 'A barcode has 8 to 14 digits',
       overWeight: 'More than the food weighs',
@@ -104,6 +110,12 @@ export const foodFormStrings = defineStrings({
     typeLabel: 'Saisissez le nom et les glucides de l’étiquette.',
     figuresKept: 'Les valeurs déjà présentes ont été conservées.',
     lookUpAgain: 'Relancer la recherche',
+    saveAsIngredient: 'Enregistrer et ajouter à la recette',
+    otherProduct: (name) => `Autre code-barres\u00a0: les données de «\u00a0${name}\u00a0» ont été retirées.`,
+    sameProduct: 'Est-ce le même produit\u00a0?',
+    sameProductHelp: (name) =>
+      `Le nouveau code-barres ouvrira «\u00a0${name}\u00a0», avec ces valeurs. Pour un autre produit, créez un autre aliment.`,
+    yesSameProduct: 'Oui, changer son code-barres',
     problems: {
       barcodeDigits: 'Un code-barres compte 8 à 14 chiffres',
       overWeight: 'Plus que le poids de l’aliment',

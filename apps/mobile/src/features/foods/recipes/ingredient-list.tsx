@@ -1,4 +1,5 @@
 import { recounted } from '@carb-diary/core/counting/items';
+import { unsettledIngredients } from '@carb-diary/core/counting/recipe';
 import type { FoodItem } from '@carb-diary/core/records/meal';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
@@ -23,6 +24,12 @@ export function IngredientList({ items, change }: Props): ReactNode {
   const catalog = useCatalog();
   const [edited, setEdited] = useState<FoodItem | null>(null);
 
+  const food = (edited && catalog?.get(edited.foodId)) ?? null;
+  const isUnsettled = ({ foodId, basis }: FoodItem): boolean => {
+    const today = catalog?.get(foodId);
+    return Boolean(today && (today.nutrition.unit !== basis.unit || unsettledIngredients(today).length > 0));
+  };
+
   const remove = (item: FoodItem, at: number): void => {
     change((current) => current.filter(({ id }) => id !== item.id));
     const undo = (): void => change((current) => [...current.slice(0, at), item, ...current.slice(at)]);
@@ -30,7 +37,7 @@ export function IngredientList({ items, change }: Props): ReactNode {
   };
   const replace = (next: FoodItem): void => {
     setEdited(null);
-    change((current) => current.map((item) => (item.id === next.id ? next : item)));
+    change((current) => current.map((item) => (item.id === edited?.id ? { ...next, id: item.id } : item)));
   };
   return (
     <>
@@ -40,6 +47,7 @@ export function IngredientList({ items, change }: Props): ReactNode {
             key={item.id}
             item={recounted(item, fibreInCarbs)}
             fibreInCarbs={fibreInCarbs}
+            unsettled={isUnsettled(item)}
             onPress={() => setEdited(item)}
             accessory={<IconButton label={t.remove(item.name)} glyph={X} onPress={() => remove(item, at)} />}
           />
@@ -47,8 +55,7 @@ export function IngredientList({ items, change }: Props): ReactNode {
       </Group>
       {edited && (
         <QuantitySheet
-          item={edited}
-          food={catalog?.get(edited.foodId) ?? null}
+          {...(food && isUnsettled(edited) ? { food } : { item: edited, food })}
           fibreInCarbs={fibreInCarbs}
           past={[]}
           onConfirm={replace}

@@ -1,12 +1,19 @@
 import type { Food } from '@carb-diary/core/records/food';
 import type { FoodItem } from '@carb-diary/core/records/meal';
-import { useState, type ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
 import { useStrings } from '@/i18n/strings';
 import { FoodPicker } from '@/parts/food-picker/food-picker';
+import { SearchFooter } from '@/parts/food-picker/search-footer';
 import { QuantitySheet } from '@/parts/quantity/quantity-sheet';
 import { useFibreConvention } from '@/state/diary/persons';
+import { createFood } from '@/state/navigation/to-food-form';
+import { usePickedIngredient } from '@/state/navigation/to-recipe-editor';
 import { Header, Screen } from '@/ui/screen';
 import { recipeStrings } from './strings';
+
+const setFood = (food: Food | null): void => usePickedIngredient.setState({ food });
+const create = (name: string): void => createFood({ name, pick: 'recipe' });
 
 export function IngredientPicker({
   onAdd,
@@ -17,11 +24,17 @@ export function IngredientPicker({
 }): ReactNode {
   const t = useStrings(recipeStrings);
   const fibreInCarbs = useFibreConvention();
-  const [food, setFood] = useState<Food | null>(null);
+  const { food } = usePickedIngredient();
+  const inFront = useIsFocused();
+  useEffect(() => () => setFood(null), []);
   return (
-    <Screen scroll={false} header={<Header title={t.addIngredient} onBack={onBack} />}>
-      <FoodPicker fibreInCarbs={fibreInCarbs} onPick={setFood} />
-      {food && (
+    <Screen
+      scroll={false}
+      header={<Header title={t.addIngredient} onBack={onBack} />}
+      footer={<SearchFooter pick="recipe" />}
+    >
+      <FoodPicker fibreInCarbs={fibreInCarbs} onPick={setFood} onCreate={create} />
+      {food && inFront && (
         <QuantitySheet
           food={food}
           fibreInCarbs={fibreInCarbs}

@@ -1,13 +1,12 @@
 import type { Catalog } from '@carb-diary/foods/catalog';
 import type { LookupResult } from '@carb-diary/foods/lookup/product';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useStrings } from '@/i18n/strings';
 import { useCatalog } from '@/state/catalog/use-catalog';
-import { addToMeal } from '@/state/navigation/to-builder';
-import { foodSeed, newFoodHref } from '@/state/navigation/to-food-form';
+import { ADD_TO, foodSeed, newFoodHref, usePicking, type Picking } from '@/state/navigation/to-food-form';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Header, Screen } from '@/ui/screen';
@@ -26,7 +25,7 @@ function FollowBarcode({
 }: {
   barcode: string;
   catalog: Catalog;
-  pick: boolean;
+  pick: Picking;
 }): ReactNode {
   const t = useStrings(scannerStrings);
   const { accent } = useTheme();
@@ -39,7 +38,7 @@ function FollowBarcode({
   };
   const follow = useEffectEvent((stillHere: () => boolean) => {
     if (!food) void lookUp(barcode).then((result) => stillHere() && openForm(result));
-    else if (pick) addToMeal(food);
+    else if (pick) ADD_TO[pick](food);
     else router.replace(`/food/${food.id}`);
   });
   const [skipped, setSkipped] = useState(false);
@@ -67,7 +66,7 @@ function FollowBarcode({
 
 export function ScannerScreen(): ReactNode {
   const t = useStrings(scannerStrings);
-  const pick = useLocalSearchParams<{ pick?: string }>().pick === '1';
+  const pick = usePicking();
   const catalog = useCatalog();
   const [barcode, setBarcode] = useState<string | null>(null);
   const header = <Header title={t.title} />;

@@ -28,7 +28,7 @@ export function IncomingMeal({
   const take = (how: 'replace' | 'add'): void => {
     const { incomingMeal } = useBuilderState.getState();
     if (!incomingMeal) return;
-    const { items, type, moment, hypo, changes } = incomingMeal;
+    const { items, changes } = incomingMeal;
     close();
     reportFoodChanges(draft.mealId, changes);
     if (how === 'add') addItems(items);

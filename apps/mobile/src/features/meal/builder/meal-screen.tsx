@@ -15,10 +15,12 @@ import { CurrentValues } from './current-values';
 import { DraftNotices } from './draft-notices';
 import { IncomingMeal } from './incoming-meal';
 import { useBuilder } from './use-builder';
+import { useFreshChoices } from './use-fresh-choices';
 import { useDiscardDraft } from './use-meal-commands';
 
 function NewMeal({ handle }: { handle: DraftHandle }): ReactNode {
   const discard = useDiscardDraft();
+  useFreshChoices(handle);
   const { menu, content, footer, items } = useBuilder(handle, {
     onSaved: () => router.navigate('/diary'),
     onDelete: () => discard(handle.draft),

@@ -33,7 +33,7 @@ function PickFood({ handle }: { handle: DraftHandle }): ReactNode {
   const format = useFormat();
   const now = useNow();
   const habits = useHabits(person.id);
-  const create = useCallback((name: string) => createFood({ name, pick: true }), []);
+  const create = useCallback((name: string) => createFood({ name, pick: 'meal' }), []);
   const [picked, setPicked] = useState<Food | 'direct' | null>(null);
   const [added, setAdded] = useState(0);
 
@@ -59,7 +59,7 @@ function PickFood({ handle }: { handle: DraftHandle }): ReactNode {
     </Header>
   );
   return (
-    <Screen scroll={false} header={header} footer={<SearchFooter pick />}>
+    <Screen scroll={false} header={header} footer={<SearchFooter pick="meal" />}>
       {/* Each food added starts a fresh search. */}
       <FoodPicker
         key={added}

@@ -1,4 +1,5 @@
 import { totalCarbs } from '@carb-diary/core/counting/carbs';
+import { unsettledIngredients } from '@carb-diary/core/counting/recipe';
 import { draftTarget, draftType } from '@carb-diary/core/records/drafts';
 import { LIMITS } from '@carb-diary/core/records/limits';
 import type { MealItem, MealType } from '@carb-diary/core/records/meal';
@@ -9,7 +10,9 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
+import { UnsettledRecipe } from '@/parts/meal/unsettled-recipe';
 import { useNow } from '@/platform/clock';
+import { useCatalog } from '@/state/catalog/use-catalog';
 import { showDiaryDay } from '@/state/diary/diary-day';
 import { useReportFailure } from '@/state/diary/use-write';
 import { draftStrings } from '@/state/drafts/strings';
@@ -55,14 +58,24 @@ export function useBuilder(handle: DraftHandle, { onSaved, onCopied, onDelete }:
   const now = useNow();
   const keeper = useDraftKeeper();
   const report = useReportFailure();
+  const catalog = useCatalog();
   const line = useMealLine(handle);
   const [menuOpen, setMenuOpen] = useState(false);
 
   const chooseType = useStableCallback((type: MealType) => change({ type }));
 
   const items = [...draft.items, ...line.items];
-  const total = line.reading ? undefined : totalCarbs(items);
-  const savable = items.length > 0 && !line.reading && !line.unsettled;
+  // However a recipe came into the meal, it is not counted while it is unsettled. A saved item stands.
+  const waiting = new Map(
+    items.flatMap((item) => {
+      const isSaved = handle.saved?.items.some(({ id }) => id === item.id);
+      const food = item.kind === 'food' && !isSaved ? catalog?.get(item.foodId) : null;
+      return food && unsettledIngredients(food).length > 0 ? [[item.id, food] as const] : [];
+    }),
+  );
+  const incomplete = line.unsettled || waiting.size > 0;
+  const total = line.reading ? undefined : totalCarbs(items.filter(({ id }) => !waiting.has(id)));
+  const savable = items.length > 0 && !line.reading && !incomplete;
 
   const save = async (toSave: readonly MealItem[]): Promise<void> => {
     if (toSave.length > LIMITS.itemsPerMeal) return showToast({ message: tooManyItems(LIMITS.itemsPerMeal) });
@@ -115,9 +128,12 @@ export function useBuilder(handle: DraftHandle, { onSaved, onCopied, onDelete }:
       <MealReadout
         handle={handle}
         total={total}
-        incomplete={line.unsettled}
+        incomplete={incomplete}
         target={draftTarget(draft, person, now)}
       />
+      {[...new Set(waiting.values())].map((food) => (
+        <UnsettledRecipe key={food.id} food={food} />
+      ))}
       <ItemList handle={handle} lineItems={line.items} />
       {(items.length > 0 || draft.note !== null) && (
         <NoteField key={draft.mealId} note={draft.note} onChange={(note) => change({ note })} />

@@ -1,5 +1,4 @@
 import { servedAgain } from '@carb-diary/core/counting/log-again';
-import { localDay } from '@carb-diary/core/records/days';
 import type { OpenDraft } from '@carb-diary/core/records/drafts';
 import type { Meal } from '@carb-diary/core/records/meal';
 import type { Person } from '@carb-diary/core/records/person';
@@ -33,17 +32,15 @@ export function useDeleteMeal(): (meal: Meal) => Promise<boolean> {
   };
 }
 
-/** Serves the same to another person, by their convention, and selects them. */
+/** Serves the same to another person, at the same time and by their convention, and selects them. */
 export function useCopyMeal(): (draft: OpenDraft, to: Person) => void {
   const t = useStrings(builderStrings);
   const selectPerson = useSelectPerson();
   return (draft, to) => {
     const items = draft.items.map((item) => servedAgain(item, newId(), to.fibreInCarbs));
-    // A copy of an old meal is a new one. Today's is most likely the same sitting.
-    const isOld = draft.editsVersion !== null && draft.moment?.day !== localDay(new Date());
-    const { type, moment } = isOld ? { type: null, moment: null } : draft;
+    const { type, moment, hypo } = draft;
     useBuilderState.setState({
-      incomingMeal: { personId: to.id, items, type, moment, hypo: draft.hypo, changes: [] },
+      incomingMeal: { personId: to.id, items, type, moment, hypo, changes: [] },
     });
     selectPerson(to.id);
     showToast({ message: t.copied(to.name) });

@@ -23,7 +23,6 @@ import { addToMeal } from '@/state/navigation/to-builder';
 import { IconTile } from '@/ui/icon';
 import { Group, ListRow, Section } from '@/ui/list';
 import { useStableCallback } from '@/ui/use-stable-callback';
-import { useTapPause } from '@/ui/use-tap-pause';
 import { PinButton } from './pin-button';
 import { habitStrings } from './strings';
 
@@ -81,7 +80,6 @@ const Offers = memo(function Offers(props: OffersProps): ReactNode {
   const words = useMealWords();
   const dayName = useDayName();
   const catalog = useCatalog();
-  const { paused, pause } = useTapPause();
   const offers = useMemo(
     () => (catalog ? offersOf(meals, type, person.pinnedFoodIds, catalog) : []),
     [meals, type, person.pinnedFoodIds, catalog],
@@ -92,10 +90,7 @@ const Offers = memo(function Offers(props: OffersProps): ReactNode {
   );
   if (!catalog) return null;
 
-  const repeat = (past: readonly MealItem[]): void => {
-    pause();
-    onRepeat(past, catalog);
-  };
+  const repeat = (past: readonly MealItem[]): void => onRepeat(past, catalog);
   const foodRow = ({ food, last, pinnedId }: Offer): ReactNode => {
     const quantity = last && currentQuantity(last, food);
     const item = quantity && foodItem(food.id, snapshotOf(food), quantity, fibreInCarbs);
@@ -106,7 +101,6 @@ const Offers = memo(function Offers(props: OffersProps): ReactNode {
         title={food.name}
         subtitle={item ? t.offer(format.quantity(item), format.carbs(item.carbs)) : t.chooseAmount}
         accessory={<PinButton person={person} food={food} pinnedId={pinnedId} />}
-        disabled={paused}
         onPress={() => (last ? repeat([last]) : addToMeal(food))}
       />
     );
@@ -119,7 +113,6 @@ const Offers = memo(function Offers(props: OffersProps): ReactNode {
         leading={ADD}
         title={words.contents({ items })}
         subtitle={t.offer(dayName(meal.day), format.carbs(totalCarbs(items)))}
-        disabled={paused}
         onPress={() => repeat(meal.items)}
       />
     );

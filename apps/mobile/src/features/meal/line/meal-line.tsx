@@ -91,7 +91,7 @@ export function MealLine({ handle, line }: { handle: DraftHandle; line: MealLine
           label={t.scan}
           glyph={ScanBarcode}
           style={styles.scan}
-          onPress={() => scanFood({ pick: true })}
+          onPress={() => scanFood({ pick: 'meal' })}
         />
       </Row>
       {opened && <PartEditor entry={opened} line={line} handle={handle} onClose={() => setOpenAt(null)} />}

@@ -4,11 +4,14 @@ import { lineWithout, type LinePart } from '@carb-diary/foods/meal-line/line-par
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { useLanguage } from '@/i18n/language';
+import { useStrings } from '@/i18n/strings';
 import { newId } from '@/platform/ids';
 import { useCatalog } from '@/state/catalog/use-catalog';
 import { useRecentMeals } from '@/state/diary/meal-queries';
 import { useHabits } from '@/state/diary/use-habits';
 import type { DraftHandle } from '@/state/drafts/use-draft';
+import { showToast } from '@/ui/toast';
+import { builderStrings } from '../builder/strings';
 import { entryOf, type Counting, type LineEntry } from './line-entries';
 
 export interface MealLineState {
@@ -27,8 +30,9 @@ export interface MealLineState {
 
 const WARM_UP_LINE = '2 bananes, 100 g pizza, 1 s';
 
-export function useMealLine({ draft, person, addItems }: DraftHandle): MealLineState {
+export function useMealLine({ draft, person, change, addItems }: DraftHandle): MealLineState {
   const { line, fibreInCarbs, hypo } = draft;
+  const t = useStrings(builderStrings);
   const language = useLanguage();
   const catalog = useCatalog();
   const habits = useHabits(person.id);
@@ -58,6 +62,16 @@ export function useMealLine({ draft, person, addItems }: DraftHandle): MealLineS
     return () => clearTimeout(timer);
   }, [read, catalog, language]);
 
+  const settle: MealLineState['settle'] = (part, item) => {
+    const rest = lineWithout(line, [part]);
+    if (item) return void addItems([item], { line: rest });
+    change({ line: rest });
+    // Whatever was typed or settled since is kept.
+    const restored = (now: string): string =>
+      now === rest ? line : [now.trim(), part.text].filter(Boolean).join('; ');
+    showToast({ message: t.removed(part.text), undo: () => change((now) => ({ line: restored(now.line) })) });
+  };
+
   const settled = entries.filter((entry) => entry.item !== undefined);
   const items = settled.map(({ item }) => item);
   return {
@@ -75,6 +89,6 @@ export function useMealLine({ draft, person, addItems }: DraftHandle): MealLineS
           settled.map(({ part }) => part),
         ),
       }),
-    settle: (part, item) => void addItems(item ? [item] : [], { line: lineWithout(line, [part]) }),
+    settle,
   };
 }

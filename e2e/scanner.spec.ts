@@ -65,6 +65,29 @@ test('a misread check digit is passed over, and the next good barcode is taken',
   await expect(field(page, 'Barcode')).toHaveValue(CODE);
 });
 
+test('another barcode replaces what a lookup filled, and on a saved food it asks', async ({
+  page,
+  services,
+}) => {
+  const cola = '5449000000996';
+  services.off.set(CODE, SPREAD);
+  services.off.set(cola, { product_name: 'Cola', nutriments: { carbohydrates_100g: 10.6 } });
+  await openTab(page, 'Foods');
+  await scan(page);
+  await typeBarcode(page, CODE);
+  await expect(carbsField(page)).toHaveValue('57');
+  await field(page, 'Barcode').fill(cola);
+  await expect(field(page, 'Name')).toHaveValue('Cola');
+  await expect(carbsField(page)).toHaveValue('10.6');
+  await expect(field(page, 'Brand')).toHaveValue('');
+  await saveFood(page);
+
+  await button(page, 'Edit').click();
+  await field(page, 'Barcode').fill(CODE);
+  await button(page, 'Save').click();
+  await expect(sheet(page)).toContainText('Is this the same product?');
+});
+
 test('a product is saved in one tap, and its correction is what the next scan finds', async ({
   page,
   camera,

@@ -16,7 +16,7 @@ export type OpenDraft = Unstamped<Draft>;
 /** Every function below takes the editable fields from here, so none can forget a new one. */
 const BLANK_MEAL: EditableFields = { items: [], note: null, hypo: false };
 
-export const BLANK_DRAFT = { ...BLANK_MEAL, type: null, moment: null, line: '' };
+const BLANK_DRAFT = { ...BLANK_MEAL, type: null, moment: null, line: '' };
 
 function fieldsOf<From, Key extends keyof From>(from: From, blank: Record<Key, unknown>): Pick<From, Key> {
   return Object.fromEntries(Object.keys(blank).map((key) => [key, from[key as Key]])) as Pick<From, Key>;
@@ -120,12 +120,11 @@ export function replacedBy(
   const chosen = !empty && isOld(draft, now) ? NO_CHOICES : draft;
   return {
     ...draft,
+    ...BLANK_DRAFT,
     items: meal.items,
     type: meal.type ?? (meal.moment ? null : chosen.type),
     moment: meal.moment ?? chosen.moment,
     hypo: meal.hypo || (empty && draft.hypo),
-    line: '',
-    note: null,
     startedAt: now.toISOString(),
   };
 }

@@ -1,11 +1,18 @@
 import { atCurrentValue } from '@carb-diary/core/counting/log-again';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useStrings } from '@/i18n/strings';
 import { useCatalog } from '@/state/catalog/use-catalog';
-import { reportFoodChanges } from '@/state/drafts/builder-state';
+import { reportFoodChanges, useBuilderState } from '@/state/drafts/builder-state';
 import type { DraftHandle } from '@/state/drafts/use-draft';
+import { Notice } from '@/ui/notice';
+import { builderStrings } from './strings';
 
-/** A meal that is not saved yet follows its foods: correcting one recounts it, and says so. */
+/** A meal that is not saved yet follows its foods: correcting one recounts it, and one that is gone is pointed out. */
 export function CurrentValues({ handle: { draft, change } }: { handle: DraftHandle }): ReactNode {
+  const t = useStrings(builderStrings);
+  const reported = useBuilderState(({ foodChanges }) =>
+    foodChanges?.mealId === draft.mealId ? foodChanges.changes : null,
+  );
   const catalog = useCatalog();
   const pairs = draft.items.map((item) => {
     const food = item.kind === 'food' ? (catalog?.get(item.foodId) ?? null) : null;
@@ -24,5 +31,15 @@ export function CurrentValues({ handle: { draft, change } }: { handle: DraftHand
   useEffect(() => {
     if (stale) recount();
   }, [stale]);
-  return null;
+
+  const lost = draft.items.filter(
+    (item) =>
+      item.kind === 'food' &&
+      catalog &&
+      catalog.get(item.foodId)?.nutrition.unit !== item.basis.unit &&
+      !reported?.some(({ name, after }) => name === item.name && after === null),
+  );
+  return (
+    lost.length > 0 && <Notice kind="caution" message={lost.map(({ name }) => t.foodGone(name)).join('\n')} />
+  );
 }

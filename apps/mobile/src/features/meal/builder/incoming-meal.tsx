@@ -1,4 +1,4 @@
-import { BLANK_DRAFT, isEmptyDraft } from '@carb-diary/core/records/drafts';
+import { isEmptyDraft, replacedBy } from '@carb-diary/core/records/drafts';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useStrings } from '@/i18n/strings';
@@ -32,7 +32,7 @@ export function IncomingMeal({
     close();
     reportFoodChanges(draft.mealId, changes);
     if (how === 'add') addItems(items);
-    else change({ ...BLANK_DRAFT, items, type, moment, hypo, startedAt: new Date().toISOString() });
+    else change((latest) => replacedBy(latest, incomingMeal, new Date()));
   };
   const takeUnasked = useEffectEvent(() => take('replace'));
   useEffect(() => {

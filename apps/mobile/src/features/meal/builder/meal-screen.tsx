@@ -37,10 +37,10 @@ function NewMeal({ handle }: { handle: DraftHandle }): ReactNode {
       <ClockNotices />
       <ProblemNotices />
       <DraftNotices handle={handle} />
+      {handle.draft.items.some(({ kind }) => kind === 'food') && <CurrentValues handle={handle} />}
       {content}
       <Habits handle={handle} items={items} />
       <IncomingMeal handle={handle} />
-      {handle.draft.items.some(({ kind }) => kind === 'food') && <CurrentValues handle={handle} />}
       {isEmptyDraft(handle.draft) && <TableOffer />}
     </TabScreen>
   );

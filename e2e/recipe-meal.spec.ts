@@ -36,8 +36,8 @@ test('a meal with a recipe in it follows its ingredients, and is counted rightly
     await field(page, 'Cooked weight').fill('400');
     await field(page, 'Servings').fill('8');
     await button(page, 'Add an ingredient').click();
-    await page.getByRole('searchbox').fill('Quux mix');
-    await button(page, 'Create “Quux mix”').click();
+    await page.getByRole('searchbox').fill('Quuxel');
+    await button(page, 'Create “Quuxel”').click();
     await fillFood(page, { carbs: '6' });
     await button(page, 'Save and add to recipe').click();
     await enterAmount(page, '200');
@@ -49,7 +49,7 @@ test('a meal with a recipe in it follows its ingredients, and is counted rightly
   });
 
   await test.step('once the ingredient is in ml, the recipe waits for its amount', async () => {
-    await openFood(page, 'Quux mix');
+    await openFood(page, 'Quuxel');
     await button(page, 'Edit').click();
     await saveFood(page, { choose: ['100 ml'] });
     await button(page, 'Back').click();
@@ -66,8 +66,8 @@ test('a meal with a recipe in it follows its ingredients, and is counted rightly
   });
 
   await test.step('a corrected ingredient still counts once it is deleted', async () => {
-    await correctCarbs(page, 'Quux mix', '60');
-    await openFood(page, 'Quux mix');
+    await correctCarbs(page, 'Quuxel', '60');
+    await openFood(page, 'Quuxel');
     await button(page, 'Delete').click();
     await openTab(page, 'Meal');
     await expect(shown(page, 'meal-total')).toHaveText('30.0 g');

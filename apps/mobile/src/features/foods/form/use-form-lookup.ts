@@ -3,7 +3,7 @@ import { barcodeKey, hasValidCheckDigit, parseBarcode } from '@carb-diary/core/r
 import { hasFigures, prefilled } from '@carb-diary/foods/lookup/prefill';
 import type { LookupResult } from '@carb-diary/foods/lookup/product';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useWatch, type UseFormReturn } from 'react-hook-form';
+import type { UseFormReturn } from 'react-hook-form';
 import { useLanguage } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
 import { showToast } from '@/ui/toast';
@@ -88,8 +88,16 @@ export function useFormLookup(
     const barcode = parseBarcode(text);
     if (barcode && hasValidCheckDigit(barcode) && dropOtherProduct()) void fill(barcode);
   });
-  const typedBarcode = useWatch({ control: form.control, name: 'barcode' });
-  useEffect(() => onTyped(typedBarcode), [typedBarcode]);
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ name, type, values }) => {
+          if (name === 'barcode' && type === 'change') onTyped(values.barcode);
+        },
+      }),
+    [form],
+  );
 
   return {
     ...outcome,

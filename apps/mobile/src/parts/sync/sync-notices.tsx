@@ -68,6 +68,7 @@ export const ProblemNotices = memo(function ProblemNotices(): ReactNode {
   const review = <Button compact label={t.review} onPress={() => router.push('/sync')} />;
   return (
     <>
+      <ServerFullNotice />
       {conflicts.length > 0 && (
         <Notice kind="caution" glyph={Split} title={t.conflict} message={t.conflicts(conflicts.length)}>
           {review}
@@ -97,7 +98,6 @@ export function SyncNotices(): ReactNode {
       {!complete && <FetchingNotice />}
       <ClockNotices />
       {account ? <ProblemNotices /> : <OnlyCopyReminder />}
-      <ServerFullNotice />
       <UpdateNotice />
     </>
   );

@@ -5,13 +5,12 @@ import { NO_TARGETS } from '@carb-diary/core/records/person';
 import { disputedSettings } from '@carb-diary/core/records/person-settings';
 import { moveDiary, suggestPersonMapping } from '@carb-diary/replica/move-diary';
 import { deletePerson, isShownEmpty, mergeWrites } from '@carb-diary/replica/person-changes';
-import { roundTrip } from '@carb-diary/replica/round-trip';
 import { startSyncLoop } from '@carb-diary/replica/sync-loop';
-import { testReplica } from '@carb-diary/replica/test/test-replica';
 import { sampleMeal, samplePerson } from '@carb-diary/samples/records';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import { memoryStore, openServer } from './server';
+import { openPhone, syncInTurn } from './test/phone';
 
 // What two parents do to the persons of one account, between real replicas and the real API.
 
@@ -22,20 +21,15 @@ let server, mum, dad, time;
 async function phone() {
   const device = { clockError: 0, offline: false };
   const now = () => new Date((time += 1000) + device.clockError);
-  const replica = await testReplica({ now });
-  async function transport(request) {
+  async function handle(account, request) {
     if (device.offline) throw new Error('Offline');
-    const reply = await server.handle('family', request);
+    const reply = await server.handle(account, request);
     await replica.clock.compare(new Date(time));
     return reply;
   }
+  const replica = await openPhone({ handle }, 'family', now);
   return Object.assign(device, replica, {
-    transport,
-    async sync() {
-      const trip = () => roundTrip(replica.exchange, 'family', transport);
-      while ((await trip()).more || (await replica.exchange.waiting()) !== 'nothing');
-    },
-    put: (...records) => replica.write(records.map((put) => ({ put }))),
+    transport: (request) => handle('family', request),
     log: (id, personId, grams = 10, fields = {}) =>
       device.put(meal(id, personId, grams, { ...momentOf(now()), ...fields })),
     merge: async (keptId, otherId, choices = {}) =>
@@ -71,9 +65,7 @@ const person = (id, fields) =>
   });
 const targets = (some) => ({ ...NO_TARGETS, ...some });
 
-async function syncBoth() {
-  for (const device of [mum, dad, mum, dad]) await device.sync();
-}
+const syncBoth = () => syncInTurn(mum, dad, mum, dad);
 
 async function expectBoth(diary) {
   await syncBoth();

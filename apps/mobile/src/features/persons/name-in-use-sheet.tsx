@@ -25,16 +25,18 @@ export function NameInUseSheet({ namesake, typed, isNew, onSame, onClose }: Prop
   const footer = (
     <>
       <Button
+        kind={isNew ? 'primary' : 'neutral'}
         label={isNew ? t.samePerson : t.samePersonMerge}
         disabled={!isAllChosen(namesake, typed, choices)}
         onPress={() => onSame(choices)}
       />
-      <Button kind="neutral" label={t.anotherName} onPress={onClose} />
+      <Button kind={isNew ? 'neutral' : 'primary'} label={t.anotherName} onPress={onClose} />
     </>
   );
   return (
     <Sheet title={t.nameInUse(namesake.name)} footer={footer} onClose={onClose}>
-      <Text>{isNew ? t.nameInUseHelp : t.mergeHelp(namesake.name, undefined)}</Text>
+      <Text>{t.nameInUseHelp}</Text>
+      {!isNew && <Text>{t.mergeIfSame}</Text>}
       <SettingChoiceFields kept={namesake} other={typed} choices={choices} onChange={setChoices} />
     </Sheet>
   );

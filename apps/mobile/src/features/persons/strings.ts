@@ -28,6 +28,8 @@ export const personStrings = defineStrings({
       `${name} will be erased from every device, with any meals that this one has not received yet. This cannot be undone.`,
     nameInUse: (name: string) => `There is already a person called ${name}`,
     nameInUseHelp: 'If this is someone else, choose a name that tells them apart.',
+    mergeIfSame:
+      'If they are the same person, merging puts all their meals in one diary. It cannot be undone.',
     samePerson: 'It is the same person',
     samePersonMerge: 'Same person: merge them',
     anotherName: 'Choose another name',
@@ -77,6 +79,7 @@ export const personStrings = defineStrings({
       `Le profil «\u00a0${name}\u00a0» sera effacé de tous les appareils, avec les repas que celui-ci n’aurait pas encore reçus. C’est définitif.`,
     nameInUse: (name) => `Quelqu’un s’appelle déjà ${name}`,
     nameInUseHelp: 'S’il s’agit d’une autre personne, choisissez un prénom qui les distingue.',
+    mergeIfSame: 'Si c’est la même, la fusion réunit tous ses repas dans un seul journal. C’est définitif.',
     samePerson: 'C’est la même personne',
     samePersonMerge: 'Fusionner les deux profils',
     anotherName: 'Choisir un autre prénom',

@@ -1,9 +1,10 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Users from 'lucide-react-native/icons/users';
-import { memo, useState, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { create } from 'zustand';
 import { useStrings } from '@/i18n/strings';
 import { usePerson, usePersons, useSelectPerson } from '@/state/diary/persons';
 import { Avatar } from '@/ui/avatar';
@@ -22,13 +23,18 @@ const styles = StyleSheet.create({
   current: { padding: space.md },
 });
 
+/** Outside the component, since the Meal tab draws its header anew once the draft has loaded. */
+const useOpenFor = create<{ personId: string | null }>(() => ({ personId: null }));
+
 /** The selected person's name, which opens the list of the others. */
 export const PersonSwitch = memo(function PersonSwitch(): ReactNode {
   const t = useStrings(personChoiceStrings);
   const person = usePerson();
   const persons = usePersons();
   const selectPerson = useSelectPerson();
-  const [open, setOpen] = useState(false);
+  const isFocused = useIsFocused();
+  const open = useOpenFor(({ personId }) => personId === person.id) && isFocused;
+  const setOpen = (opens: boolean): void => useOpenFor.setState({ personId: opens ? person.id : null });
 
   const choose = (personId: string): void => {
     setOpen(false);

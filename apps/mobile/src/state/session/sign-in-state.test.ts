@@ -1,10 +1,11 @@
 import { ACCOUNT_PATHS } from '@carb-diary/core/api/account-api';
 import { submit } from '@carb-diary/server/test/home-client';
-import { startWithAdmin } from '@carb-diary/server/test/test-server';
+import { startServer, startWithAdmin } from '@carb-diary/server/test/test-server';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { createHash, randomUUID } from 'node:crypto';
 import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { backendAt } from './backend/backend-at';
+import { deviceDiaryKey, useDeviceMemory } from './device-memory';
 import { currentSession, loadSession, saveSession, SIGNED_OUT } from './session';
 import { acceptAnswer, signIn, useSignInState } from './sign-in-state';
 
@@ -110,6 +111,31 @@ test('an account keeps its diary when the server’s address changes, and shares
   expect(await diaryKeyAt(otherAddress, admin)).toBe(key);
   await saveSession(SIGNED_OUT);
   expect(await diaryKeyAt(url, await addMember())).not.toBe(key);
+});
+
+test('a locked diary becomes the device’s only when its own server has lost it, and until that has it back', async () => {
+  const { url, admin, addMember } = await startWithAdmin();
+  const signInAs = async (user) => {
+    openAuthSessionAsync.mockImplementation(async (page) => ({
+      type: 'success',
+      url: await fillIn(page, user),
+    }));
+    await signIn(url, user.email, 'en');
+    return deviceDiaryKey(useDeviceMemory.getState());
+  };
+  await signInAs(admin);
+  const { server, credential, diaryKey } = currentSession();
+  const expireAt = (address) => {
+    const lapsed = { server: { ...server, url: address }, credential, accountId: admin.id };
+    return saveSession({ kind: 'expired', email: admin.email, diaryKey, lapsed });
+  };
+  const member = await addMember();
+  await expireAt(url);
+  expect(await signInAs(member)).toBeNull();
+  await expireAt((await startServer()).url);
+  expect(await signInAs(member)).toBe(diaryKey);
+  await saveSession(SIGNED_OUT);
+  expect(await signInAs(admin)).toBeNull();
 });
 
 test('a server that repeats all that an administrator is told does not get a member’s diary', async () => {

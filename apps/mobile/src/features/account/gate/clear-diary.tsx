@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useStrings } from '@/i18n/strings';
+import { openDeviceDiary } from '@/state/session/device-diary';
 import { eraseDiary, keepOnlyUnsent } from '@/state/session/diaries';
 import { saveSession, type ClearingSession } from '@/state/session/session';
 import { showToast } from '@/ui/toast';
@@ -14,7 +15,8 @@ export function ClearDiary({ session }: { session: ClearingSession }): ReactNode
     await (keep === 'unsent' ? keepOnlyUnsent(diaryKey) : eraseDiary(diaryKey)).catch(() =>
       showToast({ message: t.erase.failed, failure: true }),
     );
-    await saveSession(next);
+    // A device-only diary that was erased starts again, and must be remembered as one.
+    await (next.kind === 'device' ? openDeviceDiary() : saveSession(next));
   });
   useEffect(() => void clear(), []);
   return <WaitingScreen />;

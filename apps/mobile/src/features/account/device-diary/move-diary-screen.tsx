@@ -110,6 +110,11 @@ export function MoveDiaryScreen({ diaryKey, onLater }: Props): ReactNode {
       {move.isError && (
         <Notice kind="error" message={tooMany ? t.tooMany(LIMITS.personsPerAccount) : t.failed} />
       )}
+      {!isReady && (
+        <Text variant="small" tone="muted" center>
+          {t.chooseFirst}
+        </Text>
+      )}
       <Button
         label={t.move}
         disabled={!diary || !isReady}

@@ -127,6 +127,16 @@ describe('merging two persons', () => {
     await expectBoth({ lea: [10, 20] });
   });
 
+  it('sets the meals aside when the other phone has deleted the person that they join', async () => {
+    await deletePerson(dad, 'lea');
+    await dad.sync();
+    await mum.merge('lea', 'twin');
+    await syncBoth();
+    const [group] = await mum.stranded.list();
+    await mum.stranded.move(group, 'twin');
+    await expectBoth({ twin: [20] });
+  });
+
   it('is deleted as one, and a late meal for the one merged away is set aside', async () => {
     await mum.merge('lea', 'twin');
     await deletePerson(mum, 'lea');

@@ -33,7 +33,8 @@ export function IngredientPicker({
       header={<Header title={t.addIngredient} onBack={onBack} />}
       footer={<SearchFooter pick="recipe" />}
     >
-      <FoodPicker fibreInCarbs={fibreInCarbs} onPick={setFood} onCreate={create} />
+      {/* Under another screen its rows have no height, and a redraw would build every food's. */}
+      {inFront && <FoodPicker fibreInCarbs={fibreInCarbs} onPick={setFood} onCreate={create} />}
       {food && inFront && (
         <QuantitySheet
           food={food}

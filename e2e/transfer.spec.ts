@@ -31,6 +31,8 @@ test('a diary from another app is previewed, imported once, undone and imported 
   await button(page, 'Done').click();
 
   await button(page, 'Undo the import').click();
+  await expect(page.getByText('This takes 5 meals out of the diary')).toBeVisible();
+  await button(page, 'Take them out').click();
   await expect(shown(page, 'past-import')).toContainText('Undone');
   await page.reload();
   await button(page, 'Import again').click();

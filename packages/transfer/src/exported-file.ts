@@ -4,7 +4,7 @@ export interface ExportedFile {
   extension: 'csv' | 'json' | 'json.gz';
   mimeType: string;
   meals: number;
-  /** False when the file is past what an import accepts. */
+  /** False for a CSV that is past what an import accepts. A backup is split instead. */
   importable: boolean;
 }
 

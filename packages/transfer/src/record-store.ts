@@ -1,3 +1,5 @@
+import type { Day } from '@carb-diary/core/records/days';
+import type { Meal } from '@carb-diary/core/records/meal';
 import type { Person } from '@carb-diary/core/records/person';
 import type { DiaryRecord, RecordKind, RecordOf } from '@carb-diary/core/records/record';
 
@@ -6,6 +8,7 @@ export type StoreWrite = { restore: DiaryRecord } | { remove: { kind: RecordKind
 /** What export and import need of the device's database. The replica is one. */
 export interface RecordStore {
   persons(): Promise<Person[]>;
+  meals(personId: string, from: Day, to: Day): Promise<Meal[]>;
   page<Kind extends RecordKind>(kind: Kind, afterId: string | null, limit: number): Promise<RecordOf<Kind>[]>;
   lookup<Kind extends RecordKind>(
     kind: Kind,

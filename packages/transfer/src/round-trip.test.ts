@@ -98,7 +98,7 @@ test('a backup restores every record exactly, with fields that this app does not
     };
     const records = [...PERSONS, sampleFood(), ...saved, draft].map((record) => ({ ...record, future }));
     const [from, to] = [await diaryWith(...records), await diaryWith()];
-    const file = await backupOfAccount(from, ['lea', 'tom'], NOW);
+    const [file] = await backupOfAccount(from, ['lea', 'tom'], NOW);
     expect(JSON.parse(bytesOf(file).toString()).records).toHaveLength(records.length);
     await importInto(to, file);
     expect(await everything(to)).toEqual(await everything(from));
@@ -155,7 +155,7 @@ test.each([
 
 test('a large backup is compressed JSON, and reads again', async () => {
   const saved = mealsOver(700, '2026-06-12', 'lea').map((one) => ({ ...one, note: 'é'.repeat(1500) }));
-  const file = await backupOfRecords(saved, NOW);
+  const [file] = await backupOfRecords(saved, NOW);
   expect(file).toMatchObject({ extension: 'json.gz', importable: true, meals: 2800 });
   expect(JSON.parse(gunzipSync(bytesOf(file)).toString()).records.at(-1)).toEqual(saved.at(-1));
   const { records } = await (

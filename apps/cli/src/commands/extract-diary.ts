@@ -10,13 +10,15 @@ export function registerExtractDiary(program: Command): void {
     .option('--person <name>', 'only this person and their meals')
     .action(async (backupFile: string, email: string, file: string, { person }: { person?: string }) => {
       const { extractDiary } = await import('@carb-diary/server/backup/extract-diary');
-      const { backedUpAt, persons, meals } = await extractDiary({
+      const { files, backedUpAt, persons, meals } = await extractDiary({
         backupFile,
         email,
         file,
         personName: person,
       });
-      console.log(`Wrote ${file}, as backed up at ${backedUpAt}. Persons: ${persons}. Meals: ${meals}.`);
+      console.log(
+        `Wrote ${files.join(' and ')}, as backed up at ${backedUpAt}. Persons: ${persons}. Meals: ${meals}.`,
+      );
       console.log('Import it in the app, signed in to that account: Settings → Import a diary.');
     });
 }

@@ -15,6 +15,8 @@ export interface Extraction {
 }
 
 export interface Extracted {
+  /** More than one when the diary is too large to import in one piece. */
+  files: string[];
   /** ISO instant. */
   backedUpAt: string;
   persons: number;
@@ -64,12 +66,19 @@ export async function extractDiary({ backupFile, email, personName, file }: Extr
   const records = personName === undefined ? whole : recordsOfPerson(whole, personName);
   if (records.length === 0) throw new Error(`In this backup the diary of ${account.email} is empty.`);
 
-  const { chunks, meals } = await backupOfRecords(records, new Date(createdAt));
-  // It never replaces a file: a slip in the order of the arguments would cost the backup itself.
-  await writeFile(file, chunks, { flag: 'wx', mode: 0o600, flush: true }).catch(
-    (error: NodeJS.ErrnoException) => {
-      throw error.code === 'EEXIST' ? new Error(`${file} exists already. Choose another name.`) : error;
-    },
-  );
-  return { backedUpAt: createdAt, persons: records.filter(({ kind }) => kind === 'person').length, meals };
+  const parts = await backupOfRecords(records, new Date(createdAt));
+  const files: string[] = [];
+  for (const [index, { chunks }] of parts.entries()) {
+    const name = index === 0 ? file : `${file}.${index + 1}`;
+    // It never replaces a file: a slip in the order of the arguments would cost the backup itself.
+    await writeFile(name, chunks, { flag: 'wx', mode: 0o600, flush: true }).catch(
+      (error: NodeJS.ErrnoException) => {
+        throw error.code === 'EEXIST' ? new Error(`${name} exists already. Choose another name.`) : error;
+      },
+    );
+    files.push(name);
+  }
+  const count = (kind: DiaryRecord['kind']): number =>
+    records.filter((record) => record.kind === kind).length;
+  return { files, backedUpAt: createdAt, persons: count('person'), meals: count('meal') };
 }

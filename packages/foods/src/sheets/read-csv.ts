@@ -9,6 +9,7 @@ import { SheetError, type Sheet, type SheetRow } from './sheet';
 const ENCODINGS = ['utf-8', 'windows-1252', 'utf-16'];
 const SLICE_BYTES = 32_000;
 const SLICE_CHARACTERS = 100_000;
+const LONGEST_LINE = 1_000_000;
 const SAMPLE_CHARACTERS = 20_000;
 
 /** Papa's own guess takes the comma for a French list under a title: "Pomme, crue;11,6". */
@@ -35,6 +36,15 @@ function cutRow(text: string, rows: readonly SheetRow[]): SheetRow | null {
   return table.every(({ cells }) => cells.length > last.cells.length) ? last : null;
 }
 
+/** The parser would read such a line again with each slice, and hold all its cells. */
+function hasEndlessLine(text: string): boolean {
+  for (let start = 0; start + SLICE_CHARACTERS < text.length; start += SLICE_CHARACTERS) {
+    const end = text.indexOf('\n', start);
+    if ((end < 0 ? text.length : end) - start > LONGEST_LINE) return true;
+  }
+  return false;
+}
+
 /** In slices, since decoding a whole large file would freeze a phone. */
 async function textOf(bytes: Uint8Array, onProgress: OnProgress): Promise<string> {
   const starts = Array.from({ length: Math.ceil(bytes.length / SLICE_BYTES) }, (_, at) => at * SLICE_BYTES);
@@ -59,12 +69,16 @@ async function textOf(bytes: Uint8Array, onProgress: OnProgress): Promise<string
   return parts.join('').replace(/\r\n?/g, '\n');
 }
 
-export async function readCsv(bytes: Uint8Array, onProgress?: OnProgress): Promise<Sheet> {
+export async function readCsv(
+  bytes: Uint8Array,
+  onProgress?: OnProgress,
+  collect = rowCollector(),
+): Promise<Sheet> {
   const text = await textOf(bytes, stage(onProgress, 0, 0.2));
-  if (/^\s*(<[?!a-z]|[{[]\s*["{])/i.test(text)) throw new SheetError({ code: 'notASpreadsheet' });
+  if (/^\s*(<[?!a-z]|[{[]\s*["{])/i.test(text) || hasEndlessLine(text))
+    throw new SheetError({ code: 'notASpreadsheet' });
 
   const rows: SheetRow[] = [];
-  const collect = rowCollector();
   let number = 0;
   function take({ data, errors }: Papa.ParseResult<string[]>): void {
     // An error past the last row is in a line that the next slice completes.

@@ -3,7 +3,8 @@ import { numberText } from '@carb-diary/core/forms/food-form-values';
 import type { OnProgress } from '@carb-diary/core/tasks/slices';
 import { rowCollector } from './row-collector';
 import { SheetError, type Sheet, type SheetRow } from './sheet';
-import { openZippedXml, type XmlReader } from './zipped-xml';
+import type { Zip } from './zip';
+import { readXmlParts, type XmlReader } from './zipped-xml';
 
 // The libraries that read a whole workbook do it in one task, which freezes a phone for many seconds.
 
@@ -149,10 +150,9 @@ function sheetReader(book: Workbook, onRow: (row: SheetRow) => void): XmlReader 
 }
 
 /** The visible sheets, in the order of their tabs. */
-export async function readXlsx(bytes: Uint8Array, onProgress?: OnProgress): Promise<Sheet[]> {
-  const readParts = await openZippedXml(bytes);
+export async function readXlsx(zip: Zip, onProgress?: OnProgress): Promise<Sheet[]> {
   const book: Workbook = { sheets: [], paths: new Map(), strings: [], styles: [], from1904: false };
-  await readParts(workbookReaders(book));
+  await readXmlParts(zip, workbookReaders(book));
   if (book.sheets.length === 0) throw new SheetError({ code: 'notASpreadsheet' });
 
   const collect = rowCollector();
@@ -165,6 +165,6 @@ export async function readXlsx(bytes: Uint8Array, onProgress?: OnProgress): Prom
     );
     return { name, rows };
   });
-  await readParts(readers, onProgress);
+  await readXmlParts(zip, readers, onProgress);
   return sheets;
 }

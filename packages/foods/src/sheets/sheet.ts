@@ -15,8 +15,11 @@ export interface Sheet {
 }
 
 export type FileProblem =
-  | { code: 'empty' | 'notASpreadsheet' | 'damaged' }
-  | { code: 'tooLarge' | 'tooLargeUnpacked' | 'tooManyRows' | 'tooManyColumns'; limit: number }
+  | { code: 'empty' | 'notASpreadsheet' | 'damaged' | 'overPacked' }
+  | {
+      code: 'tooLarge' | 'tooLargeUnpacked' | 'tooManyRows' | 'tooManyColumns' | 'tooManyCells';
+      limit: number;
+    }
   | { code: 'cutShort' | 'badQuotes'; row: number };
 
 const megabytes = (bytes: number): number => bytes / 1_000_000;
@@ -28,13 +31,17 @@ function inEnglish(problem: FileProblem): string {
     case 'notASpreadsheet':
       return 'This is not a CSV file or an xlsx workbook. Save it as one of those and try again.';
     case 'damaged':
-      return 'The workbook is damaged or cut short. Download or save it again.';
+      return 'The file is damaged or cut short. Download or save it again.';
     case 'tooLarge':
       return `The file is larger than ${megabytes(problem.limit)} MB.`;
     case 'tooLargeUnpacked':
-      return `The workbook is larger than ${megabytes(problem.limit)} MB once unpacked.`;
+      return `The file is larger than ${megabytes(problem.limit)} MB once unpacked.`;
     case 'tooManyRows':
       return `The file has more than ${problem.limit.toLocaleString('en')} rows.`;
+    case 'overPacked':
+      return 'The file unpacks to far more than a spreadsheet of its size can hold.';
+    case 'tooManyCells':
+      return `The file has more than ${problem.limit.toLocaleString('en')} cells.`;
     case 'tooManyColumns':
       return `The file has more than ${problem.limit} columns.`;
     case 'cutShort':
@@ -51,13 +58,17 @@ function inFrench(problem: FileProblem): string {
     case 'notASpreadsheet':
       return 'Ce n’est ni un fichier CSV ni un classeur xlsx. Enregistrez-le dans l’un de ces formats.';
     case 'damaged':
-      return 'Le classeur est abîmé ou incomplet. Téléchargez-le ou enregistrez-le de nouveau.';
+      return 'Le fichier est abîmé ou incomplet. Téléchargez-le ou enregistrez-le de nouveau.';
     case 'tooLarge':
       return `Le fichier dépasse ${megabytes(problem.limit)} Mo.`;
     case 'tooLargeUnpacked':
-      return `Le classeur dépasse ${megabytes(problem.limit)} Mo une fois décompressé.`;
+      return `Le fichier dépasse ${megabytes(problem.limit)} Mo une fois décompressé.`;
     case 'tooManyRows':
       return `Le fichier a plus de ${problem.limit.toLocaleString('fr')} lignes.`;
+    case 'overPacked':
+      return 'Une fois décompressé, le fichier est bien plus gros que ne peut l’être un tableau de cette taille.';
+    case 'tooManyCells':
+      return `Le fichier a plus de ${problem.limit.toLocaleString('fr')} cellules.`;
     case 'tooManyColumns':
       return `Le fichier a plus de ${problem.limit} colonnes.`;
     case 'cutShort':

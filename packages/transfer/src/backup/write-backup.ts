@@ -11,38 +11,52 @@ const BATCH = 100;
 /** A larger backup is compressed. Ten years of a family would otherwise be too large to import. */
 const PLAIN_BYTES = 10_000_000;
 
-class BackupWriter {
+/** What one file may hold, so that an import accepts it. */
+export type FileLimits = Record<'importBytes' | 'importUnpackedBytes' | 'importRows', number>;
+
+/** Room for the closing line, and for what the compressor has not handed over yet. */
+const SPARE_SHARE = 0.02;
+
+/** One file of a backup. */
+class FileWriter {
   private chunks: Uint8Array[] = [];
   private gzip: Gzip | null = null;
   private plainBytes = 0;
   private records = 0;
-  meals = 0;
+  private meals = 0;
 
   constructor(now: Date) {
     const envelope = JSON.stringify({ app: BACKUP_APP, version: BACKUP_VERSION, exportedAt: now });
-    this.append(`${envelope.slice(0, -1)},${OPENING_END}`);
+    this.append(strToU8(`${envelope.slice(0, -1)},${OPENING_END}`));
   }
 
-  async add(records: readonly DiaryRecord[]): Promise<void> {
-    this.append(records.map((record) => `${this.records++ ? ',' : ''}\n${JSON.stringify(record)}`).join(''));
+  /** False, with nothing added, when the records would take the file past its limits. */
+  async add(records: readonly DiaryRecord[], limits: FileLimits | null): Promise<boolean> {
+    const lines = records.map((record, at) => `${this.records + at ? ',' : ''}\n${JSON.stringify(record)}`);
+    const bytes = strToU8(lines.join(''));
+    const isFull =
+      limits !== null &&
+      (this.records + records.length > limits.importRows ||
+        this.plainBytes + bytes.length > limits.importUnpackedBytes * (1 - SPARE_SHARE) ||
+        byteLength(this.chunks) + bytes.length > limits.importBytes * (1 - SPARE_SHARE));
+    if (isFull) return false;
+    this.append(bytes);
+    this.records += records.length;
     this.meals += records.filter((record) => record.kind === 'meal').length;
     if (!this.gzip && this.plainBytes > PLAIN_BYTES) await this.startCompressing();
+    return true;
   }
 
-  finish(): ExportedFile {
-    this.append(`\n${CLOSING}\n`, true);
-    const importable =
-      this.records <= LIMITS.importRows &&
-      this.plainBytes <= LIMITS.importUnpackedBytes &&
-      byteLength(this.chunks) <= LIMITS.importBytes;
-    const file = { chunks: this.chunks, meals: this.meals, importable };
+  /** `part` numbers the files of a backup that has several. */
+  finish(part: number | null): ExportedFile {
+    this.append(strToU8(`\n${part ? `],"part":${part}}` : CLOSING}\n`), true);
+    const file = { chunks: this.chunks, meals: this.meals, importable: true };
     return this.gzip
       ? { ...file, extension: 'json.gz', mimeType: 'application/gzip' }
       : { ...file, extension: 'json', mimeType: 'application/json' };
   }
 
-  private append(text: string, isLast = false): void {
-    const bytes = strToU8(text);
+  private append(bytes: Uint8Array, isLast = false): void {
     this.plainBytes += bytes.length;
     if (this.gzip) this.gzip.push(bytes, isLast);
     else this.chunks.push(bytes);
@@ -57,10 +71,46 @@ class BackupWriter {
   }
 }
 
-/** A backup of just these records, such as the unsent ones. */
-export async function backupOfRecords(records: readonly DiaryRecord[], now: Date): Promise<ExportedFile> {
-  const writer = new BackupWriter(now);
-  await eachInSlices(inBatches(records, BATCH), (batch) => writer.add(batch));
+/** Starts another file when one is full. Each repeats the persons, so they can be imported in any order. */
+class BackupWriter {
+  private readonly done: ExportedFile[] = [];
+  private readonly persons: DiaryRecord[] = [];
+  private file: FileWriter;
+  meals = 0;
+
+  constructor(
+    private readonly now: Date,
+    private readonly limits: FileLimits = LIMITS,
+  ) {
+    this.file = new FileWriter(now);
+  }
+
+  async add(records: readonly DiaryRecord[]): Promise<void> {
+    if (!(await this.file.add(records, this.limits))) {
+      this.done.push(this.file.finish(this.done.length + 1));
+      this.file = new FileWriter(this.now);
+      await this.file.add([...this.persons, ...records], null);
+    }
+    this.persons.push(...records.filter((record) => record.kind === 'person'));
+    this.meals += records.filter((record) => record.kind === 'meal').length;
+  }
+
+  finish(): ExportedFile[] {
+    const number = this.done.length + 1;
+    return [...this.done, this.file.finish(number > 1 ? number : null)];
+  }
+}
+
+/** A backup of just these records, such as the unsent ones: one file, unless it would be too large to import. */
+export async function backupOfRecords(
+  records: readonly DiaryRecord[],
+  now: Date,
+  limits?: FileLimits,
+): Promise<ExportedFile[]> {
+  const writer = new BackupWriter(now, limits);
+  const isPerson = (record: DiaryRecord): number => Number(record.kind === 'person');
+  const inOrder = [...records].sort((a, b) => isPerson(b) - isPerson(a));
+  await eachInSlices(inBatches(inOrder, BATCH), (batch) => writer.add(batch));
   return writer.finish();
 }
 
@@ -73,7 +123,7 @@ export async function backupOfAccount(
   personIds: readonly string[],
   now: Date,
   onProgress?: OnProgress,
-): Promise<ExportedFile> {
+): Promise<ExportedFile[]> {
   const belongs = (record: DiaryRecord): boolean => {
     if (record.kind === 'food') return record.scope === 'personal';
     return personIds.includes(record.kind === 'person' ? record.id : record.personId);

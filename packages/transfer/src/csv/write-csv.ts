@@ -5,6 +5,7 @@ import { wallTime, type Day } from '@carb-diary/core/records/days';
 import { LIMITS } from '@carb-diary/core/records/limits';
 import type { FoodItem, Meal, MealItem } from '@carb-diary/core/records/meal';
 import type { Person } from '@carb-diary/core/records/person';
+import { distinctName } from '@carb-diary/core/records/person-names';
 import { eachInSlices, inBatches, stage, type OnProgress } from '@carb-diary/core/tasks/slices';
 import type { Language } from '@carb-diary/core/text/language';
 import { WORDS } from '@carb-diary/core/text/words';
@@ -101,7 +102,10 @@ export async function csvOfDiaries(
   const header = CSV_COLUMNS.map((column) => CSV_HEADERS[column][language]);
   const chunks = [strToU8(BYTE_ORDER_MARK + csvLines([header], language))];
   const written = { meals: 0, rows: 1 };
-  for (const [index, person] of persons.entries()) {
+  // A CSV tells its persons apart by name alone.
+  const named: Person[] = [];
+  for (const person of persons) named.push({ ...person, name: distinctName(person.name, named) });
+  for (const [index, person] of named.entries()) {
     const days = (await store.dayTotals(person.id, '0000-01-01', '9999-12-31')).map(({ day }) => day);
     const writeDays = async (batch: Day[]): Promise<void> => {
       const meals = await store.meals(person.id, batch[0] ?? '', batch.at(-1) ?? '');

@@ -1,5 +1,5 @@
 import { eachInSlices, inBatches, type OnProgress } from '@carb-diary/core/tasks/slices';
-import { isLive, lookUp, type RecordStore, type StoreWrite } from '../record-store';
+import { isLive, lookUp, type RecordKey, type RecordStore, type StoreWrite } from '../record-store';
 import {
   eraseImport,
   eraseSpentImports,
@@ -12,6 +12,7 @@ import {
 import type { LogLine, PastImport } from './history';
 import { sameRecord, type Change, type ImportPlan } from './plan';
 import { changesOf } from './plan-summary';
+import { wasEdited } from './undo-preview';
 
 // Each piece is logged before it is written. Wherever a job stops, the log covers what it did, and
 // running it again finishes it.
@@ -32,6 +33,16 @@ async function loggedEarlier(store: RecordStore, earlier: PastImport): Promise<M
     for (const { kind, id } of await readPiece(store, earlier.id, piece)) logged.set(`${kind} ${id}`, kind);
   }
   return logged;
+}
+
+async function finish(
+  entry: PastImport,
+  last: RecordKey | undefined,
+  store: RecordStore,
+): Promise<PastImport> {
+  const held = last && (await lookUp(store, [last]))(last);
+  const lastStamp = isLive(held) ? held.updatedAt : entry.lastStamp;
+  return savePastImport(store, { ...entry, lastStamp, state: 'done' });
 }
 
 export async function runImport(
@@ -67,12 +78,18 @@ export async function runImport(
     const lines = batch
       .filter((change) => isNew(change) && change.record.kind !== 'person')
       .map(({ record, before }) => ({ kind: record.kind, id: record.id, before }));
-    await writePiece(store, id, firstPiece + index, lines);
-    await store.write(batch.map(({ record }) => ({ restore: record })));
+    const displaced = batch
+      .flatMap(({ displaces = [] }) => displaces)
+      .map((before) => ({ kind: before.kind, id: before.id, before, displaced: true }));
+    await writePiece(store, id, firstPiece + index, [...lines, ...displaced]);
+    await store.write([
+      ...displaced.map(({ kind, id: mealId }) => ({ remove: { kind, id: mealId } })),
+      ...batch.map(({ record }) => ({ restore: record })),
+    ]);
   };
   await eachInSlices(batches, writeBatch, onProgress);
   await eraseSpentImports(store);
-  return savePastImport(store, { ...entry, state: 'done' });
+  return finish(entry, changes.at(-1)?.record, store);
 }
 
 /** Takes out what an import added and puts back what it replaced. Later edits are kept for a redo. */
@@ -89,8 +106,10 @@ export async function undoImport(
     for (const line of lines) {
       const { kind, id, before } = line;
       const held = heldAt(line);
-      if (!isLive(held) || (before && sameRecord(held, before))) continue;
+      if (line.displaced && before && !isLive(held)) writes.push({ restore: before });
+      if (line.displaced || !isLive(held) || (before && sameRecord(held, before))) continue;
       line.undone = held;
+      line.edited = wasEdited(held, line, entry);
       writes.push(before ? { restore: before } : { remove: { kind, id } });
     }
     if (writes.length === 0) return;
@@ -107,14 +126,18 @@ export async function redoImport(
   onProgress?: OnProgress,
 ): Promise<PastImport> {
   await savePastImport(store, { ...entry, state: 'redoing' });
+  let last: RecordKey | undefined;
   const redoPiece = async (piece: number): Promise<void> => {
     const lines = await readPiece(store, entry.id, piece);
     const heldAt = await lookUp(store, lines);
     // A record that came back or changed since the undo is newer than ours, and stays.
-    const writes = lines.flatMap(({ undone, before, ...key }) => {
-      const held = heldAt(key);
+    const writes = lines.flatMap(({ undone, before, displaced, kind, id }): StoreWrite[] => {
+      const held = heldAt({ kind, id });
       const isAsLeft = isLive(held) ? before !== null && sameRecord(held, before) : before === null;
-      return undone && isAsLeft ? [{ restore: undone }] : [];
+      if (displaced) return isAsLeft ? [{ remove: { kind, id } }] : [];
+      if (!undone || !isAsLeft) return [];
+      last = undone;
+      return [{ restore: undone }];
     });
     if (writes.length > 0) await store.write(writes);
     await writePiece(
@@ -125,5 +148,5 @@ export async function redoImport(
     );
   };
   await eachInSlices(piecesOf(entry), redoPiece, onProgress);
-  return savePastImport(store, { ...entry, state: 'done' });
+  return finish(entry, last, store);
 }

@@ -15,6 +15,14 @@ export interface Owner {
   name: string | null;
   /** Their own record, in a backup. */
   person: Person | null;
+  /** The ids of their meals, where the file has any. They tell who the person is, whatever their name is now. */
+  mealIds: string[];
+  /** The convention of their latest meal, in our CSV. */
+  fibreInCarbs: boolean | null;
+}
+
+export function blankOwner(key: string): Owner {
+  return { key, name: null, person: null, mealIds: [], fibreInCarbs: null };
 }
 
 export interface ReadOptions {
@@ -50,12 +58,16 @@ export interface FileContent {
 /** A file that has been recognised, and what must be asked before it can be read. */
 export interface DiaryFile {
   source: Source;
+  /** The file's number from 1, if it is one of the several files of a backup. */
+  part?: number | null;
   owners: Owner[];
   dateQuestion: DateQuestion | null;
   /** The grams in an exchange, when the figures may be either grams or exchanges. */
   unitQuestion: number | null;
   read(options: ReadOptions, onProgress?: OnProgress): Promise<FileContent>;
 }
+
+export const OTHER_APPS: readonly Source[] = ['cronometer', 'myfitnesspal', 'mysugr'];
 
 export const SOURCE_NAMES: Record<Source, string> = {
   backup: 'Carb Diary',

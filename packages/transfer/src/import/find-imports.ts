@@ -1,10 +1,8 @@
 import { inBatches } from '@carb-diary/core/tasks/slices';
 import { addToGroup } from '../group-by';
 import { pagesOf, type RecordStore } from '../record-store';
-import { SOURCE_NAMES, type Source } from './diary-file';
+import { OTHER_APPS, SOURCE_NAMES } from './diary-file';
 import { pastImports, savePastImport, writePiece } from './history';
-
-const OTHER_APPS: readonly Source[] = ['cronometer', 'myfitnesspal', 'mysugr'];
 
 interface Trace {
   id: string;

@@ -17,6 +17,8 @@ export interface PastImport {
   foods: number;
   /** How many pieces its log has at most. */
   pieces: number;
+  /** The `updatedAt` of the last record that it wrote. A later one is an edit. */
+  lastStamp?: string;
   state: 'importing' | 'done' | 'undoing' | 'undone' | 'redoing';
 }
 
@@ -26,6 +28,10 @@ export interface LogLine extends RecordKey {
   before: DiaryRecord | null;
   /** What an undo took out, for a redo to put back. */
   undone?: DiaryRecord;
+  /** The import removed the record, since its foods went into other meals. */
+  displaced?: boolean;
+  /** It had been edited when the import was undone. */
+  edited?: boolean;
 }
 
 export async function readPiece(store: RecordStore, importId: string, piece: number): Promise<LogLine[]> {

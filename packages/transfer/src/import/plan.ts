@@ -12,9 +12,10 @@ import isEqual from 'fast-deep-equal';
 import { groupBy } from '../group-by';
 import { isLive, lookUp, type Held, type RecordKey, type RecordStore } from '../record-store';
 import { derivedId } from './derived-id';
-import type { DiaryFile, FileRecord, ReadOptions, Source } from './diary-file';
+import { OTHER_APPS, type DiaryFile, type FileRecord, type ReadOptions, type Source } from './diary-file';
 import { ImportError } from './problems';
 import { placesOf, realigned } from './realign';
+import { regroupedMeals } from './regrouped';
 
 const BATCH = 80;
 
@@ -22,6 +23,8 @@ export interface Change {
   record: DiaryRecord;
   /** The diary's own version, which this would replace. */
   before: DiaryRecord | null;
+  /** Meals of an earlier import that hold the same foods, and go when this is written. */
+  displaces?: Meal[];
 }
 
 /** What an import would do. Making it changes nothing. */
@@ -74,6 +77,8 @@ function titleOf(record: DiaryRecord): string {
 class Planner {
   /** Meals that had to take another id, for the drafts that edit them. */
   private readonly mealIds = new Map<string, string>();
+  /** Another app's meals, under the ids that they take here. */
+  private readonly otherAppMeals = new Map<string, { meal: Meal; row: number; isReturning: boolean }>();
 
   constructor(
     private readonly plan: ImportPlan,
@@ -91,6 +96,22 @@ class Planner {
       const held = new Map(places.map(([id, key]) => [id, heldAt(key)]));
       for (const read of realigned(reads, held)) this.add(read, heldAt);
     }
+  }
+
+  /** A meal that would count some foods a second time is no addition: it differs from the diary. */
+  async holdBackRegrouped(): Promise<void> {
+    const { plan, otherAppMeals } = this;
+    const meals = [...otherAppMeals.values()].map(({ meal }) => meal);
+    const regrouped = await regroupedMeals(meals, plan.source, this.store);
+    for (const change of plan.differing) change.displaces = regrouped.get(change.record.id);
+    plan.additions = plan.additions.filter(({ record }) => {
+      const [displaces, read] = [regrouped.get(record.id), otherAppMeals.get(record.id)];
+      if (!displaces || !read) return true;
+      plan.differing.push({ record, before: null, displaces });
+      plan.problems.push({ row: read.row, fault: { code: 'regrouped', value: titleOf(record) } });
+      if (read.isReturning) plan.returning -= 1;
+      return false;
+    });
   }
 
   /** Empty for a record that has an id of its own. */
@@ -116,6 +137,8 @@ class Planner {
     const key = this.chosenKey(read, this.keysOf(fileRecord), heldAt);
     const record = this.placed(read, key.id);
     const held = heldAt(key);
+    if (record.kind === 'meal' && OTHER_APPS.includes(this.plan.source))
+      this.otherAppMeals.set(record.id, { meal: record, row, isReturning: held === 'removed' });
     // A draft that is gone was saved or discarded since.
     if (isLive(held) ? this.isSame(held, record) : held === 'removed' && record.kind === 'draft') {
       this.plan.known += 1;
@@ -198,6 +221,7 @@ export async function planImport(
   const groups = [...groupBy(records, (read) => read.group ?? read).values()];
   const planBatch = (batch: FileRecord[][]): Promise<void> => planner.addGroups(batch);
   await eachInSlices(inBatches(groups, BATCH), planBatch, stage(onProgress, 0.7, 1));
+  await planner.holdBackRegrouped();
   plan.problems.sort((a, b) => a.row - b.row);
   return plan;
 }

@@ -18,10 +18,12 @@ const en: ProblemWords = {
       'This is not a Carb Diary backup or CSV, nor a diary from Cronometer, MyFitnessPal or mySugr.',
     missingColumn: (name) => `The column ${name} is missing.`,
     repeatedColumn: (name) => `There are two columns named ${name}. Remove one of them.`,
-    severalDiaries: () => 'Several sheets of this workbook hold a diary. Save each as a file of its own.',
+    severalDiaries: () => 'This file holds several diaries. Save each as a file of its own.',
     secondHeader: (_, row) =>
       `Row ${row} starts another table, with other columns. Save each as a file of its own.`,
     hugeBackup: () => `This backup unpacks to more than the limit of ${UNPACKED_MB} MB.`,
+    hugeLayout: () =>
+      `Only a backup as Carb Diary wrote it can unpack to more than ${LIMITS.importBytes / 1e6} MB.`,
     damagedBackup: () => 'This backup is damaged or cut short. Use another copy of it.',
     newerBackup: () => 'This backup comes from a newer Carb Diary. Update the app, then import it.',
     serverBackup: () =>
@@ -41,11 +43,12 @@ const fr: ProblemWords = {
       'Ce n’est ni une sauvegarde ou un CSV de Carb Diary, ni un journal Cronometer, MyFitnessPal ou mySugr.',
     missingColumn: (name) => `Il manque la colonne ${name}.`,
     repeatedColumn: (name) => `Deux colonnes s’appellent ${name}. Supprimez l’une des deux.`,
-    severalDiaries: () =>
-      'Plusieurs feuilles de ce classeur contiennent un journal. Enregistrez chacune à part.',
+    severalDiaries: () => 'Ce fichier contient plusieurs journaux. Enregistrez chacun à part.',
     secondHeader: (_, row) =>
       `La ligne ${row} commence un autre tableau, aux colonnes différentes. Enregistrez chacun à part.`,
     hugeBackup: () => `Une fois décompressée, cette sauvegarde dépasse la limite de ${UNPACKED_MB}\u00a0Mo.`,
+    hugeLayout: () =>
+      `Seule une sauvegarde telle que Carb Diary l’a écrite peut dépasser ${LIMITS.importBytes / 1e6}\u00a0Mo une fois décompressée.`,
     damagedBackup: () => 'Cette sauvegarde est abîmée ou tronquée. Utilisez-en une autre copie.',
     newerBackup: () =>
       'Cette sauvegarde vient d’une version plus récente de Carb Diary. Mettez l’application à jour.',

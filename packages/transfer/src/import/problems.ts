@@ -7,6 +7,7 @@ export type FileProblem =
   | 'severalDiaries'
   | 'secondHeader'
   | 'hugeBackup'
+  | 'hugeLayout'
   | 'damagedBackup'
   | 'newerBackup'
   | 'serverBackup'

@@ -1,14 +1,12 @@
-import { wallTime } from '@carb-diary/core/records/days';
 import { isLive, type Held } from '../record-store';
 import type { FileRecord } from './diary-file';
-import { minutesOf, placeId, SITTING_MINUTES } from './table-meals';
+import { isSameSitting, placeId } from './table-meals';
 
 /** How many more meals of one day and name an earlier export is taken to have had. */
 const SPARE_PLACES = 2;
 
-function isSameSitting({ record }: FileRecord, held: Held): boolean {
-  if (!isLive(held) || held.kind !== 'meal' || record.kind !== 'meal') return false;
-  return Math.abs(minutesOf(wallTime(held)) - minutesOf(wallTime(record))) <= SITTING_MINUTES;
+function isAtItsTime({ record }: FileRecord, held: Held): boolean {
+  return isLive(held) && held.kind === 'meal' && record.kind === 'meal' && isSameSitting(held, record);
 }
 
 /** The ids that the meals of a group may have had in an earlier export. */
@@ -27,7 +25,7 @@ export function realigned(meals: FileRecord[], places: ReadonlyMap<string, Held>
   const free = new Map(places);
   const ids = new Map<FileRecord, string>();
   const rules: ((meal: FileRecord, id: string, held: Held) => boolean)[] = [
-    (meal, _id, held) => isSameSitting(meal, held),
+    (meal, _id, held) => isAtItsTime(meal, held),
     (meal, id) => id === meal.record.id,
     (_meal, _id, held) => !isLive(held),
     () => true,

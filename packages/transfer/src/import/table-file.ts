@@ -10,6 +10,7 @@ import { ImportError } from './problems';
 import { mealTypesOf } from './sources/meal-names';
 import { EntryReader, ownerOf, type Entry } from './table-entries';
 import { MealAssembler } from './table-meals';
+import { OwnerFinder } from './table-owners';
 
 /** Looks over a whole table first, since one row can settle how the others' dates and numbers read. */
 export async function tableFile(table: Table, onProgress?: OnProgress): Promise<DiaryFile> {
@@ -19,7 +20,7 @@ export async function tableFile(table: Table, onProgress?: OnProgress): Promise<
   const unit = source.carbUnit?.(carbsHeader) ?? { factor: 1, isDoubtful: false };
   const dates = new DateOrderFinder();
   const marks = new DecimalMarkFinder();
-  const owners = new Set<string>();
+  const owners = new OwnerFinder();
   const mealNames = new Set<string>();
   const widths: number[] = [];
   const survey = (row: SheetRow): void => {
@@ -28,7 +29,7 @@ export async function tableFile(table: Table, onProgress?: OnProgress): Promise<
     for (const column of source.figures) marks.add(cells.text(column));
     mealNames.add(cells.text('meal'));
     widths[row.cells.length] = (widths[row.cells.length] ?? 0) + 1;
-    if (cells.given('date') !== '') owners.add(ownerOf(cells));
+    if (cells.given('date') !== '') owners.add(ownerOf(cells), source.ownerFacts?.(cells));
   };
   await eachInSlices(rows, survey, onProgress);
   const decimalMark = marks.settle();
@@ -40,7 +41,7 @@ export async function tableFile(table: Table, onProgress?: OnProgress): Promise<
 
   return {
     source: source.source,
-    owners: [...owners].map((key) => ({ key, name: key || null, person: null })),
+    owners: owners.owners(),
     dateQuestion: question,
     unitQuestion: unit.isDoubtful ? unit.factor : null,
     async read(options, onReading) {

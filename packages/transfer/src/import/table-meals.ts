@@ -1,6 +1,6 @@
 import { totalCarbs } from '@carb-diary/core/counting/carbs';
 import { mealTypeAt } from '@carb-diary/core/counting/meal-type';
-import { momentAt, type Moment } from '@carb-diary/core/records/days';
+import { momentAt, wallTime, type Moment } from '@carb-diary/core/records/days';
 import { LIMITS } from '@carb-diary/core/records/limits';
 import type { Meal, MealType } from '@carb-diary/core/records/meal';
 import { RECORD_FORMAT } from '@carb-diary/core/records/record';
@@ -11,17 +11,21 @@ import { notCountedNote } from './problem-words';
 import type { Entry } from './table-entries';
 
 /** Foods of one group logged within this many minutes of each other were one meal. */
-export const SITTING_MINUTES = 30;
+const SITTING_MINUTES = 30;
 
-const USUAL_TIMES: Record<MealType, string> = {
+export const USUAL_TIMES: Record<MealType, string> = {
   breakfast: '08:00',
   lunch: '12:30',
   snack: '16:00',
   dinner: '19:30',
 };
 
-export function minutesOf(time: string): number {
+function minutesOf(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+}
+
+export function isSameSitting(a: Moment, b: Moment): boolean {
+  return Math.abs(minutesOf(wallTime(a)) - minutesOf(wallTime(b))) <= SITTING_MINUTES;
 }
 
 /** Splits a group where its times are far apart, as a day's snacks are. Rows with no time join the first. */

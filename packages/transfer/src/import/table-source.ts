@@ -38,6 +38,8 @@ export interface TableSource<Column extends string = string> {
   figures: readonly Column[];
   /** From the carbohydrate's header, where it may not be grams. Doubtful when it may be grams after all. */
   carbUnit?(header: string): { factor: number; isDoubtful: boolean };
+  /** What a row tells about its person, in a file that this app wrote. */
+  ownerFacts?(cells: Cells<Column>): Pick<MealFacts, 'id' | 'fibreInCarbs' | 'eatenAt'>;
   /** Null for a row that is about something else, such as a glucose reading. */
   meal(cells: Cells<Column>, time: string | null, mealTypes: MealTypes): MealFacts | null;
   item(cells: Cells<Column>, context: ItemContext): MealItem;

@@ -1,4 +1,5 @@
 import type { Language } from '@carb-diary/core/text/language';
+import type { ExportedFile } from '@carb-diary/transfer/exported-file';
 import Archive from 'lucide-react-native/icons/archive';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Download from 'lucide-react-native/icons/download';
@@ -36,26 +37,48 @@ export function ExportScreen(): ReactNode {
   const [personId, setPersonId] = useState<string | null>(null);
   const [dialect, setDialect] = useState<Language>(useLanguage());
 
+  const [names, setNames] = useState<string[]>([]);
+  const save = async (made: ExportedFile[], index: number): Promise<void> => {
+    const file = made[index];
+    if (!file) return;
+    const name = await saveExport(file, index, made.length);
+    setNames((saved) => [...saved, name]);
+  };
   const job = useJob(async (_: void, onProgress) => {
     const { backupOfAccount, csvOfDiaries } = await import('@/parts/export/transfer-code');
     const chosen = persons.filter(({ id }) => personId === null || id === personId);
     const ids = chosen.map(({ id }) => id);
-    const file = await (kind === 'csv'
-      ? csvOfDiaries(replica, chosen, dialect, onProgress)
-      : backupOfAccount(replica, ids, new Date(), onProgress));
-    return { name: await saveExport(file), meals: file.meals, importable: file.importable };
+    setNames([]);
+    const made =
+      kind === 'csv'
+        ? [await csvOfDiaries(replica, chosen, dialect, onProgress)]
+        : await backupOfAccount(replica, ids, new Date(), onProgress);
+    await save(made, 0);
+    return made;
   });
+  // Each further file takes a tap, since a browser may drop a download that no tap asked for.
+  const saving = useJob(() => save(job.data ?? [], names.length));
+  const files = job.data ?? [];
+  const isBusy = job.isPending || saving.isPending;
+  const isPartSaved = names.length > 0 && names.length < files.length;
+  const done = job.isSuccess && !isPartSaved && t.done(files.reduce((sum, { meals }) => sum + meals, 0));
   const footer = (
     <>
       {job.isPending && <JobProgress label={t.working} share={job.share} />}
-      {job.isError && <Notice kind="error" message={failed} />}
-      {job.data?.importable && (
-        <Notice glyph={CircleCheck} title={t.done(job.data.meals)} message={job.data.name} />
-      )}
-      {job.data?.importable === false && (
-        <Notice kind="caution" title={t.done(job.data.meals)} message={t.tooLarge} />
-      )}
-      <Button glyph={Download} label={t.action[kind]} busy={job.isPending} onPress={() => job.mutate()} />
+      {(job.isError || (isPartSaved && saving.isError)) && <Notice kind="error" message={failed} />}
+      {isPartSaved && <Notice kind="caution" message={t.inParts(files.length)} />}
+      {done &&
+        (files.every(({ importable }) => importable) ? (
+          <Notice glyph={CircleCheck} title={done} message={names.join('\n')} />
+        ) : (
+          <Notice kind="caution" title={done} message={t.tooLarge} />
+        ))}
+      <Button
+        glyph={Download}
+        label={isPartSaved ? t.savePart(names.length + 1, files.length) : t.action[kind]}
+        busy={isBusy}
+        onPress={isPartSaved ? () => saving.mutate() : () => job.mutate()}
+      />
     </>
   );
   return (

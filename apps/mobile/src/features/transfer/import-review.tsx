@@ -14,6 +14,7 @@ import { Group, ListRow } from '@/ui/list';
 import { Notice } from '@/ui/notice';
 import { Header, Screen } from '@/ui/screen';
 import { AccentProvider } from '@/ui/use-theme';
+import { FileNotices } from './file-notices';
 import { ImportQuestions } from './import-questions';
 import { importStrings } from './import-strings';
 import { ImportReadout, LatestMeals } from './import-summary';
@@ -56,6 +57,7 @@ export function ImportReview({ opened, onClose }: { opened: OpenedFile; onClose:
         <Group>
           <ListRow glyph={FileText} title={SOURCE_NAMES[opened.file.source]} subtitle={opened.name} />
         </Group>
+        {typeof opened.file.part === 'number' && <Notice kind="caution" message={t.part(opened.file.part)} />}
         {job.isIdle && <ImportQuestions opened={opened} answers={answers} onChange={setAnswers} />}
         {isFetching && <JobProgress label={t.checking} share={checked} />}
         {error && (
@@ -80,6 +82,7 @@ export function ImportReview({ opened, onClose }: { opened: OpenedFile; onClose:
                 onChange={setReplace}
               />
             )}
+            <FileNotices opened={opened} answers={answers} />
             {plan.returning > 0 && <Notice kind="caution" message={t.returning(plan.returning)} />}
             {plan.untimed > 0 && summary.meals > 0 && <Notice message={t.untimed(plan.untimed)} />}
           </>

@@ -14,7 +14,7 @@ export const importStrings = defineStrings({
     sourceHelp: {
       backup: 'A backup or a CSV',
       cronometer: 'The export of food and recipe entries',
-      myfitnesspal: 'The nutrition summary',
+      myfitnesspal: 'The zip as delivered, or its nutrition summary',
       mysugr: 'The CSV or Excel report',
     },
     choose: 'Choose a file',
@@ -31,6 +31,14 @@ export const importStrings = defineStrings({
     whose: (name: string | null) => (name === null ? 'Whose meals are these?' : `${name}’s meals go to`),
     newPerson: (name: string) => `${name} (new)`,
     wasDeleted: (name: string) => `${name} was deleted from this account, and comes back as a new person.`,
+    newFromCsv: (name: string, convention: string) =>
+      `${name} is added with the file’s way of counting: ${convention}.`,
+    keepsConvention: (name: string, own: string, file: string) =>
+      `${name}’s new meals are still counted with ${own}. The imported ones stay as they were counted, with ${file}.`,
+    csvLacks:
+      'A CSV brings meals only: no targets, exchanges, favourites, foods or recipes. A backup has them all.',
+    part: (number: number) =>
+      `This is file ${number} of a backup in several files. Import each of them, in any order.`,
     noPerson: 'Add the person whose meals these are first.',
     addPerson: 'Add a person',
     dateQuestion: (date: string) => `Which day is ${date}?`,
@@ -64,6 +72,14 @@ export const importStrings = defineStrings({
     found: (count: number) =>
       count === 0 ? 'No other import was found.' : `Added to the past imports: ${count}.`,
     undo: 'Undo the import',
+    undoTitle: 'Undo this import?',
+    undoRemoves: (what: string) => `This takes ${what} out of the diary, on every device.`,
+    undoRestores: (count: number) =>
+      `It puts back ${en(count, 'entry', 'entries')} that the import replaced.`,
+    undoIsReversible: '“Import again” reverses it.',
+    undoEdited: (count: number) => `Edited since the import, and undone too (${count})`,
+    undoConfirm: 'Take them out',
+    undoCancel: 'Keep them',
     redo: 'Import again',
     undoing: 'Undoing',
     undone: 'Undone',
@@ -78,7 +94,7 @@ export const importStrings = defineStrings({
     sourceHelp: {
       backup: 'Une sauvegarde ou un CSV',
       cronometer: 'L’export des aliments et recettes',
-      myfitnesspal: 'Le résumé nutritionnel',
+      myfitnesspal: 'Le zip tel que reçu, ou son résumé nutritionnel',
       mysugr: 'Le rapport CSV ou Excel',
     },
     choose: 'Choisir un fichier',
@@ -96,6 +112,14 @@ export const importStrings = defineStrings({
     newPerson: (name) => `${name} (à créer)`,
     wasDeleted: (name) =>
       `Le profil « ${name} » a été supprimé de ce compte. Il revient comme une nouvelle personne.`,
+    newFromCsv: (name, convention) =>
+      `Le profil de ${name} est créé avec le mode de calcul du fichier\u00a0: ${convention}.`,
+    keepsConvention: (name, own, file) =>
+      `Les prochains repas de ${name} restent comptés ${own}. Les repas importés restent comptés ${file}.`,
+    csvLacks:
+      'Un CSV n’apporte que les repas\u00a0: ni objectifs, ni équivalents, ni favoris, ni aliments, ni recettes. Une sauvegarde contient tout.',
+    part: (number) =>
+      `C’est le fichier ${number} d’une sauvegarde en plusieurs fichiers. Importez-les tous, dans n’importe quel ordre.`,
     noPerson: 'Ajoutez d’abord la personne à qui sont ces repas.',
     addPerson: 'Ajouter une personne',
     dateQuestion: (date) => `Quel jour est le ${date} ?`,
@@ -129,6 +153,14 @@ export const importStrings = defineStrings({
     found: (count) =>
       count === 0 ? 'Aucun autre import trouvé.' : `Ajout aux imports précédents : ${count}.`,
     undo: 'Annuler l’import',
+    undoTitle: 'Annuler cet import\u00a0?',
+    undoRemoves: (what) => `Cela retire ${what} du journal, sur tous les appareils.`,
+    undoRestores: (count) =>
+      `Cela remet aussi ${fr(count, 'élément remplacé', 'éléments remplacés')} par l’import.`,
+    undoIsReversible: 'Vous pourrez rétablir l’import.',
+    undoEdited: (count) => `Modifiés depuis l’import, et annulés aussi (${count})`,
+    undoConfirm: 'Les retirer',
+    undoCancel: 'Les garder',
     redo: 'Rétablir l’import',
     undoing: 'Annulation',
     undone: 'Annulé',

@@ -16,13 +16,15 @@ import { Tag } from '@/ui/tag';
 import { Text } from '@/ui/text';
 import { importStrings } from './import-strings';
 import { JobProgress } from './job-progress';
-import { usePastImports, useUndoOrRedo } from './use-imports';
+import { UndoSheet } from './undo-sheet';
+import { usePastImports, useUndoOrRedo, useUndoPreview } from './use-imports';
 
 function PastImportCard({ entry }: { entry: PastImport }): ReactNode {
   const t = useStrings(importStrings);
   const format = useFormat();
   const names = usePersons().flatMap(({ id, name }) => (entry.personIds.includes(id) ? [name] : []));
   const job = useUndoOrRedo();
+  const preview = useUndoPreview();
   const isBusy = useIsMutating() > 0;
   const { state } = entry;
   const isInterrupted = !isBusy && state !== 'done' && state !== 'undone';
@@ -34,7 +36,8 @@ function PastImportCard({ entry }: { entry: PastImport }): ReactNode {
       glyph={name === 'undo' ? Undo : Redo}
       label={t[name]}
       disabled={isBusy}
-      onPress={() => job.mutate({ entry, action: name })}
+      busy={name === 'undo' && preview.isPending}
+      onPress={() => (name === 'undo' ? preview.mutate(entry) : job.mutate({ entry, action: name }))}
     />
   );
   return (
@@ -52,7 +55,7 @@ function PastImportCard({ entry }: { entry: PastImport }): ReactNode {
         </Text>
         {isInterrupted && state === 'importing' && <Text variant="small">{t.unfinishedHelp}</Text>}
       </Column>
-      {job.isError && <Notice kind="error" message={t.pastFailed} />}
+      {(job.isError || preview.isError) && <Notice kind="error" message={t.pastFailed} />}
       {job.isPending ? (
         <JobProgress label={job.variables.action === 'undo' ? t.undoing : t.importing} share={job.share} />
       ) : (
@@ -60,6 +63,16 @@ function PastImportCard({ entry }: { entry: PastImport }): ReactNode {
           {state !== 'undone' && action('undo')}
           {state !== 'done' && state !== 'importing' && action('redo')}
         </Row>
+      )}
+      {preview.data && (
+        <UndoSheet
+          preview={preview.data}
+          onCancel={preview.reset}
+          onConfirm={() => {
+            preview.reset();
+            job.mutate({ entry, action: 'undo' });
+          }}
+        />
       )}
     </Card>
   );

@@ -64,7 +64,9 @@ export const exportStrings = defineStrings({
     working: 'Exporting',
     incomplete: 'This device is still receiving the diary. An export made now holds only part of it.',
     done: (meals: number) => `Exported ${meals} ${plural('en', meals, 'meal', 'meals')}`,
-    tooLarge: 'This file is too large to import again. Export one person at a time.',
+    tooLarge: 'This CSV is too large to import again. To restore the diary, export a backup.',
+    inParts: (count: number) => `This backup takes ${count} files. Save and keep them all.`,
+    savePart: (number: number, count: number) => `Save file ${number} of ${count}`,
   },
   fr: {
     title: 'Exporter',
@@ -83,6 +85,8 @@ export const exportStrings = defineStrings({
     incomplete:
       'Cet appareil n’a pas fini de recevoir le journal. Un export n’en contiendrait qu’une partie.',
     done: (meals) => `${meals} repas ${plural('fr', meals, 'exporté', 'exportés')}`,
-    tooLarge: 'Ce fichier est trop gros pour être réimporté. Exportez une personne à la fois.',
+    tooLarge: 'Ce CSV est trop gros pour être réimporté. Pour restaurer le journal, exportez une sauvegarde.',
+    inParts: (count) => `Cette sauvegarde tient en ${count} fichiers. Enregistrez-les et gardez-les tous.`,
+    savePart: (number, count) => `Enregistrer le fichier ${number} sur ${count}`,
   },
 });

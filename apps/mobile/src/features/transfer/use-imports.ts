@@ -1,5 +1,6 @@
 import { pastImports, type PastImport } from '@carb-diary/transfer/import/history';
 import type { ImportPlan } from '@carb-diary/transfer/import/plan';
+import type { UndoPreview } from '@carb-diary/transfer/import/undo-preview';
 import { useIsMutating, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { WRITE_BATCH } from '@/platform/write-batch';
 import { useReplica } from '@/state/diary/diary-provider';
@@ -22,6 +23,14 @@ export function useRunImport(): Job<{ plan: ImportPlan; fileName: string; replac
   return useJob(async ({ plan, ...run }, onProgress) => {
     const { runImport } = await import('@/parts/export/transfer-code');
     return runImport(plan, { ...run, pieceSize: WRITE_BATCH, now: new Date() }, replica, onProgress);
+  });
+}
+
+export function useUndoPreview(): Job<PastImport, UndoPreview> {
+  const replica = useReplica();
+  return useJob(async (entry, onProgress) => {
+    const { previewUndo } = await import('@/parts/export/transfer-code');
+    return previewUndo(entry, replica, onProgress);
   });
 }
 

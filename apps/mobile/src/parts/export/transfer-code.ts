@@ -7,3 +7,4 @@ export { backupOfAccount, backupOfRecords } from '@carb-diary/transfer/backup/wr
 export { csvOfDiaries } from '@carb-diary/transfer/csv/write-csv';
 export { reportHtml } from '@carb-diary/transfer/report/report-html';
 export { findOtherImports } from '@carb-diary/transfer/import/find-imports';
+export { previewUndo } from '@carb-diary/transfer/import/undo-preview';

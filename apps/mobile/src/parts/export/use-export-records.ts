@@ -13,7 +13,8 @@ export function useExportRecords(): (records: readonly DiaryRecord[]) => Promise
   return async (records) => {
     try {
       const { backupOfRecords } = await import('./transfer-code');
-      await saveExport(await backupOfRecords(records, new Date()));
+      const files = await backupOfRecords(records, new Date());
+      for (const [index, file] of files.entries()) await saveExport(file, index, files.length);
       return true;
     } catch {
       showToast({ message: failed, failure: true });

@@ -41,13 +41,17 @@ export const MYSUGR: TableSource<keyof typeof HEADERS> = {
   },
   meal(cells, time, mealTypes) {
     const tags = cells.text('meal').split(/[,;]/).map(matchKey);
-    const type = tags.map((tag) => mealTypes.get(tag)).find(Boolean) ?? null;
+    const types = tags.flatMap((tag) => mealTypes.get(tag) ?? []);
+    const mainMeal = types.find((tagged) => tagged !== 'snack');
+    const type = mainMeal ?? types[0] ?? null;
     const food = cells.text('food');
     // Most rows are glucose readings, which also carry a meal's tag. A described meal is reported.
     if (cells.given('carbs') === '' && food === '') return null;
-    const hypo = tags.some((tag) => /^(sensationd|sensacionde|sensazionedi)?(hypo|hipo|ipo)/.test(tag));
+    const feltLow = tags.some((tag) => /^(sensationd|sensacionde|sensazionedi)?(hypo|hipo|ipo)/.test(tag));
     const offsetMinutes = offsetOf(cells.text('zone'));
-    return { group: `${time} ${hypo}`, type, hypo, food, notes: [cells.text('note')], offsetMinutes };
+    // A meal eaten while feeling low is still that meal. The group goes by the tag, since ids come from it.
+    const hypo = feltLow && !mainMeal;
+    return { group: `${time} ${feltLow}`, type, hypo, food, notes: [cells.text('note')], offsetMinutes };
   },
   item(cells, { name, gramsPerUnit }) {
     const grams = scale(cells.carbs('carbs'), gramsPerUnit, 1, 2);

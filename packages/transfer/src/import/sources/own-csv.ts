@@ -113,6 +113,11 @@ export const OWN_CSV: TableSource<CsvColumn> = {
   ) as Record<CsvColumn, string[]>,
   signature: ['date', 'meal', 'food'],
   figures: ['carbs', 'served', 'eaten', 'labelCarbs', 'labelSugars', 'labelFibre', 'measureSize'],
+  ownerFacts(cells) {
+    const fibre = cells.text('fibreCounted');
+    const fibreInCarbs = YES.test(fibre) || (NO.test(fibre) ? false : undefined);
+    return { id: idIn(cells, 'mealId'), fibreInCarbs, eatenAt: cells.text('instant') };
+  },
   meal(cells, time, mealTypes) {
     const { group, type, notes, unsorted } = namedMeal(cells.text('meal'), mealTypes);
     const [id, hypo] = [idIn(cells, 'mealId'), yesOrNo(cells, 'hypo')];

@@ -1,3 +1,4 @@
+import { offNutrition } from '@carb-diary/foods/lookup/test/off-nutrition';
 import type { Page } from '@playwright/test';
 import { button, enterAmount, field, openTab, option, sheet, shown, startWithPerson } from './support/app';
 import { barsOf } from './support/fake-camera';
@@ -11,7 +12,7 @@ const SPREAD = {
   brands: 'Sample',
   quantity: '400 g',
   serving_size: '15 g',
-  nutriments: { carbohydrates_100g: 57, sugars_100g: 56, energy_100g: 2252 },
+  nutrition: offNutrition({ carbohydrates: 57, sugars: 56, 'energy-kj': 2252 }),
 };
 
 const scan = (page: Page) => button(page, 'Scan').click();
@@ -71,7 +72,7 @@ test('another barcode replaces what a lookup filled, and on a saved food it asks
 }) => {
   const cola = '5449000000996';
   services.off.set(CODE, SPREAD);
-  services.off.set(cola, { product_name: 'Cola', nutriments: { carbohydrates_100g: 10.6 } });
+  services.off.set(cola, { product_name: 'Cola', nutrition: offNutrition({ carbohydrates: 10.6 }) });
   await openTab(page, 'Foods');
   await scan(page);
   await typeBarcode(page, CODE);
@@ -199,7 +200,7 @@ test('a pack with a cooked weight gives no portion, and asks which state its fig
     product_name: 'Rice',
     serving_size: '60g uncooked - 180g cooked',
     countries_tags: ['en:canada'],
-    nutriments: { carbohydrates_100g: 28 },
+    nutrition: offNutrition({ carbohydrates: 28 }),
   });
   await openTab(page, 'Foods');
   await scan(page);

@@ -1,3 +1,4 @@
+import { offNutrition } from '@carb-diary/foods/lookup/test/off-nutrition';
 import { expect } from '@playwright/test';
 import { sheet } from './app';
 import { barsOf } from './fake-camera';
@@ -147,7 +148,7 @@ export const keepingFoods: Leg = async (guide, { camera, services }) => {
     brands: 'Moulin des Collines',
     quantity: '400 g',
     serving_size: '15 g',
-    nutriments: { carbohydrates_100g: 57.5, sugars_100g: 56.3, energy_100g: 2252 },
+    nutrition: offNutrition({ carbohydrates: 57.5, sugars: 56.3, 'energy-kj': 2252 }),
   });
   camera.show(barsOf(code));
   await page.reload();

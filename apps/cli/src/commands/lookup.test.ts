@@ -1,3 +1,4 @@
+import { offNutrition } from '@carb-diary/foods/lookup/test/off-nutrition';
 import { startLookupServices } from '@carb-diary/foods/lookup/test/lookup-services';
 import { Command } from 'commander';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
@@ -28,12 +29,10 @@ async function lookup(...words) {
 }
 
 test('prints a product flat, per 100 g, with blanks for what is unknown', async () => {
-  const nutriments = { carbohydrates_serving: 24 };
   services.off.set(CODE, {
     product_name: 'Bar',
-    nutrition_data_per: 'serving',
     serving_size: '30 g',
-    nutriments,
+    nutrition: offNutrition({ carbohydrates: 24 }, { per: 'serving' }),
   });
   expect(JSON.parse(await lookup(CODE, '--json'))).toMatchObject({
     found: true,
@@ -50,7 +49,7 @@ test('prints a product flat, per 100 g, with blanks for what is unknown', async 
 });
 
 test('credits the source in its text', async () => {
-  services.off.set(CODE, { product_name_fr: 'Barre', nutriments: { carbohydrates_100g: 57.5 } });
+  services.off.set(CODE, { product_name_fr: 'Barre', nutrition: offNutrition({ carbohydrates: 57.5 }) });
   expect(await lookup(CODE, '--lang', 'fr')).toMatch(/^Barre\n.*Glucides +57,5 g.*Open Food Facts/s);
 });
 

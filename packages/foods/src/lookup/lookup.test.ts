@@ -1,9 +1,10 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { createLookup } from './lookup';
 import { startLookupServices } from './test/lookup-services';
+import { offNutrition } from './test/off-nutrition';
 
 const CODE = '3017620422003';
-const SPREAD = { product_name: 'Spread', nutriments: { carbohydrates_100g: 57 } };
+const SPREAD = { product_name: 'Spread', nutrition: offNutrition({ carbohydrates: 57 }) };
 const ITEM = { ean: CODE, title: 'Hazelnut spread 400g', brand: 'Sample' };
 
 let services;
@@ -32,6 +33,7 @@ test('Open Food Facts is asked first, by an app that names itself', async () => 
     food: { barcode: CODE, nutrition: { carbs: 57 } },
   });
   expect(asked()).toEqual([`off ${CODE}`]);
+  expect(services.requests[0].url.searchParams.get('fields').split(',')).toContain('nutrition');
   expect(services.requests[0].headers['user-agent']).toMatch(/^CarbDiary\/[\d.]+ \(me@example\.test\)$/);
 });
 
@@ -87,6 +89,11 @@ test('with no network, trying again does not spend the quota', async () => {
   for (const service of [services.off, services.upcitemdb])
     service.set(CODE, (response) => response.destroy());
   for (let i = 0; i < 16; i++) expect(await lookup(CODE, 'en')).toEqual({ failure: 'unreachable' });
+});
+
+test('a connection that drops halfway through the reply is out of reach', async () => {
+  services.off.set(CODE, (response) => response.writeHead(200).write('{"product":', () => response.destroy()));
+  expect(await lookupWith()(CODE, 'en')).toEqual({ failure: 'unreachable' });
 });
 
 test('keeps to 15 and 6 requests a minute, and to 100 a day', async () => {

@@ -1,11 +1,10 @@
 import { blankLabel } from '@carb-diary/core/forms/food-label';
 import { barcodeKey, unpaddedBarcode } from '@carb-diary/core/records/barcode';
 import { LIMITS } from '@carb-diary/core/records/limits';
-import { version } from '../../package.json';
 import { fieldsOf, textOf } from './loose-json';
 import { OFF_FIELDS, offProduct } from './off-product';
 import type { Lookup, LookupResult } from './product';
-import { OFF_QUOTAS, serviceClient, UPCITEMDB_QUOTAS } from './service';
+import { OFF_ORIGIN, OFF_QUOTAS, serviceClient, serviceHeaders, UPCITEMDB_QUOTAS } from './service';
 
 export interface LookupSettings {
   offUrl?: string;
@@ -28,18 +27,16 @@ export function lookupSettingsFrom(env: Record<string, string | undefined>): Loo
 
 /** Asks Open Food Facts, then UPCitemdb. Make one and keep it, since it counts its requests. */
 export function createLookup(settings: LookupSettings = {}): Lookup {
-  const { contact, inBrowser, timeoutMs = 4500 } = settings;
-  const agent = `CarbDiary/${version} (${contact || 'self-hosted carbohydrate diary'})`;
-  const headers = { Accept: 'application/json', [inBrowser ? 'X-User-Agent' : 'User-Agent']: agent };
-  const offOrigin = settings.offUrl || 'https://world.openfoodfacts.org';
+  const { inBrowser, timeoutMs = 4500 } = settings;
+  const headers = serviceHeaders(settings);
   const upcitemdbOrigin = settings.upcitemdbUrl || 'https://api.upcitemdb.com';
-  const off = serviceClient(offOrigin, OFF_QUOTAS, headers, timeoutMs);
+  const off = serviceClient(settings.offUrl || OFF_ORIGIN, OFF_QUOTAS, headers, timeoutMs);
   const upcitemdb = serviceClient(upcitemdbOrigin, UPCITEMDB_QUOTAS, headers, timeoutMs);
 
   const askOff: Lookup = async (barcode, language) => {
     // A UPC-E is filed under its expansion or under its own eight digits, whichever was scanned first.
     for (const code of new Set([barcodeKey(barcode), unpaddedBarcode(barcode)])) {
-      const { body, failure } = await off(`/api/v3/product/${code}?fields=${OFF_FIELDS.join(',')}`);
+      const { body, failure } = await off(`/api/v3.5/product/${code}?fields=${OFF_FIELDS.join(',')}`);
       if (body?.product) return { product: offProduct(fieldsOf(body.product), barcode, language) };
       if (failure && failure !== 'notFound') return { failure };
     }

@@ -1,18 +1,19 @@
 import { foodFormSchema } from '@carb-diary/core/forms/food-form-schema';
 import { foodFormValues } from '@carb-diary/core/forms/food-form-values';
 import fc from 'fast-check';
-import { readdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, expect, test } from 'vitest';
 import { flatFood } from '../flat-food';
 import { referenceFile } from '../test/reference-data';
 import { OFF_FIELDS, offProduct } from './off-product';
+import { inputSet, offNutrition } from './test/off-nutrition';
 
 const EUROPEAN = '3017620422003';
 const AMERICAN = '042100005264';
 
-function read(fields, nutriments = { carbohydrates_100g: 20 }, barcode = EUROPEAN, language = 'en') {
-  const { food, cautions } = offProduct({ product_name: 'Thing', nutriments, ...fields }, barcode, language);
+function read(fields, figures = { carbohydrates: 20 }, barcode = EUROPEAN, language = 'en') {
+  const { food, cautions } = offProduct({ product_name: 'Thing', nutrition: offNutrition(figures), ...fields }, barcode, language);
   return {
     ...flatFood(food),
     per: food.nutrition.per,
@@ -39,65 +40,78 @@ test("the name is in the user's language where there is one, and the brand is th
 describe('figures', () => {
   test.each([
     ['missing is not 0', {}, { carbs: null, kcal: null, fibre: null }],
-    ['an empty text is not 0', { carbohydrates_100g: '' }, { carbs: null }],
-    ['0 is 0', { carbohydrates_100g: 0, energy_100g: 0 }, { carbs: 0, kcal: 0 }],
-    ['digits as text', { carbohydrates_100g: '12.5' }, { carbs: 12.5 }],
-    ['kJ alone', { energy_100g: 176 }, { kcal: 42 }],
-    ['sodium alone', { sodium_100g: 0.4 }, { salt: 1 }],
-    ['less than', { fat_100g: 0.5, fat_modifier: '<' }, { fat: 0.25 }],
-    ['more than', { sugars_100g: 1, sugars_modifier: '>' }, { sugars: null }],
-    ['prepared only', { carbohydrates_prepared_100g: 9 }, { carbs: null, cautions: ['preparedOnly'] }],
-    ['over 100 g', { carbohydrates_100g: 570 }, { carbs: null, cautions: ['implausible'] }],
-    ['negative', { carbohydrates_100g: -1 }, { carbs: null }],
-    ['kJ typed as kcal', { carbohydrates_100g: 57, 'energy-kcal_100g': 2252 }, { carbs: 57, kcal: null }],
-    ['sugars far over carbs', { carbohydrates_100g: 5.7, sugars_100g: 56 }, { carbs: null, sugars: null }],
-    ['sugars just over carbs', { carbohydrates_100g: 10.6, sugars_100g: 11 }, { carbs: 10.6, sugars: null }],
-    ['a sum far over 100', { carbohydrates_100g: 80, fat_100g: 40 }, { carbs: null, fat: null }],
-    ['too little energy', { carbohydrates_100g: 70, 'energy-kcal_100g': 110 }, { carbs: null, kcal: null }],
+    ['an empty text is not 0', { carbohydrates: '' }, { carbs: null }],
+    ['0 is 0', { carbohydrates: 0, 'energy-kj': 0 }, { carbs: 0, kcal: 0 }],
+    ['digits as text', { carbohydrates: '12.5' }, { carbs: 12.5 }],
+    ['kJ alone', { 'energy-kj': 176 }, { kcal: 42 }],
+    ['sodium alone', { sodium: 0.4 }, { salt: 1 }],
+    ['less than', { fat: { value: 0.5, modifier: '<' } }, { fat: 0.25 }],
+    ['more than', { sugars: { value: 1, modifier: '>' } }, { sugars: null }],
+    ['milligrams', { sodium: { value: 400, unit: 'mg' } }, { salt: 1 }],
+    ['a share of the daily value', { carbohydrates: { value: 8, unit: '% DV' } }, { carbs: null }],
+    ['over 100 g', { carbohydrates: 570 }, { carbs: null, cautions: ['implausible'] }],
+    ['negative', { carbohydrates: -1 }, { carbs: null }],
+    ['kJ typed as kcal', { carbohydrates: 57, 'energy-kcal': 2252 }, { carbs: 57, kcal: null }],
+    ['sugars far over carbs', { carbohydrates: 5.7, sugars: 56 }, { carbs: null, sugars: null }],
+    ['sugars just over carbs', { carbohydrates: 10.6, sugars: 11 }, { carbs: 10.6, sugars: null }],
+    ['a sum far over 100', { carbohydrates: 80, fat: 40 }, { carbs: null, fat: null }],
+    ['too little energy', { carbohydrates: 70, 'energy-kcal': 110 }, { carbs: null, kcal: null }],
     [
       'too much energy',
-      { carbohydrates_100g: 21, fat_100g: 1, proteins_100g: 3, 'energy-kcal_100g': 370 },
+      { carbohydrates: 21, fat: 1, proteins: 3, 'energy-kcal': 370 },
       { carbs: null },
     ],
     [
       'energy from alcohol',
-      { carbohydrates_100g: 2, fat_100g: 0, proteins_100g: 0, alcohol_100g: 13, 'energy-kcal_100g': 82 },
+      { carbohydrates: 2, fat: 0, proteins: 0, alcohol: 13, 'energy-kcal': 82 },
       { carbs: 2 },
     ],
     [
       'polyols with no energy',
-      { carbohydrates_100g: 99, polyols_100g: 99, 'energy-kcal_100g': 0 },
+      { carbohydrates: 99, polyols: 99, 'energy-kcal': 0 },
       { carbs: 99 },
     ],
-  ])('%s', (_, nutriments, expected) => {
-    expect(read({}, nutriments)).toMatchObject(expected);
+  ])('%s', (_, figures, expected) => {
+    expect(read({}, figures)).toMatchObject(expected);
   });
 
-  test('a label per serving keeps its serving', () => {
-    const fields = { nutrition_data_per: 'serving', serving_size: '2 biscuits (30 g)' };
-    expect(read(fields, { carbohydrates_serving: 24 })).toMatchObject({ per: 30, carbs: 80, sizes: [30] });
+  test.each([
+    [{ serving_size: '2 biscuits (30 g)' }, {}, { per: 30, carbs: 80, sizes: [30] }],
+    [{ serving_size: '30 g' }, { per_quantity: '30', per_unit: 'ml' }, { per: 30, unit: 'g' }],
+    [{ serving_size: '30 ml', quantity: '454 g' }, {}, { unit: 'ml', sizes: [30] }],
+    [{ serving_size: '45 g' }, { per_quantity: 30, per_unit: 'g' }, { per: 30, carbs: 80, sizes: [45] }],
+    [{}, { per_quantity: '200', per_unit: 'g' }, { per: 200, carbs: 12 }],
+    [{ serving_size: '4 fl oz' }, { per_quantity: '4', per_unit: 'fl oz' }, { per: 118.3, unit: 'ml' }],
+    [{}, {}, { unit: 'serving', carbs: null, perServing: { carbs: 24 } }],
+    [{ serving_size: '2 x 25 g' }, { per_quantity: 25, per_unit: 'g' }, { unit: 'serving' }],
+    [{ serving_size: '1 cup', quantity: '500 g' }, { per_quantity: 240, per_unit: 'g' }, { unit: 'serving', sizes: [] }],
+  ])('a label per serving, with %j and %j', (fields, set, expected) => {
+    const nutrition = offNutrition({ carbohydrates: 24 }, { per: 'serving', ...set });
+    expect(read({ ...fields, nutrition })).toMatchObject(expected);
   });
 
-  test('a label per serving has figures per 100 g only where the serving was weighed', () => {
-    const figures = { carbohydrates_serving: 24, carbohydrates_100g: 24 };
-    const fields = { nutrition_data_per: 'serving' };
-    expect(read(fields, figures)).toMatchObject({ carbs: null, perServing: { carbs: 24 } });
-    expect(read({ ...fields, serving_quantity: 100 }, figures).carbs).toBe(24);
+  test.each([
+    ['100ml', {}, { unit: 'ml', carbs: 20, cautions: [] }],
+    ['1l', {}, { unit: 'ml', carbs: 2 }],
+    ['spoonful', {}, { carbs: null }],
+    ['100ml', { quantity: '1 l', categories_tags: ['en:frozen-desserts'] }, { unit: 'g', cautions: ['unitUncertain'] }],
+  ])('a label per %s, with %j', (per, fields, expected) => {
+    expect(read({ ...fields, nutrition: offNutrition({ carbohydrates: 20 }, { per }) })).toMatchObject(expected);
   });
+});
 
-  test('a serving with no weight never passes for 100 g', () => {
-    const fields = {
-      nutrition_data_per: 'serving',
-      serving_size: '1 cup',
-      serving_quantity: 240,
-      quantity: '500 g',
-    };
-    expect(read(fields, { carbohydrates_serving: 24, carbohydrates_100g: 10 })).toMatchObject({
-      unit: 'serving',
-      carbs: null,
-      perServing: { carbs: 24 },
-      sizes: [],
-    });
+describe('columns', () => {
+  const prepared = inputSet({ carbohydrates: 10, fat: 2 }, { preparation: 'prepared', per: '100ml' });
+  const estimate = inputSet({ carbohydrates: 60, fat: 9 }, { source: 'estimate' });
+  const asSold = inputSet({ carbohydrates: 78 });
+  test.each([
+    ['as sold, never mixed with another', [prepared, estimate, asSold], { carbs: 78, unit: 'g', fat: null, cautions: [] }],
+    ['prepared only', [prepared], { carbs: null, cautions: ['preparedOnly'] }],
+    ['an estimate is no label', [estimate], { carbs: null }],
+    ['per 100 g before a serving', [inputSet({ carbohydrates: 9 }, { per: 'serving' }), asSold], { carbs: 78 }],
+    ['the one with carbohydrate', [inputSet({ fat: 1 }, { source: 'manufacturer' }), asSold], { carbs: 78 }],
+  ])('%s', (_, input_sets, expected) => {
+    expect(read({ nutrition: { input_sets } })).toMatchObject(expected);
   });
 });
 
@@ -107,12 +121,12 @@ test.each([
   [['en:france', 'en:canada'], AMERICAN, {}, true, ['fibreUncertain']],
   [['en:france', 'en:canada'], EUROPEAN, {}, false, ['fibreUncertain']],
   [[], AMERICAN, {}, true, ['fibreUncertain']],
-  [['en:united-states'], AMERICAN, { fiber_100g: 30 }, false, ['fibreUncertain']],
-  [['en:united-states'], AMERICAN, { fiber_100g: 0 }, true, []],
-  [['en:united-states'], AMERICAN, { 'carbohydrates-total_100g': 28 }, true, []],
+  [['en:united-states'], AMERICAN, { fiber: 30 }, false, ['fibreUncertain']],
+  [['en:united-states'], AMERICAN, { fiber: 0 }, true, []],
+  [['en:united-states'], AMERICAN, { 'carbohydrates-total': 28 }, true, []],
 ])('the convention of %j, %s, %j', (countries_tags, barcode, more, fibreInCarbs, cautions) => {
-  const nutriments = { carbohydrates_100g: 20, fiber_100g: 8, ...more };
-  expect(read({ countries_tags }, nutriments, barcode)).toMatchObject({ fibreInCarbs, cautions });
+  const figures = { carbohydrates: 20, fiber: 8, ...more };
+  expect(read({ countries_tags }, figures, barcode)).toMatchObject({ fibreInCarbs, cautions });
 });
 
 test.each([
@@ -132,8 +146,6 @@ test.each([
   [{ serving_size: '30 g + 125 ml of milk' }, 'g', []],
   [{ serving_size: '200 ml', quantity: '800 g' }, 'g', [800]],
   [{ serving_size: '100 ml', categories_tags: ['en:frozen-desserts'] }, 'g', []],
-  [{ serving_size: '30 ml', quantity: '454 g', nutrition_data_per: 'serving' }, 'ml', [30]],
-  [{ nutrition_data_per: '100ml' }, 'ml', []],
   [{ serving_size: '30-45 g', serving_quantity: 45 }, 'g', []],
   [{ serving_size: '50 g', quantity: '1 l' }, 'g', [50]],
   [{ quantity: '1 l', categories_tags: ['en:frozen-desserts'] }, 'g', []],
@@ -151,27 +163,34 @@ test.each([
 });
 
 test('no reply makes it throw, or fills the form with what the form refuses', () => {
-  const keys = ['carbohydrates', 'sugars', 'fiber', 'polyols', 'fat', 'proteins', 'energy', 'sodium'];
-  const key = fc.constantFrom(...keys.flatMap((name) => [`${name}_100g`, `${name}_serving`]));
-  const nutriments = fc.dictionary(key, fc.oneof(fc.double({ min: 0, max: 120 }), fc.jsonValue()));
-  const value = fc.oneof(fc.jsonValue(), fc.constantFrom('30 g', 'serving', '1 cup', ['en:canada']));
+  const key = fc.constantFrom('carbohydrates', 'sugars', 'fiber', 'polyols', 'fat', 'proteins', 'energy-kj', 'sodium');
+  const figures = fc.dictionary(key, fc.oneof(fc.double({ min: 0, max: 120 }), fc.jsonValue()));
+  const value = fc.oneof(fc.jsonValue(), fc.constantFrom('30 g', 'serving', '1 cup', 'g', 30, ['en:canada']));
+  const fields = (...names) => fc.dictionary(fc.constantFrom(...names), value);
   fc.assert(
-    fc.property(fc.dictionary(fc.constantFrom(...OFF_FIELDS), value), nutriments, (fields, figures) => {
-      expectSaveable(offProduct({ ...fields, nutriments: figures }, EUROPEAN, 'en'));
+    fc.property(fields(...OFF_FIELDS), figures, fields('per', 'per_quantity', 'per_unit'), (product, nutrients, set) => {
+      expectSaveable(offProduct({ nutrition: offNutrition(nutrients, set), ...product }, EUROPEAN, 'en'));
     }),
   );
 });
 
-test('real products give their own carbohydrate per 100 g, or a blank', (context) => {
+test.for([
+  ['998-to-1003-new-nutrition-schema-bug', { per: 100, unit: 'g', carbs: 8.8, kcal: 60.9 }],
+  ['as_sold_per_100g_and_prepared_per_100ml', { per: 100, unit: 'g', sugars: 25 }],
+  ['as_sold_per_serving_plus_estimated_per_100g', { per: 200, unit: 'g', sugars: 6.3 }],
+  ['extrapolation_for_4_fl_oz_serving_size', { per: 118.3, unit: 'ml', salt: 0.25 }],
+  ['no_aggregated_set_without_serving_size', { per: 1, unit: 'serving', salt: 0.25 }],
+  ['patch-nutrition-input-sets-add', { per: 100, unit: 'g', sugars: 20, fat: 10 }],
+])("reads the service's own example %s", ([name, expected], context) => {
   const folder = referenceFile(context, 'open-food-facts');
-  for (const file of readdirSync(folder).filter((name) => /^\d/.test(name))) {
-    const fields = JSON.parse(readFileSync(join(folder, file), 'utf8'));
-    const product = offProduct(fields, fields.code, 'en');
-    expect([null, fields.nutriments?.carbohydrates_100g]).toContain(flatFood(product.food).carbs);
-    expectSaveable(product);
-    if (['22007377', '0849092103196'].includes(fields.code)) {
-      expect(product.food.portions).toEqual([]);
-      expect(product.cautions).toContain('stateUncertain');
-    }
+  const reply = JSON.parse(readFileSync(join(folder, 'nutrition-schema', `${name}.json`), 'utf8'));
+  expect(offProduct(reply.product ?? reply, EUROPEAN, 'en').food.nutrition).toMatchObject(expected);
+});
+
+test('real packs that speak of a cooked or drained weight give no portion', (context) => {
+  const folder = referenceFile(context, 'open-food-facts');
+  for (const code of ['22007377', '0849092103196']) {
+    const product = offProduct(JSON.parse(readFileSync(join(folder, `${code}.json`), 'utf8')), code, 'en');
+    expect(product).toMatchObject({ food: { portions: [] }, cautions: ['stateUncertain'] });
   }
 });

@@ -7,20 +7,18 @@ import { offLabel } from './off-label';
 import type { Product } from './product';
 import { statedAmount, type StatedAmount } from './stated-amount';
 
+export const NAME_FIELDS = ['product_name', 'product_name_en', 'product_name_fr', 'brands'];
+
 export const OFF_FIELDS = [
   'code',
-  'product_name',
-  'product_name_en',
-  'product_name_fr',
-  'brands',
+  ...NAME_FIELDS,
   'categories_tags',
   'countries_tags',
   'quantity',
   'product_quantity',
   'serving_size',
   'serving_quantity',
-  'nutrition_data_per',
-  'nutriments',
+  'nutrition',
 ];
 
 /** The first that a product has wins. A product carries every ancestor of its own category. */
@@ -51,32 +49,29 @@ function portionsOf(serving: StatedAmount, pack: StatedAmount, unit: string, lan
   return portions;
 }
 
-/** The service files figures per 100 ml as per 100 g, so the serving and the pack must tell which. */
-function unitOf(product: Fields, serving: StatedAmount, pack: StatedAmount, tags: string[]): 'g' | 'ml' {
-  if (product.nutrition_data_per === '100ml') return 'ml';
-  if (product.nutrition_data_per === 'serving' && serving.unit) return serving.unit;
-  // Ice cream is sold by the litre, and a cocoa powder is served by the cup: both are labelled by weight.
-  if (pack.unit === 'g' || tags.includes('en:frozen-desserts')) return 'g';
-  return serving.unit ?? pack.unit ?? 'g';
+/** The name in the user's language where there is one, and the first brand. */
+export function offName(product: Fields, language: Language): { name: string; brand: string | null } {
+  const names = [`product_name_${language}`, 'product_name', 'product_name_en', 'product_name_fr'];
+  return {
+    name: names.map((key) => textOf(product[key], LIMITS.typedFoodName)).find(Boolean) ?? '',
+    brand: textOf(textOf(product.brands).split(',')[0], LIMITS.brand) || null,
+  };
 }
 
-/** Reads a `product` of Open Food Facts' API, in the schema that has `nutriments`. */
+/** Reads a `product` of Open Food Facts' API v3.5. */
 export function offProduct(product: Fields, barcode: string, language: Language): Product {
   const tags = textsOf(product.categories_tags);
   const serving = statedAmount(textOf(product.serving_size), figureOf(product.serving_quantity));
   const pack = statedAmount(textOf(product.quantity), figureOf(product.product_quantity));
-  const unit = unitOf(product, serving, pack, tags);
-  const { label, cautions } = offLabel(product, barcode, serving, unit);
+  const { label, cautions } = offLabel(product, barcode, serving, pack);
   const stateUncertain = serving.namesState || pack.namesState;
-  const names = [`product_name_${language}`, 'product_name', 'product_name_en', 'product_name_fr'];
   const [category] = CATEGORY_TAGS.find(([, own]) => own.some((tag) => tags.includes(`en:${tag}`))) ?? [];
   return {
     source: 'openfoodfacts',
     food: {
-      name: names.map((key) => textOf(product[key], LIMITS.typedFoodName)).find(Boolean) ?? '',
-      brand: textOf(textOf(product.brands).split(',')[0], LIMITS.brand) || null,
+      ...offName(product, language),
       barcode,
-      category: category ?? (unit === 'ml' && tags.length === 0 ? 'drink' : 'other'),
+      category: category ?? (label.unit === 'ml' && tags.length === 0 ? 'drink' : 'other'),
       nutrition: label,
       portions: stateUncertain ? [] : portionsOf(serving, pack, label.unit, language),
     },

@@ -4,6 +4,7 @@ import { sampleFood } from '@carb-diary/samples/records';
 import { expect, test } from 'vitest';
 import { offProduct } from './off-product';
 import { prefilled } from './prefill';
+import { offNutrition } from './test/off-nutrition';
 
 const blank = foodFormValues(
   sampleFood({ name: '', barcode: '042100005264', nutrition: blankLabel(true) }),
@@ -15,7 +16,7 @@ const juice = (fields = {}) =>
       product_name: 'Juice',
       brands: 'Acme',
       quantity: '1 l',
-      nutriments: { carbohydrates_100g: 9.5, sugars_100g: 9 },
+      nutrition: offNutrition({ carbohydrates: 9.5, sugars: 9 }),
       ...fields,
     },
     '3017620422003',

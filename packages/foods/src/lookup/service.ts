@@ -1,3 +1,4 @@
+import { version } from '../../package.json';
 import { fieldsOf, figureOf, type Fields } from './loose-json';
 import type { LookupFailure } from './product';
 
@@ -11,11 +12,18 @@ export type ServiceReply = { body: Fields; failure?: never } | { body?: never; f
 const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
 
+export const OFF_ORIGIN = 'https://world.openfoodfacts.org';
+export const OFF_SEARCH_QUOTAS: Quota[] = [{ requests: 10, perMs: MINUTE_MS }];
 export const OFF_QUOTAS: Quota[] = [{ requests: 15, perMs: MINUTE_MS }];
 export const UPCITEMDB_QUOTAS: Quota[] = [
   { requests: 6, perMs: MINUTE_MS },
   { requests: 100, perMs: DAY_MS },
 ];
+
+export function serviceHeaders(caller: { contact?: string; inBrowser?: boolean }): Record<string, string> {
+  const agent = `CarbDiary/${version} (${caller.contact || 'self-hosted carbohydrate diary'})`;
+  return { Accept: 'application/json', [caller.inBrowser ? 'X-User-Agent' : 'User-Agent']: agent };
+}
 
 /** How long a reply asks us to stay away. `X-RateLimit-Reset` is a time in seconds since 1970. */
 function pauseAskedBy({ status, headers }: Response, now: number): number {
@@ -48,19 +56,21 @@ export function serviceClient(
     const timeout = new AbortController();
     const timer = setTimeout(() => timeout.abort(), timeoutMs);
     let reply: Response | undefined;
+    let text: string | undefined;
     try {
       reply = await fetch(origin.replace(/\/$/, '') + path, { headers, signal: timeout.signal });
       pausedUntil = Math.max(pausedUntil, now + Math.min(DAY_MS, pauseAskedBy(reply, now)));
       if (reply.status === 429) return { failure: 'rateLimited' };
-      const body = fieldsOf(await reply.json());
+      text = await reply.text();
+      const body = fieldsOf(JSON.parse(text));
       if (reply.ok) return { body };
       // Open Food Facts answers 404 to an unknown product, and UPCitemdb 400 to a code that is no UPC.
       return { failure: reply.status === 404 || body.code === 'INVALID_UPC' ? 'notFound' : 'badReply' };
     } catch {
       if (timeout.signal.aborted) return { failure: 'timeout' };
-      if (reply) return { failure: 'badReply' };
+      if (text !== undefined) return { failure: 'badReply' };
       // The user will try again once there is a signal, and must not find the quota spent.
-      sentAt.pop();
+      if (!reply) sentAt.pop();
       return { failure: 'unreachable' };
     } finally {
       clearTimeout(timer);

@@ -68,6 +68,7 @@ export async function openServer(store: RecordStore): Promise<SimServer> {
     // Nobody signs in or scans a barcode here.
     identity: {} as ApiServices['identity'],
     lookup: {} as ApiServices['lookup'],
+    searchProducts: {} as ApiServices['searchProducts'],
     host: { originOf: () => 'http://localhost', clientOf: () => 'sim', allowsReturnTo: () => false },
     requestsPerMinute: 1e9,
   });

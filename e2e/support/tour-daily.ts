@@ -81,7 +81,7 @@ export const readingTheDiary: Leg = async (guide) => {
   await guide.tap('Show each day|Afficher chaque jour');
   await guide.stop('trends-each-day', guide.part('each-day'));
   await guide.tap('Report|Rapport');
-  await guide.stop('report', guide.text('Average over|Moyenne de'));
+  await guide.stop('report', guide.text('Average over|Moyenne de|Today so far|pour l’instant'));
   await guide.back();
   await guide.back();
 

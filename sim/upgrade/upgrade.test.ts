@@ -93,7 +93,9 @@ describe('a device database', () => {
     expect(await replica.dayTotals('lea', '2026-06-01', '2026-06-30')).toEqual([
       { day: '2026-06-12', carbs: 171.2 },
     ]);
-    expect(await replica.searchMeals('lea', 'crepe', 9)).toMatchObject([{ id: 'lunch' }]);
+    expect(await replica.searchMeals('lea', ({ words }) => words.includes('crepe'), 9)).toMatchObject([
+      { id: 'lunch' },
+    ]);
     expect(await replica.drafts('tom')).toMatchObject([{ line: '2 tranches de pain' }]);
     expect((await replica.lookup('meal', ['deleted'])).get('deleted')).toBe('removed');
     expect((await replica.lookup('person', ['guest'])).get('guest')).toBe('removed');

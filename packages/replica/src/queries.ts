@@ -3,8 +3,8 @@ import { mergeTargets, withoutMerged } from '@carb-diary/core/records/merged-per
 import type { Person } from '@carb-diary/core/records/person';
 import type { DiaryRecord, RecordKind, RecordOf } from '@carb-diary/core/records/record';
 import { entryKey, possibleNames } from '@carb-diary/core/sync/entry';
-import { fold } from '@carb-diary/core/text/fold';
 import { IN_LIST, type Database } from './database';
+import { mealSearch } from './meal-search';
 import { parseBodies } from './record-body';
 import type { DayTotal, Replica } from './replica';
 import type { SqlValue } from './sql-driver';
@@ -70,17 +70,7 @@ export function replicaQueries(
     },
     meals: (personId, from, to) => select(`${IN_DAYS} ORDER BY day, eaten_at, id`, [personId, from, to]),
     recentMeals: (personId, limit) => select(`${MEALS} ORDER BY eaten_at DESC LIMIT ?`, [personId, limit]),
-    searchMeals(personId, text, limit) {
-      const words = [
-        ...new Set(
-          fold(text)
-            .split(/[\s'’]+/)
-            .filter(Boolean),
-        ),
-      ];
-      const holdsAll = words.map(() => 'AND instr(words, ?)').join(' ');
-      return select(`${MEALS} ${holdsAll} ORDER BY eaten_at DESC LIMIT ?`, [personId, ...words, limit]);
-    },
+    searchMeals: mealSearch(database),
     async countMeals(personId) {
       const count = 'SELECT count(*) AS count FROM records WHERE person_id = ? AND day IS NOT NULL';
       const [row] = await database.read((sql) => sql.all<{ count: number }>(count, [personId]));

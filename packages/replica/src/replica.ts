@@ -1,6 +1,6 @@
 import type { Day } from '@carb-diary/core/records/days';
 import type { FoodRecord } from '@carb-diary/core/records/food';
-import type { Draft, Meal } from '@carb-diary/core/records/meal';
+import type { Draft, Meal, MealTerms } from '@carb-diary/core/records/meal';
 import type { Person } from '@carb-diary/core/records/person';
 import type { DiaryRecord, RecordKind, RecordOf, Unstamped } from '@carb-diary/core/records/record';
 
@@ -45,8 +45,8 @@ export interface Replica {
   meals(personId: string, from: Day, to: Day): Promise<Meal[]>;
   /** Newest first. */
   recentMeals(personId: string, limit: number): Promise<Meal[]>;
-  /** Newest first: meals whose items or note hold every word, whatever the case and accents. */
-  searchMeals(personId: string, text: string, limit: number): Promise<Meal[]>;
+  /** Newest first: the meals that match. */
+  searchMeals(personId: string, matches: (meal: MealTerms) => boolean, limit: number): Promise<Meal[]>;
   countMeals(personId: string): Promise<number>;
   /** In order, and only the days that have a meal. */
   dayTotals(personId: string, from: Day, to: Day): Promise<DayTotal[]>;

@@ -1,6 +1,6 @@
 import { carbsOfMeals, targetDifference } from '@carb-diary/core/counting/carbs';
 import { scale } from '@carb-diary/core/counting/decimal';
-import { countedType } from '@carb-diary/core/counting/meal-type';
+import { sittings } from '@carb-diary/core/counting/sittings';
 import { daysBetween, daysEnding, type Day } from '@carb-diary/core/records/days';
 import { MEAL_TYPES, type Meal, type MealType } from '@carb-diary/core/records/meal';
 import type { Targets } from '@carb-diary/core/records/person';
@@ -11,6 +11,9 @@ export interface Period {
   from: Day;
   to: Day;
 }
+
+/** The periods offered, in days. Clinics read 14 days beside a glucose sensor's report. */
+export const PERIOD_LENGTHS = [7, 14, 30, 90];
 
 export interface DaySummary {
   day: Day;
@@ -24,7 +27,7 @@ export interface DaySummary {
 
 export interface MealTypeSummary {
   type: MealType;
-  /** Hypo treatments are left out of this and of the average. */
+  /** A meal saved in several goes counts once. Hypo treatments are left out of this and of the average. */
   count: number;
   average: number | null;
   target: number | null;
@@ -38,6 +41,8 @@ export interface DiarySummary {
   loggedDays: number;
   /** Over the logged days only. Today is not over, so it counts only when no earlier day was logged. */
   dailyAverage: number | null;
+  /** What `dailyAverage` is over. `today` is null when nothing was logged today. */
+  averaged: { days: number; today: 'leftOut' | 'alone' | null };
   /** In the order of the day. */
   byType: MealTypeSummary[];
   hypos: { count: number; carbs: number; average: number | null };
@@ -55,8 +60,8 @@ function summarizeDay(day: Day, meals: Meal[]): DaySummary {
 }
 
 function summarizeType(type: MealType, meals: readonly Meal[], target: number | null): MealTypeSummary {
-  const ofType = meals.filter((meal) => countedType(meal) === type);
-  const average = averageOver(ofType, ofType.length);
+  const ofType = sittings(meals, type);
+  const average = averageOver(ofType.flat(), ofType.length);
   const difference = average === null || target === null ? null : targetDifference(average, target);
   return { type, count: ofType.length, average, target, difference };
 }
@@ -78,11 +83,14 @@ export function summarizeDiary(
   const byDay = groupBy(inPeriod, (meal) => meal.day);
   const past = inPeriod.filter((meal) => meal.day < today);
   const averaged = past.length > 0 ? past : inPeriod;
+  const days = new Set(averaged.map((meal) => meal.day)).size;
+  const todaysPart = past.length > 0 ? 'leftOut' : days === 1 ? 'alone' : null;
   const hypos = inPeriod.filter((meal) => meal.hypo);
   return {
     days: daysEnding(to, daysBetween(from, to) + 1).map((day) => summarizeDay(day, byDay.get(day) ?? [])),
     loggedDays: byDay.size,
-    dailyAverage: averageOver(averaged, new Set(averaged.map((meal) => meal.day)).size),
+    dailyAverage: averageOver(averaged, days),
+    averaged: { days, today: byDay.has(today) ? todaysPart : null },
     byType: MEAL_TYPES.map((type) => summarizeType(type, inPeriod, targets[type])),
     hypos: { count: hypos.length, carbs: carbsOfMeals(hypos), average: averageOver(hypos, hypos.length) },
     fibre: conventionOf(inPeriod),

@@ -36,6 +36,7 @@ const RULES: Record<string, Rule> = {
     refusal: 'wrong-password',
   },
   'POST /api/sync': { access: 'member', body: syncBody },
+  'POST /api/lookup/search': { access: 'member', body: () => ({ text: 'rice', language: 'en' }) },
   'POST /api/lookup': { access: 'member', body: () => ({ barcode: '3017620422003', language: 'en' }) },
   'GET /api/tables': { access: 'member' },
   ...Object.fromEntries(

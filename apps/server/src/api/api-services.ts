@@ -1,5 +1,5 @@
 import type { AppwriteProject } from '@carb-diary/core/api/account-api';
-import type { Lookup } from '@carb-diary/foods/lookup/product';
+import type { Lookup, ProductSearch } from '@carb-diary/foods/lookup/product';
 import type { Context } from 'hono';
 import type { AccountStore } from './account-store';
 import type { Identity, Sessions } from './identity';
@@ -24,6 +24,7 @@ export interface ApiServices {
   sessions: Sessions;
   host: ApiHost;
   lookup: Lookup;
+  searchProducts: ProductSearch;
   /** Absent where the host hands no food table to its devices. */
   tables?: TableStore;
   appwrite?: AppwriteProject;

@@ -69,7 +69,7 @@ export function createApi(services: ApiServices): Hono<ApiEnv> {
       .route('/', accountRoutes(services))
       .route('/', userRoutes(services))
       .route('/', syncRoutes(services.records, services.quotaBytes))
-      .route('/', lookupRoutes(services.lookup))
+      .route('/', lookupRoutes(services))
       .route('/', services.tables ? tableRoutes(services.tables) : new Hono<ApiEnv>())
       .all('/api/*', () => {
         throw new Refusal('not-found');

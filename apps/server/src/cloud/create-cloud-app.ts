@@ -1,6 +1,6 @@
 import { WEB_CALLBACK_PATH } from '@carb-diary/core/api/account-api';
 import type { AppwriteProject } from '@carb-diary/core/api/account-api';
-import type { Lookup } from '@carb-diary/foods/lookup/product';
+import type { Lookup, ProductSearch } from '@carb-diary/foods/lookup/product';
 import { Hono } from 'hono';
 import type { Client } from 'node-appwrite';
 import { createApi } from '../api/create-api';
@@ -22,6 +22,7 @@ interface CloudAppSettings {
   appwrite: AppwriteProject;
   workos: WorkosSettings;
   lookup: Lookup;
+  searchProducts: ProductSearch;
   webRoot: string;
   quotaBytes: number;
 }
@@ -42,6 +43,7 @@ export function createCloudApp(client: Client, settings: CloudAppSettings): Hono
       allowsReturnTo: (redirectUri) => redirectUri === origin + WEB_CALLBACK_PATH,
     },
     lookup,
+    searchProducts: settings.searchProducts,
     appwrite,
     quotaBytes,
     requestsPerMinute: REQUESTS_PER_MINUTE,

@@ -1,5 +1,6 @@
 // The entry point of the Appwrite Function.
 import { createLookup, lookupSettingsFrom } from '@carb-diary/foods/lookup/lookup';
+import { createProductSearch } from '@carb-diary/foods/lookup/product-search';
 import { fileURLToPath } from 'node:url';
 import { appwriteClient, cloudSettings } from './cloud-settings';
 import { createCloudApp } from './create-cloud-app';
@@ -16,6 +17,7 @@ const client = appwriteClient(settings.appwrite);
 const app = createCloudApp(client, {
   ...settings,
   lookup: createLookup(lookupSettingsFrom(process.env)),
+  searchProducts: createProductSearch(lookupSettingsFrom(process.env)),
   webRoot: fileURLToPath(new URL('../web', import.meta.url)),
 });
 

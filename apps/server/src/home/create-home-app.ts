@@ -1,4 +1,4 @@
-import type { Lookup } from '@carb-diary/foods/lookup/product';
+import type { Lookup, ProductSearch } from '@carb-diary/foods/lookup/product';
 import { Hono } from 'hono';
 import { cors } from 'hono/cors';
 import { dirname } from 'node:path';
@@ -26,6 +26,7 @@ export interface HomeAppSettings {
   /** The exported web app. Without it, only the API and the hosted pages are served. */
   webRoot?: string;
   lookup: Lookup;
+  searchProducts: ProductSearch;
   mail?: MailSettings;
   /** Signs people in instead of passwords. */
   workos?: WorkosSettings;
@@ -67,6 +68,7 @@ export function createHomeApp(database: HomeDatabase, site: Site, settings: Home
       tables: fileTableStore(dirname(database.name)),
       host: site,
       lookup: settings.lookup,
+      searchProducts: settings.searchProducts,
       requestsPerMinute: settings.requestsPerMinute,
       quotaBytes: settings.quotaBytes,
     }),

@@ -1,4 +1,5 @@
 import { createLookup, lookupSettingsFrom } from '@carb-diary/foods/lookup/lookup';
+import { createProductSearch } from '@carb-diary/foods/lookup/product-search';
 import { number, object, string } from 'yup';
 import { quotaFrom } from '../api/sync/quota';
 import { workosSettings } from '../workos/workos-settings';
@@ -26,6 +27,7 @@ export function settingsFromEnvironment(environment: NodeJS.ProcessEnv): HomeApp
   } = environmentSchema.validateSync({ ...environment }, { stripUnknown: true });
   return {
     lookup: createLookup(lookupSettingsFrom(environment)),
+    searchProducts: createProductSearch(lookupSettingsFrom(environment)),
     requestsPerMinute,
     quotaBytes: quotaFrom(environment),
     workos: workosSettings(environment) ?? undefined,

@@ -20,6 +20,7 @@ export async function startServer(settings: Partial<HomeSettings> = {}) {
     host: '127.0.0.1',
     port: 0,
     lookup: async () => ({ product: null, failure: 'notFound' }),
+    searchProducts: async () => ({ products: [] }),
     ...settings,
     dataFolder,
   });

@@ -74,6 +74,12 @@ export interface Meal extends MealContent, Moment, RecordStamp {
   unsorted?: boolean;
 }
 
+/** What the diary's search looks through. `words` is the folded text of the items' names and the note. */
+export interface MealTerms extends Pick<Meal, 'type' | 'hypo' | 'unsorted'> {
+  words: string;
+  foodIds: string[];
+}
+
 /** A meal being built or edited. Never counted. */
 export interface Draft extends MealContent, RecordStamp {
   kind: 'draft';

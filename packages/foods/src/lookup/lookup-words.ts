@@ -53,7 +53,8 @@ export const LOOKUP_WORDS: Record<Language, LookupWords> = {
         'L’étiquette est peut-être nord-américaine\u00a0: on ne sait pas si ses glucides comprennent les fibres.',
       stateUncertain:
         'L’emballage mentionne un poids cuit, cru ou égoutté, et on ne sait pas auquel les valeurs se rapportent.',
-      unitUncertain: 'Les valeurs sont peut-être pour 100\u00a0ml et non pour 100\u00a0g\u00a0: vérifiez sur l’emballage.',
+      unitUncertain:
+        'Les valeurs sont peut-être pour 100\u00a0ml et non pour 100\u00a0g\u00a0: vérifiez sur l’emballage.',
       preparedOnly:
         'Les seules valeurs trouvées concernent le produit préparé\u00a0: elles ont été écartées.',
       implausible: 'Certaines valeurs trouvées sont impossibles\u00a0: elles ont été écartées.',

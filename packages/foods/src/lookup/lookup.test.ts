@@ -92,7 +92,9 @@ test('with no network, trying again does not spend the quota', async () => {
 });
 
 test('a connection that drops halfway through the reply is out of reach', async () => {
-  services.off.set(CODE, (response) => response.writeHead(200).write('{"product":', () => response.destroy()));
+  services.off.set(CODE, (response) =>
+    response.writeHead(200).write('{"product":', () => response.destroy()),
+  );
   expect(await lookupWith()(CODE, 'en')).toEqual({ failure: 'unreachable' });
 });
 

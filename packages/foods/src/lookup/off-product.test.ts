@@ -13,7 +13,11 @@ const EUROPEAN = '3017620422003';
 const AMERICAN = '042100005264';
 
 function read(fields, figures = { carbohydrates: 20 }, barcode = EUROPEAN, language = 'en') {
-  const { food, cautions } = offProduct({ product_name: 'Thing', nutrition: offNutrition(figures), ...fields }, barcode, language);
+  const { food, cautions } = offProduct(
+    { product_name: 'Thing', nutrition: offNutrition(figures), ...fields },
+    barcode,
+    language,
+  );
   return {
     ...flatFood(food),
     per: food.nutrition.per,
@@ -56,21 +60,13 @@ describe('figures', () => {
     ['sugars just over carbs', { carbohydrates: 10.6, sugars: 11 }, { carbs: 10.6, sugars: null }],
     ['a sum far over 100', { carbohydrates: 80, fat: 40 }, { carbs: null, fat: null }],
     ['too little energy', { carbohydrates: 70, 'energy-kcal': 110 }, { carbs: null, kcal: null }],
-    [
-      'too much energy',
-      { carbohydrates: 21, fat: 1, proteins: 3, 'energy-kcal': 370 },
-      { carbs: null },
-    ],
+    ['too much energy', { carbohydrates: 21, fat: 1, proteins: 3, 'energy-kcal': 370 }, { carbs: null }],
     [
       'energy from alcohol',
       { carbohydrates: 2, fat: 0, proteins: 0, alcohol: 13, 'energy-kcal': 82 },
       { carbs: 2 },
     ],
-    [
-      'polyols with no energy',
-      { carbohydrates: 99, polyols: 99, 'energy-kcal': 0 },
-      { carbs: 99 },
-    ],
+    ['polyols with no energy', { carbohydrates: 99, polyols: 99, 'energy-kcal': 0 }, { carbs: 99 }],
   ])('%s', (_, figures, expected) => {
     expect(read({}, figures)).toMatchObject(expected);
   });
@@ -84,7 +80,11 @@ describe('figures', () => {
     [{ serving_size: '4 fl oz' }, { per_quantity: '4', per_unit: 'fl oz' }, { per: 118.3, unit: 'ml' }],
     [{}, {}, { unit: 'serving', carbs: null, perServing: { carbs: 24 } }],
     [{ serving_size: '2 x 25 g' }, { per_quantity: 25, per_unit: 'g' }, { unit: 'serving' }],
-    [{ serving_size: '1 cup', quantity: '500 g' }, { per_quantity: 240, per_unit: 'g' }, { unit: 'serving', sizes: [] }],
+    [
+      { serving_size: '1 cup', quantity: '500 g' },
+      { per_quantity: 240, per_unit: 'g' },
+      { unit: 'serving', sizes: [] },
+    ],
   ])('a label per serving, with %j and %j', (fields, set, expected) => {
     const nutrition = offNutrition({ carbohydrates: 24 }, { per: 'serving', ...set });
     expect(read({ ...fields, nutrition })).toMatchObject(expected);
@@ -94,9 +94,15 @@ describe('figures', () => {
     ['100ml', {}, { unit: 'ml', carbs: 20, cautions: [] }],
     ['1l', {}, { unit: 'ml', carbs: 2 }],
     ['spoonful', {}, { carbs: null }],
-    ['100ml', { quantity: '1 l', categories_tags: ['en:frozen-desserts'] }, { unit: 'g', cautions: ['unitUncertain'] }],
+    [
+      '100ml',
+      { quantity: '1 l', categories_tags: ['en:frozen-desserts'] },
+      { unit: 'g', cautions: ['unitUncertain'] },
+    ],
   ])('a label per %s, with %j', (per, fields, expected) => {
-    expect(read({ ...fields, nutrition: offNutrition({ carbohydrates: 20 }, { per }) })).toMatchObject(expected);
+    expect(read({ ...fields, nutrition: offNutrition({ carbohydrates: 20 }, { per }) })).toMatchObject(
+      expected,
+    );
   });
 });
 
@@ -105,10 +111,18 @@ describe('columns', () => {
   const estimate = inputSet({ carbohydrates: 60, fat: 9 }, { source: 'estimate' });
   const asSold = inputSet({ carbohydrates: 78 });
   test.each([
-    ['as sold, never mixed with another', [prepared, estimate, asSold], { carbs: 78, unit: 'g', fat: null, cautions: [] }],
+    [
+      'as sold, never mixed with another',
+      [prepared, estimate, asSold],
+      { carbs: 78, unit: 'g', fat: null, cautions: [] },
+    ],
     ['prepared only', [prepared], { carbs: null, cautions: ['preparedOnly'] }],
     ['an estimate is no label', [estimate], { carbs: null }],
-    ['per 100 g before a serving', [inputSet({ carbohydrates: 9 }, { per: 'serving' }), asSold], { carbs: 78 }],
+    [
+      'per 100 g before a serving',
+      [inputSet({ carbohydrates: 9 }, { per: 'serving' }), asSold],
+      { carbs: 78 },
+    ],
     ['the one with carbohydrate', [inputSet({ fat: 1 }, { source: 'manufacturer' }), asSold], { carbs: 78 }],
   ])('%s', (_, input_sets, expected) => {
     expect(read({ nutrition: { input_sets } })).toMatchObject(expected);
@@ -163,14 +177,28 @@ test.each([
 });
 
 test('no reply makes it throw, or fills the form with what the form refuses', () => {
-  const key = fc.constantFrom('carbohydrates', 'sugars', 'fiber', 'polyols', 'fat', 'proteins', 'energy-kj', 'sodium');
+  const key = fc.constantFrom(
+    'carbohydrates',
+    'sugars',
+    'fiber',
+    'polyols',
+    'fat',
+    'proteins',
+    'energy-kj',
+    'sodium',
+  );
   const figures = fc.dictionary(key, fc.oneof(fc.double({ min: 0, max: 120 }), fc.jsonValue()));
   const value = fc.oneof(fc.jsonValue(), fc.constantFrom('30 g', 'serving', '1 cup', 'g', 30, ['en:canada']));
   const fields = (...names) => fc.dictionary(fc.constantFrom(...names), value);
   fc.assert(
-    fc.property(fields(...OFF_FIELDS), figures, fields('per', 'per_quantity', 'per_unit'), (product, nutrients, set) => {
-      expectSaveable(offProduct({ nutrition: offNutrition(nutrients, set), ...product }, EUROPEAN, 'en'));
-    }),
+    fc.property(
+      fields(...OFF_FIELDS),
+      figures,
+      fields('per', 'per_quantity', 'per_unit'),
+      (product, nutrients, set) => {
+        expectSaveable(offProduct({ nutrition: offNutrition(nutrients, set), ...product }, EUROPEAN, 'en'));
+      },
+    ),
   );
 });
 

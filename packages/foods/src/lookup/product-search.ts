@@ -6,7 +6,7 @@ import { NAME_FIELDS, offName } from './off-product';
 import type { ListedProduct, ProductSearch } from './product';
 import { OFF_ORIGIN, OFF_SEARCH_QUOTAS, serviceClient, serviceHeaders } from './service';
 
-export const SEARCH_LENGTH = { min: 2, max: 100 };
+export const SEARCH_LENGTH = 100;
 const PAGE_SIZE = 30;
 /** The service searches far more slowly than it reads one product. */
 const TIMEOUT_MS = 9000;
@@ -31,7 +31,7 @@ export function createProductSearch(settings: LookupSettings = {}): ProductSearc
     // The service drops one-letter words, and answers a search with no word left with all of its products.
     if (!/[\p{L}\p{N}]{2}/u.test(text)) return { products: [] };
     const query = new URLSearchParams({
-      search_terms: textOf(text, SEARCH_LENGTH.max),
+      search_terms: textOf(text, SEARCH_LENGTH),
       action: 'process',
       json: '1',
       lc: language,

@@ -2,6 +2,7 @@ import { inExchanges } from '@carb-diary/core/counting/carbs';
 import type { Day } from '@carb-diary/core/records/days';
 import type { Person } from '@carb-diary/core/records/person';
 import type { Format } from '@carb-diary/core/text/format';
+import { averageCaption } from '../average-caption';
 import type { DiarySummary, MealTypeSummary } from '../diary-summary';
 import { markup, type Markup } from './markup';
 import { reportChart } from './report-chart';
@@ -35,12 +36,11 @@ function typeRow(summary: MealTypeSummary, { exchangeGrams }: Person, format: Fo
 /** The first page, below its heading. */
 export function reportSummary(summary: DiarySummary, person: Person, today: Day, format: Format): Markup {
   const words = REPORT_WORDS[format.language];
-  const { dailyAverage, loggedDays, days, hypos, byType } = summary;
+  const { dailyAverage, averaged, loggedDays, days, hypos, byType } = summary;
   const fibre = summary.fibre ?? (person.fibreInCarbs ? 'included' : 'excluded');
-  const leavesTodayOut = loggedDays > 1 && days.some(({ day, carbs }) => day === today && carbs !== null);
   const figures = [words.count, words.average, words.target, words.difference];
   return markup`<div class="tiles">
-      ${tile(words.dailyAverage, dailyAverage === null ? NONE : format.carbs(dailyAverage), words.overLoggedDays)}
+      ${tile(words.dailyAverage, dailyAverage === null ? NONE : format.carbs(dailyAverage), averageCaption(averaged, format.language))}
       ${tile(words.daysLogged, loggedDays, words.outOf(days.length))}
       ${tile(words.hypos, hypos.count, hypos.average === null ? '' : words.onAverage(format.carbs(hypos.average)))}
     </div>
@@ -55,7 +55,7 @@ export function reportSummary(summary: DiarySummary, person: Person, today: Day,
     <ul>
       <li><strong>${words.fibre[fibre]}</strong></li>
       ${words.rules.map((rule) => markup`<li>${rule}</li>`)}
-      ${leavesTodayOut && markup`<li>${words.unfinishedDay(format.day(today, 'medium'))}</li>`}
+      ${averaged.today === 'leftOut' && markup`<li>${words.unfinishedDay(format.day(today, 'medium'))}</li>`}
       ${person.exchangeGrams !== null && markup`<li>${words.exchange(format.grams(person.exchangeGrams))}</li>`}
     </ul>
     <p class="quiet">${words.madeOn(format.day(today, 'medium'))}</p>`;

@@ -5,7 +5,6 @@ const en = {
   title: 'Carbohydrate diary',
   period: (from: string, to: string) => `${from} to ${to}`,
   dailyAverage: 'Daily average',
-  overLoggedDays: 'over the days logged',
   daysLogged: 'Days logged',
   outOf: (days: number) => `out of ${days}`,
   hypos: 'Hypo treatments',
@@ -28,6 +27,7 @@ const en = {
   rules: [
     'Totals count what was eaten, without leftovers.',
     'A day with nothing logged is left out of the averages.',
+    'A meal saved in several goes counts as one.',
     'Hypo treatments count in the day’s total, but not in the averages per meal.',
   ],
   unfinishedDay: (day: string) => `${day} was not over, and is left out of the daily average.`,
@@ -45,7 +45,6 @@ const fr: typeof en = {
   title: 'Journal des glucides',
   period: (from, to) => `Du ${from} au ${to}`,
   dailyAverage: 'Moyenne par jour',
-  overLoggedDays: 'sur les jours renseignés',
   daysLogged: 'Jours renseignés',
   outOf: (days) => `sur ${days}`,
   hypos: 'Resucrages',
@@ -68,6 +67,7 @@ const fr: typeof en = {
   rules: [
     'Les totaux comptent ce qui a été mangé, sans les restes.',
     'Un jour où rien n’est noté n’entre pas dans les moyennes.',
+    'Un repas enregistré en plusieurs fois compte pour un seul.',
     'Les resucrages comptent dans le total du jour, mais pas dans les moyennes par repas.',
   ],
   unfinishedDay: (day) => `Le ${day} n’était pas terminé, et n’entre pas dans la moyenne par jour.`,

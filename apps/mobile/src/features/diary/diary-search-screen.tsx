@@ -1,11 +1,17 @@
+import type { Meal } from '@carb-diary/core/records/meal';
+import { mealIn } from '@carb-diary/foods/logged-foods';
+import { mealMatcher } from '@carb-diary/foods/search/meal-matcher';
 import { FlashList } from '@shopify/flash-list';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useLanguage } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
 import { RequirePerson } from '@/parts/persons/require-person';
+import { loadEverydayRows } from '@/state/catalog/everyday-rows';
+import { useCatalog } from '@/state/catalog/use-catalog';
 import { useReplica } from '@/state/diary/diary-provider';
 import { usePerson } from '@/state/diary/persons';
 import { EmptyState } from '@/ui/empty-state';
@@ -23,9 +29,18 @@ function Results({ text }: { text: string }): ReactNode {
   const t = useStrings(diaryStrings);
   const person = usePerson();
   const replica = useReplica();
+  const language = useLanguage();
+  const respelt = useCatalog()?.respelt(text) ?? null;
   const query = useQuery({
-    queryKey: ['meal', 'search', person.id, text],
-    queryFn: () => replica.searchMeals(person.id, text, MOST_RESULTS),
+    queryKey: ['meal', 'search', person.id, text, respelt, language],
+    queryFn: async () => {
+      const byRow = await loadEverydayRows();
+      const find = (words: string): Promise<Meal[]> =>
+        replica.searchMeals(person.id, mealMatcher(words, language, byRow), MOST_RESULTS);
+      const exact = await find(text);
+      const meals = exact.length === 0 && respelt ? await find(respelt) : exact;
+      return meals.map((meal) => mealIn(language, meal, byRow));
+    },
     placeholderData: keepPreviousData,
   });
   const more = (

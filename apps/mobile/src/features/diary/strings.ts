@@ -18,7 +18,7 @@ export const diaryStrings = defineStrings({
       'Two similar meals were logged on different devices within an hour. If they are the same meal, open one and delete it.',
     search: 'Search the diary',
     searchTitle: (name: string) => `Diary · ${name}`,
-    searchHelp: 'Type a food or a word from a note to see what was counted last time.',
+    searchHelp: 'Type a food, a meal or a word from a note to see what was counted last time.',
     noMatch: 'No meal matches',
     latestOnly: (count: number) => `These are the latest ${count} meals that match.`,
     trends: 'Trends',
@@ -40,7 +40,8 @@ export const diaryStrings = defineStrings({
       'Deux repas semblables ont été notés sur des appareils différents en moins d’une heure. S’il s’agit du même, ouvrez-en un et supprimez-le.',
     search: 'Rechercher dans le journal',
     searchTitle: (name) => `Journal · ${name}`,
-    searchHelp: 'Saisissez un aliment ou un mot d’une note pour voir ce qui a été compté la dernière fois.',
+    searchHelp:
+      'Saisissez un aliment, un repas ou un mot d’une note pour voir ce qui a été compté la dernière fois.',
     noMatch: 'Aucun repas trouvé',
     latestOnly: (count) => `Voici les ${count} derniers repas trouvés.`,
     trends: 'Tendances',

@@ -1,5 +1,5 @@
 import { addDays, daysBetween, type Day } from '@carb-diary/core/records/days';
-import type { Period } from '@carb-diary/transfer/diary-summary';
+import { PERIOD_LENGTHS, type Period } from '@carb-diary/transfer/diary-summary';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactNode } from 'react';
 import { useFormat } from '@/i18n/language';
@@ -11,8 +11,6 @@ import { Choice } from '@/ui/choice';
 import { Column, Row } from '@/ui/layout';
 import { showToast } from '@/ui/toast';
 import { reportStrings } from './strings';
-
-const LENGTHS = [7, 30, 90];
 
 /** A year is already some two hundred pages. */
 const LONGEST = 366;
@@ -49,7 +47,7 @@ export function PeriodChoice({ personId, period, onChange }: Props): ReactNode {
       <Choice
         fill
         label={t.period}
-        options={LENGTHS.map((value) => ({ value, label: t.days(value) }))}
+        options={PERIOD_LENGTHS.map((value) => ({ value, label: t.days(value) }))}
         value={period.to === today ? daysBetween(period.from, today) + 1 : undefined}
         onChange={(count) => onChange(lastDays(count, today))}
       />

@@ -1,4 +1,6 @@
 import type { Meal } from '@carb-diary/core/records/meal';
+import { mealIn } from '@carb-diary/foods/logged-foods';
+import { averageCaption } from '@carb-diary/transfer/average-caption';
 import { summarizeDiary } from '@carb-diary/transfer/diary-summary';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
@@ -12,6 +14,7 @@ import { RequirePerson } from '@/parts/persons/require-person';
 import { SyncNotices } from '@/parts/sync/sync-notices';
 import { useToday } from '@/platform/clock';
 import { PRINTING, printPage } from '@/platform/print';
+import { loadEverydayRows } from '@/state/catalog/everyday-rows';
 import { useMeals } from '@/state/diary/meal-queries';
 import { usePerson, usePersons } from '@/state/diary/persons';
 import { useDiaryComplete } from '@/state/sync/use-sync-state';
@@ -42,7 +45,9 @@ function ReportForm(): ReactNode {
   const person = persons.find(({ id }) => id === personId) ?? selected;
   const query = useMeals(person.id, period.from, period.to);
 
-  const print = useJob(async (meals: Meal[]) => {
+  const print = useJob(async (saved: Meal[]) => {
+    const byRow = await loadEverydayRows();
+    const meals = saved.map((meal) => mealIn(format.language, meal, byRow));
     const { reportHtml } = await import('@/parts/export/transfer-code');
     await printPage(
       await reportHtml({ person, period, meals, today, summaryOnly: content === 'summary' }, format),
@@ -50,14 +55,18 @@ function ReportForm(): ReactNode {
     );
   });
   const preview = (meals: Meal[]): ReactNode => {
-    const { dailyAverage, loggedDays, days } = summarizeDiary(meals, period, person.targets, today);
+    const { dailyAverage, averaged } = summarizeDiary(meals, period, person.targets, today);
     if (dailyAverage === null)
       return <EmptyState glyph={CalendarX} title={t.emptyTitle} message={t.emptyHelp} />;
     return (
       <>
-        <Readout testID="report-average" grams={dailyAverage} captions={[t.aDay]}>
+        <Readout
+          testID="report-average"
+          grams={dailyAverage}
+          captions={[averaged.today !== 'alone' && t.aDay]}
+        >
           <Text variant="small" tone="muted">
-            {t.logged(loggedDays, days.length)}
+            {averageCaption(averaged, format.language)}
           </Text>
         </Readout>
         <RadioRows

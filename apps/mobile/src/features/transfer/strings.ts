@@ -8,7 +8,6 @@ export const reportStrings = defineStrings({
     period: 'Period',
     days: (count: number) => `${count} days`,
     aDay: 'a day',
-    logged: (logged: number, days: number) => `Average over ${logged} of ${days} days logged`,
     from: 'From',
     to: 'To',
     longest: 'A report covers a year at most, so the other date has moved.',
@@ -29,8 +28,6 @@ export const reportStrings = defineStrings({
     period: 'Période',
     days: (count) => `${count} jours`,
     aDay: 'par jour',
-    logged: (logged, days) =>
-      `Moyenne de ${logged} ${plural('fr', logged, 'jour renseigné', 'jours renseignés')} sur ${days}`,
     from: 'Du',
     to: 'Au',
     longest: 'Un rapport couvre un an au plus. L’autre date a donc changé.',

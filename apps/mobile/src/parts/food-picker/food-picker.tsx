@@ -15,6 +15,7 @@ import { Sheet } from '@/ui/sheet';
 import { CategoryGrid } from './category-grid';
 import { FoodResults } from './food-results';
 import { searchStrings } from './strings';
+import { useShareTypedSearch } from './typed-search';
 
 const SORTS: FoodSort[] = ['best', 'name', 'carbs'];
 
@@ -35,6 +36,7 @@ export function FoodPicker({ fibreInCarbs, habits, browse, onPick, onCreate, chi
   const t = useStrings(searchStrings);
   const { words } = useFormat();
   const [text, setText] = useState('');
+  useShareTypedSearch(text);
   const [category, setCategory] = useState<Category | null>(null);
   const [sort, setSort] = useState<FoodSort>('best');
   const [listing, setListing] = useState(!browse);

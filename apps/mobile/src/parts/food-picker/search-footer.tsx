@@ -1,13 +1,16 @@
+import Globe from 'lucide-react-native/icons/globe';
 import Plus from 'lucide-react-native/icons/plus';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import type { ReactNode } from 'react';
 import { useStrings } from '@/i18n/strings';
 import { scanFood, createFood, type Picking } from '@/state/navigation/to-food-form';
-import { Button } from '@/ui/button';
+import { searchProducts } from '@/state/navigation/to-product-search';
+import { Button, IconButton } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { searchStrings } from './strings';
+import { typedSearch } from './typed-search';
 
-/** The two ways to a food that search does not have. */
+/** The ways to a food that search does not have. */
 export function SearchFooter({ pick }: { pick: Picking }): ReactNode {
   const t = useStrings(searchStrings);
   return (
@@ -27,6 +30,11 @@ export function SearchFooter({ pick }: { pick: Picking }): ReactNode {
         label={t.newFood}
         style={{ flexGrow: 1, flexShrink: 1 }}
         onPress={() => createFood({ pick })}
+      />
+      <IconButton
+        label={t.searchOnline}
+        glyph={Globe}
+        onPress={() => searchProducts({ text: typedSearch(), pick })}
       />
     </Row>
   );

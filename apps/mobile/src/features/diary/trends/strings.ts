@@ -7,8 +7,7 @@ export const trendStrings = defineStrings({
     period: 'Period',
     days: (count: number) => `${count} days`,
     average: 'a day on average',
-    loggedDays: (logged: number, days: number) =>
-      `${logged} of ${days} days logged. The daily average leaves out today and days with nothing logged.`,
+    loggedDays: (logged: number, days: number) => `${logged} of ${days} days logged.`,
     highest: (carbs: string) => `Highest day: ${carbs}`,
     mixed: 'Some of these meals were counted with fibre and some without.',
     byMeal: 'Average by meal',
@@ -28,7 +27,7 @@ export const trendStrings = defineStrings({
     days: (count) => `${count} jours`,
     average: 'par jour en moyenne',
     loggedDays: (logged, days) =>
-      `${logged} ${plural('fr', logged, 'jour renseigné', 'jours renseignés')} sur ${days}. La moyenne par jour exclut la journée en cours et les jours vides.`,
+      `${logged} ${plural('fr', logged, 'jour renseigné', 'jours renseignés')} sur ${days}.`,
     highest: (carbs) => `Maximum\u00a0: ${carbs}`,
     mixed: 'Certains de ces repas ont été comptés avec les fibres, d’autres sans.',
     byMeal: 'Moyenne par repas',

@@ -1,4 +1,5 @@
 import type { Day } from '@carb-diary/core/records/days';
+import { averageCaption } from '@carb-diary/transfer/average-caption';
 import type { DiarySummary, Period } from '@carb-diary/transfer/diary-summary';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
@@ -48,13 +49,17 @@ function EachDay({ days }: Pick<DiarySummary, 'days'>): ReactNode {
 }
 
 export function TrendSummary({ summary, period }: { summary: DiarySummary; period: Period }): ReactNode {
-  const { days, loggedDays, dailyAverage, byType, hypos, fibre } = summary;
+  const { days, loggedDays, dailyAverage, averaged, byType, hypos, fibre } = summary;
   const t = useStrings(trendStrings);
   const format = useFormat();
   const highest = Math.max(...days.map(({ carbs }) => carbs ?? 0));
   return (
     <>
-      <Readout testID="daily-average" grams={dailyAverage} captions={[t.average]}>
+      <Readout
+        testID="daily-average"
+        grams={dailyAverage}
+        captions={[averaged.today !== 'alone' && t.average]}
+      >
         {loggedDays > 0 && (
           <Text variant="caption" tone="muted" style={{ marginBottom: -space.md }}>
             {t.highest(format.carbs(highest))}
@@ -68,7 +73,7 @@ export function TrendSummary({ summary, period }: { summary: DiarySummary; perio
             </Text>
           ))}
         </Row>
-        <Text variant="small">{t.loggedDays(loggedDays, days.length)}</Text>
+        <Text variant="small">{`${t.loggedDays(loggedDays, days.length)} ${averageCaption(averaged, format.language)}.`}</Text>
       </Readout>
       {fibre === 'mixed' && <Notice kind="caution" message={t.mixed} />}
       <Section title={t.byMeal}>

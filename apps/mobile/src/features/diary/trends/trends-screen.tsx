@@ -1,5 +1,5 @@
 import { addDays } from '@carb-diary/core/records/days';
-import { summarizeDiary } from '@carb-diary/transfer/diary-summary';
+import { PERIOD_LENGTHS, summarizeDiary } from '@carb-diary/transfer/diary-summary';
 import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState, type ReactNode } from 'react';
@@ -16,8 +16,6 @@ import { Header, Screen } from '@/ui/screen';
 import { WhenLoaded } from '@/ui/when-loaded';
 import { trendStrings } from './strings';
 import { TrendSummary } from './trend-summary';
-
-const PERIODS = [7, 30, 90];
 
 function Trends(): ReactNode {
   const t = useStrings(trendStrings);
@@ -43,7 +41,7 @@ function Trends(): ReactNode {
         fill
         hideLabel
         label={t.period}
-        options={PERIODS.map((value) => ({ value, label: t.days(value) }))}
+        options={PERIOD_LENGTHS.map((value) => ({ value, label: t.days(value) }))}
         value={days}
         onChange={setDays}
       />

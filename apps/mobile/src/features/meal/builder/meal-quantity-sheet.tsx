@@ -1,4 +1,5 @@
 import { targetDifference, totalCarbs } from '@carb-diary/core/counting/carbs';
+import { add } from '@carb-diary/core/counting/decimal';
 import { pastItems } from '@carb-diary/core/counting/habits';
 import { draftTarget } from '@carb-diary/core/records/drafts';
 import type { FoodItem, MealItem } from '@carb-diary/core/records/meal';
@@ -9,6 +10,7 @@ import { useNow } from '@/platform/clock';
 import { useRecentMeals } from '@/state/diary/meal-queries';
 import type { DraftHandle } from '@/state/drafts/use-draft';
 import { PinButton } from '../habits/pin-button';
+import { useRestOfSitting } from './use-rest-of-sitting';
 
 type Props = QuantitySubject &
   AmountActions<FoodItem> & {
@@ -21,6 +23,7 @@ type Props = QuantitySubject &
 export function MealQuantitySheet({ handle: { draft, person }, lineItems = [], ...props }: Props): ReactNode {
   const recent = useRecentMeals(person.id);
   const target = draftTarget(draft, person, useNow());
+  const saved = useRestOfSitting(draft);
   if (recent.isPending) return null;
   const { food, item } = props;
   const others = [...draft.items, ...lineItems].filter(({ id }) => id !== item?.id);
@@ -29,7 +32,7 @@ export function MealQuantitySheet({ handle: { draft, person }, lineItems = [], .
       {...props}
       fibreInCarbs={draft.fibreInCarbs}
       past={pastItems(recent.data ?? [], item?.foodId ?? food?.id ?? '')}
-      carbsToTarget={target === null ? null : -targetDifference(totalCarbs(others), target)}
+      carbsToTarget={target === null ? null : -targetDifference(add(totalCarbs(others), saved), target)}
       actions={food && <PinButton person={person} food={food} />}
     />
   );

@@ -1,3 +1,4 @@
+import { add } from '@carb-diary/core/counting/decimal';
 import { draftMoment } from '@carb-diary/core/records/drafts';
 import type { ReactNode } from 'react';
 import { commonStrings } from '@/i18n/common-strings';
@@ -13,6 +14,7 @@ import { Tag } from '@/ui/tag';
 import { Text } from '@/ui/text';
 import { MomentButton } from './moment-button';
 import { builderStrings } from './strings';
+import { useRestOfSitting } from './use-rest-of-sitting';
 
 interface Props {
   handle: DraftHandle;
@@ -34,6 +36,7 @@ export function MealReadout({
   const format = useFormat();
   const words = useMealWords();
   const now = useNow();
+  const saved = useRestOfSitting(draft);
   useAnnounceChange(total === undefined ? '' : t.total(format.carbs(total)));
   const leftovers = words.leftovers(draft);
   // A saved meal keeps its convention, which may no longer be the person's.
@@ -46,7 +49,12 @@ export function MealReadout({
       captions={[ofCarbs, total !== undefined && words.exchanges(total, person), convention]}
       header={<MomentButton moment={draftMoment(draft, now)} onChange={(moment) => change({ moment })} />}
     >
-      {target !== null && total !== undefined && <TargetLine total={total} target={target} />}
+      {target !== null && total !== undefined && <TargetLine total={add(total, saved)} target={target} />}
+      {target !== null && saved > 0 && (
+        <Text variant="small" tone="muted">
+          {t.alreadySaved(format.carbs(saved))}
+        </Text>
+      )}
       {leftovers && <Text variant="label">{leftovers}</Text>}
       {incomplete && <Tag tone="caution" label={t.incomplete} />}
     </Readout>

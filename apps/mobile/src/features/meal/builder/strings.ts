@@ -2,6 +2,7 @@ import { defineStrings } from '@/i18n/strings';
 
 export const builderStrings = defineStrings({
   en: {
+    alreadySaved: (carbs: string) => `The gauge includes ${carbs} already saved for this meal.`,
     mealType: 'Meal type',
     shortTypes: { breakfast: 'Breakfast', lunch: 'Lunch', snack: 'Snack', dinner: 'Dinner' },
     when: 'Date and time',
@@ -59,6 +60,7 @@ export const builderStrings = defineStrings({
     resume: 'Resume',
   },
   fr: {
+    alreadySaved: (carbs) => `La jauge inclut ${carbs} déjà enregistrés pour ce repas.`,
     mealType: 'Type de repas',
     shortTypes: { breakfast: 'Petit-déj.', lunch: 'Déjeuner', snack: 'Collation', dinner: 'Dîner' },
     when: 'Date et heure',

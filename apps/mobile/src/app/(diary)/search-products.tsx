@@ -1,0 +1,1 @@
+export { ProductSearchScreen as default } from '@/features/foods/online/product-search-screen';

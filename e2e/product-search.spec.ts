@@ -1,0 +1,34 @@
+import { offNutrition } from '@carb-diary/foods/lookup/test/off-nutrition';
+import { button, openTab, shown, startWithPerson } from './support/app';
+import { expect } from './support/fixtures';
+import { carbsField } from './support/food-form';
+import { test } from './support/scanning';
+
+const CODE = '3017620422003';
+
+test('a product is searched for online, on a tap, and opens the form that a scan opens', async ({
+  memberPage: page,
+  context,
+  services,
+}) => {
+  await startWithPerson(page);
+  services.searches.set('spread', (response) => response.destroy());
+  services.off.set(CODE, { product_name: 'Spread', nutrition: offNutrition({ carbohydrates: 57 }) });
+  await openTab(page, 'Foods');
+  await page.getByRole('searchbox').fill('spread');
+  expect(services.requests).toEqual([]);
+  await button(page, 'Search products online').click();
+  await expect(page.getByText('out of reach')).toBeVisible();
+  await context.setOffline(true);
+  await button(page, /^Search$/).click();
+  await expect(page.getByText('needs a connection')).toBeVisible();
+  await context.setOffline(false);
+
+  services.searches.set('spread', [
+    { code: CODE, product_name: 'Spread', brands: 'Sample', quantity: '400 g' },
+  ]);
+  await button(page, /^Search$/).click();
+  await shown(page, 'products').getByText('Sample · 400 g').click();
+  await expect(carbsField(page)).toHaveValue('57');
+  await expect(shown(page, 'lookup')).toContainText('Open Food Facts');
+});

@@ -26,7 +26,7 @@ export const reportStrings = defineStrings({
     title: (name) => `Rapport · ${name}`,
     person: 'Personne',
     period: 'Période',
-    days: (count) => `${count} jours`,
+    days: (count) => `${count}\u00a0j`,
     aDay: 'par jour',
     from: 'Du',
     to: 'Au',

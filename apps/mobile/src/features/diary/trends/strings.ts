@@ -24,7 +24,7 @@ export const trendStrings = defineStrings({
   fr: {
     title: (name) => `Tendances · ${name}`,
     period: 'Période',
-    days: (count) => `${count} jours`,
+    days: (count) => `${count}\u00a0j`,
     average: 'par jour en moyenne',
     loggedDays: (logged, days) =>
       `${logged} ${plural('fr', logged, 'jour renseigné', 'jours renseignés')} sur ${days}.`,

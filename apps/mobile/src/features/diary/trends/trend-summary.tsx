@@ -73,7 +73,10 @@ export function TrendSummary({ summary, period }: { summary: DiarySummary; perio
             </Text>
           ))}
         </Row>
-        <Text variant="small">{`${t.loggedDays(loggedDays, days.length)} ${averageCaption(averaged, format.language)}.`}</Text>
+        <Text variant="small">
+          {t.loggedDays(loggedDays, days.length)}
+          {loggedDays > 0 && ` ${averageCaption(averaged, format.language)}.`}
+        </Text>
       </Readout>
       {fibre === 'mixed' && <Notice kind="caution" message={t.mixed} />}
       <Section title={t.byMeal}>

@@ -12,6 +12,8 @@ interface Saved {
   photo: string | undefined;
   /** `replaced` by a user who had it before their eyes; `either` when its own device wrote over it. */
   fate: 'kept' | 'replaced' | 'either';
+  /** The ids under which it was replaced. One device may edit it while another keeps it as a meal of its own. */
+  replacedAs: string[];
 }
 
 export function markOf(record: DiaryRecord | null): string {
@@ -63,12 +65,21 @@ export class Model {
   saved(device: Device, meal: DiaryRecord | null, photo = photoOf(meal)): void {
     if (meal?.kind !== 'meal') return;
     const mark = markOf(meal);
-    this.saves.set(mark, { mark, device, mealId: meal.id, personId: meal.personId, photo, fate: 'kept' });
+    this.saves.set(mark, {
+      mark,
+      device,
+      mealId: meal.id,
+      personId: meal.personId,
+      photo,
+      fate: 'kept',
+      replacedAs: [],
+    });
   }
 
   replaced(record: DiaryRecord | null): void {
     const saved = this.saves.get(markOf(record));
     if (saved) saved.fate = 'replaced';
+    if (record) saved?.replacedAs.push(record.id);
     if (record) this.noteStamp(record.id, record.updatedAt, markOf(record));
   }
 
@@ -92,8 +103,8 @@ export class Model {
   }
 
   /** The device asked what to do with an unsent meal of a deleted person. */
-  offered(device: Device, mealId: string): void {
-    this.offers.add(`${device.name}/${mealId}`);
+  offered(device: Device, meal: DiaryRecord): void {
+    this.offers.add(`${device.name}/${meal.id}`).add(markOf(meal));
   }
 
   /** Compares the records that a device shows, in its diary or as a conflict's choice, with what is owed. */
@@ -101,18 +112,21 @@ export class Model {
     const shown = records.map(markOf);
     const lost: string[] = [];
     const doubled: string[] = [];
-    for (const { mark, device, mealId, personId, photo, fate } of this.saves.values()) {
+    for (const { mark, device, mealId, personId, photo, fate, replacedAs } of this.saves.values()) {
       if (device.account !== account) continue;
       const times = shown.filter((each) => each === mark).length;
       const deleters = this.deletions.flatMap((deletion) =>
         deletion.personId === personId && deletion.device.account === account ? deletion.device : [],
       );
-      const cameBack = times > 0 && (deleters.length > 0 || (fate === 'replaced' && !this.isNamesake(mark)));
+      const shownAs = records[shown.indexOf(mark)]?.id ?? '';
+      const wasReplaced = fate === 'replaced' && (shownAs === mealId || replacedAs.includes(shownAs));
+      const cameBack = times > 0 && (deleters.length > 0 || (wasReplaced && !this.isNamesake(mark)));
       if (times > 1 || cameBack) doubled.push(mark);
       const erasedFairly =
         deleters.length > 0 &&
         (deleters.includes(device) ||
           this.reachedServer.has(mark) ||
+          this.offers.has(mark) ||
           this.offers.has(`${device.name}/${mealId}`));
       if (fate === 'kept' && times === 0 && !erasedFairly) lost.push(mark);
       if (times > 0 && photo && photoOf(records[shown.indexOf(mark)] ?? null) !== photo)

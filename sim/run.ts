@@ -63,15 +63,17 @@ export class Run {
       [100, () => user.logMeals(1)],
       // Now and then an import, larger than a commit, a request or a page.
       [1, () => user.logMeals(this.dice.chance(0.9) ? 100 : 520)],
+      [20, () => user.logUnderTakenId()],
       [40, () => user.openMeal()],
       [160, () => user.saveMeal()],
       [30, () => user.deleteMeal()],
       [20, () => user.addPerson()],
-      [15, () => user.renamePerson()],
+      [30, () => user.editPerson()],
       [15, () => user.deletePerson()],
       [25, () => user.touchDraft()],
       [30, () => user.touchFood()],
       [40, () => user.settleConflict()],
+      [20, () => user.keepBoth()],
       [25, () => user.answerQuestions()],
     ];
   }

@@ -1,6 +1,6 @@
-import type { SqlDriver } from '@carb-diary/replica/sql-driver';
 import type { RecordStore } from '@carb-diary/server/api/sync/record-store';
 import { FAULTS, type Findings } from './audit';
+import type { PlantedFault } from './planted-faults';
 import { Run } from './run';
 import { memoryStore, openServer } from './server';
 
@@ -12,33 +12,23 @@ export interface Simulation {
   steps?: number;
   /** An empty store for each run. */
   openStore?: () => Promise<RecordStore>;
-  /** Plants a fault in the devices, to show that the simulation finds it. */
-  breakOutbox?: boolean;
+  planted?: PlantedFault;
   onFault?: (seed: number, findings: Findings) => void;
 }
 
 export type Totals = Record<'runs' | keyof Findings, number>;
 
-/** A classic mistake: a reply empties the outbox, with what was saved while it was on its way. */
-function withBrokenOutbox(driver: SqlDriver): SqlDriver {
-  return {
-    ...driver,
-    run: (sql, values) =>
-      sql.startsWith('DELETE FROM outbox') ? driver.run('DELETE FROM outbox') : driver.run(sql, values),
-  };
-}
+const unchanged = <Part>(part: Part): Part => part;
 
 export async function simulate(simulation: Simulation): Promise<Totals> {
-  const { seed, runs, steps = 120, openStore = memoryStore, breakOutbox, onFault } = simulation;
+  const { seed, runs, steps = 120, openStore = memoryStore, planted = {}, onFault } = simulation;
+  const { driver = unchanged, store = unchanged, handle = unchanged } = planted;
   const totals = { runs, lost: 0, doubled: 0, diverged: 0, leaked: 0 };
-  const server = await openServer(await openStore());
+  const server = await openServer(store(await openStore()));
+  server.handle = handle(server.handle);
   for (let index = 0; index < runs; index += 1) {
-    if (index > 0) server.store = await openStore();
-    const findings = await new Run(
-      seed + index,
-      server,
-      breakOutbox ? withBrokenOutbox : (driver) => driver,
-    ).play(steps);
+    if (index > 0) server.store = store(await openStore());
+    const findings = await new Run(seed + index, server, driver).play(steps);
     for (const fault of FAULTS) totals[fault] += findings[fault].size;
     if (FAULTS.some((fault) => findings[fault].size > 0)) onFault?.(seed + index, findings);
   }

@@ -27,10 +27,10 @@ export class User {
     return this.device.replica.write([{ put }]);
   }
 
-  private newMeal(personId: string): Meal {
-    const items = [directItem('item', this.dice.below(90))];
-    const id = this.newId('meal');
-    const meal = sampleMeal({ id, personId, items, note: this.model.newMark(this.device) });
+  private newMeal(personId: string, id = this.newId('meal')): Meal {
+    const { name } = this.device;
+    const items = [directItem(name, this.dice.below(90))];
+    const meal = sampleMeal({ id, personId, items, deviceId: name, note: this.model.newMark(this.device) });
     return this.device.older ? meal : Object.assign(meal, { photo: `of ${id}` });
   }
 
@@ -38,10 +38,15 @@ export class User {
     await this.create(samplePerson({ id: this.newId('person'), name: this.model.newMark(this.device) }));
   }
 
-  async renamePerson(): Promise<void> {
+  async editPerson(): Promise<void> {
     const person = await this.any('person');
-    if (person)
-      await this.device.replica.write([{ put: { ...person, name: this.model.newMark(this.device) } }]);
+    if (!person) return;
+    const change = this.dice.pick([
+      { name: this.model.newMark(this.device) },
+      { targets: { ...person.targets, lunch: this.dice.below(90) } },
+      { pinnedFoodIds: ['bread', 'cake'].filter(() => this.dice.chance(0.5)) },
+    ]);
+    await this.device.replica.write([{ put: { ...person, ...change } }]);
   }
 
   async deletePerson(): Promise<void> {
@@ -57,6 +62,17 @@ export class User {
     const meals = Array.from({ length: count }, () => this.newMeal(person.id));
     await this.device.replica.write(meals.map(({ updatedAt, ...put }) => ({ put })));
     for (const meal of meals) this.model.saved(this.device, meal);
+  }
+
+  /** Saves a draft that another device has continued and saved too, as the same meal or as another. */
+  async logUnderTakenId(): Promise<void> {
+    const person = await this.any('person');
+    if (!person) return;
+    const type = this.dice.chance(0.5) ? 'lunch' : 'dinner';
+    const meal = { ...this.newMeal(person.id, `continued${this.dice.below(2)}`), type } as const;
+    await this.create(meal);
+    this.model.overwroteOwn(this.device, meal);
+    this.model.saved(this.device, meal);
   }
 
   async openMeal(): Promise<void> {
@@ -130,11 +146,16 @@ export class User {
     this.model.saved(this.device, kept);
   }
 
+  async keepBoth(): Promise<void> {
+    const conflict = this.dice.pick(await this.device.replica.conflicts.list());
+    if (conflict) await this.device.replica.conflicts.keepAll(conflict);
+  }
+
   /** Moves or discards stranded meals, and discards refused changes. */
   async answerQuestions(): Promise<void> {
     const { stranded, outbox } = this.device.replica;
     for (const group of await stranded.list()) {
-      for (const { id } of group.meals) this.model.offered(this.device, id);
+      for (const meal of group.meals) this.model.offered(this.device, meal);
       const person = this.dice.chance(0.8) ? await this.any('person') : undefined;
       if (!person) {
         await stranded.discard(group);

@@ -19,6 +19,8 @@ import {
 } from '@carb-diary/core/sync/messages';
 import { readState, writeState, type Database, type Transaction } from './database';
 import { erasePerson } from './erase-person';
+import { takePen, type Author } from './local-writes';
+import { dropRefusedChoices, settleUnasked } from './settle-unasked';
 import { selectSlots, Slots, UNSENT_RECORDS } from './slots';
 import type { SqlDriver } from './sql-driver';
 
@@ -90,7 +92,7 @@ function isWithinLimits({ versions }: Entry): boolean {
   return versions.every(({ record }) => sizeProblem(record) === null);
 }
 
-async function applyPage(tx: Transaction, batch: Batch, page: SyncPage): Promise<void> {
+async function applyPage(tx: Transaction, batch: Batch, page: SyncPage, author: Author): Promise<void> {
   const slots = new Slots(tx);
   const personIds = personsOf(page.entries);
   const names = [...batch.changes.map(({ entry }) => entry), ...page.entries];
@@ -114,8 +116,10 @@ async function applyPage(tx: Transaction, batch: Batch, page: SyncPage): Promise
       deletedNow.set(entry.id, person?.kind === 'person' ? person.name : null);
     }
   }
+  await settleUnasked(slots, page.entries, () => takePen(tx, author));
   await slots.save();
   for (const [personId, name] of deletedNow) await erasePerson(tx, personId, { name });
+  await dropRefusedChoices(tx);
 }
 
 function samePlace(a: Position, b: Position): boolean {
@@ -124,7 +128,7 @@ function samePlace(a: Position, b: Position): boolean {
   return place(a) === place(b);
 }
 
-export function openExchange(database: Database, now: () => Date): Exchange {
+export function openExchange(database: Database, author: Author): Exchange {
   return {
     position: () => database.read(readPosition),
 
@@ -159,13 +163,13 @@ export function openExchange(database: Database, now: () => Date): Exchange {
           await resendEverything(tx, reply);
           after = { ...before, epoch: reply.epoch, cursors: START };
         } else {
-          await applyPage(tx, batch, reply);
+          await applyPage(tx, batch, reply, author);
           const { epoch, cursors, complete } = reply;
           after = {
             epoch,
             cursors,
             complete,
-            lastSyncedAt: complete ? now().toISOString() : before.lastSyncedAt,
+            lastSyncedAt: complete ? author.now().toISOString() : before.lastSyncedAt,
           };
         }
         const age = Math.abs(Date.parse(after.lastSyncedAt ?? '') - Date.parse(before.lastSyncedAt ?? ''));

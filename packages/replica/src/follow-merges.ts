@@ -19,12 +19,7 @@ const MEALS_AND_DRAFTS = `${READABLE} AND key IN (
 
 /** Unlike a user's write it is never refused here, since that would stop the sync that it is part of. */
 function rewrite(slots: Slots, record: Person | Meal | Draft, replaced: readonly Version[], pen: Pen): void {
-  const before = slots.get(nameOf(record));
-  const { entry } = written(before.entry, record, replaced, pen);
-  slots.set({
-    entry,
-    unsent: { turn: pen.counter, base: before.unsent?.base ?? before.entry, refusal: null },
-  });
+  slots.queue(written(slots.get(nameOf(record)).entry, record, replaced, pen).entry, pen.counter);
 }
 
 function personVersions({ versions }: Entry): Person[] {

@@ -11,11 +11,18 @@ import {
   type EntryName,
   type Version,
 } from '@carb-diary/core/sync/entry';
-import { versionsReplaced, versionsShown, written, type Pen } from '@carb-diary/core/sync/write';
+import {
+  outdatedParents,
+  versionsReplaced,
+  versionsShown,
+  written,
+  type Pen,
+} from '@carb-diary/core/sync/write';
 import { readState, writeState, type Transaction } from './database';
 import { erasePerson } from './erase-person';
 import type { Write } from './replica';
 import { ReplicaError } from './replica-error';
+import { settleUnasked } from './settle-unasked';
 import { Slots } from './slots';
 
 /** All of a pen that outlasts a transaction. */
@@ -63,14 +70,11 @@ export function writeVersion(
   content: Unstamped<DiaryRecord> | null,
   replaced: readonly Version[],
   pen: Pen,
+  parents = replaced,
 ): void {
-  const before = slots.get(name);
-  const { entry, version } = written(before.entry, content, replaced, pen);
+  const { entry, version } = written(slots.get(name).entry, content, replaced, pen, parents);
   if (version.record) check(version.record, slots);
-  slots.set({
-    entry,
-    unsent: { turn: pen.counter, base: before.unsent?.base ?? before.entry, refusal: null },
-  });
+  slots.queue(entry, pen.counter);
 }
 
 function contentOf(write: Write): Unstamped<DiaryRecord> | null {
@@ -113,8 +117,17 @@ export async function applyWrites(tx: Transaction, writes: readonly Write[], aut
       const now = winner ? pen.now : Date.parse(updatedAt) || pen.now;
       writeVersion(slots, entry, content, versionsShown(entry), { ...pen, now });
     } else if ('put' in write) {
-      const replaced = versionsReplaced(entry, write.put.updatedAt, pen.writer, slots.get(entry).stamps);
-      writeVersion(slots, entry, write.put, replaced, write.yielding ? { ...pen, now: 0 } : pen);
+      const { stamps } = slots.get(entry);
+      const parents = outdatedParents(entry, write.put.updatedAt, stamps);
+      const replaced = parents ? [] : versionsReplaced(entry, write.put.updatedAt, pen.writer, stamps);
+      writeVersion(
+        slots,
+        entry,
+        write.put,
+        replaced,
+        write.yielding ? { ...pen, now: 0 } : pen,
+        parents ?? replaced,
+      );
     } else if (winner?.record) {
       const isPerson = entry.kind === 'person';
       writeVersion(slots, entry, null, isPerson ? entry.versions : versionsShown(entry), pen);
@@ -122,6 +135,7 @@ export async function applyWrites(tx: Transaction, writes: readonly Write[], aut
     }
   }
 
+  await settleUnasked(slots, writes.flatMap(namesOf), async () => pen);
   await slots.save();
   for (const personId of removedPersons) await erasePerson(tx, personId, null);
   if (addsPerson) await checkPersonLimit(tx);

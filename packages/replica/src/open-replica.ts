@@ -59,7 +59,7 @@ export async function openReplica(driver: SqlDriver, options: ReplicaOptions): P
     conflicts: openConflicts(database, author),
     stranded: openStrandedMeals(database, author),
     clock: openClockCheck(database, author),
-    exchange: openExchange(database, now),
+    exchange: openExchange(database, author),
     close: () => database.read((sql) => sql.close()),
   };
 }

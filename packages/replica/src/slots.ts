@@ -103,6 +103,10 @@ function recordRow(entry: Entry, stamps: readonly Stamp[]): SqlValue[] {
   ];
 }
 
+function stampOf({ kind }: Entry, version: Version): Stamp {
+  return kind === 'person' ? version : { writer: version.writer, updatedAt: version.updatedAt };
+}
+
 function outboxRow({ entry, unsent }: Slot): SqlValue[][] {
   if (!unsent) return [];
   const refusal = unsent.refusal && JSON.stringify(unsent.refusal);
@@ -138,13 +142,20 @@ export class Slots {
   }
 
   set({ entry, unsent }: Slot): void {
-    const { stamps } = this.get(entry);
+    // A deleted person's earlier versions are erased with the rest.
+    const stamps = isDeletedPerson(entry) ? [] : this.get(entry).stamps;
     const added = (entry.kind === 'draft' ? [] : entry.versions)
-      .map(({ writer, updatedAt }) => ({ writer, updatedAt }))
+      .map((version) => stampOf(entry, version))
       .filter(
         (stamp) => !stamps.some((old) => old.writer === stamp.writer && old.updatedAt === stamp.updatedAt),
       );
     this.changed.set(entryKey(entry), { entry, unsent, stamps: [...stamps, ...added].slice(-STAMPS_KEPT) });
+  }
+
+  /** Sets an entry that this device has changed, with its place in the outbox. */
+  queue(entry: Entry, turn: number): void {
+    const before = this.get(entry);
+    this.set({ entry, unsent: { turn, base: before.unsent?.base ?? before.entry, refusal: null } });
   }
 
   isDeleted(personId: string): boolean {

@@ -87,6 +87,21 @@ it('backs off with jitter, is not hurried by typing, and never gives up', async 
   expect(await replica.outbox.count()).toEqual({ meals: 0, others: 0 });
 });
 
+it('says that it is behind while a poll hangs, and no longer once it is answered', async () => {
+  let answer;
+  transport.mockImplementationOnce(
+    (request) => new Promise((resolve) => (answer = () => resolve(accept(request)))),
+  );
+  loop.watch();
+  await pass(5_000);
+  expect(loop.state().status).toBe('idle');
+  await pass(20_000);
+  expect(loop.state().status).toBe('stalled');
+  answer();
+  await pass(0);
+  expect(loop.state().status).toBe('idle');
+});
+
 it('gives up on a request that hangs, and sends it again', async () => {
   transport.mockImplementationOnce(() => new Promise(() => {}));
   await save();

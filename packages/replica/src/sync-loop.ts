@@ -3,7 +3,8 @@ import type { Exchange, Position } from './exchange';
 import type { DeviceReplica } from './open-replica';
 import { roundTrip, type Setback } from './round-trip';
 
-export type SyncStatus = 'idle' | 'syncing' | Setback;
+/** `stalled` is a round trip that is still under way, long after it should have ended. */
+export type SyncStatus = 'idle' | 'syncing' | 'stalled' | Setback;
 
 export interface SyncState {
   /** A poll that finds nothing stays `idle`, and a retry keeps its setback, so nothing flickers. */
@@ -49,6 +50,8 @@ const FIRST_RETRY_MS = 1_000;
 const LONGEST_RETRY_MS = 60_000;
 /** Past the 30 s for which a cloud Function may run, with time for a full page on a slow line. */
 const TIMEOUT_MS = 60_000;
+/** A user who checks the diary before a dose must not wait for the timeout to learn that it may be stale. */
+const STALL_MS = 8_000;
 /** Retrying cannot mend these. They last until `syncNow`. */
 const HALTS: readonly SyncStatus[] = ['signed-out', 'disabled', 'update-required'];
 
@@ -171,6 +174,10 @@ class Loop implements SyncLoop {
       void (async () => this.options.transport(request))().then(resolve, reject).finally(cancel);
     });
 
+  private readonly stall = (): void => {
+    if (['idle', 'syncing'].includes(this.current.status)) this.update({ status: 'stalled' });
+  };
+
   /** Round trips until nothing is left. Null when they all went well. */
   private async drain(): Promise<Setback | null> {
     for (;;) {
@@ -179,7 +186,8 @@ class Loop implements SyncLoop {
         const isBusy = !this.current.complete || (await this.exchange.waiting()) === 'changes';
         if (isBusy) this.update({ status: 'syncing' });
       }
-      const trip = await roundTrip(this.exchange, this.options.accountId, this.send);
+      const cancelStall = this.options.setTimer(this.stall, STALL_MS);
+      const trip = await roundTrip(this.exchange, this.options.accountId, this.send).finally(cancelStall);
       if (typeof trip === 'string') return trip;
       this.failures = 0;
       const more = trip.more || (await this.exchange.waiting()) === 'changes';

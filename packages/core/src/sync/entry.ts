@@ -1,5 +1,13 @@
 import type { DiaryRecord, RecordKind } from '../records/record';
 
+/** What an edit of a person descends from, so that changes to different fields can be combined. */
+export interface Lineage {
+  /** The ids of its ancestors that have no lineage: the first version, or an older app's. */
+  origins: string[];
+  /** For each field changed since, each writer's last counter. */
+  edits: Record<string, Record<string, number>>;
+}
+
 /** One write. `writer` and `counter` are its id, so receiving it twice changes nothing. */
 export interface Version {
   /** The database that it was written in. */
@@ -9,6 +17,7 @@ export interface Version {
   updatedAt: string;
   /** Null for a deletion. */
   record: DiaryRecord | null;
+  lineage?: Lineage;
 }
 
 export interface EntryName {

@@ -9,7 +9,7 @@ function foodIds(meal: Meal): string[] {
   return meal.items.flatMap((item) => (item.kind === 'food' ? item.foodId : []));
 }
 
-function areAlike(a: Meal, b: Meal): boolean {
+export function areAlike(a: Meal, b: Meal): boolean {
   if (a.personId !== b.personId || a.deviceId === b.deviceId || a.hypo !== b.hypo) return false;
   if (Math.abs(Date.parse(a.eatenAt) - Date.parse(b.eatenAt)) > HOUR_MS) return false;
   // Nobody has two lunches within an hour, whatever was counted.

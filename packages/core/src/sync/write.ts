@@ -1,6 +1,7 @@
 import { RECORD_FORMAT, type DiaryRecord, type Unstamped } from '../records/record';
 import { currentRecord, lastSeen, type Entry, type Version } from './entry';
 import { sameContent, withVersion } from './merge';
+import { withLineage } from './person-fields';
 
 /** Who writes, and when. */
 export interface Pen {
@@ -29,8 +30,24 @@ export function versionsShown({ versions }: Entry): Version[] {
   return winner ? versions.filter((version) => sameContent(version, winner)) : [];
 }
 
-/** Who wrote a version that a device has held, and its stamp. */
-export type Stamp = Pick<Version, 'writer' | 'updatedAt'>;
+/** Who wrote a version that a device has held, and its stamp. A person's is kept whole. */
+export type Stamp = Pick<Version, 'writer' | 'updatedAt'> | Version;
+
+/**
+ * For an edit of a person that was made on a version which has been replaced since: that version.
+ * The edit then replaces nothing, and is combined with what came meanwhile. Null for any other write.
+ */
+export function outdatedParents(
+  { versions }: Entry,
+  madeOn: string | undefined,
+  held: readonly Stamp[],
+): Version[] | null {
+  if (versions.some(({ updatedAt }) => updatedAt === madeOn)) return null;
+  const parents = held.filter((each): each is Version => 'record' in each && each.updatedAt === madeOn);
+  const [first] = parents;
+  if (!first) return null;
+  return parents.every((each) => sameContent(each, first)) ? parents : [];
+}
 
 /**
  * The versions that a write replaces: the one it was made on or, when that is gone, this writer's
@@ -85,6 +102,7 @@ export function written(
   content: Unstamped<DiaryRecord> | null,
   replaced: readonly Version[],
   pen: Pen,
+  parents = replaced,
 ): { entry: Entry; version: Version } {
   const updatedAt = nextStamp(entry, content?.updatedAt, pen);
   const stamped = content && { ...content, format: RECORD_FORMAT, updatedAt };
@@ -92,6 +110,6 @@ export function written(
   const before = { ...currentRecord(entry), ...replaced[0]?.record };
   const record = stamped && { ...stamped, ...newerFields(before, stamped) };
   const counter = Math.max(pen.counter, lastSeen(entry, pen.writer) + 1);
-  const version = { writer: pen.writer, counter, updatedAt, record };
+  const version = withLineage({ writer: pen.writer, counter, updatedAt, record }, parents);
   return { entry: withVersion(entry, version, replaced), version };
 }

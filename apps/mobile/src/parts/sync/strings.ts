@@ -13,6 +13,7 @@ export const syncStrings = defineStrings({
     syncing: 'Syncing…',
     syncNow: 'Sync now',
     offline: 'No connection',
+    stalled: 'Sync is behind',
     unreachable: 'Server out of reach',
     serverFull: 'The server’s disk is full',
     serverFullHelp:
@@ -52,6 +53,7 @@ export const syncStrings = defineStrings({
     syncing: 'Synchronisation…',
     syncNow: 'Synchroniser',
     offline: 'Pas de connexion',
+    stalled: 'Synchronisation en retard',
     unreachable: 'Serveur injoignable',
     serverFull: 'Le disque du serveur est plein',
     serverFullHelp:

@@ -36,6 +36,8 @@ export function useSyncSummary(): SyncSummary {
       return status === 'idle' && when !== null
         ? { glyph: CloudCheck, text: t.synced(when), behind: false }
         : { glyph: CloudSync, text: t.syncing, behind: false };
+    case 'stalled':
+      return behind(CloudAlert, t.stalled);
     case 'storage-error':
       return behind(CloudAlert, t.storageError);
     case 'server-full':

@@ -3,7 +3,7 @@ import type { Conflict } from '@carb-diary/replica/conflicts';
 import type { RefusedChange, UnsentCount } from '@carb-diary/replica/outbox';
 import type { StrandedGroup } from '@carb-diary/replica/stranded-meals';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useConnection } from '@/state/session/use-session';
+import { useConnection, useSession } from '@/state/session/use-session';
 
 // A device-only diary has an outbox that nothing reads, so these do not run for it.
 
@@ -16,11 +16,12 @@ export interface SyncProblems {
 /** What waits for the user to settle it. */
 export function useSyncProblems(): UseQueryResult<SyncProblems> {
   const { replica, loop } = useConnection();
+  const mayShare = useSession().account?.role === 'admin';
   return useQuery({
-    queryKey: ['sync', 'problems'],
+    queryKey: ['sync', 'problems', mayShare],
     enabled: loop !== null,
     queryFn: async () => ({
-      conflicts: await replica.conflicts.list(),
+      conflicts: await replica.conflicts.list({ mayShare }),
       refused: await replica.outbox.refused(),
       stranded: await replica.stranded.list(),
     }),

@@ -49,14 +49,24 @@ function isCursor(value: unknown): value is Cursor {
   );
 }
 
+function isCounters(value: unknown): boolean {
+  return isObject(value) && Object.entries(value).every(([writer, count]) => isId(writer) && isCount(count));
+}
+
+function isLineage(value: unknown): boolean {
+  if (!isObject(value) || !Array.isArray(value.origins) || !isObject(value.edits)) return false;
+  return value.origins.every((id) => typeof id === 'string') && Object.values(value.edits).every(isCounters);
+}
+
 function isVersion(value: unknown): value is Version {
   if (!isObject(value)) return false;
-  const { writer, counter, updatedAt, record } = value;
+  const { writer, counter, updatedAt, record, lineage } = value;
   return (
     isId(writer) &&
     isCount(counter) &&
     counter > 0 &&
     isInstant(updatedAt) &&
+    (lineage === undefined || isLineage(lineage)) &&
     (record === null || isObject(record))
   );
 }
@@ -69,8 +79,7 @@ export function isEntry(value: unknown): value is Entry {
     isId(kind) &&
     isId(id) &&
     typeof shared === 'boolean' &&
-    isObject(seen) &&
-    Object.entries(seen).every(([writer, counter]) => isId(writer) && isCount(counter)) &&
+    isCounters(seen) &&
     Array.isArray(versions) &&
     versions.every(isVersion)
   );

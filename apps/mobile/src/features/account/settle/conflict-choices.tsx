@@ -20,6 +20,7 @@ export function ConflictChoices({ conflict }: { conflict: Conflict }): ReactNode
   const instantText = useInstantText();
   const { replica } = useConnection();
   const { settle, busy } = useSettle();
+  const meals = conflict.choices.filter(({ record }) => record?.kind === 'meal').length;
   return (
     <Group>
       {conflict.choices.map((choice, index) => (
@@ -40,6 +41,20 @@ export function ConflictChoices({ conflict }: { conflict: Conflict }): ReactNode
           />
         </Column>
       ))}
+      {meals > 1 && (
+        <Column gap="sm" style={{ padding: space.lg }}>
+          <Text variant="small" tone="muted">
+            {t.keepAllHelp}
+          </Text>
+          <Button
+            compact
+            kind="secondary"
+            label={t.keepAll(meals)}
+            disabled={busy}
+            onPress={() => settle(() => replica.conflicts.keepAll(conflict))}
+          />
+        </Column>
+      )}
     </Group>
   );
 }

@@ -10,6 +10,8 @@ export const settleStrings = defineStrings({
     elsewhere: (when: string) => `On another device, ${when}`,
     inUse: 'In use',
     keep: 'Keep this version',
+    keepAll: (count: number) => (count === 2 ? 'Keep both' : `Keep all ${count}`),
+    keepAllHelp: 'If these are different meals, each stays in the diary and counts in the total.',
     keepDeleted: 'Keep it deleted',
     deleted: { meal: 'Deleted meal', draft: 'Deleted draft', food: 'Deleted food', person: 'Deleted person' },
     draft: 'Meal in progress',
@@ -48,6 +50,8 @@ export const settleStrings = defineStrings({
     elsewhere: (when) => `Sur un autre appareil, ${when}`,
     inUse: 'Utilisée',
     keep: 'Garder cette version',
+    keepAll: (count) => (count === 2 ? 'Garder les deux' : `Garder les ${count}`),
+    keepAllHelp: 'Si ce sont des repas différents, chacun reste dans le journal et compte dans le total.',
     keepDeleted: 'Confirmer la suppression',
     deleted: {
       meal: 'Repas supprimé',

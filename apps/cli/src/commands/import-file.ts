@@ -48,12 +48,16 @@ async function importTable({ table, pack, problems }: TableImport, options: Impo
 }
 
 async function importList(list: ListImport, options: ImportOptions): Promise<Report> {
-  const { added, changed, unchanged } = planImport(
+  const plan = planImport(
     list.foods,
     await sharedFoodsIn(options.data),
     'shared',
     randomUUID,
   );
+  const { added, edited, unchanged } = plan;
+  const changed = options.replaceEdited ? [...plan.changed, ...edited] : plan.changed;
+  const names = options.replaceEdited ? '' : edited.map(({ name }) => printable(name)).join(', ');
+  const kept = names && ` Kept, since they may have been edited by hand: ${names}. To take the list's, add --replace-edited.`;
   if (!options.dryRun && added.length + changed.length > 0) {
     const database = openHomeDatabase(options.data);
     await saveSharedFoods(sqliteRecordStore(database), [...added, ...changed]).finally(() =>
@@ -67,7 +71,7 @@ async function importList(list: ListImport, options: ImportOptions): Promise<Rep
     foods: list.foods.map(flatFood),
     meals: [],
     problems: worded(list.problems, options),
-    summary: `Shared foods: ${added.length} new, ${changed.length} changed, ${unchanged} unchanged. Figures were read per ${per}, with fibre ${fibre}${hint}.`,
+    summary: `Shared foods: ${added.length} new, ${changed.length} changed, ${unchanged} unchanged. Figures were read per ${per}, with fibre ${fibre}${hint}.${kept}`,
   };
 }
 

@@ -4,6 +4,7 @@ import { withCatalogOptions, type CatalogOptions } from '../food-options';
 
 export interface ImportOptions extends CatalogOptions {
   dryRun?: boolean;
+  replaceEdited?: boolean;
   per?: '100g' | 'portion';
   dateOrder?: 'day-first' | 'month-first' | 'year-first';
   carbUnit?: 'grams' | 'exchanges';
@@ -18,6 +19,7 @@ export function registerImport(program: Command): void {
     .description(`add ${tables} or a list of foods to a server's shared foods, or preview a diary`)
     .argument('<file>', 'a CSV file or an xlsx workbook')
     .option('--dry-run', 'show what the file holds, and change nothing')
+    .option('--replace-edited', "take a list's figures even for foods edited by hand")
     .addOption(
       new Option('--per <amount>', "what a list's figures are for, where it does not say").choices([
         '100g',

@@ -118,6 +118,7 @@ export function foodFormSchema(original: FoodDetails): ObjectSchema<FoodFormValu
     servingSize: typedField<FoodFormValues>((text, form) =>
       form.perServing && !isWeightless(form) ? amountProblem(text) : null,
     ),
+    servingWords: typedField((text) => lengthProblem(text, LIMITS.portionLabel)),
     fibreInCarbs: boolean().required(),
     state: mixed<FoodState | 'unanswered'>().defined().nullable().notOneOf(['unanswered'], 'stateUnanswered'),
     kcal: nutrient('kcal'),

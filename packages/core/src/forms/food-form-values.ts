@@ -10,7 +10,8 @@ import {
 } from '../records/food';
 import type { NewId, Unstamped } from '../records/record';
 import type { Language } from '../text/language';
-import { quotedFigure, SERVING_PORTION_ID, servingPortion, type FoodDetails, type Label } from './food-label';
+import { quotedFigure, SERVING_PORTION_ID, type FoodDetails, type Label } from './food-label';
+import { describedServing, servingWords } from './serving-words';
 import { parseTypedNumber, type TypedNumber } from './typed-number';
 
 /** What a label's figures describe, for a pack that gives both dry and cooked or drained weights. */
@@ -41,6 +42,8 @@ export interface FoodFormValues extends Record<Nutrient, string> {
   unit: 'g' | 'ml';
   /** In `unit`. Empty for a serving with no weight. */
   servingSize: string;
+  /** What the serving is, such as "3 biscuits". May be empty. */
+  servingWords: string;
   fibreInCarbs: boolean;
   /** Null when there is nothing to ask. */
   state: FoodState | 'unanswered' | null;
@@ -84,6 +87,7 @@ export function foodFormValues(food: FoodDetails, language: Language): FoodFormV
     perServing,
     unit: nutrition.unit === 'ml' ? 'ml' : 'g',
     servingSize: perServing && !weightless ? numberText(nutrition.per, language) : '',
+    servingWords: servingWords(food.portions.find(isTheServing) ?? { label: '' }),
     fibreInCarbs: nutrition.fibreInCarbs,
     state: null,
     portions: (weightless ? [] : food.portions)
@@ -112,7 +116,9 @@ export function isBlankPortion({ label, size }: PortionValues): boolean {
 }
 
 function portionsOf(values: FoodFormValues, before: Portion[], language: Language, newId: NewId): Portion[] {
-  if (isWeightless(values)) return [];
+  const isDescribed = values.servingWords.trim() !== '';
+  const serving = describedServing(typedLabel(values).per, values.servingWords, language);
+  if (isWeightless(values)) return isDescribed ? [serving] : [];
   const typed = values.portions
     .filter((row) => !isBlankPortion(row))
     .map((row): Portion => {
@@ -124,10 +130,9 @@ function portionsOf(values: FoodFormValues, before: Portion[], language: Languag
       return old.size === size ? old : { ...measured, size };
     });
   if (!values.perServing) return typed;
-  const serving = servingPortion(typedLabel(values).per, language);
   const others = typed.map((portion) => (portion.id === serving.id ? { ...portion, id: newId() } : portion));
   // A row may already stand for it, such as "slice" on a label given per slice.
-  return others.some(({ size }) => size === serving.size) ? others : [serving, ...others];
+  return !isDescribed && others.some(({ size }) => size === serving.size) ? others : [serving, ...others];
 }
 
 /** The food that a form saves into: the stored record, a new one, or a correction of another. */

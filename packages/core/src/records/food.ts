@@ -124,4 +124,6 @@ export interface FoodRecord extends Food, RecordStamp {
   /** With `overrides`: take that food out of search instead of correcting it. */
   hidden: boolean;
   recipe: Recipe | null;
+  /** What its list gave at the last import, by which the next import tells an edit made by hand. */
+  listedAs?: string;
 }

@@ -122,6 +122,7 @@ const food = v.object({
   refusePercent: v.optional(v.pipe(figure, v.ltValue(100))),
   overrides: v.nullable(id),
   hidden: flag,
+  listedAs: v.optional(v.string()),
   recipe: v.nullable(v.object({ ingredients: list(foodItem, LIMITS.itemsPerMeal, 1) })),
 });
 

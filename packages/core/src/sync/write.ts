@@ -85,6 +85,7 @@ const OPTIONAL_FIELDS: Record<OptionalField<DiaryRecord>, true> = {
   density: true,
   refusePercent: true,
   tableName: true,
+  listedAs: true,
   published: true,
   importId: true,
   unsorted: true,

@@ -1,12 +1,12 @@
-import { servingPortion } from '@carb-diary/core/forms/food-label';
+import { describedServing } from '@carb-diary/core/forms/serving-words';
 import { hasValidCheckDigit, parseBarcode } from '@carb-diary/core/records/barcode';
-import { CATEGORIES, type Category, type Food, type Portion } from '@carb-diary/core/records/food';
+import { CATEGORIES, type Category, type Food } from '@carb-diary/core/records/food';
 import { LIMITS } from '@carb-diary/core/records/limits';
 import type { OnProgress } from '@carb-diary/core/tasks/slices';
 import { fold } from '@carb-diary/core/text/fold';
 import { WORDS } from '@carb-diary/core/text/words';
 import { stem, wordsOf } from '../search/words';
-import { cellNumber } from '../sheets/cell-number';
+import { cellNumber, hasNoValue } from '../sheets/cell-number';
 import { readFigures } from '../tables/pack';
 import { headerWords } from './columns';
 import { rowFigures } from './figures';
@@ -94,14 +94,6 @@ function servingOf(cells: readonly string[], { headers }: Table, layout: ListLay
   return { label, size: value, unit };
 }
 
-function portionOf({ label }: Serving, size: number, layout: ListLayout): Portion {
-  const portion = servingPortion(size, layout.language);
-  if (/^1?$/.test(label)) return portion;
-  // A label takes a count before it, so "2 slices" cannot be one as it stands.
-  const shown = /^[\d½¼¾⅓⅔]/.test(label) ? `${portion.label} (${label})` : label;
-  return { ...portion, label: shown.slice(0, LIMITS.portionLabel) };
-}
-
 /** A spreadsheet that takes a barcode for a number drops its leading zero, and may group its digits or add ".0". */
 function barcodeOf(cell: string): string | null {
   const digits = parseBarcode(cell.replace(/^'|^="|"$|[.,]00?$|[.,](?=\d{3}\b)/g, ''));
@@ -132,7 +124,7 @@ function foodOf(name: string, cells: readonly string[], table: Table, layout: Li
     portions:
       size === null || (amount.unit === 'serving' && serving.label === '')
         ? []
-        : [portionOf(serving, size, layout)],
+        : [describedServing(size, serving.label, layout.language)],
   };
 }
 
@@ -159,6 +151,9 @@ export async function readFoodList(
         if (firstRow) throw new RowError({ code: 'repeated', firstRow });
         firstRows.set(listedFoodKey(food), number);
         list.foods.push(food);
+        const portion = [layout.portion, layout.weight].map((at) => cells[at] ?? '').filter((cell) => !hasNoValue(cell)).join(' ');
+        if (portion !== '' && portion !== '1' && food.portions.length === 0)
+          list.problems.push({ row: number, sheet: table.sheet, name, fault: { code: 'unusedPortion', value: portion } });
         const value = cells[layout.barcode];
         if (value && value !== '-' && !food.barcode) throw new RowError({ code: 'badBarcode', value });
       },

@@ -10,6 +10,8 @@ import type { Table } from './table-rows';
 export interface ListOptions {
   fibreInCarbs?: boolean;
   per?: 'hundred' | 'portion';
+  /** Ask for `per` even where the list has no portions, rather than take its figures as per 100 g. */
+  alwaysAsk?: boolean;
 }
 
 /** What each column of a list holds: its place, or -1. */
@@ -70,10 +72,17 @@ export function listLayout({ headers, title, rows }: Table, options: ListOptions
     /^(?!.*\b(net|paquet|pack|package)\b)(poids|weight|grammage|(grams|grammes)$)/,
     /^(portion|serving|quantite|quantity|amount|taille|size)\b(?!.*\b(gluc|carb|cho)).*\b(g|grams|grammes|ml|weight|poids)$/,
   );
-  const portion = findColumn(
+  const namedPortion = findColumn(
     headers.map((header, at) => (at === weight ? '' : header)),
     /^(portions?|servings?|mesure|measure|household measure|quantite|quantity|amount|taille de (la )?portion)\b/,
+    /^(size|taille|qty|qte|dose|ration|per|pour)$/,
   );
+  // Under any other header, a column of "1 slice" and "3 biscuits" is known by its cells.
+  const holdsPortions = (header: string, at: number): boolean =>
+    at !== weight && at !== nameColumn(headers) &&
+    NUTRIENTS.every((nutrient) => figureColumns([header], nutrient).length === 0) &&
+    rows.filter(({ cells }) => /^[\d½¼¾][\d.,/]* (?!(k?cal|kj|m?g)$)\p{L}/iu.test(cells[at] ?? '')).length > rows.length / 2;
+  const portion = namedPortion >= 0 ? namedPortion : headers.findIndex(holdsPortions);
   const candidates = new Map(NUTRIENTS.map((nutrient) => [nutrient, figureColumns(headers, nutrient)]));
 
   // A basis stated once, in a title or over another nutrient, is that of every column that states none.
@@ -86,7 +95,7 @@ export function listLayout({ headers, title, rows }: Table, options: ListOptions
   const shared = first && statedBases.every((basis) => sameBasis(basis, first)) ? first : null;
   const answered = options.per === 'portion' ? 'portion' : ({ amount: 100, unit: 'g' } as const);
   const stated = carbs.basis ?? shared;
-  if (!stated && !options.per && (weight >= 0 || portion >= 0 || first))
+  if (!stated && !options.per && (options.alwaysAsk || weight >= 0 || portion >= 0 || first))
     throw new FoodListError('unclearBasis');
   const basis = stated ?? answered;
 

@@ -1,4 +1,5 @@
 import { carbsIn } from '@carb-diary/core/counting/carbs';
+import { withServingPiece } from '@carb-diary/core/forms/serving-words';
 import type { Food, Portion } from '@carb-diary/core/records/food';
 import { stem } from '../search/words';
 import { NOUNS, SIZES, type Size } from './measure-words';
@@ -143,7 +144,7 @@ export interface PortionAsked {
 export function choosePortion(food: Food, asked: PortionAsked): PortionChoice | null {
   const { count, noun, sizes, name, sliceWords } = asked;
   const isSlice = (wordStem: string): boolean => sliceWords.some((word) => stem(word) === wordStem);
-  const portions = food.portions.map(describe);
+  const portions = withServingPiece(food.portions).map(describe);
   const typed = name.map(({ word }) => stem(word));
   const pick = (among: readonly Described[]): PortionChoice | null => {
     const one =

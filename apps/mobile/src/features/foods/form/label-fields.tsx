@@ -85,6 +85,7 @@ export function BasisFields(): ReactNode {
           }
         />
       )}
+      {perServing && <FormField control={control} name="servingWords" label={t.servingWords} hint={t.servingWordsHelp} autoCapitalize="none" />}
     </>
   );
 }

@@ -36,6 +36,7 @@ export function ImportFoodsScreen(): ReactNode {
     isAdmin && params.scope === 'shared' ? 'shared' : 'personal',
   );
   const { file, share, error, pick, answer } = useFoodFile();
+  const [replaceEdited, setReplaceEdited] = useState(false);
   const saving = useSaveFoods();
   const records = useFoodRecords().data;
   const found = file?.found;
@@ -53,12 +54,12 @@ export function ImportFoodsScreen(): ReactNode {
     if (found?.kind === 'table')
       return <Button label={catalog.install} onPress={() => void saving.saveTable(found)} />;
     if (!plan) return null;
-    const count = plan.added.length + plan.changed.length;
+    const count = plan.added.length + plan.changed.length + (replaceEdited ? plan.edited.length : 0);
     return (
       <Button
         label={count > 0 ? t.import(count) : t.nothingNew}
         disabled={count === 0}
-        onPress={() => void saving.savePlan(plan)}
+        onPress={() => void saving.savePlan(plan, replaceEdited)}
       />
     );
   }
@@ -116,7 +117,13 @@ export function ImportFoodsScreen(): ReactNode {
         <Notice message={t.plan(plan.added.length, plan.changed.length, plan.unchanged)} />
       )}
       {found?.kind === 'table' && <Notice message={t.table(found.table.name, found.pack.ids.length)} />}
-      {list && <ListPreview foods={list.foods} />}
+      {plan && plan.edited.length > 0 && (
+        <>
+          <Choice label={t.edited} options={[{ value: false, label: t.keepMine }, { value: true, label: t.takeList }]} value={replaceEdited} onChange={setReplaceEdited} />
+          <ListPreview testID="edited-foods" title={t.editedInList(plan.edited.length)} foods={plan.edited} />
+        </>
+      )}
+      {list && <ListPreview testID="preview" title={t.preview(list.foods.length)} foods={list.foods} />}
       {found && <RowReport problems={found.problems} />}
     </Screen>
   );

@@ -18,7 +18,7 @@ const FOODS_PER_COMMIT = 200;
 interface SaveFoods {
   /** Null unless saving. */
   share: number | null;
-  savePlan(plan: ImportPlan): Promise<void>;
+  savePlan(plan: ImportPlan, replaceEdited: boolean): Promise<void>;
   saveTable(found: TableImport): Promise<void>;
 }
 
@@ -37,13 +37,14 @@ export function useSaveFoods(): SaveFoods {
   };
   return {
     share,
-    async savePlan({ added, changed }) {
-      const batches = inBatches([...added, ...changed], FOODS_PER_COMMIT);
+    async savePlan({ added, changed, edited }, replaceEdited) {
+      const foods = [...added, ...changed, ...(replaceEdited ? edited : [])];
+      const batches = inBatches(foods, FOODS_PER_COMMIT);
       for (const [index, batch] of batches.entries()) {
         setShare(index / batches.length);
         if (!(await write(batch.map((put) => ({ put }))))) return setShare(null);
       }
-      done(t.imported(added.length + changed.length));
+      done(t.imported(foods.length));
     },
     async saveTable({ table, pack }) {
       setShare(0);

@@ -48,16 +48,13 @@ async function importTable({ table, pack, problems }: TableImport, options: Impo
 }
 
 async function importList(list: ListImport, options: ImportOptions): Promise<Report> {
-  const plan = planImport(
-    list.foods,
-    await sharedFoodsIn(options.data),
-    'shared',
-    randomUUID,
-  );
+  const plan = planImport(list.foods, await sharedFoodsIn(options.data), 'shared', randomUUID);
   const { added, edited, unchanged } = plan;
   const changed = options.replaceEdited ? [...plan.changed, ...edited] : plan.changed;
   const names = options.replaceEdited ? '' : edited.map(({ name }) => printable(name)).join(', ');
-  const kept = names && ` Kept, since they may have been edited by hand: ${names}. To take the list's, add --replace-edited.`;
+  const kept =
+    names &&
+    ` Kept, since they may have been edited by hand: ${names}. To take the list's, add --replace-edited.`;
   if (!options.dryRun && added.length + changed.length > 0) {
     const database = openHomeDatabase(options.data);
     await saveSharedFoods(sqliteRecordStore(database), [...added, ...changed]).finally(() =>

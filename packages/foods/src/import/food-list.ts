@@ -151,9 +151,17 @@ export async function readFoodList(
         if (firstRow) throw new RowError({ code: 'repeated', firstRow });
         firstRows.set(listedFoodKey(food), number);
         list.foods.push(food);
-        const portion = [layout.portion, layout.weight].map((at) => cells[at] ?? '').filter((cell) => !hasNoValue(cell)).join(' ');
+        const portion = [layout.portion, layout.weight]
+          .map((at) => cells[at] ?? '')
+          .filter((cell) => !hasNoValue(cell))
+          .join(' ');
         if (portion !== '' && portion !== '1' && food.portions.length === 0)
-          list.problems.push({ row: number, sheet: table.sheet, name, fault: { code: 'unusedPortion', value: portion } });
+          list.problems.push({
+            row: number,
+            sheet: table.sheet,
+            name,
+            fault: { code: 'unusedPortion', value: portion },
+          });
         const value = cells[layout.barcode];
         if (value && value !== '-' && !food.barcode) throw new RowError({ code: 'badBarcode', value });
       },

@@ -79,9 +79,11 @@ export function listLayout({ headers, title, rows }: Table, options: ListOptions
   );
   // Under any other header, a column of "1 slice" and "3 biscuits" is known by its cells.
   const holdsPortions = (header: string, at: number): boolean =>
-    at !== weight && at !== nameColumn(headers) &&
+    at !== weight &&
+    at !== nameColumn(headers) &&
     NUTRIENTS.every((nutrient) => figureColumns([header], nutrient).length === 0) &&
-    rows.filter(({ cells }) => /^[\d½¼¾][\d.,/]* (?!(k?cal|kj|m?g)$)\p{L}/iu.test(cells[at] ?? '')).length > rows.length / 2;
+    rows.filter(({ cells }) => /^[\d½¼¾][\d.,/]* (?!(k?cal|kj|m?g)$)\p{L}/iu.test(cells[at] ?? '')).length >
+      rows.length / 2;
   const portion = namedPortion >= 0 ? namedPortion : headers.findIndex(holdsPortions);
   const candidates = new Map(NUTRIENTS.map((nutrient) => [nutrient, figureColumns(headers, nutrient)]));
 

@@ -17,7 +17,9 @@ export interface ImportPlan {
 function contentOf({ name, barcode, category, nutrition, portions }: ListedFood): string {
   const { per, unit, fibreInCarbs } = nutrition;
   const figures = NUTRIENTS.map((nutrient) => nutrition[nutrient]);
-  const sizes = portions.filter(({ id }) => id === SERVING_PORTION_ID).map(({ label, size }) => [label, size]);
+  const sizes = portions
+    .filter(({ id }) => id === SERVING_PORTION_ID)
+    .map(({ label, size }) => [label, size]);
   return JSON.stringify([name, barcode, category, per, unit, fibreInCarbs, figures, sizes]);
 }
 

@@ -9,22 +9,40 @@ import { readFoods } from './read-foods';
 
 const read = async (file, options = {}) => readFoods(await readSheets(Buffer.from(`${file}\n`)), options);
 
-test.each(['3 biscuits', '3 biscuits (33 g)'])('a serving of %s is counted by the piece, also after an edit', async (serving) => {
-  const listed = sampleFood((await read(`Food,Portion,Carbs\nOreo,${serving},21`, { per: 'portion' })).foods[0]);
-  for (const food of [listed, foodFromForm(foodFormValues(listed, 'en'), listed, 'en', () => 'new')]) {
-    expect(food.portions).toMatchObject([{ label: 'serving (3 biscuits)' }]);
-    for (const count of [1, 2, 3]) {
-      const { portion } = choosePortion(food, { count, sizes: [], name: tokenize('oreos'), sliceWords: [] });
-      expect([portion.label, (21 * portion.size) / food.nutrition.per]).toEqual(['biscuit', expect.closeTo(7)]);
+test.each(['3 biscuits', '3 biscuits (33 g)'])(
+  'a serving of %s is counted by the piece, also after an edit',
+  async (serving) => {
+    const listed = sampleFood(
+      (await read(`Food,Portion,Carbs\nOreo,${serving},21`, { per: 'portion' })).foods[0],
+    );
+    for (const food of [listed, foodFromForm(foodFormValues(listed, 'en'), listed, 'en', () => 'new')]) {
+      expect(food.portions).toMatchObject([{ label: 'serving (3 biscuits)' }]);
+      for (const count of [1, 2, 3]) {
+        const { portion } = choosePortion(food, {
+          count,
+          sizes: [],
+          name: tokenize('oreos'),
+          sliceWords: [],
+        });
+        expect([portion.label, (21 * portion.size) / food.nutrition.per]).toEqual([
+          'biscuit',
+          expect.closeTo(7),
+        ]);
+      }
     }
-  }
-});
+  },
+);
 
-test.each(['Size', 'How much'])('portions under “%s” make it ask what the figures are for', async (header) => {
-  const file = `Food,${header},Carbs (g)\nToast,1 slice,15`;
-  await expect(read(file)).rejects.toMatchObject({ problem: 'unclearBasis' });
-  expect((await read(file, { per: 'portion' })).foods).toMatchObject([{ nutrition: { unit: 'serving' }, portions: [{ label: 'slice' }] }]);
-});
+test.each(['Size', 'How much'])(
+  'portions under “%s” make it ask what the figures are for',
+  async (header) => {
+    const file = `Food,${header},Carbs (g)\nToast,1 slice,15`;
+    await expect(read(file)).rejects.toMatchObject({ problem: 'unclearBasis' });
+    expect((await read(file, { per: 'portion' })).foods).toMatchObject([
+      { nutrition: { unit: 'serving' }, portions: [{ label: 'slice' }] },
+    ]);
+  },
+);
 
 test('a portion that cannot be used is reported', async () => {
   const { problems } = await read('Nom;Glucides pour 100 g;Portion\nJus de pomme;11,2;1 verre (200 ml)');
@@ -32,7 +50,8 @@ test('a portion that cannot be used is reported', async () => {
 });
 
 test('an edit by hand is set apart for a choice, and an added portion stays', async () => {
-  const plan = async (carbs, existing) => planImport((await read(`Name,Carbs\nRice,${carbs}`)).foods, existing, 'personal', () => 'rice');
+  const plan = async (carbs, existing) =>
+    planImport((await read(`Name,Carbs\nRice,${carbs}`)).foods, existing, 'personal', () => 'rice');
   const portions = [{ id: 'mine', label: 'bowl', size: 150 }];
   const rice = sampleFood({ ...(await plan(28, [])).added[0], portions });
   expect(await plan(30, [rice])).toMatchObject({ changed: [{ portions }], edited: [] });

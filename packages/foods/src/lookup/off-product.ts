@@ -1,4 +1,4 @@
-import { servingPortion } from '@carb-diary/core/forms/food-label';
+import { describedServing, severalPiecesIn } from '@carb-diary/core/forms/serving-words';
 import type { Category, Portion } from '@carb-diary/core/records/food';
 import { LIMITS } from '@carb-diary/core/records/limits';
 import type { Language } from '@carb-diary/core/text/language';
@@ -38,10 +38,17 @@ const PACK_WORDS: Record<Language, { packet: string; piece: string }> = {
   fr: { packet: 'emballage', piece: 'unité du lot' },
 };
 
-function portionsOf(serving: StatedAmount, pack: StatedAmount, unit: string, language: Language): Portion[] {
+function portionsOf(
+  serving: StatedAmount,
+  pieces: string,
+  pack: StatedAmount,
+  unit: string,
+  language: Language,
+): Portion[] {
+  if (unit === 'serving') return pieces === '' ? [] : [describedServing(1, pieces, language)];
   // "2 x 25 g" does not say whether the serving is one of them or both.
   const servingSize = serving.unit === unit && !serving.oneOfSeveral ? serving.size : null;
-  const portions = servingSize === null ? [] : [servingPortion(servingSize, language)];
+  const portions = servingSize === null ? [] : [describedServing(servingSize, pieces, language)];
   if (pack.unit === unit && pack.size !== null && pack.size !== servingSize) {
     const kind = pack.oneOfSeveral ? 'piece' : 'packet';
     portions.push({ id: 'pack', label: PACK_WORDS[language][kind], size: pack.size, kind });
@@ -73,7 +80,9 @@ export function offProduct(product: Fields, barcode: string, language: Language)
       barcode,
       category: category ?? (label.unit === 'ml' && tags.length === 0 ? 'drink' : 'other'),
       nutrition: label,
-      portions: stateUncertain ? [] : portionsOf(serving, pack, label.unit, language),
+      portions: stateUncertain
+        ? []
+        : portionsOf(serving, severalPiecesIn(textOf(product.serving_size)), pack, label.unit, language),
     },
     cautions: stateUncertain ? [...cautions, 'stateUncertain'] : cautions,
   };

@@ -74,7 +74,8 @@ function countedQuantity(food: Food, count: number, amount: Amount, { name, slic
   const servings = food.nutrition.unit === 'serving' && sizes.length === 0;
   // "3 oreos" is not 3 servings when a serving is said to be something else, such as "2 x 15 g".
   const mayBeSeveral = food.portions.some(({ label }) => /\d/.test(label));
-  if (servings && ((!noun && !mayBeSeveral) || noun === 'serving' || noun === 'share')) return { measure: UNIT_MEASURE, count };
+  if (servings && ((!noun && !mayBeSeveral) || noun === 'serving' || noun === 'share'))
+    return { measure: UNIT_MEASURE, count };
   return spoonedQuantity(food, count, amount);
 }
 

@@ -85,7 +85,15 @@ export function BasisFields(): ReactNode {
           }
         />
       )}
-      {perServing && <FormField control={control} name="servingWords" label={t.servingWords} hint={t.servingWordsHelp} autoCapitalize="none" />}
+      {perServing && (
+        <FormField
+          control={control}
+          name="servingWords"
+          label={t.servingWords}
+          hint={t.servingWordsHelp}
+          autoCapitalize="none"
+        />
+      )}
     </>
   );
 }

@@ -119,7 +119,15 @@ export function ImportFoodsScreen(): ReactNode {
       {found?.kind === 'table' && <Notice message={t.table(found.table.name, found.pack.ids.length)} />}
       {plan && plan.edited.length > 0 && (
         <>
-          <Choice label={t.edited} options={[{ value: false, label: t.keepMine }, { value: true, label: t.takeList }]} value={replaceEdited} onChange={setReplaceEdited} />
+          <Choice
+            label={t.edited}
+            options={[
+              { value: false, label: t.keepMine },
+              { value: true, label: t.takeList },
+            ]}
+            value={replaceEdited}
+            onChange={setReplaceEdited}
+          />
           <ListPreview testID="edited-foods" title={t.editedInList(plan.edited.length)} foods={plan.edited} />
         </>
       )}

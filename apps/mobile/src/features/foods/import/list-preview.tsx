@@ -9,7 +9,14 @@ import { ListRow } from '@/ui/list';
 import { foodImportStrings } from './strings';
 
 /** Each figure as the file gives it, so that the two can be compared. */
-export function ListPreview({ foods, ...list }: { testID: string; title: string; foods: readonly ListedFood[] }): ReactNode {
+export function ListPreview({
+  foods,
+  ...list
+}: {
+  testID: string;
+  title: string;
+  foods: readonly ListedFood[];
+}): ReactNode {
   const t = useStrings(foodImportStrings);
   const format = useFormat();
   return (
@@ -20,7 +27,15 @@ export function ListPreview({ foods, ...list }: { testID: string; title: string;
         <ListRow
           key={index}
           title={name}
-          subtitle={[brand, t.amount(format.amount(nutrition.per, nutrition.unit)), ...portions.flatMap(({ label, size }) => size === nutrition.per ? [servingWords({ label })] : [`${label} (${format.amount(size, nutrition.unit)})`])]
+          subtitle={[
+            brand,
+            t.amount(format.amount(nutrition.per, nutrition.unit)),
+            ...portions.flatMap(({ label, size }) =>
+              size === nutrition.per
+                ? [servingWords({ label })]
+                : [`${label} (${format.amount(size, nutrition.unit)})`],
+            ),
+          ]
             .filter(Boolean)
             .join(' · ')}
           trailing={<CarbFigure grams={nutrition.carbs} />}

@@ -52,7 +52,11 @@ export function useFoodFile(): FoodFile {
     setError(null);
     setShare(0);
     const sheets = await readSheets(picked.bytes, stage(setShare, 0, SHEETS_SHARE));
-    await read({ name: picked.name, sheets, options: { fibreInCarbs: regionFibreConvention(), alwaysAsk: true } });
+    await read({
+      name: picked.name,
+      sheets,
+      options: { fibreInCarbs: regionFibreConvention(), alwaysAsk: true },
+    });
   }
 
   function run(work: Promise<void>): void {

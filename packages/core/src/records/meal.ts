@@ -27,6 +27,8 @@ interface ItemAmounts {
   eaten: number;
   /** Grams of carbohydrate eaten, by the meal's convention, rounded to 0.1. */
   carbs: number;
+  /** The words of the meal line that the user chose this item for, by which the line remembers the choice. */
+  typed?: string;
 }
 
 /** A snapshot of a food with an amount. `served` and `eaten` are in the basis's unit. */

@@ -10,6 +10,11 @@ export interface LineMatch {
   quantity: Quantity | null;
 }
 
+/** Our best reading of a part that is not sure. It counts only once the user has accepted it. */
+export interface Proposal extends LineMatch {
+  quantity: Quantity;
+}
+
 /**
  * - `noAmount`: none was given, or a vague one ("some").
  * - `badAmount`: it is impossible, or can be read in two ways.
@@ -21,14 +26,17 @@ export interface LineMatch {
 export type UnsettledReason =
   'noAmount' | 'badAmount' | 'unknownMeasure' | 'unsureFood' | 'noFood' | 'tooLong';
 
-/** `others` has the best first. In an unsettled part whose food is sure, that food is the first. */
+/**
+ * `others` has the best first. In an unsettled part, the food that is proposed or sure is the first.
+ * A `minor` food is a guess that is counted unasked, since no likely reading holds much more or less.
+ */
 export type Reading =
-  | { status: 'food'; food: Food; quantity: Quantity; others: LineMatch[] }
+  | { status: 'food'; food: Food; quantity: Quantity; minor?: boolean; others: LineMatch[] }
   | { status: 'direct'; grams: number; name: string }
-  | { status: 'unsettled'; reason: UnsettledReason; others: LineMatch[] };
+  | { status: 'unsettled'; reason: UnsettledReason; proposal?: Proposal; others: LineMatch[] };
 
-/** One item of a line. `text` is `line.slice(start, end)`. */
-export type LinePart = { text: string; start: number; end: number } & Reading;
+/** One item of a line. `text` is `line.slice(start, end)`, and `words` is what a choice is remembered by. */
+export type LinePart = { text: string; start: number; end: number; words: string } & Reading;
 
 /** The line without those parts and their separators. */
 export function lineWithout(line: string, parts: readonly LinePart[]): string {

@@ -1,6 +1,8 @@
 import { scale } from '@carb-diary/core/counting/decimal';
+import { portionMeasure } from '@carb-diary/core/counting/measures';
 import type { Food } from '@carb-diary/core/records/food';
 import { LIMITS } from '@carb-diary/core/records/limits';
+import type { Meal, MealItem } from '@carb-diary/core/records/meal';
 import type { Language } from '@carb-diary/core/text/language';
 import type { Catalog } from '../catalog';
 import { GRAM } from '../words/units';
@@ -20,6 +22,12 @@ export interface LineContext {
   language: Language;
   /** How often this person has logged each food id. */
   habits?: ReadonlyMap<string, number>;
+  /** This person's recent meals, newest first: their usual amounts, and what they chose for typed words. */
+  history?: readonly Meal[];
+  /** The items that the meal already holds, which a spread or a splash of milk may go with. */
+  beside?: readonly MealItem[];
+  /** A recipe's ingredients are raw or dry unless the line says otherwise. */
+  purpose?: 'meal' | 'recipe';
   /** The family buys North American products, as when its labels count fibre. By default, in English. */
   american?: boolean;
 }
@@ -93,9 +101,14 @@ function readFood(typed: TypedItem, context: FoodContext, memory: Memory): Readi
 
   const [food] = foods;
   if (!food) return unsettled('noFood');
-  if (!choice?.sure) return unsettled('unsureFood', matches);
   const quantity = quantityOf(food, item, catalog.words);
-  if (typeof quantity === 'string') return unsettled(quantity, matches);
+  if (!choice?.sure || typeof quantity === 'string') {
+    const reason = choice?.sure && typeof quantity === 'string' ? quantity : 'unsureFood';
+    const usual = food.portions[0] && { measure: portionMeasure(food.portions[0]), count: 1 };
+    const proposed = typeof quantity !== 'string' ? quantity : quantity === 'noAmount' && usual;
+    const proposal = choice && proposed ? { food, quantity: proposed } : undefined;
+    return { status: 'unsettled', reason, proposal, others: matches.slice(0, MOST_OTHERS) };
+  }
   return { status: 'food', food, quantity, others: matches.slice(1) };
 }
 
@@ -110,6 +123,7 @@ export function readMealLine(line: string, context: LineContext): LinePart[] {
     text: line.slice(start, end),
     start,
     end,
+    words: line.slice(start, end).toLowerCase(),
     ...reading,
   });
   if (line.length > LIMITS.mealLine) return [partOf(0, line.length, unsettled('tooLong'))];

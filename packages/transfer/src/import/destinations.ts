@@ -50,7 +50,9 @@ async function usableId(store: RecordStore, id: string): Promise<string> {
 }
 
 /** A person to add, under a name and, while there are enough, a colour that nobody else has. */
-function setApart(person: Person, others: readonly Person[]): Person {
+function setApart(person: Person, others: readonly Person[], { person: backedUp }: Owner): Person {
+  // A backup's person is restored as they were, unless someone has their name.
+  if (backedUp && namesakes(person.name, others).length === 0) return person;
   const isFree = (color: Person['color']): boolean => others.every((other) => other.color !== color);
   const color = [person.color, ...PERSON_COLORS].find(isFree) ?? person.color;
   return { ...person, name: distinctName(person.name, others), color };
@@ -101,7 +103,7 @@ export async function destinationsOf(
     const candidates = byId.length > 0 ? byId : byName;
     const newPerson =
       described && !persons.some((person) => person.id === id)
-        ? setApart({ ...described, id }, everyone)
+        ? setApart({ ...described, id }, everyone, owner)
         : null;
     const suggested = candidates.length > 1 ? null : (candidates[0] ?? newPerson);
     if (suggested) claimed.add(suggested);

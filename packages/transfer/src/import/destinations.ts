@@ -1,9 +1,9 @@
+import { derivedId } from '@carb-diary/core/records/derived-id';
 import { LIMITS } from '@carb-diary/core/records/limits';
 import { NO_TARGETS, PERSON_COLORS, type Person } from '@carb-diary/core/records/person';
 import { distinctName, namesakes } from '@carb-diary/core/records/person-names';
 import { RECORD_FORMAT } from '@carb-diary/core/records/record';
 import { isLive, type RecordStore } from '../record-store';
-import { derivedId } from './derived-id';
 import type { Owner } from './diary-file';
 import { ImportError } from './problems';
 

@@ -1,3 +1,4 @@
+import { derivedId } from '@carb-diary/core/records/derived-id';
 import { totalCarbs } from '@carb-diary/core/counting/carbs';
 import { recounted } from '@carb-diary/core/counting/items';
 import { isUnsorted } from '@carb-diary/core/counting/meal-type';
@@ -11,7 +12,6 @@ import type { RowProblem } from '@carb-diary/foods/import/problems';
 import isEqual from 'fast-deep-equal';
 import { groupBy } from '../group-by';
 import { isLive, lookUp, type Held, type RecordKey, type RecordStore } from '../record-store';
-import { derivedId } from './derived-id';
 import { OTHER_APPS, type DiaryFile, type FileRecord, type ReadOptions, type Source } from './diary-file';
 import { ImportError } from './problems';
 import { placesOf, realigned } from './realign';

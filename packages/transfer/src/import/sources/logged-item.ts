@@ -1,8 +1,8 @@
+import { derivedId } from '@carb-diary/core/records/derived-id';
 import { foodItem } from '@carb-diary/core/counting/items';
 import { UNIT_MEASURE } from '@carb-diary/core/counting/measures';
 import type { CarbBasis } from '@carb-diary/core/records/food';
 import type { FoodItem, Measure } from '@carb-diary/core/records/meal';
-import { derivedId } from '../derived-id';
 
 /** The id that an imported food goes by. No food has it: the item stands on its snapshot. */
 export function importedFoodId(name: string): string {

@@ -1,1 +1,0 @@
-export { derivedId } from '@carb-diary/core/records/derived-id';

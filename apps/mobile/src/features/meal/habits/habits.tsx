@@ -2,6 +2,7 @@ import { totalCarbs } from '@carb-diary/core/counting/carbs';
 import { distinctMeals, usualItems } from '@carb-diary/core/counting/habits';
 import { foodItem, snapshotOf } from '@carb-diary/core/counting/items';
 import { currentQuantity, logAgain } from '@carb-diary/core/counting/log-again';
+import { countedType } from '@carb-diary/core/counting/meal-type';
 import { draftType, isEmptyDraft } from '@carb-diary/core/records/drafts';
 import type { Food } from '@carb-diary/core/records/food';
 import type { FoodItem, Meal, MealItem, MealType } from '@carb-diary/core/records/meal';
@@ -85,7 +86,7 @@ const Offers = memo(function Offers(props: OffersProps): ReactNode {
     [meals, type, person.pinnedFoodIds, catalog],
   );
   const recent = useMemo(
-    () => distinctMeals(meals.filter((meal) => meal.type === type && !meal.hypo)).slice(0, RECENT_MEALS),
+    () => distinctMeals(meals.filter((meal) => countedType(meal) === type)).slice(0, RECENT_MEALS),
     [meals, type],
   );
   if (!catalog) return null;

@@ -107,7 +107,7 @@ test('the report is printed for the period chosen, and a meal is copied as text'
 
   await page.goto('/report');
   await option(page, '7 days').click();
-  await expect(page.getByText('1 of 7 days logged')).toBeVisible();
+  await expect(page.getByText('Today so far')).toBeVisible();
   // A headless browser has no print dialog, so what would be printed is caught as it is sent.
   const printed = page.evaluate(
     () =>

@@ -7,7 +7,11 @@ import type { CatalogOptions } from './food-options';
 import { sharedFoodsIn } from './shared-foods';
 
 /** The bundled tables, with the installed tables and the shared foods of the data folder. */
-export async function openCatalog({ lang, data }: Pick<CatalogOptions, 'lang' | 'data'>): Promise<Catalog> {
+export async function openCatalog({
+  lang,
+  region,
+  data,
+}: Pick<CatalogOptions, 'lang' | 'region' | 'data'>): Promise<Catalog> {
   const installed = await installedPacks(fileTableStore(data));
-  return createCatalog(openTables(bundledTables, installed, lang), await sharedFoodsIn(data));
+  return createCatalog(openTables(bundledTables, installed, lang, region), await sharedFoodsIn(data));
 }

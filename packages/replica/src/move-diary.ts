@@ -1,3 +1,4 @@
+import { joining } from '@carb-diary/core/records/diary-region';
 import { mergeTargets } from '@carb-diary/core/records/merged-persons';
 import type { Person } from '@carb-diary/core/records/person';
 import { distinctName, matchPerson } from '@carb-diary/core/records/person-names';
@@ -66,7 +67,11 @@ async function movePersons(
     const id = kept?.id ?? (usedIds.has(person.id) ? newId() : person.id);
     ids.set(person.id, id);
     if (kept) continue;
-    const added = { ...person, id, name: distinctName(person.name, [...combined.values()]) };
+    const added = {
+      ...joining(person, account),
+      id,
+      name: distinctName(person.name, [...combined.values()]),
+    };
     combined.set(id, added);
     writes.push({ restore: added });
   }

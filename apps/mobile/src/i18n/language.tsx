@@ -1,5 +1,6 @@
 import { Format } from '@carb-diary/core/text/format';
-import { LANGUAGES, regionIncludesFibre, type Language } from '@carb-diary/core/text/language';
+import { LANGUAGES, type Language } from '@carb-diary/core/text/language';
+import { homeRegionOf, type HomeRegion } from '@carb-diary/core/text/region';
 import { getCalendars, getLocales, useLocales, type Locale } from 'expo-localization';
 import { createContext, use, useEffect, useMemo, type ReactNode } from 'react';
 import { setPageLanguage } from '@/platform/page-language';
@@ -33,7 +34,6 @@ export function useLanguage(): Language {
   return useFormat().language;
 }
 
-/** The convention of the labels where this device lives: the preset for new persons and foods. */
-export function regionFibreConvention(): boolean {
-  return regionIncludesFibre(getLocales()[0]?.regionCode ?? null);
+export function deviceRegion(): HomeRegion {
+  return homeRegionOf(getLocales()[0]?.regionCode ?? null);
 }

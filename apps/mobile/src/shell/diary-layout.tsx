@@ -4,6 +4,7 @@ import { SessionGate } from '@/features/account/gate/session-gate';
 import { ImportLogEraser } from '@/features/transfer/import-log-eraser';
 import { RecipeKeeper } from '@/state/catalog/recipe-keeper';
 import { PersonsProvider } from '@/state/diary/persons';
+import { RegionPreset } from '@/state/diary/region';
 
 /** The router rewrites the address only when its state changes, and tabs that mount late change nothing. */
 function RefreshAddress(): ReactNode {
@@ -17,6 +18,7 @@ function withOpenDiary({ children }: { children: ReactNode }): ReactElement {
       <PersonsProvider>
         {children}
         <RefreshAddress />
+        <RegionPreset />
         <RecipeKeeper />
         <ImportLogEraser />
       </PersonsProvider>

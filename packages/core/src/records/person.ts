@@ -24,4 +24,6 @@ export interface Person extends RecordStamp {
   exchangeGrams: ExchangeSize | null;
   pinnedFoodIds: string[];
   createdAt: string;
+  /** Where the family lives: read it with `diaryRegion`. A later app may know other regions. */
+  region?: string;
 }

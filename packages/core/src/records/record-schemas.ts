@@ -102,6 +102,7 @@ const person = v.object({
   pinnedFoodIds: list(id, LIMITS.pinnedFoods),
   createdAt: instant,
   mergedInto: v.optional(id),
+  region: v.optional(id),
 });
 
 const food = v.object({

@@ -6,7 +6,7 @@ import { versionId, type Lineage, type Version } from './entry';
 // Two parents often change different things of one person. Each version says which edits each of its
 // fields has been through, so a field that only one side has changed needs no question.
 
-const SETTINGS = ['name', 'color', 'fibreInCarbs', 'exchangeGrams'] as const;
+const SETTINGS = ['name', 'color', 'fibreInCarbs', 'exchangeGrams', 'region'] as const;
 const PIN = 'pin:';
 
 /** Each setting, each target and each pin is a field. A food that is not pinned has no value. */
@@ -100,9 +100,9 @@ export function withAllChanges(versions: readonly Version[]): Person | null {
   const fields = new Map<string, unknown>();
   for (const field of fieldNames(sides)) {
     const values = standingValues(sides, field);
-    // A pin is not worth a question: in doubt, it stays.
-    if (values.length > 1 && !field.startsWith(PIN)) return null;
-    fields.set(field, values.length > 1 || values[0]);
+    // Neither a pin nor the region is worth a question: in doubt a pin stays, and the later region does.
+    if (values.length > 1 && field !== 'region' && !field.startsWith(PIN)) return null;
+    fields.set(field, values.find(Boolean) ?? values[0]);
   }
   return withFields(winner.person, fields);
 }

@@ -89,6 +89,7 @@ const OPTIONAL_FIELDS: Record<OptionalField<DiaryRecord>, true> = {
   published: true,
   importId: true,
   unsorted: true,
+  region: true,
 };
 
 function newerFields(old: object, record: object): object {

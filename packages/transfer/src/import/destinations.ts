@@ -1,4 +1,5 @@
 import { derivedId } from '@carb-diary/core/records/derived-id';
+import { joining } from '@carb-diary/core/records/diary-region';
 import { LIMITS } from '@carb-diary/core/records/limits';
 import { NO_TARGETS, PERSON_COLORS, type Person } from '@carb-diary/core/records/person';
 import { distinctName, namesakes } from '@carb-diary/core/records/person-names';
@@ -103,7 +104,7 @@ export async function destinationsOf(
     const candidates = byId.length > 0 ? byId : byName;
     const newPerson =
       described && !persons.some((person) => person.id === id)
-        ? setApart({ ...described, id }, everyone, owner)
+        ? setApart({ ...joining(described, persons), id }, everyone, owner)
         : null;
     const suggested = candidates.length > 1 ? null : (candidates[0] ?? newPerson);
     if (suggested) claimed.add(suggested);

@@ -8,6 +8,7 @@ import { NO_TARGETS, PERSON_COLORS, type Person } from '@carb-diary/core/records
 import { namesakes, sameName } from '@carb-diary/core/records/person-names';
 import { combinedPerson, type SettingChoices } from '@carb-diary/core/records/person-settings';
 import type { Unstamped } from '@carb-diary/core/records/record';
+import { regionIncludesFibre, type HomeRegion } from '@carb-diary/core/text/region';
 import { combineWrites, deletePerson, mergeWrites } from '@carb-diary/replica/person-changes';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
@@ -16,12 +17,13 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { commonStrings } from '@/i18n/common-strings';
-import { regionFibreConvention, useFormat } from '@/i18n/language';
+import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
 import { personChoiceStrings } from '@/parts/persons/strings';
 import { newId } from '@/platform/ids';
 import { useReplica } from '@/state/diary/diary-provider';
 import { usePersons } from '@/state/diary/persons';
+import { useHomeRegion } from '@/state/diary/region';
 import { useReportFailure, useWrite } from '@/state/diary/use-write';
 import { Button } from '@/ui/button';
 import { goBack, Header, Screen } from '@/ui/screen';
@@ -33,7 +35,7 @@ import { NameInUseSheet } from './name-in-use-sheet';
 import { PersonFields } from './person-fields';
 import { personStrings } from './strings';
 
-function newPerson(others: readonly Person[]): Unstamped<Person> {
+function newPerson(others: readonly Person[], region: HomeRegion): Unstamped<Person> {
   const unusedColor = PERSON_COLORS.find((color) => others.every((other) => other.color !== color));
   return {
     kind: 'person',
@@ -41,7 +43,8 @@ function newPerson(others: readonly Person[]): Unstamped<Person> {
     name: '',
     color: unusedColor ?? 'teal',
     targets: NO_TARGETS,
-    fibreInCarbs: regionFibreConvention(),
+    fibreInCarbs: regionIncludesFibre(region),
+    region,
     exchangeGrams: null,
     pinnedFoodIds: [],
     createdAt: new Date().toISOString(),
@@ -127,9 +130,10 @@ function PersonEditor({ person, isNew }: { person: Unstamped<Person>; isNew: boo
 export function PersonFormScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id?: string }>();
   const persons = usePersons();
+  const region = useHomeRegion();
   // The version that was opened, so that another device's change meanwhile is seen as a conflict.
   const [person] = useState(() =>
-    id ? persons.find((candidate) => candidate.id === id) : newPerson(persons),
+    id ? persons.find((candidate) => candidate.id === id) : newPerson(persons, region),
   );
   return person ? <PersonEditor person={person} isNew={!id} /> : <Redirect href="/persons" />;
 }

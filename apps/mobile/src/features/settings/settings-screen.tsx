@@ -25,6 +25,7 @@ import { Group, ListRow, Section } from '@/ui/list';
 import { Header, Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { AccountSettings } from './account/account-settings';
+import { RegionChoice } from './region-choice';
 import { settingsStrings } from './strings';
 
 function link(title: string, glyph: Glyph, href: Href): ReactNode {
@@ -80,6 +81,7 @@ function Settings(): ReactNode {
           onChange={chooseLanguage}
         />
       </Section>
+      <RegionChoice />
       <Section title={t.data}>
         <Group>
           {person && link(t.report, FileText, '/report')}

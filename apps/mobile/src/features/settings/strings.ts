@@ -7,6 +7,10 @@ export const settingsStrings = defineStrings({
     personHelp: 'Targets, fibre and exchanges',
     language: 'Language',
     deviceLanguage: 'Automatic',
+    region: 'Where you live',
+    regionHelp:
+      'It decides what “chips” or “a biscuit” means, on all your phones. Saved meals and each person’s way of counting stay as they are.',
+    regions: { FR: 'France', GB: 'Britain', US: 'United States', CA: 'Canada', elsewhere: 'Elsewhere' },
     foods: 'Foods',
     tables: 'Food tables',
     importFoods: 'Import a list of foods',
@@ -28,6 +32,10 @@ export const settingsStrings = defineStrings({
     personHelp: 'Objectifs, fibres et équivalents',
     language: 'Langue',
     deviceLanguage: 'Automatique',
+    region: 'Où vous vivez',
+    regionHelp:
+      'Ce choix fixe le sens de «\u00a0un café\u00a0» ou «\u00a0du pain\u00a0» sur tous vos téléphones. Les repas enregistrés et le comptage de chacun ne changent pas.',
+    regions: { FR: 'France', GB: 'Royaume-Uni', US: 'États-Unis', CA: 'Canada', elsewhere: 'Ailleurs' },
     foods: 'Aliments',
     tables: 'Tables d’aliments',
     importFoods: 'Importer une liste d’aliments',

@@ -4,11 +4,12 @@ import Archive from 'lucide-react-native/icons/archive';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import type { ReactNode } from 'react';
-import { regionFibreConvention, useLanguage } from '@/i18n/language';
+import { useLanguage } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
 import { SyncNotices } from '@/parts/sync/sync-notices';
 import { pickFile, type PickedFile } from '@/platform/pick-file';
 import { useReplica } from '@/state/diary/diary-provider';
+import { useRegionFibre } from '@/state/diary/region';
 import { useDiaryComplete } from '@/state/sync/use-sync-state';
 import { Button } from '@/ui/button';
 import { Group, ListRow, Section } from '@/ui/list';
@@ -28,13 +29,14 @@ const SOURCES = ['backup', 'cronometer', 'myfitnesspal', 'mysugr'] as const;
 export function ImportScreen(): ReactNode {
   const t = useStrings(importStrings);
   const language = useLanguage();
+  const regionFibre = useRegionFibre();
   const replica = useReplica();
   // Until the whole diary is here, nobody can tell what a file would add to it.
   const complete = useDiaryComplete();
   const open = useJob(async (picked: PickedFile, onProgress): Promise<OpenedFile> => {
     const { openDiaryFile, destinationsOf } = await import('@/parts/export/transfer-code');
     const file = await openDiaryFile(picked.bytes, onProgress);
-    const defaults = { fibreInCarbs: regionFibreConvention(), now: new Date() };
+    const defaults = { fibreInCarbs: regionFibre, now: new Date() };
     return { name: picked.name, file, destinations: await destinationsOf(file.owners, replica, defaults) };
   });
   if (open.data) return <ImportReview opened={open.data} onClose={open.reset} />;

@@ -1,7 +1,9 @@
+import { foodRegion } from '@carb-diary/core/text/region';
 import type { Pack } from '@carb-diary/foods/tables/pack';
 import { openTables, type Tables } from '@carb-diary/foods/tables/tables';
 import { useQuery, useQueryClient, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useLanguage } from '@/i18n/language';
+import { useHomeRegion } from '@/state/diary/region';
 import { useApi, useSession } from '@/state/session/use-session';
 import { exchangeTables } from './exchange-tables';
 import { readStoredPacks, storePack } from './stored-packs';
@@ -32,15 +34,16 @@ export function useTableExchange(): UseQueryResult<string[]> {
 
 export function useTables(): UseQueryResult<Tables> {
   const language = useLanguage();
+  const region = foodRegion(useHomeRegion(), language);
   useTableExchange();
   return useQuery({
-    queryKey: [...TABLES_KEY, language],
+    queryKey: [...TABLES_KEY, language, region],
     queryFn: async () => {
       const [{ bundledTables }, installed] = await Promise.all([
         import('@carb-diary/foods/bundled'),
         readStoredPacks(),
       ]);
-      return openTables(bundledTables, installed, language);
+      return openTables(bundledTables, installed, language, region);
     },
     // On the web they are a file of their own, which a weak connection can fail to bring.
     retry: true,

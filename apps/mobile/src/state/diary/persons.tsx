@@ -2,7 +2,6 @@ import { mergeTargets, withoutMerged } from '@carb-diary/core/records/merged-per
 import type { Person } from '@carb-diary/core/records/person';
 import { useQuery } from '@tanstack/react-query';
 import { createContext, use, useCallback, type ReactNode } from 'react';
-import { regionFibreConvention } from '@/i18n/language';
 import { rememberPerson, usePreferences } from '@/platform/preferences';
 import { hideToast } from '@/ui/toast';
 import { AccentProvider } from '@/ui/use-theme';
@@ -65,9 +64,4 @@ export function useSelectPerson(): (personId: string) => void {
     },
     [diaryKey],
   );
-}
-
-/** The convention that foods are shown in. */
-export function useFibreConvention(): boolean {
-  return useSelectedPerson()?.fibreInCarbs ?? regionFibreConvention();
 }

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { commonStrings } from '@/i18n/common-strings';
 import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
-import { useFibreConvention } from '@/state/diary/persons';
+import { useFibreConvention } from '@/state/diary/region';
 import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Readout } from '@/ui/readout';

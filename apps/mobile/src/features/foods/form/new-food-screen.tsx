@@ -2,9 +2,9 @@ import { newFood } from '@carb-diary/core/forms/food-form-targets';
 import { blankLabel } from '@carb-diary/core/forms/food-label';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { regionFibreConvention } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
 import { newId } from '@/platform/ids';
+import { useRegionFibre } from '@/state/diary/region';
 import { foodSeed } from '@/state/navigation/to-food-form';
 import { recipeSeed } from '@/state/navigation/to-recipe-editor';
 import { goBack } from '@/ui/screen';
@@ -15,13 +15,14 @@ import { useAfterCreating } from './use-after-creating';
 
 function NewFood({ scope }: { scope: 'personal' | 'shared' }): ReactNode {
   const t = useStrings(foodFormStrings);
+  const regionFibre = useRegionFibre();
   const seed = foodSeed.useGiven();
   const { pick, saveLabel, onSaved } = useAfterCreating();
   const [target] = useState(() =>
     newFood(newId(), scope, {
       name: seed?.name?.trim() ?? '',
       barcode: seed?.barcode ?? null,
-      nutrition: blankLabel(regionFibreConvention()),
+      nutrition: blankLabel(regionFibre),
     }),
   );
   if (scope === 'shared') {

@@ -6,8 +6,8 @@ import { readSheets } from '@carb-diary/foods/sheets/read-sheets';
 import type { Sheet } from '@carb-diary/foods/sheets/sheet';
 import type { TableImport } from '@carb-diary/foods/tables/read-table';
 import { useState } from 'react';
-import { regionFibreConvention } from '@/i18n/language';
 import { pickFile } from '@/platform/pick-file';
+import { useRegionFibre } from '@/state/diary/region';
 
 interface OpenFile {
   name: string;
@@ -30,6 +30,7 @@ const SHEETS_SHARE = 0.7;
 
 /** Reads a file, and reads it again with each answer. Nothing is stored. */
 export function useFoodFile(): FoodFile {
+  const regionFibre = useRegionFibre();
   const [file, setFile] = useState<OpenFile | null>(null);
   const [share, setShare] = useState<number | null>(null);
   const [error, setError] = useState<unknown>(null);
@@ -55,7 +56,7 @@ export function useFoodFile(): FoodFile {
     await read({
       name: picked.name,
       sheets,
-      options: { fibreInCarbs: regionFibreConvention(), alwaysAsk: true },
+      options: { fibreInCarbs: regionFibre, alwaysAsk: true },
     });
   }
 

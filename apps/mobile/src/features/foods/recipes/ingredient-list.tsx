@@ -7,7 +7,7 @@ import { useStrings } from '@/i18n/strings';
 import { ItemRow } from '@/parts/meal/item-row';
 import { QuantitySheet } from '@/parts/quantity/quantity-sheet';
 import { useCatalog } from '@/state/catalog/use-catalog';
-import { useFibreConvention } from '@/state/diary/persons';
+import { useFibreConvention } from '@/state/diary/region';
 import { IconButton } from '@/ui/button';
 import { Group } from '@/ui/list';
 import { showToast } from '@/ui/toast';

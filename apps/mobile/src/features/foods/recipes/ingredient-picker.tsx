@@ -6,7 +6,7 @@ import { useStrings } from '@/i18n/strings';
 import { FoodPicker } from '@/parts/food-picker/food-picker';
 import { SearchFooter } from '@/parts/food-picker/search-footer';
 import { QuantitySheet } from '@/parts/quantity/quantity-sheet';
-import { useFibreConvention } from '@/state/diary/persons';
+import { useFibreConvention } from '@/state/diary/region';
 import { createFood } from '@/state/navigation/to-food-form';
 import { usePickedIngredient } from '@/state/navigation/to-recipe-editor';
 import { Header, Screen } from '@/ui/screen';

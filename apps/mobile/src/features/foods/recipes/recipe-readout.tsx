@@ -5,7 +5,7 @@ import { parseTypedNumber } from '@carb-diary/core/forms/typed-number';
 import type { ReactNode } from 'react';
 import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
-import { useFibreConvention } from '@/state/diary/persons';
+import { useFibreConvention } from '@/state/diary/region';
 import { Row } from '@/ui/layout';
 import { Readout } from '@/ui/readout';
 import { Tag } from '@/ui/tag';

@@ -6,7 +6,7 @@ import { commonStrings } from '@/i18n/common-strings';
 import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
 import { newId } from '@/platform/ids';
-import { useFibreConvention } from '@/state/diary/persons';
+import { useFibreConvention } from '@/state/diary/region';
 import { recipeSeed } from '@/state/navigation/to-recipe-editor';
 import { goBack } from '@/ui/screen';
 import { isRecord, WithStoredFood } from '../detail/with-food';

@@ -7,6 +7,7 @@ import { namedFoods, type NamedFood } from './search/names';
 import { rank } from './search/rank';
 import { respelt } from './search/respell';
 import type { Confidence, Ranking } from './search/results';
+import type { Shelf } from './search/shelf';
 import type { FoodTraits, FoodWords } from './tables/food-knowledge';
 import type { FoodFacts, Tables } from './tables/tables';
 
@@ -50,6 +51,10 @@ export interface Catalog {
   traits(id: string): FoodTraits;
   /** The food that these words mean in the region, when that depends on the region. */
   meant(text: string): string | null;
+  /** Every name, indexed, for the meal line to weigh a sentence's words against. Pass their ids through `listedAs`. */
+  shelves(): readonly Shelf[];
+  /** The id that results show in the place of this one, or null when the food is hidden. */
+  listedAs(id: string): string | null;
   region: Region;
   words: FoodWords;
 }
@@ -155,6 +160,8 @@ export function createCatalog(tables: Tables, records: readonly FoodRecord[] = [
     respelt: (text) => respelt([own.shelf(), ...tables.shelves], text),
     traits: (id) => tables.traits(id) ?? correctedTraits.get(id) ?? {},
     meant,
+    shelves: () => [own.shelf(), ...tables.shelves],
+    listedAs,
     region: tables.region,
     words: tables.words,
     byBarcode: own.byBarcode,

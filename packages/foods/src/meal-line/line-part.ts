@@ -15,6 +15,12 @@ export interface Proposal extends LineMatch {
   quantity: Quantity;
 }
 
+/** Carbohydrate with no food, under the words that were typed for it. */
+export interface Figure {
+  grams: number;
+  name: string;
+}
+
 /**
  * - `noAmount`: none was given, or a vague one ("some").
  * - `badAmount`: it is impossible, or can be read in two ways.
@@ -28,12 +34,19 @@ export type UnsettledReason =
 
 /**
  * `others` has the best first. In an unsettled part, the food that is proposed or sure is the first.
+ * It proposes a food (`proposal`), a `figure` such as that of a burger without its bun, or neither.
  * A `minor` food is a guess that is counted unasked, since no likely reading holds much more or less.
  */
 export type Reading =
   | { status: 'food'; food: Food; quantity: Quantity; minor?: boolean; others: LineMatch[] }
-  | { status: 'direct'; grams: number; name: string }
-  | { status: 'unsettled'; reason: UnsettledReason; proposal?: Proposal; others: LineMatch[] };
+  | ({ status: 'direct' } & Figure)
+  | {
+      status: 'unsettled';
+      reason: UnsettledReason;
+      proposal?: Proposal;
+      figure?: Figure;
+      others: LineMatch[];
+    };
 
 /** One item of a line. `text` is `line.slice(start, end)`, and `words` is what a choice is remembered by. */
 export type LinePart = { text: string; start: number; end: number; words: string } & Reading;

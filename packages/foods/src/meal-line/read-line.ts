@@ -28,6 +28,8 @@ export interface LineContext {
   beside?: readonly MealItem[];
   /** A recipe's ingredients are raw or dry unless the line says otherwise. */
   purpose?: 'meal' | 'recipe';
+  /** The person's convention, by which a dish with a changed part is counted. By default, the region's. */
+  fibreInCarbs?: boolean;
   /** The family buys North American products, as when its labels count fibre. By default, in English. */
   american?: boolean;
 }

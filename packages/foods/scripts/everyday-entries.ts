@@ -55,8 +55,6 @@ const BUILT_IN = TABLES.filter(({ builtIn }) => builtIn);
 export const builtInId = (entry: object): string | undefined => rowIds(entry, BUILT_IN)[0];
 
 const entrySchema = object({
-  cofid: string().matches(/^\d{2}-\d{3,4}$/),
-  fndds: string().matches(/^\d{8}$/),
   ...rowCodes,
   category: string().required().oneOf(CATEGORIES),
   rank: number().required().integer().min(1).max(COMMONEST),

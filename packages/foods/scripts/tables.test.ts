@@ -8,7 +8,7 @@ import { referenceFile } from '../src/test/reference-data';
 import { readEverydayEntries } from './everyday-entries';
 import { buildEverydayList } from './everyday-list';
 import { readUsdaFile } from './usda';
-import { readMeasures } from './usda-measures';
+import { readMeasures } from '../src/tables/usda-measures';
 
 const entries = readEverydayEntries();
 const tables = openTables(bundledTables, [], 'en');

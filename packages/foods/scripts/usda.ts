@@ -4,7 +4,7 @@ import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import Papa from 'papaparse';
 import type { TableRow } from '../src/tables/pack';
-import { readMeasures } from './usda-measures';
+import { readMeasures } from '../src/tables/usda-measures';
 
 export interface UsdaRow extends TableRow {
   refusePercent: number;

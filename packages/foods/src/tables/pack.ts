@@ -54,6 +54,8 @@ export interface TableRow {
   figures: Record<Nutrient, Figure>;
   /** Seldom what a short query means, as a baby food is. */
   special?: boolean;
+  /** Sends it a little way down the results. */
+  cost?: number;
   portions?: (PortionLabel & { grams: number })[];
   density?: number;
 }
@@ -110,12 +112,13 @@ export function packBuilder(
   const phrases: Phrase[] = [];
   const labelPlaces = new Map<string, number>();
   const placeOf = (label: PortionLabel): number => {
-    const place = labelPlaces.get(label.en) ?? pack.labels.push(label) - 1;
-    labelPlaces.set(label.en, place);
+    const key = `${label.kind} ${label.en}`;
+    const place = labelPlaces.get(key) ?? pack.labels.push(label) - 1;
+    labelPlaces.set(key, place);
     return place;
   };
   return {
-    add({ code, name, category, figures, special, portions = [], density }) {
+    add({ code, name, category, figures, special, cost = 0, portions = [], density }) {
       const id = `${table.source}-${code}`;
       const { nutrition } = readFigures(figures, { per: 100, unit: 'g', fibreInCarbs: table.fibreInCarbs });
       pack.ids.push(id);
@@ -123,7 +126,7 @@ export function packBuilder(
       pack.categories += String(CATEGORIES.indexOf(category));
       pack.figures.push(NUTRIENTS.map((nutrient) => figures[nutrient] ?? '').join('|'));
       pack.otherCarbs.push(convertedCarbs(nutrition, !table.fibreInCarbs));
-      pack.costs.push((special ? SPECIAL_COST : 0) + (BRAND.test(name) ? BRAND_COST : 0));
+      pack.costs.push(cost + (special ? SPECIAL_COST : 0) + (BRAND.test(name) ? BRAND_COST : 0));
       pack.portions.push(portions.flatMap(({ grams, ...label }) => [placeOf(label), grams]));
       if (density) pack.densities[id] = density;
       phrases.push(phraseOf(name));

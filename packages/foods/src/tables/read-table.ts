@@ -4,17 +4,22 @@ import { figureColumns, findColumn } from '../import/columns';
 import { rowFigures, type FigureColumns } from '../import/figures';
 import { FoodListError, RowError, type RowProblem } from '../import/problems';
 import { findTable, takeRows, type Table } from '../import/table-rows';
+import { cellNumber } from '../sheets/cell-number';
 import { readSheets } from '../sheets/read-sheets';
 import type { Sheet } from '../sheets/sheet';
 import type { InstallableTable } from './definition';
 import { packBuilder, type Figure, type Pack } from './pack';
 import { INSTALLABLE_TABLES } from './registry';
+import { surveyPortions } from './survey-portions';
 
 export interface ReadingTools {
   /** Patterns meet headers in lower case, with no accents or punctuation. */
   findColumn: typeof findColumn;
   /** Reads and checks a row's figures per 100 g, each from the first column that is headed like it. */
   figureReader(headers: readonly string[]): (cells: readonly string[]) => Record<Nutrient, Figure>;
+  /** Null for a cell that holds no number. */
+  numberIn(cell: string | undefined): number | null;
+  surveyPortions: typeof surveyPortions;
 }
 
 export interface TableImport {
@@ -27,6 +32,8 @@ export interface TableImport {
 function toolsFor({ fibreInCarbs }: InstallableTable): ReadingTools {
   return {
     findColumn,
+    surveyPortions,
+    numberIn: (cell = '') => cellNumber(cell).value ?? null,
     figureReader(headers) {
       const columns: FigureColumns = Object.fromEntries(
         NUTRIENTS.map((nutrient) => [nutrient, figureColumns(headers, nutrient)[0]]),
@@ -40,14 +47,14 @@ function toolsFor({ fibreInCarbs }: InstallableTable): ReadingTools {
 /** Null when none of the sheets is this table's. Some without the rest are refused. */
 function findSheets({ reader }: InstallableTable, sheets: readonly Sheet[]): Record<string, Table> | null {
   const found: Record<string, Table> = {};
-  for (const [part, headers] of Object.entries(reader.sheets)) {
+  const wanted: Record<string, readonly RegExp[]> = { ...reader.sheets, ...reader.optionalSheets };
+  for (const [part, headers] of Object.entries(wanted)) {
     const isHeader = (cells: string[]): boolean => headers.every((header) => findColumn(cells, header) >= 0);
     const [sheet] = sheets.flatMap((one) => findTable(one, isHeader) ?? []);
     if (sheet) found[part] = sheet;
   }
-  const count = Object.keys(found).length;
-  if (count === 0) return null;
-  if (count < Object.keys(reader.sheets).length) throw new FoodListError('missingSheet');
+  if (Object.keys(found).length === 0) return null;
+  if (Object.keys(reader.sheets).some((part) => !found[part])) throw new FoodListError('missingSheet');
   return found;
 }
 
@@ -65,17 +72,20 @@ export async function readTable(
   for (const table of tables) {
     const found = findSheets(table, sheets);
     if (!found?.foods) continue;
-    const { edition, language, codeAt, nameAt, read } = table.reader.open(found, toolsFor(table));
+    const { edition, language, codeAt, nameAt, isFood, ownCode, read } = table.reader.open(
+      found,
+      toolsFor(table),
+    );
     const builder = packBuilder({ source: table.id, edition, language, fibreInCarbs: table.fibreInCarbs });
     const column = found.foods.headers[codeAt] ?? '';
     const firstRows = new Map<string, number>();
     const problems: RowProblem[] = [];
     await takeRows(
-      found.foods,
+      { ...found.foods, rows: found.foods.rows.filter(({ cells }) => isFood?.(cells) ?? true) },
       nameAt,
       (name, { cells, number }) => {
         const value = cells[codeAt] ?? '';
-        const code = plainCode(value);
+        const code = ownCode?.(cells) ?? plainCode(value);
         if (!table.code.test(code)) throw new RowError({ code: 'notANumber', column, value });
         const firstRow = firstRows.get(code);
         if (firstRow) throw new RowError({ code: 'repeated', firstRow });

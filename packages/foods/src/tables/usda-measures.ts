@@ -1,7 +1,7 @@
 import { scale } from '@carb-diary/core/counting/decimal';
 import { ML_PER_US_FLUID_OUNCE } from '@carb-diary/core/counting/measures';
 import { PORTION_KINDS, type PortionKind } from '@carb-diary/core/records/food';
-import type { TableRow } from '../src/tables/pack';
+import type { TableRow } from './pack';
 
 export interface UsdaMeasure {
   /** With its count: "0.5 cup, sliced". */

@@ -1,9 +1,19 @@
-import { useRef, useState, useSyncExternalStore, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  useSyncExternalStore,
+  type ReactNode,
+} from 'react';
 import {
   Keyboard,
   Platform,
   ScrollView,
   TextInput,
+  useWindowDimensions,
   View,
   type KeyboardEvent,
   type ScrollViewProps,
@@ -43,6 +53,12 @@ export function useKeyboardShown(): boolean {
   return useSyncExternalStore(subscribe, () => keyboardTop !== null);
 }
 
+/** The window's height, less what the keyboard covers. */
+export function useVisibleHeight(): number {
+  const { height } = useWindowDimensions();
+  return useSyncExternalStore(subscribe, () => keyboardTop) ?? height;
+}
+
 /** For a view that starts at the top of the screen. Android draws edge to edge, so it resizes nothing either. */
 export function AboveKeyboard({ style, children }: Pick<ViewProps, 'style' | 'children'>): ReactNode {
   const top = useSyncExternalStore(subscribe, () => keyboardTop);
@@ -58,15 +74,37 @@ export function AboveKeyboard({ style, children }: Pick<ViewProps, 'style' | 'ch
   );
 }
 
+const SightContext = createContext<(view: View | null) => void>(() => {});
+
+/** For as long as it is rendered, the `FormScrollView` around it keeps it in sight. */
+export function KeepInSight({ style }: Pick<ViewProps, 'style'>): ReactNode {
+  const keep = use(SightContext);
+  const view = useRef<View>(null);
+  useEffect(() => {
+    keep(view.current);
+    return () => keep(null);
+  }, [keep]);
+  return <View ref={view} collapsable={false} style={style} />;
+}
+
 /** Keeps its focused field in sight when the keyboard takes room from it. */
-export function FormScrollView(props: ScrollViewProps): ReactNode {
+export function FormScrollView({ children, ...props }: ScrollViewProps): ReactNode {
   const scroll = useRef<ScrollView>(null);
   const content = useRef<View>(null as never);
   const scrolled = useRef(0);
-  const revealFocusedField = (room: number): void =>
+  const room = useRef(0);
+  const kept = useRef<View | null>(null);
+  const keep = useCallback((view: View | null) => {
+    kept.current = view;
+    view?.measureLayout(content.current, (_x, top, _width, height) => {
+      const y = Math.min(top, Math.max(scrolled.current, top + height - room.current));
+      if (y !== scrolled.current) scroll.current?.scrollTo({ y });
+    });
+  }, []);
+  const revealFocusedField = (): void =>
     // Nothing is measured for a field that is elsewhere, such as in the footer.
     TextInput.State.currentlyFocusedInput()?.measureLayout(content.current, (_x, top, _width, height) => {
-      const y = Math.min(top, top + height + ROOM_BELOW_FIELD - room);
+      const y = Math.min(top, top + height + ROOM_BELOW_FIELD - room.current);
       if (y > scrolled.current) scroll.current?.scrollTo({ y });
     });
   return (
@@ -75,7 +113,14 @@ export function FormScrollView(props: ScrollViewProps): ReactNode {
       ref={scroll}
       innerViewRef={content}
       onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y)}
-      onLayout={({ nativeEvent }) => revealFocusedField(nativeEvent.layout.height)}
-    />
+      onContentSizeChange={() => keep(kept.current)}
+      onLayout={({ nativeEvent }) => {
+        room.current = nativeEvent.layout.height;
+        revealFocusedField();
+        keep(kept.current);
+      }}
+    >
+      <SightContext value={keep}>{children}</SightContext>
+    </ScrollView>
   );
 }

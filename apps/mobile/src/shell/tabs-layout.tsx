@@ -4,10 +4,11 @@ import NotebookText from 'lucide-react-native/icons/notebook-text';
 import Settings from 'lucide-react-native/icons/settings';
 import Utensils from 'lucide-react-native/icons/utensils';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { commonStrings } from '@/i18n/common-strings';
 import { useStrings } from '@/i18n/strings';
 import { RequirePerson } from '@/parts/persons/require-person';
+import { useKeyboardShown } from '@/platform/keyboard';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { CONTENT_WIDTH, font, radius } from '@/ui/theme';
@@ -34,6 +35,8 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const t = { ...useStrings(navigationStrings), settings: useStrings(commonStrings).settings };
   const theme = useTheme();
   const current = state.routes[state.index]?.name;
+  // A phone's keyboard covers the tabs. A browser would lift them above it.
+  if (useKeyboardShown() && Platform.OS === 'web') return null;
   return (
     <View
       style={[

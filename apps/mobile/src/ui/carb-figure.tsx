@@ -6,13 +6,15 @@ import { useStrings } from '@/i18n/strings';
 import { Text } from './text';
 import { font, type Tone } from './theme';
 
-const SIZES = { small: 17, row: 24, large: 40, readout: 64 } as const;
+const SIZES = { small: 17, row: 24, large: 40, total: 52, readout: 64 } as const;
 
 interface Props {
   /** A dash stands for undefined (loading) and for null (nothing logged): neither is 0. */
   grams: number | null | undefined;
   size?: keyof typeof SIZES;
   tone?: Tone;
+  /** Puts a tilde before the figure. */
+  approximate?: boolean;
   testID?: string;
 }
 
@@ -25,6 +27,7 @@ export const CarbFigure = memo(function CarbFigure({
   grams,
   size = 'row',
   tone = 'text',
+  approximate,
   testID,
 }: Props): ReactNode {
   const format = useFormat();
@@ -42,7 +45,7 @@ export const CarbFigure = memo(function CarbFigure({
       maxFontSizeMultiplier={maxScale}
       accessibilityHint={grams === undefined ? t.loading : undefined}
     >
-      {typeof grams === 'number' ? format.carbFigure(grams) : '–'}
+      {typeof grams === 'number' ? `${approximate ? '~' : ''}${format.carbFigure(grams)}` : '–'}
       <Text
         variant="strong"
         tone={tone === 'text' ? 'muted' : tone}

@@ -35,6 +35,8 @@ export interface AmountActions<Item> {
   onClose: () => void;
   /** Icon buttons beside the title. */
   actions?: ReactNode;
+  /** What else can be done with the item, under its amount. */
+  extra?: ReactNode;
   /** The item is already in a meal, so some of it may have been left. */
   leftovers?: boolean;
 }
@@ -212,6 +214,7 @@ export function AmountSheet<Item extends MealItem>(props: Props<Item>): ReactNod
         </Row>
       </Column>
       {props.children}
+      {props.extra}
       {props.leftovers && (
         <LeftoverFields
           leftover={form.leftover}

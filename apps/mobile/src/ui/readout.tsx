@@ -11,6 +11,8 @@ interface Props {
   grams: number | null | undefined;
   /** Smaller, when another figure on the screen matters more. */
   size?: 'row' | 'readout';
+  /** Some of what it counts is still a proposal. */
+  approximate?: boolean;
   /** Beside the figure: what it is a total of. */
   captions: (string | null | false)[];
   /** Above the figure. */
@@ -31,7 +33,15 @@ const styles = StyleSheet.create({
 });
 
 /** The one big number of a screen, on a wash of the person's colour. */
-export function Readout({ grams, size = 'readout', captions, header, children, testID }: Props): ReactNode {
+export function Readout({
+  grams,
+  size = 'readout',
+  approximate,
+  captions,
+  header,
+  children,
+  testID,
+}: Props): ReactNode {
   const { accentWash } = useTheme();
   const { fontScale } = useWindowDimensions();
   const [below, setBelow] = useState(false);
@@ -41,7 +51,13 @@ export function Readout({ grams, size = 'readout', captions, header, children, t
     <Column style={[styles.panel, { backgroundColor: accentWash }, !header && { paddingTop: space.md }]}>
       {header}
       <Row wrap aria-live="polite" aria-atomic style={styles.figure}>
-        <CarbFigure testID={testID} grams={grams} size={size} tone="accent" />
+        <CarbFigure
+          testID={testID}
+          grams={grams}
+          size={size}
+          approximate={approximate}
+          tone={approximate ? 'caution' : 'accent'}
+        />
         <Text
           variant="small"
           tone="muted"

@@ -17,10 +17,12 @@ interface Props extends AmountActions<DirectItem> {
   item?: DirectItem;
   /** A figure that is not in the meal yet, to start from. */
   proposal?: DirectItem;
+  /** What a new figure is for. */
+  name?: string;
 }
 
 /** The quantity editor for a carbohydrate figure with no food. */
-export function DirectSheet({ hypo, item, proposal, ...actions }: Props): ReactNode {
+export function DirectSheet({ hypo, item, proposal, name, ...actions }: Props): ReactNode {
   const t = useStrings(quantityStrings);
   const start = item ?? proposal;
   const [id] = useState(() => item?.id ?? newId());
@@ -31,14 +33,14 @@ export function DirectSheet({ hypo, item, proposal, ...actions }: Props): ReactN
     proposed: false,
     edited: item,
     ruleOf: () => DIRECT_RULE,
-    build: ({ count }) => ({ ...item, ...directItem(id, count, start?.name) }),
+    build: ({ count }) => ({ ...item, ...directItem(id, count, start?.name ?? name) }),
   });
   return (
     <AmountSheet
       {...actions}
       form={form}
       unit="g"
-      title={start?.name || t.directTitle}
+      title={start?.name || name || t.directTitle}
       subtitle={t.directHelp}
       amountLabel={t.directAmount}
       measureName="g"

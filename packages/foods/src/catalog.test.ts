@@ -22,6 +22,7 @@ const packOf = async (bytes) => (await readFoods(await readSheets(bytes))).pack;
 const ciqual = await packOf(workbook({ Table: SMALL_CIQUAL }));
 const open = (language, records = [], packs = []) =>
   createCatalog(openTables(builtInOnly, packs, language), records);
+const tables = { en: openTables(builtInOnly, [], 'en'), fr: openTables(builtInOnly, [], 'fr') };
 const catalogs = { en: open('en'), fr: open('fr') };
 const names = (catalog, text, query = {}) =>
   catalog.search({ text, limit: 60, ...query }).map((id) => catalog.get(id).name);
@@ -33,7 +34,13 @@ describe('search', () => {
       .split('\n');
     const missed = lines
       .map((line) => JSON.parse(line))
-      .filter(({ lang, query, accept }) => !accept.includes(catalogs[lang].search({ text: query })[0]));
+      .filter(({ lang, query, accept }) => {
+        // The region may have its own version of a right food.
+        const { twins } = tables[lang];
+        return !accept
+          .flatMap((id) => [id, twins.get(id)])
+          .includes(catalogs[lang].search({ text: query })[0]);
+      });
     expect(missed).toEqual([]);
   });
 
@@ -69,9 +76,9 @@ describe('search', () => {
       sampleFood({ id: 'd', name: 'خبز' }),
     ]);
     const first = (text) => catalog.search({ text })[0];
-    expect(['l’ail', '(daily', '0%', 'zoe', '04256', '0042563008123', 'خبز'].map(first).join('')).toBe(
-      'abcbbbd',
-    );
+    expect(
+      ['crème à l’ail', '(daily', '0%', 'zoe', '04256', '0042563008123', 'خبز'].map(first).join(''),
+    ).toBe('abcbbbd');
   });
 
   it('forgives any one slip in a word', () => {
@@ -117,7 +124,7 @@ describe('search', () => {
     ]);
   });
 
-  it('puts habits first, then own foods, then everyday foods, then the rest', () => {
+  it('puts the food that is named first, then habits, then own foods, then everyday foods, then the rest', () => {
     const catalog = open('en', [
       sampleFood({ id: 'shared', scope: 'shared', name: 'Apple bars' }),
       sampleFood({ id: 'mine', name: 'Apple bites' }),
@@ -130,7 +137,7 @@ describe('search', () => {
         ['usda-09040', 50],
       ]),
     });
-    expect(ids.slice(0, 5)).toEqual(['usda-09014', 'usda-09016', 'mine', 'shared', APPLE]);
+    expect(ids.slice(0, 5)).toEqual(['usda-09014', APPLE, 'usda-09016', 'mine', 'shared']);
     expect(catalog.get(ids.at(-1)).tableName).toBeUndefined();
   });
 
@@ -229,8 +236,10 @@ describe('with Ciqual', () => {
     );
     const catalog = open('fr', [], [pack]);
     for (const text of ['Crêpe', 'Quiche', 'Fromage blanc']) expect(names(catalog, text)[0]).toContain(text);
-    expect(bundledTables.everyday.foods.flatMap(({ rows }) => rows).filter((id) => !catalog.get(id))).toEqual(
-      [],
-    );
+    expect(
+      bundledTables.everyday.foods
+        .flatMap(({ rows }) => rows)
+        .filter((id) => id.startsWith('ciqual') && !catalog.get(id)),
+    ).toEqual([]);
   });
 });

@@ -6,12 +6,12 @@ import { openOwnFoods, type OwnFoods } from './own-foods';
 import { namedFoods, type NamedFood } from './search/names';
 import { rank } from './search/rank';
 import { respelt } from './search/respell';
-import type { Confidence, Ranking } from './search/results';
+import { withFirst, type Confidence, type Ranking } from './search/results';
 import type { Shelf } from './search/shelf';
 import type { FoodTraits, FoodWords } from './tables/food-knowledge';
 import type { FoodFacts, Tables } from './tables/tables';
 
-export type FoodSort = 'best' | 'name' | 'carbs';
+export type FoodSort = 'best' | 'name' | 'carbs' | 'carbsDown';
 
 export interface FoodQuery {
   /** Empty to browse. */
@@ -28,6 +28,14 @@ export interface FoodQuery {
 export interface FoodMatch {
   id: string;
   confidence: Confidence;
+  /** It lacks a word, or rests on a doubtful typo. */
+  loose: boolean;
+}
+
+export interface Found {
+  ids: string[];
+  /** How many of the first are what was typed. The rest are only something like it. */
+  close: number;
 }
 
 /** Every food that a user can choose, in one language: the tables, shared foods and their own. */
@@ -37,10 +45,11 @@ export interface Catalog {
   /** The member's own food wins over a shared one. */
   byBarcode(code: string): Food | null;
   /** Ids, so that a list of thousands builds only the rows on screen. */
+  find(query: FoodQuery): Found;
+  /** The ids that `find` gives. */
   search(query: FoodQuery): string[];
   /**
    * The foods that a name may mean, in the order of `search`, each with how sure the match is.
-   * A habit or an own food that merely has the words comes before an `exact` everyday food.
    */
   match(text: string, habits?: FoodQuery['habits']): FoodMatch[];
   /** The own and everyday foods whose names hold every word, with those names. Far cheaper than `match`. */
@@ -58,6 +67,8 @@ export interface Catalog {
   region: Region;
   words: FoodWords;
 }
+
+const MOST_LOOSE = 12;
 
 function sortedBy<Key extends string | number>(ids: readonly string[], keyOf: (id: string) => Key): string[] {
   return ids
@@ -129,15 +140,12 @@ export function createCatalog(tables: Tables, records: readonly FoodRecord[] = [
 
   function ranked(text: string, habits: FoodQuery['habits']): Ranking {
     const scanned = /^\s*\d{8,14}\s*$/.test(text) ? own.byBarcode(text.trim()) : null;
-    if (scanned) return { ids: [scanned.id], confidences: ['exact'] };
-    const { ids, confidences } = rank([own.shelf(), ...tables.shelves], text, {
-      replaced,
-      habits: shownHabits(habits),
-    });
-    const first = meant(text);
-    if (!first) return { ids, confidences };
-    const isOther = (_: unknown, at: number): boolean => ids[at] !== first;
-    return { ids: [first, ...ids.filter(isOther)], confidences: ['exact', ...confidences.filter(isOther)] };
+    if (scanned) return { ids: [scanned.id], confidences: ['exact'], close: 1 };
+    const ranking = rank([own.shelf(), ...tables.shelves], text, { replaced, habits: shownHabits(habits) });
+    const isOwnName =
+      ranking.confidences[0] === 'exact' && own.byId.get(ranking.ids[0] ?? '')?.overrides === null;
+    const first = isOwnName ? null : meant(text);
+    return first ? withFirst(ranking, first) : ranking;
   }
 
   let everything: Set<string> | undefined;
@@ -150,11 +158,36 @@ export function createCatalog(tables: Tables, records: readonly FoodRecord[] = [
     return usual.concat([...all].filter((id) => !counts.has(id)));
   }
 
+  /** A sort has no best match to put first, so it leaves out foods whose words are only begun: Applebee's. */
+  function matching({ text, sort = 'best', habits }: FoodQuery): [close: string[], loose: string[]] {
+    if (text.trim() === '') return [browse(habits), []];
+    const { ids, confidences, close } = ranked(text, habits);
+    const isWhole = (_: unknown, at: number): boolean => at < close && confidences[at] !== 'partial';
+    if (sort === 'best' || !ids.some(isWhole)) return [ids.slice(0, close), ids.slice(close)];
+    return [ids.filter(isWhole), ids.filter((id, at) => !isWhole(id, at))];
+  }
+
+  function find(query: FoodQuery): Found {
+    const { category, sort = 'best', fibreInCarbs = true, limit } = query;
+    const inCategory = (ids: string[]): string[] =>
+      category ? ids.filter((id) => facts.category(id) === category) : ids;
+    const sortKeys: Record<FoodSort, ((id: string) => string | number) | null> = {
+      best: null,
+      name: (id) => fold(facts.name(id)),
+      carbs: (id) => facts.carbs(id, fibreInCarbs),
+      carbsDown: (id) => -facts.carbs(id, fibreInCarbs),
+    };
+    const [close = [], loose = []] = matching(query).map(inCategory);
+    const keyOf = sortKeys[sort];
+    const ids = (keyOf ? sortedBy(close, keyOf) : close).concat(loose.slice(0, MOST_LOOSE)).slice(0, limit);
+    return { ids, close: Math.min(close.length, ids.length) };
+  }
+
   return {
     get,
     match(text, habits) {
-      const { ids, confidences } = ranked(text, habits);
-      return ids.map((id, at) => ({ id, confidence: confidences[at] ?? 'partial' }));
+      const { ids, confidences, close } = ranked(text, habits);
+      return ids.map((id, at) => ({ id, confidence: confidences[at] ?? 'partial', loose: at >= close }));
     },
     named: (text) => namedFoods([own.shelf(), ...tables.shelves], text, listedAs),
     respelt: (text) => respelt([own.shelf(), ...tables.shelves], text),
@@ -165,12 +198,7 @@ export function createCatalog(tables: Tables, records: readonly FoodRecord[] = [
     region: tables.region,
     words: tables.words,
     byBarcode: own.byBarcode,
-    search({ text, category, sort = 'best', fibreInCarbs = true, habits, limit }) {
-      let ids = text.trim() === '' ? browse(habits) : ranked(text, habits).ids;
-      if (category) ids = ids.filter((id) => facts.category(id) === category);
-      if (sort === 'name') ids = sortedBy(ids, (id) => fold(facts.name(id)));
-      if (sort === 'carbs') ids = sortedBy(ids, (id) => facts.carbs(id, fibreInCarbs));
-      return ids.slice(0, limit);
-    },
+    find,
+    search: (query) => find(query).ids,
   };
 }

@@ -19,13 +19,17 @@ async function search(words: string[], options: CatalogOptions): Promise<void> {
     const foods = catalog
       .match(query)
       .slice(0, RESULTS)
-      .flatMap(({ id }) => catalog.get(id) ?? []);
+      .flatMap(({ id, loose }) => {
+        const food = catalog.get(id);
+        return food ? { ...food, loose } : [];
+      });
     if (options.json) {
       const flat = foods.map((food) => ({
         id: food.id,
         name: food.name,
         carbs: carbsOf(food),
         ...(food.nutrition.unit === 'g' ? {} : { unit: food.nutrition.unit }),
+        ...(food.loose ? { loose: true } : {}),
       }));
       console.log(JSON.stringify({ query, foods: flat }));
       continue;
@@ -33,6 +37,7 @@ async function search(words: string[], options: CatalogOptions): Promise<void> {
     if (words.length === 0) console.log(`# ${printable(query)}`);
     if (foods.length === 0) console.log('No food found.');
     for (const food of foods) {
+      if (food === foods.find(({ loose }) => loose)) console.log('Not quite what you typed:');
       const per = format.amount(referenceAmount(food.nutrition), food.nutrition.unit);
       console.log(
         `${format.carbs(carbsOf(food)).padStart(7)} / ${per}  ${printable(food.name)}  (${food.id})`,

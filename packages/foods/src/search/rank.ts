@@ -2,6 +2,10 @@ import { otherSpacings, readQuery, unknownWords, withoutFillers } from './query'
 import { LEVEL, Results, type Pass, type Ranking, type RankOptions } from './results';
 import type { Shelf } from './shelf';
 
+/** A shorter word is more often the start of another than a slip. */
+const MIN_SLIPPED = 4;
+const RESPACED_COST = 10;
+
 /** Every food that matches, best first. Each pass forgives more, and runs only if it is needed. */
 export function rank(shelves: readonly Shelf[], text: string, options: RankOptions): Ranking {
   const query = readQuery(text);
@@ -14,7 +18,14 @@ export function rank(shelves: readonly Shelf[], text: string, options: RankOptio
     among.forEach((shelf) => results.add(shelf, pass));
 
   run({ words }, shelves);
-  for (const respaced of otherSpacings(words, familiar)) run({ words: respaced }, familiar);
+  const { hasExact } = results;
+  for (const respaced of otherSpacings(words, familiar))
+    run({ words: respaced, cost: RESPACED_COST }, familiar);
+  if (!hasExact && results.bestLevel <= LEVEL.good) {
+    // "Pome" begins "pomelo", and "courgete" splits into "courge d'été": neither may hide a common food.
+    const suspects = words.filter((word) => word.length >= MIN_SLIPPED && !results.spellsOut(word));
+    if (suspects.length > 0) run({ words, suspects, slipsOnly: true, level: results.bestLevel }, familiar);
+  }
   if (results.bestLevel <= LEVEL.good) return results.ranking();
 
   const essential = withoutFillers(words);
@@ -23,17 +34,18 @@ export function rank(shelves: readonly Shelf[], text: string, options: RankOptio
   // In "geren tea" only the first word is in doubt: "tea" is no misspelling of "pea".
   const unknown = unknownWords(words, familiar);
   const suspects = unknown.length > 0 ? unknown : words;
-  run({ words, suspects }, familiar);
-  if (results.isEmpty) run({ words, suspects }, others);
-  if (results.isEmpty && words.length > 1) {
+  const inNoTable = unknownWords(words, shelves);
+  const realWords = words.filter((word) => !inNoTable.includes(word));
+  run({ words, suspects, realWords }, familiar);
+  if (!results.hasClose) run({ words, suspects, realWords }, others);
+  if (!results.hasClose && words.length > 1) {
     const joined = [words.join('')];
     run({ words: joined, suspects: joined }, familiar);
-    if (suspects.length < words.length) run({ words, suspects: words }, familiar);
+    if (suspects.length < words.length) run({ words, suspects: words, realWords }, familiar);
   }
-  if (results.isEmpty && words.length > 1) {
+  if (!results.hasClose && words.length > 1) {
     const mayLack = Math.floor(words.length / 2);
-    const suspects = unknownWords(words, shelves);
-    run({ words, suspects, mayLack, level: LEVEL.lackingWords, confidence: 'partial' }, shelves);
+    run({ words, suspects: inNoTable, mayLack, level: LEVEL.lackingWords, confidence: 'partial' }, shelves);
   }
   return results.ranking();
 }

@@ -1,14 +1,18 @@
 import type { Translate } from './same-meaning';
-import { nearWords, typoCost } from './typos';
+import { isLikelyTypo, isSlip, nearWords, typoCost } from './typos';
 import { findWord, PLACE, PLACES, wordsStartingWith, type WordIndex } from './word-index';
 import { stem } from './words';
 
 /** How a typed word met a word of a phrase, from best to worst. */
-export const FIT = { whole: 0, start: 1, typo: 2 } as const;
+export const FIT = { whole: 0, start: 1, typo: 2, doubtfulTypo: 3 } as const;
 
 export interface ScanOptions {
   /** The typed words that may be misspelt. */
   suspects?: readonly string[];
+  /** Those of the suspects that are real words, so that changing them is doubtful. */
+  realWords?: readonly string[];
+  /** Forgive only a dropped letter, or two swapped. */
+  slipsOnly?: boolean;
   /** Also forgive a typo in a half-typed word, which in a whole table would match too much. */
   typosInStarts?: boolean;
   /** How many of the typed words a phrase may lack. */
@@ -36,7 +40,7 @@ interface Candidate {
 }
 
 const OTHER_WORD_COST = 4;
-const TYPO_COST = 15;
+const TYPO_COST = 8;
 
 /** The index's words that a typed word can stand for, best first. */
 function candidates(index: WordIndex, typed: string, options: ScanOptions): Candidate[] {
@@ -52,9 +56,16 @@ function candidates(index: WordIndex, typed: string, options: ScanOptions): Cand
   }
   if (!options.suspects?.includes(typed)) return found;
   for (const word of nearWords(index, typed, options.typosInStarts === true)) {
-    found.push({ word, fit: FIT.typo, cost: TYPO_COST + typoCost(wordStem, index.words[word] ?? '') });
+    const meant = index.words[word] ?? '';
+    if (options.slipsOnly && !isSlip(wordStem, meant)) continue;
+    const likely = isLikelyTypo(wordStem, meant) && !options.realWords?.includes(typed);
+    found.push({
+      word,
+      fit: likely ? FIT.typo : FIT.doubtfulTypo,
+      cost: TYPO_COST + typoCost(wordStem, meant),
+    });
   }
-  return found;
+  return found.sort((a, b) => a.fit - b.fit);
 }
 
 const NO_TALLY = new Uint8Array();

@@ -74,8 +74,24 @@ export function nearWords(index: WordIndex, word: string, starts: boolean): numb
 
 const sorted = (word: string): string => [...word].sort().join('');
 
-/** People drop and swap letters more often than they change one, and seldom miss the first. */
+/** In a shorter word, a changed or added letter makes another food too easily: "beet", "beer". */
+const MIN_CHANGED = 5;
+
+/** A letter was dropped or two were swapped, and the first is right. People do that most. */
+export function isSlip(typedStem: string, meant: string): boolean {
+  return (
+    meant[0] === typedStem[0] && (meant.length > typedStem.length || sorted(meant) === sorted(typedStem))
+  );
+}
+
+export function isLikelyTypo(typedStem: string, meant: string): boolean {
+  return (
+    isSlip(typedStem, meant) ||
+    (meant[0] === typedStem[0] && Math.max(typedStem.length, meant.length) >= MIN_CHANGED)
+  );
+}
+
+/** People seldom miss the first letter. */
 export function typoCost(typedStem: string, meant: string): number {
-  const slip = meant.length > typedStem.length || sorted(meant) === sorted(typedStem);
-  return (slip ? 0 : 8) + (meant[0] === typedStem[0] ? 0 : 20);
+  return (isSlip(typedStem, meant) ? 0 : 8) + (meant[0] === typedStem[0] ? 0 : 20);
 }

@@ -6,6 +6,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
+import type { Picking } from '@/state/navigation/to-food-form';
 import { Chip, ChipStrip } from '@/ui/chip';
 import { Choice } from '@/ui/choice';
 import { CATEGORY_GLYPHS } from '@/ui/food-glyphs';
@@ -17,22 +18,23 @@ import { FoodResults } from './food-results';
 import { searchStrings } from './strings';
 import { useShareTypedSearch } from './typed-search';
 
-const SORTS: FoodSort[] = ['best', 'name', 'carbs'];
+const SORTS: FoodSort[] = ['best', 'name', 'carbs', 'carbsDown'];
 
 interface Props {
   fibreInCarbs: boolean;
   habits?: ReadonlyMap<string, number>;
   /** Start on the categories, rather than with the keyboard up over a list. */
   browse?: boolean;
-  /** Keep these two stable, or every keystroke redraws the list twice. */
+  /** Keep it stable, or every keystroke redraws the list twice. */
   onPick: (food: Food) => void;
-  onCreate?: (name: string) => void;
+  /** What a food that is created or found online goes on to. */
+  pick: Picking;
   /** More chips, after the filter and the sort. */
   children?: ReactNode;
 }
 
 /** The search box, its filter and sort, and the results. It fills a `Screen` that does not scroll. */
-export function FoodPicker({ fibreInCarbs, habits, browse, onPick, onCreate, children }: Props): ReactNode {
+export function FoodPicker({ fibreInCarbs, habits, browse, onPick, pick, children }: Props): ReactNode {
   const t = useStrings(searchStrings);
   const { words } = useFormat();
   const [text, setText] = useState('');
@@ -58,7 +60,7 @@ export function FoodPicker({ fibreInCarbs, habits, browse, onPick, onCreate, chi
   return (
     <>
       <SearchField label={t.search} value={text} onChangeText={setText} autoFocus={!browse} />
-      {listing || text !== '' ? (
+      {listing || category || text !== '' ? (
         <>
           <ChipStrip>
             <Chip
@@ -78,9 +80,9 @@ export function FoodPicker({ fibreInCarbs, habits, browse, onPick, onCreate, chi
             {children}
           </ChipStrip>
           {/* Until the first letter's results are ready, not the whole table's. */}
-          {(listing || query.text !== '') && (
+          {(listing || category || query.text !== '') && (
             <Column grow testID="food-results" aria-busy={query !== asked}>
-              <FoodResults query={query} onPick={onPick} onCreate={onCreate} />
+              <FoodResults query={query} onPick={onPick} pick={pick} onCategory={setCategory} />
             </Column>
           )}
         </>

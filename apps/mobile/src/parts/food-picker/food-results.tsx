@@ -1,14 +1,17 @@
 import type { Food } from '@carb-diary/core/records/food';
-import type { FoodQuery } from '@carb-diary/foods/catalog';
+import type { FoodQuery, Found } from '@carb-diary/foods/catalog';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useIsFocused } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useCallback, useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
 import { TableOffer } from '@/parts/tables/table-offer';
 import { useTables } from '@/state/catalog/table-queries';
 import { useCatalog } from '@/state/catalog/use-catalog';
 import { useFoodRecords } from '@/state/diary/food-queries';
+import type { Picking } from '@/state/navigation/to-food-form';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Divider } from '@/ui/list';
@@ -16,43 +19,69 @@ import { radius } from '@/ui/theme';
 import { useTheme } from '@/ui/use-theme';
 import { LoadFailed, Loading } from '@/ui/when-loaded';
 import { FoodRow } from './food-row';
+import { LooseHeading, OtherWays } from './no-close-match';
 import { searchStrings } from './strings';
 
 interface Props {
   query: FoodQuery & { fibreInCarbs: boolean };
   onPick: (food: Food) => void;
-  onCreate?: (name: string) => void;
+  pick: Picking;
+  onCategory: (category: null) => void;
+}
+
+/** No food has this id. */
+const LOOSE_HEADING = '';
+const ROWS_WHEN_HIDDEN = 60;
+
+const isHeading = (id: string): number => Number(id === LOOSE_HEADING);
+
+function withLooseHeading({ ids, close }: Found): string[] {
+  return close === ids.length ? ids : [...ids.slice(0, close), LOOSE_HEADING, ...ids.slice(close)];
 }
 
 const styles = StyleSheet.create({ list: { flex: 1, borderRadius: radius.group, overflow: 'hidden' } });
 
 /** Memoised, so that a keystroke redraws the box at once and the list when there is time. */
-export const FoodResults = memo(function FoodResults({ query, onPick, onCreate }: Props): ReactNode {
+export const FoodResults = memo(function FoodResults({ query, onPick, pick, onCategory }: Props): ReactNode {
   const t = useStrings(searchStrings);
   const { surface } = useTheme();
   const catalog = useCatalog();
   const failed = [useTables(), useFoodRecords()].find(({ isError }) => isError);
-  const ids = useMemo(() => catalog?.search(query), [catalog, query]);
+  const { words } = useFormat();
+  const inFront = useIsFocused();
+  const ids = useMemo(() => catalog && withLooseHeading(catalog.find(query)), [catalog, query]);
+  const name = query.text.trim();
+  // Only a list that has the heading needs the name, so the rows of any other are not redrawn for it.
+  const looseName = ids?.includes(LOOSE_HEADING) ? name : null;
   const list = useRef<FlashListRef<string>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
   const { fibreInCarbs } = query;
   // Stable, so that a row whose food stays in its place is not drawn again.
   const renderFood = useCallback(
     ({ item: id }: { item: string }) => {
+      if (id === LOOSE_HEADING) return <LooseHeading name={looseName ?? ''} pick={pick} />;
       const food = catalog?.get(id);
       return food ? <FoodRow food={food} fibreInCarbs={fibreInCarbs} onPress={() => onPick(food)} /> : null;
     },
-    [catalog, fibreInCarbs, onPick],
+    [catalog, fibreInCarbs, onPick, looseName, pick],
   );
 
   if (failed) return <LoadFailed retry={failed.refetch} />;
   if (!catalog || !ids) return <Loading />;
+  const filterNote = query.category && name !== '' && (
+    <Button
+      compact
+      kind="plain"
+      label={t.onlyIn(words.category[query.category])}
+      onPress={() => onCategory(null)}
+    />
+  );
   if (ids.length === 0) {
-    const name = query.text.trim();
     return (
       <ScrollView keyboardShouldPersistTaps="handled">
+        {filterNote}
         <EmptyState glyph={SearchX} title={t.nothingTitle} message={t.nothingHelp}>
-          {onCreate && name !== '' && <Button label={t.create(name)} onPress={() => onCreate(name)} />}
+          {name !== '' && <OtherWays name={name} pick={pick} />}
         </EmptyState>
         <TableOffer afterEmptySearch />
       </ScrollView>
@@ -62,7 +91,11 @@ export const FoodResults = memo(function FoodResults({ query, onPick, onCreate }
     <View style={[styles.list, { backgroundColor: surface }]}>
       <FlashList
         ref={list}
-        data={ids}
+        // Under another screen rows have no height, and a redraw would build every food's.
+        data={inFront ? ids : ids.slice(0, ROWS_WHEN_HIDDEN)}
+        getItemType={isHeading}
+        ListHeaderComponent={filterNote || null}
+        ListFooterComponent={looseName === null ? null : <TableOffer afterEmptySearch />}
         // Rows beyond the edges are drawn at each keystroke too.
         drawDistance={120}
         renderItem={renderFood}

@@ -1,5 +1,6 @@
 import { carbLevel, carbsIn, isUnconverted, referenceAmount } from '@carb-diary/core/counting/carbs';
 import type { Food } from '@carb-diary/core/records/food';
+import { dish } from '@carb-diary/foods/tables/definitions/dish';
 import type { ReactNode } from 'react';
 import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
@@ -26,7 +27,7 @@ export function FoodRow({ food, fibreInCarbs, onPress }: Props): ReactNode {
   const about = [
     food.brand,
     format.words.category[food.category],
-    food.scope !== 'table' && t.scopes[food.scope],
+    food.scope === 'table' ? food.source === dish.id && t.estimate : t.scopes[food.scope],
   ];
   const figure = (
     <Column style={{ alignItems: 'flex-end' }}>

@@ -4,11 +4,18 @@ import { router } from 'expo-router';
 import { create } from 'zustand';
 import { createHandoff } from './handoff';
 
-export const recipeSeed = createHandoff<{ name?: string; items?: readonly MealItem[] }>();
+interface RecipeSeed {
+  name?: string;
+  items?: readonly MealItem[];
+  /** The grams that the items make. */
+  weight?: number;
+}
+
+export const recipeSeed = createHandoff<RecipeSeed>();
 
 /** Opens the recipe editor with a meal's items, as they were served. The meal is left as it is. */
-export function startRecipeFrom(items: readonly MealItem[]): void {
-  recipeSeed.give({ items });
+export function startRecipeFrom(items: readonly MealItem[], dish?: Omit<RecipeSeed, 'items'>): void {
+  recipeSeed.give({ ...dish, items });
   router.navigate('/recipe/new');
 }
 

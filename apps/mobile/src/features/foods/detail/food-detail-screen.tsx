@@ -2,6 +2,7 @@ import { carbsIn } from '@carb-diary/core/counting/carbs';
 import { recounted } from '@carb-diary/core/counting/items';
 import { recipeCarbs } from '@carb-diary/core/counting/recipe';
 import type { Food } from '@carb-diary/core/records/food';
+import { dish } from '@carb-diary/foods/tables/definitions/dish';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
@@ -22,6 +23,7 @@ import { Header, Screen } from '@/ui/screen';
 import { Tag } from '@/ui/tag';
 import { Text } from '@/ui/text';
 import { CarbReadout } from './carb-readout';
+import { DishRecipe } from './dish-recipe';
 import { EveryoneActions, OwnActions } from './food-actions';
 import { NutrientTable } from './nutrient-table';
 import { SourceCredit } from './source-credit';
@@ -48,6 +50,7 @@ function FoodTitle({ food }: { food: Food }): ReactNode {
         {isRecord(food) && (
           <Tag tone="accent" label={food.overrides ? corrections[food.scope] : t[food.scope]} />
         )}
+        {!isRecord(food) && food.source === dish.id && <Tag tone="caution" label={t.estimate} />}
         <SyncMark id={food.id} kind="food" />
       </Row>
     </Column>
@@ -116,6 +119,7 @@ function FoodDetail({ food }: { food: Food }): ReactNode {
           </Group>
         </Section>
       )}
+      <DishRecipe food={food} />
       <NutrientTable food={food} />
       <Column gap="xs">
         {facts.filter(Boolean).map((fact) => (

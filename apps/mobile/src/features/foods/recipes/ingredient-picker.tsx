@@ -7,13 +7,11 @@ import { FoodPicker } from '@/parts/food-picker/food-picker';
 import { SearchFooter } from '@/parts/food-picker/search-footer';
 import { QuantitySheet } from '@/parts/quantity/quantity-sheet';
 import { useFibreConvention } from '@/state/diary/region';
-import { createFood } from '@/state/navigation/to-food-form';
 import { usePickedIngredient } from '@/state/navigation/to-recipe-editor';
 import { Header, Screen } from '@/ui/screen';
 import { recipeStrings } from './strings';
 
 const setFood = (food: Food | null): void => usePickedIngredient.setState({ food });
-const create = (name: string): void => createFood({ name, pick: 'recipe' });
 
 export function IngredientPicker({
   onAdd,
@@ -33,8 +31,7 @@ export function IngredientPicker({
       header={<Header title={t.addIngredient} onBack={onBack} />}
       footer={<SearchFooter pick="recipe" />}
     >
-      {/* Under another screen its rows have no height, and a redraw would build every food's. */}
-      {inFront && <FoodPicker fibreInCarbs={fibreInCarbs} onPick={setFood} onCreate={create} />}
+      <FoodPicker fibreInCarbs={fibreInCarbs} onPick={setFood} pick="recipe" />
       {food && inFront && (
         <QuantitySheet
           food={food}

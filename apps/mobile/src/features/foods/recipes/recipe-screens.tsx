@@ -1,4 +1,5 @@
 import { ingredientsOf } from '@carb-diary/core/counting/recipe';
+import { numberText } from '@carb-diary/core/forms/food-form-values';
 import { recipeFormValues } from '@carb-diary/core/forms/recipe-form';
 import { Redirect } from 'expo-router';
 import { useState, type ReactNode } from 'react';
@@ -16,7 +17,7 @@ import { recipeStrings } from './strings';
 
 export function NewRecipeScreen(): ReactNode {
   const t = useStrings(recipeStrings);
-  const { words } = useFormat();
+  const { words, language } = useFormat();
   const convention = useFibreConvention();
   const seed = recipeSeed.useGiven();
   const { saveLabel, onSaved } = useAfterCreating();
@@ -27,7 +28,12 @@ export function NewRecipeScreen(): ReactNode {
       title={t.newTitle}
       saveLabel={saveLabel}
       target={{ id, scope: 'personal' }}
-      defaultValues={{ name: seed?.name ?? '', ingredients, weight: '', servings: '' }}
+      defaultValues={{
+        name: seed?.name ?? '',
+        ingredients,
+        weight: numberText(seed?.weight ?? null, language),
+        servings: '',
+      }}
       onSaved={onSaved}
     />
   );

@@ -4,7 +4,7 @@ import type { Food } from '@carb-diary/core/records/food';
 import type { MealItem } from '@carb-diary/core/records/meal';
 import { router, useLocalSearchParams } from 'expo-router';
 import Hash from 'lucide-react-native/icons/hash';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { commonStrings } from '@/i18n/common-strings';
 import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
@@ -17,7 +17,6 @@ import { useNow } from '@/platform/clock';
 import { usePerson } from '@/state/diary/persons';
 import { useHabits } from '@/state/diary/use-habits';
 import { useDraft, type DraftHandle } from '@/state/drafts/use-draft';
-import { createFood } from '@/state/navigation/to-food-form';
 import { Button } from '@/ui/button';
 import { Chip } from '@/ui/chip';
 import { goBack, Header, Screen } from '@/ui/screen';
@@ -33,7 +32,6 @@ function PickFood({ handle }: { handle: DraftHandle }): ReactNode {
   const format = useFormat();
   const now = useNow();
   const habits = useHabits(person.id);
-  const create = useCallback((name: string) => createFood({ name, pick: 'meal' }), []);
   const [picked, setPicked] = useState<Food | 'direct' | null>(null);
   const [added, setAdded] = useState(0);
 
@@ -66,7 +64,7 @@ function PickFood({ handle }: { handle: DraftHandle }): ReactNode {
         fibreInCarbs={draft.fibreInCarbs}
         habits={habits}
         onPick={setPicked}
-        onCreate={create}
+        pick="meal"
       >
         <Chip label={directTitle} glyph={Hash} onPress={() => setPicked('direct')} />
       </FoodPicker>

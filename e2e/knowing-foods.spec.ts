@@ -1,7 +1,11 @@
 import { button, field, openTab, option, shown, startWithPerson, tapFood } from './support/app';
 import { expect, test } from './support/fixtures';
 
-test('the region decides what a word means, on every phone of the account', async ({ memberPage: page, member, newDevice }) => {
+test('the region decides what a word means, on every phone of the account', async ({
+  memberPage: page,
+  member,
+  newDevice,
+}) => {
   await startWithPerson(page);
   const other = await newDevice(member, { locale: 'en-US' });
   await shown(other, 'person').getByRole('button').first().click();
@@ -16,7 +20,9 @@ test('the region decides what a word means, on every phone of the account', asyn
   await expect(shown(other, 'food').first()).toContainText(/crisps/i);
 });
 
-test('search marks a loose match, and a dish shows its parts and becomes a recipe', async ({ memberPage: page }) => {
+test('search marks a loose match, and a dish shows its parts and becomes a recipe', async ({
+  memberPage: page,
+}) => {
   await startWithPerson(page);
   await openTab(page, 'Foods');
   await page.getByRole('searchbox').fill('zorblat sandwich');

@@ -87,17 +87,14 @@ function replacements(
   tables.twins.forEach((twin, id) => replaced.set(id, own.shownAs(twin)));
   for (const { overrides } of records) {
     if (!overrides) continue;
-    replaced.set(overrides, own.shownAs(overrides));
-    // Correcting or hiding a built-in food still holds once an installed table has brought its twin.
-    const twin = tables.twins.get(overrides);
-    if (twin && own.shownAs(twin) === twin) replaced.set(twin, own.shownAs(overrides));
+    for (const id of [overrides, tables.sameFood(overrides)]) replaced.set(id, own.shownAs(id));
   }
   return replaced;
 }
 
 /** Cheap to make again when a record changes: the tables come already opened and indexed. */
 export function createCatalog(tables: Tables, records: readonly FoodRecord[] = []): Catalog {
-  const own = openOwnFoods(records);
+  const own = openOwnFoods(records, tables.sameFood);
 
   const replaced = replacements(tables, own, records);
   const listedAs = (id: string): string | null => (replaced.has(id) ? (replaced.get(id) ?? null) : id);

@@ -20,11 +20,12 @@ export function currentRecipes(
   stored: FoodRecord[],
   tableFood: (id: string) => Food | null,
   before: LastSeen = {},
+  sameFood?: (id: string) => string,
 ): CurrentRecipes {
   const lastSeen: LastSeen = {};
   const toStore: FoodRecord[] = [];
   if (!stored.some(({ recipe }) => recipe)) return { records: stored, lastSeen, toStore };
-  const own = openOwnFoods(stored);
+  const own = openOwnFoods(stored, sameFood);
   const worked = new Map<FoodRecord, FoodRecord>();
 
   const recordOf = (id: string): FoodRecord | undefined => own.byId.get(own.current(id));

@@ -58,28 +58,41 @@ function byPrecedence(a: FoodRecord, b: FoodRecord): number {
   return a.updatedAt === b.updatedAt ? 0 : a.updatedAt > b.updatedAt ? -1 : 1;
 }
 
-export function openOwnFoods(records: readonly FoodRecord[]): OwnFoods {
+/** With `sameFood`, a correction of one table's row holds for the same food in every table and region. */
+export function openOwnFoods(
+  records: readonly FoodRecord[],
+  sameFood: (id: string) => string = (id) => id,
+): OwnFoods {
   const byId = new Map<string, FoodRecord>();
-  const overriders = new Map<string, FoodRecord>();
+  const ofRow = new Map<string, FoodRecord>();
+  const ofFood = new Map<string, FoodRecord>();
   for (const record of [...records].sort(byPrecedence)) {
     if (!record.hidden && !byId.has(record.id)) byId.set(record.id, record);
-    if (record.overrides && !overriders.has(record.overrides)) overriders.set(record.overrides, record);
+    if (!record.overrides) continue;
+    if (!ofRow.has(record.overrides)) ofRow.set(record.overrides, record);
+    if (!ofFood.has(sameFood(record.overrides))) ofFood.set(sameFood(record.overrides), record);
+  }
+
+  /** The row's own correction comes first, unless it is shared and the member has made theirs. */
+  function overrider(id: string): FoodRecord | undefined {
+    const [exact, best] = [ofRow.get(id), ofFood.get(sameFood(id))];
+    return exact?.scope === best?.scope ? exact : best;
   }
 
   function current(id: string): string {
     let latest = id;
     // A member may correct a correction. The count ends a loop of records that correct each other.
-    for (let steps = 0; steps < overriders.size; steps++) {
-      const next = overriders.get(latest);
+    for (let steps = 0; steps < ofRow.size; steps++) {
+      const next = overrider(latest);
       if (!next || next.hidden) break;
       latest = next.id;
     }
     return latest;
   }
   function shownAs(id: string): string | null {
-    if (!overriders.has(id)) return id;
+    if (!overrider(id)) return id;
     const latest = current(id);
-    return overriders.get(latest)?.hidden ? null : latest;
+    return overrider(latest)?.hidden ? null : latest;
   }
 
   let shelf: Shelf | undefined;

@@ -1,8 +1,10 @@
-import type { Category, Food, PortionKind } from '@carb-diary/core/records/food';
+import type { Category, Food, Portion, PortionKind } from '@carb-diary/core/records/food';
+import { LIMITS } from '@carb-diary/core/records/limits';
 import type { Language } from '@carb-diary/core/text/language';
 import { phraseOf, type WordIndex } from '../search/word-index';
 import { dish } from './definitions/dish';
 import type { FoodTraits, FoodWords } from './food-knowledge';
+import { tableById } from './registry';
 
 export interface EverydayPortion extends Record<Language, string> {
   kind?: PortionKind;
@@ -46,6 +48,14 @@ export function meaningKey(locale: string, text: string): string {
   return `${locale} ${phraseOf(text).stems.join(' ')}`;
 }
 
+/** An installed table's portions follow ours, where they say something more. */
+function withTablePortions(ours: Portion[], { source, portions }: Food): Portion[] {
+  if (tableById(source)?.builtIn) return ours;
+  const isNew = ({ kind, label, size }: Portion): boolean =>
+    !ours.some((our) => our.label === label || (kind ? our.kind === kind : our.size === size));
+  return [...ours, ...portions.filter(isNew)].slice(0, LIMITS.portionsPerFood);
+}
+
 export function withEverydayName(food: Food, everyday: EverydayFood, language: Language): Food {
   const { category, density, refusePercent } = everyday;
   const portions = everyday.portions.map((portion, at) => ({
@@ -60,7 +70,7 @@ export function withEverydayName(food: Food, everyday: EverydayFood, language: L
     name: everyday[language],
     ...(food.source === dish.id ? {} : { tableName: food.name }),
     category,
-    portions,
+    portions: withTablePortions(portions, food),
     ...(density ? { density } : {}),
     ...(refusePercent ? { refusePercent } : {}),
   };

@@ -38,7 +38,7 @@ describe('the registry', () => {
     const entryPoints = ['packages/foods/src/tables/registry.ts'];
     const { metafile } = await build({ entryPoints, bundle: true, write: false, metafile: true });
     const others = Object.keys(metafile.inputs).filter(
-      (file) => !/^packages\/core\/|\/tables\/(definitions\/|registry)/.test(file),
+      (file) => !/^packages\/core\/|\/big\.js\/|\/tables\/(definitions\/|registry)/.test(file),
     );
     expect(others).toEqual([]);
   });

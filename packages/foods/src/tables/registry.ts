@@ -14,3 +14,7 @@ export const INSTALLABLE_TABLES = TABLES.filter((table): table is InstallableTab
 export function tableById(id: string): TableDefinition | undefined {
   return TABLES.find((table) => table.id === id);
 }
+
+export function tableOfRow(id: string): TableDefinition | undefined {
+  return tableById(id.slice(0, id.indexOf('-')));
+}

@@ -7,7 +7,7 @@ import { dish } from './definitions/dish';
 import { meaningKey, withEverydayName, type EverydayList } from './everyday';
 import type { FoodTraits, FoodWords } from './food-knowledge';
 import { packCarbs, packCategory, packFood, type Pack } from './pack';
-import { tableById } from './registry';
+import { TABLES } from './registry';
 import { shownRows } from './shown-rows';
 
 /** What the build puts in the app. */
@@ -40,10 +40,14 @@ export interface Tables extends FoodFacts {
   words: FoodWords;
   /** The row of the region's table that is shown in the place of another table's. */
   twins: ReadonlyMap<string, string>;
+  /** One id for all the rows of an everyday food, in any table or region: that of the row shown here. */
+  sameFood(id: string): string;
 }
 
 /** Puts a table in the user's language ahead of one that is not. */
 const FOREIGN_TABLE_COST = 200;
+/** Puts the region's table ahead of the others, among rows that match as well. */
+const OTHER_TABLE_COST = 30;
 /** Puts a food of the user's region ahead of one from elsewhere that has the same name. */
 const OTHER_REGION_COST = 26;
 
@@ -72,10 +76,11 @@ export function openTables(
     return undefined;
   }
 
-  const regional = new Set(packs.filter(({ source }) => tableById(source)?.regions.includes(region)));
-  const isRegional = (id: string): boolean => read(id, (pack) => regional.has(pack)) ?? false;
+  const regionsTable = TABLES.filter(
+    ({ id, regions }) => regions.includes(region) && packs.some(({ source }) => source === id),
+  ).pop();
   const { foods: everydayFoods, meanings } = bundled.everyday;
-  const { everydayById, everydayIds, twins } = shownRows(everydayFoods, region, has, isRegional);
+  const { everydayById, everydayIds, twins, sameFoods } = shownRows(everydayFoods, region, has);
   const costsHere = everydayFoods.map(({ traits }) =>
     traits?.regions?.includes(region) === false ? OTHER_REGION_COST : 0,
   );
@@ -101,16 +106,18 @@ export function openTables(
         texts: pack.names,
         costs: pack.costs,
       } as const;
-      if (pack.language === language) return { ...shelf, baseCost: 0, translate: alsoSaid };
+      const baseCost = regionsTable && regionsTable.id !== pack.source ? OTHER_TABLE_COST : 0;
+      if (pack.language === language) return { ...shelf, baseCost, translate: alsoSaid };
       const translate = (word: string): string[] =>
         Object.hasOwn(glossary, word) ? (glossary[word] ?? []) : [];
-      return { ...shelf, baseCost: FOREIGN_TABLE_COST, translate };
+      return { ...shelf, baseCost: baseCost + FOREIGN_TABLE_COST, translate };
     });
 
   return {
     packs,
     region,
     twins,
+    sameFood: (id) => sameFoods.get(id) ?? id,
     meant(text) {
       const place = meanings[meaningKey(`${language}-${region}`, text)];
       if (place === undefined) return null;

@@ -15,7 +15,7 @@ const made = new WeakMap<StoredFoods, CurrentFoods>();
 function currentFoods(tables: Tables, stored: StoredFoods): CurrentFoods {
   const known = made.get(stored);
   if (known?.tables === tables) return known;
-  const recipes = currentRecipes(stored.records, (id) => tables.get(id), stored.lastSeen);
+  const recipes = currentRecipes(stored.records, (id) => tables.get(id), stored.lastSeen, tables.sameFood);
   const foods = { ...recipes, tables, catalog: createCatalog(tables, recipes.records) };
   made.set(stored, foods);
   return foods;

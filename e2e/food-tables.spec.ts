@@ -1,4 +1,6 @@
 import { SMALL_CIQUAL } from '@carb-diary/foods/test/small-ciqual';
+import { SMALL_FNDDS } from '@carb-diary/foods/test/small-tables';
+import { startPublisher } from '@carb-diary/foods/test/stand-in-tables';
 import { workbook } from '@carb-diary/foods/test/workbook';
 import type { Page } from '@playwright/test';
 import { writeFileSync } from 'node:fs';
@@ -6,14 +8,14 @@ import { button, field, openTab, option, shown, startWithPerson } from './suppor
 import { expect, test } from './support/fixtures';
 
 const CIQUAL = Buffer.from(workbook({ Table: SMALL_CIQUAL }));
+const FNDDS = Object.values(SMALL_FNDDS).map((Sheet) => Buffer.from(workbook({ Sheet })));
 const LIST = 'Aliment;Poids (g);Glucides\nGâteau "zorblat";50;24,5\nFlan;100;beaucoup\n';
 
-async function chooseFile(page: Page, label: string, content: string | Buffer) {
+async function chooseFile(page: Page, label: string, ...contents: (string | Buffer)[]) {
   const chooser = page.waitForEvent('filechooser');
-  await button(page, label).click();
-  await (
-    await chooser
-  ).setFiles({ name: 'foods', mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+  await button(page, label).first().click();
+  const mimeType = 'application/octet-stream';
+  await (await chooser).setFiles(contents.map((content, at) => ({ name: `foods-${at}`, mimeType, buffer: Buffer.from(content) })));
 }
 
 async function search(page: Page, tab: string, text: string) {
@@ -22,28 +24,37 @@ async function search(page: Page, tab: string, text: string) {
   return shown(page, 'food').first();
 }
 
+const withPublisher = test.extend<{ publisher: Awaited<ReturnType<typeof startPublisher>> }>({
+  publisher: async ({}, use) => {
+    const publisher = await startPublisher();
+    await use(publisher);
+    publisher.close();
+  },
+  ownServer: ({ publisher: { url } }, use) => use({ CARB_DIARY_TABLES_URL: url }),
+});
+
 test.describe('in French', () => {
   test.use({ locale: 'fr-FR' });
 
-  test('Ciqual is offered, downloads in one tap after a failure, and stays on the device', async ({
+  withPublisher('a member has the server download Ciqual, after a failure, and it stays on the device', async ({
     memberPage: page,
+    publisher,
   }) => {
-    // The download is turned to the test's own server before it leaves the page.
-    await page.addInitScript(() => {
-      const send = window.fetch;
-      window.fetch = (url, init) => send(String(url).startsWith('https:') ? '/ciqual-download' : url, init);
-    });
-    const replies = [{ status: 503 }, { body: CIQUAL }];
-    await page.route('**/ciqual-download', (route) => route.fulfill(replies.shift()));
+    const whole = publisher.reply;
+    publisher.reply = (response) => response.end(CIQUAL);
     await page.goto('/persons/new');
     await field(page, 'Prénom').fill('Léa');
     await button(page, 'Enregistrer').click();
     await shown(page, 'person').getByRole('button').first().click();
+    const offer = shown(page, 'ciqual-offer');
+    await button(offer, 'Plus tard').click();
+    await expect(offer).toHaveCount(0);
 
     const found = await search(page, 'Aliments', 'zorblat');
-    const offer = shown(page, 'ciqual-offer');
+    expect(publisher.requests).toEqual([]);
     await button(offer, 'Installer').click();
-    await expect(offer).toContainText('Le téléchargement a échoué');
+    await expect(offer).toContainText('rien n’a été modifié');
+    publisher.reply = whole;
     await button(offer, 'Réessayer').click();
     await expect(found).toContainText(/Crêpe zorblat.*44,4/);
 
@@ -78,20 +89,22 @@ test('a list of foods is previewed, asks what it cannot know, and is imported on
 test.describe('on a server of its own', () => {
   test.use({ ownServer: {} });
 
-  test('the file that an administrator picks reaches a member’s device', async ({
+  test('the files that an administrator picks reach a member’s device', async ({
     adminPage: page,
     member,
     newDevice,
   }) => {
     await page.goto('/food-tables');
-    await chooseFile(page, 'Choose the file', CIQUAL);
+    await chooseFile(page, 'Choose the files', FNDDS[0]);
+    await expect(shown(page, 'fndds-table')).toContainText('“Portions and Weights”');
+    await chooseFile(page, 'Choose the files', ...FNDDS);
     await expect(page.getByText('3 foods, offline')).toBeVisible();
     await expect(shown(page, 'row-report')).toContainText('No carbohydrate figure.');
     await expect(page.getByText('Your server hands this table')).toBeVisible();
 
     const other = await newDevice(member);
     await startWithPerson(other);
-    await expect(await search(other, 'Foods', 'zorblat')).toContainText('Crêpe zorblat');
+    await expect(await search(other, 'Foods', 'zorblat')).toContainText('Zorblat, NFS');
   });
 
   test('the command imports foods and then finds them', async ({ server }, testInfo) => {
@@ -117,5 +130,12 @@ test.describe('on a server of its own', () => {
       { name: 'Gâteau "zorblat"', carbs: 49 },
       { id: 'ciqual-99001', carbs: 44.4 },
     ]);
+
+    const parts = FNDDS.map((content, at) => fileOf(`part-${at}.xlsx`, content));
+    await expect(server.command('import', parts[0])).rejects.toMatchObject({
+      stderr: expect.stringContaining('“Portions and Weights”'),
+    });
+    expect((await server.command('import', parts[1], list, parts[0])).stderr).toContain('list.csv');
+    expect((await json('search', 'zorblat', '--region', 'US')).foods[1].id).toBe('fndds-99000002');
   });
 });

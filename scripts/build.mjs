@@ -13,13 +13,14 @@ const STAMPS = join(ROOT, '.cache/build');
 const NOT_AN_INPUT =
   /^(node_modules|dist|test|android|ios|expo-env\.d\.ts|\..*)$|\.(test\.tsx?|tsbuildinfo)$/;
 
+const EMBEDDED_TABLES = [process.env.CARB_DIARY_CIQUAL, process.env.CARB_DIARY_TABLES_FOLDER].filter(Boolean);
+
 const STEPS = {
   tables: {
     label: 'the food tables',
-    inputs: ['packages/core', 'packages/foods'],
+    inputs: ['packages/core', 'packages/foods', ...EMBEDDED_TABLES],
     output: 'packages/foods/generated',
-    optionalInput: process.env.CARB_DIARY_CIQUAL,
-    make: () => run(process.execPath, ['--import', 'tsx', 'packages/foods/scripts/build-tables.ts']),
+    make: () => run(process.execPath, ['--import', 'tsx', 'packages/foods/scripts/build-tables.ts', ...EMBEDDED_TABLES]),
   },
   routes: {
     label: "the types of the app's routes",
@@ -47,7 +48,7 @@ const STEPS = {
   },
   notices: {
     label: 'the list of licences',
-    inputs: ['scripts/notices.mjs'],
+    inputs: ['scripts/notices.mjs', 'packages/foods/src/tables/definitions'],
     output: 'dist/THIRD-PARTY-NOTICES.txt',
     make: writeNotices,
   },
@@ -98,7 +99,7 @@ export function bundleFunction(outdir) {
   return bundleForNode(outdir, { entryPoints, outExtension: { '.js': '.mjs' } });
 }
 
-function fingerprint({ inputs, optionalInput, output }) {
+function fingerprint({ inputs, output }) {
   const hash = createHash('sha256');
   const add = (path) => {
     if (path === output) return;
@@ -107,7 +108,6 @@ function fingerprint({ inputs, optionalInput, output }) {
     for (const name of readdirSync(file).sort()) if (!NOT_AN_INPUT.test(name)) add(`${path}/${name}`);
   };
   ['package-lock.json', 'scripts/build.mjs', ...inputs].forEach(add);
-  if (optionalInput) add(optionalInput);
   return hash.digest('hex');
 }
 

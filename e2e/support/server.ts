@@ -27,7 +27,7 @@ export class BuiltServer {
   output = '';
   private child?: ChildProcess;
   private firstAdmin?: Promise<Device>;
-  /** Stands where the barcode services would be, so that no test reaches the real ones. */
+  /** Stands where the barcode services and the tables' publishers would be, so that no test reaches the real ones. */
   private readonly outage: Server = createServer((_, response) => response.writeHead(503).end());
 
   constructor(
@@ -54,6 +54,7 @@ export class BuiltServer {
       {
         env: {
           ...CLEAN_ENVIRONMENT,
+          CARB_DIARY_TABLES_URL: outageUrl,
           CARB_DIARY_OFF_URL: outageUrl,
           CARB_DIARY_UPCITEMDB_URL: outageUrl,
           // Every test of a worker comes from one address.

@@ -1,8 +1,10 @@
-import { mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
-import type { BuiltInTable, InstallableTable } from '../src/tables/definition';
+// Builds the bundled tables. Its arguments are the files and folders of the tables to embed.
+import { mkdirSync, readdirSync, readFileSync, renameSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import type { BuiltInTable } from '../src/tables/definition';
 import { packBuilder, type Pack, type TableRow } from '../src/tables/pack';
-import { readTableFiles } from '../src/tables/read-table';
 import { TABLES } from '../src/tables/registry';
+import { readAllTables } from '../src/tables/table-files';
 import type { BundledTables } from '../src/tables/tables';
 import { dishRows } from './dishes';
 import { readEverydayEntries } from './everyday-entries';
@@ -22,21 +24,23 @@ function builtInPack({ id, edition, language, fibreInCarbs }: BuiltInTable): Pac
   return builder.finish();
 }
 
-async function embeddedPack(table: InstallableTable): Promise<Pack | null> {
-  const setting = `CARB_DIARY_${table.id.toUpperCase()}`;
-  const file = process.env[setting];
-  if (!file) return null;
-  const found = await readTableFiles([readFileSync(file)]);
-  if (found?.table !== table)
-    throw new Error(`${setting} names ${file}, which is not the ${table.name} table.`);
-  return found.pack;
+/** The tables in a file, or in the spreadsheets of a folder. */
+async function embeddedPacks(path: string): Promise<Pack[]> {
+  const isSpreadsheet = (name: string): boolean => /^[^.~].*\.(csv|xlsx)$/i.test(name);
+  const names = statSync(path).isDirectory()
+    ? readdirSync(path).filter(isSpreadsheet).sort().map((name) => join(path, name))
+    : [path];
+  const found = await readAllTables(names.map((name) => ({ name, bytes: readFileSync(name) })));
+  if (found.tables.length === 0) throw new Error(`${path} holds no food table.`);
+  for (const { table, pack } of found.tables) console.error(`Embedding ${table.name}: ${pack.ids.length} foods.`);
+  return found.tables.map(({ pack }) => pack);
 }
 
-const packs = await Promise.all(
-  TABLES.map(async (table) => (table.builtIn ? builtInPack(table) : embeddedPack(table))),
-);
+const embedded = (await Promise.all(process.argv.slice(2).map(embeddedPacks))).flat();
 const tables: BundledTables = {
-  packs: packs.filter((pack) => pack !== null),
+  packs: TABLES.flatMap((table) =>
+    table.builtIn ? builtInPack(table) : (embedded.find(({ source }) => source === table.id) ?? []),
+  ),
   everyday: buildEverydayList(entries, usda),
   glossary: buildGlossary(entries),
 };

@@ -8,6 +8,7 @@ import { rowProblemText } from '@carb-diary/foods/import/row-words';
 import { checkFileSize, readSheets } from '@carb-diary/foods/sheets/read-sheets';
 import { packFood } from '@carb-diary/foods/tables/pack';
 import type { TableImport } from '@carb-diary/foods/tables/read-table';
+import { readAllTables, type NamedFile } from '@carb-diary/foods/tables/table-files';
 import { saveSharedFoods } from '@carb-diary/server/api/sync/shared-foods';
 import { openHomeDatabase } from '@carb-diary/server/home/database';
 import { fileTableStore } from '@carb-diary/server/home/file-table-store';
@@ -44,6 +45,22 @@ async function importTable({ table, pack, problems }: TableImport, options: Impo
     meals: [],
     problems: worded(problems, options),
     summary: `${table.publisher}'s ${table.name} table, with ${pack.ids.length} foods. ${outcome}`,
+  };
+}
+
+/** Every file is read before any table is stored, so that one bad file changes nothing. */
+async function importTables(files: readonly NamedFile[], options: ImportOptions): Promise<Report> {
+  const { tables, unused } = await readAllTables(files);
+  if (tables.length === 0)
+    throw new Error('These files hold no food table. Import a list of foods or a diary by itself.');
+  const reports: Report[] = [];
+  for (const table of tables) reports.push(await importTable(table, options));
+  for (const name of unused) console.error(`Not used, since no table needs it: ${printable(name)}`);
+  return {
+    foods: reports.flatMap(({ foods }) => foods),
+    meals: [],
+    problems: reports.flatMap(({ problems }) => problems),
+    summary: reports.map(({ summary }) => summary).join('\n'),
   };
 }
 
@@ -115,10 +132,17 @@ function printReport({ foods, meals, problems, summary }: Report, options: Impor
   console.log(options.dryRun ? `${summary.trim()} Dry run: nothing was changed.` : summary);
 }
 
-export async function importFile(file: string, options: ImportOptions): Promise<void> {
-  checkFileSize((await stat(file)).size);
-  const bytes = await readFile(file);
-  const report = (await previewDiary(bytes, options)) ?? (await importFoods(bytes, options));
+async function loadFile(name: string): Promise<NamedFile> {
+  checkFileSize((await stat(name)).size);
+  return { name, bytes: await readFile(name) };
+}
+
+export async function importFiles([name, ...others]: [string, ...string[]], options: ImportOptions): Promise<void> {
+  const first = await loadFile(name);
+  const report =
+    others.length > 0
+      ? await importTables([first, ...(await Promise.all(others.map(loadFile)))], options)
+      : ((await previewDiary(first.bytes, options)) ?? (await importFoods(first.bytes, options)));
   const { foods, meals, problems } = report;
   if (options.json) console.log(JSON.stringify({ foods, meals, problems }));
   else printReport(report, options);

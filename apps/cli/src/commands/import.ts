@@ -17,7 +17,7 @@ export function registerImport(program: Command): void {
     "whether a list's carbohydrate includes fibre, or how to count a diary's",
   )
     .description(`add ${tables} or a list of foods to a server's shared foods, or preview a diary`)
-    .argument('<file>', 'a CSV file or an xlsx workbook')
+    .argument('<files...>', "a CSV file or an xlsx workbook, or a food table's several files")
     .option('--dry-run', 'show what the file holds, and change nothing')
     .option('--replace-edited', "take a list's figures even for foods edited by hand")
     .addOption(
@@ -39,7 +39,7 @@ export function registerImport(program: Command): void {
         'exchanges',
       ]),
     )
-    .action(async (file: string, options: ImportOptions) =>
-      (await import('./import-file')).importFile(file, options),
+    .action(async (files: [string, ...string[]], options: ImportOptions) =>
+      (await import('./import-file')).importFiles(files, options),
     );
 }

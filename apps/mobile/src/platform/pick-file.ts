@@ -7,16 +7,24 @@ export interface PickedFile {
   bytes: Uint8Array;
 }
 
-/** Null when the user cancels. Rejects with a `SheetError`, before reading it, when the file is too large. */
-export async function pickFile(): Promise<PickedFile | null> {
+/** Rejects with a `SheetError`, before reading them, when the files are too large. */
+async function pick(multiple: boolean): Promise<PickedFile[]> {
   // Any type is offered: phones give a CSV file many different ones, and its content decides anyway.
-  const { assets } = await getDocumentAsync({ copyToCacheDirectory: true, base64: false });
-  const asset = assets?.[0];
-  if (!asset) return null;
+  const assets = (await getDocumentAsync({ copyToCacheDirectory: true, base64: false, multiple })).assets ?? [];
   try {
-    checkFileSize(asset.size ?? 0);
-    return { name: asset.name, bytes: await pickedBytes(asset) };
+    checkFileSize(assets.reduce((sum, { size = 0 }) => sum + size, 0));
+    return await Promise.all(assets.map(async (asset) => ({ name: asset.name, bytes: await pickedBytes(asset) })));
   } finally {
-    releasePicked(asset);
+    for (const asset of assets) releasePicked(asset);
   }
+}
+
+/** Null when the user cancels. */
+export async function pickFile(): Promise<PickedFile | null> {
+  return (await pick(false))[0] ?? null;
+}
+
+/** Empty when the user cancels. */
+export function pickFiles(): Promise<PickedFile[]> {
+  return pick(true);
 }

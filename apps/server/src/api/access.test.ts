@@ -42,6 +42,7 @@ const RULES: Record<string, Rule> = {
   ...Object.fromEntries(
     INSTALLABLE_TABLES.flatMap(({ id }) => [
       [`GET /api/tables/${id}`, { access: 'member', refusal: 'not-found' }],
+      [`POST /api/tables/${id}/download`, { access: 'member' }],
       [`PUT /api/tables/${id}`, { access: 'admin', body: () => ({}), refusal: 'invalid-request' }],
     ]),
   ),

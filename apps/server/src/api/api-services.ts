@@ -4,6 +4,7 @@ import type { Context } from 'hono';
 import type { AccountStore } from './account-store';
 import type { Identity, Sessions } from './identity';
 import type { RecordStore } from './sync/record-store';
+import type { TableDownloader } from './tables/table-download';
 import type { TableStore } from './tables/table-store';
 
 /** What only the host knows about a request. */
@@ -27,6 +28,7 @@ export interface ApiServices {
   searchProducts: ProductSearch;
   /** Absent where the host hands no food table to its devices. */
   tables?: TableStore;
+  downloadTable: TableDownloader;
   appwrite?: AppwriteProject;
   /** For each account. A guest's address gets a tenth of it. */
   requestsPerMinute?: number;

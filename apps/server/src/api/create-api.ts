@@ -70,7 +70,7 @@ export function createApi(services: ApiServices): Hono<ApiEnv> {
       .route('/', userRoutes(services))
       .route('/', syncRoutes(services.records, services.quotaBytes))
       .route('/', lookupRoutes(services))
-      .route('/', services.tables ? tableRoutes(services.tables) : new Hono<ApiEnv>())
+      .route('/', services.tables ? tableRoutes(services.tables, services.downloadTable) : new Hono<ApiEnv>())
       .all('/api/*', () => {
         throw new Refusal('not-found');
       })

@@ -4,6 +4,7 @@ import type { Lookup, ProductSearch } from '@carb-diary/foods/lookup/product';
 import { Hono } from 'hono';
 import type { Client } from 'node-appwrite';
 import { createApi } from '../api/create-api';
+import type { TableDownloader } from '../api/tables/table-download';
 import { securityHeaders } from '../home/security-headers';
 import { webApp } from '../home/web-app';
 import { workosIdentity } from '../workos/workos-identity';
@@ -23,6 +24,7 @@ interface CloudAppSettings {
   workos: WorkosSettings;
   lookup: Lookup;
   searchProducts: ProductSearch;
+  downloadTable: TableDownloader;
   webRoot: string;
   quotaBytes: number;
 }
@@ -35,6 +37,7 @@ export function createCloudApp(client: Client, settings: CloudAppSettings): Hono
     accounts,
     records: appwriteRecordStore(client),
     tables: appwriteTableStore(client),
+    downloadTable: settings.downloadTable,
     sessions: appwriteSessions(client, accounts),
     identity: workosIdentity(workos, origin),
     host: {

@@ -2,6 +2,7 @@
 import { createLookup, lookupSettingsFrom } from '@carb-diary/foods/lookup/lookup';
 import { createProductSearch } from '@carb-diary/foods/lookup/product-search';
 import { fileURLToPath } from 'node:url';
+import { tableDownloaderFrom } from '../api/tables/table-download';
 import { appwriteClient, cloudSettings } from './cloud-settings';
 import { createCloudApp } from './create-cloud-app';
 
@@ -18,6 +19,7 @@ const app = createCloudApp(client, {
   ...settings,
   lookup: createLookup(lookupSettingsFrom(process.env)),
   searchProducts: createProductSearch(lookupSettingsFrom(process.env)),
+  downloadTable: tableDownloaderFrom(process.env),
   webRoot: fileURLToPath(new URL('../web', import.meta.url)),
 });
 

@@ -4,6 +4,7 @@ import { cors } from 'hono/cors';
 import { dirname } from 'node:path';
 import { createApi, guestRateLimit, HEALTH_PATH } from '../api/create-api';
 import { refusalReply } from '../api/refusal-reply';
+import type { TableDownloader } from '../api/tables/table-download';
 import { workosIdentity } from '../workos/workos-identity';
 import type { WorkosSettings } from '../workos/workos-settings';
 import { bearerSessions } from './auth/bearer-sessions';
@@ -27,6 +28,7 @@ export interface HomeAppSettings {
   webRoot?: string;
   lookup: Lookup;
   searchProducts: ProductSearch;
+  downloadTable: TableDownloader;
   mail?: MailSettings;
   /** Signs people in instead of passwords. */
   workos?: WorkosSettings;
@@ -66,6 +68,7 @@ export function createHomeApp(database: HomeDatabase, site: Site, settings: Home
       records: sqliteRecordStore(database),
       identity: settings.workos ? workosIdentity(settings.workos, site.origin) : passwordIdentity(services),
       tables: fileTableStore(dirname(database.name)),
+      downloadTable: settings.downloadTable,
       host: site,
       lookup: settings.lookup,
       searchProducts: settings.searchProducts,

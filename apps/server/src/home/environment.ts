@@ -2,6 +2,7 @@ import { createLookup, lookupSettingsFrom } from '@carb-diary/foods/lookup/looku
 import { createProductSearch } from '@carb-diary/foods/lookup/product-search';
 import { number, object, string } from 'yup';
 import { quotaFrom } from '../api/sync/quota';
+import { tableDownloaderFrom } from '../api/tables/table-download';
 import { workosSettings } from '../workos/workos-settings';
 import type { HomeAppSettings } from './create-home-app';
 
@@ -28,6 +29,7 @@ export function settingsFromEnvironment(environment: NodeJS.ProcessEnv): HomeApp
   return {
     lookup: createLookup(lookupSettingsFrom(environment)),
     searchProducts: createProductSearch(lookupSettingsFrom(environment)),
+    downloadTable: tableDownloaderFrom(environment),
     requestsPerMinute,
     quotaBytes: quotaFrom(environment),
     workos: workosSettings(environment) ?? undefined,

@@ -21,6 +21,7 @@ export async function startServer(settings: Partial<HomeSettings> = {}) {
     port: 0,
     lookup: async () => ({ product: null, failure: 'notFound' }),
     searchProducts: async () => ({ products: [] }),
+    downloadTable: async () => ({ failure: 'unreachable' }),
     ...settings,
     dataFolder,
   });

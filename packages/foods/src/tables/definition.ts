@@ -35,15 +35,20 @@ export interface TableFile {
   url: string;
   /** Roughly, for the button and the progress bar. */
   bytes: number;
+  sha256?: string;
 }
 
 export interface InstallableTable extends CommonDefinition {
   builtIn: false;
   publisher: string;
   files: readonly TableFile[];
+  /** What a download must hold. `checksum` is `carbsChecksum`, and `withPortions` a least number of foods. */
+  content: { foods: number; checksum: number; withPortions?: number };
+  /** The publisher's names for the sheets that it cannot do without, where it has several. */
+  sheetNames: readonly string[];
   /** Where a person can get the files by hand. */
   page: string;
-  /** The publisher's other origins, to which a download may be redirected. */
+  /** The publisher's other origins, to which a browser's download may be redirected. */
   otherOrigins: readonly string[];
   /** How it is offered in its regions. `size` is worded: "1.5 MB". */
   offer: Record<Language, { title: string; message(size: string): string }>;

@@ -44,17 +44,34 @@ function toolsFor({ fibreInCarbs }: InstallableTable): ReadingTools {
   };
 }
 
-/** Null when none of the sheets is this table's. Some without the rest are refused. */
-function findSheets({ reader }: InstallableTable, sheets: readonly Sheet[]): Record<string, Table> | null {
-  const found: Record<string, Table> = {};
+/** Only some of a table's sheets were given. */
+export class MissingSheetError extends FoodListError {
+  constructor({ name, sheetNames }: InstallableTable) {
+    super('missingSheet');
+    this.message += ` ${name} needs “${sheetNames.join('” and “')}”.`;
+  }
+}
+
+function partsIn({ reader }: InstallableTable, sheets: readonly Sheet[]): Record<string, Table> {
   const wanted: Record<string, readonly RegExp[]> = { ...reader.sheets, ...reader.optionalSheets };
+  const found: Record<string, Table> = {};
   for (const [part, headers] of Object.entries(wanted)) {
     const isHeader = (cells: string[]): boolean => headers.every((header) => findColumn(cells, header) >= 0);
     const [sheet] = sheets.flatMap((one) => findTable(one, isHeader) ?? []);
     if (sheet) found[part] = sheet;
   }
+  return found;
+}
+
+export function isTableSheet(sheet: Sheet): boolean {
+  return INSTALLABLE_TABLES.some((table) => Object.keys(partsIn(table, [sheet])).length > 0);
+}
+
+/** Null when none of the sheets is this table's. Some without the rest are refused. */
+function findSheets(table: InstallableTable, sheets: readonly Sheet[]): Record<string, Table> | null {
+  const found = partsIn(table, sheets);
   if (Object.keys(found).length === 0) return null;
-  if (Object.keys(reader.sheets).some((part) => !found[part])) throw new FoodListError('missingSheet');
+  if (Object.keys(table.reader.sheets).some((part) => !found[part])) throw new MissingSheetError(table);
   return found;
 }
 
@@ -106,11 +123,12 @@ const UNPACKING_SHARE = 0.8;
 
 export async function readTableFiles(
   files: readonly Uint8Array[],
-  onProgress: OnProgress = () => undefined,
+  onProgress?: OnProgress,
+  tables?: readonly InstallableTable[],
 ): Promise<TableImport | null> {
   const sheets: Sheet[] = [];
   const share = UNPACKING_SHARE / files.length;
   for (const [at, bytes] of files.entries())
     sheets.push(...(await readSheets(bytes, stage(onProgress, at * share, (at + 1) * share))));
-  return readTable(sheets, stage(onProgress, UNPACKING_SHARE, 1));
+  return readTable(sheets, stage(onProgress, UNPACKING_SHARE, 1), tables);
 }

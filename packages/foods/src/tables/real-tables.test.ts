@@ -2,6 +2,7 @@ import { bundledTables } from '@carb-diary/foods/bundled';
 import { describe, expect, it } from 'vitest';
 import { createCatalog } from '../catalog';
 import { realTable } from '../test/real-tables';
+import { isPublishedEdition } from './download';
 import { INSTALLABLE_TABLES, tableOfRow } from './registry';
 import { receivedPack, sentPackSchema } from './sent-pack';
 import { openTables } from './tables';
@@ -27,6 +28,10 @@ describe.skipIf(found.includes(null))('the published tables, from the reference 
       expect(JSON.parse(JSON.stringify(receivedPack(table, sent)))).toEqual(JSON.parse(JSON.stringify(pack)));
     }
   }, 60_000);
+
+  it('are the editions that a download expects', () => {
+    expect(found.map((one) => isPublishedEdition(one, []))).toEqual([true, true, true]);
+  });
 
   it('give white sugar a label’s 100 g, and a plain word the unspecified row', () => {
     expect(open('GB').get('cofid-17-063').nutrition).toMatchObject({ carbs: 100, sugars: 100 });

@@ -47,6 +47,7 @@ describe('the registry', () => {
 describe('a table of several files', () => {
   const table = {
     id: 'trial',
+    sheetNames: [],
     fibreInCarbs: true,
     code: /^\d\d-\d{3}$/,
     reader: {

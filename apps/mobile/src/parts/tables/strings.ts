@@ -20,14 +20,23 @@ export const catalogStrings = defineStrings({
     offline: (count: number) => `${foodCount.en(count)}, offline`,
     notInstalled: 'Not installed',
     download: (size: string) => `Download (${size})`,
-    pick: 'Choose the file',
+    pick: (files: number) => plural('en', files, 'Choose the file', 'Choose the files'),
     replace: 'Replace from a file',
     openPage: (name: string) => `Open ${name}’s page`,
     installing: (name: string) => `Installing ${name}…`,
     installed: (name: string, count: number) => `${name} is installed: ${foodCount.en(count)}.`,
     onServer: 'Your server hands this table to all its devices.',
-    downloadFailed: (name: string) =>
-      `The download failed. Check your connection, or get the file from ${name}’s page and choose it.`,
+    downloadFailed: {
+      unreachable: (name: string) =>
+        `The download failed, and nothing was changed. Check your connection, or get the file from ${name}’s page and choose it.`,
+      cut: (name: string) => `The download of ${name} was cut short, and nothing was changed. Try again.`,
+      changed: (name: string) =>
+        `The download is not the edition of ${name} that this app knows, so nothing was changed. You can get the file from ${name}’s page and choose it.`,
+      inBrowser: (name: string) =>
+        `This browser could not download ${name} by itself, and nothing was changed. Get the file from ${name}’s page and choose it.`,
+    },
+    needsSheets: (name: string, sheets: readonly string[]) =>
+      `This is only part of ${name}. Choose its files together, with “${sheets.join('” and “')}” among them.`,
     otherFile: (name: string) =>
       `This is not the ${name} table. For a list of foods, use “Import a list of foods”.`,
     unreadable: 'The file could not be read. Nothing was changed.',
@@ -38,20 +47,30 @@ export const catalogStrings = defineStrings({
     install: 'Install',
     otherWays: 'Use a file',
     later: 'Not now',
+    whereLater: 'You can add it later, in Settings → Food tables.',
   },
   fr: {
     title: 'Tables d’aliments',
     offline: (count) => `${foodCount.fr(count)}, hors ligne`,
     notInstalled: 'Non installée',
     download: (size) => `Télécharger (${size})`,
-    pick: 'Choisir le fichier',
+    pick: (files) => plural('fr', files, 'Choisir le fichier', 'Choisir les fichiers'),
     replace: 'Remplacer par un fichier',
     openPage: (name) => `Ouvrir la page de ${name}`,
     installing: (name) => `Installation de ${name}…`,
     installed: (name, count) => `${name} est installée\u00a0: ${foodCount.fr(count)}.`,
     onServer: 'Votre serveur transmet cette table à tous ses appareils.',
-    downloadFailed: (name) =>
-      `Le téléchargement a échoué. Vérifiez votre connexion, ou récupérez le fichier sur la page de ${name} puis choisissez-le.`,
+    downloadFailed: {
+      unreachable: (name) =>
+        `Le téléchargement a échoué, et rien n’a été modifié. Vérifiez votre connexion, ou récupérez le fichier sur la page de ${name} puis choisissez-le.`,
+      cut: (name) => `Le téléchargement de ${name} a été interrompu, et rien n’a été modifié. Réessayez.`,
+      changed: (name) =>
+        `Le fichier reçu n’est pas l’édition de ${name} que connaît l’application\u00a0: rien n’a été modifié. Vous pouvez le récupérer sur la page de ${name} puis le choisir.`,
+      inBrowser: (name) =>
+        `Ce navigateur n’a pas pu télécharger ${name} lui-même, et rien n’a été modifié. Récupérez le fichier sur la page de ${name} puis choisissez-le.`,
+    },
+    needsSheets: (name, sheets) =>
+      `Ce n’est qu’une partie de ${name}. Choisissez ses fichiers ensemble, dont «\u00a0${sheets.join('\u00a0» et «\u00a0')}\u00a0».`,
     otherFile: (name) =>
       `Ce n’est pas la table ${name}. Pour une liste d’aliments, utilisez «\u00a0Importer une liste d’aliments\u00a0».`,
     unreadable: 'Le fichier n’a pas pu être lu. Rien n’a été modifié.',
@@ -62,5 +81,6 @@ export const catalogStrings = defineStrings({
     install: 'Installer',
     otherWays: 'Utiliser un fichier',
     later: 'Plus tard',
+    whereLater: 'Vous pourrez l’ajouter dans Réglages → Tables d’aliments.',
   },
 });

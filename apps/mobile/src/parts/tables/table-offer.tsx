@@ -1,4 +1,3 @@
-import { REGION_OF_LANGUAGE } from '@carb-diary/core/text/region';
 import type { InstallableTable } from '@carb-diary/foods/tables/definition';
 import { INSTALLABLE_TABLES } from '@carb-diary/foods/tables/registry';
 import AsyncStorage from '@react-native-async-storage/async-storage';
@@ -13,6 +12,7 @@ import { useStrings } from '@/i18n/strings';
 import { packIn, useTableExchange, useTables } from '@/state/catalog/table-queries';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
+import { showToast } from '@/ui/toast';
 import { ProgressCard } from './progress-card';
 import { catalogStrings, downloadSizeText } from './strings';
 import { useTableInstall } from './use-table-install';
@@ -33,15 +33,15 @@ const OFFERS = INSTALLABLE_TABLES.map((table): Offered => ({
 }));
 
 function Offer({ table, dismissal, dismissible }: Offered & { dismissible: boolean }): ReactNode {
-  const language = useLanguage();
+  const { whereLater } = useStrings(catalogStrings);
+  const region = useTables().data?.region;
   const { dismissed } = useStore(dismissal);
-  if (dismissed && dismissible) return null;
-  const onDismiss = dismissible ? () => dismissal.setState({ dismissed: true }) : undefined;
-  return (
-    table.regions.includes(REGION_OF_LANGUAGE[language]) && (
-      <OfferNotice table={table} onDismiss={onDismiss} />
-    )
-  );
+  if (!region || !table.regions.includes(region) || (dismissed && dismissible)) return null;
+  function dismiss(): void {
+    dismissal.setState({ dismissed: true });
+    showToast({ message: whereLater });
+  }
+  return <OfferNotice table={table} onDismiss={dismissible ? dismiss : undefined} />;
 }
 
 function OfferNotice({ table, onDismiss }: { table: InstallableTable; onDismiss?: () => void }): ReactNode {

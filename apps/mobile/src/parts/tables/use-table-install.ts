@@ -1,15 +1,19 @@
-import { stage, type OnProgress } from '@carb-diary/core/tasks/slices';
+import type { OnProgress } from '@carb-diary/core/tasks/slices';
 import { refusalText, type RowProblem } from '@carb-diary/foods/import/problems';
 import type { InstallableTable } from '@carb-diary/foods/tables/definition';
-import { readTableFiles } from '@carb-diary/foods/tables/read-table';
+import type { Pack } from '@carb-diary/foods/tables/pack';
+import { MissingSheetError, readTableFiles } from '@carb-diary/foods/tables/read-table';
 import { useQueryClient } from '@tanstack/react-query';
+import { fetch } from 'expo/fetch';
+import { Platform } from 'react-native';
 import { create } from 'zustand';
 import { commonStrings } from '@/i18n/common-strings';
 import { useLanguage } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
-import { pickFile } from '@/platform/pick-file';
-import { downloadTable } from '@/state/catalog/download-table';
+import { pickFiles } from '@/platform/pick-file';
+import { fetchTable } from '@/state/catalog/download-table';
 import { installPack } from '@/state/catalog/table-queries';
+import { useApi, useSession } from '@/state/session/use-session';
 import { showToast } from '@/ui/toast';
 import { catalogStrings } from './strings';
 
@@ -25,8 +29,6 @@ const useInstalls = create<Record<string, InstallState>>(() => ({}));
 /** The rows that the last installation left out. */
 export const useLeftOutRows = create<{ leftOut: RowProblem[] }>(() => ({ leftOut: [] }));
 
-const DOWNLOAD_SHARE = 0.4;
-
 export function useTableInstall(
   table: InstallableTable,
 ): InstallState & Record<'download' | 'pick', () => void> {
@@ -34,24 +36,47 @@ export function useTableInstall(
   const language = useLanguage();
   const t = useStrings(catalogStrings);
   const { writeFailed } = useStrings(commonStrings);
+  const api = useApi();
+  const hasServer = useSession().account !== null;
 
   const show = (state: InstallState): void => useInstalls.setState({ [table.id]: state });
   const showProgress: OnProgress = (share) => show({ share: Math.round(share * 100) / 100, failure: null });
   const finish = (failure: string | null): void => show({ share: null, failure });
 
-  /** Resolves to why the table was not installed, or to null. */
-  async function install(files: Uint8Array[], fromShare: number): Promise<string | null> {
-    showProgress(fromShare);
-    const found = await readTableFiles(files, stage(showProgress, fromShare, 1));
-    if (found?.table.id !== table.id) return t.otherFile(table.name);
+  // Each of these resolves to why the table was not installed, or to null.
+
+  async function install(pack: Pack, leftOut: RowProblem[], version?: string): Promise<string | null> {
     try {
-      await installPack(client, found.pack);
+      await installPack(client, pack, version);
     } catch {
       return writeFailed;
     }
-    useLeftOutRows.setState({ leftOut: found.problems });
-    showToast({ message: t.installed(table.name, found.pack.ids.length) });
+    useLeftOutRows.setState({ leftOut });
+    showToast({ message: t.installed(table.name, pack.ids.length) });
     return null;
+  }
+
+  async function download(): Promise<string | null> {
+    // A publisher may refuse browsers, so one tries only when it has no server to ask.
+    const inBrowser = Platform.OS === 'web';
+    const sources = { api: hasServer ? api : null, fetchFile: inBrowser && hasServer ? null : fetch };
+    const fetched = await fetchTable(table, sources, showProgress);
+    if (fetched.pack) return install(fetched.pack, fetched.problems, fetched.version);
+    const refused = fetched.failure === 'unreachable' && inBrowser && !hasServer;
+    return t.downloadFailed[refused ? 'inBrowser' : fetched.failure](table.name);
+  }
+
+  async function pick(): Promise<string | null> {
+    const files = (await pickFiles()).map(({ bytes }) => bytes);
+    if (files.length === 0) return null;
+    showProgress(0);
+    const found = await readTableFiles(files, showProgress, [table]);
+    return found ? install(found.pack, found.problems) : t.otherFile(table.name);
+  }
+
+  function failureText(error: unknown): string {
+    if (error instanceof MissingSheetError) return t.needsSheets(table.name, table.sheetNames);
+    return refusalText(error, language) ?? t.unreadable;
   }
 
   return {
@@ -59,16 +84,8 @@ export function useTableInstall(
     download() {
       if ((useInstalls.getState()[table.id] ?? IDLE).share !== null) return;
       showProgress(0);
-      void downloadTable(table, stage(showProgress, 0, DOWNLOAD_SHARE))
-        .then((files) => install(files, DOWNLOAD_SHARE))
-        .catch(() => t.downloadFailed(table.name))
-        .then(finish);
+      void download().catch(failureText).then(finish);
     },
-    pick() {
-      void pickFile()
-        .then((file) => file && install([file.bytes], 0))
-        .catch((error: unknown) => refusalText(error, language) ?? t.unreadable)
-        .then(finish);
-    },
+    pick: () => void pick().catch(failureText).then(finish),
   };
 }

@@ -11,6 +11,12 @@ export interface Exchange {
   onReceived(): Promise<void>;
 }
 
+/** Null when the server has none that this app can read. */
+export async function fetchPack(api: ApiTransport, table: string): Promise<Pack | null> {
+  const { status, body } = await api({ method: 'GET', path: TABLE_PATHS.pack(table) });
+  return status === 200 && (body as Pack).format === PACK_FORMAT ? (body as Pack) : null;
+}
+
 /** Resolves to whether the server has the table. */
 async function exchangePack(
   table: string,
@@ -29,9 +35,9 @@ async function exchangePack(
   if (!serverVersion) return false;
   if (stored && version === serverVersion) return true;
 
-  const reply = await api({ method: 'GET', path });
-  if (reply.status !== 200 || (reply.body as Pack).format !== PACK_FORMAT) return false;
-  await storePack(reply.body as Pack, serverVersion);
+  const pack = await fetchPack(api, table);
+  if (!pack) return false;
+  await storePack(pack, serverVersion);
   await onReceived();
   return true;
 }

@@ -52,8 +52,9 @@ export function useTables(): UseQueryResult<Tables> {
   });
 }
 
-export async function installPack(client: QueryClient, pack: Pack): Promise<void> {
-  await storePack(pack);
+/** `version` is the server's, for a pack that came from there. */
+export async function installPack(client: QueryClient, pack: Pack, version?: string): Promise<void> {
+  await storePack(pack, version);
   await reopenTables(client);
   void client.invalidateQueries({ queryKey: EXCHANGE_KEY });
 }

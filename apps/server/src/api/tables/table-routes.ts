@@ -5,6 +5,8 @@ import { Hono } from 'hono';
 import type { ApiEnv } from '../api-env';
 import { readBody } from '../read-body';
 import { Refusal } from '../refusal';
+import type { TableDownloader } from './table-download';
+import { tableInstaller } from './table-installer';
 import { packVersion, type TableStore } from './table-store';
 
 async function statusOf(store: TableStore): Promise<TablesStatus> {
@@ -15,7 +17,8 @@ async function statusOf(store: TableStore): Promise<TablesStatus> {
   return Object.fromEntries(await Promise.all(versions));
 }
 
-export function tableRoutes(store: TableStore): Hono<ApiEnv> {
+export function tableRoutes(store: TableStore, download: TableDownloader): Hono<ApiEnv> {
+  const install = tableInstaller(store, download);
   const routes = new Hono<ApiEnv>().get(TABLE_PATHS.status, async (c) => c.json(await statusOf(store)));
   for (const table of INSTALLABLE_TABLES) {
     const schema = sentPackSchema(table);
@@ -24,6 +27,7 @@ export function tableRoutes(store: TableStore): Hono<ApiEnv> {
       if (!pack) throw new Refusal('not-found');
       return c.json(pack);
     });
+    routes.post(TABLE_PATHS.download(table.id), async (c) => c.json(await install(table, c.get('account').id)));
     routes.put(TABLE_PATHS.pack(table.id), async (c) => {
       if (c.get('account').role !== 'admin') throw new Refusal('not-permitted');
       const pack = receivedPack(table, await readBody(c, schema));

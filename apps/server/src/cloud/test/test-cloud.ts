@@ -1,5 +1,6 @@
 import { ACCOUNT_PATHS } from '@carb-diary/core/api/account-api';
 import { startLookupServices } from '@carb-diary/foods/lookup/test/lookup-services';
+import { startPublisher } from '@carb-diary/foods/test/stand-in-tables';
 import { Account, Functions } from 'node-appwrite';
 import { randomUUID } from 'node:crypto';
 import { newAttempt, passHostedPage, startWorkos } from '../../workos/test/workos-emulator';
@@ -12,10 +13,11 @@ export const ADMIN_EMAIL = 'admin@example.test';
 
 /** An empty Appwrite project and an empty WorkOS environment, with the settings that deploy to them. */
 export async function startCloud() {
-  const [appwrite, workos, barcodes] = await Promise.all([
+  const [appwrite, workos, barcodes, publisher] = await Promise.all([
     startAppwrite(),
     startWorkos(),
     startLookupServices(),
+    startPublisher(),
   ]);
   const origin = appwrite.functionOrigin;
   const environment = {
@@ -25,6 +27,7 @@ export async function startCloud() {
     CARB_DIARY_APPWRITE_KEY: appwrite.key,
     CARB_DIARY_PUBLIC_URL: origin,
     CARB_DIARY_ADMIN_EMAIL: ADMIN_EMAIL,
+    CARB_DIARY_TABLES_URL: publisher.url,
     CARB_DIARY_OFF_URL: barcodes.url,
     CARB_DIARY_UPCITEMDB_URL: barcodes.url,
   };
@@ -73,6 +76,7 @@ export async function startCloud() {
     appwrite,
     workos,
     barcodes,
+    publisher,
     origin,
     environment,
     guest,
@@ -81,6 +85,6 @@ export async function startCloud() {
     admin,
     invite,
     newMember: async () => signIn((await invite()).email),
-    close: () => Promise.all([workos.close(), barcodes.close(), appwrite.close()]),
+    close: () => Promise.all([workos.close(), barcodes.close(), publisher.close(), appwrite.close()]),
   };
 }

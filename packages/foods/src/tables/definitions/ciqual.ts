@@ -59,8 +59,10 @@ export const ciqual: InstallableTable = {
   builtIn: false,
   publisher: 'Anses',
   files: [{ url: 'https://entrepot.recherche.data.gouv.fr/api/access/datafile/666260', bytes: 1_540_000 }],
+  content: { foods: 3414, checksum: 232_743.8 },
+  sheetNames: [],
   page: 'https://zenodo.org/records/17550133',
-  otherOrigins: ['https://ciqual.anses.fr', 'https://zenodo.org'],
+  otherOrigins: ['https://prod-espace-generique.opens3r-tls.stockage.inrae.fr', 'https://ciqual.anses.fr', 'https://zenodo.org'],
   reader,
   words: {
     en: {
@@ -85,12 +87,12 @@ export const ciqual: InstallableTable = {
   },
   offer: {
     en: {
-      title: 'Add French foods',
-      message: (size) => `Crêpes, quiche, fromage blanc… The Ciqual table from Anses, ${size}.`,
+      title: 'Add the official French food list',
+      message: (size) => `The French food agency’s figures for over 3,000 foods. It’s free: ${size}, once.`,
     },
     fr: {
-      title: 'Ajoutez les aliments français',
-      message: (size) => `Crêpes, quiche, fromage blanc… La table Ciqual de l’Anses, ${size}.`,
+      title: 'Ajoutez la liste officielle des aliments français',
+      message: (size) => `Les valeurs de l’Anses pour plus de 3\u00a0000 aliments. C’est gratuit\u00a0: ${size}, une seule fois.`,
     },
   },
 };

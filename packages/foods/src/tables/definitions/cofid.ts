@@ -142,8 +142,11 @@ export const cofid: InstallableTable = {
     {
       url: 'https://assets.publishing.service.gov.uk/media/60538b91e90e07527df82ae4/McCance_Widdowsons_Composition_of_Foods_Integrated_Dataset_2021..xlsx',
       bytes: 4_500_000,
+      sha256: '436e9445ef2adb2a75f3d7edd51302de3adad25385f9795fc94ba58bd030e97d',
     },
   ],
+  content: { foods: 2853, checksum: 178_062.1 },
+  sheetNames: ['1.3 Proximates'],
   page: 'https://www.gov.uk/government/publications/composition-of-foods-integrated-dataset-cofid',
   otherOrigins: [],
   reader,

@@ -61,6 +61,8 @@ const reader: TableReader<'foods' | 'portions'> = {
   },
 };
 
+const NUTRIENTS_FILE = 'FNDDS Nutrient Values';
+const PORTIONS_FILE = 'Portions and Weights';
 const workbookUrl = (name: string): string =>
   `https://www.ars.usda.gov/ARSUserFiles/80400530/apps/${encodeURIComponent(`2021-2023 FNDDS At A Glance - ${name}.xlsx`)}`;
 
@@ -74,9 +76,11 @@ export const fndds: InstallableTable = {
   builtIn: false,
   publisher: 'USDA',
   files: [
-    { url: workbookUrl('FNDDS Nutrient Values'), bytes: 2_190_000 },
-    { url: workbookUrl('Portions and Weights'), bytes: 930_000 },
+    { url: workbookUrl(NUTRIENTS_FILE), bytes: 2_190_000 },
+    { url: workbookUrl(PORTIONS_FILE), bytes: 930_000 },
   ],
+  content: { foods: 5431, checksum: 452_457.4, withPortions: 5300 },
+  sheetNames: [NUTRIENTS_FILE, PORTIONS_FILE],
   page: 'https://www.ars.usda.gov/northeast-area/beltsville-md-bhnrc/beltsville-human-nutrition-research-center/food-surveys-research-group/docs/fndds-download-databases/',
   otherOrigins: [],
   reader,

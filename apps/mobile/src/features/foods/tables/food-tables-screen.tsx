@@ -1,3 +1,4 @@
+import type { Region } from '@carb-diary/core/text/region';
 import type { InstallableTable, TableDefinition } from '@carb-diary/foods/tables/definition';
 import type { Pack } from '@carb-diary/foods/tables/pack';
 import { INSTALLABLE_TABLES, TABLES } from '@carb-diary/foods/tables/registry';
@@ -25,20 +26,24 @@ import { Tag } from '@/ui/tag';
 import { Text } from '@/ui/text';
 import { WhenLoaded } from '@/ui/when-loaded';
 
-/** Those that the user can act on come first. */
-const LISTED = [...INSTALLABLE_TABLES, ...TABLES.filter(({ builtIn }) => builtIn)];
+/** The region's table first, then the others that the user can act on. */
+function listedIn(region: Region): TableDefinition[] {
+  const isOwn = ({ regions }: InstallableTable): number => Number(regions.includes(region));
+  return [...[...INSTALLABLE_TABLES].sort((a, b) => isOwn(b) - isOwn(a)), ...TABLES.filter(({ builtIn }) => builtIn)];
+}
 
 interface TableProps<Table> {
   table: Table;
   /** Undefined when it is not installed. */
   pack: Pack | undefined;
+  region: Region;
 }
 
-function TableCard({ table, pack }: TableProps<TableDefinition>): ReactNode {
+function TableCard({ table, pack, region }: TableProps<TableDefinition>): ReactNode {
   const t = useStrings(catalogStrings);
   const { title, about, credit } = table.words[useLanguage()];
   return (
-    <Card>
+    <Card testID={`${table.id}-table`}>
       <Column gap="xs">
         <Text variant="strong" role="heading" aria-level={2}>
           {title}
@@ -50,7 +55,7 @@ function TableCard({ table, pack }: TableProps<TableDefinition>): ReactNode {
         )}
       </Column>
       <Text variant="small">{about}</Text>
-      {!table.builtIn && <InstallActions table={table} pack={pack} />}
+      {!table.builtIn && <InstallActions table={table} pack={pack} region={region} />}
       <Text variant="caption" tone="muted">
         {credit(pack?.edition ?? table.edition)}
       </Text>
@@ -58,7 +63,7 @@ function TableCard({ table, pack }: TableProps<TableDefinition>): ReactNode {
   );
 }
 
-function InstallActions({ table, pack }: TableProps<InstallableTable>): ReactNode {
+function InstallActions({ table, pack, region }: TableProps<InstallableTable>): ReactNode {
   const t = useStrings(catalogStrings);
   const size = downloadSizeText(table, useLanguage());
   const onServer = useTableExchange().data?.includes(table.id);
@@ -75,8 +80,8 @@ function InstallActions({ table, pack }: TableProps<InstallableTable>): ReactNod
         </Column>
       ) : (
         <Column gap="sm">
-          {!pack && <Button glyph={Download} label={t.download(size)} onPress={download} />}
-          {mayReplace && <Button compact kind="secondary" label={pack ? t.replace : t.pick} onPress={pick} />}
+          {!pack && <Button kind={table.regions.includes(region) ? 'primary' : 'secondary'} glyph={Download} label={t.download(size)} onPress={download} />}
+          {mayReplace && <Button compact kind={pack ? 'secondary' : 'plain'} label={pack ? t.replace : t.pick(table.files.length)} onPress={pick} />}
           {failure && (
             <Button
               compact
@@ -101,8 +106,8 @@ export function FoodTablesScreen(): ReactNode {
       <WhenLoaded query={query}>
         {(tables) => (
           <>
-            {LISTED.map((table) => (
-              <TableCard key={table.id} table={table} pack={packIn(tables, table.id)} />
+            {listedIn(tables.region).map((table) => (
+              <TableCard key={table.id} table={table} pack={packIn(tables, table.id)} region={tables.region} />
             ))}
             <Group>
               <ListRow

@@ -167,9 +167,11 @@ describe('data', () => {
     expect(storedText(member)).not.toMatch(/pancakes|Léa/);
   });
 
-  test("an administrator's Ciqual table reaches members, and a newer one replaces it", async () => {
+  test("downloads Ciqual, and takes an administrator's table in its place", async () => {
     const get = async (path) => (await admin.api({ method: 'GET', path })).body;
     expect(await get(TABLE_PATHS.status)).toMatchObject({ ciqual: null });
+    const { body: downloaded } = await post(admin, TABLE_PATHS.download('ciqual'));
+    expect(await get(TABLE_PATHS.status)).toMatchObject({ ciqual: downloaded.version });
     for (const name of ['Pomme', 'Poire']) {
       const columns = { ids: ['ciqual-1'], names: [name], categories: '2', otherCarbs: [0], costs: [0] };
       const body = {

@@ -15,7 +15,11 @@ async function chooseFile(page: Page, label: string, ...contents: (string | Buff
   const chooser = page.waitForEvent('filechooser');
   await button(page, label).first().click();
   const mimeType = 'application/octet-stream';
-  await (await chooser).setFiles(contents.map((content, at) => ({ name: `foods-${at}`, mimeType, buffer: Buffer.from(content) })));
+  await (
+    await chooser
+  ).setFiles(
+    contents.map((content, at) => ({ name: `foods-${at}`, mimeType, buffer: Buffer.from(content) })),
+  );
 }
 
 async function search(page: Page, tab: string, text: string) {
@@ -36,32 +40,32 @@ const withPublisher = test.extend<{ publisher: Awaited<ReturnType<typeof startPu
 test.describe('in French', () => {
   test.use({ locale: 'fr-FR' });
 
-  withPublisher('a member has the server download Ciqual, after a failure, and it stays on the device', async ({
-    memberPage: page,
-    publisher,
-  }) => {
-    const whole = publisher.reply;
-    publisher.reply = (response) => response.end(CIQUAL);
-    await page.goto('/persons/new');
-    await field(page, 'Prénom').fill('Léa');
-    await button(page, 'Enregistrer').click();
-    await shown(page, 'person').getByRole('button').first().click();
-    const offer = shown(page, 'ciqual-offer');
-    await button(offer, 'Plus tard').click();
-    await expect(offer).toHaveCount(0);
+  withPublisher(
+    'a member has the server download Ciqual, after a failure, and it stays on the device',
+    async ({ memberPage: page, publisher }) => {
+      const whole = publisher.reply;
+      publisher.reply = (response) => response.end(CIQUAL);
+      await page.goto('/persons/new');
+      await field(page, 'Prénom').fill('Léa');
+      await button(page, 'Enregistrer').click();
+      await shown(page, 'person').getByRole('button').first().click();
+      const offer = shown(page, 'ciqual-offer');
+      await button(offer, 'Plus tard').click();
+      await expect(offer).toHaveCount(0);
 
-    const found = await search(page, 'Aliments', 'zorblat');
-    expect(publisher.requests).toEqual([]);
-    await button(offer, 'Installer').click();
-    await expect(offer).toContainText('rien n’a été modifié');
-    publisher.reply = whole;
-    await button(offer, 'Réessayer').click();
-    await expect(found).toContainText(/Crêpe zorblat.*44,4/);
+      const found = await search(page, 'Aliments', 'zorblat');
+      expect(publisher.requests).toEqual([]);
+      await button(offer, 'Installer').click();
+      await expect(offer).toContainText('rien n’a été modifié');
+      publisher.reply = whole;
+      await button(offer, 'Réessayer').click();
+      await expect(found).toContainText(/Crêpe zorblat.*44,4/);
 
-    await page.route('**/api/**', (route) => route.abort());
-    await page.reload();
-    await expect(await search(page, 'Aliments', 'pomme')).toContainText(/^Pomme.*11,1/);
-  });
+      await page.route('**/api/**', (route) => route.abort());
+      await page.reload();
+      await expect(await search(page, 'Aliments', 'pomme')).toContainText(/^Pomme.*11,1/);
+    },
+  );
 });
 
 test('a list of foods is previewed, asks what it cannot know, and is imported once', async ({

@@ -20,7 +20,13 @@ const STEPS = {
     label: 'the food tables',
     inputs: ['packages/core', 'packages/foods', ...EMBEDDED_TABLES],
     output: 'packages/foods/generated',
-    make: () => run(process.execPath, ['--import', 'tsx', 'packages/foods/scripts/build-tables.ts', ...EMBEDDED_TABLES]),
+    make: () =>
+      run(process.execPath, [
+        '--import',
+        'tsx',
+        'packages/foods/scripts/build-tables.ts',
+        ...EMBEDDED_TABLES,
+      ]),
   },
   routes: {
     label: "the types of the app's routes",

@@ -69,6 +69,7 @@ export async function openServer(store: RecordStore): Promise<SimServer> {
     identity: {} as ApiServices['identity'],
     lookup: {} as ApiServices['lookup'],
     searchProducts: {} as ApiServices['searchProducts'],
+    downloadTable: async () => ({ failure: 'unreachable' }),
     host: { originOf: () => 'http://localhost', clientOf: () => 'sim', allowsReturnTo: () => false },
     requestsPerMinute: 1e9,
   });

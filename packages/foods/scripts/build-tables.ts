@@ -28,11 +28,15 @@ function builtInPack({ id, edition, language, fibreInCarbs }: BuiltInTable): Pac
 async function embeddedPacks(path: string): Promise<Pack[]> {
   const isSpreadsheet = (name: string): boolean => /^[^.~].*\.(csv|xlsx)$/i.test(name);
   const names = statSync(path).isDirectory()
-    ? readdirSync(path).filter(isSpreadsheet).sort().map((name) => join(path, name))
+    ? readdirSync(path)
+        .filter(isSpreadsheet)
+        .sort()
+        .map((name) => join(path, name))
     : [path];
   const found = await readAllTables(names.map((name) => ({ name, bytes: readFileSync(name) })));
   if (found.tables.length === 0) throw new Error(`${path} holds no food table.`);
-  for (const { table, pack } of found.tables) console.error(`Embedding ${table.name}: ${pack.ids.length} foods.`);
+  for (const { table, pack } of found.tables)
+    console.error(`Embedding ${table.name}: ${pack.ids.length} foods.`);
   return found.tables.map(({ pack }) => pack);
 }
 

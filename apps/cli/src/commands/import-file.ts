@@ -137,7 +137,10 @@ async function loadFile(name: string): Promise<NamedFile> {
   return { name, bytes: await readFile(name) };
 }
 
-export async function importFiles([name, ...others]: [string, ...string[]], options: ImportOptions): Promise<void> {
+export async function importFiles(
+  [name, ...others]: [string, ...string[]],
+  options: ImportOptions,
+): Promise<void> {
   const first = await loadFile(name);
   const report =
     others.length > 0

@@ -10,10 +10,13 @@ export interface PickedFile {
 /** Rejects with a `SheetError`, before reading them, when the files are too large. */
 async function pick(multiple: boolean): Promise<PickedFile[]> {
   // Any type is offered: phones give a CSV file many different ones, and its content decides anyway.
-  const assets = (await getDocumentAsync({ copyToCacheDirectory: true, base64: false, multiple })).assets ?? [];
+  const assets =
+    (await getDocumentAsync({ copyToCacheDirectory: true, base64: false, multiple })).assets ?? [];
   try {
     checkFileSize(assets.reduce((sum, { size = 0 }) => sum + size, 0));
-    return await Promise.all(assets.map(async (asset) => ({ name: asset.name, bytes: await pickedBytes(asset) })));
+    return await Promise.all(
+      assets.map(async (asset) => ({ name: asset.name, bytes: await pickedBytes(asset) })),
+    );
   } finally {
     for (const asset of assets) releasePicked(asset);
   }

@@ -1,4 +1,5 @@
 import { parsePack, type Pack } from '@carb-diary/foods/tables/pack';
+import { INSTALLABLE_TABLES } from '@carb-diary/foods/tables/registry';
 import { Query, TablesDB, type Client } from 'node-appwrite';
 import { packVersion, type TableStore } from '../api/tables/table-store';
 import { Table } from './table';
@@ -10,8 +11,13 @@ export function appwriteTableStore(client: Client): TableStore {
   const rowOf = (table: string): string => Query.equal('$id', table);
   const held = new Map<string, { version: string; pack: Pack | null } | undefined>();
 
+  // Devices ask for every table's version at once, and each query is billed, so those calls share one.
+  let versions: Promise<{ $id: string; version: string }[]> | undefined;
   async function storedVersion(table: string): Promise<string | undefined> {
-    return (await packs.find([rowOf(table), Query.select(['version'])], 1))[0]?.version;
+    versions ??= packs
+      .find([Query.select(['$id', 'version'])], INSTALLABLE_TABLES.length)
+      .finally(() => (versions = undefined));
+    return (await versions).find(({ $id }) => $id === table)?.version;
   }
 
   return {
@@ -31,6 +37,7 @@ export function appwriteTableStore(client: Client): TableStore {
         rowId: pack.source,
         data: { version, pack: JSON.stringify(pack) },
       });
+      versions = undefined;
       return true;
     },
   };

@@ -96,7 +96,9 @@ export async function downloadTable(
   }
   try {
     const found = await readTableFiles(files, stage(onProgress, TRANSFER_SHARE, 1));
-    return found?.table.id === table.id && isPublishedEdition(found, files) ? { found } : { failure: 'changed' };
+    return found?.table.id === table.id && isPublishedEdition(found, files)
+      ? { found }
+      : { failure: 'changed' };
   } catch (error) {
     if (error instanceof FoodListError) return { failure: 'changed' };
     if (!(error instanceof SheetError)) throw error;

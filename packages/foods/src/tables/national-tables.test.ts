@@ -65,7 +65,10 @@ describe('FNDDS', () => {
 
   it('gives a plain word the unspecified row, whose carbohydrate includes fibre', () => {
     const [first] = catalog.search({ text: 'zorblat' });
-    expect(catalog.get(first)).toMatchObject({ name: 'Zorblat, NFS', nutrition: { carbs: 28, fibreInCarbs: true } });
+    expect(catalog.get(first)).toMatchObject({
+      name: 'Zorblat, NFS',
+      nutrition: { carbs: 28, fibreInCarbs: true },
+    });
   });
 });
 

@@ -15,7 +15,9 @@ describe.skipIf(found.includes(null))('the published tables, from the reference 
 
   it('hold every row that the everyday list names, and none of those is weighed with its waste', () => {
     const names = new Map(packs.flatMap((pack) => pack.ids.map((id, row) => [id, pack.names[row]])));
-    const twins = bundledTables.everyday.foods.flatMap(({ rows }) => rows).filter((id) => !tableOfRow(id).builtIn);
+    const twins = bundledTables.everyday.foods
+      .flatMap(({ rows }) => rows)
+      .filter((id) => !tableOfRow(id).builtIn);
     expect(twins.filter((id) => !names.has(id))).toEqual([]);
     expect(twins.filter((id) => /\bweighed (with|whole|as)\b/.test(names.get(id)))).toEqual([]);
   });
@@ -24,7 +26,9 @@ describe.skipIf(found.includes(null))('the published tables, from the reference 
     expect(packs.map(({ ids }) => ids.length)).toEqual([3414, 2853, 5431]);
     for (const { table, pack, problems } of found) {
       expect(problems.filter(({ fault }) => fault.code !== 'noCarbs')).toEqual([]);
-      const sent = sentPackSchema(table).validateSync(JSON.parse(JSON.stringify(pack)), { stripUnknown: true });
+      const sent = sentPackSchema(table).validateSync(JSON.parse(JSON.stringify(pack)), {
+        stripUnknown: true,
+      });
       expect(JSON.parse(JSON.stringify(receivedPack(table, sent)))).toEqual(JSON.parse(JSON.stringify(pack)));
     }
   }, 60_000);

@@ -29,7 +29,10 @@ describe('the row that is shown', () => {
   it('stays our recipe of the user’s region, or USDA’s row, beside another region’s table', () => {
     const british = { ...pie, traits: { regions: ['GB'] } };
     const apple = { rows: ['usda-09003', 'ciqual-2'] };
-    expect(shownIn('GB', ['ciqual', 'fndds'], british, apple).everydayIds).toEqual(['dish-pie', 'usda-09003']);
+    expect(shownIn('GB', ['ciqual', 'fndds'], british, apple).everydayIds).toEqual([
+      'dish-pie',
+      'usda-09003',
+    ]);
     expect(shownIn('FR', ['cofid', 'fndds'], british).everydayIds).toEqual(['cofid-11-001']);
   });
 
@@ -48,7 +51,9 @@ describe('with all three tables', () => {
   const ROWS = ['usda-09040', 'ciqual-13005', 'cofid-14-318', 'fndds-63107010'];
   const everyday = {
     ...bundledTables.everyday,
-    foods: bundledTables.everyday.foods.map((food) => (food.rows[0] === ROWS[0] ? { ...food, rows: ROWS } : food)),
+    foods: bundledTables.everyday.foods.map((food) =>
+      food.rows[0] === ROWS[0] ? { ...food, rows: ROWS } : food,
+    ),
   };
   const packs = ROWS.slice(1).map((id, at) => {
     const { id: source, fibreInCarbs } = tableOfRow(id);
@@ -64,7 +69,8 @@ describe('with all three tables', () => {
   });
   const open = (region, records = [], installed = packs) =>
     createCatalog(openTables({ ...bundledTables, everyday }, installed, 'en', region), records);
-  const bananas = (catalog) => catalog.search({ text: 'banana' }).filter((id) => [...ROWS, 'mine'].includes(id));
+  const bananas = (catalog) =>
+    catalog.search({ text: 'banana' }).filter((id) => [...ROWS, 'mine'].includes(id));
   const REGIONS = [
     ['FR', ROWS[1]],
     ['GB', ROWS[2]],

@@ -39,7 +39,12 @@ export function shownRows(
       versionHere.set(replaces, place);
   });
 
-  const shown: ShownRows = { everydayIds: [], everydayById: new Map(), twins: new Map(), sameFoods: new Map() };
+  const shown: ShownRows = {
+    everydayIds: [],
+    everydayById: new Map(),
+    twins: new Map(),
+    sameFoods: new Map(),
+  };
   foods.forEach((food, place) => {
     const plain = food.replaces ?? place;
     const placeHere = versionHere.get(plain) ?? plain;

@@ -21,7 +21,11 @@ export type Fetched =
 /** The server holds each request for 20 s, so this gives it five minutes. */
 const MAX_ASKS = 15;
 
-async function fromServer(table: InstallableTable, api: ApiTransport, onProgress: OnProgress): Promise<Fetched> {
+async function fromServer(
+  table: InstallableTable,
+  api: ApiTransport,
+  onProgress: OnProgress,
+): Promise<Fetched> {
   for (let asks = 1; asks <= MAX_ASKS; asks++) {
     onProgress(asks / (asks + 2));
     const { status, body } = await api({ method: 'POST', path: TABLE_PATHS.download(table.id), body: {} });

@@ -44,7 +44,11 @@ it('says why a download failed, and stores nothing', async () => {
     ['unreachable', (response) => response.writeHead(503).end()],
     ['unreachable', (response, path) => response.writeHead(302, { Location: path }).end()],
     ['cut', (response) => response.end(half)],
-    ['cut', (response) => response.writeHead(200, { 'Content-Length': FILE.length }).write(half, () => response.socket.end())],
+    [
+      'cut',
+      (response) =>
+        response.writeHead(200, { 'Content-Length': FILE.length }).write(half, () => response.socket.end()),
+    ],
     ['changed', (response) => response.end('<!doctype html><title>Moved</title>')],
     ['changed', edited((rows) => rows.slice(0, -1))],
     ['changed', edited((rows) => rows.with(1, rows[1].with(6, '13,1')))],
@@ -77,6 +81,9 @@ it('lets a slow download go on between requests, and keeps a table that was inst
 
   await store.write(RELEASED.pack);
   finish({ found: { pack: { ...RELEASED.pack, edition: '2030' } } });
-  await vi.waitFor(async () => expect(await install(ciqual, 'a')).toEqual({ version: RELEASED.version }), 10_000);
+  await vi.waitFor(
+    async () => expect(await install(ciqual, 'a')).toEqual({ version: RELEASED.version }),
+    10_000,
+  );
   expect(download).toHaveBeenCalledOnce();
 });

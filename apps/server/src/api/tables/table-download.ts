@@ -12,7 +12,11 @@ export function publisherFetch(standIn: string | undefined, send: typeof fetch =
     let url = standIn ? new URL(published.pathname + published.search, standIn) : published;
     const allowed = ['https:', url.protocol];
     for (let hops = 0; hops <= MAX_REDIRECTS && allowed.includes(url.protocol); hops++) {
-      const response = await send(url, { ...init, redirect: 'manual', headers: { 'User-Agent': 'CarbDiary' } });
+      const response = await send(url, {
+        ...init,
+        redirect: 'manual',
+        headers: { 'User-Agent': 'CarbDiary' },
+      });
       const location = response.status >= 300 && response.status < 400 && response.headers.get('Location');
       if (!location) return response;
       await response.body?.cancel();

@@ -27,7 +27,9 @@ export function tableRoutes(store: TableStore, download: TableDownloader): Hono<
       if (!pack) throw new Refusal('not-found');
       return c.json(pack);
     });
-    routes.post(TABLE_PATHS.download(table.id), async (c) => c.json(await install(table, c.get('account').id)));
+    routes.post(TABLE_PATHS.download(table.id), async (c) =>
+      c.json(await install(table, c.get('account').id)),
+    );
     routes.put(TABLE_PATHS.pack(table.id), async (c) => {
       if (c.get('account').role !== 'admin') throw new Refusal('not-permitted');
       const pack = receivedPack(table, await readBody(c, schema));

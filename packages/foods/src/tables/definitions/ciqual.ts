@@ -62,7 +62,11 @@ export const ciqual: InstallableTable = {
   content: { foods: 3414, checksum: 232_743.8 },
   sheetNames: [],
   page: 'https://zenodo.org/records/17550133',
-  otherOrigins: ['https://prod-espace-generique.opens3r-tls.stockage.inrae.fr', 'https://ciqual.anses.fr', 'https://zenodo.org'],
+  otherOrigins: [
+    'https://prod-espace-generique.opens3r-tls.stockage.inrae.fr',
+    'https://ciqual.anses.fr',
+    'https://zenodo.org',
+  ],
   reader,
   words: {
     en: {
@@ -92,7 +96,8 @@ export const ciqual: InstallableTable = {
     },
     fr: {
       title: 'Ajoutez la liste officielle des aliments français',
-      message: (size) => `Les valeurs de l’Anses pour plus de 3\u00a0000 aliments. C’est gratuit\u00a0: ${size}, une seule fois.`,
+      message: (size) =>
+        `Les valeurs de l’Anses pour plus de 3\u00a0000 aliments. C’est gratuit\u00a0: ${size}, une seule fois.`,
     },
   },
 };

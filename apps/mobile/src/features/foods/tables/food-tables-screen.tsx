@@ -29,7 +29,10 @@ import { WhenLoaded } from '@/ui/when-loaded';
 /** The region's table first, then the others that the user can act on. */
 function listedIn(region: Region): TableDefinition[] {
   const isOwn = ({ regions }: InstallableTable): number => Number(regions.includes(region));
-  return [...[...INSTALLABLE_TABLES].sort((a, b) => isOwn(b) - isOwn(a)), ...TABLES.filter(({ builtIn }) => builtIn)];
+  return [
+    ...[...INSTALLABLE_TABLES].sort((a, b) => isOwn(b) - isOwn(a)),
+    ...TABLES.filter(({ builtIn }) => builtIn),
+  ];
 }
 
 interface TableProps<Table> {
@@ -80,8 +83,22 @@ function InstallActions({ table, pack, region }: TableProps<InstallableTable>): 
         </Column>
       ) : (
         <Column gap="sm">
-          {!pack && <Button kind={table.regions.includes(region) ? 'primary' : 'secondary'} glyph={Download} label={t.download(size)} onPress={download} />}
-          {mayReplace && <Button compact kind={pack ? 'secondary' : 'plain'} label={pack ? t.replace : t.pick(table.files.length)} onPress={pick} />}
+          {!pack && (
+            <Button
+              kind={table.regions.includes(region) ? 'primary' : 'secondary'}
+              glyph={Download}
+              label={t.download(size)}
+              onPress={download}
+            />
+          )}
+          {mayReplace && (
+            <Button
+              compact
+              kind={pack ? 'secondary' : 'plain'}
+              label={pack ? t.replace : t.pick(table.files.length)}
+              onPress={pick}
+            />
+          )}
           {failure && (
             <Button
               compact
@@ -107,7 +124,12 @@ export function FoodTablesScreen(): ReactNode {
         {(tables) => (
           <>
             {listedIn(tables.region).map((table) => (
-              <TableCard key={table.id} table={table} pack={packIn(tables, table.id)} region={tables.region} />
+              <TableCard
+                key={table.id}
+                table={table}
+                pack={packIn(tables, table.id)}
+                region={tables.region}
+              />
             ))}
             <Group>
               <ListRow

@@ -26,9 +26,7 @@
         overflow: hidden;
         background: #f7f3ec;
       }
-      /* A field that takes the focus brings its error into view too. */
       input {
-        scroll-margin-bottom: 72px;
         text-overflow: ellipsis;
       }
       /* Drawn inside the control, where no list can clip it, and in two tones, for any fill. */

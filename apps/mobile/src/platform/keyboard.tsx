@@ -19,12 +19,10 @@ import {
   type ScrollViewProps,
   type ViewProps,
 } from 'react-native';
+import { offsetToShow, ROOM_BELOW_FIELD } from './scroll-offset';
 
 // React Native's KeyboardAvoidingView misses a keyboard that is already up when it mounts, as it is
 // when a sheet opens from a search. So one listener follows the keyboard for the whole app.
-
-/** Leaves a field's hint or error in sight too. */
-const ROOM_BELOW_FIELD = 40;
 
 /** In points from the top of the screen. Null while there is no keyboard. */
 let keyboardTop: number | null = null;
@@ -97,15 +95,15 @@ export function FormScrollView({ children, ...props }: ScrollViewProps): ReactNo
   const keep = useCallback((view: View | null) => {
     kept.current = view;
     view?.measureLayout(content.current, (_x, top, _width, height) => {
-      const y = Math.min(top, Math.max(scrolled.current, top + height - room.current));
+      const y = offsetToShow({ top, height }, scrolled.current, room.current);
       if (y !== scrolled.current) scroll.current?.scrollTo({ y });
     });
   }, []);
   const revealFocusedField = (): void =>
     // Nothing is measured for a field that is elsewhere, such as in the footer.
     TextInput.State.currentlyFocusedInput()?.measureLayout(content.current, (_x, top, _width, height) => {
-      const y = Math.min(top, top + height + ROOM_BELOW_FIELD - room.current);
-      if (y > scrolled.current) scroll.current?.scrollTo({ y });
+      const y = offsetToShow({ top, height: height + ROOM_BELOW_FIELD }, scrolled.current, room.current);
+      if (y !== scrolled.current) scroll.current?.scrollTo({ y });
     });
   return (
     <ScrollView

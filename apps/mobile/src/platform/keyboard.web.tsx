@@ -1,8 +1,9 @@
 import { useEffect, useRef, useSyncExternalStore, type ReactNode } from 'react';
-import { useWindowDimensions, View, type ViewProps } from 'react-native';
+import { ScrollView, useWindowDimensions, View, type ScrollViewProps, type ViewProps } from 'react-native';
+import { offsetToShow, ROOM_BELOW_FIELD } from './scroll-offset';
 
-// A browser makes room for its keyboard, and scrolls to the focused field, by itself.
-export { View as AboveKeyboard, ScrollView as FormScrollView } from 'react-native';
+// A browser makes room for its keyboard by itself.
+export { View as AboveKeyboard } from 'react-native';
 
 /** A keyboard takes more of the window than this. An address bar takes less. */
 const KEYBOARD_SHARE = 0.25;
@@ -30,6 +31,21 @@ export function useKeyboardShown(): boolean {
 
 export function useVisibleHeight(): number {
   return useWindowDimensions().height;
+}
+
+/** A browser scrolls to a field when it takes the focus, but not when a footer then grows over it. */
+export function FormScrollView(props: ScrollViewProps): ReactNode {
+  const scroll = useRef<ScrollView>(null);
+  const revealFocusedField = (): void => {
+    const box: HTMLElement | undefined = scroll.current?.getScrollableNode();
+    const field = box?.querySelector('input:focus')?.getBoundingClientRect();
+    if (!box || !field) return;
+    const top = field.top - box.getBoundingClientRect().top + box.scrollTop;
+    const height = field.height + ROOM_BELOW_FIELD;
+    box.scrollTop = offsetToShow({ top, height }, box.scrollTop, box.clientHeight);
+  };
+  const onFocus = (): void => void requestAnimationFrame(revealFocusedField);
+  return <ScrollView {...props} ref={scroll} onLayout={revealFocusedField} onFocus={onFocus} />;
 }
 
 export function KeepInSight({ style }: Pick<ViewProps, 'style'>): ReactNode {

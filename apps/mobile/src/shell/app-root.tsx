@@ -8,6 +8,7 @@ import { useEffect, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { LanguageProvider } from '@/i18n/language';
 import { usePreferencesRead } from '@/platform/preferences';
+import { TextLimit } from '@/ui/room';
 import { font } from '@/ui/theme';
 import { AccentProvider, useTheme } from '@/ui/use-theme';
 
@@ -37,7 +38,7 @@ function Ground({ ready }: { ready: boolean }): ReactNode {
     <ThemeProvider value={navigationTheme}>
       <View style={{ flex: 1, backgroundColor: ground }}>
         <StatusBar style="auto" />
-        {ready && <Slot />}
+        <TextLimit>{ready && <Slot />}</TextLimit>
       </View>
     </ThemeProvider>
   );

@@ -29,7 +29,7 @@ export function Avatar({
     >
       <Text
         tone="onAccent"
-        allowFontScaling={false}
+        maxFontSizeMultiplier={1}
         style={{ fontFamily: font.heavy, fontSize: size * 0.45, lineHeight: size * 0.6 }}
       >
         {initial.toUpperCase()}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Icon, type Glyph } from './icon';
+import { useRoom } from './room';
 import { Text } from './text';
 import { radius, space, type Theme, type Tone } from './theme';
 import { Touchable, type TouchableProps } from './touchable';
@@ -28,6 +29,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
+    maxWidth: '100%',
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
     borderRadius: radius.control,
@@ -49,6 +51,9 @@ export function Button({
 }: Props): ReactNode {
   const theme = useTheme();
   const { fill, tone } = KINDS[kind];
+  const { narrow, scale } = useRoom();
+  // The words need the icon's room.
+  const bare = narrow && scale > 1.5;
   return (
     <Touchable
       disabled={disabled || busy}
@@ -56,6 +61,7 @@ export function Button({
       style={[
         styles.button,
         compact ? styles.compact : styles.full,
+        narrow && styles.compact,
         fill && { backgroundColor: theme[fill] },
         style,
       ]}
@@ -64,7 +70,7 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={theme[tone]} />
       ) : (
-        glyph && <Icon glyph={glyph} size={20} tone={tone} />
+        glyph && !bare && <Icon glyph={glyph} size={20} tone={tone} />
       )}
       <Text variant={compact ? 'label' : 'strong'} tone={tone} center>
         {label}

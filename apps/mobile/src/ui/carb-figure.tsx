@@ -6,7 +6,7 @@ import { useStrings } from '@/i18n/strings';
 import { Text } from './text';
 import { font, type Tone } from './theme';
 
-const SIZES = { small: 17, row: 24, large: 40, total: 52, readout: 64 } as const;
+const SIZES = { small: 17, row: 24, medium: 32, large: 40, total: 52, readout: 64 } as const;
 
 interface Props {
   /** A dash stands for undefined (loading) and for null (nothing logged): neither is 0. */

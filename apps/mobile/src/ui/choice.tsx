@@ -3,6 +3,7 @@ import { Chip, ChipStrip } from './chip';
 import { Field } from './field';
 import type { Glyph } from './icon';
 import { Row } from './layout';
+import { useRoom } from './room';
 import { space } from './theme';
 
 export interface Option<Value> {
@@ -18,8 +19,10 @@ interface Props<Value> {
   onChange: (value: Value) => void;
   /** One line that scrolls, instead of wrapping. */
   scroll?: boolean;
-  /** A few short labels, stretched across one line. */
+  /** The chips are stretched to fill each line. */
   fill?: boolean;
+  /** Short labels in equal cells, so many to a line. */
+  columns?: number;
   /** Leave the label to screen readers. */
   hideLabel?: boolean;
   hint?: string;
@@ -29,8 +32,20 @@ interface Props<Value> {
 const FILL = { flexGrow: 1, paddingHorizontal: space.sm };
 
 /** One of a few values, as chips. */
-export function Choice<Value>({ options, value, onChange, scroll, fill, ...field }: Props<Value>): ReactNode {
+export function Choice<Value>({
+  options,
+  value,
+  onChange,
+  scroll,
+  fill,
+  columns,
+  ...field
+}: Props<Value>): ReactNode {
   const unanswered = options.every((option) => option.value !== value);
+  const { narrow } = useRoom();
+  // Short of an equal share, to leave room for the gaps. Large text may need a wider cell.
+  const share = columns && (`${100 / columns - 4}%` as const);
+  const cell = share ? [FILL, narrow ? { minWidth: share } : { flexBasis: share }] : fill && FILL;
   const group = (
     <Row role="radiogroup" aria-label={field.label} wrap={!scroll}>
       {options.map((option, index) => (
@@ -42,7 +57,7 @@ export function Choice<Value>({ options, value, onChange, scroll, fill, ...field
           selected={option.value === value}
           label={option.label}
           glyph={option.glyph}
-          style={fill && FILL}
+          style={cell}
           onPress={() => onChange(option.value)}
         />
       ))}

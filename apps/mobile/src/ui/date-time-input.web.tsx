@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import type { DateTimeInputProps } from './date-time-input';
+import { useRoom } from './room';
 import { font, radius, space } from './theme';
 import { useTheme } from './use-theme';
 
 /** The browser's own picker. It reports an empty value while half filled in. */
 export function DateTimeInput({ label, mode, value, onChange }: DateTimeInputProps): ReactNode {
   const theme = useTheme();
+  const { scale } = useRoom();
   const style = {
     boxSizing: 'border-box',
     width: '100%',
@@ -15,7 +17,7 @@ export function DateTimeInput({ label, mode, value, onChange }: DateTimeInputPro
     borderRadius: radius.control,
     background: theme.surface,
     color: theme.text,
-    font: `17px ${font.regular}`,
+    font: `${17 * scale}px ${font.regular}`,
   } as const;
   return (
     <input

@@ -3,10 +3,14 @@ import { memo, Children, Fragment, isValidElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native';
 import { Icon, IconTile, type Glyph } from './icon';
 import { Column, Row } from './layout';
+import { useRoom } from './room';
 import { Text } from './text';
 import { radius, space } from './theme';
 import { Touchable } from './touchable';
 import { useTheme } from './use-theme';
+
+/** With large text, a row's figure goes under its words when they would get less width than this. */
+const WORDS_WIDTH = 110;
 
 const styles = StyleSheet.create({
   group: { borderRadius: radius.group, overflow: 'hidden' },
@@ -23,6 +27,8 @@ const styles = StyleSheet.create({
     // For the keyboard's focus ring, which the group's corners would cut.
     borderRadius: radius.group,
   },
+  words: { flexGrow: 1, flexShrink: 1, minWidth: 0, gap: 1 },
+  stacked: { justifyContent: 'flex-end', rowGap: 0 },
   accessory: { paddingRight: space.xs },
 });
 
@@ -99,10 +105,10 @@ interface ListRowProps {
 
 export function ListRow(props: ListRowProps): ReactNode {
   const { title, subtitle, glyph, danger, onPress } = props;
-  const content = (
+  const { narrow, scale } = useRoom();
+  const main = (
     <>
-      {glyph ? <IconTile glyph={glyph} tone={danger ? 'danger' : 'accent'} /> : props.leading}
-      <Column grow style={{ gap: 1 }}>
+      <Column style={[styles.words, { flexBasis: narrow ? WORDS_WIDTH * scale : 0 }]}>
         <Text variant="strong" tone={danger ? 'danger' : 'text'}>
           {title}
         </Text>
@@ -114,6 +120,18 @@ export function ListRow(props: ListRowProps): ReactNode {
         {props.children}
       </Column>
       {props.trailing}
+    </>
+  );
+  const content = (
+    <>
+      {glyph ? !narrow && <IconTile glyph={glyph} tone={danger ? 'danger' : 'accent'} /> : props.leading}
+      {narrow ? (
+        <Row grow wrap style={styles.stacked}>
+          {main}
+        </Row>
+      ) : (
+        main
+      )}
       {props.chevron && <Icon glyph={ChevronRight} size={20} tone="muted" />}
     </>
   );

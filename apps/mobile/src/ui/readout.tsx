@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { CarbFigure } from './carb-figure';
 import { Column, Row } from './layout';
+import { useRoom } from './room';
 import { Text } from './text';
 import { radius, space } from './theme';
 import { useTheme } from './use-theme';
@@ -43,7 +44,7 @@ export function Readout({
   testID,
 }: Props): ReactNode {
   const { accentWash } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const { scale } = useRoom();
   const [below, setBelow] = useState(false);
   const lines = captions.filter((caption) => typeof caption === 'string');
   const letters = Math.min(CAPTION_LETTERS, Math.max(...lines.map(({ length }) => length)));
@@ -61,7 +62,7 @@ export function Readout({
         <Text
           variant="small"
           tone="muted"
-          style={[below ? styles.below : styles.beside, { flexBasis: letters * LETTER_WIDTH * fontScale }]}
+          style={[below ? styles.below : styles.beside, { flexBasis: letters * LETTER_WIDTH * scale }]}
           onLayout={({ nativeEvent }) => setBelow(nativeEvent.layout.x === 0)}
         >
           {lines.join('\n')}

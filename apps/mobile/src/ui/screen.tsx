@@ -8,6 +8,7 @@ import { useStrings } from '@/i18n/strings';
 import { AboveKeyboard, FormScrollView, useKeyboardShown } from '@/platform/keyboard';
 import { IconButton } from './button';
 import { Row } from './layout';
+import { TextLimit, useBarLimit, useCramped, useRoom } from './room';
 import { Text } from './text';
 import { CONTENT_WIDTH, space } from './theme';
 import { ToastHost } from './toast';
@@ -24,11 +25,15 @@ export interface ScreenProps {
   children: ReactNode;
 }
 
+/** Text grows no further in a header that is short of width, since it says whose meal this is. */
+export const HEADER_TEXT = 1.15;
+
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center', paddingHorizontal: space.lg },
   content: { flexGrow: 1, gap: space.lg, paddingTop: space.xs, paddingBottom: space.lg },
   list: { flex: 1, gap: space.md, paddingTop: space.xs },
+  crampedList: { gap: space.sm, paddingTop: 0 },
   footer: { flexShrink: 1, gap: space.sm, paddingVertical: space.sm },
   header: { minHeight: 56, paddingVertical: space.xs },
   back: { marginLeft: -space.sm },
@@ -39,6 +44,8 @@ export function Screen({ header, footer, scroll = true, aboveTabs, children }: S
   const theme = useTheme();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const keyboardShown = useKeyboardShown();
+  const barLimit = useBarLimit();
+  const cramped = useCramped();
   const insets = {
     paddingTop: top,
     paddingRight: right,
@@ -48,7 +55,7 @@ export function Screen({ header, footer, scroll = true, aboveTabs, children }: S
   return (
     <AboveKeyboard style={[styles.fill, { backgroundColor: theme.ground }]}>
       <View style={[styles.fill, insets]}>
-        {header && <View style={styles.column}>{header}</View>}
+        <TextLimit max={barLimit}>{header && <View style={styles.column}>{header}</View>}</TextLimit>
         <View style={styles.fill}>
           {scroll ? (
             <FormScrollView
@@ -59,11 +66,17 @@ export function Screen({ header, footer, scroll = true, aboveTabs, children }: S
               {children}
             </FormScrollView>
           ) : (
-            <View style={[styles.column, styles.list]}>{children}</View>
+            <TextLimit max={cramped ? barLimit : undefined}>
+              <View style={[styles.column, styles.list, cramped && styles.crampedList]}>{children}</View>
+            </TextLimit>
           )}
-          <ToastHost />
+          <TextLimit max={barLimit}>
+            <ToastHost />
+          </TextLimit>
         </View>
-        {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
+        <TextLimit max={barLimit}>
+          {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
+        </TextLimit>
       </View>
     </AboveKeyboard>
   );
@@ -85,13 +98,20 @@ interface HeaderProps {
 
 export function Header({ title, onBack = goBack, children }: HeaderProps): ReactNode {
   const t = useStrings(commonStrings);
+  const { narrow } = useRoom();
   return (
     <Row gap="xs" style={styles.header}>
       {onBack && <IconButton label={t.back} glyph={ArrowLeft} onPress={onBack} style={styles.back} />}
-      <Text variant="heading" role="heading" numberOfLines={2} style={styles.fill}>
+      <Text
+        variant="heading"
+        role="heading"
+        numberOfLines={narrow ? 3 : 2}
+        maxFontSizeMultiplier={narrow ? HEADER_TEXT : undefined}
+        style={styles.fill}
+      >
         {title}
       </Text>
-      {children}
+      <TextLimit max={HEADER_TEXT}>{children}</TextLimit>
     </Row>
   );
 }

@@ -2,10 +2,12 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { commonStrings } from '@/i18n/common-strings';
 import { useStrings } from '@/i18n/strings';
+import { enlarged } from '@/platform/font-scale';
 import { SELECT_ON_FOCUS } from '@/platform/select-text';
 import { Field, type FieldProps } from './field';
 import { Icon, type Glyph } from './icon';
 import { Row } from './layout';
+import { LARGEST_TEXT, useRoom } from './room';
 import { Text } from './text';
 import { font, radius, space } from './theme';
 import { useTheme } from './use-theme';
@@ -35,8 +37,8 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  large: { fontFamily: font.heavy, fontSize: 28, paddingVertical: space.sm },
-  unit: { flexShrink: 0 },
+  large: { fontFamily: font.heavy, fontSize: 28, minHeight: 52, paddingVertical: space.xs },
+  unit: { flexShrink: 0, maxWidth: '50%' },
 });
 
 /** For a number, pass `inputMode="decimal"` and read the text with core's `parseTypedNumber`. */
@@ -58,6 +60,7 @@ export function TextField({
   const theme = useTheme();
   const { done } = useStrings(commonStrings);
   const [focused, setFocused] = useState(false);
+  const scale = Math.min(useRoom().scale, large ? 1.4 : LARGEST_TEXT);
   const selecting = selectTextOnFocus ? SELECT_ON_FOCUS : {};
   const borderColor = error ? theme.danger : focused ? theme.accent : theme.border;
   const box = {
@@ -74,13 +77,13 @@ export function TextField({
           aria-label={label}
           aria-invalid={Boolean(error)}
           accessibilityHint={error ?? hint}
-          maxFontSizeMultiplier={large ? 1.4 : 2}
+          maxFontSizeMultiplier={scale}
           placeholderTextColor={theme.muted}
           selectionColor={theme.accent}
           keyboardAppearance={theme.scheme}
           // iOS's number pads have no return key: this puts one above them.
           inputAccessoryViewButtonLabel={done}
-          style={[styles.input, large && styles.large, { color: theme.text }]}
+          style={enlarged([styles.input, large && styles.large, { color: theme.text }], scale)}
           selectTextOnFocus={selecting.selectTextOnFocus}
           onFocus={(event) => {
             selecting.onFocus?.(event);
@@ -94,7 +97,7 @@ export function TextField({
           {...input}
         />
         {unit ? (
-          <Text tone="muted" style={styles.unit}>
+          <Text tone="muted" maxFontSizeMultiplier={1.4} style={styles.unit}>
             {unit}
           </Text>
         ) : null}

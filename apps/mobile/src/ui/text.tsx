@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { enlarged } from '@/platform/font-scale';
+import { LARGEST_TEXT, useRoom } from './room';
 import { font, type Tone } from './theme';
 import { useTheme } from './use-theme';
 
@@ -21,14 +23,22 @@ interface Props extends TextProps {
 
 const base = StyleSheet.create({ text: { flexShrink: 1 }, center: { textAlign: 'center' } });
 
-export function Text({ variant = 'body', tone = 'text', center, style, ...props }: Props): ReactNode {
+export function Text({
+  variant = 'body',
+  tone = 'text',
+  center,
+  style,
+  // Titles grow less than the text under them, as the systems' own do.
+  maxFontSizeMultiplier = variant === 'title' || variant === 'heading' ? 1.5 : LARGEST_TEXT,
+  ...props
+}: Props): ReactNode {
   const color = useTheme()[tone];
+  const scale = Math.min(useRoom().scale, maxFontSizeMultiplier ?? LARGEST_TEXT);
   return (
     <NativeText
-      // Titles grow less than the text under them, as the systems' own do.
-      maxFontSizeMultiplier={variant === 'title' || variant === 'heading' ? 1.5 : 2}
+      maxFontSizeMultiplier={scale}
       aria-level={props.role === 'heading' ? 1 : undefined}
-      style={[base.text, textStyles[variant], { color }, center && base.center, style]}
+      style={enlarged([base.text, textStyles[variant], { color }, center && base.center, style], scale)}
       {...props}
     />
   );

@@ -7,6 +7,7 @@ import { commonStrings } from '@/i18n/common-strings';
 import { useStrings } from '@/i18n/strings';
 import { Icon } from './icon';
 import { Row } from './layout';
+import { useRoom } from './room';
 import { Text } from './text';
 import { radius, space } from './theme';
 import { Touchable } from './touchable';
@@ -20,6 +21,8 @@ interface Toast {
 }
 
 const SHOWN_FOR_MS = 7000;
+/** Undo goes under the message when it would leave it less width than this. */
+const MESSAGE_WIDTH = 130;
 
 const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
 
@@ -50,12 +53,15 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 480,
     minHeight: 52,
+    alignContent: 'center',
+    justifyContent: 'flex-end',
     gap: 0,
     paddingLeft: space.lg,
     paddingRight: space.xs,
     borderRadius: radius.group,
   },
-  message: { flex: 1, paddingVertical: space.sm },
+  message: { flexGrow: 1, paddingVertical: space.sm },
+  buttons: { gap: 0 },
   button: { alignItems: 'center', paddingHorizontal: space.sm },
   undo: { textDecorationLine: 'underline' },
 });
@@ -65,6 +71,7 @@ export function ToastHost(): ReactNode {
   const { toast } = useToast();
   const theme = useTheme();
   const t = useStrings(commonStrings);
+  const { scale } = useRoom();
   const inFront = useIsFocused();
   if (!inFront) return null;
 
@@ -76,22 +83,25 @@ export function ToastHost(): ReactNode {
     <View aria-live="polite" style={styles.place}>
       {toast && (
         <Row
+          wrap
           testID="toast"
           style={[styles.toast, { backgroundColor: toast.failure ? theme.danger : theme.text }]}
         >
-          <Text variant="small" tone="ground" style={styles.message}>
+          <Text variant="small" tone="ground" style={[styles.message, { flexBasis: MESSAGE_WIDTH * scale }]}>
             {toast.message}
           </Text>
-          {toast.undo && (
-            <Touchable style={styles.button} onPress={undo}>
-              <Text variant="label" tone="ground" style={styles.undo}>
-                {t.undo}
-              </Text>
+          <Row style={styles.buttons}>
+            {toast.undo && (
+              <Touchable style={styles.button} onPress={undo}>
+                <Text variant="label" tone="ground" style={styles.undo}>
+                  {t.undo}
+                </Text>
+              </Touchable>
+            )}
+            <Touchable aria-label={t.close} style={styles.button} onPress={hideToast}>
+              <Icon glyph={X} size={18} tone="ground" />
             </Touchable>
-          )}
-          <Touchable aria-label={t.close} style={styles.button} onPress={hideToast}>
-            <Icon glyph={X} size={18} tone="ground" />
-          </Touchable>
+          </Row>
         </Row>
       )}
     </View>

@@ -18,6 +18,7 @@ import { CarbFigure } from '@/ui/carb-figure';
 import { mealGlyph } from '@/ui/food-glyphs';
 import { IconTile } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
+import { useRoom } from '@/ui/room';
 import { Tag } from '@/ui/tag';
 import { Text } from '@/ui/text';
 import { radius, space } from '@/ui/theme';
@@ -38,16 +39,19 @@ const styles = StyleSheet.create({
   card: { borderRadius: radius.group },
   body: { padding: space.md, paddingBottom: 0, gap: space.sm },
   item: { alignItems: 'flex-start', justifyContent: 'space-between', gap: space.md },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
   itemCarbs: { flexShrink: 0, fontVariant: ['tabular-nums'] },
-  foot: { paddingLeft: space.md, justifyContent: 'space-between' },
+  foot: { paddingLeft: space.md, justifyContent: 'flex-end', rowGap: 0 },
+  marks: { flexGrow: 1, flexShrink: 1 },
 });
 
 function ItemLine({ item }: { item: MealItem }): ReactNode {
   const format = useFormat();
   const eaten = useMealWords().eaten(item);
+  const { narrow } = useRoom();
   const amounts = [item.kind === 'food' && format.quantity(item), eaten].filter(Boolean);
   return (
-    <Row style={styles.item}>
+    <Row style={[styles.item, narrow && styles.stacked]}>
       <Text variant="small">
         {format.itemName(item)}
         <Text variant="small" tone="muted">
@@ -68,6 +72,7 @@ export function MealCard({ meal, person, dated, flagged }: Props): ReactNode {
   const words = useMealWords();
   const dayName = useDayName();
   const { surface } = useTheme();
+  const { narrow } = useRoom();
   const catalog = useCatalog();
 
   const repeat = (): void => {
@@ -85,15 +90,15 @@ export function MealCard({ meal, person, dated, flagged }: Props): ReactNode {
   return (
     <View testID="meal" style={[styles.card, { backgroundColor: surface }]}>
       <Touchable style={styles.body} onPress={() => router.navigate(`/meal/${meal.id}`)}>
-        <Row gap="md">
-          <IconTile glyph={mealGlyph(meal)} />
-          <Column grow>
+        <Row gap="md" style={narrow && styles.stacked}>
+          {!narrow && <IconTile glyph={mealGlyph(meal)} />}
+          <Column grow={!narrow}>
             <Text variant="strong">{format.mealTitle(meal)}</Text>
             <Text variant="caption" tone="muted">
               {about.filter(Boolean).join(' · ')}
             </Text>
           </Column>
-          <Column style={{ alignItems: 'flex-end' }}>
+          <Column style={{ alignItems: narrow ? 'flex-start' : 'flex-end' }}>
             <CarbFigure testID="meal-carbs" grams={meal.totalCarbs} />
             {exchanges && (
               <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.2}>
@@ -113,8 +118,8 @@ export function MealCard({ meal, person, dated, flagged }: Props): ReactNode {
           ))}
         </Column>
       </Touchable>
-      <Row style={styles.foot}>
-        <Row grow wrap gap="xs">
+      <Row wrap style={styles.foot}>
+        <Row wrap gap="xs" style={styles.marks}>
           <SyncMark id={meal.id} />
           {flagged && <Tag tone="caution" label={t.likeMeal} />}
         </Row>

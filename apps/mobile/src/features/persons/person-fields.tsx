@@ -3,7 +3,7 @@ import { MEAL_TYPES } from '@carb-diary/core/records/meal';
 import { EXCHANGE_SIZES } from '@carb-diary/core/records/person';
 import type { ReactNode } from 'react';
 import { Controller, type Control } from 'react-hook-form';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
 import { Choice } from '@/ui/choice';
@@ -11,6 +11,7 @@ import { MEAL_TYPE_GLYPHS } from '@/ui/food-glyphs';
 import { FormField } from '@/ui/form-field';
 import { Row } from '@/ui/layout';
 import { Section } from '@/ui/list';
+import { useRoom } from '@/ui/room';
 import { ColorChoice } from './color-choice';
 import { personStrings } from './strings';
 
@@ -31,7 +32,7 @@ export function PersonFields({
   const t = useStrings(personStrings);
   const format = useFormat();
   // With large text, one column.
-  const flexBasis = TARGET_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = TARGET_WIDTH * useRoom().scale;
   const conventions = [false, true].map((value) => ({ value, label: format.words.convention(value) }));
   const exchanges = [null, ...EXCHANGE_SIZES].map((value) => ({
     value,

@@ -8,6 +8,7 @@ import { useDiaryComplete } from '@/state/sync/use-sync-state';
 import { Avatar } from '@/ui/avatar';
 import { CarbFigure } from '@/ui/carb-figure';
 import { ListRow } from '@/ui/list';
+import { useRoom } from '@/ui/room';
 import { Text } from '@/ui/text';
 import { personChoiceStrings } from './strings';
 
@@ -23,12 +24,13 @@ export function PersonRow({ person, onPress, accessory }: Props): ReactNode {
   const today = useToday();
   const totals = useDayTotals(person.id, today, today);
   const complete = useDiaryComplete();
+  const { narrow } = useRoom();
   const grams = totals.isSuccess && complete ? (totals.data[0]?.carbs ?? 0) : undefined;
   return (
     <ListRow
       testID="person"
       title={person.name}
-      leading={<Avatar person={person} size={52} />}
+      leading={<Avatar person={person} size={narrow ? 28 : 52} />}
       onPress={onPress}
       accessory={accessory}
     >

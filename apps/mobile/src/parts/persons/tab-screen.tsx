@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { inert } from '@/platform/inert';
 import { Row } from '@/ui/layout';
-import { Screen, type ScreenProps } from '@/ui/screen';
+import { TextLimit } from '@/ui/room';
+import { HEADER_TEXT, Screen, type ScreenProps } from '@/ui/screen';
 import { PersonSwitch } from './person-switch';
 
 const styles = StyleSheet.create({
@@ -24,7 +25,9 @@ export function TabScreen({
       <View role="heading" aria-level={1} style={styles.title}>
         <PersonSwitch />
       </View>
-      <Row gap="xs">{actions}</Row>
+      <TextLimit max={HEADER_TEXT}>
+        <Row gap="xs">{actions}</Row>
+      </TextLimit>
     </Row>
   );
   return (

@@ -13,15 +13,13 @@ import { useStrings } from '@/i18n/strings';
 import { useProblemText } from '@/i18n/use-problem-text';
 import { focusAndSelect } from '@/platform/select-text';
 import { Button, IconButton } from '@/ui/button';
-import { CarbFigure } from '@/ui/carb-figure';
-import { Column, Row } from '@/ui/layout';
-import { Notice } from '@/ui/notice';
+import { Row } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
-import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
-import { radius, space } from '@/ui/theme';
-import { useTheme } from '@/ui/use-theme';
+import { radius } from '@/ui/theme';
+import { AmountReadout } from './amount-readout';
 import { LeftoverFields } from './leftover-fields';
+import { SecondLookQuestion } from './second-look-question';
 import { quantityStrings } from './strings';
 import type { AmountForm } from './use-amount-form';
 
@@ -31,6 +29,8 @@ export interface AmountActions<Item> {
   confirmLabel?: string;
   /** A second way to confirm, such as adding and staying to pick another food. */
   alternative?: { label: string; onConfirm: (item: Item) => void };
+  /** Whose meal the item is for. A recipe's ingredient is nobody's. */
+  personName?: string;
   onRemove?: () => void;
   onClose: () => void;
   /** Icon buttons beside the title. */
@@ -55,16 +55,10 @@ interface Props<Item extends MealItem> extends AmountActions<Item> {
 }
 
 const styles = StyleSheet.create({
-  readout: {
-    justifyContent: 'space-between',
-    borderRadius: radius.group,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
-  },
   amount: { alignItems: 'flex-start' },
   stepper: { width: 52, height: 54 },
   grow: { flex: 1 },
-  alternative: { flex: 1, borderRadius: radius.group },
+  alternative: { flex: 1, borderRadius: radius.group, paddingVertical: 0 },
 });
 
 /** The quantity editor: a number, its carbohydrate live, and a second look at an odd amount. */
@@ -75,7 +69,6 @@ export function AmountSheet<Item extends MealItem>(props: Props<Item>): ReactNod
   const common = useStrings(commonStrings);
   const format = useFormat();
   const problemText = useProblemText();
-  const theme = useTheme();
   const input = useRef<TextInput>(null);
   const confirmed = useRef(false);
   const [submitted, setSubmitted] = useState(false);
@@ -121,28 +114,16 @@ export function AmountSheet<Item extends MealItem>(props: Props<Item>): ReactNod
   // The question goes by itself once the amount is changed.
   const footer =
     doubt && doubt.served === item?.served ? (
-      <Notice
-        kind="caution"
-        title={t.secondLook(format.amount(doubt.served, unit))}
-        message={t.because[doubt.look.reason](format.amount(doubt.look.usual ?? 0, unit))}
-      >
-        <Button
-          compact
-          kind="neutral"
-          label={t.yes(format.amount(doubt.served, unit))}
-          style={{ backgroundColor: theme.ground }}
-          onPress={() => finish(doubt.then)}
-        />
-        <Button
-          compact
-          label={common.edit}
-          style={styles.grow}
-          onPress={() => {
-            setDoubt(null);
-            focusAmount();
-          }}
-        />
-      </Notice>
+      <SecondLookQuestion
+        served={doubt.served}
+        look={doubt.look}
+        unit={unit}
+        onYes={() => finish(doubt.then)}
+        onEdit={() => {
+          setDoubt(null);
+          focusAmount();
+        }}
+      />
     ) : (
       <Row style={{ alignItems: 'stretch' }}>
         {onRemove && (
@@ -169,50 +150,35 @@ export function AmountSheet<Item extends MealItem>(props: Props<Item>): ReactNod
     <Sheet
       title={props.title}
       subtitle={props.subtitle}
+      overline={props.personName}
+      pinned={<AmountReadout item={item} unit={unit} />}
       actions={props.actions}
       footer={footer}
       onClose={props.onClose}
       // Selecting once typing has begun would make the next digit replace those before it.
       onShow={() => !form.typed && focusAmount()}
     >
-      <Column gap="sm">
-        <Row
-          testID="amount-readout"
-          aria-live="polite"
-          aria-atomic
-          style={[styles.readout, { backgroundColor: theme.accentWash }]}
-        >
-          <CarbFigure grams={item?.carbs} size="large" tone="accent" />
-          <Text variant="small" style={{ textAlign: 'right' }}>
-            <Text variant="small" tone="muted">
-              {item?.kind === 'food' ? t.ofCarbsIn : common.ofCarbs}
-            </Text>
-            {item?.kind === 'food' &&
-              `\n${item.eaten < item.served ? t.eatenOf(format.amount(item.eaten, unit)) : format.quantity(item)}`}
-          </Text>
-        </Row>
-        <Row style={styles.amount}>
-          {stepper(-1)}
-          <TextField
-            ref={input}
-            large
-            hideLabel
-            selectTextOnFocus
-            label={props.amountLabel}
-            inputMode="decimal"
-            enterKeyHint="done"
-            autoComplete="off"
-            submitBehavior="submit"
-            unit={props.measureName}
-            value={form.text}
-            error={errorOf(problems.count)}
-            style={styles.grow}
-            onChangeText={form.type}
-            onSubmitEditing={() => submit()}
-          />
-          {stepper(1)}
-        </Row>
-      </Column>
+      <Row style={styles.amount}>
+        {stepper(-1)}
+        <TextField
+          ref={input}
+          large
+          hideLabel
+          selectTextOnFocus
+          label={props.amountLabel}
+          inputMode="decimal"
+          enterKeyHint="done"
+          autoComplete="off"
+          submitBehavior="submit"
+          unit={props.measureName}
+          value={form.text}
+          error={errorOf(problems.count)}
+          style={styles.grow}
+          onChangeText={form.type}
+          onSubmitEditing={() => submit()}
+        />
+        {stepper(1)}
+      </Row>
       {props.children}
       {props.extra}
       {props.leftovers && (

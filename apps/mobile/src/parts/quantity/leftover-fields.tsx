@@ -16,7 +16,13 @@ export function ShareChoice({
   const labels = [t.all, '¾', '⅔', t.half, '⅓', '¼', t.none];
   const options = EATEN_SHARES.map((share, at) => ({ value: share, label: labels[at] ?? '' }));
   return (
-    <Choice<number> fill label={t.eaten} options={options} value={value ?? undefined} onChange={onChange} />
+    <Choice<number>
+      columns={4}
+      label={t.eaten}
+      options={options}
+      value={value ?? undefined}
+      onChange={onChange}
+    />
   );
 }
 

@@ -42,10 +42,12 @@ type Props = QuantitySubject &
     carbsToTarget?: number | null;
   };
 
-/** The food's own unit, its portions, then the other scales. An item keeps a measure that is gone. */
+/** The food's units, then its portions. An item keeps a measure that is gone. */
 function measuresOf(basis: CarbBasis, food: Food | null, kept: Measure): Measure[] {
-  const [own = UNIT_MEASURE, ...scales] = unitMeasures(food ?? { nutrition: basis });
-  const measures = [own, ...(food?.portions.map(portionMeasure) ?? []), ...scales];
+  const measures = [
+    ...unitMeasures(food ?? { nutrition: basis }),
+    ...(food?.portions.map(portionMeasure) ?? []),
+  ];
   return measures.some((measure) => sameMeasure(measure, kept)) ? measures : [...measures, kept];
 }
 
@@ -127,6 +129,7 @@ export function QuantitySheet(props: Props): ReactNode {
       )}
       <Choice
         hideLabel
+        fill={!props.leftovers}
         scroll={props.leftovers}
         label={t.measure}
         hint={isUnconverted(basis, fibreInCarbs) ? t.unconverted : undefined}

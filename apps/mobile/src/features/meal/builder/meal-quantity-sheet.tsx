@@ -30,6 +30,7 @@ export function MealQuantitySheet({ handle: { draft, person }, lineItems = [], .
   return (
     <QuantitySheet
       {...props}
+      personName={person.name}
       fibreInCarbs={draft.fibreInCarbs}
       past={pastItems(recent.data ?? [], item?.foodId ?? food?.id ?? '')}
       carbsToTarget={target === null ? null : -targetDifference(add(totalCarbs(others), saved), target)}

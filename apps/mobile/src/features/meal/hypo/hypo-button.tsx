@@ -63,7 +63,13 @@ function HypoSheet({
   };
   if (typing)
     return (
-      <DirectSheet hypo confirmLabel={t.save} onConfirm={(item) => void save([item])} onClose={onClose} />
+      <DirectSheet
+        hypo
+        personName={person.name}
+        confirmLabel={t.save}
+        onConfirm={(item) => void save([item])}
+        onClose={onClose}
+      />
     );
 
   const isFigure = ([only, ...more]: MealItem[]): boolean =>

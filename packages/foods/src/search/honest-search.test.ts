@@ -10,7 +10,7 @@ const catalogs = { en: createCatalog(british), fr: createCatalog(french) };
 const firstName = (catalog, text) => catalog.get(catalog.search({ text })[0]).name;
 
 describe('a loose match', () => {
-  it.each(['zorblat latte', 'sausage zorblat', 'chocolate zorblat cake', 'qeef', 'rica'])(
+  it.each(['zorblat latte', 'sausage zorblat', 'chocolate zorblat cake', 'qeef', 'rixe'])(
     'is all that "%s" finds',
     (text) => {
       const { ids, close } = catalogs.en.find({ text });

@@ -1,12 +1,22 @@
 import type { Meal, MealItem } from '@carb-diary/core/records/meal';
 import { LANGUAGES, type Language } from '@carb-diary/core/text/language';
-import type { EverydayFood } from './tables/everyday';
+import type { EverydayFood, EverydayList } from './tables/everyday';
+
+interface NamedFood extends EverydayFood {
+  /** Its name and its synonyms. */
+  names: Record<Language, string[]>;
+}
 
 /** The everyday foods that a table's row stands for. They are known whichever tables are installed. */
-export type EverydayByRow = ReadonlyMap<string, readonly EverydayFood[]>;
+export type EverydayByRow = ReadonlyMap<string, readonly NamedFood[]>;
 
-export function everydayByRow(foods: readonly EverydayFood[]): EverydayByRow {
-  const byRow = new Map<string, EverydayFood[]>();
+export function everydayByRow(list: Pick<EverydayList, 'foods' | 'names'>): EverydayByRow {
+  const foods = list.foods.map((food): NamedFood => ({ ...food, names: { en: [], fr: [] } }));
+  for (const language of LANGUAGES) {
+    const { foods: places, texts } = list.names[language];
+    places.forEach((place, phrase) => foods[place]?.names[language].push(texts[phrase] ?? ''));
+  }
+  const byRow = new Map<string, NamedFood[]>();
   for (const food of foods) for (const row of food.rows) byRow.set(row, [...(byRow.get(row) ?? []), food]);
   return byRow;
 }

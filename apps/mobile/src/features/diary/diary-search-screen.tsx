@@ -1,6 +1,5 @@
-import type { Meal } from '@carb-diary/core/records/meal';
 import { mealIn } from '@carb-diary/foods/logged-foods';
-import { mealMatcher } from '@carb-diary/foods/search/meal-matcher';
+import { findMeals } from '@carb-diary/foods/search/meal-matcher';
 import { FlashList } from '@shopify/flash-list';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import Search from 'lucide-react-native/icons/search';
@@ -30,15 +29,14 @@ function Results({ text }: { text: string }): ReactNode {
   const person = usePerson();
   const replica = useReplica();
   const language = useLanguage();
-  const respelt = useCatalog()?.respelt(text) ?? null;
+  const catalog = useCatalog();
   const query = useQuery({
-    queryKey: ['meal', 'search', person.id, text, respelt, language],
+    queryKey: ['meal', 'search', person.id, text, language, catalog !== undefined],
     queryFn: async () => {
       const byRow = await loadEverydayRows();
-      const find = (words: string): Promise<Meal[]> =>
-        replica.searchMeals(person.id, mealMatcher(words, language, byRow), MOST_RESULTS);
-      const exact = await find(text);
-      const meals = exact.length === 0 && respelt ? await find(respelt) : exact;
+      const meals = await findMeals(text, { language, byRow, shelves: catalog?.shelves() ?? [] }, (matches) =>
+        replica.searchMeals(person.id, matches, MOST_RESULTS),
+      );
       return meals.map((meal) => mealIn(language, meal, byRow));
     },
     placeholderData: keepPreviousData,

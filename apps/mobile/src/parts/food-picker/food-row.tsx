@@ -1,4 +1,5 @@
 import { carbLevel, carbsIn, isUnconverted, referenceAmount } from '@carb-diary/core/counting/carbs';
+import { unsettledIngredients } from '@carb-diary/core/counting/recipe';
 import type { Food } from '@carb-diary/core/records/food';
 import { dish } from '@carb-diary/foods/tables/definitions/dish';
 import type { ReactNode } from 'react';
@@ -23,7 +24,8 @@ export function FoodRow({ food, fibreInCarbs, onPress }: Props): ReactNode {
   const format = useFormat();
   const { nutrition } = food;
   const amount = referenceAmount(nutrition);
-  const level = carbLevel(nutrition, fibreInCarbs);
+  const unsettled = unsettledIngredients(food).length > 0;
+  const level = !unsettled && carbLevel(nutrition, fibreInCarbs);
   const about = [
     food.brand,
     format.words.category[food.category],
@@ -31,7 +33,7 @@ export function FoodRow({ food, fibreInCarbs, onPress }: Props): ReactNode {
   ];
   const figure = (
     <Column style={{ alignItems: 'flex-end' }}>
-      <CarbFigure grams={carbsIn(nutrition, amount, fibreInCarbs)} />
+      <CarbFigure grams={unsettled ? null : carbsIn(nutrition, amount, fibreInCarbs)} />
       <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.2}>
         {t.per(format.amount(amount, nutrition.unit))}
       </Text>
@@ -50,6 +52,7 @@ export function FoodRow({ food, fibreInCarbs, onPress }: Props): ReactNode {
         <Text variant="caption" tone="muted">
           {about.filter(Boolean).join(' · ')}
         </Text>
+        {unsettled && <Tag tone="caution" label={t.unsettled} />}
         {isUnconverted(nutrition, fibreInCarbs) && <Tag tone="caution" label={t.unconverted} />}
       </Row>
     </ListRow>

@@ -1,6 +1,6 @@
 import { carbsIn } from '@carb-diary/core/counting/carbs';
 import { recounted } from '@carb-diary/core/counting/items';
-import { recipeCarbs } from '@carb-diary/core/counting/recipe';
+import { recipeCarbs, unsettledIngredients } from '@carb-diary/core/counting/recipe';
 import type { Food } from '@carb-diary/core/records/food';
 import { dish } from '@carb-diary/foods/tables/definitions/dish';
 import { router } from 'expo-router';
@@ -87,6 +87,9 @@ function FoodDetail({ food }: { food: Food }): ReactNode {
   const convention = useFibreConvention();
   const person = useSelectedPerson();
   const ingredients = isRecord(food) ? food.recipe?.ingredients : undefined;
+  const unsettled = unsettledIngredients(food);
+  // The figures of a recipe that waits for an amount are outdated, so none is shown.
+  const counts = unsettled.length === 0;
   const made = format.amount(food.nutrition.per, food.nutrition.unit);
   const facts = [food.barcode && t.barcode(food.barcode), food.tableName && t.tableName(food.tableName)];
   return (
@@ -96,16 +99,16 @@ function FoodDetail({ food }: { food: Food }): ReactNode {
           <OwnActions food={food} />
         </Header>
       }
-      footer={person && <Button glyph={Plus} label={t.addToMeal} onPress={() => addToMeal(food)} />}
+      footer={person && counts && <Button glyph={Plus} label={t.addToMeal} onPress={() => addToMeal(food)} />}
     >
       <FoodTitle food={food} />
       <UnsettledRecipe food={food} />
-      <CarbReadout food={food} />
-      <Portions food={food} />
+      {counts && <CarbReadout food={food} />}
+      {counts && <Portions food={food} />}
       {ingredients && (
         <Section
           title={t.ingredients}
-          hint={t.makes(made, format.carbs(recipeCarbs(ingredients, convention)))}
+          hint={counts ? t.makes(made, format.carbs(recipeCarbs(ingredients, convention))) : undefined}
         >
           <Group>
             {ingredients.map((item) => (
@@ -113,6 +116,7 @@ function FoodDetail({ food }: { food: Food }): ReactNode {
                 key={item.id}
                 item={recounted(item, convention)}
                 fibreInCarbs={convention}
+                unsettled={unsettled.includes(item)}
                 onPress={() => router.navigate(`/recipe/${food.id}`)}
               />
             ))}
@@ -120,7 +124,7 @@ function FoodDetail({ food }: { food: Food }): ReactNode {
         </Section>
       )}
       <DishRecipe food={food} />
-      <NutrientTable food={food} />
+      {counts && <NutrientTable food={food} />}
       <Column gap="xs">
         {facts.filter(Boolean).map((fact) => (
           <Text key={fact} variant="caption" tone="muted">

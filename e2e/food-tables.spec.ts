@@ -119,10 +119,12 @@ test.describe('on a server of its own', () => {
     const json = async (...words: string[]) => JSON.parse((await server.command(...words, '--json')).stdout);
     const [list, ciqual] = [fileOf('list.csv', LIST), fileOf('ciqual.xlsx', CIQUAL)];
 
-    await expect(server.command('import', list)).rejects.toMatchObject({
-      code: 1,
-      stderr: expect.stringContaining('--per portion'),
-    });
+    for (const unclear of [list, fileOf('bare.csv', 'Food,Carbs\nZorblat toast,15\n')]) {
+      await expect(server.command('import', unclear)).rejects.toMatchObject({
+        code: 1,
+        stderr: expect.stringContaining('--per portion'),
+      });
+    }
     expect(await json('import', list, '--per', 'portion', '--dry-run')).toMatchObject({
       foods: [{ name: 'Gâteau "zorblat"', carbs: 49, portions: [{ grams: 50 }] }],
       problems: [{ row: 3 }],

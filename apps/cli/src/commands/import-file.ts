@@ -93,6 +93,8 @@ async function importFoods(bytes: Uint8Array, options: ImportOptions): Promise<R
   const found = await readFoods(await readSheets(bytes), {
     fibreInCarbs: options.fibre && options.fibre === 'included',
     per: options.per === '100g' ? 'hundred' : options.per,
+    // Nothing is stored on a guess. A dry run may take a list with no portions as per 100 g, and says so.
+    alwaysAsk: !options.dryRun,
   }).catch((error: unknown) => {
     const unclear = error instanceof FoodListError && error.problem === 'unclearBasis';
     throw unclear ? new Error(`${error.message} Add --per 100g or --per portion.`) : error;

@@ -51,6 +51,10 @@ test('an administrator shares, corrects, hides and restores foods for everyone',
   await context.setOffline(false);
   await button(page, `Restore ${apple}`).click();
   await expect(shown(page, 'shared-food')).toHaveCount(2);
+  await button(page, 'Delete School bread').click();
+  await expect(shown(page, 'shared-food')).toHaveText([/Local banana/]);
+  await button(page, 'Undo').click();
+  await expect(shown(page, 'shared-food')).toHaveCount(2);
   await button(page, 'Back').click();
   await openFood(page, apple);
 });

@@ -76,6 +76,10 @@ test('a search reaches the oldest meal of many, and follows a change', async () 
 test("an everyday food and its portion are shown in the app's language", () => {
   const [potato] = MEALS[5].items;
   expect(mealIn('fr', MEALS[5], BY_ROW).items).toEqual([
-    { ...potato, name: catalogs.fr.get(potato.foodId).name, measure: { ...potato.measure, label: 'moyenne' } },
+    {
+      ...potato,
+      name: catalogs.fr.get(potato.foodId).name,
+      measure: { ...potato.measure, label: 'moyenne' },
+    },
   ]);
 });

@@ -51,6 +51,16 @@ test('a deleted food keeps its last figure, on this device and, once stored, on 
   });
 });
 
+test('a shared food that was corrected and deleted while the device was away counts as corrected', () => {
+  const cake = dish('cake', flour(6));
+  const { lastSeen } = currentRecipes([cake, flour(6, { scope: 'shared' })], () => null);
+  const deleted = flour(60, { scope: 'shared', hidden: true });
+  const { records, toStore } = currentRecipes([cake, deleted], () => null, lastSeen);
+  expect(records[0].nutrition.carbs).toBe(60);
+  expect(per100(toStore)).toEqual([30]);
+  expect(currentRecipes([...toStore, deleted], () => null).toStore).toEqual([]);
+});
+
 test('a recipe follows a restored food, and the correction again after an undo', () => {
   const table = (id) => (id === 'usda-1' ? flour(20, { id, scope: 'table' }) : null);
   const correction = flour(82, { overrides: 'usda-1' });

@@ -1,6 +1,6 @@
 import { atCurrentValue } from '@carb-diary/core/counting/log-again';
 import { recipeNutrition, unsettledIngredients } from '@carb-diary/core/counting/recipe';
-import type { Food, FoodRecord } from '@carb-diary/core/records/food';
+import { isDeletedFood, type Food, type FoodRecord } from '@carb-diary/core/records/food';
 import { openOwnFoods } from './own-foods';
 
 /** For each recipe's id, the records that this device last counted that version of it from. */
@@ -9,7 +9,7 @@ export type LastSeen = Record<string, { updatedAt: string; foods: Record<string,
 export interface CurrentRecipes {
   /** All the records, with each recipe worked out from its ingredients as they stand today. */
   records: FoodRecord[];
-  /** To pass to the next call, since a deleted food leaves nothing behind to count from. */
+  /** To pass to the next call, since a deleted personal food leaves nothing behind to count from. */
   lastSeen: LastSeen;
   /** Recipes whose stored figures are outdated by a food that is gone. Other devices need them stored. */
   toStore: FoodRecord[];
@@ -26,6 +26,7 @@ export function currentRecipes(
   const toStore: FoodRecord[] = [];
   if (!stored.some(({ recipe }) => recipe)) return { records: stored, lastSeen, toStore };
   const own = openOwnFoods(stored, sameFood);
+  const deleted = new Map(stored.filter(isDeletedFood).map((food) => [food.id, food]));
   const worked = new Map<FoodRecord, FoodRecord>();
 
   const recordOf = (id: string): FoodRecord | undefined => own.byId.get(own.current(id));
@@ -53,7 +54,7 @@ export function currentRecipes(
     let outdated = false;
     const lines = record.recipe.ingredients.map((item) => {
       const live = recordOf(item.foodId);
-      const gone = live ? undefined : known?.[item.foodId];
+      const gone = live ? undefined : (deleted.get(item.foodId) ?? known?.[item.foodId]);
       // A correction that is gone gives way to what it corrected. Any other food keeps its last figures.
       const food =
         standing(item.foodId) ?? (gone?.overrides ? standing(gone.overrides) : null) ?? gone ?? null;

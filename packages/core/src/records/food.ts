@@ -121,9 +121,17 @@ export interface FoodRecord extends Food, RecordStamp {
   scope: 'shared' | 'personal';
   /** The id of the table or shared food that this one corrects and stands in for. */
   overrides: string | null;
-  /** With `overrides`: take that food out of search instead of correcting it. */
+  /** With `overrides`: take that food out of search instead of correcting it. Without: see `isDeletedFood`. */
   hidden: boolean;
   recipe: Recipe | null;
   /** What its list gave at the last import, by which the next import tells an edit made by hand. */
   listedAs?: string;
+}
+
+/**
+ * A deleted shared food stays on record, hidden. Members' recipes need its last figures, which
+ * their devices may not have seen before it went.
+ */
+export function isDeletedFood({ hidden, overrides }: FoodRecord): boolean {
+  return hidden && overrides === null;
 }

@@ -31,7 +31,7 @@ export function planImport(
   newId: NewId,
 ): ImportPlan {
   const imported = existing.filter(
-    (food) => food.source === 'import' && food.scope === scope && !food.overrides,
+    (food) => food.source === 'import' && food.scope === scope && !food.overrides && !food.hidden,
   );
   const earlier = new Map(imported.map((food) => [listedFoodKey(food), food]));
   const plan: ImportPlan = { added: [], changed: [], edited: [], unchanged: 0 };

@@ -37,7 +37,9 @@ function matcherOf(words: readonly string[], { language, byRow, shelves }: Diary
     const roots = [...new Set(stems.map(rootOf))];
     const isTyped = (word: string): boolean => word.startsWith(typed) || stems.includes(stem(word));
     const inText = (text: string): boolean => wordsOf(text).some(isTyped);
-    const inFood = remembered((id) => (byRow.get(id) ?? []).some(({ names }) => names[language].some(inText)));
+    const inFood = remembered((id) =>
+      (byRow.get(id) ?? []).some(({ names }) => names[language].some(inText)),
+    );
     return {
       isTyped,
       inItems: (meal: MealTerms) =>

@@ -19,7 +19,9 @@ export function useFoodChanges(): FoodChanges {
   const erase = (id: string): Promise<boolean> => write([{ remove: { kind: 'food', id } }]);
   return {
     async remove(record) {
-      if (!(await erase(record.id))) return false;
+      // A shared food stays on record for the members' recipes: see `isDeletedFood`.
+      const stays = record.scope === 'shared' && !record.overrides;
+      if (!(await (stays ? write([{ put: { ...record, hidden: true } }]) : erase(record.id)))) return false;
       const message = record.overrides ? t.restored(record.name) : t.deleted(record.name);
       showToast({ message, undo: () => write([{ put: record }]) });
       return true;

@@ -1,4 +1,4 @@
-import type { FoodRecord } from '@carb-diary/core/records/food';
+import { isDeletedFood, type FoodRecord } from '@carb-diary/core/records/food';
 import { fold } from '@carb-diary/core/text/fold';
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
@@ -33,7 +33,7 @@ function SharedFoodList({ records, offline }: { records: FoodRecord[]; offline: 
   const shared = useMemo(
     () =>
       records
-        .filter(({ scope }) => scope === 'shared')
+        .filter((food) => food.scope === 'shared' && !isDeletedFood(food))
         .map((food) => ({ food, key: fold(`${food.name} ${food.brand ?? ''}`) }))
         .sort((a, b) => (a.key < b.key ? -1 : 1)),
     [records],

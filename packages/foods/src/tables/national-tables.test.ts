@@ -38,6 +38,12 @@ describe('CoFID', () => {
     expect(british.problems).toMatchObject([{ name: 'Trial herb', fault: { code: 'noCarbs' } }]);
   });
 
+  it('is read with its columns in another order', async () => {
+    const reversed = SMALL_COFID.proximates.map((cells) => [...cells].reverse());
+    const { pack } = await readTableFiles([reversed, SMALL_COFID.inorganics, SMALL_COFID.factors].map(csv));
+    expect(pack).toEqual(british.pack);
+  });
+
   it('needs only its sheet of proximates', async () => {
     expect((await readTableFiles([csv(SMALL_COFID.proximates)])).pack.ids).toEqual(british.pack.ids);
     await expect(readTableFiles([csv(SMALL_COFID.factors)])).rejects.toThrow('1.3 Proximates');
@@ -89,5 +95,7 @@ describe('several files', () => {
     await expect(readAllTables([...named(SMALL_COFID), guide])).rejects.toThrow('guide.pdf');
     const lacking = named({ ...SMALL_COFID, nutrients: SMALL_FNDDS.nutrients });
     await expect(readAllTables(lacking)).rejects.toThrow('Portions and Weights');
+    const emptied = named({ ...SMALL_FNDDS, portions: SMALL_FNDDS.portions.slice(0, 2) });
+    await expect(readAllTables(emptied)).rejects.toThrow('Portions and Weights');
   });
 });

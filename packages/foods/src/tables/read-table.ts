@@ -71,7 +71,8 @@ export function isTableSheet(sheet: Sheet): boolean {
 function findSheets(table: InstallableTable, sheets: readonly Sheet[]): Record<string, Table> | null {
   const found = partsIn(table, sheets);
   if (Object.keys(found).length === 0) return null;
-  if (Object.keys(table.reader.sheets).some((part) => !found[part])) throw new MissingSheetError(table);
+  const isLacking = (part: string): boolean => (part === 'foods' ? !found[part] : !found[part]?.rows.length);
+  if (Object.keys(table.reader.sheets).some(isLacking)) throw new MissingSheetError(table);
   return found;
 }
 

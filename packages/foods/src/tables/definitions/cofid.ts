@@ -5,7 +5,6 @@ import type { InstallableTable } from '../definition';
 import type { TableReader } from '../reader';
 
 const NAME = /^food name$/;
-/** Every sheet has these, and starts with the code, whose header one sheet leaves blank. */
 const COMMON = [NAME, /^main data references$/];
 const CARBS = /^carbohydrate/;
 const SODIUM = /^sodium\b/;
@@ -57,16 +56,27 @@ const reader: TableReader<'foods', 'minerals' | 'factors'> = {
   sheets: { foods: [...COMMON, CARBS, /^starch/] },
   optionalSheets: { minerals: [...COMMON, SODIUM], factors: [...COMMON, GRAVITY] },
   open({ foods, minerals, factors }, { findColumn, figureReader, numberIn }) {
+    // One sheet leaves the header of its first column, the code, blank.
+    const codeColumn = ({ headers }: Table): number => Math.max(0, findColumn(headers, /^food code$/));
+    function keyIn(sheet: Table): (cells: readonly string[]) => string {
+      const columns = [codeColumn(sheet), findColumn(sheet.headers, NAME)];
+      return (cells) =>
+        columns
+          .map((at) => cells[at] ?? '')
+          .join(' ')
+          .trim();
+    }
+    const keyOf = keyIn(foods);
     const nameAt = findColumn(foods.headers, NAME);
-    const keyOf = (cells: readonly string[]): string => `${cells[0]} ${cells[nameAt]}`;
     /** `N` is the table's word for unknown. */
     function column({ headers }: Table, header: RegExp): (cells: readonly string[]) => string {
       const at = findColumn(headers, header);
       return (cells) => (cells[at] === 'N' ? '' : (cells[at] ?? ''));
     }
     function joined(sheet: Table | undefined, header: RegExp): (cells: readonly string[]) => string {
-      const cellOf = sheet && column(sheet, header);
-      const byFood = new Map(sheet?.rows.map(({ cells }) => [keyOf(cells), cellOf?.(cells)]));
+      if (!sheet) return () => '';
+      const [foodOf, cellOf] = [keyIn(sheet), column(sheet, header)];
+      const byFood = new Map(sheet.rows.map(({ cells }) => [foodOf(cells), cellOf(cells)]));
       return (cells) => byFood.get(keyOf(cells)) ?? '';
     }
 
@@ -90,13 +100,13 @@ const reader: TableReader<'foods', 'minerals' | 'factors'> = {
       // No sheet states its edition.
       edition: '',
       language: 'en',
-      codeAt: 0,
+      codeAt: codeColumn(foods),
       nameAt,
       // Two more rows of headers, with neither a code nor a name, stand under the first.
-      isFood: (cells) => Boolean(cells[0] || cells[nameAt]),
+      isFood: (cells) => keyOf(cells) !== '',
       ownCode: (cells) => OWN_CODES[keyOf(cells)],
       read(cells) {
-        const group = of.group(cells);
+        const group = of.group(cells).toUpperCase();
         const gravity = numberIn(of.gravity(cells)) ?? 0;
         // Outside this range it is that of something whipped, or a misprint.
         const known = gravity >= 0.9 && gravity <= 1.4 ? gravity : undefined;

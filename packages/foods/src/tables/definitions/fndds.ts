@@ -102,12 +102,12 @@ export const fndds: InstallableTable = {
   },
   offer: {
     en: {
-      title: 'Add the official North American food list',
+      title: 'Add the official American food list',
       message: (size) =>
         `The US government’s figures and portions for over 5,000 foods. It’s free: ${size}, once.`,
     },
     fr: {
-      title: 'Ajoutez la liste officielle des aliments nord-américains',
+      title: 'Ajoutez la liste officielle des aliments américains',
       message: (size) =>
         `Les valeurs et les portions du gouvernement américain pour plus de 5\u00a0000 aliments. C’est gratuit\u00a0: ${size}, une seule fois.`,
     },

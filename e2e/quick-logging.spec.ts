@@ -64,7 +64,7 @@ offlineTest(
     await button(page, 'Add').click();
     await expect(field(page, 'Type a meal')).toHaveValue('100 g banana');
 
-    await shown(page, 'line-parts').getByText('Banana').click();
+    await shown(page, 'meal-items').getByText('Banana').click();
     await sheet(page).getByText('Banana chips').click();
     await expect(shown(page, 'item')).toContainText(['Honey', 'Pasta', 'Banana chips']);
     await expect(shown(page, 'meal-total')).toHaveText('112.9 g');
@@ -89,7 +89,7 @@ offlineTest(
     await chooseFromMealMenu(page, 'Clear this meal');
 
     await option(page, 'Lunch').click();
-    await shown(page, 'recent-meals').getByRole('button').click();
+    await shown(page, 'usual-meals').getByRole('button').click();
     await expect(shown(page, 'meal-total')).toHaveText('76.4 g');
     await chooseFromMealMenu(page, 'Clear this meal');
 

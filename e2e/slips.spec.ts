@@ -87,7 +87,7 @@ test('what is typed counts everywhere, and logging again onto it asks first', as
   await openTab(page, 'Meal');
   await typeLine(page, '10 g carbs, 50 g banana');
   await expect(shown(page, 'meal-total')).toHaveText('20.1 g');
-  await expect(shown(page, 'usual-foods').or(shown(page, 'recent-meals'))).toHaveCount(0);
+  await expect(shown(page, 'usual-foods').or(shown(page, 'usual-meals'))).toHaveCount(0);
   await pickFood(page, 'Honey');
   await button(page, /^Fit to target/).click();
   await button(page, 'Add').click();

@@ -14,7 +14,7 @@ const AMOUNT = 'Amount|Quantité';
 export const buildingAMeal: Leg = async (guide) => {
   const { page } = guide;
   await guide.arrive();
-  await guide.stop('meal-empty', guide.part('recent-meals'));
+  await guide.stop('meal-empty', guide.part('usual-meals'));
   await guide.tap('Léa, ');
   await guide.stopAtSheet('person-switch', guide.part('person'));
   await guide.tap('Hypo');

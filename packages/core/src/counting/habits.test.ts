@@ -1,6 +1,6 @@
 import { sampleFood, sampleMeal } from '@carb-diary/samples/records';
 import { expect, test } from 'vitest';
-import { distinctMeals, foodCounts, usualItems } from './habits';
+import { distinctMeals, foodCounts, usualItems, usualMeals } from './habits';
 import { foodItem, snapshotOf } from './items';
 import { UNIT_MEASURE } from './measures';
 
@@ -24,6 +24,16 @@ const NEWEST_FIRST = [
 test('usual foods come with their last amount at this meal, before those of other meals', () => {
   const usual = usualItems(NEWEST_FIRST, 'breakfast').map(({ foodId, served }) => `${foodId} ${served}`);
   expect(usual).toEqual(['bread 60', 'jam 20', 'soup 250']);
+});
+
+test('the usual meal comes before the latest, with the amounts of its last time', () => {
+  const meals = [meal('breakfast', { cake: 80 }), meal('breakfast', { jam: 10, bread: 70 }), ...NEWEST_FIRST];
+  expect(usualMeals(meals, 'breakfast')).toEqual([
+    { meal: meals[1], times: 3 },
+    { meal: meals[0], times: 1 },
+    { meal: NEWEST_FIRST[3], times: 1 },
+  ]);
+  expect(usualMeals(meals, 'snack')).toEqual([]);
 });
 
 test('a hypo treatment is no habit', () => {

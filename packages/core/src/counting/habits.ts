@@ -8,6 +8,7 @@ const HALF_LIFE_MEALS = 60;
 /** A food eaten at other meals is offered too, but after those of this one. */
 const OTHER_MEAL_WEIGHT = 0.1;
 
+const weightAt = (age: number): number => 0.5 ** (age / HALF_LIFE_MEALS);
 const withoutHypos = (meals: readonly Meal[]): Meal[] => meals.filter((meal) => !meal.hypo);
 
 function foodItemsOf(meals: readonly Meal[]): FoodItem[] {
@@ -32,7 +33,7 @@ export function usualItems(meals: readonly Meal[], type: MealType): FoodItem[] {
   const habits = new Map<string, { item: FoodItem; atThisMeal: boolean; score: number }>();
   withoutHypos(meals).forEach((meal, age) => {
     const atThisMeal = countedType(meal) === type;
-    const weight = (atThisMeal ? 1 : OTHER_MEAL_WEIGHT) * 0.5 ** (age / HALF_LIFE_MEALS);
+    const weight = (atThisMeal ? 1 : OTHER_MEAL_WEIGHT) * weightAt(age);
     for (const item of foodItemsOf([meal])) {
       const known = habits.get(item.foodId);
       const latest = known && (known.atThisMeal || !atThisMeal) ? known : { item, atThisMeal };
@@ -40,6 +41,26 @@ export function usualItems(meals: readonly Meal[], type: MealType): FoodItem[] {
     }
   });
   return [...habits.values()].sort((a, b) => b.score - a.score).map(({ item }) => item);
+}
+
+export interface UsualMeal {
+  /** The latest time that these foods were had together. */
+  meal: Meal;
+  times: number;
+}
+
+/** The sets of foods that the person has at a meal, most usual first. Amounts vary, so the latest stand. */
+export function usualMeals(meals: readonly Meal[], type: MealType): UsualMeal[] {
+  const habits = new Map<string, UsualMeal & { score: number }>();
+  withoutHypos(meals).forEach((meal, age) => {
+    if (countedType(meal) !== type) return;
+    // A figure with no name is known by nothing else.
+    const foods = meal.items.map((item) => (item.kind === 'food' ? item.foodId : item.name || item.served));
+    const key = foods.sort().join();
+    const known = habits.get(key) ?? { meal, times: 0, score: 0 };
+    habits.set(key, { ...known, times: known.times + 1, score: known.score + weightAt(age) });
+  });
+  return [...habits.values()].sort((a, b) => b.score - a.score).map(({ meal, times }) => ({ meal, times }));
 }
 
 /** The latest of each distinct set of foods and amounts. */

@@ -1,12 +1,19 @@
 import { isUnconverted } from '@carb-diary/core/counting/carbs';
 import type { MealItem } from '@carb-diary/core/records/meal';
+import { dish } from '@carb-diary/foods/tables/definitions/dish';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
 import { CarbFigure } from '@/ui/carb-figure';
 import { itemGlyph } from '@/ui/food-glyphs';
+import { Icon, type Glyph } from '@/ui/icon';
+import { Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list';
 import { Tag } from '@/ui/tag';
+import { Text } from '@/ui/text';
+import { radius } from '@/ui/theme';
+import { useTheme } from '@/ui/use-theme';
 import { mealPartStrings } from './strings';
 import { useMealWords } from './use-meal-words';
 
@@ -17,26 +24,68 @@ interface Props {
   accessory?: ReactNode;
   /** Its food is now measured differently, so its figure is not shown. */
   unsettled?: boolean;
+  /** It is a guess that matters too little to ask about. */
+  minor?: boolean;
+  /** It is only proposed, and this says what for. */
+  proposal?: string;
+}
+
+const styles = StyleSheet.create({
+  details: { rowGap: 2 },
+  outline: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+  },
+});
+
+/** Pencilled in, where a counted item's tile is filled. */
+function OutlineTile({ glyph }: { glyph: Glyph }): ReactNode {
+  return (
+    <View style={[styles.outline, { borderColor: useTheme().caution }]}>
+      <Icon glyph={glyph} size={20} tone="caution" />
+    </View>
+  );
 }
 
 /** An item of a meal: its name, the amount with its weight, and its carbohydrate. */
-export function ItemRow({ item, fibreInCarbs, unsettled, ...row }: Props): ReactNode {
+export function ItemRow({ item, fibreInCarbs, unsettled, minor, proposal, ...row }: Props): ReactNode {
   const t = useStrings(mealPartStrings);
   const format = useFormat();
   const eaten = useMealWords().eaten(item);
   const food = item.kind === 'food' ? item : null;
+  const glyph = itemGlyph(item);
+  const figure = (
+    <CarbFigure
+      grams={unsettled ? null : item.carbs}
+      approximate={minor || Boolean(proposal)}
+      tone={proposal ? 'caution' : 'text'}
+    />
+  );
   return (
     <ListRow
-      testID="item"
-      glyph={itemGlyph(item)}
+      testID={proposal ? 'proposal' : 'item'}
+      {...(proposal ? { leading: <OutlineTile glyph={glyph} /> } : { glyph })}
       title={format.itemName(item)}
-      subtitle={food ? format.quantity(food) : undefined}
-      trailing={<CarbFigure grams={unsettled ? null : item.carbs} />}
+      trailing={figure}
       {...row}
     >
-      {unsettled && <Tag tone="caution" label={t.remeasure} />}
-      {eaten && <Tag label={eaten} />}
-      {food && isUnconverted(food.basis, fibreInCarbs) && <Tag tone="caution" label={t.unconverted} />}
+      <Row wrap style={styles.details}>
+        {food && (
+          <Text variant="small" tone="muted">
+            {format.quantity(food)}
+          </Text>
+        )}
+        {proposal && <Tag tone="caution" label={proposal} />}
+        {food?.foodId.startsWith(`${dish.id}-`) && <Tag label={t.estimate} />}
+        {unsettled && <Tag tone="caution" label={t.remeasure} />}
+        {eaten && <Tag label={eaten} />}
+        {food && isUnconverted(food.basis, fibreInCarbs) && <Tag tone="caution" label={t.unconverted} />}
+      </Row>
     </ListRow>
   );
 }

@@ -17,6 +17,12 @@ export const mealPartStrings = defineStrings({
       `${recipe} cannot be counted until you check what is now measured differently: ${foods}.`,
     openRecipe: 'Open the recipe',
     remeasure: 'Check its amount',
+    estimate: 'Estimate',
+    removed: (name: string) => `Removed: ${name}`,
+    split: 'Split into its parts',
+    wasSplit: (parts: number) => `Split into ${parts} parts.`,
+    splitMoved: (parts: number, now: string, before: string) =>
+      `Its ${parts} parts count ${now} instead of ${before}.`,
   },
   fr: {
     target: (target) => `Objectif ${target}`,
@@ -32,5 +38,10 @@ export const mealPartStrings = defineStrings({
       `Pour compter «\u00a0${recipe}\u00a0», vérifiez d’abord ce qui se mesure désormais autrement\u00a0: ${foods}.`,
     openRecipe: 'Ouvrir la recette',
     remeasure: 'Quantité à vérifier',
+    estimate: 'Estimation',
+    removed: (name) => `Retiré\u00a0: ${name}`,
+    split: 'Détailler le plat',
+    wasSplit: (parts) => `Plat détaillé en ${parts} ingrédients.`,
+    splitMoved: (parts, now, before) => `Ses ${parts} ingrédients font ${now} au lieu de ${before}.`,
   },
 });

@@ -4,7 +4,10 @@ import type { FoodItem } from '@carb-diary/core/records/meal';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useStrings } from '@/i18n/strings';
+import { swapped } from '@/parts/meal/item-changes';
 import { ItemRow } from '@/parts/meal/item-row';
+import { TypedRow } from '@/parts/meal/line/typed-row';
+import type { Line } from '@/parts/meal/line/use-line';
 import { QuantitySheet } from '@/parts/quantity/quantity-sheet';
 import { useCatalog } from '@/state/catalog/use-catalog';
 import { useFibreConvention } from '@/state/diary/region';
@@ -12,13 +15,16 @@ import { IconButton } from '@/ui/button';
 import { Group } from '@/ui/list';
 import { showToast } from '@/ui/toast';
 import { recipeStrings } from './strings';
+import type { ChangeIngredients } from './use-ingredient-line';
 
 interface Props {
   items: FoodItem[];
-  change: (changed: (current: FoodItem[]) => FoodItem[]) => void;
+  /** Its parts follow the items. */
+  line: Line;
+  change: ChangeIngredients;
 }
 
-export function IngredientList({ items, change }: Props): ReactNode {
+export function IngredientList({ items, line, change }: Props): ReactNode {
   const t = useStrings(recipeStrings);
   const fibreInCarbs = useFibreConvention();
   const catalog = useCatalog();
@@ -32,7 +38,7 @@ export function IngredientList({ items, change }: Props): ReactNode {
 
   const remove = (item: FoodItem, at: number): void => {
     change((current) => current.filter(({ id }) => id !== item.id));
-    const undo = (): void => change((current) => [...current.slice(0, at), item, ...current.slice(at)]);
+    const undo = (): void => change((current) => swapped(current, [], [item], at));
     showToast({ message: t.removed(item.name), undo });
   };
   const replace = (next: FoodItem): void => {
@@ -51,6 +57,9 @@ export function IngredientList({ items, change }: Props): ReactNode {
             onPress={() => setEdited(item)}
             accessory={<IconButton label={t.remove(item.name)} glyph={X} onPress={() => remove(item, at)} />}
           />
+        ))}
+        {line.entries.map((entry) => (
+          <TypedRow key={entry.part.start} entry={entry} line={line} />
         ))}
       </Group>
       {edited && (

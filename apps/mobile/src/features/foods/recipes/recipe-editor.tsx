@@ -17,12 +17,15 @@ import { Row } from '@/ui/layout';
 import { Section } from '@/ui/list';
 import { Notice } from '@/ui/notice';
 import { Header, Screen } from '@/ui/screen';
+import { showToast } from '@/ui/toast';
 import { useDiscardGuard } from '@/ui/use-discard-guard';
 import { useRevalidation } from '../form/use-revalidation';
+import { IngredientLine } from './ingredient-line';
 import { IngredientList } from './ingredient-list';
 import { IngredientPicker } from './ingredient-picker';
 import { RecipeReadout } from './recipe-readout';
 import { recipeStrings } from './strings';
+import { useIngredientLine, type ChangeIngredients } from './use-ingredient-line';
 
 interface Props {
   title: string;
@@ -46,21 +49,34 @@ export function RecipeEditor({ title, saveLabel, note, target, defaultValues, on
   const form = useForm<RecipeFormValues>({ resolver: yupResolver(recipeFormSchema), defaultValues });
   const { control, formState } = form;
   const [ingredients, weight, servings] = useWatch({ control, name: ['ingredients', 'weight', 'servings'] });
-  const guard = useDiscardGuard(formState.isDirty);
   const [picking, setPicking] = useState(false);
   useRevalidation(form);
 
-  const change = (changed: (current: FoodItem[]) => FoodItem[]): void =>
-    form.setValue('ingredients', changed(form.getValues('ingredients')), { shouldDirty: true });
+  const change: ChangeIngredients = (changed) => {
+    const current = form.getValues('ingredients');
+    const next = changed(current);
+    if (next !== current) form.setValue('ingredients', next, { shouldDirty: true });
+  };
+  const { line, typed } = useIngredientLine(ingredients, change);
+  const guard = useDiscardGuard(formState.isDirty || line.text.trim() !== '');
+  const all = [...ingredients, ...typed];
   const add = (item: FoodItem): void => {
     setPicking(false);
     // By id, so that a double tap adds it once.
     change((current) => [...current.filter(({ id }) => id !== item.id), item]);
   };
-  const save = form.handleSubmit(async (values) => {
+  const submit = form.handleSubmit(async (values) => {
     const food = foodFromRecipe(values, target, (id) => catalog?.get(id) ?? null, language);
     if (await write([{ put: food }])) guard.leave(() => onSaved(food));
   });
+  const save = (): void => {
+    if (!line.settled) showToast({ message: t.unsettled });
+    else if (all.length > LIMITS.itemsPerMeal) showToast({ message: t.problems.tooManyIngredients });
+    else {
+      line.commit();
+      void submit();
+    }
+  };
 
   if (picking) {
     return (
@@ -75,13 +91,16 @@ export function RecipeEditor({ title, saveLabel, note, target, defaultValues, on
     <>
       <Screen
         header={<Header title={title} />}
-        footer={<Button label={saveLabel} busy={formState.isSubmitting} onPress={() => void save()} />}
+        footer={<Button label={saveLabel} busy={formState.isSubmitting} onPress={save} />}
       >
-        <RecipeReadout {...{ ingredients, weight, servings }} />
+        <RecipeReadout {...{ weight, servings }} ingredients={all} approximate={!line.settled} />
         <FormField control={control} name="name" label={t.name} hint={note} autoComplete="off" />
         <Section title={t.ingredients}>
-          {ingredients.length > 0 && <IngredientList items={ingredients} change={change} />}
-          {formState.errors.ingredients && ingredients.length === 0 && (
+          {ingredients.length + line.entries.length > 0 && (
+            <IngredientList items={ingredients} line={line} change={change} />
+          )}
+          <IngredientLine line={line} />
+          {formState.errors.ingredients && all.length === 0 && (
             <Notice kind="error" message={t.problems.noIngredients} />
           )}
           {ingredients.length < LIMITS.itemsPerMeal ? (

@@ -11,8 +11,13 @@ import { Readout } from '@/ui/readout';
 import { Tag } from '@/ui/tag';
 import { recipeStrings } from './strings';
 
+interface Props extends Omit<RecipeFormValues, 'name'> {
+  /** What is typed is not all counted. */
+  approximate: boolean;
+}
+
 /** The whole dish, and what a serving or 100 g of it will count. */
-export function RecipeReadout({ ingredients, weight, servings }: Omit<RecipeFormValues, 'name'>): ReactNode {
+export function RecipeReadout({ ingredients, weight, servings, approximate }: Props): ReactNode {
   const t = useStrings(recipeStrings);
   const format = useFormat();
   const convention = useFibreConvention();
@@ -20,7 +25,7 @@ export function RecipeReadout({ ingredients, weight, servings }: Omit<RecipeForm
     const per = parseTypedNumber(typed).value;
     if (!per || ingredients.length === 0) return null;
     const dish = recipeNutrition(ingredients, { per, unit: 'g' }, () => null);
-    return word(format.carbs(carbsIn(dish, amount, convention)));
+    return word(`${approximate ? '~' : ''}${format.carbs(carbsIn(dish, amount, convention))}`);
   };
   const shares = [share(servings, 1, t.perServing), share(weight, 100, t.per100)].filter(
     (text) => text !== null,
@@ -29,6 +34,7 @@ export function RecipeReadout({ ingredients, weight, servings }: Omit<RecipeForm
     <Readout
       testID="recipe-carbs"
       grams={ingredients.length === 0 ? null : recipeCarbs(ingredients, convention)}
+      approximate={approximate}
       captions={t.wholeDish}
     >
       <Row wrap>

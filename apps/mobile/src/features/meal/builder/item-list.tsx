@@ -1,90 +1,105 @@
+import { LIMITS } from '@carb-diary/core/records/limits';
 import type { FoodItem, MealItem } from '@carb-diary/core/records/meal';
-import Utensils from 'lucide-react-native/icons/utensils';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
+import { swapped } from '@/parts/meal/item-changes';
 import { ItemRow } from '@/parts/meal/item-row';
+import { TypedRow } from '@/parts/meal/line/typed-row';
+import type { Line } from '@/parts/meal/line/use-line';
+import { mealPartStrings } from '@/parts/meal/strings';
+import { useSplitAction } from '@/parts/meal/use-split-action';
 import type { AmountActions } from '@/parts/quantity/amount-sheet';
 import { DirectSheet } from '@/parts/quantity/direct-sheet';
+import { KeepInSight } from '@/platform/keyboard';
 import { useCatalog } from '@/state/catalog/use-catalog';
+import { draftStrings } from '@/state/drafts/strings';
 import type { DraftHandle } from '@/state/drafts/use-draft';
-import { IconTile } from '@/ui/icon';
-import { Group, ListRow } from '@/ui/list';
+import { Group } from '@/ui/list';
 import { SwipeToDelete } from '@/ui/swipe-to-delete';
 import { showToast } from '@/ui/toast';
 import { MealQuantitySheet } from './meal-quantity-sheet';
-import { builderStrings } from './strings';
 
 interface Props {
   handle: DraftHandle;
-  lineItems: readonly MealItem[];
+  line: Line;
+  /** The line has the keyboard, so the row that it is writing stays in sight. */
+  typing: boolean;
 }
+
+interface EditorProps extends AmountActions<FoodItem> {
+  handle: DraftHandle;
+  item: FoodItem;
+  lineItems: readonly MealItem[];
+  onSplit: (parts: FoodItem[], message: string) => void;
+}
+
+const styles = StyleSheet.create({
+  lastRow: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 60, pointerEvents: 'none' },
+});
 
 /** Apart, so that the food tables load only once an item is opened. The snapshot needs none. */
-function FoodItemEditor(props: Props & AmountActions<FoodItem> & { item: FoodItem }): ReactNode {
-  const catalog = useCatalog();
-  return <MealQuantitySheet {...props} food={catalog?.get(props.item.foodId) ?? null} />;
+function FoodItemEditor({ onSplit, ...props }: EditorProps): ReactNode {
+  const food = useCatalog()?.get(props.item.foodId) ?? null;
+  const splitAction = useSplitAction(props.handle.draft.fibreInCarbs);
+  return <MealQuantitySheet {...props} food={food} alternative={splitAction(food, onSplit)} />;
 }
 
-/** The meal's items: a tap edits one, a swipe removes it. */
-export function ItemList({ handle, lineItems }: Props): ReactNode {
+/** The meal's items, then the parts of its line: a tap edits one, a swipe removes it. */
+export function ItemList({ handle, line, typing }: Props): ReactNode {
   const { draft, change } = handle;
-  const t = useStrings(builderStrings);
+  const t = useStrings(mealPartStrings);
+  const { tooManyItems } = useStrings(draftStrings);
   const format = useFormat();
   const [editedId, setEditedId] = useState<string | null>(null);
   const edited = draft.items.find(({ id }) => id === editedId);
 
-  const remove = (item: MealItem): void => {
+  /** A message brings an undo. */
+  const replace = (item: MealItem, added: MealItem[], message?: string): void => {
     const index = draft.items.indexOf(item);
     setEditedId(null);
-    change(({ items }) => ({ items: items.filter(({ id }) => id !== item.id) }));
-    showToast({
-      message: t.removed(format.itemName(item)),
-      undo: () =>
-        change(({ items }) =>
-          items.some(({ id }) => id === item.id)
-            ? {}
-            : { items: [...items.slice(0, index), item, ...items.slice(index)] },
-        ),
-    });
+    if (draft.items.length - 1 + added.length > LIMITS.itemsPerMeal)
+      return showToast({ message: tooManyItems(LIMITS.itemsPerMeal) });
+    change(({ items }) => ({ items: swapped(items, [item], added) }));
+    const undo = (): void => change(({ items }) => ({ items: swapped(items, added, [item], index) }));
+    if (message) showToast({ message, undo });
   };
-  const replace = (item: MealItem): void => {
-    setEditedId(null);
-    change(({ items }) => ({ items: items.map((old) => (old.id === item.id ? item : old)) }));
-  };
+  const remove = (item: MealItem): void => replace(item, [], t.removed(format.itemName(item)));
 
-  if (draft.items.length === 0) {
+  const editor = (item: MealItem): ReactNode => {
+    const actions = {
+      leftovers: true,
+      onConfirm: (next: MealItem) => replace(item, [next]),
+      onRemove: () => remove(item),
+      onClose: () => setEditedId(null),
+    };
+    if (item.kind === 'direct') return <DirectSheet hypo={draft.hypo} item={item} {...actions} />;
     return (
-      draft.line.trim() === '' && (
-        <Group>
-          <ListRow
-            leading={<IconTile glyph={Utensils} tone="muted" />}
-            title={t.empty}
-            subtitle={t.emptyHelp}
-          />
-        </Group>
-      )
+      <FoodItemEditor
+        {...actions}
+        item={item}
+        handle={handle}
+        lineItems={[...line.items, ...line.proposals]}
+        onSplit={(parts, message) => replace(item, parts, message)}
+      />
     );
-  }
-  const actions = {
-    leftovers: true,
-    onConfirm: replace,
-    onRemove: () => edited && remove(edited),
-    onClose: () => setEditedId(null),
   };
+  if (draft.items.length + line.entries.length === 0) return null;
   return (
-    <>
-      <Group>
+    <View>
+      <Group testID="meal-items">
         {draft.items.map((item) => (
           <SwipeToDelete key={item.id} onDelete={() => remove(item)}>
             <ItemRow item={item} fibreInCarbs={draft.fibreInCarbs} onPress={() => setEditedId(item.id)} />
           </SwipeToDelete>
         ))}
+        {line.entries.map((entry) => (
+          <TypedRow key={entry.part.start} entry={entry} line={line} />
+        ))}
       </Group>
-      {edited?.kind === 'direct' && <DirectSheet hypo={draft.hypo} item={edited} {...actions} />}
-      {edited?.kind === 'food' && (
-        <FoodItemEditor item={edited} handle={handle} lineItems={lineItems} {...actions} />
-      )}
-    </>
+      {typing && line.entries.length > 0 && <KeepInSight style={styles.lastRow} />}
+      {edited && editor(edited)}
+    </View>
   );
 }

@@ -1,6 +1,8 @@
 import { isEmptyDraft } from '@carb-diary/core/records/drafts';
 import { router } from 'expo-router';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactNode } from 'react';
+import { useStrings } from '@/i18n/strings';
 import { ClockNotices } from '@/parts/account/clock-notices';
 import { LostCopyNotice } from '@/parts/account/lost-copy-notice';
 import { TabScreen } from '@/parts/persons/tab-screen';
@@ -8,17 +10,20 @@ import { ProblemNotices } from '@/parts/sync/sync-notices';
 import { TableOffer } from '@/parts/tables/table-offer';
 import { usePerson } from '@/state/diary/persons';
 import { useDraft, type DraftHandle } from '@/state/drafts/use-draft';
+import { EmptyState } from '@/ui/empty-state';
 import { WhenLoaded } from '@/ui/when-loaded';
 import { Habits } from '../habits/habits';
 import { HypoButton } from '../hypo/hypo-button';
 import { CurrentValues } from './current-values';
 import { DraftNotices } from './draft-notices';
 import { IncomingMeal } from './incoming-meal';
+import { builderStrings } from './strings';
 import { useBuilder } from './use-builder';
 import { useFreshChoices } from './use-fresh-choices';
 import { useDiscardDraft } from './use-meal-commands';
 
 function NewMeal({ handle }: { handle: DraftHandle }): ReactNode {
+  const t = useStrings(builderStrings);
   const discard = useDiscardDraft();
   useFreshChoices(handle);
   const { menu, content, footer, items } = useBuilder(handle, {
@@ -39,7 +44,15 @@ function NewMeal({ handle }: { handle: DraftHandle }): ReactNode {
       <DraftNotices handle={handle} />
       {handle.draft.items.some(({ kind }) => kind === 'food') && <CurrentValues handle={handle} />}
       {content}
-      <Habits handle={handle} items={items} />
+      <Habits handle={handle} items={items}>
+        {isEmptyDraft(handle.draft) && (
+          <EmptyState
+            glyph={MessageSquareText}
+            title={t.welcome(handle.person.name)}
+            message={t.welcomeHelp}
+          />
+        )}
+      </Habits>
       <IncomingMeal handle={handle} />
       {isEmptyDraft(handle.draft) && <TableOffer />}
     </TabScreen>

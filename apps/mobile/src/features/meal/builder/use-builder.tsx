@@ -1,39 +1,38 @@
-import { totalCarbs } from '@carb-diary/core/counting/carbs';
-import { unsettledIngredients } from '@carb-diary/core/counting/recipe';
-import { draftTarget, draftType } from '@carb-diary/core/records/drafts';
 import { LIMITS } from '@carb-diary/core/records/limits';
-import type { MealItem, MealType } from '@carb-diary/core/records/meal';
+import type { MealItem } from '@carb-diary/core/records/meal';
 import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
+import { LineField } from '@/parts/meal/line/line-field';
+import { lineStrings } from '@/parts/meal/line/strings';
 import { UnsettledRecipe } from '@/parts/meal/unsettled-recipe';
-import { useNow } from '@/platform/clock';
-import { useCatalog } from '@/state/catalog/use-catalog';
+import { useMealWords } from '@/parts/meal/use-meal-words';
 import { showDiaryDay } from '@/state/diary/diary-day';
 import { useReportFailure } from '@/state/diary/use-write';
 import { draftStrings } from '@/state/drafts/strings';
 import { useDraftKeeper, type DraftHandle } from '@/state/drafts/use-draft';
-import { Button, IconButton } from '@/ui/button';
-import { HYPO_GLYPH } from '@/ui/food-glyphs';
-import { Row } from '@/ui/layout';
-import { Notice } from '@/ui/notice';
-import { radius, space } from '@/ui/theme';
+import { scanFood } from '@/state/navigation/to-food-form';
+import { IconButton } from '@/ui/button';
+import { Text } from '@/ui/text';
 import { hideToast, showToast } from '@/ui/toast';
-import { useStableCallback } from '@/ui/use-stable-callback';
-import { MealLine } from '../line/meal-line';
-import { useMealLine } from '../line/use-meal-line';
 import { IncomingFood } from './incoming-food';
 import { ItemList } from './item-list';
+import { LooksRightButton, SaveButton } from './main-action';
+import { MealDock } from './meal-dock';
+import { MealHeading } from './meal-heading';
 import { MealMenu } from './meal-menu';
-import { MealReadout } from './meal-readout';
-import { MealTypeSelector } from './meal-type-selector';
+import { MealPartEditor } from './meal-part-editor';
+import { MealTarget } from './meal-target';
 import { NoteField } from './note-field';
-import { SaveButton } from './save-button';
 import { builderStrings } from './strings';
+import { useMealCount } from './use-meal-count';
+import { useMealLine } from './use-meal-line';
+import { useRoom } from './use-room';
 
 interface Outcomes {
   onSaved: () => void;
@@ -49,33 +48,25 @@ interface BuilderParts {
   items: MealItem[];
 }
 
+/** The share of the visible height that the field may take before it scrolls. */
+const FIELD_SHARE = 0.22;
+
 /** The builder, in the parts that the Meal tab and a saved meal's editor each put in their frame. */
 export function useBuilder(handle: DraftHandle, { onSaved, onCopied, onDelete }: Outcomes): BuilderParts {
   const { draft, person, change } = handle;
   const t = useStrings(builderStrings);
+  const { scan } = useStrings(lineStrings);
   const { tooManyItems } = useStrings(draftStrings);
   const format = useFormat();
-  const now = useNow();
+  const words = useMealWords();
   const keeper = useDraftKeeper();
   const report = useReportFailure();
-  const catalog = useCatalog();
   const line = useMealLine(handle);
+  const count = useMealCount(handle, line);
+  const room = useRoom();
   const [menuOpen, setMenuOpen] = useState(false);
-
-  const chooseType = useStableCallback((type: MealType) => change({ type }));
-
-  const items = [...draft.items, ...line.items];
-  // However a recipe came into the meal, it is not counted while it is unsettled. A saved item stands.
-  const waiting = new Map(
-    items.flatMap((item) => {
-      const isSaved = handle.saved?.items.some(({ id }) => id === item.id);
-      const food = item.kind === 'food' && !isSaved ? catalog?.get(item.foodId) : null;
-      return food && unsettledIngredients(food).length > 0 ? [[item.id, food] as const] : [];
-    }),
-  );
-  const incomplete = line.unsettled || waiting.size > 0;
-  const total = line.reading ? undefined : totalCarbs(items.filter(({ id }) => !waiting.has(id)));
-  const savable = items.length > 0 && !line.reading && !incomplete;
+  const [typing, setTyping] = useState(false);
+  const { items, total } = count;
 
   const save = async (toSave: readonly MealItem[]): Promise<void> => {
     if (toSave.length > LIMITS.itemsPerMeal) return showToast({ message: tooManyItems(LIMITS.itemsPerMeal) });
@@ -86,6 +77,11 @@ export function useBuilder(handle: DraftHandle, { onSaved, onCopied, onDelete }:
     hideToast();
     showDiaryDay(meal.day, meal.id);
     onSaved();
+  };
+  const accept = (): void => {
+    // The keyboard goes, so that the whole list is seen before it is saved.
+    Keyboard.dismiss();
+    line.accept();
   };
   // The menu and the picker act on items, so the line's become items first.
   const openMenu = (): void => {
@@ -110,53 +106,62 @@ export function useBuilder(handle: DraftHandle, { onSaved, onCopied, onDelete }:
       )}
     </>
   );
+  const target = <MealTarget handle={handle} total={total} />;
+  const leftovers = words.leftovers(draft);
   const content = (
     <>
-      {draft.hypo ? (
-        <Notice glyph={HYPO_GLYPH} message={format.words.hypo}>
-          <Button
-            compact
-            kind="plain"
-            label={t.unmarkHypo}
-            style={{ marginLeft: -space.md }}
-            onPress={() => change({ hypo: false })}
-          />
-        </Notice>
-      ) : (
-        <MealTypeSelector value={draftType(draft, now)} onChange={chooseType} />
-      )}
-      <MealReadout
-        handle={handle}
-        total={total}
-        incomplete={incomplete}
-        target={draftTarget(draft, person, now)}
-      />
-      {[...new Set(waiting.values())].map((food) => (
+      <MealHeading handle={handle} />
+      <ItemList handle={handle} line={line} typing={typing} />
+      {count.waiting.map((food) => (
         <UnsettledRecipe key={food.id} food={food} />
       ))}
-      <ItemList handle={handle} lineItems={line.items} />
+      {room.size === 'tight' && items.length > 0 && target}
+      {leftovers && <Text variant="label">{leftovers}</Text>}
+      {/* A saved meal keeps its convention, which may no longer be the person's. */}
+      {draft.fibreInCarbs !== person.fibreInCarbs && (
+        <Text variant="label">{format.words.convention(draft.fibreInCarbs)}</Text>
+      )}
       {(items.length > 0 || draft.note !== null) && (
         <NoteField key={draft.mealId} note={draft.note} onChange={(note) => change({ note })} />
       )}
-      <IncomingFood handle={handle} lineItems={line.items} onSave={(only) => void save(only)} />
+      {line.opened ? (
+        <MealPartEditor handle={handle} line={line} entry={line.opened} />
+      ) : (
+        <IncomingFood
+          handle={handle}
+          lineItems={[...line.items, ...line.proposals]}
+          onSave={(only) => void save(only)}
+        />
+      )}
     </>
   );
+  const action =
+    line.proposals.length > 0 ? (
+      <LooksRightButton onPress={accept} />
+    ) : (
+      <SaveButton person={person} disabled={!count.savable} onPress={() => void save(items)} />
+    );
   const footer = (
-    <>
-      <MealLine handle={handle} line={line} />
-      <Row style={{ alignItems: 'stretch' }}>
-        <Button
-          compact
-          kind="secondary"
-          glyph={Plus}
-          label={t.addFoodShort}
-          aria-label={t.addFood}
-          style={{ borderRadius: radius.group, maxWidth: '45%' }}
-          onPress={openPicker}
-        />
-        <SaveButton person={person} total={savable ? total : undefined} onPress={() => void save(items)} />
-      </Row>
-    </>
+    <MealDock count={count} exchanges={words.exchanges(total ?? 0, person)} room={room.size} action={action}>
+      {room.size !== 'tight' && target}
+      <LineField
+        line={line}
+        label={t.line}
+        placeholder={t.linePlaceholder}
+        maxHeight={room.height * FIELD_SHARE}
+        leading={<IconButton label={t.addFood} glyph={Plus} kind="plain" onPress={openPicker} />}
+        trailing={
+          <IconButton
+            label={scan}
+            glyph={ScanBarcode}
+            kind="plain"
+            onPress={() => scanFood({ pick: 'meal' })}
+          />
+        }
+        onSubmit={line.commit}
+        onFocusChange={setTyping}
+      />
+    </MealDock>
   );
   return { menu, content, footer, items };
 }

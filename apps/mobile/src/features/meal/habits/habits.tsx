@@ -1,8 +1,7 @@
 import { totalCarbs } from '@carb-diary/core/counting/carbs';
-import { distinctMeals, usualItems } from '@carb-diary/core/counting/habits';
+import { usualItems, usualMeals, type UsualMeal } from '@carb-diary/core/counting/habits';
 import { foodItem, snapshotOf } from '@carb-diary/core/counting/items';
 import { currentQuantity, logAgain } from '@carb-diary/core/counting/log-again';
-import { countedType } from '@carb-diary/core/counting/meal-type';
 import { draftType, isEmptyDraft } from '@carb-diary/core/records/drafts';
 import type { Food } from '@carb-diary/core/records/food';
 import type { FoodItem, Meal, MealItem, MealType } from '@carb-diary/core/records/meal';
@@ -21,6 +20,7 @@ import { useRecentMeals } from '@/state/diary/meal-queries';
 import { reportFoodChanges } from '@/state/drafts/builder-state';
 import type { DraftHandle } from '@/state/drafts/use-draft';
 import { addToMeal } from '@/state/navigation/to-builder';
+import { CarbFigure } from '@/ui/carb-figure';
 import { IconTile } from '@/ui/icon';
 import { Group, ListRow, Section } from '@/ui/list';
 import { useStableCallback } from '@/ui/use-stable-callback';
@@ -28,7 +28,7 @@ import { PinButton } from './pin-button';
 import { habitStrings } from './strings';
 
 const USUAL_FOODS = 6;
-const RECENT_MEALS = 3;
+const USUAL_MEALS = 3;
 
 /** `last` is absent for a pinned food that has no amount to repeat. */
 interface Offer {
@@ -85,10 +85,7 @@ const Offers = memo(function Offers(props: OffersProps): ReactNode {
     () => (catalog ? offersOf(meals, type, person.pinnedFoodIds, catalog) : []),
     [meals, type, person.pinnedFoodIds, catalog],
   );
-  const recent = useMemo(
-    () => distinctMeals(meals.filter((meal) => countedType(meal) === type)).slice(0, RECENT_MEALS),
-    [meals, type],
-  );
+  const usual = useMemo(() => usualMeals(meals, type).slice(0, USUAL_MEALS), [meals, type]);
   if (!catalog) return null;
 
   const repeat = (past: readonly MealItem[]): void => onRepeat(past, catalog);
@@ -106,14 +103,15 @@ const Offers = memo(function Offers(props: OffersProps): ReactNode {
       />
     );
   };
-  const mealRow = (meal: Meal): ReactNode => {
+  const mealRow = ({ meal, times }: UsualMeal): ReactNode => {
     const { items } = logAgain(meal.items, catalog.get, fibreInCarbs, () => meal.id);
     return (
       <ListRow
         key={meal.id}
         leading={ADD}
         title={words.contents({ items })}
-        subtitle={t.offer(dayName(meal.day), format.carbs(totalCarbs(items)))}
+        subtitle={times > 1 ? t.times(times) : dayName(meal.day)}
+        trailing={<CarbFigure grams={totalCarbs(items)} size="small" tone="accent" />}
         onPress={() => repeat(meal.items)}
       />
     );
@@ -123,14 +121,14 @@ const Offers = memo(function Offers(props: OffersProps): ReactNode {
   const open = offers.filter(({ food }) => !inMeal.has(food.id));
   return (
     <>
+      {usual.length > 0 && isEmpty && (
+        <Section title={t.usualMeals[type]}>
+          <Group testID="usual-meals">{usual.map(mealRow)}</Group>
+        </Section>
+      )}
       {open.length > 0 && (
         <Section title={t.usual}>
           <Group testID="usual-foods">{open.map(foodRow)}</Group>
-        </Section>
-      )}
-      {recent.length > 0 && isEmpty && (
-        <Section title={t.recent}>
-          <Group testID="recent-meals">{recent.map(mealRow)}</Group>
         </Section>
       )}
     </>
@@ -141,10 +139,12 @@ interface Props {
   handle: DraftHandle;
   /** All that the meal holds, the meal line's items included. */
   items: readonly MealItem[];
+  /** Shown instead, for a person who has no habits yet. */
+  children: ReactNode;
 }
 
-/** This person's usual foods and recent meals for this meal, one tap each. */
-export function Habits({ handle: { draft, person, addItems }, items: held }: Props): ReactNode {
+/** This person's usual meals and foods at this time of day, one tap each. */
+export function Habits({ handle: { draft, person, addItems }, items: held, children }: Props): ReactNode {
   const { data: meals } = useRecentMeals(person.id);
   const type = draftType(draft, useNow());
   const repeat = useStableCallback((past: readonly MealItem[], catalog: Catalog) => {
@@ -156,7 +156,8 @@ export function Habits({ handle: { draft, person, addItems }, items: held }: Pro
     held.flatMap((item) => (item.kind === 'food' ? item.foodId : [])).join(' '),
   );
   const isEmpty = useDeferredValue(isEmptyDraft(draft));
-  if (!meals || draft.hypo || meals.length + person.pinnedFoodIds.length === 0) return null;
+  if (!meals || draft.hypo) return null;
+  if (person.pinnedFoodIds.length === 0 && meals.every(({ hypo }) => hypo)) return children;
   return (
     <Offers
       person={person}

@@ -3,7 +3,13 @@ import { defineStrings } from '@/i18n/strings';
 export const habitStrings = defineStrings({
   en: {
     usual: 'Usual foods',
-    recent: 'Recent meals',
+    usualMeals: {
+      breakfast: 'Usual breakfasts',
+      lunch: 'Usual lunches',
+      snack: 'Usual snacks',
+      dinner: 'Usual dinners',
+    },
+    times: (count: number) => `${count} times lately`,
     offer: (what: string, carbs: string) => `${what} · ${carbs} carbs`,
     chooseAmount: 'Choose an amount',
     pin: (name: string) => `Pin ${name}`,
@@ -12,7 +18,13 @@ export const habitStrings = defineStrings({
   },
   fr: {
     usual: 'Aliments habituels',
-    recent: 'Repas récents',
+    usualMeals: {
+      breakfast: 'Petits-déjeuners habituels',
+      lunch: 'Déjeuners habituels',
+      snack: 'Collations habituelles',
+      dinner: 'Dîners habituels',
+    },
+    times: (count) => `${count} fois récemment`,
     offer: (what, carbs) => `${what} · ${carbs} de glucides`,
     chooseAmount: 'Choisir une quantité',
     pin: (name) => `Épingler ${name}`,

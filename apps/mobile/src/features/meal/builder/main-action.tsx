@@ -1,0 +1,61 @@
+import type { Person } from '@carb-diary/core/records/person';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStrings } from '@/i18n/strings';
+import { lineStrings } from '@/parts/meal/line/strings';
+import { Icon } from '@/ui/icon';
+import { Text } from '@/ui/text';
+import { radius, space } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+import { useTheme } from '@/ui/use-theme';
+import { builderStrings } from './strings';
+
+/** Like a toolbar's, these labels grow little: the total must fit beside them. */
+export const DOCK_TEXT_SCALE = 1.2;
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: 52,
+    minWidth: 104,
+    maxWidth: 160,
+    flexShrink: 0,
+    alignItems: 'center',
+    paddingHorizontal: space.md,
+    borderRadius: radius.group,
+  },
+  withIcon: { flexDirection: 'row', gap: space.xs },
+  name: { maxWidth: 96 },
+});
+
+/** Says whose meal it saves: logging for the wrong child is a dosing error. */
+export function SaveButton(props: { person: Person; disabled: boolean; onPress: () => void }): ReactNode {
+  const { person, ...button } = props;
+  const t = useStrings(builderStrings);
+  const { accent } = useTheme();
+  const text = { tone: 'onAccent', maxFontSizeMultiplier: DOCK_TEXT_SCALE, numberOfLines: 1 } as const;
+  return (
+    <Touchable {...button} style={[styles.button, { backgroundColor: accent }]}>
+      <Text variant="strong" {...text}>
+        {t.save}
+      </Text>
+      <Text variant="caption" {...text} style={styles.name}>
+        {person.name}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** Stands in the place of Save for as long as there are proposals, in their colour. */
+export function LooksRightButton({ onPress }: { onPress: () => void }): ReactNode {
+  const t = useStrings(lineStrings);
+  const { caution } = useTheme();
+  return (
+    <Touchable style={[styles.button, styles.withIcon, { backgroundColor: caution }]} onPress={onPress}>
+      <Icon glyph={Check} size={18} tone="onAccent" />
+      <Text variant="strong" tone="onAccent" maxFontSizeMultiplier={DOCK_TEXT_SCALE} numberOfLines={1}>
+        {t.looksRight}
+      </Text>
+    </Touchable>
+  );
+}

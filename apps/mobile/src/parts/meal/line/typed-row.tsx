@@ -1,0 +1,50 @@
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { useStrings } from '@/i18n/strings';
+import { IconButton } from '@/ui/button';
+import { IconTile } from '@/ui/icon';
+import { ListRow } from '@/ui/list';
+import { SwipeToDelete } from '@/ui/swipe-to-delete';
+import { Text } from '@/ui/text';
+import { ItemRow } from '../item-row';
+import type { LineEntry } from './line-entries';
+import { lineStrings } from './strings';
+import type { Line } from './use-line';
+
+/** A part of the line among the items: counted, proposed, or still to settle. */
+export function TypedRow({ entry, line }: { entry: LineEntry; line: Line }): ReactNode {
+  const { part, item, problem } = entry;
+  const t = useStrings(lineStrings);
+  const open = (): void => {
+    Keyboard.dismiss();
+    line.open(part);
+  };
+  const remove = (): void => line.remove(part);
+  return (
+    <SwipeToDelete onDelete={remove}>
+      {item ? (
+        <ItemRow
+          item={item}
+          fibreInCarbs={line.counting.fibreInCarbs}
+          minor={part.status === 'food' && part.minor}
+          proposal={problem && (problem === 'noAmount' ? t.proposedAmount : t.proposedFor(part.text))}
+          onPress={open}
+        />
+      ) : (
+        <ListRow
+          testID="unsettled"
+          leading={<IconTile glyph={CircleQuestionMark} tone="caution" />}
+          title={t.quoted(part.text)}
+          accessory={<IconButton label={t.remove(part.text)} glyph={X} onPress={remove} />}
+          onPress={open}
+        >
+          <Text variant="small" tone="caution">
+            {problem && t.reasons[problem]}
+          </Text>
+        </ListRow>
+      )}
+    </SwipeToDelete>
+  );
+}

@@ -11,6 +11,7 @@ import {
   sheet,
   shown,
   startWithPerson,
+  swipeAway,
   typeLine,
   tapFood,
 } from './support/app';
@@ -132,20 +133,8 @@ test('a swipe removes an item, as its editor does, and undo brings it back', asy
   await page.keyboard.press('Enter');
   await expect(field(page, 'Type a meal')).toHaveValue('');
 
-  const { x, y, width } = await shown(page, 'item').first().boundingBox();
-  const touch = await page.context().newCDPSession(page);
-  const at = (type, left) =>
-    touch.send('Input.dispatchTouchEvent', {
-      type,
-      touchPoints: type === 'touchEnd' ? [] : [{ x: x + width - left, y: y + 30 }],
-    });
-  await at('touchStart', 30);
-  await at('touchMove', 100);
-  await at('touchMove', 130);
   // The list is drawn again in mid-swipe, as it is when a write or a sync ends.
-  await typeLine(page, ' ');
-  await at('touchMove', 170);
-  await at('touchEnd', 170);
+  await swipeAway(shown(page, 'item').first(), () => typeLine(page, ' '));
   await expect(shown(page, 'meal-total')).toHaveText('15.0 g');
   await button(page, 'Undo').click();
   await expect(shown(page, 'item')).toContainText(['Honey', 'Carbohydrate']);

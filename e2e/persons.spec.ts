@@ -2,6 +2,7 @@ import {
   addPerson,
   button,
   choosePerson,
+  expectToSave,
   field,
   logMeal,
   openTab,
@@ -85,7 +86,7 @@ test('each person has their own draft, and the app reopens on the last one', asy
   await page.goto('/');
   await expect(button(page, 'Tom, switch person')).toBeVisible();
   await switchPerson(page, 'Léa');
-  await expect(button(page, /^Save to diary/)).toContainText('Léa · 20.0 g');
+  await expectToSave(page, 'Léa', '20.0 g');
 });
 
 test.describe('on a French phone', () => {

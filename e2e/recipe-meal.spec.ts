@@ -3,6 +3,7 @@ import {
   button,
   chooseFromMealMenu,
   enterAmount,
+  expectToSave,
   field,
   openItem,
   openMeal,
@@ -89,7 +90,7 @@ test('a meal with a recipe in it follows its ingredients, and is counted rightly
     await expect(shown(page, 'meal-carbs')).toHaveText('40.0 g');
     await openMeal(page, 'Dinner');
     await chooseFromMealMenu(page, 'Copy to Tom');
-    await expect(button(page, /^Save to diary/)).toContainText('Tom · 55.0 g');
+    await expectToSave(page, 'Tom', '55.0 g');
     await expect(button(page, /^Date and time/)).toHaveText('Yesterday, 19:30');
   });
 });

@@ -86,6 +86,29 @@ export async function typeLine(page: Page, line: string) {
   await field(page, 'Type a meal').fill(line);
 }
 
+/** In the builder: whose meal Save would save, and its total. */
+export async function expectToSave(page: Page, name: string, total: string) {
+  await expect(button(page, /^Save to diary/)).toContainText(name);
+  await expect(shown(page, 'meal-total')).toHaveText(total);
+}
+
+/** In the builder. Swipes a row to the left, and does `midway` with the finger still down. */
+export async function swipeAway(row: Locator, midway?: () => Promise<void>) {
+  const { x, y, width } = await row.boundingBox();
+  const touch = await row.page().context().newCDPSession(row.page());
+  const at = (type, left) =>
+    touch.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: type === 'touchEnd' ? [] : [{ x: x + width - left, y: y + 30 }],
+    });
+  await at('touchStart', 30);
+  await at('touchMove', 100);
+  await at('touchMove', 130);
+  await midway?.();
+  await at('touchMove', 170);
+  await at('touchEnd', 170);
+}
+
 /** From the builder to the diary. */
 export async function saveMeal(page: Page) {
   await button(page, /^Save to diary/).click();

@@ -25,7 +25,19 @@ export const buildingAMeal: Leg = async (guide) => {
   await guide.type(LINE, guide.say('some rice, 2 zorblats', 'du riz, 2 zorblats'));
   await guide.stop('meal-line-unsettled', guide.part('unsettled'));
   await guide.part('unsettled').getByRole('button').first().click();
-  await guide.stopAtSheet('meal-line-part');
+  await guide.stop('meal-line-part', guide.button('Search$|Chercher$'));
+  await guide.tap('Search$|Chercher$');
+  await guide.stopAtSheet('meal-line-search');
+  await guide.type(
+    LINE,
+    guide.say(
+      '2 slices of toast, jam, a kiwi and orange juice',
+      'un croissant, de la confiture, un kiwi et du jus d’orange',
+    ),
+  );
+  await guide.stop('meal-proposals', guide.part('proposal'));
+  await guide.part('proposal').click();
+  await guide.stopAtSheet('meal-proposal-amount');
   await guide.type(
     LINE,
     guide.say('150 g cooked pasta, 80 g carrots', '150 g de pâtes cuites, 80 g de carottes'),

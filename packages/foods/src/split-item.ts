@@ -5,9 +5,14 @@ import type { NewId } from '@carb-diary/core/records/record';
 import type { Catalog } from './catalog';
 import { dishItems } from './dish-parts';
 
-/** A dish that the user has corrected is theirs, and our recipe no longer describes it. */
-export function isSplittable({ id, scope, nutrition }: Food, catalog: Catalog): boolean {
-  if (scope !== 'table' || nutrition.unit !== 'g') return false;
+/** Whether a food has parts that someone might drop or swap. */
+export function isSplittable({ id, scope, category, nutrition }: Food, catalog: Catalog): boolean {
+  const { recipe } = catalog.traits(id);
+  // A dish that the user has corrected is theirs, and our recipe no longer describes it.
+  if (!recipe || scope !== 'table' || nutrition.unit !== 'g') return false;
+  // Nobody leaves the flour of a loaf on their plate.
+  const isBaked = recipe.parts.reduce((sum, { grams }) => sum + grams, 0) > recipe.yield + 1;
+  if (category === 'bread' && isBaked) return false;
   return (dishItems(catalog, id, nutrition.per, false, () => id)?.length ?? 0) > 1;
 }
 

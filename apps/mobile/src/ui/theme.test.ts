@@ -20,6 +20,7 @@ const PAIRS = [
     GROUNDS.map((ground) => [tone, ground]),
   ),
   ['onAccent', 'accent'],
+  ['onAmber', 'amber'],
   ['ground', 'text'],
   ['ground', 'danger'],
 ];

@@ -28,6 +28,9 @@ const LIGHT = {
   dangerWash: '#FAE3DF',
   caution: '#7A5200',
   cautionWash: '#FBEDCB',
+  /** The fill of the one button that answers a caution. */
+  amber: '#F5BE4F',
+  onAmber: '#26211B',
   scrim: 'rgba(23, 20, 17, 0.5)',
 };
 
@@ -45,6 +48,8 @@ const DARK: typeof LIGHT = {
   dangerWash: '#40201C',
   caution: '#F0C66B',
   cautionWash: '#382C10',
+  amber: '#F0C66B',
+  onAmber: '#171411',
   scrim: 'rgba(0, 0, 0, 0.65)',
 };
 
@@ -61,7 +66,7 @@ const ACCENTS: Record<PersonColor, Record<Scheme, [string, string]>> = {
 export type Theme = typeof LIGHT & { scheme: Scheme; accent: string; accentWash: string };
 
 /** The colours that text and icons may have. */
-export type Tone = 'text' | 'muted' | 'accent' | 'onAccent' | 'danger' | 'caution' | 'ground';
+export type Tone = 'text' | 'muted' | 'accent' | 'onAccent' | 'onAmber' | 'danger' | 'caution' | 'ground';
 
 export function themeOf(scheme: Scheme, color: PersonColor): Theme {
   const [accent, accentWash] = ACCENTS[color][scheme];

@@ -1,7 +1,6 @@
 import { LIMITS } from '@carb-diary/core/records/limits';
 import type { FoodItem, MealItem } from '@carb-diary/core/records/meal';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
 import { swapped } from '@/parts/meal/item-changes';
@@ -12,7 +11,6 @@ import { mealPartStrings } from '@/parts/meal/strings';
 import { useSplitAction } from '@/parts/meal/use-split-action';
 import type { AmountActions } from '@/parts/quantity/amount-sheet';
 import { DirectSheet } from '@/parts/quantity/direct-sheet';
-import { KeepInSight } from '@/platform/keyboard';
 import { useCatalog } from '@/state/catalog/use-catalog';
 import { draftStrings } from '@/state/drafts/strings';
 import type { DraftHandle } from '@/state/drafts/use-draft';
@@ -34,10 +32,6 @@ interface EditorProps extends AmountActions<FoodItem> {
   lineItems: readonly MealItem[];
   onSplit: (parts: FoodItem[], message: string) => void;
 }
-
-const styles = StyleSheet.create({
-  lastRow: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 60, pointerEvents: 'none' },
-});
 
 /** Apart, so that the food tables load only once an item is opened. The snapshot needs none. */
 function FoodItemEditor({ onSplit, ...props }: EditorProps): ReactNode {
@@ -87,7 +81,7 @@ export function ItemList({ handle, line, typing }: Props): ReactNode {
   };
   if (draft.items.length + line.entries.length === 0) return null;
   return (
-    <View>
+    <>
       <Group testID="meal-items">
         {draft.items.map((item) => (
           <SwipeToDelete key={item.id} onDelete={() => remove(item)}>
@@ -95,11 +89,15 @@ export function ItemList({ handle, line, typing }: Props): ReactNode {
           </SwipeToDelete>
         ))}
         {line.entries.map((entry) => (
-          <TypedRow key={entry.part.start} entry={entry} line={line} />
+          <TypedRow
+            key={entry.part.start}
+            entry={entry}
+            line={line}
+            inSight={typing && entry === line.entries.at(-1)}
+          />
         ))}
       </Group>
-      {typing && line.entries.length > 0 && <KeepInSight style={styles.lastRow} />}
       {edited && editor(edited)}
-    </View>
+    </>
   );
 }

@@ -1,10 +1,8 @@
 import type { Person } from '@carb-diary/core/records/person';
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStrings } from '@/i18n/strings';
 import { lineStrings } from '@/parts/meal/line/strings';
-import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { radius, space } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
@@ -12,19 +10,17 @@ import { useTheme } from '@/ui/use-theme';
 import { builderStrings } from './strings';
 
 /** Like a toolbar's, these labels grow little: the total must fit beside them. */
-export const DOCK_TEXT_SCALE = 1.2;
+export const DOCK_TEXT_SCALE = 1.15;
 
 const styles = StyleSheet.create({
   button: {
     minHeight: 52,
-    minWidth: 104,
-    maxWidth: 160,
-    flexShrink: 0,
+    flexGrow: 1,
+    maxWidth: 148,
     alignItems: 'center',
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.sm,
     borderRadius: radius.group,
   },
-  withIcon: { flexDirection: 'row', gap: space.xs },
   name: { maxWidth: 96 },
 });
 
@@ -49,11 +45,10 @@ export function SaveButton(props: { person: Person; disabled: boolean; onPress: 
 /** Stands in the place of Save for as long as there are proposals, in their colour. */
 export function LooksRightButton({ onPress }: { onPress: () => void }): ReactNode {
   const t = useStrings(lineStrings);
-  const { caution } = useTheme();
+  const { amber } = useTheme();
   return (
-    <Touchable style={[styles.button, styles.withIcon, { backgroundColor: caution }]} onPress={onPress}>
-      <Icon glyph={Check} size={18} tone="onAccent" />
-      <Text variant="strong" tone="onAccent" maxFontSizeMultiplier={DOCK_TEXT_SCALE} numberOfLines={1}>
+    <Touchable style={[styles.button, { backgroundColor: amber }]} onPress={onPress}>
+      <Text variant="strong" tone="onAmber" maxFontSizeMultiplier={DOCK_TEXT_SCALE} numberOfLines={1}>
         {t.looksRight}
       </Text>
     </Touchable>

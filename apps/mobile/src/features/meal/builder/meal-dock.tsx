@@ -13,13 +13,13 @@ import { useTheme } from '@/ui/use-theme';
 import { DOCK_TEXT_SCALE } from './main-action';
 import type { MealCount } from './use-meal-count';
 import { builderStrings } from './strings';
-import type { Room } from './use-room';
+import type { DockSize } from './use-dock-size';
 
 interface Props {
   count: MealCount;
   /** "6 exchanges", for a person who uses them. */
   exchanges: string | null;
-  room: Room['size'];
+  size: DockSize;
   /** Beside the total. */
   action: ReactNode;
   children: ReactNode;
@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
 });
 
 /** Like a scale's display, under what is weighed: the total and what to do with it, always in sight. */
-export function MealDock({ count, exchanges, room, action, children }: Props): ReactNode {
+export function MealDock({ count, exchanges, size, action, children }: Props): ReactNode {
   const { total, doubt, items } = count;
   const t = useStrings(builderStrings);
   const doubts = useStrings(lineStrings);
@@ -48,7 +48,7 @@ export function MealDock({ count, exchanges, room, action, children }: Props): R
   useAnnounceChange(
     total === undefined ? '' : `${t.total(format.carbs(total))}${doubt ? `, ${caption}` : ''}`,
   );
-  const tight = room === 'tight';
+  const tight = size === 'tight';
   return (
     <Column
       testID="meal-dock"
@@ -60,7 +60,7 @@ export function MealDock({ count, exchanges, room, action, children }: Props): R
           <CarbFigure
             testID="meal-total"
             grams={total}
-            size={room === 'ample' ? 'total' : 'large'}
+            size={size === 'ample' ? 'total' : 'large'}
             approximate={doubt !== null}
             tone={doubt ? 'caution' : 'accent'}
           />

@@ -12,6 +12,7 @@ import { LineField } from '@/parts/meal/line/line-field';
 import { lineStrings } from '@/parts/meal/line/strings';
 import { UnsettledRecipe } from '@/parts/meal/unsettled-recipe';
 import { useMealWords } from '@/parts/meal/use-meal-words';
+import { useVisibleHeight } from '@/platform/keyboard';
 import { showDiaryDay } from '@/state/diary/diary-day';
 import { useReportFailure } from '@/state/diary/use-write';
 import { draftStrings } from '@/state/drafts/strings';
@@ -30,9 +31,9 @@ import { MealPartEditor } from './meal-part-editor';
 import { MealTarget } from './meal-target';
 import { NoteField } from './note-field';
 import { builderStrings } from './strings';
+import { useDockSize } from './use-dock-size';
 import { useMealCount } from './use-meal-count';
 import { useMealLine } from './use-meal-line';
-import { useRoom } from './use-room';
 
 interface Outcomes {
   onSaved: () => void;
@@ -49,7 +50,7 @@ interface BuilderParts {
 }
 
 /** The share of the visible height that the field may take before it scrolls. */
-const FIELD_SHARE = 0.22;
+const FIELD_SHARE = { typing: 0.22, resting: 0.12 };
 
 /** The builder, in the parts that the Meal tab and a saved meal's editor each put in their frame. */
 export function useBuilder(handle: DraftHandle, { onSaved, onCopied, onDelete }: Outcomes): BuilderParts {
@@ -63,7 +64,8 @@ export function useBuilder(handle: DraftHandle, { onSaved, onCopied, onDelete }:
   const report = useReportFailure();
   const line = useMealLine(handle);
   const count = useMealCount(handle, line);
-  const room = useRoom();
+  const dockSize = useDockSize();
+  const visibleHeight = useVisibleHeight();
   const [menuOpen, setMenuOpen] = useState(false);
   const [typing, setTyping] = useState(false);
   const { items, total } = count;
@@ -115,7 +117,7 @@ export function useBuilder(handle: DraftHandle, { onSaved, onCopied, onDelete }:
       {count.waiting.map((food) => (
         <UnsettledRecipe key={food.id} food={food} />
       ))}
-      {room.size === 'tight' && items.length > 0 && target}
+      {dockSize === 'tight' && items.length > 0 && target}
       {leftovers && <Text variant="label">{leftovers}</Text>}
       {/* A saved meal keeps its convention, which may no longer be the person's. */}
       {draft.fibreInCarbs !== person.fibreInCarbs && (
@@ -142,13 +144,13 @@ export function useBuilder(handle: DraftHandle, { onSaved, onCopied, onDelete }:
       <SaveButton person={person} disabled={!count.savable} onPress={() => void save(items)} />
     );
   const footer = (
-    <MealDock count={count} exchanges={words.exchanges(total ?? 0, person)} room={room.size} action={action}>
-      {room.size !== 'tight' && target}
+    <MealDock count={count} exchanges={words.exchanges(total ?? 0, person)} size={dockSize} action={action}>
+      {dockSize !== 'tight' && target}
       <LineField
         line={line}
         label={t.line}
         placeholder={t.linePlaceholder}
-        maxHeight={room.height * FIELD_SHARE}
+        maxHeight={visibleHeight * (typing ? FIELD_SHARE.typing : FIELD_SHARE.resting)}
         leading={<IconButton label={t.addFood} glyph={Plus} kind="plain" onPress={openPicker} />}
         trailing={
           <IconButton

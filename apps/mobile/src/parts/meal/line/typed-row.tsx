@@ -1,8 +1,9 @@
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { useStrings } from '@/i18n/strings';
+import { KeepInSight } from '@/platform/keyboard';
 import { IconButton } from '@/ui/button';
 import { IconTile } from '@/ui/icon';
 import { ListRow } from '@/ui/list';
@@ -13,8 +14,17 @@ import type { LineEntry } from './line-entries';
 import { lineStrings } from './strings';
 import type { Line } from './use-line';
 
+interface Props {
+  entry: LineEntry;
+  line: Line;
+  /** It is being typed, so the list scrolls to it. */
+  inSight?: boolean;
+}
+
+const styles = StyleSheet.create({ whole: { position: 'absolute', inset: 0, pointerEvents: 'none' } });
+
 /** A part of the line among the items: counted, proposed, or still to settle. */
-export function TypedRow({ entry, line }: { entry: LineEntry; line: Line }): ReactNode {
+export function TypedRow({ entry, line, inSight }: Props): ReactNode {
   const { part, item, problem } = entry;
   const t = useStrings(lineStrings);
   const open = (): void => {
@@ -29,7 +39,7 @@ export function TypedRow({ entry, line }: { entry: LineEntry; line: Line }): Rea
           item={item}
           fibreInCarbs={line.counting.fibreInCarbs}
           minor={part.status === 'food' && part.minor}
-          proposal={problem && (problem === 'noAmount' ? t.proposedAmount : t.proposedFor(part.text))}
+          proposal={problem && (problem === 'noAmount' ? t.proposed : t.proposedFor(part.text))}
           onPress={open}
         />
       ) : (
@@ -45,6 +55,7 @@ export function TypedRow({ entry, line }: { entry: LineEntry; line: Line }): Rea
           </Text>
         </ListRow>
       )}
+      {inSight && <KeepInSight style={styles.whole} />}
     </SwipeToDelete>
   );
 }

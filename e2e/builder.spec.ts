@@ -153,7 +153,7 @@ test('search filters, sorts, and offers to create what it lacks', async ({ page 
   await expect(shown(page, 'food').first()).toHaveText('AppleMediumFruit13.8 gper 100 g');
 
   await button(page, /^Sort/).click();
-  await option(page, 'Carbohydrate').click();
+  await option(page, 'Least carbohydrate').click();
   const figures = () =>
     shown(page, 'food').evaluateAll((rows) =>
       rows

@@ -46,17 +46,17 @@ test('proposals are changed or accepted before saving, and a dish splits into it
   await expect(shown(page, 'meal-carbs')).toHaveText(proposed.replace('~', ''));
 
   await openTab(page, 'Meal');
-  await typeLine(page, '140 g croque-monsieur');
+  await typeLine(page, '130 g croque-monsieur');
   await expect(shown(page, 'item')).toContainText('Estimate');
   for (const place of ['in the line', 'among the items']) {
     await test.step(`it splits ${place}`, async () => {
       await openItem(page, 'Croque');
-      await enterAmount(page, '280');
+      await enterAmount(page, '260');
       await button(page, 'Split into its parts').click();
       await expect(shown(page, 'item')).toContainText([/bread.*120\sg/i, /Ham.*70\sg/]);
       await expect(field(page, 'Type a meal')).toHaveValue('');
       await button(page, 'Undo').click();
-      await expect(shown(page, 'item')).toHaveText([/^Croque-monsieur140\sg/]);
+      await expect(shown(page, 'item')).toHaveText([/^Croque-monsieur130\sg/]);
       await field(page, 'Type a meal').press('Enter');
     });
   }

@@ -63,7 +63,11 @@ offlineTest(
     await expect(field(page, 'Type a meal')).toHaveValue('100 g banana');
 
     await shown(page, 'meal-items').getByText('Banana').click();
-    await sheet(page).getByText('Banana chips').click();
+    await button(sheet(page), 'Search').click();
+    await page.getByRole('searchbox').fill('banana chips');
+    await sheet(page).getByText('Banana chips', { exact: true }).click();
+    await enterAmount(page, '100');
+    await button(page, 'Add').click();
     await expect(shown(page, 'item')).toContainText(['Pasta', 'Banana chips']);
     await expect(shown(page, 'meal-total')).toHaveText('104.7 g');
     await expect(page.getByText('10.5 exchanges')).toBeVisible();

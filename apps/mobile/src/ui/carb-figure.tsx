@@ -45,7 +45,12 @@ export const CarbFigure = memo(function CarbFigure({
       maxFontSizeMultiplier={maxScale}
       accessibilityHint={grams === undefined ? t.loading : undefined}
     >
-      {typeof grams === 'number' ? `${approximate ? '~' : ''}${format.carbFigure(grams)}` : '–'}
+      {approximate && typeof grams === 'number' && (
+        <Text tone={tone} style={{ ...unit, fontSize: fontSize * 0.75 }} maxFontSizeMultiplier={maxScale}>
+          ~
+        </Text>
+      )}
+      {typeof grams === 'number' ? format.carbFigure(grams) : '–'}
       <Text
         variant="strong"
         tone={tone === 'text' ? 'muted' : tone}

@@ -16,6 +16,7 @@ import { radius } from '@/ui/theme';
 import { useTheme } from '@/ui/use-theme';
 import { mealPartStrings } from './strings';
 import { useMealWords } from './use-meal-words';
+import { useRowTiles } from './use-row-tiles';
 
 interface Props {
   item: MealItem;
@@ -59,6 +60,8 @@ export function ItemRow({ item, fibreInCarbs, unsettled, minor, proposal, ...row
   const eaten = useMealWords().eaten(item);
   const food = item.kind === 'food' ? item : null;
   const glyph = itemGlyph(item);
+  const tile = proposal ? { leading: <OutlineTile glyph={glyph} /> } : { glyph };
+  const hasTile = useRowTiles();
   const figure = (
     <CarbFigure
       grams={unsettled ? null : item.carbs}
@@ -69,7 +72,7 @@ export function ItemRow({ item, fibreInCarbs, unsettled, minor, proposal, ...row
   return (
     <ListRow
       testID={proposal ? 'proposal' : 'item'}
-      {...(proposal ? { leading: <OutlineTile glyph={glyph} /> } : { glyph })}
+      {...(hasTile && tile)}
       title={format.itemName(item)}
       trailing={figure}
       {...row}

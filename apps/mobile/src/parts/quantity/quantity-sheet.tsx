@@ -80,8 +80,9 @@ export function QuantitySheet(props: Props): ReactNode {
   });
 
   const offered = measuresOf(basis, food, initial.measure);
-  // Above the leftovers they take one line, which must start with the one in use.
-  const measures = props.leftovers
+  // With more below them they take one line, which must start with the one in use.
+  const oneLine = Boolean(props.leftovers || props.extra);
+  const measures = oneLine
     ? [initial.measure, ...offered.filter((measure) => !sameMeasure(measure, initial.measure))]
     : offered;
   const nameOf = ({ kind, label, size, estimate }: Measure): string => {
@@ -129,8 +130,8 @@ export function QuantitySheet(props: Props): ReactNode {
       )}
       <Choice
         hideLabel
-        fill={!props.leftovers}
-        scroll={props.leftovers}
+        fill={!oneLine}
+        scroll={oneLine}
         label={t.measure}
         hint={isUnconverted(basis, fibreInCarbs) ? t.unconverted : undefined}
         options={measures.map((measure) => ({ value: measure, label: nameOf(measure) }))}

@@ -68,7 +68,8 @@ export function ItemList({ handle, line, typing }: Props): ReactNode {
       onRemove: () => remove(item),
       onClose: () => setEditedId(null),
     };
-    if (item.kind === 'direct') return <DirectSheet hypo={draft.hypo} item={item} {...actions} />;
+    if (item.kind === 'direct')
+      return <DirectSheet personName={handle.person.name} hypo={draft.hypo} item={item} {...actions} />;
     return (
       <FoodItemEditor
         {...actions}

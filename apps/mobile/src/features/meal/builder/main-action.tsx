@@ -9,9 +9,6 @@ import { Touchable } from '@/ui/touchable';
 import { useTheme } from '@/ui/use-theme';
 import { builderStrings } from './strings';
 
-/** Like a toolbar's, these labels grow little: the total must fit beside them. */
-export const DOCK_TEXT_SCALE = 1.15;
-
 const styles = StyleSheet.create({
   button: {
     minHeight: 52,
@@ -29,7 +26,7 @@ export function SaveButton(props: { person: Person; disabled: boolean; onPress: 
   const { person, ...button } = props;
   const t = useStrings(builderStrings);
   const { accent } = useTheme();
-  const text = { tone: 'onAccent', maxFontSizeMultiplier: DOCK_TEXT_SCALE, numberOfLines: 1 } as const;
+  const text = { tone: 'onAccent', numberOfLines: 1 } as const;
   return (
     <Touchable {...button} style={[styles.button, { backgroundColor: accent }]}>
       <Text variant="strong" {...text}>
@@ -48,7 +45,7 @@ export function LooksRightButton({ onPress }: { onPress: () => void }): ReactNod
   const { amber } = useTheme();
   return (
     <Touchable style={[styles.button, { backgroundColor: amber }]} onPress={onPress}>
-      <Text variant="strong" tone="onAmber" maxFontSizeMultiplier={DOCK_TEXT_SCALE} numberOfLines={1}>
+      <Text variant="strong" tone="onAmber" numberOfLines={1}>
         {t.looksRight}
       </Text>
     </Touchable>

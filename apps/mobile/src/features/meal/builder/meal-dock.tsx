@@ -7,10 +7,10 @@ import { lineStrings } from '@/parts/meal/line/strings';
 import { useAnnounceChange } from '@/platform/announce';
 import { CarbFigure } from '@/ui/carb-figure';
 import { Column, Row } from '@/ui/layout';
+import { TextLimit } from '@/ui/room';
 import { Text } from '@/ui/text';
 import { radius, space } from '@/ui/theme';
 import { useTheme } from '@/ui/use-theme';
-import { DOCK_TEXT_SCALE } from './main-action';
 import type { MealCount } from './use-meal-count';
 import { builderStrings } from './strings';
 import type { DockSize } from './use-dock-size';
@@ -25,11 +25,14 @@ interface Props {
   children: ReactNode;
 }
 
+/** The total is already larger than the largest text, and its action must fit beside it. */
+const TOTAL_TEXT = 1.15;
+
 const styles = StyleSheet.create({
   // It reaches into the footer's padding: its own contents then line up with the list's.
   dock: { marginHorizontal: -space.sm, marginTop: -space.xs, padding: space.md, borderRadius: radius.panel },
   tight: { marginBottom: -space.xs, padding: 6, borderRadius: radius.group + 6 },
-  total: { justifyContent: 'flex-end', rowGap: space.xs },
+  total: { justifyContent: 'flex-end', gap: space.xs },
   // The caption wraps under the figure, rather than pushing the action to another line.
   figure: { flexGrow: 1, paddingLeft: space.sm },
   caption: { width: 0, minWidth: '100%', marginTop: -space.xs },
@@ -55,26 +58,23 @@ export function MealDock({ count, exchanges, size, action, children }: Props): R
       gap={tight ? 'xs' : 'sm'}
       style={[styles.dock, tight && styles.tight, { backgroundColor: theme.accentWash }]}
     >
-      <Row wrap role="group" style={styles.total}>
-        <Column aria-live="polite" aria-atomic style={styles.figure}>
-          <CarbFigure
-            testID="meal-total"
-            grams={total}
-            size={size === 'ample' ? 'total' : 'large'}
-            approximate={doubt !== null}
-            tone={doubt ? 'caution' : 'accent'}
-          />
-          <Text
-            variant="caption"
-            tone={doubt ? 'caution' : 'muted'}
-            maxFontSizeMultiplier={DOCK_TEXT_SCALE}
-            style={styles.caption}
-          >
-            {caption}
-          </Text>
-        </Column>
-        {action}
-      </Row>
+      <TextLimit max={TOTAL_TEXT}>
+        <Row wrap style={styles.total}>
+          <Column aria-live="polite" aria-atomic style={styles.figure}>
+            <CarbFigure
+              testID="meal-total"
+              grams={total}
+              size={size === 'ample' ? 'total' : 'large'}
+              approximate={doubt !== null}
+              tone={doubt ? 'caution' : 'accent'}
+            />
+            <Text variant="caption" tone={doubt ? 'caution' : 'muted'} style={styles.caption}>
+              {caption}
+            </Text>
+          </Column>
+          {action}
+        </Row>
+      </TextLimit>
       {children}
     </Column>
   );

@@ -20,6 +20,7 @@ export function MealPartEditor({ handle, line, entry }: Props): ReactNode {
     <PartEditor
       line={line}
       entry={entry}
+      personName={handle.person.name}
       arrived={arrived}
       forgetArrived={() => useBuilderState.setState({ incomingFood: null })}
       amountSheet={(props) => <MealQuantitySheet {...props} handle={handle} lineItems={others} />}

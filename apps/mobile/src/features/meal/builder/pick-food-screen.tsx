@@ -69,7 +69,7 @@ function PickFood({ handle }: { handle: DraftHandle }): ReactNode {
         <Chip label={directTitle} glyph={Hash} onPress={() => setPicked('direct')} />
       </FoodPicker>
       {picked === 'direct' ? (
-        <DirectSheet hypo={draft.hypo} {...actions} />
+        <DirectSheet personName={person.name} hypo={draft.hypo} {...actions} />
       ) : (
         picked && <MealQuantitySheet handle={handle} food={picked} {...actions} />
       )}

@@ -1,4 +1,5 @@
 import { useWindowDimensions } from 'react-native';
+import { useFontScale } from '@/platform/font-scale';
 import { useKeyboardShown } from '@/platform/keyboard';
 
 /** The least window for each size, in points at normal text size. The smallest phone is 320 by 568. */
@@ -10,7 +11,8 @@ export type DockSize = 'tight' | 'normal' | 'ample';
 
 /** How much room the dock may take from the list. */
 export function useDockSize(): DockSize {
-  const { width, height, fontScale } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  const fontScale = useFontScale();
   if (useKeyboardShown() || height / fontScale < NORMAL_FROM_HEIGHT) return 'tight';
   return width / fontScale >= AMPLE_FROM.width && height / fontScale >= AMPLE_FROM.height
     ? 'ample'

@@ -2,9 +2,11 @@ import { LIMITS } from '@carb-diary/core/records/limits';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStrings } from '@/i18n/strings';
+import { enlarged } from '@/platform/font-scale';
 import { GrowingInput } from '@/platform/growing-input';
 import { Field } from '@/ui/field';
 import { Row } from '@/ui/layout';
+import { useRoom } from '@/ui/room';
 import { font, radius, space } from '@/ui/theme';
 import { useTheme } from '@/ui/use-theme';
 import { lineStrings } from './strings';
@@ -48,6 +50,7 @@ export function LineField(props: Props): ReactNode {
   const { line, label, leading, trailing, maxHeight, onSubmit, onFocusChange } = props;
   const t = useStrings(lineStrings);
   const theme = useTheme();
+  const { scale } = useRoom();
   const [focused, setFocused] = useState(false);
   const focus = (next: boolean): void => {
     setFocused(next);
@@ -74,11 +77,11 @@ export function LineField(props: Props): ReactNode {
           autoCapitalize="none"
           autoComplete="off"
           enterKeyHint={onSubmit && 'done'}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={scale}
           placeholderTextColor={theme.muted}
           selectionColor={theme.accent}
           keyboardAppearance={theme.scheme}
-          style={[styles.input, { color: theme.text, maxHeight }]}
+          style={enlarged([styles.input, { color: theme.text, maxHeight }], scale)}
           onChangeText={line.type}
           onSubmitEditing={onSubmit}
           onFocus={() => focus(true)}

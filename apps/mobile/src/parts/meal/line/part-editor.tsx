@@ -24,6 +24,8 @@ import type { Line } from './use-line';
 interface Props {
   entry: LineEntry;
   line: Line;
+  /** Whose meal it is. A recipe is nobody's. */
+  personName?: string;
   /** The food that was scanned or created for this part, on another screen. */
   arrived: Food | null;
   forgetArrived: () => void;
@@ -44,7 +46,8 @@ function firstStep({ part, problem }: LineEntry, best: LineMatch | undefined): S
 }
 
 /** Settles or changes one part of the line. Every step offers the other ways to count it. */
-export function PartEditor({ entry, line, arrived, forgetArrived, amountSheet }: Props): ReactNode {
+export function PartEditor(props: Props): ReactNode {
+  const { entry, line, personName, arrived, forgetArrived, amountSheet } = props;
   const { part } = entry;
   const { fibreInCarbs, hypo, purpose } = line.counting;
   const t = useStrings(lineStrings);
@@ -99,7 +102,7 @@ export function PartEditor({ entry, line, arrived, forgetArrived, amountSheet }:
   );
 
   if (step === 'search') {
-    const search = { title, words: part.words, fibreInCarbs, onClose };
+    const search = { title, overline: personName, words: part.words, fibreInCarbs, onClose };
     return (
       <PartSearch {...search} onPick={(food) => go(matchOf(food))}>
         <OtherWays except="search" onChoose={take} />
@@ -114,7 +117,7 @@ export function PartEditor({ entry, line, arrived, forgetArrived, amountSheet }:
         name={part.text.slice(0, LIMITS.typedFoodName)}
         proposal={read?.kind === 'direct' ? read : undefined}
         extra={<Section title={t.somethingElse}>{choices(step)}</Section>}
-        {...{ onConfirm, onRemove, onClose }}
+        {...{ personName, onConfirm, onRemove, onClose }}
       />
     );
   }
@@ -139,7 +142,13 @@ export function PartEditor({ entry, line, arrived, forgetArrived, amountSheet }:
     </Row>
   );
   return (
-    <Sheet title={title} subtitle={best ? t.which : t.noneHelp} footer={footer} onClose={onClose}>
+    <Sheet
+      title={title}
+      overline={personName}
+      subtitle={best ? t.which : t.noneHelp}
+      footer={footer}
+      onClose={onClose}
+    >
       {choices()}
     </Sheet>
   );

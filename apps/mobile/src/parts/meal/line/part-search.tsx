@@ -14,6 +14,7 @@ const RESULTS = 10;
 
 interface Props {
   title: string;
+  overline?: string;
   /** What the search starts with. */
   words: string;
   fibreInCarbs: boolean;
@@ -24,7 +25,7 @@ interface Props {
 }
 
 /** Searches for the food of one part, without leaving the meal. */
-export function PartSearch({ title, words, fibreInCarbs, onPick, onClose, children }: Props): ReactNode {
+export function PartSearch({ words, fibreInCarbs, onPick, children, ...sheet }: Props): ReactNode {
   const t = useStrings(lineStrings);
   const catalog = useCatalog();
   const input = useRef<TextInput>(null);
@@ -41,7 +42,7 @@ export function PartSearch({ title, words, fibreInCarbs, onPick, onClose, childr
     if (input.current && text === words) focusAndSelect(input.current, words.length);
   };
   return (
-    <Sheet title={title} onClose={onClose} onShow={selectWords}>
+    <Sheet {...sheet} onShow={selectWords}>
       <SearchField ref={input} label={t.searchFoods} value={text} onChangeText={setText} />
       <MatchList matches={matches} fibreInCarbs={fibreInCarbs} onChoose={({ food }) => onPick(food)} />
       {matches.length === 0 && <Text tone="muted">{t.nothingFound}</Text>}

@@ -10,6 +10,7 @@ import { ListRow } from '@/ui/list';
 import { SwipeToDelete } from '@/ui/swipe-to-delete';
 import { Text } from '@/ui/text';
 import { ItemRow } from '../item-row';
+import { useRowTiles } from '../use-row-tiles';
 import type { LineEntry } from './line-entries';
 import { lineStrings } from './strings';
 import type { Line } from './use-line';
@@ -27,6 +28,7 @@ const styles = StyleSheet.create({ whole: { position: 'absolute', inset: 0, poin
 export function TypedRow({ entry, line, inSight }: Props): ReactNode {
   const { part, item, problem } = entry;
   const t = useStrings(lineStrings);
+  const hasTile = useRowTiles();
   const open = (): void => {
     Keyboard.dismiss();
     line.open(part);
@@ -45,7 +47,7 @@ export function TypedRow({ entry, line, inSight }: Props): ReactNode {
       ) : (
         <ListRow
           testID="unsettled"
-          leading={<IconTile glyph={CircleQuestionMark} tone="caution" />}
+          leading={hasTile && <IconTile glyph={CircleQuestionMark} tone="caution" />}
           title={t.quoted(part.text)}
           accessory={<IconButton label={t.remove(part.text)} glyph={X} onPress={remove} />}
           onPress={open}

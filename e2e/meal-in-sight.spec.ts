@@ -26,12 +26,13 @@ test('over the smallest phone’s keyboard, the total, its action and the part b
   for (const percent of [100, 150, 200]) {
     await setTextSize(page, percent);
     for (const [last, row, action] of [
-      ['du riz', shown(page, 'proposal').getByText(/^Riz/), 'C’est bon'],
-      ['1 kiwi', shown(page, 'item').getByText('Kiwi', { exact: true }), /^Enregistrer/],
+      ['du riz', shown(page, 'proposal'), 'C’est bon'],
+      ['1 kiwi', shown(page, 'item').filter({ hasText: 'Kiwi' }), /^Enregistrer/],
     ] as const) {
       await line.fill(`${meal}, ${last}`);
       for (const part of [
-        row,
+        row.getByText(/^(Riz|Kiwi)/),
+        row.getByText(/^~?\d+,\d\sg$/).last(),
         shown(page, 'meal-total'),
         button(page, action),
         line,

@@ -11,7 +11,7 @@ export function GrowingInput(props: TextInputProps): ReactNode {
     const area = input.current as unknown as HTMLTextAreaElement;
     area.style.height = '';
     // On a covered screen it measures nothing.
-    if (value && area.scrollHeight > 0) area.style.height = `${area.scrollHeight}px`;
+    if (area.scrollHeight > 0) area.style.height = `${area.scrollHeight}px`;
   }, [value, width, fontSize]);
   // These two are react-native-web's own.
   const web = { rows: 1, blurOnSubmit: props.onSubmitEditing !== undefined };

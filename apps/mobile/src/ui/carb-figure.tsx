@@ -35,6 +35,12 @@ export const CarbFigure = memo(function CarbFigure({
   const fontSize = SIZES[size];
   const figure = { fontSize, lineHeight: Math.round(fontSize * 1.15), letterSpacing: fontSize * -0.025 };
   const unit = { fontSize: Math.max(14, fontSize * 0.45), lineHeight: undefined, letterSpacing: 0 };
+  // Any smaller, it would pass for a minus sign.
+  const tilde = {
+    ...unit,
+    fontFamily: font.heavy,
+    fontSize: Math.max(Math.min(fontSize, SIZES.row), fontSize * 0.7),
+  };
   // The big sizes are already larger than the largest text, and must stay on one line.
   const maxScale = fontSize > SIZES.row ? 1.15 : 1.6;
   return (
@@ -46,7 +52,7 @@ export const CarbFigure = memo(function CarbFigure({
       accessibilityHint={grams === undefined ? t.loading : undefined}
     >
       {approximate && typeof grams === 'number' && (
-        <Text tone={tone} style={{ ...unit, fontSize: fontSize * 0.75 }} maxFontSizeMultiplier={maxScale}>
+        <Text tone={tone} style={tilde} maxFontSizeMultiplier={maxScale}>
           ~
         </Text>
       )}

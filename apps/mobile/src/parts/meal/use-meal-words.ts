@@ -39,6 +39,6 @@ export function useMealWords(): MealWords {
         : t.eaten(format.amount(item.eaten, item.kind === 'food' ? item.basis.unit : 'g'));
     },
     contents: ({ items, line }) =>
-      [...items.map((item) => format.itemName(item)), line].filter(Boolean).join(' · '),
+      [...items.map((item) => format.itemName(item)), line].filter(Boolean).join('\u00a0· '),
   };
 }

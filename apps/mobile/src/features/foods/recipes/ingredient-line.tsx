@@ -20,7 +20,7 @@ export function IngredientLine({ line }: { line: Line }): ReactNode {
   return (
     <>
       {line.proposals.length > 0 && <Button glyph={Check} label={looksRight} onPress={line.accept} />}
-      <LineField line={line} label={t.line} placeholder={t.line} maxHeight={FIELD_HEIGHT} />
+      <LineField line={line} label={t.line} maxHeight={FIELD_HEIGHT} />
       {line.opened && (
         <PartEditor
           line={line}

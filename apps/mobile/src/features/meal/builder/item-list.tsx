@@ -11,10 +11,12 @@ import { mealPartStrings } from '@/parts/meal/strings';
 import { useSplitAction } from '@/parts/meal/use-split-action';
 import type { AmountActions } from '@/parts/quantity/amount-sheet';
 import { DirectSheet } from '@/parts/quantity/direct-sheet';
+import { useKeyboardShown } from '@/platform/keyboard';
 import { useCatalog } from '@/state/catalog/use-catalog';
 import { draftStrings } from '@/state/drafts/strings';
 import type { DraftHandle } from '@/state/drafts/use-draft';
 import { Group } from '@/ui/list';
+import { TextLimit, useBarLimit } from '@/ui/room';
 import { SwipeToDelete } from '@/ui/swipe-to-delete';
 import { showToast } from '@/ui/toast';
 import { MealQuantitySheet } from './meal-quantity-sheet';
@@ -46,6 +48,8 @@ export function ItemList({ handle, line, typing }: Props): ReactNode {
   const t = useStrings(mealPartStrings);
   const { tooManyItems } = useStrings(draftStrings);
   const format = useFormat();
+  const keyboardShown = useKeyboardShown();
+  const barLimit = useBarLimit();
   const [editedId, setEditedId] = useState<string | null>(null);
   const edited = draft.items.find(({ id }) => id === editedId);
 
@@ -83,21 +87,24 @@ export function ItemList({ handle, line, typing }: Props): ReactNode {
   if (draft.items.length + line.entries.length === 0) return null;
   return (
     <>
-      <Group testID="meal-items">
-        {draft.items.map((item) => (
-          <SwipeToDelete key={item.id} onDelete={() => remove(item)}>
-            <ItemRow item={item} fibreInCarbs={draft.fibreInCarbs} onPress={() => setEditedId(item.id)} />
-          </SwipeToDelete>
-        ))}
-        {line.entries.map((entry) => (
-          <TypedRow
-            key={entry.part.start}
-            entry={entry}
-            line={line}
-            inSight={typing && entry === line.entries.at(-1)}
-          />
-        ))}
-      </Group>
+      {/* Over a small phone’s keyboard, a whole row must fit. */}
+      <TextLimit max={keyboardShown ? barLimit : undefined}>
+        <Group testID="meal-items">
+          {draft.items.map((item) => (
+            <SwipeToDelete key={item.id} onDelete={() => remove(item)}>
+              <ItemRow item={item} fibreInCarbs={draft.fibreInCarbs} onPress={() => setEditedId(item.id)} />
+            </SwipeToDelete>
+          ))}
+          {line.entries.map((entry) => (
+            <TypedRow
+              key={entry.part.start}
+              entry={entry}
+              line={line}
+              inSight={typing && entry === line.entries.at(-1)}
+            />
+          ))}
+        </Group>
+      </TextLimit>
       {edited && editor(edited)}
     </>
   );

@@ -14,7 +14,7 @@ export const builderStrings = defineStrings({
     total: (carbs: string) => `Total: ${carbs} of carbohydrate`,
     empty: 'No food yet',
     line: 'Type a meal',
-    linePlaceholder: '150 g pasta, an apple…',
+    lineExample: '150 g pasta, an apple…',
     welcome: (name: string) => `What is ${name} having?`,
     welcomeHelp:
       'Type or dictate it as you would say it: “two slices of toast with jam and a glass of milk”. Or tap + to search.',
@@ -73,7 +73,7 @@ export const builderStrings = defineStrings({
     total: (carbs) => `Total\u00a0: ${carbs} de glucides`,
     empty: 'Aucun aliment',
     line: 'Écrire un repas',
-    linePlaceholder: '2 tartines, un kiwi…',
+    lineExample: '2 tartines, un kiwi…',
     welcome: (name) => `Que mange ${name}\u00a0?`,
     welcomeHelp:
       'Écrivez-le ou dictez-le comme vous le diriez\u00a0: «\u00a0deux tartines de confiture et un verre de lait\u00a0». Ou touchez + pour chercher.',

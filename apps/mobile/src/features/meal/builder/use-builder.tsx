@@ -50,7 +50,7 @@ interface BuilderParts {
 }
 
 /** The share of the visible height that the field may take before it scrolls. */
-const FIELD_SHARE = { typing: 0.22, resting: 0.12 };
+const FIELD_SHARE = 0.21;
 
 /** The builder, in the parts that the Meal tab and a saved meal's editor each put in their frame. */
 export function useBuilder(handle: DraftHandle, { onSaved, onCopied, onDelete }: Outcomes): BuilderParts {
@@ -149,8 +149,8 @@ export function useBuilder(handle: DraftHandle, { onSaved, onCopied, onDelete }:
       <LineField
         line={line}
         label={t.line}
-        placeholder={t.linePlaceholder}
-        maxHeight={visibleHeight * (typing ? FIELD_SHARE.typing : FIELD_SHARE.resting)}
+        example={t.lineExample}
+        maxHeight={visibleHeight * FIELD_SHARE}
         leading={<IconButton label={t.addFood} glyph={Plus} kind="plain" onPress={openPicker} />}
         trailing={
           <IconButton

@@ -15,7 +15,8 @@ import type { Line } from './use-line';
 interface Props {
   line: Line;
   label: string;
-  placeholder: string;
+  /** Shown in the empty field in the place of its label, where it fits. */
+  example?: string;
   /** Past this it scrolls. */
   maxHeight: number;
   /** Icon buttons at its two ends. */
@@ -50,7 +51,7 @@ export function LineField(props: Props): ReactNode {
   const { line, label, leading, trailing, maxHeight, onSubmit, onFocusChange } = props;
   const t = useStrings(lineStrings);
   const theme = useTheme();
-  const { scale } = useRoom();
+  const { scale, narrow } = useRoom();
   const [focused, setFocused] = useState(false);
   const focus = (next: boolean): void => {
     setFocused(next);
@@ -71,7 +72,7 @@ export function LineField(props: Props): ReactNode {
           aria-label={label}
           aria-invalid={Boolean(error)}
           accessibilityHint={error}
-          placeholder={props.placeholder}
+          placeholder={narrow ? label : (props.example ?? label)}
           value={line.text}
           maxLength={LIMITS.mealLine}
           autoCapitalize="none"

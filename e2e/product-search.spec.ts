@@ -24,6 +24,16 @@ test('a product is searched for online, on a tap, and opens the form that a scan
   await expect(page.getByText('needs a connection')).toBeVisible();
   await context.setOffline(false);
 
+  services.searches.set('spread', (response) => response.writeHead(429, { 'Retry-After': '0' }).end());
+  await button(page, /^Search$/).click();
+  await expect(page.getByText('Try again in a minute')).toBeVisible();
+
+  await page.getByRole('searchbox').fill('zorblat');
+  await button(page, /^Search$/).click();
+  await expect(page.getByText('No product found')).toBeVisible();
+  await expect(button(page, 'Type the label instead')).toBeVisible();
+
+  await page.getByRole('searchbox').fill('spread');
   services.searches.set('spread', [
     { code: CODE, product_name: 'Spread', brands: 'Sample', quantity: '400 g' },
   ]);

@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { button, choosePerson, logMeal, openTab, option, shown, startWithPerson } from './support/app';
 import { expect, test } from './support/fixtures';
 import { startOnDevice } from './support/session';
-import { chooseFile, exported } from './support/transfer';
+import { chooseFile, exported, printed } from './support/transfer';
 
 const CRONOMETER_PATH = fileURLToPath(
   new URL('../packages/transfer/src/test/files/cronometer.csv', import.meta.url),
@@ -108,19 +108,23 @@ test('the report is printed for the period chosen, and a meal is copied as text'
   await page.goto('/report');
   await option(page, '7 days').click();
   await expect(page.getByText('Today so far')).toBeVisible();
-  // A headless browser has no print dialog, so what would be printed is caught as it is sent.
-  const printed = page.evaluate(
-    () =>
-      new Promise<string>((resolve) => {
-        const catchPrint = ({ target }: Event) => {
-          const frame = target instanceof HTMLIFrameElement && target.contentWindow;
-          if (frame) frame.print = () => resolve(frame.document.body.textContent);
-        };
-        document.addEventListener('load', catchPrint, true);
-      }),
+  expect(await printed(page, 'Print or save as PDF')).toMatch(
+    /Léa.*Daily average45\.0\sg.*out of 7.*Day by day.*Lunch/s,
   );
-  await button(page, 'Print or save as PDF').click();
-  expect(await printed).toMatch(/Léa.*Daily average45\.0\sg.*out of 7.*Day by day.*Lunch/s);
+});
+
+test('a food logged in English is found and printed in French', async ({ page }) => {
+  await startOnDevice(page);
+  await startWithPerson(page);
+  await logMeal(page, '200 g cooked pasta', 'Dinner');
+  await page.goto('/preferences');
+  await option(page, 'Français').click();
+  await expect(page.getByText('Langue', { exact: true })).toBeVisible();
+  await page.goto('/diary-search');
+  await page.getByRole('searchbox').fill('une assiette de pâtes');
+  await expect(shown(page, 'meal')).toContainText('Pâtes');
+  await page.goto('/report');
+  expect(await printed(page, /^Imprimer/)).toMatch(/Dîner.*Pâtes/s);
 });
 
 test('the command previews a diary, and never imports one', async ({ server }) => {

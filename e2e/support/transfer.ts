@@ -17,3 +17,19 @@ export async function exported(page: Page, label: string) {
   await button(page, label).click();
   return readFile(await (await download).path());
 }
+
+/** The text that a button prints. A headless browser has no print dialog, so it is caught as it is sent. */
+export async function printed(page: Page, label: string | RegExp) {
+  const text = page.evaluate(
+    () =>
+      new Promise<string>((resolve) => {
+        const catchPrint = ({ target }: Event) => {
+          const frame = target instanceof HTMLIFrameElement && target.contentWindow;
+          if (frame) frame.print = () => resolve(frame.document.body.textContent);
+        };
+        document.addEventListener('load', catchPrint, true);
+      }),
+  );
+  await button(page, label).click();
+  return text;
+}

@@ -59,6 +59,7 @@ export function ItemRow({ item, fibreInCarbs, unsettled, minor, proposal, ...row
   const format = useFormat();
   const eaten = useMealWords().eaten(item);
   const food = item.kind === 'food' ? item : null;
+  const isOurDish = food?.foodId.startsWith(`${dish.id}-`);
   const glyph = itemGlyph(item);
   const tile = proposal ? { leading: <OutlineTile glyph={glyph} /> } : { glyph };
   const hasTile = useRowTiles();
@@ -83,8 +84,7 @@ export function ItemRow({ item, fibreInCarbs, unsettled, minor, proposal, ...row
             {format.quantity(food)}
           </Text>
         )}
-        {proposal && <Tag tone="caution" label={proposal} />}
-        {food?.foodId.startsWith(`${dish.id}-`) && <Tag label={t.estimate} />}
+        {proposal ? <Tag tone="caution" label={proposal} /> : isOurDish && <Tag label={t.estimate} />}
         {unsettled && <Tag tone="caution" label={t.remeasure} />}
         {eaten && <Tag label={eaten} />}
         {food && isUnconverted(food.basis, fibreInCarbs) && <Tag tone="caution" label={t.unconverted} />}

@@ -4,13 +4,13 @@ import type { FoodItem, MealItem } from '@carb-diary/core/records/meal';
 import type { LineMatch } from '@carb-diary/foods/meal-line/line-part';
 import { itemOfPart } from '@carb-diary/foods/meal-line/part-item';
 import { useIsFocused } from 'expo-router';
+import Trash from 'lucide-react-native/icons/trash';
 import { Fragment, useState, type ReactNode } from 'react';
 import { useStrings } from '@/i18n/strings';
 import type { AmountActions } from '@/parts/quantity/amount-sheet';
 import { DirectSheet } from '@/parts/quantity/direct-sheet';
 import { createFood, scanFood } from '@/state/navigation/to-food-form';
-import { Button } from '@/ui/button';
-import { Row } from '@/ui/layout';
+import { Button, IconButton } from '@/ui/button';
 import { Section } from '@/ui/list';
 import { Sheet } from '@/ui/sheet';
 import { useSplitAction } from '../use-split-action';
@@ -133,20 +133,13 @@ export function PartEditor(props: Props): ReactNode {
     // Another food starts another form.
     return <Fragment key={step.food.id}>{sheet}</Fragment>;
   }
-  const footer = (
-    <Row wrap>
-      <Button kind="danger" label={t.removePart} style={{ flexGrow: 1 }} onPress={onRemove} />
-      {best && entry.item && (
-        <Button kind="neutral" label={t.changeAmount} style={{ flexGrow: 2 }} onPress={() => go(best)} />
-      )}
-    </Row>
-  );
   return (
     <Sheet
       title={title}
       overline={personName}
       subtitle={best ? t.which : t.noneHelp}
-      footer={footer}
+      actions={<IconButton label={t.removePart} glyph={Trash} onPress={onRemove} />}
+      footer={best && entry.item && <Button kind="neutral" label={t.changeAmount} onPress={() => go(best)} />}
       onClose={onClose}
     >
       {choices()}

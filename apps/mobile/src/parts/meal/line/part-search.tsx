@@ -2,8 +2,10 @@ import type { Food } from '@carb-diary/core/records/food';
 import { useDeferredValue, useMemo, useRef, useState, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
 import { useStrings } from '@/i18n/strings';
+import { useVisibleHeight } from '@/platform/keyboard';
 import { focusAndSelect } from '@/platform/select-text';
 import { useCatalog } from '@/state/catalog/use-catalog';
+import { Column } from '@/ui/layout';
 import { SearchField } from '@/ui/search-field';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
@@ -28,6 +30,7 @@ interface Props {
 export function PartSearch({ words, fibreInCarbs, onPick, children, ...sheet }: Props): ReactNode {
   const t = useStrings(lineStrings);
   const catalog = useCatalog();
+  const height = useVisibleHeight();
   const input = useRef<TextInput>(null);
   const [text, setText] = useState(words);
   const asked = useDeferredValue(text);
@@ -44,9 +47,12 @@ export function PartSearch({ words, fibreInCarbs, onPick, children, ...sheet }: 
   return (
     <Sheet {...sheet} onShow={selectWords}>
       <SearchField ref={input} label={t.searchFoods} value={text} onChangeText={setText} />
-      <MatchList matches={matches} fibreInCarbs={fibreInCarbs} onChoose={({ food }) => onPick(food)} />
-      {matches.length === 0 && <Text tone="muted">{t.nothingFound}</Text>}
-      {children}
+      {/* The sheet keeps its height, or the field would move as the results change. */}
+      <Column gap="lg" style={{ minHeight: height }}>
+        <MatchList matches={matches} fibreInCarbs={fibreInCarbs} onChoose={({ food }) => onPick(food)} />
+        {matches.length === 0 && <Text tone="muted">{t.nothingFound}</Text>}
+        {children}
+      </Column>
     </Sheet>
   );
 }

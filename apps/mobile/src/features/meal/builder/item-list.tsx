@@ -4,9 +4,9 @@ import { useState, type ReactNode } from 'react';
 import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
 import { swapped } from '@/parts/meal/item-changes';
-import { ItemRow } from '@/parts/meal/item-row';
 import { TypedRow } from '@/parts/meal/line/typed-row';
 import type { Line } from '@/parts/meal/line/use-line';
+import { RemovableItem } from '@/parts/meal/removable-item';
 import { mealPartStrings } from '@/parts/meal/strings';
 import { useSplitAction } from '@/parts/meal/use-split-action';
 import type { AmountActions } from '@/parts/quantity/amount-sheet';
@@ -17,7 +17,6 @@ import { draftStrings } from '@/state/drafts/strings';
 import type { DraftHandle } from '@/state/drafts/use-draft';
 import { Group } from '@/ui/list';
 import { TextLimit, useBarLimit } from '@/ui/room';
-import { SwipeToDelete } from '@/ui/swipe-to-delete';
 import { showToast } from '@/ui/toast';
 import { MealQuantitySheet } from './meal-quantity-sheet';
 
@@ -91,9 +90,13 @@ export function ItemList({ handle, line, typing }: Props): ReactNode {
       <TextLimit max={keyboardShown ? barLimit : undefined}>
         <Group testID="meal-items">
           {draft.items.map((item) => (
-            <SwipeToDelete key={item.id} onDelete={() => remove(item)}>
-              <ItemRow item={item} fibreInCarbs={draft.fibreInCarbs} onPress={() => setEditedId(item.id)} />
-            </SwipeToDelete>
+            <RemovableItem
+              key={item.id}
+              item={item}
+              fibreInCarbs={draft.fibreInCarbs}
+              onPress={() => setEditedId(item.id)}
+              onRemove={() => remove(item)}
+            />
           ))}
           {line.entries.map((entry) => (
             <TypedRow

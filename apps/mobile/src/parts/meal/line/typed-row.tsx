@@ -1,7 +1,7 @@
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStrings } from '@/i18n/strings';
 import { KeepInSight } from '@/platform/keyboard';
 import { IconButton } from '@/ui/button';
@@ -9,7 +9,7 @@ import { IconTile } from '@/ui/icon';
 import { ListRow } from '@/ui/list';
 import { SwipeToDelete } from '@/ui/swipe-to-delete';
 import { Text } from '@/ui/text';
-import { ItemRow } from '../item-row';
+import { RemovableItem } from '../removable-item';
 import { useRowTiles } from '../use-row-tiles';
 import type { LineEntry } from './line-entries';
 import { lineStrings } from './strings';
@@ -35,9 +35,10 @@ export function TypedRow({ entry, line, inSight }: Props): ReactNode {
   };
   const remove = (): void => line.remove(part);
   return (
-    <SwipeToDelete onDelete={remove}>
+    <View>
       {item ? (
-        <ItemRow
+        <RemovableItem
+          onRemove={remove}
           item={item}
           fibreInCarbs={line.counting.fibreInCarbs}
           minor={part.status === 'food' && part.minor}
@@ -45,19 +46,21 @@ export function TypedRow({ entry, line, inSight }: Props): ReactNode {
           onPress={open}
         />
       ) : (
-        <ListRow
-          testID="unsettled"
-          leading={hasTile && <IconTile glyph={CircleQuestionMark} tone="caution" />}
-          title={t.quoted(part.text)}
-          accessory={<IconButton label={t.remove(part.text)} glyph={X} onPress={remove} />}
-          onPress={open}
-        >
-          <Text variant="small" tone="caution">
-            {problem && t.reasons[problem]}
-          </Text>
-        </ListRow>
+        <SwipeToDelete onDelete={remove}>
+          <ListRow
+            testID="unsettled"
+            leading={hasTile && <IconTile glyph={CircleQuestionMark} tone="caution" />}
+            title={t.quoted(part.text)}
+            accessory={<IconButton label={t.remove(part.text)} glyph={X} onPress={remove} />}
+            onPress={open}
+          >
+            <Text variant="small" tone="caution">
+              {problem && t.reasons[problem]}
+            </Text>
+          </ListRow>
+        </SwipeToDelete>
       )}
       {inSight && <KeepInSight style={styles.whole} />}
-    </SwipeToDelete>
+    </View>
   );
 }

@@ -61,6 +61,8 @@ export const movingData: Leg = async (guide) => {
   await guide.stop('imported', guide.button('Done|Terminé'));
   await guide.tap('Done|Terminé');
   await guide.stop('past-imports', guide.text('Past imports|Imports précédents'));
+  await guide.tap('Undo the import|Annuler l’import');
+  await guide.stopAtSheet('undo-import');
 
   await page.goto('/food-tables');
   await guide.stop('food-tables', guide.text('Not installed|Non installée'));

@@ -6,6 +6,7 @@ import { buildingAMeal, keepingFoods, readingTheDiary } from './tour-daily';
 import { firstSteps, hostedPages, trouble } from './tour-edges';
 import { NOW } from './tour-family';
 import { Guide, type AtStop } from './tour-guide';
+import { rareMoments } from './tour-rare';
 import { managingTheAccount, movingData } from './tour-settings';
 
 interface Surroundings {
@@ -25,6 +26,7 @@ const LEGS = {
   'moving data': movingData,
   'first steps': firstSteps,
   'hosted pages': hostedPages,
+  'rare moments': rareMoments,
   trouble,
 };
 

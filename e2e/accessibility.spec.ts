@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { expect } from './support/fixtures';
 import { test } from './support/scanning';
 import { tour } from './support/tour';
-import { overflowing, settle } from './support/tour-looks';
+import { brokenWords, overflowing, settle, withLargeText } from './support/tour-looks';
 
 async function violations(page: Page) {
   // Loading axe takes longer than running it, so each document gets it once.
@@ -17,11 +17,19 @@ async function violations(page: Page) {
 // The hardest case: the longer language on the smallest phone.
 test.use({ viewport: { width: 320, height: 568 } });
 
-tour('axe finds nothing in either theme, and nothing overflows', 'fr', async (name, page) => {
-  for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
-    await settle(page);
-    expect.soft(await violations(page), `${name}, ${colorScheme}`).toEqual([]);
-  }
-  expect.soft(await overflowing(page), `${name} overflows`).toEqual([]);
-});
+tour(
+  'axe finds nothing in either theme, and nothing overflows or breaks a word at 200%',
+  'fr',
+  async (name, page) => {
+    for (const colorScheme of ['dark', 'light'] as const) {
+      await page.emulateMedia({ colorScheme });
+      await settle(page);
+      expect.soft(await violations(page), `${name}, ${colorScheme}`).toEqual([]);
+    }
+    expect.soft(await overflowing(page), `${name} overflows`).toEqual([]);
+    await withLargeText(page, async () => {
+      const faults = [...(await overflowing(page)), ...(await brokenWords(page))];
+      expect.soft(faults, `${name}, with large text`).toEqual([]);
+    });
+  },
+);

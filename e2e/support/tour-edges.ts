@@ -126,7 +126,7 @@ export const trouble: Leg = async (guide) => {
   await sync(device, { changes: [entryOf({ ...rival, updatedAt: NOW.toISOString() }, 'tablet')] });
   await page.route(SYNC, (route) => {
     const body = route.request().postData() ?? '';
-    return route.continue({ postData: body.replace('"totalCarbs":45,', '"totalCarbs":-1,') });
+    return route.fallback({ postData: body.replace('"totalCarbs":45,', '"totalCarbs":-1,') });
   });
   await logFigure(guide, 45);
   await expect(guide.text('Refused by|Refusé par')).toBeVisible();

@@ -7,6 +7,7 @@ import { createCatalog } from '@carb-diary/foods/catalog';
 import { readMealLine } from '@carb-diary/foods/meal-line/read-line';
 import { openTables } from '@carb-diary/foods/tables/tables';
 import { sampleFood, sampleMeal, sampleNutrition, samplePerson } from '@carb-diary/samples/records';
+import type { Page } from '@playwright/test';
 
 // The diary that the tour shows: a family's last weeks, in real foods.
 
@@ -126,6 +127,19 @@ function makeFamily(language: Language) {
       }),
     ],
   };
+}
+
+/** Makes the server's replies give this time, so that the app finds nothing wrong with the tour's clock. */
+export async function setServerTime(page: Page, time: Date) {
+  await page.context().route('**/api/sync', async (route) => {
+    try {
+      const response = await route.fetch();
+      await route.fulfill({ response, json: { ...(await response.json()), serverTime: time.toISOString() } });
+    } catch {
+      // The page or the server has gone while the request was under way.
+      await route.abort().catch(() => undefined);
+    }
+  });
 }
 
 const families: Partial<Record<Language, ReturnType<typeof makeFamily>>> = {};

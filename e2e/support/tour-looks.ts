@@ -30,7 +30,8 @@ export function brokenWords(page: Page) {
     const range = document.createRange();
     while (texts.nextNode()) {
       const text = texts.currentNode.textContent ?? '';
-      if (/@|:\/\//.test(text)) continue;
+      const isCovered = texts.currentNode.parentElement?.closest('[inert]');
+      if (isCovered || /@|:\/\//.test(text)) continue;
       for (const { 0: word, index } of text.matchAll(/[\p{L}’]{2,}|\d[\d,.]*\d/gu)) {
         range.setStart(texts.currentNode, index);
         range.setEnd(texts.currentNode, index + word.length);

@@ -2,8 +2,11 @@ import { NO_TARGETS } from '@carb-diary/core/records/person';
 import { samplePerson } from '@carb-diary/samples/records';
 import { save } from '@carb-diary/server/test/diary-client';
 import type { Leg } from './tour';
+import { NOW } from './tour-family';
 
 // The leg of the tour through what a family meets only now and then.
+
+const DAY_MS = 86_400_000;
 
 export const rareMoments: Leg = async (guide, { services }) => {
   const { page } = guide;
@@ -26,6 +29,11 @@ export const rareMoments: Leg = async (guide, { services }) => {
   await guide.type('Name|Prénom', 'tom');
   await guide.tap('Save|Enregistrer');
   await guide.stopAtSheet('name-in-use');
+
+  await page.clock.setSystemTime(NOW.getTime() + DAY_MS);
+  await page.goto('/');
+  await guide.stop('wrong-clock', guide.text('Check this device|Vérifiez la date'));
+  await page.clock.setSystemTime(NOW);
 
   // What is left when a browser has cleared the diary's database, and not the note beside it.
   await page.evaluate(() => {

@@ -4,7 +4,7 @@ import type { fakeCamera } from './fake-camera';
 import { test } from './scanning';
 import { buildingAMeal, keepingFoods, readingTheDiary } from './tour-daily';
 import { firstSteps, hostedPages, trouble } from './tour-edges';
-import { NOW } from './tour-family';
+import { NOW, setServerTime } from './tour-family';
 import { Guide, type AtStop } from './tour-guide';
 import { rareMoments } from './tour-rare';
 import { managingTheAccount, movingData } from './tour-settings';
@@ -47,6 +47,7 @@ export function tour(
       test(name, async ({ page, server, camera, services }) => {
         test.slow();
         await page.clock.setSystemTime(NOW);
+        await setServerTime(page, NOW);
         await LEGS[name](new Guide(page, server, language, atStop), { camera, services });
       });
     }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Icon, type Glyph } from './icon';
 import { useRoom } from './room';
@@ -14,6 +14,9 @@ const KINDS = {
   danger: { fill: 'dangerWash', tone: 'danger' },
   plain: { fill: null, tone: 'accent' },
 } as const satisfies Record<string, { fill: keyof Theme | null; tone: Tone }>;
+
+/** True inside a tinted panel, where a tinted button would not stand out. */
+export const OnWash = createContext(false);
 
 interface Props extends Omit<TouchableProps, 'children'> {
   label: string;
@@ -51,9 +54,8 @@ export function Button({
 }: Props): ReactNode {
   const theme = useTheme();
   const { fill, tone } = KINDS[kind];
-  const { narrow, scale } = useRoom();
-  // The words need the icon's room.
-  const bare = narrow && scale > 1.5;
+  const { narrow } = useRoom();
+  const onWash = use(OnWash);
   return (
     <Touchable
       disabled={disabled || busy}
@@ -62,7 +64,7 @@ export function Button({
         styles.button,
         compact ? styles.compact : styles.full,
         narrow && styles.compact,
-        fill && { backgroundColor: theme[fill] },
+        fill && { backgroundColor: theme[onWash && kind !== 'primary' ? 'ground' : fill] },
         style,
       ]}
       {...props}
@@ -70,7 +72,7 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={theme[tone]} />
       ) : (
-        glyph && !bare && <Icon glyph={glyph} size={20} tone={tone} />
+        glyph && !narrow && <Icon glyph={glyph} size={20} tone={tone} />
       )}
       <Text variant={compact ? 'label' : 'strong'} tone={tone} center>
         {label}

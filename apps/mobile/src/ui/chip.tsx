@@ -36,7 +36,7 @@ export function Chip({ label, glyph, selected, style, ...props }: Props): ReactN
       {...props}
     >
       {glyph && <Icon glyph={glyph} size={18} tone={tone} />}
-      <Text variant="label" tone={tone}>
+      <Text variant="label" tone={tone} center>
         {label}
       </Text>
     </Touchable>

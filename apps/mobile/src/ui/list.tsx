@@ -132,7 +132,7 @@ export function ListRow(props: ListRowProps): ReactNode {
       ) : (
         main
       )}
-      {props.chevron && <Icon glyph={ChevronRight} size={20} tone="muted" />}
+      {props.chevron && !narrow && <Icon glyph={ChevronRight} size={20} tone="muted" />}
     </>
   );
   return (

@@ -3,6 +3,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { OnWash } from './button';
 import { Icon, type Glyph } from './icon';
 import { Column, Row } from './layout';
 import { useRoom } from './room';
@@ -50,14 +51,14 @@ export function Notice({ kind = 'info', glyph, title, message, dense, children, 
     >
       <Row style={narrow ? styles.stacked : styles.words} role={kind === 'info' ? 'status' : 'alert'}>
         {!dense && <Icon glyph={glyph ?? look.glyph} size={20} tone={look.tone} />}
-        <Column grow={!narrow}>
+        <Column grow={!narrow} gap={dense ? undefined : 'xs'}>
           {title ? <Text variant="label">{title}</Text> : null}
           <Text variant={dense ? 'caption' : 'small'}>{message}</Text>
         </Column>
       </Row>
       {children ? (
         <Row wrap style={!narrow && !dense && styles.actions}>
-          {children}
+          <OnWash value>{children}</OnWash>
         </Row>
       ) : null}
     </Column>

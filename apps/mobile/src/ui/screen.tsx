@@ -36,6 +36,7 @@ const styles = StyleSheet.create({
   crampedList: { gap: space.sm, paddingTop: 0 },
   footer: { flexShrink: 1, gap: space.sm, paddingVertical: space.sm },
   header: { minHeight: 56, paddingVertical: space.xs },
+  crampedHeader: { minHeight: 0, paddingVertical: 2 },
   back: { marginLeft: -space.sm },
 });
 
@@ -99,13 +100,14 @@ interface HeaderProps {
 export function Header({ title, onBack = goBack, children }: HeaderProps): ReactNode {
   const t = useStrings(commonStrings);
   const { narrow } = useRoom();
+  const cramped = useCramped();
   return (
-    <Row gap="xs" style={styles.header}>
+    <Row gap="xs" style={[styles.header, cramped && styles.crampedHeader]}>
       {onBack && <IconButton label={t.back} glyph={ArrowLeft} onPress={onBack} style={styles.back} />}
       <Text
-        variant="heading"
+        variant={cramped ? 'strong' : 'heading'}
         role="heading"
-        numberOfLines={narrow ? 3 : 2}
+        numberOfLines={narrow && !cramped ? 3 : 2}
         maxFontSizeMultiplier={narrow ? HEADER_TEXT : undefined}
         style={styles.fill}
       >

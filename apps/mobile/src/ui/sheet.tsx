@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
   },
   crampedHeader: { alignItems: 'center', paddingTop: space.xs, paddingBottom: 0 },
   title: { paddingTop: 9 },
-  pinned: { paddingHorizontal: space.lg, paddingVertical: 2 },
+  pinned: { paddingHorizontal: space.lg, paddingBottom: space.xs },
   scroll: { flexGrow: 0 },
   content: { gap: space.lg, paddingHorizontal: space.lg, paddingVertical: space.xs },
   crampedContent: { gap: space.sm },
@@ -89,7 +89,7 @@ function SheetHeader({ title, subtitle, overline, pinned, actions, onClose }: Pr
 
 function Subtitle({ text }: { text: string }): ReactNode {
   return (
-    <Text variant="small" tone="muted">
+    <Text variant="small" tone="muted" maxFontSizeMultiplier={1.5}>
       {text}
     </Text>
   );

@@ -19,6 +19,8 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
   unit?: string;
   /** A button at the end of the box. */
   accessory?: ReactNode;
+  /** Buttons before and after the box. The hint or error runs under all three. */
+  beside?: [ReactNode, ReactNode];
   /** For the one number that a screen is about. */
   large?: boolean;
 }
@@ -38,6 +40,8 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   large: { fontFamily: font.heavy, fontSize: 28, minHeight: 52, paddingVertical: space.xs },
+  line: { alignItems: 'stretch' },
+  between: { flex: 1 },
   unit: { flexShrink: 0, maxWidth: '50%' },
 });
 
@@ -51,6 +55,7 @@ export function TextField({
   glyph,
   unit,
   accessory,
+  beside,
   large,
   selectTextOnFocus,
   onFocus,
@@ -69,40 +74,51 @@ export function TextField({
     paddingRight: accessory ? 2 : space.md,
     boxShadow: focused ? `inset 0 0 0 1px ${borderColor}` : undefined,
   };
+  const control = (
+    <Row style={[styles.box, beside && styles.between, box]}>
+      {glyph && <Icon glyph={glyph} size={20} tone="muted" />}
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        accessibilityHint={error ?? hint}
+        maxFontSizeMultiplier={scale}
+        placeholderTextColor={theme.muted}
+        selectionColor={theme.accent}
+        keyboardAppearance={theme.scheme}
+        // iOS's number pads have no return key: this puts one above them.
+        inputAccessoryViewButtonLabel={done}
+        style={enlarged([styles.input, large && styles.large, { color: theme.text }], scale)}
+        selectTextOnFocus={selecting.selectTextOnFocus}
+        onFocus={(event) => {
+          selecting.onFocus?.(event);
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        {...input}
+      />
+      {unit ? (
+        <Text tone="muted" maxFontSizeMultiplier={1.4} style={styles.unit}>
+          {unit}
+        </Text>
+      ) : null}
+      {accessory}
+    </Row>
+  );
   return (
     <Field {...{ label, hideLabel, hint, error, style }}>
-      <Row style={[styles.box, box]}>
-        {glyph && <Icon glyph={glyph} size={20} tone="muted" />}
-        <TextInput
-          aria-label={label}
-          aria-invalid={Boolean(error)}
-          accessibilityHint={error ?? hint}
-          maxFontSizeMultiplier={scale}
-          placeholderTextColor={theme.muted}
-          selectionColor={theme.accent}
-          keyboardAppearance={theme.scheme}
-          // iOS's number pads have no return key: this puts one above them.
-          inputAccessoryViewButtonLabel={done}
-          style={enlarged([styles.input, large && styles.large, { color: theme.text }], scale)}
-          selectTextOnFocus={selecting.selectTextOnFocus}
-          onFocus={(event) => {
-            selecting.onFocus?.(event);
-            setFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setFocused(false);
-            onBlur?.(event);
-          }}
-          {...input}
-        />
-        {unit ? (
-          <Text tone="muted" maxFontSizeMultiplier={1.4} style={styles.unit}>
-            {unit}
-          </Text>
-        ) : null}
-        {accessory}
-      </Row>
+      {beside ? (
+        <Row style={styles.line}>
+          {beside[0]}
+          {control}
+          {beside[1]}
+        </Row>
+      ) : (
+        control
+      )}
     </Field>
   );
 }

@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
   stacked: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
   itemCarbs: { flexShrink: 0, fontVariant: ['tabular-nums'] },
   foot: { paddingLeft: space.md, justifyContent: 'flex-end', rowGap: 0 },
-  marks: { flexGrow: 1, flexShrink: 1 },
+  marks: { flexGrow: 1, flexShrink: 1, paddingTop: space.xs },
 });
 
 function ItemLine({ item }: { item: MealItem }): ReactNode {

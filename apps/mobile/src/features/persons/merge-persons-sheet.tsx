@@ -4,7 +4,6 @@ import { isAllChosen, type SettingChoices } from '@carb-diary/core/records/perso
 import type { Unstamped } from '@carb-diary/core/records/record';
 import { mergeWrites } from '@carb-diary/replica/person-changes';
 import { useState, type ReactNode } from 'react';
-import { commonStrings } from '@/i18n/common-strings';
 import { useStrings } from '@/i18n/strings';
 import { SettingChoiceFields } from '@/parts/persons/setting-choices';
 import { usePersons } from '@/state/diary/persons';
@@ -26,7 +25,6 @@ interface Props {
 
 export function MergePersonsSheet({ person, onMerged, onClose }: Props): ReactNode {
   const t = useStrings(personStrings);
-  const { cancel } = useStrings(commonStrings);
   const write = useWrite();
   const others = usePersons().filter(({ id }) => id !== person.id);
   const [keptId, setKeptId] = useState(namesakes(person.name, others)[0]?.id);
@@ -43,15 +41,12 @@ export function MergePersonsSheet({ person, onMerged, onClose }: Props): ReactNo
     onMerged();
   };
   const footer = (
-    <>
-      <Button
-        label={t.merge}
-        busy={busy}
-        disabled={!kept || !isAllChosen(kept, person, choices)}
-        onPress={() => void merge()}
-      />
-      <Button kind="neutral" label={cancel} onPress={onClose} />
-    </>
+    <Button
+      label={t.merge}
+      busy={busy}
+      disabled={!kept || !isAllChosen(kept, person, choices)}
+      onPress={() => void merge()}
+    />
   );
   return (
     <Sheet title={t.mergeTitle} footer={footer} onClose={onClose}>

@@ -17,6 +17,7 @@ export function RegionChoice(): ReactNode {
   return (
     <Section title={t.region}>
       <Choice
+        fill
         hideLabel
         label={t.region}
         hint={t.regionHelp}

@@ -1,13 +1,14 @@
 import { CATEGORIES, type Category } from '@carb-diary/core/records/food';
 import List from 'lucide-react-native/icons/list';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
 import { CATEGORY_GLYPHS } from '@/ui/food-glyphs';
 import { IconTile } from '@/ui/icon';
 import { Row } from '@/ui/layout';
 import { Section } from '@/ui/list';
+import { useRoom } from '@/ui/room';
 import { Text } from '@/ui/text';
 import { radius, space } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
@@ -44,7 +45,7 @@ export function CategoryGrid({
   const { words } = useFormat();
   const { surface } = useTheme();
   // With large text, one column.
-  const flexBasis = TILE_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = TILE_WIDTH * useRoom().scale;
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ gap: space.lg }}>
       {children}

@@ -16,7 +16,7 @@ import { Sheet } from '@/ui/sheet';
 import { CategoryGrid } from './category-grid';
 import { FoodResults } from './food-results';
 import { searchStrings } from './strings';
-import { useShareTypedSearch } from './typed-search';
+import { useResultsOnly, useShareTypedSearch } from './typed-search';
 
 const SORTS: FoodSort[] = ['best', 'name', 'carbs', 'carbsDown'];
 
@@ -39,6 +39,7 @@ export function FoodPicker({ fibreInCarbs, habits, browse, onPick, pick, childre
   const { words } = useFormat();
   const [text, setText] = useState('');
   useShareTypedSearch(text);
+  const resultsOnly = useResultsOnly();
   const [category, setCategory] = useState<Category | null>(null);
   const [sort, setSort] = useState<FoodSort>('best');
   const [listing, setListing] = useState(!browse);
@@ -62,23 +63,25 @@ export function FoodPicker({ fibreInCarbs, habits, browse, onPick, pick, childre
       <SearchField label={t.search} value={text} onChangeText={setText} autoFocus={!browse} />
       {listing || category || text !== '' ? (
         <>
-          <ChipStrip>
-            <Chip
-              label={category ? words.category[category] : t.allFoods}
-              aria-label={`${t.category}: ${category ? words.category[category] : t.allFoods}`}
-              glyph={category ? Check : LayoutGrid}
-              selected={category !== null}
-              onPress={() => setChoosing('category')}
-            />
-            <Chip
-              label={t.sorts[sort]}
-              aria-label={`${t.sort}: ${t.sorts[sort]}`}
-              glyph={ArrowUpDown}
-              selected={sort !== 'best'}
-              onPress={() => setChoosing('sort')}
-            />
-            {children}
-          </ChipStrip>
+          {!resultsOnly && (
+            <ChipStrip>
+              <Chip
+                label={category ? words.category[category] : t.allFoods}
+                aria-label={`${t.category}: ${category ? words.category[category] : t.allFoods}`}
+                glyph={category ? Check : LayoutGrid}
+                selected={category !== null}
+                onPress={() => setChoosing('category')}
+              />
+              <Chip
+                label={t.sorts[sort]}
+                aria-label={`${t.sort}: ${t.sorts[sort]}`}
+                glyph={ArrowUpDown}
+                selected={sort !== 'best'}
+                onPress={() => setChoosing('sort')}
+              />
+              {children}
+            </ChipStrip>
+          )}
           {/* Until the first letter's results are ready, not the whole table's. */}
           {(listing || category || query.text !== '') && (
             <Column grow testID="food-results" aria-busy={query !== asked}>

@@ -8,11 +8,12 @@ import { searchProducts } from '@/state/navigation/to-product-search';
 import { Button, IconButton } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { searchStrings } from './strings';
-import { typedSearch } from './typed-search';
+import { typedSearch, useResultsOnly } from './typed-search';
 
 /** The ways to a food that search does not have. */
 export function SearchFooter({ pick }: { pick: Picking }): ReactNode {
   const t = useStrings(searchStrings);
+  if (useResultsOnly()) return null;
   return (
     <Row style={{ alignItems: 'stretch' }}>
       <Button

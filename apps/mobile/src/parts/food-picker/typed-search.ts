@@ -1,17 +1,23 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
+import { create } from 'zustand';
+import { useKeyboardShown } from '@/platform/keyboard';
+import { useCramped } from '@/ui/room';
 
-let typed = '';
+const useTyped = create(() => ({ text: '' }));
 
 /** Shares the search box in front with its screen's footer, without redrawing the screen at each letter. */
 export function useShareTypedSearch(text: string): void {
-  useFocusEffect(
-    useCallback(() => {
-      typed = text;
-    }, [text]),
-  );
+  useFocusEffect(useCallback(() => useTyped.setState({ text }), [text]));
 }
 
 export function typedSearch(): string {
-  return typed;
+  return useTyped.getState().text;
+}
+
+/** While a search is typed over a small phone's keyboard, its results take the room of every other control. */
+export function useResultsOnly(): boolean {
+  const typed = useTyped(({ text }) => text !== '');
+  const cramped = useCramped();
+  return useKeyboardShown() && cramped && typed;
 }

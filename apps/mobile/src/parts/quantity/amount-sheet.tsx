@@ -55,8 +55,7 @@ interface Props<Item extends MealItem> extends AmountActions<Item> {
 }
 
 const styles = StyleSheet.create({
-  amount: { alignItems: 'flex-start' },
-  stepper: { width: 52, height: 54 },
+  stepper: { width: 52 },
   grow: { flex: 1 },
   alternative: { flex: 1, borderRadius: radius.group, paddingVertical: 0 },
 });
@@ -158,27 +157,24 @@ export function AmountSheet<Item extends MealItem>(props: Props<Item>): ReactNod
       // Selecting once typing has begun would make the next digit replace those before it.
       onShow={() => !form.typed && focusAmount()}
     >
-      <Row style={styles.amount}>
-        {stepper(-1)}
-        <TextField
-          ref={input}
-          large
-          hideLabel
-          selectTextOnFocus
-          label={props.amountLabel}
-          inputMode="decimal"
-          enterKeyHint="done"
-          autoComplete="off"
-          submitBehavior="submit"
-          unit={props.measureName}
-          value={form.text}
-          error={errorOf(problems.count)}
-          style={styles.grow}
-          onChangeText={form.type}
-          onSubmitEditing={() => submit()}
-        />
-        {stepper(1)}
-      </Row>
+      <TextField
+        ref={input}
+        large
+        hideLabel
+        selectTextOnFocus
+        label={props.amountLabel}
+        inputMode="decimal"
+        enterKeyHint="done"
+        autoComplete="off"
+        submitBehavior="submit"
+        unit={props.measureName}
+        value={form.text}
+        error={errorOf(problems.count)}
+        beside={[stepper(-1), stepper(1)]}
+        onChangeText={form.type}
+        onSubmitEditing={() => submit()}
+      />
+
       {props.children}
       {props.extra}
       {props.leftovers && (

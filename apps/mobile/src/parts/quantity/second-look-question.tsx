@@ -7,8 +7,7 @@ import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
-import { useCramped } from '@/ui/room';
-import { useTheme } from '@/ui/use-theme';
+import { useCramped, useRoom } from '@/ui/room';
 import { quantityStrings } from './strings';
 
 interface Props {
@@ -26,22 +25,16 @@ export function SecondLookQuestion({ served, unit, look, onYes, onEdit }: Props)
   const t = useStrings(quantityStrings);
   const common = useStrings(commonStrings);
   const format = useFormat();
-  const { ground } = useTheme();
+  const { narrow } = useRoom();
   const amount = format.amount(served, unit);
   return (
     <Notice
       kind="caution"
-      dense={useCramped()}
+      dense={useCramped() || narrow}
       title={t.secondLook(amount)}
       message={t.because[look.reason](format.amount(look.usual ?? 0, unit))}
     >
-      <Button
-        compact
-        kind="neutral"
-        label={t.yes(amount)}
-        style={{ backgroundColor: ground }}
-        onPress={onYes}
-      />
+      <Button compact kind="neutral" label={t.yes(amount)} onPress={onYes} />
       <Button compact label={common.edit} style={styles.edit} onPress={onEdit} />
     </Notice>
   );

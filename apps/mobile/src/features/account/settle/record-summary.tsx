@@ -3,6 +3,7 @@ import { MEAL_TYPES, type Meal } from '@carb-diary/core/records/meal';
 import type { Person } from '@carb-diary/core/records/person';
 import type { DiaryRecord, RecordKind } from '@carb-diary/core/records/record';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
 import { useDayName } from '@/i18n/use-day-name';
@@ -10,6 +11,7 @@ import { usePersons } from '@/state/diary/persons';
 import { Avatar } from '@/ui/avatar';
 import { CarbFigure } from '@/ui/carb-figure';
 import { Column, Row } from '@/ui/layout';
+import { useRoom } from '@/ui/room';
 import { Text } from '@/ui/text';
 import { settleStrings } from './strings';
 
@@ -20,10 +22,16 @@ interface SummaryProps {
   figure?: ReactNode;
 }
 
+const styles = StyleSheet.create({
+  beside: { alignItems: 'flex-start' },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
+});
+
 function Summary({ title, lines = [], figure }: SummaryProps): ReactNode {
+  const { narrow } = useRoom();
   return (
-    <Row gap="md" style={{ alignItems: 'flex-start' }}>
-      <Column grow>
+    <Row gap={narrow ? 'xs' : 'md'} style={narrow ? styles.stacked : styles.beside}>
+      <Column grow={!narrow}>
         <Text variant="strong">{title}</Text>
         {lines.filter(Boolean).map((line, index) => (
           <Text key={index} variant="small" tone="muted">

@@ -11,6 +11,8 @@ import { useTheme } from './use-theme';
 
 /** With large text, a row's figure goes under its words when they would get less width than this. */
 const WORDS_WIDTH = 110;
+/** On a narrow screen, a title that shares its row with a button breaks long words if it grows further. */
+const TITLE_BESIDE_BUTTON = 1.6;
 
 const styles = StyleSheet.create({
   group: { borderRadius: radius.group, overflow: 'hidden' },
@@ -109,7 +111,7 @@ export function ListRow(props: ListRowProps): ReactNode {
   const main = (
     <>
       <Column style={[styles.words, { flexBasis: narrow ? WORDS_WIDTH * scale : 0 }]}>
-        <Text variant="strong" tone={danger ? 'danger' : 'text'}>
+        <Text variant="strong" tone={danger ? 'danger' : 'text'} maxFontSizeMultiplier={narrow && props.accessory ? TITLE_BESIDE_BUTTON : undefined}>
           {title}
         </Text>
         {subtitle ? (

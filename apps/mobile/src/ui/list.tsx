@@ -111,7 +111,11 @@ export function ListRow(props: ListRowProps): ReactNode {
   const main = (
     <>
       <Column style={[styles.words, { flexBasis: narrow ? WORDS_WIDTH * scale : 0 }]}>
-        <Text variant="strong" tone={danger ? 'danger' : 'text'} maxFontSizeMultiplier={narrow && props.accessory ? TITLE_BESIDE_BUTTON : undefined}>
+        <Text
+          variant="strong"
+          tone={danger ? 'danger' : 'text'}
+          maxFontSizeMultiplier={narrow && props.accessory ? TITLE_BESIDE_BUTTON : undefined}
+        >
           {title}
         </Text>
         {subtitle ? (

@@ -42,12 +42,10 @@ type Props = QuantitySubject &
     carbsToTarget?: number | null;
   };
 
-/** The food's units, then its portions. An item keeps a measure that is gone. */
+/** The food's own unit, its portions, then the other scales. An item keeps a measure that is gone. */
 function measuresOf(basis: CarbBasis, food: Food | null, kept: Measure): Measure[] {
-  const measures = [
-    ...unitMeasures(food ?? { nutrition: basis }),
-    ...(food?.portions.map(portionMeasure) ?? []),
-  ];
+  const [own = UNIT_MEASURE, ...scales] = unitMeasures(food ?? { nutrition: basis });
+  const measures = [own, ...(food?.portions.map(portionMeasure) ?? []), ...scales];
   return measures.some((measure) => sameMeasure(measure, kept)) ? measures : [...measures, kept];
 }
 

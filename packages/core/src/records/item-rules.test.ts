@@ -23,6 +23,14 @@ test.each([
   expect(storedRecordProblem(meal)).toBeNull();
 });
 
+test('refuses an item counted by the other convention than its meal’s, unless the meal was imported', () => {
+  const bran = snapshotOf(sampleFood({ nutrition: sampleNutrition({ fibre: 15 }) }));
+  const items = [foodItem('a', bran, { measure: UNIT_MEASURE, count: 100 }, true)];
+  expect(recordProblem(sampleMeal({ items, fibreInCarbs: true }))).toBeNull();
+  expect(recordProblem(sampleMeal({ items, fibreInCarbs: false }))?.path).toBe('items[0].carbs');
+  expect(recordProblem(sampleMeal({ items, fibreInCarbs: false, importId: 'csv' }))).toBeNull();
+});
+
 test('refuses an ingredient that disagrees with its label', () => {
   const recipe = { ingredients: [{ ...granola, carbs: 3 }] };
   expect(recordProblem(sampleFood({ recipe }))?.path).toBe('recipe.ingredients[0].carbs');

@@ -8,6 +8,7 @@ import { WORDS } from '@carb-diary/core/text/words';
 import { stem, wordsOf } from '../search/words';
 import { cellNumber, hasNoValue } from '../sheets/cell-number';
 import { readFigures } from '../tables/pack';
+import { ALL_UNITS, GRAM, MILLILITRE, unitNamed, unitPattern } from '../words/units';
 import { headerWords } from './columns';
 import { rowFigures } from './figures';
 import type { ListLayout } from './list-layout';
@@ -63,6 +64,12 @@ interface Serving {
   unit: 'g' | 'ml';
 }
 
+const BASE_UNITS = unitPattern(GRAM, MILLILITRE);
+const UNIT_AFTER = new RegExp(`\\s?(${BASE_UNITS})$`, 'i');
+const IN_ML = new RegExp(`(${unitPattern(MILLILITRE)})\\b`, 'i');
+/** A lone "l" is more often the French article than a litre. */
+const IN_OTHER_UNIT = new RegExp(`\\b(?!l\\b)(${unitPattern(...ALL_UNITS.filter(({ size }) => size !== 1))})\\b`);
+/** Among a portion's words only the symbols are sure: "1 gr bol" is a large bowl. */
 const AMOUNT = /\(?(?<![\d/x×.,-]\s?)(\d[\d.,]*)\s?(g|ml)\b\)?/i;
 
 function servingOf(cells: readonly string[], { headers }: Table, layout: ListLayout): Serving {
@@ -70,17 +77,17 @@ function servingOf(cells: readonly string[], { headers }: Table, layout: ListLay
   const weight = cleanText(cells[layout.weight]);
   const unitCell = fold(cells[layout.unit] ?? '');
   const [, digitsInWords, unitInWords] = AMOUNT.exec(words) ?? [];
-  const countedInUnit = /^(g|ml)$/.test(unitCell) && /^[\d.,]+$/.test(words) ? words : undefined;
-  const digits = weight === '' ? (digitsInWords ?? countedInUnit) : weight.replace(/\s?(g|ml)$/i, '');
+  const countedInUnit = unitNamed(unitCell)?.size === 1 && /^[\d.,]+$/.test(words) ? words : undefined;
+  const digits = weight === '' ? (digitsInWords ?? countedInUnit) : weight.replace(UNIT_AFTER, '');
   const weightHeader = headers[layout.weight] ?? '';
   const unitWords =
     weight === '' ? (unitInWords ?? unitCell) : `${weight} ${headerWords(weightHeader)} ${unitCell}`;
   const label = cleanText(
     countedInUnit ? '' : words.replace(AMOUNT, '').replace(/^1 (?!\d)|[\s,=–-]+$/g, ''),
   );
-  const unit = /ml\b/i.test(unitWords) ? 'ml' : 'g';
+  const unit = IN_ML.test(unitWords) ? 'ml' : 'g';
   // Ounces and the like are not weights that this reads.
-  if (digits === undefined || /\b(oz|lb|kg|cl)\b/.test(unitWords)) return { label, size: null, unit };
+  if (digits === undefined || IN_OTHER_UNIT.test(unitWords)) return { label, size: null, unit };
 
   const { value, problem } = cellNumber(digits, { mark: layout.decimalMark });
   if (value === null) return { label, size: null, unit };
@@ -105,7 +112,7 @@ function barcodeOf(cell: string): string | null {
 function foodOf(name: string, cells: readonly string[], table: Table, layout: ListLayout): ListedFood {
   const { basis, fibreInCarbs } = layout;
   const serving = servingOf(cells, table, layout);
-  const inMl = fold(cells[layout.unit] ?? '') === 'ml';
+  const inMl = unitNamed(fold(cells[layout.unit] ?? '')) === MILLILITRE;
   const amount =
     basis !== 'portion'
       ? { per: basis.amount, unit: inMl ? ('ml' as const) : basis.unit }

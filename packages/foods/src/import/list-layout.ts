@@ -1,6 +1,7 @@
 import { NUTRIENTS, type Nutrient } from '@carb-diary/core/records/food';
 import type { Language } from '@carb-diary/core/text/language';
 import { DecimalMarkFinder, type DecimalMark } from '../sheets/cell-number';
+import { GRAM, MILLILITRE, unitPattern } from '../words/units';
 import { basisIn, figureColumns, findColumn, headerWords, type Basis, type FigureColumn } from './columns';
 import type { FigureColumns } from './figures';
 import { FoodListError } from './problems';
@@ -69,8 +70,8 @@ export function listLayout({ headers, title, rows }: Table, options: ListOptions
   const { carbs, besideNet } = carbsColumn(headers);
   const weight = findColumn(
     headers,
-    /^(?!.*\b(net|paquet|pack|package)\b)(poids|weight|grammage|(grams|grammes)$)/,
-    /^(portion|serving|quantite|quantity|amount|taille|size)\b(?!.*\b(gluc|carb|cho)).*\b(g|grams|grammes|ml|weight|poids)$/,
+    new RegExp(`^(?!.*\\b(net|paquet|pack|package)\\b)(poids|weight|grammage|(?=gram)(${unitPattern(GRAM)})$)`),
+    new RegExp(`^(portion|serving|quantite|quantity|amount|taille|size)\\b(?!.*\\b(gluc|carb|cho)).*\\b(${unitPattern(GRAM, MILLILITRE)}|weight|poids)$`),
   );
   const namedPortion = findColumn(
     headers.map((header, at) => (at === weight ? '' : header)),

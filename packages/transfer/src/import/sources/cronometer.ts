@@ -2,6 +2,7 @@ import { UNIT_MEASURE } from '@carb-diary/core/counting/measures';
 import type { FoodUnit } from '@carb-diary/core/records/food';
 import { LIMITS } from '@carb-diary/core/records/limits';
 import type { Measure } from '@carb-diary/core/records/meal';
+import { unitNamed } from '@carb-diary/foods/words/units';
 import type { TableSource } from '../table-source';
 import { loggedItem } from './logged-item';
 import { namedMeal } from './meal-names';
@@ -31,8 +32,8 @@ function readAmount(text: string): Amount {
   const [, whole = '', decimals = '', rest = ''] = AMOUNT.exec(text) ?? [];
   const count = Number(`${whole.replace(/\D/g, '')}.${decimals}`);
   const isCounted = count > 0 && !/^0\D/.test(whole);
-  const unit = rest.toLowerCase();
-  if (isCounted && (unit === 'g' || unit === 'ml')) return { per: count, unit, measure: UNIT_MEASURE };
+  const unit = unitNamed(rest.toLowerCase());
+  if (isCounted && unit?.size === 1) return { per: count, unit: unit.base, measure: UNIT_MEASURE };
   const label = (isCounted ? rest : text).slice(0, LIMITS.portionLabel);
   const measure: Measure = label === '' ? UNIT_MEASURE : { kind: 'portion', size: 1, label };
   return { per: isCounted ? count : 1, unit: 'serving', measure };

@@ -1,6 +1,7 @@
 import { scale } from '@carb-diary/core/counting/decimal';
 import { directItem } from '@carb-diary/core/counting/items';
 import { LIMITS } from '@carb-diary/core/records/limits';
+import { GRAM, unitPattern } from '@carb-diary/foods/words/units';
 import { matchKey } from '../match-key';
 import { ImportError } from '../problems';
 import type { TableSource } from '../table-source';
@@ -17,7 +18,8 @@ const HEADERS = {
 };
 
 const FACTOR = /(\d+(?:[.,]\d+)?)\D*$/;
-const IN_GRAMS = /(^|[^a-z])(g|gram[a-z]*)[^a-z]+fa[a-z]+[^a-z]+$/i;
+/** mySugr has more languages than this app, and each has its own ending for "gram". */
+const IN_GRAMS = new RegExp(`(^|[^a-z])(${unitPattern(GRAM)}|gram[a-z]+)[^a-z]+fa[a-z]+[^a-z]+$`, 'i');
 const ZONE = /^(?:gmt|utc)?([+-])(\d{1,2}):?(\d{2})?$/i;
 
 function offsetOf(zone: string): number | undefined {

@@ -7,6 +7,7 @@ import { ID_PATTERN } from '@carb-diary/core/records/record-schemas';
 import { LANGUAGES } from '@carb-diary/core/text/language';
 import { WORDS } from '@carb-diary/core/text/words';
 import { RowError } from '@carb-diary/foods/import/problems';
+import { GRAM, MILLILITRE } from '@carb-diary/foods/words/units';
 import { unguardText } from '../../csv/cell-text';
 import { CSV_COLUMNS, CSV_HEADERS, CSV_WORDS, type CsvColumn } from '../../csv/columns';
 import type { Cells } from '../cells';
@@ -21,8 +22,7 @@ const YES = /^(yes|y|oui|o|true|vrai|1|x)$/i;
 const NO = /^(no|n|non|false|faux|0)$/i;
 
 const UNITS = new Map<string, FoodUnit>([
-  ['g', 'g'],
-  ['ml', 'ml'],
+  ...[GRAM, MILLILITRE].flatMap(({ base, names }) => names.map((name) => [name, base] as const)),
   ...LANGUAGES.map((language) => [CSV_WORDS[language].serving, 'serving'] as const),
 ]);
 

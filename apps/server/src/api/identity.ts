@@ -47,4 +47,6 @@ export interface Sessions {
   closeAll(authUserId: string, except?: Request): Promise<void>;
   /** Ends a deleted user's sessions and erases whatever else is held about them. Can be repeated. */
   forget(authUserId: string): Promise<void>;
+  /** False only where deletions are remembered, and there is none. */
+  mayHaveForgotten(): Promise<boolean>;
 }

@@ -12,18 +12,19 @@ import {
   standingQuestionSchema,
 } from '@carb-diary/core/forms/account-forms';
 import { Hono, type MiddlewareHandler } from 'hono';
-import { createHmac } from 'node:crypto';
 import { admit, publicAccount } from './accounts';
 import type { ApiServices } from './api-services';
 import { logFailure } from './log-failure';
 import { readBody } from './read-body';
 import { Refusal } from './refusal';
+import { diarySecretOf, isUnknown } from './standing';
 
 /** The routes that are open to guests. */
 export function signInRoutes(
-  { accounts, identity, sessions, host, appwrite }: ApiServices,
+  services: ApiServices,
   limit: MiddlewareHandler,
 ): Hono {
+  const { accounts, identity, sessions, host, appwrite } = services;
   return new Hono()
     .get(ACCOUNT_PATHS.server, limit, (c) =>
       c.json({
@@ -51,17 +52,12 @@ export function signInRoutes(
       return c.json({
         account: publicAccount(account),
         session: await sessions.open(user),
-        diarySecret: createHmac('sha256', serverId).update(account.id).digest('hex'),
+        diarySecret: diarySecretOf(serverId, account.id),
       } satisfies SignedIn);
     })
 
     .post(ACCOUNT_PATHS.standing, limit, async (c) => {
-      const { accountId } = await readBody(c, standingQuestionSchema);
-      // A home server refuses a deleted account's session here. The cloud keeps no trace of a deletion,
-      // but ends its sessions, so there only a live session shows that the account was not deleted.
-      const authUserId = await sessions.userOf(c.req.raw);
-      const mayBeDeleted = appwrite !== undefined && authUserId === null;
-      const unknown = !mayBeDeleted && (await accounts.byId(accountId)) === null;
+      const unknown = await isUnknown(services, await readBody(c, standingQuestionSchema), c.req.raw);
       return c.json({ unknown } satisfies AccountStanding);
     })
 

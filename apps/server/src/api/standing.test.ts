@@ -1,4 +1,5 @@
 import { ACCOUNT_PATHS, userActionPath } from '@carb-diary/core/api/account-api';
+import { hash } from 'node:crypto';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { backUpHome, restoreHome } from '../home/home-backup';
@@ -35,4 +36,17 @@ test('an account that is signed out, disabled or deleted is never unknown', asyn
   const body = { confirmation: deleted.password };
   await deleted.api({ method: 'POST', path: ACCOUNT_PATHS.deleteAccount, body });
   expect(await standing(server, deleted)).toEqual({ error: 'account-deleted' });
+});
+
+test('a diary’s key is unknown only where no account has it and none was deleted', async () => {
+  const server = await startWithAdmin();
+  const member = await server.addMember();
+  const ask = async ({ client }, body) =>
+    (await client.api({ method: 'POST', path: ACCOUNT_PATHS.standing, body })).body;
+  const diaryKey = hash('sha256', member.diarySecret).slice(0, 32);
+  expect(await ask(await startWithAdmin(), { diaryKey })).toEqual({ unknown: true });
+  expect(await ask(server, { diaryKey })).toEqual({ unknown: false });
+  await member.api({ method: 'POST', path: ACCOUNT_PATHS.deleteAccount, body: { confirmation: member.password } });
+  expect(await ask(server, { diaryKey })).toEqual({ unknown: false });
+  expect(await ask(server, {})).toMatchObject({ error: 'invalid-request' });
 });

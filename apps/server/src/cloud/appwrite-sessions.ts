@@ -60,5 +60,7 @@ export function appwriteSessions(client: Client, accounts: AccountStore): Sessio
     async forget(userId) {
       await orNull(users.delete({ userId }), 'user_not_found');
     },
+
+    mayHaveForgotten: async () => true,
   };
 }

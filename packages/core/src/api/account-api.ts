@@ -10,7 +10,7 @@ export const ACCOUNT_PATHS = {
   signInFinish: '/api/sign-in/finish',
   /** POST → {}. Succeeds even when the session has already ended. */
   signOut: '/api/sign-out',
-  /** POST `{accountId}`, with the session that has ended → AccountStanding or `account-deleted` */
+  /** POST `{accountId}` or `{diaryKey}`, with the session that has ended → AccountStanding or `account-deleted` */
   standing: '/api/sign-in/standing',
   /** GET → AccountReply */
   account: '/api/account',

@@ -48,7 +48,13 @@ export const signInFinishSchema = object({
 });
 export type SignInFinish = InferType<typeof signInFinishSchema>;
 
-export const standingQuestionSchema = object({ accountId: string().required().matches(ID_PATTERN) });
+/** The first release kept no account id for a diary that it locked, so such a device gives the diary's key. */
+export const standingQuestionSchema = object({
+  accountId: string().matches(ID_PATTERN),
+  diaryKey: string()
+    .matches(/^[0-9a-f]{32}$/)
+    .when('accountId', ([accountId], key) => (accountId ? key : key.required())),
+});
 
 /** The language is that of the invitation. */
 export const invitationSchema = object({ language });

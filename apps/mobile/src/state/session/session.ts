@@ -2,6 +2,7 @@ import type { Account } from '@carb-diary/core/api/account';
 import type { ServerInfo } from '@carb-diary/core/api/account-api';
 import { create } from 'zustand';
 import { readSecret, writeSecret } from '@/platform/secure-storage';
+import type { ServerLocation } from './backend/backend';
 import { DEVICE_DIARY_KEY, useDeviceMemory } from './device-memory';
 
 export interface Server extends ServerInfo {
@@ -24,10 +25,11 @@ export interface DeviceSession {
   diaryKey: string;
 }
 
+/** Of a diary that the first release locked, only the server's address is known. */
 export interface LapsedSession {
-  server: Server;
-  credential: string;
-  accountId: string;
+  server: ServerLocation;
+  credential: string | null;
+  accountId?: string;
 }
 
 /** The server ended the session. The diary stays closed until the same account signs in again. */
@@ -83,8 +85,14 @@ export function readSession(): Promise<Session> {
 export async function loadSession(): Promise<Session> {
   await useDeviceMemory.persist.rehydrate();
   const session = await readSession();
-  useStoredSession.setState({ session });
-  return session;
+  if (session.kind !== 'expired' || session.lapsed) {
+    useStoredSession.setState({ session });
+    return session;
+  }
+  // The address is stored now, so that no other server typed into the sign-in form can unlock the diary.
+  const located = { ...session, lapsed: { server: { url: useDeviceMemory.getState().serverUrl }, credential: null } };
+  await saveSession(located).catch(() => undefined);
+  return located;
 }
 
 /** Takes effect even when it cannot be stored: a full disk must not keep an ended session open. */

@@ -8,6 +8,7 @@ import { backendAt } from './backend/backend-at';
 import { deviceDiaryKey, useDeviceMemory } from './device-memory';
 import { currentSession, loadSession, saveSession, SIGNED_OUT } from './session';
 import { acceptAnswer, signIn, useSignInState } from './sign-in-state';
+import { keepIfUnknown } from './unknown-account';
 
 // The phone's way of signing in, which no browser test takes: a real server, and Expo's modules stood in for.
 
@@ -136,6 +137,24 @@ test('a locked diary becomes the device’s only when its own server has lost it
   expect(await signInAs(member)).toBe(diaryKey);
   await saveSession(SIGNED_OUT);
   expect(await signInAs(admin)).toBeNull();
+});
+
+test('a diary that the first release locked is unlocked by its own server alone', async () => {
+  const { url, admin } = await startWithAdmin();
+  openAuthSessionAsync.mockImplementation(async (page) => ({ type: 'success', url: await fillIn(page, admin) }));
+  await signIn(url, admin.email, 'en');
+  const { diaryKey } = currentSession();
+  const emptied = (await startServer()).url;
+  const startAt = async (serverUrl) => {
+    useDeviceMemory.setState({ serverUrl });
+    await keepIfUnknown(await loadSession());
+    return currentSession().kind;
+  };
+  const lock = () => saveSession({ kind: 'expired', email: admin.email, diaryKey });
+  await lock();
+  expect([await startAt(url), await startAt(emptied)]).toEqual(['expired', 'expired']);
+  await lock();
+  expect(await startAt(emptied)).toBe('unknown');
 });
 
 test('a server that repeats all that an administrator is told does not get a member’s diary', async () => {

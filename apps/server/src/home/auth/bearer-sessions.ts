@@ -112,5 +112,7 @@ export function bearerSessions(database: HomeDatabase): Sessions {
       tickets.issue('deleted', {}, authUserId);
       await closeAll(authUserId);
     },
+
+    mayHaveForgotten: async () => tickets.hasAny('deleted'),
   };
 }

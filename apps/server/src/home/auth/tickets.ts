@@ -67,6 +67,10 @@ export class Tickets {
     return this.contentFrom(`DELETE ${LIVE} RETURNING content`, purpose, token);
   }
 
+  hasAny(purpose: Purpose): boolean {
+    return this.database.prepare('SELECT 1 FROM tickets WHERE purpose = ?').get(purpose) !== undefined;
+  }
+
   /** Without a purpose, all of an account's. Without an account, those that belong to none. */
   revoke(which: { purpose: Purpose } | { accountId: string; purpose?: Purpose }): void {
     this.database

@@ -59,8 +59,6 @@ export class Model {
 
   stored(id: string, updatedAt: string, record: DiaryRecord | null): void {
     this.reachedServer.add(markOf(record));
-    // A version that became a meal of its own was written under the id that it was saved with.
-    this.noteStamp(this.saves.get(markOf(record))?.mealId ?? id, updatedAt, markOf(record));
     this.noteStamp(id, updatedAt, markOf(record));
   }
 

@@ -85,9 +85,10 @@ export class User {
   /** Saves the open meal, however stale it has become, and at times gives it to another person. */
   async saveMeal(): Promise<void> {
     if (!this.device.editing) await this.openMeal();
-    const opened = this.device.editing;
+    const { editing } = this.device;
     this.device.editing = null;
-    if (!opened) return;
+    if (!editing) return;
+    const opened = { ...editing, id: await this.device.replica.editedMealId(editing.id, editing.updatedAt) };
     const personId = (this.dice.chance(0.2) && (await this.any('person'))?.id) || opened.personId;
     const meal = { ...opened, personId, note: this.model.newMark(this.device) };
     const { older, replica } = this.device;

@@ -1,14 +1,19 @@
 import { directItem } from '@carb-diary/core/counting/items';
+import { openReplica } from '@carb-diary/replica/open-replica';
 import { roundTrip } from '@carb-diary/replica/round-trip';
-import { testReplica } from '@carb-diary/replica/test/test-replica';
+import { nodeDriver } from '@carb-diary/replica/test/node-driver';
+import Sqlite from 'better-sqlite3';
+import { randomUUID } from 'node:crypto';
 
 /** A real replica that talks to the simulation's server only when a story says so. */
 export async function openPhone(server, account = 'family', now = () => new Date()) {
-  const replica = await testReplica({ now });
+  const database = new Sqlite(':memory:');
+  const replica = await openReplica(nodeDriver(database), { newId: randomUUID, now });
   const transport = (request) => server.handle(account, request);
   const trip = (send = transport) => roundTrip(replica.exchange, account, send);
   return {
     ...replica,
+    database,
     trip,
     tripLosingReply: () =>
       trip((request) => transport(request).then(() => Promise.reject(new Error('Lost')))),

@@ -45,16 +45,26 @@ it('reads, sends and edits one that an older app stored', async () => {
   expect(await replica.get('person', 'lea')).toMatchObject({ name: 'Léonie', school: 'CM1' });
 });
 
-it('reads the records beside a damaged one', async () => {
+it('drops a damaged record from lists, totals and the outbox, and says what was unsent', async () => {
   const { replica, store } = await diary();
   store('tom', '{"kind":"per');
   store('tea', '{"kind":"me');
   expect(ids(await replica.persons())).toEqual(['lea']);
   expect(ids(await replica.meals('lea', '2026-06-12', '2026-06-12'))).toEqual(['lunch']);
   expect([...(await replica.lookup('person', ['lea', 'tom'])).keys()]).toEqual(['lea']);
+  expect(await replica.dayTotals('lea', '2026-06-12', '2026-06-12')).toEqual([
+    { day: '2026-06-12', carbs: 45 },
+  ]);
+  expect((await replica.exchange.nextBatch()).changes).toHaveLength(2);
+  expect(await replica.damage.list()).toMatchObject([
+    { kind: 'person' },
+    { kind: 'meal', personId: 'lea', carbs: 45, eatenAt: '2026-06-12T10:00:00.000Z' },
+  ]);
+  await replica.damage.dismiss();
+  expect(await replica.damage.list()).toEqual([]);
 });
 
-it('takes a pulled page without the record that is past the limits', async () => {
+it('leaves no record of a pulled page out, however deep', async () => {
   const { replica } = await diary();
   const entries = [samplePerson({ id: 'deep', deep }), samplePerson({ id: 'zoe' })].map((record) => ({
     ...emptyEntry(nameOf(record)),
@@ -71,5 +81,5 @@ it('takes a pulled page without the record that is past the limits', async () =>
     more: false,
   };
   await replica.exchange.apply(await replica.exchange.nextBatch(), page);
-  expect(ids(await replica.persons())).toEqual(['lea', 'tom', 'zoe']);
+  expect(ids(await replica.persons())).toEqual(['deep', 'lea', 'tom', 'zoe']);
 });

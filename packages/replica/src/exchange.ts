@@ -1,5 +1,5 @@
 import { LIMITS } from '@carb-diary/core/records/limits';
-import { sizeProblem } from '@carb-diary/core/records/record-size';
+import { RECORD_KINDS } from '@carb-diary/core/records/record';
 import {
   currentRecord,
   entryKey,
@@ -20,6 +20,7 @@ import {
 import { readState, writeState, type Database, type Transaction } from './database';
 import { erasePerson } from './erase-person';
 import { takePen, type Author } from './local-writes';
+import { withinDepth } from './record-body';
 import { dropRefusedChoices, settleUnasked } from './settle-unasked';
 import { selectSlots, Slots, UNSENT_RECORDS } from './slots';
 import type { SqlDriver } from './sql-driver';
@@ -57,9 +58,13 @@ async function readPosition(sql: SqlDriver): Promise<Position> {
   return stored ?? { epoch: null, cursors: START, complete: false, lastSyncedAt: null };
 }
 
-export async function forgetCursors({ sql, topics }: Transaction): Promise<void> {
+/** For a device that has dropped records: the next sync fetches the whole diary again. */
+export async function startAfresh({ sql, topics }: Transaction, author: Author): Promise<void> {
+  // A write replaces its writer's earlier ones, so a writer that has forgotten them must retire.
+  author.writer = author.newId();
+  await writeState(sql, 'writer', author.writer);
   await writeState(sql, 'position', { ...(await readPosition(sql)), cursors: START, complete: false });
-  topics.add('sync');
+  for (const topic of [...RECORD_KINDS, 'sync'] as const) topics.add(topic);
 }
 
 async function resendEverything({ sql, topics }: Transaction, { mayShare }: SyncReset): Promise<void> {
@@ -87,9 +92,12 @@ function acknowledge(slots: Slots, { changes }: Batch, { refused }: SyncPage): v
   }
 }
 
-/** No server of ours sends a record past the limits. Its fields are not judged: a newer app may have written them. */
-function isWithinLimits({ versions }: Entry): boolean {
-  return versions.every(({ record }) => sizeProblem(record) === null);
+/** No record is left out, since a total would then be wrong. Nor are its fields judged: a newer app may have written them. */
+function readable(entry: Entry): Entry {
+  return {
+    ...entry,
+    versions: entry.versions.map((each) => ({ ...each, record: withinDepth(each.record) })),
+  };
 }
 
 async function applyPage(tx: Transaction, batch: Batch, page: SyncPage, author: Author): Promise<void> {
@@ -101,7 +109,7 @@ async function applyPage(tx: Transaction, batch: Batch, page: SyncPage, author: 
 
   const deletedBefore = new Set(personIds.filter((id) => slots.isDeleted(id)));
   const deletedNow = new Map<string, string | null>();
-  for (const pulled of page.entries.filter(isWithinLimits)) {
+  for (const pulled of page.entries.map(readable)) {
     const incoming = withoutPersons(pulled, deletedBefore);
     const { entry, unsent } = slots.get(incoming);
     const merged = mergeEntries(entry, incoming);

@@ -9,11 +9,10 @@ import { IN_LIST, type Database, type Transaction } from './database';
 import { takePen, type Author } from './local-writes';
 import { ALL_RECORDS, Slots } from './slots';
 
-/** A damaged row is passed over, so that it fails no other write. */
-const READABLE = `${ALL_RECORDS} WHERE body IS NOT NULL AND json_valid(body)`;
-const PERSONS = `${READABLE} AND r.kind = 'person'`;
+const LIVE = `${ALL_RECORDS} WHERE body IS NOT NULL`;
+const PERSONS = `${LIVE} AND r.kind = 'person'`;
 /** Two halves, so that each uses its index. */
-const MEALS_AND_DRAFTS = `${READABLE} AND key IN (
+const MEALS_AND_DRAFTS = `${LIVE} AND key IN (
   SELECT key FROM records WHERE person_id ${IN_LIST} AND day IS NOT NULL
   UNION ALL SELECT key FROM records WHERE kind = 'draft' AND person_id ${IN_LIST})`;
 

@@ -1,5 +1,5 @@
 import { LIMITS } from '@carb-diary/core/records/limits';
-import type { DiaryRecord, Unstamped } from '@carb-diary/core/records/record';
+import type { DiaryRecord, NewId, Unstamped } from '@carb-diary/core/records/record';
 import { recordProblem } from '@carb-diary/core/records/record-schemas';
 import { isSizeLimit } from '@carb-diary/core/records/record-size';
 import {
@@ -11,6 +11,7 @@ import {
   type EntryName,
   type Version,
 } from '@carb-diary/core/sync/entry';
+import { stampsNamedBy } from '@carb-diary/core/sync/stamps';
 import {
   outdatedParents,
   versionsReplaced,
@@ -28,6 +29,7 @@ import { Slots } from './slots';
 /** All of a pen that outlasts a transaction. */
 export interface Author {
   writer: string;
+  newId: NewId;
   now: () => Date;
   random: () => number;
 }
@@ -117,7 +119,7 @@ export async function applyWrites(tx: Transaction, writes: readonly Write[], aut
       const now = winner ? pen.now : Date.parse(updatedAt) || pen.now;
       writeVersion(slots, entry, content, versionsShown(entry), { ...pen, now });
     } else if ('put' in write) {
-      const { stamps } = slots.get(entry);
+      const stamps = stampsNamedBy(write.put, slots.get(entry).stamps);
       const parents = outdatedParents(entry, write.put.updatedAt, stamps);
       const replaced = parents ? [] : versionsReplaced(entry, write.put.updatedAt, pen.writer, stamps);
       writeVersion(

@@ -1,14 +1,17 @@
 import type { NewId } from '@carb-diary/core/records/record';
 import { openClockCheck, type ClockCheck } from './clock-check';
 import { openConflicts, type Conflicts } from './conflicts';
+import { openDamage, survivingDamage, type Damage } from './damage';
 import { queueDatabase, readState, writeState } from './database';
 import { openExchange, type Exchange } from './exchange';
 import { followingMerges } from './follow-merges';
 import { applyWrites } from './local-writes';
 import { migrate } from './migrations';
+import { editedMealId } from './moved-meals';
 import { openOutbox, type Outbox } from './outbox';
 import { replicaQueries } from './queries';
 import type { Replica } from './replica';
+import { Slots } from './slots';
 import type { SqlDriver } from './sql-driver';
 import { openStrandedMeals, type StrandedMeals } from './stranded-meals';
 
@@ -23,6 +26,7 @@ export interface DeviceReplica extends Replica {
   outbox: Outbox;
   conflicts: Conflicts;
   stranded: StrandedMeals;
+  damage: Damage;
   clock: ClockCheck;
   exchange: Exchange;
   /** Waits for the work under way, then closes the driver. */
@@ -46,18 +50,21 @@ export async function openReplica(driver: SqlDriver, options: ReplicaOptions): P
     await writeState(sql, 'writer', made);
     return made;
   });
-  const author = { writer, now, random };
-  const database = followingMerges(queue, author);
+  const author = { writer, newId, now, random };
+  const database = survivingDamage(followingMerges(queue, author), author);
 
   return {
     ...replicaQueries(database),
     write: (writes) => database.transact((tx) => applyWrites(tx, writes, author)),
+    editedMealId: (id, madeOn) =>
+      database.read((sql) => editedMealId(new Slots({ sql, topics: new Set() }), id, madeOn)),
     localValue: (key) => database.read((sql) => readState(sql, `local:${key}`)),
     setLocalValue: (key, value) => database.transact(({ sql }) => writeState(sql, `local:${key}`, value)),
     subscribe: database.subscribe,
-    outbox: openOutbox(database, author, newId),
+    outbox: openOutbox(database, author),
     conflicts: openConflicts(database, author),
     stranded: openStrandedMeals(database, author),
+    damage: openDamage(database),
     clock: openClockCheck(database, author),
     exchange: openExchange(database, author),
     close: () => database.read((sql) => sql.close()),

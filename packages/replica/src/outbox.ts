@@ -1,10 +1,10 @@
 import type { Meal } from '@carb-diary/core/records/meal';
-import type { DiaryRecord, NewId, RecordKind } from '@carb-diary/core/records/record';
+import type { DiaryRecord, RecordKind } from '@carb-diary/core/records/record';
 import { currentRecord, entryKey, hasSeen, possibleNames, type EntryName } from '@carb-diary/core/sync/entry';
 import type { Refusal } from '@carb-diary/core/sync/messages';
-import { IN_LIST, writeState, type Database } from './database';
+import { IN_LIST, type Database } from './database';
 import { strandMeals } from './erase-person';
-import { forgetCursors } from './exchange';
+import { startAfresh } from './exchange';
 import { applyWrites, type Author } from './local-writes';
 import { parseBodies } from './record-body';
 import { selectSlots, Slots, UNSENT_RECORDS } from './slots';
@@ -38,7 +38,7 @@ export interface Outbox {
   keepOnlyUnsent(): Promise<void>;
 }
 
-export function openOutbox(database: Database, author: Author, newId: NewId): Outbox {
+export function openOutbox(database: Database, author: Author): Outbox {
   return {
     pendingIds: (kind, among) =>
       database.read(async (sql) => {
@@ -110,11 +110,7 @@ export function openOutbox(database: Database, author: Author, newId: NewId): Ou
       database.transact(async (tx) => {
         await tx.sql.run('DELETE FROM records WHERE key NOT IN (SELECT key FROM outbox)');
         await tx.sql.run(`DELETE FROM state WHERE name LIKE 'local:%'`);
-        // A write replaces its writer's earlier ones, so a writer that has forgotten them must retire.
-        author.writer = newId();
-        await writeState(tx.sql, 'writer', author.writer);
-        await forgetCursors(tx);
-        tx.topics.add('person').add('food').add('meal').add('draft');
+        await startAfresh(tx, author);
       }),
   };
 }

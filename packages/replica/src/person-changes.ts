@@ -2,6 +2,7 @@ import { mergeTargets, type MergedPerson } from '@carb-diary/core/records/merged
 import type { Person } from '@carb-diary/core/records/person';
 import { combinedPerson, type SettingChoices } from '@carb-diary/core/records/person-settings';
 import type { Unstamped } from '@carb-diary/core/records/record';
+import type { HomeRegion } from '@carb-diary/core/text/region';
 import type { Replica, Write } from './replica';
 import type { SyncLoop } from './sync-loop';
 
@@ -23,13 +24,32 @@ export async function deletePerson(replica: Replica, personId: string): Promise<
   await replica.write(ids.map((id) => ({ remove: { kind: 'person', id } })));
 }
 
-/** Syncs, and is true only if that shows the person to have no meals. A device-only diary has no loop. */
-export async function isShownEmpty(
-  replica: Replica,
-  loop: Pick<SyncLoop, 'syncNow'> | null,
-  personId: string,
-): Promise<boolean> {
+/** A device-only diary has no loop. */
+type Loop = Pick<SyncLoop, 'syncNow'> | null;
+
+async function hasJustSynced(loop: Loop): Promise<boolean> {
   const state = await loop?.syncNow();
-  if (state && (state.status !== 'idle' || !state.complete)) return false;
-  return (await replica.countMeals(personId)) === 0;
+  return !state || (state.status === 'idle' && state.complete);
+}
+
+/** Syncs, and is true only if that shows the person to have no meals. */
+export async function isShownEmpty(replica: Replica, loop: Loop, personId: string): Promise<boolean> {
+  return (await hasJustSynced(loop)) && (await replica.countMeals(personId)) === 0;
+}
+
+/** They yield, so that they never undo a target that the other parent has just changed. */
+export function regionWrites(persons: readonly Person[], region: HomeRegion): Write[] {
+  return persons
+    .filter((person) => person.region !== region)
+    .map((person) => ({ put: { ...person, region }, yielding: true }));
+}
+
+/**
+ * Gives a region to a diary that has none. It syncs first: an older app's edit of a person cannot be
+ * combined with this one, so writing before that edit has arrived would raise a question.
+ */
+export async function presetRegion(replica: Replica, loop: Loop, region: HomeRegion): Promise<void> {
+  if (!(await hasJustSynced(loop))) return;
+  const persons = await replica.persons();
+  if (persons.every((person) => !person.region)) await replica.write(regionWrites(persons, region));
 }

@@ -5,7 +5,7 @@ import type { DiaryRecord, RecordKind, RecordOf } from '@carb-diary/core/records
 import { entryKey, possibleNames } from '@carb-diary/core/sync/entry';
 import { IN_LIST, type Database } from './database';
 import { mealSearch } from './meal-search';
-import { parseBodies } from './record-body';
+import { parseBodies, parseBody } from './record-body';
 import type { DayTotal, Replica } from './replica';
 import type { SqlValue } from './sql-driver';
 
@@ -23,7 +23,7 @@ const MEALS = 'person_id = ? AND eaten_at IS NOT NULL';
 
 export function replicaQueries(
   database: Database,
-): Omit<Replica, 'write' | 'subscribe' | 'localValue' | 'setLocalValue'> {
+): Omit<Replica, 'write' | 'editedMealId' | 'subscribe' | 'localValue' | 'setLocalValue'> {
   function select<R extends DiaryRecord>(where: string, values: SqlValue[]): Promise<R[]> {
     return database.read(async (sql) =>
       parseBodies<R>(await sql.all(`SELECT body FROM records WHERE ${where}`, values)),
@@ -42,10 +42,7 @@ export function replicaQueries(
         [JSON.stringify(keys)],
       );
       return new Map(
-        rows.flatMap(({ id, body }) => {
-          const held = body === null ? (['removed'] as const) : parseBodies<RecordOf<Kind>>([{ body }]);
-          return held.map((record) => [id, record] as const);
-        }),
+        rows.map(({ id, body }) => [id, body === null ? 'removed' : parseBody<RecordOf<Kind>>(body)]),
       );
     });
   }

@@ -28,6 +28,8 @@ export interface Replica {
    */
   write(writes: readonly Write[]): Promise<void>;
   get<Kind extends RecordKind>(kind: Kind, id: string): Promise<RecordOf<Kind> | null>;
+  /** An edit's own id, unless the version that it was made on has since become a meal of its own. */
+  editedMealId(id: string, madeOn: string): Promise<string>;
   /** An id that this device has never held is absent from the map. */
   lookup<Kind extends RecordKind>(
     kind: Kind,

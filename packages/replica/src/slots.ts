@@ -12,7 +12,7 @@ import {
 } from '@carb-diary/core/sync/entry';
 import { distinctVersions } from '@carb-diary/core/sync/merge';
 import type { Refusal } from '@carb-diary/core/sync/messages';
-import type { Stamp } from '@carb-diary/core/sync/write';
+import { stampsAfter, type Stamp } from '@carb-diary/core/sync/stamps';
 import { fold } from '@carb-diary/core/text/fold';
 import { IN_LIST, insertRows, type Transaction } from './database';
 import { parseBody } from './record-body';
@@ -37,8 +37,6 @@ interface HeldSlot extends Slot {
   /** Of the last versions that this device has held, any of which an editor may have open. */
   stamps: Stamp[];
 }
-
-const STAMPS_KEPT = 50;
 
 interface SlotRow {
   kind: RecordKind;
@@ -81,6 +79,36 @@ export async function selectSlots(
   return (await sql.all<SlotRow>(`SELECT ${COLUMNS} FROM ${from}`, values)).map(slotOf);
 }
 
+/** What a damaged record's other columns still tell of it. */
+export interface DamagedRecord {
+  key: string;
+  kind: RecordKind;
+  isUnsent: boolean;
+  /** Of a meal. */
+  personId: string | null;
+  eatenAt: string | null;
+  carbs: number | null;
+}
+
+/** It goes through every row, so it is for when one has failed to be read. */
+export async function selectDamaged(sql: SqlDriver): Promise<DamagedRecord[]> {
+  // SQLite only narrows them down: it also refuses JSON that is merely deep.
+  const suspects = await sql.all<SlotRow & DamagedRecord>(
+    `SELECT ${COLUMNS}, key, person_id AS personId, eaten_at AS eatenAt, carbs FROM ${ALL_RECORDS}
+     WHERE NOT (json_valid(seen) AND json_valid(versions) AND json_valid(stamps)
+       AND json_valid(ifnull(body, '')) AND json_valid(ifnull(base, 'null')))`,
+  );
+  return suspects.flatMap((row) => {
+    try {
+      slotOf(row);
+      return [];
+    } catch {
+      const { key, kind, turn, personId, eatenAt, carbs } = row;
+      return { key, kind, isUnsent: turn !== null, personId, eatenAt, carbs };
+    }
+  });
+}
+
 function recordRow(entry: Entry, stamps: readonly Stamp[]): SqlValue[] {
   const [winner, ...losers] = entry.versions;
   const record = currentRecord(entry);
@@ -101,10 +129,6 @@ function recordRow(entry: Entry, stamps: readonly Stamp[]): SqlValue[] {
     JSON.stringify(stamps),
     record && JSON.stringify(record),
   ];
-}
-
-function stampOf({ kind }: Entry, version: Version): Stamp {
-  return kind === 'person' ? version : { writer: version.writer, updatedAt: version.updatedAt };
 }
 
 function outboxRow({ entry, unsent }: Slot): SqlValue[][] {
@@ -142,14 +166,12 @@ export class Slots {
   }
 
   set({ entry, unsent }: Slot): void {
-    // A deleted person's earlier versions are erased with the rest.
-    const stamps = isDeletedPerson(entry) ? [] : this.get(entry).stamps;
-    const added = (entry.kind === 'draft' ? [] : entry.versions)
-      .map((version) => stampOf(entry, version))
-      .filter(
-        (stamp) => !stamps.some((old) => old.writer === stamp.writer && old.updatedAt === stamp.updatedAt),
-      );
-    this.changed.set(entryKey(entry), { entry, unsent, stamps: [...stamps, ...added].slice(-STAMPS_KEPT) });
+    const before = this.get(entry);
+    this.changed.set(entryKey(entry), {
+      entry,
+      unsent,
+      stamps: stampsAfter(before.stamps, before.entry, entry),
+    });
   }
 
   /** Sets an entry that this device has changed, with its place in the outbox. */

@@ -53,7 +53,8 @@ it('does not take a record that has lost its content for a deletion', async () =
   const replica = await open(database);
   await replica.write(meals(1));
   database.exec('UPDATE records SET body = NULL');
-  await expect(replica.exchange.nextBatch()).rejects.toMatchObject(STORAGE);
+  expect((await replica.exchange.nextBatch()).changes).toEqual([]);
+  expect(await replica.damage.list()).toMatchObject([{ kind: 'meal', carbs: 45 }]);
 });
 
 it("reopens with its outbox, and leaves a newer app's database alone", async () => {

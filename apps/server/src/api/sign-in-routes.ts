@@ -20,10 +20,7 @@ import { Refusal } from './refusal';
 import { diarySecretOf, isUnknown } from './standing';
 
 /** The routes that are open to guests. */
-export function signInRoutes(
-  services: ApiServices,
-  limit: MiddlewareHandler,
-): Hono {
+export function signInRoutes(services: ApiServices, limit: MiddlewareHandler): Hono {
   const { accounts, identity, sessions, host, appwrite } = services;
   return new Hono()
     .get(ACCOUNT_PATHS.server, limit, (c) =>

@@ -46,7 +46,11 @@ test('a diary’s key is unknown only where no account has it and none was delet
   const diaryKey = hash('sha256', member.diarySecret).slice(0, 32);
   expect(await ask(await startWithAdmin(), { diaryKey })).toEqual({ unknown: true });
   expect(await ask(server, { diaryKey })).toEqual({ unknown: false });
-  await member.api({ method: 'POST', path: ACCOUNT_PATHS.deleteAccount, body: { confirmation: member.password } });
+  await member.api({
+    method: 'POST',
+    path: ACCOUNT_PATHS.deleteAccount,
+    body: { confirmation: member.password },
+  });
   expect(await ask(server, { diaryKey })).toEqual({ unknown: false });
   expect(await ask(server, {})).toMatchObject({ error: 'invalid-request' });
 });

@@ -21,5 +21,7 @@ export async function isUnknown(
   // A key cannot be traced to a deleted account, so any deletion may have been its own.
   if (await sessions.mayHaveForgotten()) return false;
   const serverId = await accounts.serverId();
-  return (await accounts.list()).every(({ id }) => !hash('sha256', diarySecretOf(serverId, id)).startsWith(diaryKey));
+  return (await accounts.list()).every(
+    ({ id }) => !hash('sha256', diarySecretOf(serverId, id)).startsWith(diaryKey),
+  );
 }

@@ -28,7 +28,11 @@ function itemProblem(item: MealItem, conventions: readonly boolean[]): RecordPro
   return followsFromAmount(item, conventions) ? null : { path: 'carbs', rule: 'count' };
 }
 
-function firstProblem(path: string, items: readonly MealItem[], conventions: readonly boolean[]): RecordProblem | null {
+function firstProblem(
+  path: string,
+  items: readonly MealItem[],
+  conventions: readonly boolean[],
+): RecordProblem | null {
   for (const [index, item] of items.entries()) {
     const problem = itemProblem(item, conventions);
     if (problem) return { ...problem, path: `${path}[${index}].${problem.path}` };
@@ -38,7 +42,8 @@ function firstProblem(path: string, items: readonly MealItem[], conventions: rea
 
 /** The first item or ingredient whose figures disagree with each other. */
 export function itemsProblem(record: DiaryRecord): RecordProblem | null {
-  if (record.kind === 'food') return firstProblem('recipe.ingredients', record.recipe?.ingredients ?? [], EITHER);
+  if (record.kind === 'food')
+    return firstProblem('recipe.ingredients', record.recipe?.ingredients ?? [], EITHER);
   if (record.kind === 'person') return null;
   // The rows of one imported meal may each have their own convention, and a draft may be editing such a meal.
   const isCountedHere = record.kind === 'meal' && record.importId === undefined;

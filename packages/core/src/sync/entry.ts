@@ -56,7 +56,9 @@ export function emptyEntry({ kind, id, shared }: EntryName): Entry {
   return { kind, id, shared, seen: {}, versions: [] };
 }
 
-export function versionId({ writer, counter }: Version): string {
+export type VersionName = Pick<Version, 'writer' | 'counter'>;
+
+export function versionId({ writer, counter }: VersionName): string {
   return `${writer}:${counter}`;
 }
 
@@ -64,7 +66,7 @@ export function lastSeen({ seen }: Entry, writer: string): number {
   return Object.hasOwn(seen, writer) ? (seen[writer] ?? 0) : 0;
 }
 
-export function hasSeen(entry: Entry, { writer, counter }: Version): boolean {
+export function hasSeen(entry: Entry, { writer, counter }: VersionName): boolean {
   return lastSeen(entry, writer) >= counter;
 }
 

@@ -1,6 +1,6 @@
 import { derivedId } from '../records/derived-id';
 import type { Meal } from '../records/meal';
-import { emptyEntry, versionId, type Entry, type Version } from './entry';
+import { emptyEntry, versionId, type Entry, type EntryName, type Version, type VersionName } from './entry';
 import { areAlike } from './like-meals';
 import { distinctVersions, sameContent } from './merge';
 
@@ -24,9 +24,13 @@ export function ownSeparateMeal(entry: Entry, writer: string): Version | null {
   return others.length > 0 && others.every((other) => areSeparate(meal, other)) ? own : null;
 }
 
+export function ownMealName(id: string, version: VersionName): EntryName {
+  return { kind: 'meal', id: derivedId(id, versionId(version)), shared: false };
+}
+
 /** The version as a meal of its own. Every device makes the same entry, so two that do so make one meal. */
 export function asOwnMeal(entry: Entry, version: Version): Entry {
-  const id = derivedId(entry.id, versionId(version));
+  const { id } = ownMealName(entry.id, version);
   return {
     ...emptyEntry({ ...entry, id }),
     seen: { [version.writer]: version.counter },

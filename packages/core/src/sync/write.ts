@@ -2,6 +2,7 @@ import { RECORD_FORMAT, type DiaryRecord, type Unstamped } from '../records/reco
 import { currentRecord, lastSeen, type Entry, type Version } from './entry';
 import { sameContent, withVersion } from './merge';
 import { withLineage } from './person-fields';
+import type { Stamp } from './stamps';
 
 /** Who writes, and when. */
 export interface Pen {
@@ -29,9 +30,6 @@ export function versionsShown({ versions }: Entry): Version[] {
   const [winner] = versions;
   return winner ? versions.filter((version) => sameContent(version, winner)) : [];
 }
-
-/** Who wrote a version that a device has held, and its stamp. A person's is kept whole. */
-export type Stamp = Pick<Version, 'writer' | 'updatedAt'> | Version;
 
 /**
  * For an edit of a person that was made on a version which has been replaced since: that version.
@@ -67,7 +65,7 @@ export function versionsReplaced(
   const isCertain =
     first !== undefined &&
     named.every((each) => sameContent(each, first)) &&
-    held.filter(({ updatedAt }) => updatedAt === madeOn).length <= named.length;
+    held.every((stamp) => stamp.updatedAt !== madeOn || named.some((each) => each.writer === stamp.writer));
   const base = isCertain
     ? first
     : versions.find((each) => each.writer === writer && each.updatedAt > (madeOn ?? ''));

@@ -68,7 +68,9 @@ const BASE_UNITS = unitPattern(GRAM, MILLILITRE);
 const UNIT_AFTER = new RegExp(`\\s?(${BASE_UNITS})$`, 'i');
 const IN_ML = new RegExp(`(${unitPattern(MILLILITRE)})\\b`, 'i');
 /** A lone "l" is more often the French article than a litre. */
-const IN_OTHER_UNIT = new RegExp(`\\b(?!l\\b)(${unitPattern(...ALL_UNITS.filter(({ size }) => size !== 1))})\\b`);
+const IN_OTHER_UNIT = new RegExp(
+  `\\b(?!l\\b)(${unitPattern(...ALL_UNITS.filter(({ size }) => size !== 1))})\\b`,
+);
 /** Among a portion's words only the symbols are sure: "1 gr bol" is a large bowl. */
 const AMOUNT = /\(?(?<![\d/x×.,-]\s?)(\d[\d.,]*)\s?(g|ml)\b\)?/i;
 

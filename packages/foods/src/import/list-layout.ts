@@ -70,8 +70,12 @@ export function listLayout({ headers, title, rows }: Table, options: ListOptions
   const { carbs, besideNet } = carbsColumn(headers);
   const weight = findColumn(
     headers,
-    new RegExp(`^(?!.*\\b(net|paquet|pack|package)\\b)(poids|weight|grammage|(?=gram)(${unitPattern(GRAM)})$)`),
-    new RegExp(`^(portion|serving|quantite|quantity|amount|taille|size)\\b(?!.*\\b(gluc|carb|cho)).*\\b(${unitPattern(GRAM, MILLILITRE)}|weight|poids)$`),
+    new RegExp(
+      `^(?!.*\\b(net|paquet|pack|package)\\b)(poids|weight|grammage|(?=gram)(${unitPattern(GRAM)})$)`,
+    ),
+    new RegExp(
+      `^(portion|serving|quantite|quantity|amount|taille|size)\\b(?!.*\\b(gluc|carb|cho)).*\\b(${unitPattern(GRAM, MILLILITRE)}|weight|poids)$`,
+    ),
   );
   const namedPortion = findColumn(
     headers.map((header, at) => (at === weight ? '' : header)),

@@ -12,7 +12,7 @@ import { TabScreen } from '@/parts/persons/tab-screen';
 import { SyncNotices } from '@/parts/sync/sync-notices';
 import { SyncStatusLine } from '@/parts/sync/sync-status-line';
 import { useToday } from '@/platform/clock';
-import { showDiaryDay, useDiaryDay } from '@/state/diary/diary-day';
+import { findSaved, showDiaryDay, useDiaryDay } from '@/state/diary/diary-day';
 import { useMeals } from '@/state/diary/meal-queries';
 import { usePerson } from '@/state/diary/persons';
 import { useDiaryComplete } from '@/state/sync/use-sync-state';
@@ -31,18 +31,18 @@ export function DiaryScreen(): ReactNode {
   const words = useMealWords();
   const person = usePerson();
   const today = useToday();
-  const { day: chosenDay, savedMealId } = useDiaryDay();
+  const { day: chosenDay, saved: justSaved } = useDiaryDay();
   const day = chosenDay ?? today;
   const weekEnd = chartEnd(day, today);
   // The whole week and a day on either side, so that most changes of day wait for nothing.
   const nearby = useMeals(person.id, addDays(weekEnd, -7), addDays(weekEnd, 1));
   const complete = useDiaryComplete();
-  useFocusEffect(useCallback(() => () => useDiaryDay.setState({ savedMealId: null }), []));
+  useFocusEffect(useCallback(() => () => useDiaryDay.setState({ saved: null }), []));
 
   const meals = nearby.isSuccess ? nearby.data.filter((meal) => meal.day === day) : [];
   const total = nearby.isSuccess && complete ? carbsOfMeals(meals) : undefined;
   const hypoCarbs = carbsOfMeals(meals.filter((meal) => meal.hypo));
-  const saved = meals.find(({ id }) => id === savedMealId);
+  const saved = findSaved(meals, justSaved);
   const weekMeals = nearby.isSuccess && complete ? nearby.data : undefined;
   const bars = useMemo(
     () =>

@@ -1,8 +1,9 @@
 import { HOME_REGIONS } from '@carb-diary/core/text/region';
+import { regionWrites } from '@carb-diary/replica/person-changes';
 import type { ReactNode } from 'react';
 import { useStrings } from '@/i18n/strings';
 import { usePersons } from '@/state/diary/persons';
-import { regionWrites, useHomeRegion } from '@/state/diary/region';
+import { useHomeRegion } from '@/state/diary/region';
 import { useWrite } from '@/state/diary/use-write';
 import { Choice } from '@/ui/choice';
 import { Section } from '@/ui/list';

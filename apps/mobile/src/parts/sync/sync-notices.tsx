@@ -8,6 +8,7 @@ import { memo, useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStrings } from '@/i18n/strings';
 import { ClockNotices } from '@/parts/account/clock-notices';
+import { DamageNotice } from '@/parts/account/damage-notice';
 import { LostCopyNotice } from '@/parts/account/lost-copy-notice';
 import { OnlyCopyReminder } from '@/parts/account/only-copy-reminder';
 import { checkForUpdate, onUpdateReady, restartIfUpdated } from '@/platform/installation';
@@ -95,6 +96,7 @@ export function SyncNotices(): ReactNode {
   return (
     <>
       <LostCopyNotice />
+      <DamageNotice />
       {!complete && <FetchingNotice />}
       <ClockNotices />
       {account ? <ProblemNotices /> : <OnlyCopyReminder />}

@@ -1,5 +1,6 @@
 import {
   emptied,
+  inConvention,
   mealFromDraft,
   newDraft,
   type Device,
@@ -93,7 +94,7 @@ export class DraftKeeper {
     return this.put({
       ...draft,
       mealId: since.mealId,
-      items: [...draft.items, ...since.items],
+      items: [...draft.items, ...inConvention(since, draft.fibreInCarbs).items],
       line: joined([draft.line, since.line], '; '),
       note: joined([draft.note, since.note], '\n') || null,
     });
@@ -105,8 +106,7 @@ export class DraftKeeper {
     this.saving.add(draft.id);
     try {
       return await this.inTurn(async () => {
-        const edited = draft.editsVersion === null ? null : await this.replica.get('meal', draft.mealId);
-        const meal = mealFromDraft(draft, new Date(), edited);
+        const meal = await this.mealOf(draft);
         const closed = this.afterClosing(draft);
         await this.replica.write([{ put: meal }, writeOf(draft.id, closed)]);
         this.unwritten.delete(draft.id);
@@ -116,6 +116,12 @@ export class DraftKeeper {
     } finally {
       this.saving.delete(draft.id);
     }
+  }
+
+  private async mealOf(draft: OpenDraft): Promise<Unstamped<Meal>> {
+    if (draft.editsVersion === null) return mealFromDraft(draft, new Date());
+    const mealId = await this.replica.editedMealId(draft.mealId, draft.editsVersion);
+    return mealFromDraft({ ...draft, mealId }, new Date(), await this.replica.get('meal', mealId));
   }
 
   private isOwn(draft: OpenDraft, mealId: string | null): boolean {

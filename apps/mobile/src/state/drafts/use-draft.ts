@@ -94,7 +94,10 @@ export function useDraft(
     queryKey: [mealId === null ? 'drafts' : 'meal', 'builder', person.id, mealId],
     queryFn: async () => {
       await keeper.load(person);
-      return mealId === null ? null : replica.get('meal', mealId);
+      if (mealId === null) return null;
+      // Deleting from the editor must not take the other parent's meal, which may have this id by now.
+      const madeOn = keeper.own(person.id, mealId)?.editsVersion;
+      return replica.get('meal', madeOn ? await replica.editedMealId(mealId, madeOn) : mealId);
     },
     // An editor opens on what is stored, after the last one's writes.
     gcTime: mealId === null ? Infinity : 0,

@@ -90,7 +90,10 @@ export async function loadSession(): Promise<Session> {
     return session;
   }
   // The address is stored now, so that no other server typed into the sign-in form can unlock the diary.
-  const located = { ...session, lapsed: { server: { url: useDeviceMemory.getState().serverUrl }, credential: null } };
+  const located = {
+    ...session,
+    lapsed: { server: { url: useDeviceMemory.getState().serverUrl }, credential: null },
+  };
   await saveSession(located).catch(() => undefined);
   return located;
 }

@@ -141,7 +141,10 @@ test('a locked diary becomes the device’s only when its own server has lost it
 
 test('a diary that the first release locked is unlocked by its own server alone', async () => {
   const { url, admin } = await startWithAdmin();
-  openAuthSessionAsync.mockImplementation(async (page) => ({ type: 'success', url: await fillIn(page, admin) }));
+  openAuthSessionAsync.mockImplementation(async (page) => ({
+    type: 'success',
+    url: await fillIn(page, admin),
+  }));
   await signIn(url, admin.email, 'en');
   const { diaryKey } = currentSession();
   const emptied = (await startServer()).url;

@@ -37,7 +37,8 @@ async function switchTo(next: AccountSession): Promise<void> {
     // Unless its account was made anew, so that the open session is one that has ended.
     const isSuccessor = open.server.url === next.server.url && open.account.email === next.account.email;
     if (!isSuccessor) throw new SignInError('another-diary');
-    if (await isAccountUnknown({ ...open, accountId: open.account.id }, open.diaryKey)) keepDiary(open.diaryKey);
+    if (await isAccountUnknown({ ...open, accountId: open.account.id }, open.diaryKey))
+      keepDiary(open.diaryKey);
   }
   if (open?.kind === 'expired' && open.diaryKey !== next.diaryKey) await keepIfUnknown(open);
   // A server that was started on the wrong folder has its accounts back, and the diary syncs again.

@@ -4,9 +4,16 @@ import { keepDiary } from './device-memory';
 import { currentSession, saveSession, type EndedSession, type LapsedSession } from './session';
 
 /** True only when the account's own server says so. No answer leaves a locked diary locked. */
-export async function isAccountUnknown({ server, credential, accountId }: LapsedSession, diaryKey: string): Promise<boolean> {
+export async function isAccountUnknown(
+  { server, credential, accountId }: LapsedSession,
+  diaryKey: string,
+): Promise<boolean> {
   const reply = await backendAt(server)
-    .transport(credential)({ method: 'POST', path: ACCOUNT_PATHS.standing, body: accountId ? { accountId } : { diaryKey } })
+    .transport(credential)({
+      method: 'POST',
+      path: ACCOUNT_PATHS.standing,
+      body: accountId ? { accountId } : { diaryKey },
+    })
     .catch(() => null);
   return reply?.status === 200 && (reply.body as Partial<AccountStanding> | null)?.unknown === true;
 }

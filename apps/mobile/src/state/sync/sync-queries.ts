@@ -1,6 +1,7 @@
 import type { RecordKind } from '@carb-diary/core/records/record';
 import type { Conflict } from '@carb-diary/replica/conflicts';
 import type { RefusedChange, UnsentCount } from '@carb-diary/replica/outbox';
+import type { DamagedRecord } from '@carb-diary/replica/slots';
 import type { StrandedGroup } from '@carb-diary/replica/stranded-meals';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useConnection, useSession } from '@/state/session/use-session';
@@ -26,6 +27,12 @@ export function useSyncProblems(): UseQueryResult<SyncProblems> {
       stranded: await replica.stranded.list(),
     }),
   });
+}
+
+/** Unlike the others, this also concerns a device-only diary. */
+export function useDamaged(): UseQueryResult<DamagedRecord[]> {
+  const { replica } = useConnection();
+  return useQuery({ queryKey: ['sync', 'damaged'], queryFn: replica.damage.list });
 }
 
 export function useIsPending(kind: RecordKind, id: string): boolean {

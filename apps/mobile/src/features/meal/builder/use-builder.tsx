@@ -77,7 +77,7 @@ export function useBuilder(handle: DraftHandle, { onSaved, onCopied, onDelete }:
     Keyboard.dismiss();
     // An undo that is still on offer belongs to the meal that has just been closed.
     hideToast();
-    showDiaryDay(meal.day, meal.id);
+    showDiaryDay(meal.day, meal);
     onSaved();
   };
   const accept = (): void => {

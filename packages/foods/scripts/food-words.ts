@@ -22,6 +22,14 @@ const wordsSchema = object({
   singularOrders: words,
   singleDishes: words,
   fruitFlavours: words,
+  countedIn: array(
+    object({ said: words, measure: object({ FR: word, GB: word, US: word, CA: word }).noUnknown() }).noUnknown(),
+  ).required(),
+  madeOf: array(object({ said: words, of: words }).noUnknown()).required(),
+  mixtures: words,
+  sameAs: array(words).required(),
+  kinds: words,
+  changes: words,
 }).noUnknown();
 
 export function readFoodWords(): FoodWords {

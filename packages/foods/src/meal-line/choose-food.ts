@@ -2,7 +2,6 @@ import { perReference } from '@carb-diary/core/counting/carbs';
 import type { Food } from '@carb-diary/core/records/food';
 import { fold } from '@carb-diary/core/text/fold';
 import type { Language } from '@carb-diary/core/text/language';
-import type { Region } from '@carb-diary/core/text/region';
 import type { Catalog } from '../catalog';
 import type { NamedFood } from '../search/names';
 import type { ShelfKind } from '../search/shelf';
@@ -18,7 +17,8 @@ export interface FoodContext {
   habits?: ReadonlyMap<string, number>;
   /** The line is not in the catalog's language, where "raisins" and "prunes" are other foods. */
   foreign: boolean;
-  region: Region;
+  /** The foods are a recipe's ingredients, and so weighed before cooking. */
+  uncooked?: boolean;
 }
 
 /** The foods that a name may mean, best first. When `sure`, the first can be counted unasked. */
@@ -108,6 +108,24 @@ function mayBeAnotherFood(text: string, food: Food, names: readonly string[], co
   );
 }
 
+/** A food that this person eats more often under that name is taken if it counts the same, and else asked about. */
+function withRivals(
+  { foods, sure }: FoodChoice,
+  typed: readonly string[],
+  candidates: readonly Candidate[],
+  { catalog, habits }: FoodContext,
+): FoodChoice {
+  const [first] = foods;
+  if (!first) return { foods, sure };
+  const habitOf = ({ id }: { id: string }): number => habits?.get(id) ?? 0;
+  const rivals = candidates
+    .filter((one) => habitOf(one) > habitOf(first) && isSortOf(typed, one))
+    .flatMap(({ id }) => catalog.get(id) ?? [])
+    .filter(({ category }) => category === first.category)
+    .sort((a, b) => habitOf(b) - habitOf(a));
+  return { foods: [...rivals, ...foods], sure: sure && rivals.every((food) => haveLikeCarbs(food, first)) };
+}
+
 /** Among the own and everyday foods. Null when none of them is called that. */
 export function chooseFood(text: string, context: FoodContext): FoodChoice | null {
   const { catalog, findNamed, habits, foreign } = context;
@@ -123,6 +141,9 @@ export function chooseFood(text: string, context: FoodContext): FoodChoice | nul
       candidates.filter((one) => one.shelf === shelf && one.fit < (shelf === 'own' ? FIT.head : FIT.none)),
     )
     .find((found) => found.length > 0);
+  const meant = foreign || fitting?.[0]?.shelf === 'own' ? null : catalog.get(catalog.meant(text) ?? '');
+  const usedTo = candidates.some(({ id, fit }) => habits?.get(id) && id !== meant?.id && fit <= FIT.same);
+  if (meant && !usedTo) return withRivals({ foods: [meant], sure: true }, typed, candidates, context);
   if (!fitting) return null;
 
   const foodsOf = (list: readonly Candidate[]): Food[] => list.flatMap(({ id }) => catalog.get(id) ?? []);
@@ -133,6 +154,8 @@ export function chooseFood(text: string, context: FoodContext): FoodChoice | nul
   let tied = byHabit(foodsOf(best));
   if (tied.some((food) => habitOf(food) > 0) && bestFit <= FIT.same)
     tied = tied.filter((food) => habitOf(food) > 0);
+  const local = tied.filter(({ id }) => catalog.traits(id).regions?.includes(catalog.region) !== false);
+  if (local.length > 0) tied = local;
   const ready = tied.filter((food) => food.category !== 'starch' || !isUncooked(catalog.traits(food.id)));
   if (bestFit === FIT.head && ready.length > 0) tied = ready;
   const [first] = tied;
@@ -143,7 +166,7 @@ export function chooseFood(text: string, context: FoodContext): FoodChoice | nul
   const traits = catalog.traits(first.id);
   const twoMeanings =
     catalog.words.twoMeanings[shelf === 'foreign' ? otherLanguage : context.language].includes(fold(text)) ||
-    (traits.differsIn?.includes(context.region) && !SAYS_AMERICAN.test(fold(text))) ||
+    (traits.differsIn?.includes(catalog.region) && !SAYS_AMERICAN.test(fold(text))) ||
     (first.category === 'fruit' && CANNED_WITHOUT_LIQUID.test(fold(text)));
   const ambiguous = twoMeanings && shelf !== 'own' && habitOf(first) === 0;
   const names = best.find(({ id }) => id === first.id)?.names ?? [];
@@ -168,9 +191,6 @@ export function chooseFood(text: string, context: FoodContext): FoodChoice | nul
     tied.every((food) => haveLikeCarbs(food, first)) &&
     (bestFit <= FIT.same || !mayBeAnotherFood(text, first, names, context));
 
-  // A food that this person eats more often under that name is taken if it counts the same, and else asked about.
-  const usual = candidates.filter((one) => habitOf(one) > habitOf(first) && isSortOf(typed, one));
-  const rivals = byHabit(foodsOf(usual).filter(({ category }) => category === first.category));
-  if (shelf === 'own' || rivals.length === 0) return { foods: tied, sure };
-  return { foods: [...rivals, ...tied], sure: sure && rivals.every((food) => haveLikeCarbs(food, first)) };
+  const choice = { foods: tied, sure };
+  return shelf === 'own' ? choice : withRivals(choice, typed, candidates, context);
 }

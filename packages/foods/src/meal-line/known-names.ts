@@ -1,8 +1,10 @@
 import type { NamedFood } from '../search/names';
 import { stem } from '../search/words';
-import { CHATTER, CONJUNCTIONS, PEEL, PLACES } from './line-words';
-import { NOUNS, SIZES, UNITS } from './measure-words';
+import { memoized } from './memoized';
+import { LINKS as ITEM_LINKS, PEEL } from './line-words';
+import { NOUNS, PACKAGING, SIZES, UNITS } from './measure-words';
 import { readNumber } from './numbers';
+import { isSentenceWord } from './sentence-words';
 import { anyOf, tokenize, type Token } from './tokens';
 
 export type FindNamed = (text: string) => NamedFood[];
@@ -15,7 +17,7 @@ const SAME: Record<string, string> = { et: 'and', '&': 'and', n: 'and', avec: 'w
 const keyOf = ({ word }: Token): string => (Object.hasOwn(SAME, word) ? (SAME[word] ?? word) : stem(word));
 const isWord = (token: Token | undefined): token is Token => token?.type === 'word' || token?.type === 'name';
 
-const GRAMMAR = [anyOf(','), CONJUNCTIONS, PLACES, NOUNS, SIZES, UNITS, CHATTER, PEEL, readNumber];
+const GRAMMAR = [anyOf(','), ITEM_LINKS, NOUNS, PACKAGING, SIZES, UNITS, isSentenceWord, PEEL, readNumber];
 
 /** A name as written, without its punctuation, and up to its first comma or bracket. */
 function spellings(name: string): string[][] {
@@ -24,6 +26,8 @@ function spellings(name: string): string[][] {
   const keys = tokens.map(keyOf);
   return cut < 0 ? [keys] : [keys, keys.slice(0, cut), keys.filter((key) => !/^[,()]$/.test(key))];
 }
+
+const knownSpellings = memoized(spellings);
 
 /**
  * Marks the words that look like an amount or a separator and are part of a food's name: "mac and
@@ -54,12 +58,12 @@ export function withNamesMarked(
     for (const pair of pairs) {
       if (!pair.every((one) => one === token || isWord(one))) continue;
       const names = findNamed(pair.map((one) => one?.text).join(' ')).flatMap((food) => food.names);
-      for (const name of [...names, ...(key === 'and' ? singleDishes : [])].flatMap(spellings)) {
+      for (const name of [...names, ...(key === 'and' ? singleDishes : [])].flatMap(knownSpellings)) {
         const from = at - name.indexOf(key);
         if (name.length < 2 || from > at || !name.every((word, step) => keys[from + step] === word)) continue;
         // "Pasta, cooked ham" is not "Pasta, cooked".
         const next = telling[from + name.length];
-        if (name.includes(',') && isWord(next) && !CONJUNCTIONS([next], 0)) continue;
+        if (name.includes(',') && isWord(next) && !ITEM_LINKS([next], 0)) continue;
         for (const inName of telling.slice(from, from + name.length)) inName.type = 'name';
       }
     }

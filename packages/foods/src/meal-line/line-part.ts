@@ -1,8 +1,5 @@
 import type { Quantity } from '@carb-diary/core/counting/items';
 import type { Food } from '@carb-diary/core/records/food';
-import { CONJUNCTIONS, PLACES } from './line-words';
-import { withoutChatter } from './split-line';
-import { tokenize, type Token } from './tokens';
 
 export interface LineMatch {
   food: Food;
@@ -48,23 +45,29 @@ export type Reading =
       others: LineMatch[];
     };
 
-/** One item of a line. `text` is `line.slice(start, end)`, and `words` is what a choice is remembered by. */
-export type LinePart = { text: string; start: number; end: number; words: string } & Reading;
-
-/** The line without those parts and their separators. */
-export function lineWithout(line: string, parts: readonly LinePart[]): string {
-  const without = (text: string, { start, end }: LinePart): string => {
-    const [before, after] = [text.slice(0, start), text.slice(end)];
-    const [last, next] = [meaningful(before).pop(), meaningful(after)[0]];
-    if (!last) return next ? after.slice(next.start) : '';
-    if (!next) return before.slice(0, last.end);
-    // A semicolon keeps the neighbours from being read as one name: "mac and 1 egg and cheese".
-    return `${before.slice(0, last.end)}; ${after.slice(next.start)}`;
-  };
-  return [...parts].sort((a, b) => b.start - a.start).reduce(without, line);
+/** Where an item stands in its line. `text` is `line.slice(start, end)`. */
+export interface Span {
+  text: string;
+  start: number;
+  end: number;
+  /** Where the part before it ends and the part after it starts. What lies between parts names no food. */
+  before: number | null;
+  after: number | null;
 }
 
-function meaningful(text: string): Token[] {
-  const tokens = withoutChatter(tokenize(text));
-  return tokens.filter(({ type }, at) => type !== 'stop' && !CONJUNCTIONS(tokens, at) && !PLACES(tokens, at));
+/** One item of a line. `words` is what the user's choice for it is remembered by. */
+export type LinePart = Span & Reading & { words: string };
+
+/** The line without those parts, and without the separators and chatter around them. */
+export function lineWithout(line: string, parts: readonly Span[]): string {
+  const kept: string[] = [];
+  const removed = new Set(parts.map(({ end }) => end));
+  let from: number | null = 0;
+  for (const { before, after } of [...parts].sort((a, b) => a.start - b.start)) {
+    if (from !== null && before !== null && !removed.has(before)) kept.push(line.slice(from, before));
+    from = after;
+  }
+  if (from !== null) kept.push(line.slice(from));
+  // A semicolon keeps the neighbours from being read as one name: "mac and 1 egg and cheese".
+  return kept.join('; ');
 }

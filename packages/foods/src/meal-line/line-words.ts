@@ -2,9 +2,34 @@ import type { Language } from '@carb-diary/core/text/language';
 import { COOKED_WORDS, UNCOOKED_WORDS } from '../words/states';
 import { anyOf, phrases } from './tokens';
 
-export const CONJUNCTIONS = anyOf('and|et|&|with|avec|plus|then|puis|ensuite|also|aussi|ainsi qu|ainsi que');
-/** These part two foods only before an amount: "jam on 2 crackers", but "peaches in syrup". */
-export const PLACES = anyOf('on|sur|in|dans');
+/** How an item is tied to the one before it. `apart` is no tie at all. */
+export type Link = 'apart' | 'comma' | 'and' | 'with' | 'on' | 'madeWith';
+
+const participles = (verbs: string, ...links: string[]): string =>
+  verbs
+    .split(' ')
+    .flatMap((verb) => links.map((link) => `${verb} ${link}`))
+    .join('|');
+
+export const LINKS = phrases<Link>([
+  ['and', 'and|et|&|plus|but|mais'],
+  [
+    'with',
+    `with|avec|w /|featuring|containing|including|
+     ${participles('topped sprinkled drizzled covered coated smothered slathered dressed garnished spread', 'with', 'in')}|
+     ${participles('sweetened flavored flavoured seasoned enhanced mixed dusted finished served dipped drenched', 'with', 'in')}|
+     ${participles('nappe* garni* saupoudre* arrose* tartine* recouvert*', 'de', 'd')}|nappee de|garnie de|servi* avec`,
+  ],
+  [
+    'madeWith',
+    `${participles('made prepared cooked fried baked crafted blended', 'with', 'from', 'in', 'using')}|made of|made up with|using|
+     ${participles('filled stuffed loaded packed bursting infused enriched fortified', 'with')}|
+     fait* avec|prepare* avec|preparee avec|à base de|à base d|compose* de|composee de`,
+  ],
+  ['on', 'on|sur|in|dans|over|atop|inside|on top of|served on|served over|wrapped in|nestled in|spread on'],
+]);
+/** A word that denies the next. */
+export const NOT = anyOf('no|not|without|minus|hold|except|sans|pas de|pas d|sauf');
 /** What follows these is no further item: "a peach or 2 plums", "le jus de 2 oranges". */
 export const DEPENDS = anyOf('or|ou|of|de|d|not|no|pas|without|sans|minus|less|moins|except|sauf');
 export const OF = anyOf('of|de|d');
@@ -12,13 +37,28 @@ export const TIMES = anyOf('x|×|*|times|fois');
 export const CARBS = anyOf(
   'carb*|carbohydrate*|cho|glucide*|of carb*|of carbohydrate*|de glucide*|d hydrates de carbone',
 );
-export const VAGUE = anyOf(
-  `some|a few|few|a couple|a bit|a little|a lot|lots|several|a splash|a dash|a drizzle|a bite|
-   un peu|un petit peu|quelques|plusieurs|beaucoup|une dizaine|une quinzaine|une vingtaine|une bouchee`,
-);
+/** Amounts that are no figure: a guess at a `count` of pieces, or at a `share` of the usual amount. */
+export const VAGUE = phrases<{ count?: number; share?: number }>([
+  [{}, 'some|a mix of|a selection of|an assortment of'],
+  [{ count: 2 }, 'a couple'],
+  [{ count: 3 }, 'a few|few|several|quelques|plusieurs'],
+  [{ count: 10 }, 'une dizaine'],
+  [{ count: 15 }, 'une quinzaine'],
+  [{ count: 20 }, 'une vingtaine'],
+  [{ share: 1.5 }, 'a lot|lots|loads|plenty|beaucoup'],
+  [{ share: 0.5 }, 'a bit|a little|a little bit|a dollop|a drizzle|a squirt|un peu|un petit peu|un filet de'],
+  [
+    { share: 0.15 },
+    `a splash|a dash|a drop|a touch|a hint|a sprinkle|a sprinkling|a dusting|a bite|a sip|a mouthful|a taste of|
+     une bouchee|une gorgee|une goutte|un nuage|un soupcon|une pointe`,
+  ],
+]);
+export const WEIGHING = anyOf('weighing|weighing in at|weighed in at|totaling|totalling|measuring|pesant');
 
 /** After a figure, these make it a rate: "30 g carbs per 100 g". */
-export const PER = anyOf('per|par|/|pour 100|for 100|aux 100');
+export const PER = anyOf('per|par|/|pour|for|aux|in|dans|les');
+/** Before a rate: "biscuits at 62 g carbs per 100 g". */
+export const AT = anyOf('at|à|@');
 
 /** Whether a weight beside a count is that of each, or of all. */
 export const SHARING = phrases<'each' | 'all'>([
@@ -41,29 +81,19 @@ export const PEEL = phrases<Peel>([
   ],
 ]);
 
-const MEALS =
-  'breakfast|lunch|dinner|supper|snack|dessert|petit dejeuner|petit dej|dejeuner|diner|souper|gouter|midi';
-
-/** What people say around a meal, and that changes no figure. */
-export const CHATTER = anyOf(
-  `weighing|pesant|about|around|roughly|approx|approximately|~|environ|env|à peu pres|please|today|tonight|this morning|
-   ce matin|ce midi|ce soir|aujourd hui|en dessert|en entree|j ai mange|j ai bu|j ai pris|
-   ${['i', 'he', 'she', 'we'].map((who) => `${who} had|${who} ate|${who} drank`).join('|')}|
-   ${['il', 'elle', 'on'].map((who) => `${who} a mange|${who} a bu|${who} a pris`).join('|')}|
-   ${MEALS.replace(/[^|]+/g, '$& :|for $&|au $&|pour le $&')}`,
-);
-
 /** Words that describe the food before them, even after a comma or its amount: "pasta, 80 g, dry". */
 export const DESCRIPTIONS = anyOf(
   `${[...UNCOOKED_WORDS, ...COOKED_WORDS].join('|')}|
    boiled|steamed|baked|fried|grilled|roasted|toasted|mashed|canned|tinned|
    drained|frozen|fresh|peeled|sliced|chopped|plain|homemade|sweetened|unsweetened|white|brown|wholemeal|
    whole wheat|skimmed|semi skimmed|weight|weighed|poids|pese*|pesee*|bouilli*|vapeur|
-   grille*|grillee*|egoutte*|egouttee*|surgele*|surgelee*|nature|maison|complet*`,
+   grille*|grillee*|egoutte*|egouttee*|surgele*|surgelee*|nature|maison|complet*|
+   diced|grated|crushed|melted|softened|beaten|sifted|minced|seasoned|salted|lean|skinless|boneless|cubed|shredded|
+   fondu*|battu*|tamise*|tamisee*|emince*|emincee*|rape*|rapee*|ramolli*|mou|hache*|hachee*`,
 );
 
 /** Small words that show which language a line is in. */
 export const LANGUAGE_SIGNS = phrases<Language>([
-  ['en', 'of|an|and|with|two|three|half|grams|slice*|cup*|tbsp|tsp|handful*'],
-  ['fr', 'de|d|du|des|un|une|et|avec|deux|trois|demi*|tranche*'],
+  ['en', 'of|an|and|with|i|my|had|for|was|two|three|half|grams|slice*|cup*|tbsp|tsp|handful*'],
+  ['fr', 'de|d|du|des|j|pour|sans|un|une|et|avec|deux|trois|demi*|tranche*'],
 ]);

@@ -1,5 +1,7 @@
+import { ML_PER_US_FLUID_OUNCE } from '@carb-diary/core/counting/measures';
+import type { Region } from '@carb-diary/core/text/region';
 import { ALL_UNITS, type Unit } from '../words/units';
-import { phrases } from './tokens';
+import { anyOf, phrases } from './tokens';
 
 export const UNITS = phrases<Unit>(ALL_UNITS.map((unit) => [unit, unit.names.join('|')]));
 
@@ -23,8 +25,12 @@ export const NOUNS = phrases<string>([
   ['box', 'box*|boite*'],
   ['bottle', 'bottle*|bouteille*'],
   ['pint', 'pint*'],
+  ['container', 'container*|barquette*'],
+  ['tube', 'tube*'],
+  ['shot', 'shot*'],
+  ['inch', 'cubic inch*'],
   ['pot', 'pot|pots|tub|tubs|jar*|ramekin*|ramequin*'],
-  ['packet', 'packet*|pack*|bag*|sachet*|paquet*'],
+  ['packet', 'packet*|pack*|package*|envelope*|bag*|sachet*|paquet*'],
   ['pouch', 'pouch*|gourde*'],
   ['carton', 'carton*|brique*|briquette*'],
   ['bar', 'bar|bars|barre*'],
@@ -34,7 +40,7 @@ export const NOUNS = phrases<string>([
   ['handful', 'handful*|poignee*'],
   ['ladle', 'ladle*|ladleful*|louche*'],
   ['plate', 'plate|plates|plateful*|assiette*'],
-  ['serving', 'serving*|portion*|helping*'],
+  ['serving', 'serving*|portion*|helping*|order of|orders of|side of|side order|dish of'],
   ['share', 'part|parts'],
   ['slice', 'slice*|tranche*|rondelle*|rasher*|ring|rings'],
   ['piece', 'piece*'],
@@ -55,11 +61,11 @@ export type Size =
   'tiny' | 'small' | 'medium' | 'large' | 'huge' | 'thin' | 'thick' | 'heaped' | 'level' | 'whole' | 'us';
 
 export const SIZES = phrases<Size>([
-  ['tiny', 'mini*|tiny|very small|extra small|fun size|tres petit*|tout petit*|toute petite'],
-  ['small', 'small|little|petit*'],
-  ['medium', 'medium|medium size|medium sized|regular|moyen|moyens|moyenne*|de taille moyenne'],
-  ['large', 'large|big|grand*|gros|grosse*'],
-  ['huge', 'extra large|very large|very big|huge|tres gros|tres grosse*|tres grand*'],
+  ['tiny', 'mini*|miniature|tiny|very small|extra small|fun size|fun sized|bite size|bite sized|tres petit*|tout petit*|toute petite'],
+  ['small', 'small|little|small size|small sized|petit*'],
+  ['medium', 'medium|medium size|medium sized|regular|regular size|regular sized|standard|average|moyen|moyens|moyenne*|de taille moyenne'],
+  ['large', 'large|big|large size|large sized|grand*|gros|grosse*'],
+  ['huge', 'extra large|jumbo|giant|king size|king sized|very large|very big|huge|tres gros|tres grosse*|tres grand*'],
   ['thin', 'thin|fine|fines|mince*'],
   ['thick', 'thick|epais|epaisse*'],
   ['heaped', 'heaped|heaping|rounded|bombee*'],
@@ -67,3 +73,32 @@ export const SIZES = phrases<Size>([
   ['whole', 'whole|entire|entier*'],
   ['us', 'us|american|americain*'],
 ]);
+
+/** Words that tell one pack from another: "a single-serving bag". */
+export const PACKAGING = anyOf(
+  `single serving|single serve|individual*|individuel*|individuelle*|school|snack size|snack sized|personal size|
+   personal|prepackaged|dipping size|microwavable|100 calorie|sharing|family size|movie theater size|kids|kid size`,
+);
+
+const US_CUP_ML = 8 * ML_PER_US_FLUID_OUNCE;
+
+/** The measures that are an exact volume, in millilitres. */
+export const VOLUMES: Record<Region, Record<string, number>> = {
+  US: { tsp: 5, tbsp: 15, cup: US_CUP_ML, pint: 2 * US_CUP_ML },
+  CA: { tsp: 5, tbsp: 15, cup: 250, pint: 568 },
+  GB: { tsp: 5, tbsp: 15, cup: 250, pint: 568 },
+  FR: { tsp: 5, tbsp: 15, cup: 250, pint: 500 },
+};
+
+/** What else a word may mean when the food has no portion of that name, in order. */
+export const STAND_INS: Record<string, string[]> = {
+  share: ['slice', 'serving', 'square'],
+  serving: ['share', 'plate', 'bowl'],
+  slice: ['share'],
+  lump: ['square', 'piece'],
+  piece: ['square', 'lump'],
+  box: ['can', 'carton'],
+  pouch: ['packet'],
+  carton: ['packet'],
+  cup: ['mug'],
+};

@@ -12,7 +12,7 @@ const BELOW_HUNDRED = phrases([
   ...counting(16, 1, 'seize dix-sept dix-huit dix-neuf'),
   ...counting(20, 10, 'vingt trente quarante cinquante soixante septante quatre-vingt*|huitante nonante'),
 ]);
-const ARTICLE = anyOf('a|an');
+export const ARTICLE = anyOf('a|an');
 const HUNDRED = anyOf('hundred|cent|cents');
 const THOUSAND = anyOf('thousand|mille');
 const AND = anyOf('and|et|&');
@@ -25,12 +25,12 @@ const FACTORS = phrases([
   [12, 'dozen|douzaine*'],
 ]);
 const OF_ONE = anyOf('a|an|of|of a|of an|of the|de|d|d un|d une|de la');
-const RANGE = anyOf('-|–|—|to|or|ou|à');
+const RANGE = anyOf('-|–|—|to|or|ou|à|a');
 
 export const AND_A_HALF = anyOf('and a half|et demi*');
 
-/** NaN is a number that cannot be read in one way only. */
-type FoundNumber = Found<number> | null;
+/** NaN is a number that cannot be read. A `range` is given by its middle. */
+type FoundNumber = (Found<number> & { range?: boolean }) | null;
 
 function belowHundred(tokens: readonly Token[], at: number): FoundNumber {
   const tens = BELOW_HUNDRED(tokens, at);
@@ -68,11 +68,13 @@ function isSlip(token: Token, before: Token | undefined): boolean {
 function inDigits(tokens: readonly Token[], at: number): FoundNumber {
   const token = tokens[at];
   if (token?.type !== 'digits') return null;
-  const second = tokens[at + 1];
+  // "1-1/2" is one and a half.
+  const secondAt = at + (tokens[at + 1]?.word === '-' && isFraction(tokens[at + 2]) ? 2 : 1);
+  const second = tokens[secondAt];
   const goesOn = isFraction(second) || second?.word === '000';
   const text = goesOn ? `${token.word} ${second?.word}` : token.word;
   const value = parseTypedNumber(text, { fractions: true }).value ?? NaN;
-  return { meaning: isSlip(token, tokens[at - 1]) ? NaN : value, next: at + (goesOn ? 2 : 1) };
+  return { meaning: isSlip(token, tokens[at - 1]) ? NaN : value, next: (goesOn ? secondAt : at) + 1 };
 }
 
 function withDecimals(tokens: readonly Token[], at: number): FoundNumber {
@@ -112,7 +114,11 @@ export function readNumber(tokens: readonly Token[], at: number): FoundNumber {
   const and = Number.isInteger(found.meaning) ? AND(tokens, found.next) : null;
   const part = and && withFactors(tokens, and.next);
   if (part && part.meaning < 1) return { meaning: found.meaning + part.meaning, next: part.next };
-  const range = RANGE(tokens, found.next);
+  const range = tokens[found.next]?.word !== 'a' || found.meaning > 1 ? RANGE(tokens, found.next) : null;
   const upper = range && withFactors(tokens, range.next);
-  return upper ? { meaning: NaN, next: upper.next } : found;
+  if (!upper) return found;
+  // The dash of "2-3" is no minus sign.
+  const most = Number.isNaN(upper.meaning) ? withFactors(tokens.slice(range.next), 0)?.meaning : upper.meaning;
+  const narrow = most !== undefined && most > found.meaning && most <= 3 * found.meaning;
+  return { meaning: narrow ? (found.meaning + most) / 2 : NaN, next: upper.next, range: true };
 }

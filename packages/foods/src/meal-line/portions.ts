@@ -1,21 +1,11 @@
 import { carbsIn } from '@carb-diary/core/counting/carbs';
 import { withServingPiece } from '@carb-diary/core/forms/serving-words';
 import type { Food, Portion } from '@carb-diary/core/records/food';
+import type { Region } from '@carb-diary/core/text/region';
 import { stem } from '../search/words';
-import { NOUNS, SIZES, type Size } from './measure-words';
-import { asWords, tokenize, type Phrases, type Token } from './tokens';
-
-/** A portion in the line's own terms, so that a label in one language answers a line in the other. */
-interface Described {
-  portion: Portion;
-  /** Null when the portion is the food itself: "medium", "egg". */
-  noun: string | null;
-  sizes: Size[];
-  stems: string[];
-  /** 0.5 for "half cup" and "demi-baguette". */
-  share: number;
-  usual: boolean;
-}
+import { describedPortions, meaningsIn, type Described } from './described-portions';
+import { NOUNS, STAND_INS, type Size } from './measure-words';
+import type { Token } from './tokens';
 
 /** `per` is how many of this portion make one of what was typed: 2 half cups for "a cup". */
 export interface PortionChoice {
@@ -24,43 +14,7 @@ export interface PortionChoice {
 }
 
 const CRUMB_GRAMS = 10;
-const NOT_NOUNS = ['small', 'medium', 'large', 'piece'];
 
-/** Every meaning that a vocabulary finds in some words. */
-function meaningsIn<Meaning>(tokens: readonly Token[], find: Phrases<Meaning>): Meaning[] {
-  const words = asWords(tokens);
-  const meanings: Meaning[] = [];
-  for (let at = 0; at < words.length;) {
-    const found = find(words, at);
-    if (found) meanings.push(found.meaning);
-    at = found?.next ?? at + 1;
-  }
-  return meanings;
-}
-
-function describe(portion: Portion, place: number): Described {
-  const { label, kind = 'piece' } = portion;
-  const tokens = tokenize(label.replace(/\(.*|, .*/, ''));
-  const noun = meaningsIn(tokens, NOUNS)[0] ?? (NOT_NOUNS.includes(kind) ? null : kind);
-  const sizes = meaningsIn(tokens, SIZES).filter((size) => size !== 'us' || kind !== 'cup');
-  if (kind === 'small' || kind === 'medium' || kind === 'large') sizes.push(kind);
-  const half = /^(half(?!-)|moiti|demi-|oreillon|cerneau)/i.test(label);
-  const share = kind === 'slice' ? 1 : half ? 0.5 : /^quart(er)?\b/i.test(label) ? 0.25 : 1;
-  return { portion, noun, sizes, share, usual: place === 0, stems: tokens.map(({ word }) => stem(word)) };
-}
-
-/** What else a word may mean when the food has no portion of that name, in order. */
-const STAND_INS: Record<string, string[]> = {
-  share: ['slice', 'serving', 'square'],
-  serving: ['share', 'plate', 'bowl'],
-  slice: ['share'],
-  lump: ['square', 'piece'],
-  piece: ['square', 'lump'],
-  box: ['can', 'carton'],
-  pouch: ['packet'],
-  carton: ['packet'],
-  cup: ['mug'],
-};
 const NEAREST_SIZE: Partial<Record<Size, Size>> = {
   thick: 'large',
   thin: 'small',
@@ -138,6 +92,7 @@ export interface PortionAsked {
   name: readonly Token[];
   /** Words that name a food and its slice at once: "toast". */
   sliceWords: readonly string[];
+  region: Region;
 }
 
 /** Null when the food has no such portion. No portion is worked out from another. */

@@ -1,4 +1,4 @@
-import { scale } from '@carb-diary/core/counting/decimal';
+import { round, scale } from '@carb-diary/core/counting/decimal';
 import type { Quantity } from '@carb-diary/core/counting/items';
 import {
   measuredAmount,
@@ -10,19 +10,19 @@ import {
 import type { Food } from '@carb-diary/core/records/food';
 import { LIMITS } from '@carb-diary/core/records/limits';
 import type { Measure } from '@carb-diary/core/records/meal';
-import type { FoodWords } from '../tables/food-knowledge';
+import type { Catalog } from '../catalog';
 import type { Unit } from '../words/units';
 import type { Amount } from './amount';
 import type { UnsettledReason } from './line-part';
 import type { Peel } from './line-words';
+import { VOLUMES } from './measure-words';
 import { choosePortion } from './portions';
 import type { TypedItem } from './split-line';
 
-type Item = TypedItem & { sliceWords: readonly string[] };
+type Item = TypedItem & Pick<Catalog, 'region' | 'words'>;
 
 type Outcome = Quantity | Extract<UnsettledReason, 'noAmount' | 'badAmount' | 'unknownMeasure'>;
 
-const SPOON_ML: Record<string, number> = { tsp: 5, tbsp: 15, cup: 8 * ML_PER_US_FLUID_OUNCE };
 /** From this share of refuse up, a skin is not eaten. */
 const INEDIBLE_SKIN_PERCENT = 20;
 /** How far a typed weight may be from the portion's, and still be recognised as its weight. */
@@ -31,7 +31,7 @@ const SAME_WEIGHT_RATIO = 1.35;
 const measureOf = (food: Food, kind: Measure['kind']): Measure | undefined =>
   unitMeasures(food).find((measure) => measure.kind === kind);
 
-function measuredQuantity(food: Food, value: number, unit: Omit<Unit, 'names'>, peel?: Peel): Outcome {
+export function measuredQuantity(food: Food, value: number, unit: Omit<Unit, 'names'>, peel?: Peel): Outcome {
   const { unit: foodUnit } = food.nutrition;
   const inBase = (measure: Measure | undefined, size = unit.size): Outcome =>
     measure ? { measure, count: scale(value, size, 1, 2) } : 'unknownMeasure';
@@ -53,30 +53,37 @@ function measuredQuantity(food: Food, value: number, unit: Omit<Unit, 'names'>, 
   return unit.ounce ? inBase(measureOf(food, 'oz'), 1) : inBase(UNIT_MEASURE);
 }
 
-/** A level spoon or a cup is a volume, which a density or the other spoon turns into a weight. */
-function spoonedQuantity(food: Food, count: number, { noun = '', sizes }: Amount): Outcome {
-  const ml = Object.hasOwn(SPOON_ML, noun) ? SPOON_ML[noun] : undefined;
+/** A level spoon, a cup or a pint is a volume, which a density or the other spoon turns into a weight. */
+function spoonedQuantity(food: Food, count: number, { noun = '', sizes }: Amount, { region }: Item): Outcome {
+  const volumes = VOLUMES[region];
+  const ml = Object.hasOwn(volumes, noun) ? volumes[noun] : undefined;
   if (!ml || sizes.some((size) => size !== 'level' && size !== 'us')) return 'unknownMeasure';
   const poured = measuredQuantity(food, count, { base: 'ml', size: ml });
   if (poured !== 'unknownMeasure') return poured;
-  for (const [other, otherMl] of Object.entries(SPOON_ML).reverse()) {
-    const spoon = choosePortion(food, { count, noun: other, sizes: ['level'], name: [], sliceWords: [] });
-    if (spoon && other !== 'cup')
-      return { measure: portionMeasure(spoon.portion), count: (count * spoon.per * ml) / otherMl };
+  for (const other of ['tbsp', 'tsp']) {
+    const spoon = choosePortion(food, { count, noun: other, sizes: ['level'], name: [], sliceWords: [], region });
+    if (spoon)
+      return { measure: portionMeasure(spoon.portion), count: scale(count * spoon.per, ml, volumes[other] ?? ml, 2) };
   }
   return 'unknownMeasure';
 }
 
-function countedQuantity(food: Food, count: number, amount: Amount, { name, sliceWords }: Item): Outcome {
-  const { noun, sizes } = amount;
-  const choice = choosePortion(food, { count, noun, sizes, name, sliceWords });
+function countedQuantity(food: Food, count: number, amount: Amount, item: Item): Outcome {
+  const { name, region, words } = item;
+  const { sizes } = amount;
+  if (amount.packaging) return 'unknownMeasure';
+  // A label's pint is one region's, and the line means its own.
+  if (amount.noun === 'pint') return spoonedQuantity(food, count, amount, item);
+  const said = name.map(({ word }) => word).join(' ');
+  const noun = amount.noun ?? words.countedIn.find((one) => one.said.includes(said))?.measure[region];
+  const choice = choosePortion(food, { count, noun, sizes, name, sliceWords: words.slices, region });
   if (choice) return { measure: portionMeasure(choice.portion), count: count * choice.per };
   const servings = food.nutrition.unit === 'serving' && sizes.length === 0;
   // "3 oreos" is not 3 servings when a serving is said to be something else, such as "2 x 15 g".
   const mayBeSeveral = food.portions.some(({ label }) => /\d/.test(label));
   if (servings && ((!noun && !mayBeSeveral) || noun === 'serving' || noun === 'share'))
     return { measure: UNIT_MEASURE, count };
-  return spoonedQuantity(food, count, amount);
+  return spoonedQuantity(food, count, amount, item);
 }
 
 /** "2 slices of bread (60 g)" is 60 g or 120 g. The weight of a slice tells which; null when it does not. */
@@ -97,7 +104,7 @@ function weightMultiplier(
 }
 
 /** Whether a number with no unit may be a weight: "rice 150", "sucre 5", "100 strawberries". */
-function mayBeWeight(count: number, total: number, { name, amountLast }: TypedItem): boolean {
+export function mayBeWeight(count: number, total: number, { name, amountLast }: TypedItem): boolean {
   const plural = name.some(({ word }) => /[sx]$/.test(word));
   if (amountLast) return count > (plural ? 9 : 4);
   return plural ? count > 50 || (count > 12 && total > 400) : count > 12;
@@ -118,13 +125,26 @@ function uncheckedQuantity(food: Food, amount: Amount, item: Item): Outcome {
   return mayBeWeight(count, total, item) ? 'badAmount' : counted;
 }
 
-/** The typed amount as it applies to a food, or why it does not. */
-export function quantityOf(food: Food, item: TypedItem, words: FoodWords): Outcome {
+export const amountOf = ({ measure, count }: Quantity): number => measuredAmount(measure, count);
+
+export function isPossible(quantity: Quantity): boolean {
+  const total = Number.isFinite(quantity.count) ? amountOf(quantity) : NaN;
+  return total >= LIMITS.minAmount && total <= LIMITS.maxAmount;
+}
+
+export const isReadable = ({ count = 1, measured }: Amount): boolean => count > 0 && (measured?.value ?? 1) > 0;
+
+/** The typed amount as it applies to a food, or why it does not. A range gives its middle. */
+export function quantityOf(food: Food, item: TypedItem, catalog: Catalog): Outcome {
   const { amount } = item;
   if (!amount || amount.vague) return 'noAmount';
-  if (![amount.count ?? 1, amount.measured?.value ?? 1].every((number) => number > 0)) return 'badAmount';
-  const quantity = uncheckedQuantity(food, amount, { ...item, sliceWords: words.slices });
+  if (!isReadable(amount)) return 'badAmount';
+  let quantity = uncheckedQuantity(food, amount, { ...item, region: catalog.region, words: catalog.words });
   if (typeof quantity === 'string') return quantity;
-  const total = measuredAmount(quantity.measure, quantity.count);
-  return total >= LIMITS.minAmount && total <= LIMITS.maxAmount ? quantity : 'badAmount';
+  if (amount.plus) {
+    const more = quantityOf(food, { ...item, amount: amount.plus }, catalog);
+    if (typeof more === 'string') return more;
+    quantity = { measure: UNIT_MEASURE, count: round(amountOf(quantity) + amountOf(more), 1) };
+  }
+  return isPossible(quantity) ? quantity : 'badAmount';
 }

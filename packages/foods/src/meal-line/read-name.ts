@@ -33,7 +33,7 @@ export const textOf = (name: readonly Token[]): string =>
   name
     .map(({ text }) => text)
     .join(' ')
-    .replace(/^(of|de|d|du|des) (the |la |l )?| (of|de|d)$/gi, '');
+    .replace(/^(of|de|d|du|des) (the |la |l )?|^(le|la|les|l) | (of|de|d)$/gi, '');
 
 /** Other readings of an item, in which a size or a measure at either end of its name joins the amount: "large apple", "pizza slices". */
 function withMeasureFromName(item: TypedItem, { singularOrders }: FoodWords): TypedItem[] {

@@ -26,7 +26,7 @@ export function chooseByAmount(
   words: FoodWords,
   choose: (text: string) => FoodChoice | null,
 ): FoodChoice | null {
-  if (!amount) return choose(text);
+  if (!amount || amount.vague) return choose(text);
   const plain = fold(text).trim();
   const either = (...names: string[]): FoodChoice => ({
     foods: names.flatMap((name) => choose(name)?.foods.slice(0, 1) ?? []),
@@ -41,5 +41,6 @@ export function chooseByAmount(
   if (!small && usually === 'prepared') return choose(text);
   if (small && usually === 'dry') return choose(dry);
   const drunk = amount.measured?.unit.base === 'ml' || /^(mug|glass|bowl)$/.test(amount.noun ?? '');
-  return drunk ? choose(prepared) : either(dry, prepared);
+  if (drunk) return choose(prepared);
+  return small || usually === 'dry' && amount.measured ? either(dry, prepared) : either(prepared, dry);
 }

@@ -4,8 +4,9 @@ import { fold } from '@carb-diary/core/text/fold';
  * - `stop` ends an item, and `mark` is punctuation that does not.
  * - `name` is known to belong to a food's name, whatever it looks like: the "and" of "mac and cheese".
  * - `symbol` is what cannot be read, and so must not be passed over.
+ * - `aside` is a remark that may bear on the food before it, and `denied` tells of what was not eaten.
  */
-export type TokenType = 'word' | 'digits' | 'stop' | 'mark' | 'name' | 'symbol';
+export type TokenType = 'word' | 'digits' | 'stop' | 'mark' | 'name' | 'symbol' | 'aside' | 'denied';
 
 export interface Token {
   type: TokenType;
@@ -17,10 +18,16 @@ export interface Token {
 }
 
 const LETTER = 'a-z\\u00c0-\\u00d6\\u00d8-\\u00f6\\u00f8-\\u02af\\u0300-\\u1fff\\u3040-\\ud7ff';
+const CLOCK_TIME = '\\b[012]?\\d(?:[:h][0-5]\\d(?: ?[ap]m)?| ?[ap]m| ?h)(?![\\wà-ÿ]| ?g\\b)';
+/** "A 12-inch pizza" is not twelve pizzas. */
+const LENGTH = '\\d+[- ]?(?:inch(?:es)?|pouces?|cm)\\b';
+const DIGITS = `(?!${LENGTH})[.,]?\\d+(?:(?:[.,]| ?[/⁄∕] ?)\\d+)*(?:\\s?%)?|[½⅓⅔¼¾⅛]`;
 const TOKEN = new RegExp(
-  `\\d+[eh]\\d+|([.,]?\\d+(?:(?:[.,]| ?/ ?)\\d+)*(?:\\s?%)?|[½⅓⅔¼¾⅛])|([${LETTER}]+(?:['’ʼ]s\\b)?)|[^\\s'’ʼ"«»“”\\u200b-\\u200f]|\\n`,
+  `(${CLOCK_TIME})|\\d+[eh]\\d+|(${DIGITS})|(${LENGTH}|[${LETTER}]+(?:['’ʼ]s\\b)?)|[^\\s'’ʼ"«»“”\\u200b-\\u200f\\ufe0f]|\\n`,
   'gi',
 );
+/** The word of any time of day. */
+export const TIME = 'hh:mm';
 const STOPS = ',;.+!?\n/|•…';
 const MARKS = '()[]:=-–—−*×~&';
 const ABBREVIATION = /^(c|a|à|s|cuil|cuill|fl|oz|lbs?|tbsp|tbs|tsp|g|gr|ml|cl|approx|env|st)$/;
@@ -36,14 +43,16 @@ export function tokenize(line: string): Token[] {
   const tokens: Token[] = [];
   const add = (type: TokenType, text: string, start: number): void => {
     // "à" is never the English article.
-    const word = /^à$/i.test(text.normalize('NFC')) ? 'à' : fold(text).replace(/[\s'’ʼ]/g, '');
+    const word = /^à$/i.test(text.normalize('NFC')) ? 'à' : fold(text).replace(/[\s'’ʼ]/g, '').replace(/[⁄∕]/g, '/');
     tokens.push({ type, text, word, start, end: start + text.length });
   };
 
-  for (const { 0: text, 1: digits, 2: letters, index: start } of line.matchAll(TOKEN)) {
+  for (const { 0: text, 1: time, 2: digits, 3: letters, index: start } of line.matchAll(TOKEN)) {
     const before = tokens[tokens.length - 1];
     const touches = before?.end === start;
-    if (letters || digits?.endsWith('%')) add('word', text, start);
+    if (time) tokens.push({ type: 'word', text, word: TIME, start, end: start + text.length });
+    else if (touches && before.word.includes('/') && /^(rd|th|nd|e|ème)s?$/.test(text)) before.end += text.length;
+    else if (letters || digits?.endsWith('%')) add('word', text, start);
     else if (digits?.startsWith(',') && touches && before.type !== 'stop') {
       add('stop', ',', start);
       add('digits', text.slice(1), start + 1);
@@ -73,16 +82,17 @@ export type Phrases<Meaning> = (tokens: readonly Token[], at: number) => Found<M
 export function phrases<Meaning>(entries: readonly (readonly [Meaning, string])[]): Phrases<Meaning> {
   const byFirstWord = new Map<string, { words: string[]; meaning: Meaning }[]>();
   for (const [meaning, list] of entries) {
-    for (const phrase of list.split(/\s*\|\s*/)) {
+    for (const phrase of list.trim().split(/\s*\|\s*/)) {
       const endings = /\w\*/.test(phrase) ? ['', 's', 'e', 'es'] : [''];
       const spellings = endings.map((ending) => phrase.replace(/\b\*/, ending));
-      for (const spelling of spellings.flatMap((one) => [one, one.replace('à', 'a')])) {
+      for (const spelling of spellings.flatMap((one) => (one.includes('à') && one !== 'à' ? [one, one.replace('à', 'a')] : one))) {
         const [first = '', ...words] = spelling.split(' ');
-        byFirstWord.set(first, [...(byFirstWord.get(first) ?? []), { words, meaning }]);
+        if (!byFirstWord.get(first)?.push({ words, meaning })) byFirstWord.set(first, [{ words, meaning }]);
       }
     }
   }
-  const wordOf = (token: Token | undefined): string => (token && token.type !== 'name' ? token.word : '');
+  const wordOf = (token: Token | undefined): string => 
+    token && token.type !== 'name' && token.type !== 'aside' && token.type !== 'denied' ? token.word : '';
 
   return (tokens, at) => {
     let found: Found<Meaning> | null = null;
@@ -97,4 +107,13 @@ export function phrases<Meaning>(entries: readonly (readonly [Meaning, string])[
 
 export function anyOf(list: string): Phrases<true> {
   return phrases([[true, list]]);
+}
+
+/** Where a run of phrases from these lists ends. It is `at` when none starts there. */
+export function endOfRun(tokens: readonly Token[], at: number, ...lists: Phrases<unknown>[]): number {
+  for (const list of lists) {
+    const found = list(tokens, at);
+    if (found) return endOfRun(tokens, found.next, ...lists);
+  }
+  return at;
 }

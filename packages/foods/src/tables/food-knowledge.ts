@@ -56,4 +56,16 @@ export interface FoodWords {
   /** Names with "and" that are one dish, whether or not a table has it. */
   singleDishes: string[];
   fruitFlavours: string[];
+  /** Foods that are counted in a measure that goes unsaid: "two sugars". */
+  countedIn: { said: string[]; measure: Record<Region, string> }[];
+  /** Words for dishes, with what they already hold even when no recipe says so: a burger has its bun. */
+  madeOf: { said: string[]; of: string[] }[];
+  /** Dishes that are nothing but their ingredients, when those are listed with amounts. */
+  mixtures: string[];
+  /** Groups of spellings and phrases that mean the same in a food's name. */
+  sameAs: string[][];
+  /** Words that tables put before a food's name and people leave out: "Fish, salmon". */
+  kinds: string[];
+  /** Words that change a food's carbohydrate, so that a name with one is not meant unless it was typed. */
+  changes: string[];
 }

@@ -1,0 +1,105 @@
+import { carbsIn } from '@carb-diary/core/counting/carbs';
+import { round } from '@carb-diary/core/counting/decimal';
+import type { Food } from '@carb-diary/core/records/food';
+import { stem, wordsOf } from '../search/words';
+import { isArticle } from './amount';
+import { carbsOf, type Guess, type ReadContext } from './guess';
+import { amountOf } from './quantity';
+import { textOf } from './read-name';
+import type { TypedItem } from './split-line';
+
+/** An item with its reading. */
+export interface Read {
+  item: TypedItem;
+  guess: Guess;
+}
+
+interface Ingredient {
+  food: Food;
+  grams: number;
+}
+
+/** A recipe that loses or gains less than this share of its weight is put together, and not baked or stewed. */
+const ASSEMBLED_WITHIN = 0.03;
+
+const stemsOf = (text: string): string => ` ${wordsOf(text).map(stem).join(' ')} `;
+
+/** Whether a text has one of some words or phrases. */
+export const says = (text: string, phrases: readonly string[]): boolean => {
+  const stems = stemsOf(text);
+  return phrases.some((phrase) => stems.includes(stemsOf(phrase)));
+};
+
+/** What is in the amount of a dish that an item was read as. */
+function ingredientsOf({ match }: Guess, { catalog }: ReadContext): Ingredient[] {
+  const recipe = match?.food.scope === 'table' ? catalog.traits(match.food.id).recipe : undefined;
+  if (!match || !recipe) return [];
+  return recipe.parts.flatMap(({ id, grams }) => {
+    const food = catalog.get(id);
+    return food ? [{ food, grams: (grams * amountOf(match.quantity)) / recipe.yield }] : [];
+  });
+}
+
+const isLiquid = ({ density, nutrition }: Food): boolean => density !== undefined || nutrition.unit === 'ml';
+
+/** The ingredient that some words stand for: the same food, one of that name, or the dish's only bread or milk. */
+function ingredientFor({ item, guess }: Read, ingredients: readonly Ingredient[]): Ingredient | undefined {
+  const food = guess.match?.food;
+  const name = textOf(item.name);
+  const sameKind = (other: Food): boolean =>
+    (other.category === 'bread' && food?.category === 'bread') ||
+    (other.category === 'dairy' && isLiquid(other) && says(name, ['milk', 'lait']));
+  return (
+    ingredients.find((one) => one.food.id === food?.id) ??
+    ingredients.find((one) => one.food.category === food?.category && says(one.food.name, [name])) ??
+    ingredients.find((one) => sameKind(one.food))
+  );
+}
+
+/** Whether the words after a dish name a part of it, and not something that is eaten with it. */
+export function isPartOf(dish: Read, part: Read, context: ReadContext): boolean {
+  const food = dish.guess.match?.food;
+  if (!food || !part.guess.match) return false;
+  const { link, amount } = part.item;
+  const [dishName, partName] = [`${textOf(dish.item.name)} ${food.name}`, textOf(part.item.name)];
+  // A glass of milk is drunk beside the porridge.
+  if (/^(glass|mug|bottle|can|carton)$/.test(amount?.noun ?? '') && link !== 'madeWith' && !isLiquid(food)) return false;
+  const { madeOf } = context.catalog.words;
+  const noun = wordsOf(partName).slice(...(context.lineLanguage === 'fr' ? [0, 1] : [-1])).join();
+  if (madeOf.some(({ said, of }) => says(dishName, said) && says(noun, of))) return true;
+
+  const { recipe, state } = context.catalog.traits(food.id);
+  if (link === 'madeWith') return recipe !== undefined || !amount || isArticle(amount) ? state !== 'dry' : food.category === 'dish';
+  if (!recipe || food.category === 'sweet' || (isLiquid(part.guess.match.food) && !isLiquid(food))) return false;
+  // Sugar is in the pancake, and "with sugar" is more on top.
+  const weight = recipe.parts.reduce((sum, { grams }) => sum + grams, 0);
+  const assembled = Math.abs(weight / recipe.yield - 1) < ASSEMBLED_WITHIN;
+  return (assembled || !amount) && ingredientFor(part, ingredientsOf(dish.guess, context)) !== undefined;
+}
+
+/**
+ * A dish's carbohydrate once its named parts are set to what was typed and those `without` are taken out.
+ * Null when that changes nothing, or when its recipe is not known.
+ */
+export function changedCarbs(dish: Guess, parts: readonly Read[], without: readonly Read[], context: ReadContext): number | null {
+  const { fibreInCarbs } = context;
+  const ingredients = ingredientsOf(dish, context);
+  if (!dish.match || ingredients.length === 0) return null;
+  const carbsOfPart = ({ food, grams }: Ingredient): number => carbsIn(food.nutrition, grams, fibreInCarbs);
+  const replaced = new Set<Ingredient>();
+  let change = 0;
+  for (const part of [...parts, ...without]) {
+    const old = ingredientFor(part, ingredients.filter((one) => !replaced.has(one)));
+    const { match } = part.guess;
+    const { amount } = part.item;
+    const measured = amount && !amount.vague && !(old && isArticle(amount) && match?.food.category === 'bread');
+    if (old) replaced.add(old);
+    if (old) change -= carbsOfPart(old);
+    if (without.includes(part) || !match) continue;
+    if (measured) change += carbsOf(match.food, match.quantity, fibreInCarbs);
+    else if (old) change += carbsOfPart({ food: match.food, grams: old.grams });
+  }
+  // A change that is smaller than the recipe's own error is not worth losing the food for.
+  if (Math.abs(change) < 1.5) return null;
+  return round(Math.max(0, carbsOf(dish.match.food, dish.match.quantity, fibreInCarbs) + change), 1);
+}

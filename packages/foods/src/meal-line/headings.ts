@@ -1,0 +1,18 @@
+const BULLET = /^[ \t]*(?:[-–•*▢☐□✓·]+|\d{1,2}[.)](?=\s+\S))/;
+const HEADING =
+  /^\s*(?:[^\d:]*:\s*$|(?:ingr[eé]dients?|serves|servings?|makes|yields?)\b.*|(?:for|pour) (?:the|la|le|les|l['’])[^\d:,]*$|(?:for |pour )?\d+ (?:people|persons?|personnes?|servings|portions|parts)\s*:?\s*$)/i;
+/** A heading on the same line as its ingredients: "For the sauce: 200 ml cream". */
+const LEADING_HEADING = /^\s*(?:ingr[eé]dients?|(?:for|pour) (?:the|la|le|les|l['’]))[^:,]*:/i;
+
+const blank = (text: string): string => ' '.repeat(text.length);
+
+/** A pasted list with spaces for its bullets and headings, so that the rest keeps its place. */
+export function withoutHeadings(list: string): string {
+  const lines = list.split('\n');
+  return lines
+    .map((line) => {
+      const rest = line.replace(LEADING_HEADING, blank);
+      return lines.length > 1 ? rest.replace(BULLET, blank).replace(HEADING, blank) : rest;
+    })
+    .join('\n');
+}

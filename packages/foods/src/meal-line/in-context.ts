@@ -1,0 +1,79 @@
+import type { Quantity } from '@carb-diary/core/counting/items';
+import { UNIT_MEASURE, unitMeasures } from '@carb-diary/core/counting/measures';
+import type { Category, Food } from '@carb-diary/core/records/food';
+import type { MealItem } from '@carb-diary/core/records/meal';
+import type { Read } from './dish-parts';
+import type { Guess } from './guess';
+import { amountOf } from './quantity';
+
+/** What a food with no amount is eaten with. */
+interface Base {
+  category: Category;
+  grams: number;
+  /** Carbohydrate in a gram, which tells dry cereal from cooked rice. */
+  dense: boolean;
+}
+
+const MILK_ML = { onCereal: 150, inDrink: 30 };
+const SLICE_GRAMS = 32;
+const SPREAD_PER_SLICE = 15;
+const MOST_SLICES = 6;
+const SUGAR_IN_DRINK = 5;
+/** A spoonful or a knob is the usual portion of a spread. */
+const MOST_SPREAD_GRAMS = 32;
+/** The grams of a topping or a filling, which are less than a helping of the same food. */
+const TOPPING = 60;
+
+const baseOf = ({ category }: Pick<Food, 'category'>, basis: { carbs: number; per: number }, grams: number): Base => ({
+  category,
+  grams,
+  dense: basis.carbs / basis.per > 0.5,
+});
+
+function quantityOn(base: Base, food: Food, usual: Quantity): Quantity | null {
+  if (food.nutrition.unit === 'serving') return null;
+  const grams = (count: number): Quantity => ({ measure: UNIT_MEASURE, count: Math.round(count) });
+  const one = usual.measure.size;
+  if (food.density && food.category !== 'sweet' && one > MILK_ML.onCereal) {
+    const milky = food.category === 'dairy' || /milk|lait/i.test(food.name);
+    const ml = !milky ? 0 : base.category === 'drink' ? MILK_ML.inDrink : base.category === 'starch' && base.dense ? MILK_ML.onCereal : 0;
+    return ml ? { measure: unitMeasures(food).find(({ kind }) => kind === 'ml') ?? UNIT_MEASURE, count: ml } : null;
+  }
+  if (base.category === 'drink') return food.category === 'sweet' && one <= MOST_SPREAD_GRAMS ? grams(Math.min(one, SUGAR_IN_DRINK * 2)) : null;
+  const spooned = one <= MOST_SPREAD_GRAMS && /^(tbsp|tsp|knob|c\. à|noix|noisette)/.test(usual.measure.label ?? '');
+  if (base.category === 'bread' && spooned)
+    return grams(Math.min(one * 2, SPREAD_PER_SLICE) * Math.min(MOST_SLICES, Math.max(1, Math.round(base.grams / SLICE_GRAMS))));
+  const topping = food.category === 'fruit' && base.category !== 'other' && usual.count > 1;
+  return topping && amountOf(usual) > TOPPING ? grams(TOPPING) : null;
+}
+
+const baseIn = ({ match }: Guess): Base | undefined => match && baseOf(match.food, match.food.nutrition, amountOf(match.quantity));
+
+/** The food that an item is said to go with: the toast of "toast with butter and jam" and of "jam on toast". */
+function baseFor(reads: readonly Read[], at: number): Base | undefined {
+  const next = reads[at + 1];
+  if (next?.item.link === 'on') return baseIn(next.guess);
+  for (let place = at; place > 0; place--) {
+    const before = reads[place - 1];
+    if (!before || reads[place]?.item.link === 'apart') return undefined;
+    const base = baseIn(before.guess);
+    if (reads[place]?.item.link === 'with' || base?.category === 'bread' || !before.guess.open || place === 1) return base;
+  }
+  return undefined;
+}
+
+/** Sizes each food that has no amount by what it goes with: the jam on two slices, the milk on cereal. */
+export function inContext(reads: readonly Read[], beside: readonly MealItem[]): Read[] {
+  const held = [...beside].reverse().find((item) => item.kind === 'food' && item.category === 'bread');
+  const earlier = held?.kind === 'food' ? baseOf(held, held.basis, held.served) : undefined;
+  return reads.map((read, at) => {
+    const { item, guess } = read;
+    const base = guess.open ? (baseFor(reads, at) ?? earlier) : undefined;
+    const quantity = base && guess.match && quantityOn(base, guess.match.food, guess.match.quantity);
+    // "Milk" in a list is a glass of it, unless there is cereal.
+    const listed = item.link === 'and' || item.link === 'comma';
+    if (!quantity || !guess.match || (listed && base.category === 'drink' && reads[at - 1]?.item.link !== 'with')) return read;
+    const match = { ...guess.match, quantity };
+    return { item, guess: { ...guess, match, others: [match, ...guess.others.slice(1)] } };
+  });
+}

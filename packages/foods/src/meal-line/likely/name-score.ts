@@ -1,0 +1,139 @@
+import type { Language } from '@carb-diary/core/text/language';
+import { memoized, oncePer } from '../memoized';
+import type { Query, TypedTerm } from './query';
+import type { Term, Vocabulary } from './terms';
+import { isAssumed, isWeak } from './weak-words';
+
+/** A food's name in its comma-separated chunks. The first, up to any "with", is its head. */
+interface Name {
+  head: Term[];
+  chunks: { terms: Term[]; brand: boolean }[];
+  keys: Set<string>;
+  pairs: Set<string>;
+  /** The table's row for a food of which no detail is known. */
+  general: boolean;
+}
+
+export interface NameScore {
+  score: number;
+  /** The name lacks the typed noun or most of the words, or its own noun was not typed. */
+  loose: boolean;
+  /** The typed terms that the name does not have. */
+  unexplained: TypedTerm[];
+  /** The keys of the name's head. */
+  head: string[];
+  /** The name says "and" or "with". */
+  compound: boolean;
+}
+
+const UNSPECIFIED = /\bNFS\b|\bNS as to [^,;]*|\(aliment moyen\)|\baverage\b/g;
+/** Lists that say what a group of foods takes in or leaves out. */
+const DEFINITION = /\b(?:including|excluding|includes)\b[^;)]*/gi;
+
+const COST = {
+  lackedShare: 0.5,
+  lackedHead: 2.5,
+  lackedWeak: 0.1,
+  contradiction: 3,
+  headWord: 1.5,
+  addedFood: 0.9,
+  detail: 0.55,
+  furtherDetail: 0.25,
+  change: 1.6,
+  assumed: 0.06,
+  weak: 0.3,
+  /** The share of its cost that a word keeps when the name offers it as an alternative to a typed one. */
+  alternative: 0.15,
+};
+const BONUS = { general: 0.35, sameOrder: 0.35, sameNoun: 0.6 };
+
+const nameReader = oncePer(({ termsOf }: Vocabulary) =>
+  memoized((text): Name => {
+    const specified = text.replace(UNSPECIFIED, '');
+    const chunks = (specified.replace(DEFINITION, '').match(/\(?(?:[^,;()]|,(?=\d))+/g) ?? [])
+      .map((chunk) => ({ terms: termsOf(chunk), brand: /^\(\s*[A-Z]|[A-Z]{3}/.test(chunk) }))
+      .filter(({ terms }) => terms.length > 0);
+    const first = chunks[0]?.terms ?? [];
+    const cut = first.findIndex(({ after }, at) => at > 0 && /^(with|on|in|from|avec|aux?)$/.test(after ?? ''));
+    const head = cut < 0 ? first : first.slice(0, cut);
+    const all = chunks.flatMap(({ terms }) => terms);
+    const pairs = chunks.flatMap(({ terms }) => terms.slice(1).map(({ key }, at) => `${terms[at]?.key} ${key}`));
+    const rest = [{ terms: first.slice(head.length), brand: false }, ...chunks.slice(1)];
+    return { head, chunks: rest, keys: new Set(all.map(({ key }) => key)), pairs: new Set(pairs), general: specified !== text };
+  }),
+);
+
+const opposite = (key: string): string => (key.startsWith('-') ? key.slice(1) : `-${key}`);
+
+/** What the words of a name that were not typed count against it. */
+function unsaidCost(terms: readonly Term[], said: ReadonlySet<string>, inHead: boolean, vocabulary: Vocabulary): number {
+  const offersChoice = terms.some(({ after }) => after === 'or');
+  const answered = offersChoice && terms.some(({ key }) => said.has(key));
+  let cost = 0;
+  let details = 0;
+  let added = false;
+  for (const { key, word, after } of terms) {
+    added ||= after === 'with' || after === 'avec';
+    if (said.has(key)) continue;
+    if (key === '-reconstitut' || vocabulary.changes.has(key)) cost += offersChoice ? COST.detail : COST.change;
+    else if (key.startsWith('-') || isAssumed(word)) cost += COST.assumed * (key.startsWith('-') ? 2 : 1);
+    else if (isWeak(word) || (inHead && vocabulary.kinds.has(key) && terms.every((one) => !said.has(one.key)))) cost += COST.weak;
+    else if (inHead) cost += COST.headWord;
+    else cost += details++ > 0 ? COST.furtherDetail : added ? COST.addedFood : COST.detail;
+  }
+  return answered ? cost * COST.alternative : cost;
+}
+
+/**
+ * How well a name fits what was typed. `others` are the keys of the food's other names, which
+ * may explain a typed word that this one lacks.
+ */
+export function scoreName(
+  text: string,
+  language: Language,
+  others: ReadonlySet<string> | null,
+  { terms }: Query,
+  vocabulary: Vocabulary,
+): NameScore {
+  const name = nameReader(vocabulary)(text);
+  const said = new Set(terms.map(({ key }) => key));
+  const counted = new Set<string>();
+  const unexplained: TypedTerm[] = [];
+  let score = name.general ? BONUS.general : 0;
+  let [held, lacked] = [0, 0];
+
+  terms.forEach((term, at) => {
+    const { key, weight, strong, clause, head } = term;
+    const has = name.keys.has(key) || others?.has(key) === true;
+    if (!has) unexplained.push(term);
+    if (counted.has(key)) return;
+    counted.add(key);
+    if (has) score += name.keys.has(key) ? weight : weight * 0.7;
+    else if (name.keys.has(opposite(key)) && !said.has(opposite(key))) score -= strong || key.startsWith('-') ? COST.contradiction : 1;
+    else if (strong) score -= weight * COST.lackedShare + (head && clause === 0 ? COST.lackedHead : 0);
+    else if (clause >= 0) score -= vocabulary.changes.has(key) ? COST.detail : COST.lackedWeak;
+    if (strong && clause === 0) has ? (held += weight) : (lacked += weight);
+    if (at > 0 && name.pairs.has(`${terms[at - 1]?.key} ${key}`)) score += BONUS.sameOrder;
+  });
+
+  const brandSaid = name.chunks.some(({ terms: words, brand }) => brand && words.some(({ key, word }) => said.has(key) && !isWeak(word)));
+  score -= unsaidCost(name.head, said, true, vocabulary) * (brandSaid ? COST.alternative : 1);
+  for (const chunk of name.chunks) score -= unsaidCost(chunk.terms, said, false, vocabulary);
+
+  const own = new Set(terms.filter(({ clause }) => clause === 0).map(({ key }) => key));
+  const nouns = name.head.filter(({ word, key }) => !isWeak(word) && !key.startsWith('-'));
+  const noun = nouns[language === 'fr' ? 0 : nouns.length - 1];
+  const typedNoun = terms.find(({ head, clause }) => head && clause === 0);
+  const offersChoice = name.head.some(({ after }) => after === 'or');
+  const isNoun = (key = ''): boolean => (offersChoice ? nouns.some((one) => one.key === key) : noun?.key === key);
+  if (isNoun(typedNoun?.key)) score += BONUS.sameNoun;
+  const named = !noun || brandSaid || [...own].some(isNoun) || (nouns.length === 1 && vocabulary.kinds.has(noun.key));
+  const lacksNoun = typedNoun ? unexplained.includes(typedNoun) : unexplained.filter(({ clause }) => clause === 0).length === own.size;
+  return {
+    score,
+    loose: !named || lacksNoun || lacked > 2 * held,
+    unexplained,
+    head: name.head.map(({ key }) => key),
+    compound: /\b(and|with|et|avec|aux?|on)\b/.test(text),
+  };
+}

@@ -1,0 +1,30 @@
+import { carbsOf, type Guess } from './guess';
+
+/** The grams of carbohydrate by which one part that is counted unasked may be out, and all of them together. */
+const MOST_FOR_ONE = 2;
+const MOST_IN_ALL = 3;
+
+/** How far any likely reading is from the proposed one. */
+function mostError({ match, leeway }: Guess, fibreInCarbs: boolean): number {
+  if (!match || !leeway) return Infinity;
+  const proposed = carbsOf(match.food, match.quantity, fibreInCarbs);
+  const errors = [match.food, ...leeway.foods].map((food) => {
+    if (food.nutrition.unit !== match.food.nutrition.unit) return Infinity;
+    const carbs = carbsOf(food, match.quantity, fibreInCarbs);
+    return Math.max(carbs * leeway.factor - proposed, proposed - carbs / leeway.factor);
+  });
+  return Math.max(...errors);
+}
+
+/** Which of a line's guesses matter too little to ask about. Earlier ones come first, so that typing on changes none. */
+export function minorGuesses(guesses: readonly Guess[], fibreInCarbs: boolean): boolean[] {
+  let hidden = 0;
+  return guesses.map((guess) => {
+    const error = guess.reason ? mostError(guess, fibreInCarbs) : Infinity;
+    // Two guesses may agree and both be wrong, so a part that holds much is always shown.
+    const small = guess.match && carbsOf(guess.match.food, guess.match.quantity, fibreInCarbs) <= MOST_IN_ALL;
+    if (!small || error > MOST_FOR_ONE || hidden + error > MOST_IN_ALL) return false;
+    hidden += error;
+    return true;
+  });
+}

@@ -1,0 +1,44 @@
+import type { Food } from '@carb-diary/core/records/food';
+import { says } from './dish-parts';
+import type { ReadContext } from './guess';
+import { OF } from './line-words';
+import { namedFood } from './read-item';
+import { textOf } from './read-name';
+import type { TypedItem } from './split-line';
+import { anyOf, asWords } from './tokens';
+
+const WITH = anyOf('au|aux|à la|à l|à');
+const MOST_WORDS = 8;
+
+const isStaple = ({ category }: Food): boolean => category === 'starch' || category === 'bread';
+const isSavoury = (food: Food): boolean => isStaple(food) || ['other', 'vegetable', 'dish'].includes(food.category);
+
+/** Whether two foods that are named side by side are both eaten, and one is not the other's flavour. */
+function goTogether(first: Food, second: Food, joint: 'of' | 'with' | null, names: string[], context: ReadContext): boolean {
+  const sliced = (name = ''): boolean => says(name, context.catalog.words.slices);
+  if (joint === 'of') return sliced(names[0]) && !isStaple(second);
+  if (joint === 'with') return isStaple(first) || (first.category === 'other' && isSavoury(second));
+  if (context.lineLanguage === 'fr') return isStaple(first) || (isSavoury(first) && isSavoury(second) && first.category !== 'dish');
+  // English puts a flavour first, and never in the plural.
+  return sliced(names[1]) || /[^s]s$/.test(names[0] ?? '') || isStaple(first) || (second.category === 'starch' && first.category !== 'fruit' && first.category !== 'sweet');
+}
+
+/** An item as the two foods that it names with no separator: "steak haché frites", "2 tartines de nutella". */
+export function asTwoFoods(item: TypedItem, context: ReadContext): [TypedItem, TypedItem] | null {
+  const words = asWords(item.name);
+  if (words.length > MOST_WORDS || item.name.some(({ type }) => type === 'denied')) return null;
+  for (let cut = words.length - 1; cut > 0; cut--) {
+    const [of, also] = [OF(words, cut), WITH(words, cut)];
+    const [before, after] = [item.name.slice(0, cut), item.name.slice((also ?? of)?.next ?? cut)];
+    const [last, next] = [before[before.length - 1], after[0]];
+    if (!last || !next || OF(words, cut - 1) || WITH(words, cut - 1) || /^(la|l)$/.test(last.word)) continue;
+    const { amount, amountLast } = item;
+    const first: TypedItem = { ...item, name: before, end: last.end, aside: [], amount: amountLast ? undefined : amount, doubtful: true };
+    const second: TypedItem = { ...item, name: after, start: next.start, link: 'with', amount: amountLast ? amount : undefined, doubtful: true };
+    const food = namedFood(first, context).choice?.foods[0];
+    const other = food && namedFood(second, context).choice?.foods[0];
+    const joint = also ? 'with' : of ? 'of' : null;
+    if (other && goTogether(food, other, joint, [before, after].map(textOf), context)) return [first, second];
+  }
+  return null;
+}

@@ -26,7 +26,7 @@ export interface Amount {
   /** No figure was given. `count` or `share`, of the usual amount, is then a guess. */
   vague?: boolean;
   share?: number;
-  /** The figure is the middle of a range. */
+  /** The figure is only likely, as the middle of a range is. */
   range?: boolean;
   /** The line says in words that `measured` is what the food weighs. */
   weighed?: boolean;

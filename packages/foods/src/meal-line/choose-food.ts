@@ -8,12 +8,11 @@ import type { ShelfKind } from '../search/shelf';
 import { stem, wordsOf } from '../search/words';
 import { isUncooked } from '../tables/food-knowledge';
 import { UNCOOKED_WORDS } from '../words/states';
-import type { FindNamed } from './known-names';
 
 export interface FoodContext {
   catalog: Catalog;
   language: Language;
-  findNamed: FindNamed;
+  findNamed(text: string): NamedFood[];
   habits?: ReadonlyMap<string, number>;
   /** The line is not in the catalog's language, where "raisins" and "prunes" are other foods. */
   foreign: boolean;

@@ -1,6 +1,7 @@
 import type { Amount } from './amount';
 import { DESCRIPTIONS, LINKS, NOT, OF, PEEL, type Link, type Peel } from './line-words';
 import { SIZES } from './measure-words';
+import { readNumber } from './numbers';
 import { halfMoreEnd, readAmount } from './read-amount';
 import { sentenceWords } from './sentence-words';
 import { asWords, endOfRun, type Token } from './tokens';
@@ -57,7 +58,7 @@ function readClauses(tokens: readonly Token[]): Clause[] {
       };
       add({ is: 'amount', ...content }, amount.next);
     } else if (token.type === 'mark') at++;
-    else if (last?.is === 'amount' && OF(tokens, at) && tokens[at + 1]?.type === 'digits') at++;
+    else if (last?.is === 'amount' && OF(tokens, at) && readNumber(tokens, at + 1)) at++;
     else if (last?.is === is) {
       last.tokens.push(token);
       last.end = token.end;

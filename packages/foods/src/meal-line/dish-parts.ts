@@ -69,7 +69,8 @@ export function isPartOf(dish: Read, part: Read, context: ReadContext): boolean 
   if (madeOf.some(({ said, of }) => says(dishName, said) && says(noun, of))) return true;
 
   const { recipe, state } = context.catalog.traits(food.id);
-  if (link === 'madeWith') return recipe !== undefined || !amount || isArticle(amount) ? state !== 'dry' : food.category === 'dish';
+  if (link === 'madeWith') return recipe !== undefined || !amount || isArticle(amount) ? state !== 'dry' : food.category === 'dish' || food.category === 'drink';
+  if (says(food.name.replace(/^.*?( with | avec |$)/, ''), [partName])) return true;
   if (!recipe || food.category === 'sweet' || (isLiquid(part.guess.match.food) && !isLiquid(food))) return false;
   // Sugar is in the pancake, and "with sugar" is more on top.
   const weight = recipe.parts.reduce((sum, { grams }) => sum + grams, 0);

@@ -9,13 +9,15 @@ import { amountOf } from './quantity';
 /** What a food with no amount is eaten with. */
 interface Base {
   category: Category;
-  grams: number;
+  /** How many slices it is, or would make. */
+  slices: number;
   /** Carbohydrate in a gram, which tells dry cereal from cooked rice. */
   dense: boolean;
 }
 
 const MILK_ML = { onCereal: 150, inDrink: 30 };
-const SLICE_GRAMS = 32;
+/** The grams of a roll or a bagel that take as much spread as a slice does. */
+const SLICE_GRAMS = 45;
 const SPREAD_PER_SLICE = 15;
 const MOST_SLICES = 6;
 const SUGAR_IN_DRINK = 5;
@@ -24,9 +26,9 @@ const MOST_SPREAD_GRAMS = 32;
 /** The grams of a topping or a filling, which are less than a helping of the same food. */
 const TOPPING = 60;
 
-const baseOf = ({ category }: Pick<Food, 'category'>, basis: { carbs: number; per: number }, grams: number): Base => ({
+const baseOf = ({ category }: Pick<Food, 'category'>, basis: { carbs: number; per: number }, quantity: Quantity): Base => ({
   category,
-  grams,
+  slices: /slice|tranche/.test(quantity.measure.label ?? '') ? quantity.count : Math.round(amountOf(quantity) / SLICE_GRAMS),
   dense: basis.carbs / basis.per > 0.5,
 });
 
@@ -42,12 +44,12 @@ function quantityOn(base: Base, food: Food, usual: Quantity): Quantity | null {
   if (base.category === 'drink') return food.category === 'sweet' && one <= MOST_SPREAD_GRAMS ? grams(Math.min(one, SUGAR_IN_DRINK * 2)) : null;
   const spooned = one <= MOST_SPREAD_GRAMS && /^(tbsp|tsp|knob|c\. à|noix|noisette)/.test(usual.measure.label ?? '');
   if (base.category === 'bread' && spooned)
-    return grams(Math.min(one * 2, SPREAD_PER_SLICE) * Math.min(MOST_SLICES, Math.max(1, Math.round(base.grams / SLICE_GRAMS))));
+    return grams(Math.min(one * 2, SPREAD_PER_SLICE) * Math.min(MOST_SLICES, Math.max(1, base.slices)));
   const topping = food.category === 'fruit' && base.category !== 'other' && usual.count > 1;
   return topping && amountOf(usual) > TOPPING ? grams(TOPPING) : null;
 }
 
-const baseIn = ({ match }: Guess): Base | undefined => match && baseOf(match.food, match.food.nutrition, amountOf(match.quantity));
+const baseIn = ({ match }: Guess): Base | undefined => match && baseOf(match.food, match.food.nutrition, match.quantity);
 
 /** The food that an item is said to go with: the toast of "toast with butter and jam" and of "jam on toast". */
 function baseFor(reads: readonly Read[], at: number): Base | undefined {
@@ -65,7 +67,7 @@ function baseFor(reads: readonly Read[], at: number): Base | undefined {
 /** Sizes each food that has no amount by what it goes with: the jam on two slices, the milk on cereal. */
 export function inContext(reads: readonly Read[], beside: readonly MealItem[]): Read[] {
   const held = [...beside].reverse().find((item) => item.kind === 'food' && item.category === 'bread');
-  const earlier = held?.kind === 'food' ? baseOf(held, held.basis, held.served) : undefined;
+  const earlier = held?.kind === 'food' ? baseOf(held, held.basis, held) : undefined;
   return reads.map((read, at) => {
     const { item, guess } = read;
     const base = guess.open ? (baseFor(reads, at) ?? earlier) : undefined;

@@ -1,6 +1,7 @@
 import type { Food } from '@carb-diary/core/records/food';
 import type { Meal } from '@carb-diary/core/records/meal';
 import type { Language } from '@carb-diary/core/text/language';
+import { regionIncludesFibre } from '@carb-diary/core/text/region';
 import type { Catalog } from '../catalog';
 import type { ItemReader } from './guess';
 import { likelyFoods, type LikelyFood } from './likely/likely-foods';
@@ -56,7 +57,7 @@ export function itemReader(line: string, tokens: readonly Token[], options: Read
   const uncooked = options.purpose === 'recipe';
   // What a word meant on a plate, it need not mean in a recipe.
   const history = uncooked ? NO_MEALS : (options.history ?? NO_MEALS);
-  const { fibreInCarbs = catalog.region === 'US' || catalog.region === 'CA' } = options;
+  const { fibreInCarbs = regionIncludesFibre(catalog.region) } = options;
   const lineLanguage = languageOf(tokens, language);
   const memory = memoryOf(catalog)(habits);
   const readings = memory.readings(history);

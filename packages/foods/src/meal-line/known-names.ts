@@ -1,13 +1,11 @@
-import type { NamedFood } from '../search/names';
 import { stem } from '../search/words';
 import { memoized } from './memoized';
+import type { FoodContext } from './choose-food';
 import { LINKS as ITEM_LINKS, PEEL } from './line-words';
 import { NOUNS, PACKAGING, SIZES, UNITS } from './measure-words';
 import { readNumber } from './numbers';
 import { isSentenceWord } from './sentence-words';
 import { anyOf, tokenize, type Token } from './tokens';
-
-export type FindNamed = (text: string) => NamedFood[];
 
 const SKIPPED = /^(de|d|du|des|la|le|les|l|au|aux|of|the)$/;
 /** Search leaves these out, so a name that holds one is found by its neighbours. */
@@ -36,8 +34,7 @@ const knownSpellings = memoized(spellings);
  */
 export function withNamesMarked(
   tokens: readonly Token[],
-  findNamed: FindNamed,
-  singleDishes: readonly string[],
+  { findNamed, catalog }: Pick<FoodContext, 'findNamed' | 'catalog'>,
 ): Token[] {
   const marked = tokens.map((token) => ({ ...token }));
   const telling = marked.filter(({ word }) => !SKIPPED.test(word));
@@ -48,6 +45,9 @@ export function withNamesMarked(
     if (token.type === 'name' || !GRAMMAR.some((read) => read(marked, place))) return;
     const key = keys[at] ?? '';
     const [before, after] = [telling[at - 1], telling[at + 1]];
+    // "2 eggs on toast" are not two of the dish.
+    const isCount = (one: Token | undefined): boolean => one !== undefined && (readNumber([one], 0)?.meaning ?? 0) > 1;
+    const countsFirst = ITEM_LINKS(marked, place) && /[^s][sx]$/.test(before?.word ?? '');
     const pairs = LINKS.test(key)
       ? [[before, after]]
       : [
@@ -57,10 +57,14 @@ export function withNamesMarked(
 
     for (const pair of pairs) {
       if (!pair.every((one) => one === token || isWord(one))) continue;
-      const names = findNamed(pair.map((one) => one?.text).join(' ')).flatMap((food) => food.names);
-      for (const name of [...names, ...(key === 'and' ? singleDishes : [])].flatMap(knownSpellings)) {
+      const names = findNamed(pair.map((one) => one?.text).join(' '))
+        // A British "bag of chips" is no name in America, where it is a bag of crisps.
+        .filter(({ id }) => !NOUNS(marked, place) || catalog.traits(id).regions?.includes(catalog.region) !== false)
+        .flatMap((food) => food.names);
+      for (const name of [...names, ...(key === 'and' ? catalog.words.singleDishes : [])].flatMap(knownSpellings)) {
         const from = at - name.indexOf(key);
         if (name.length < 2 || from > at || !name.every((word, step) => keys[from + step] === word)) continue;
+        if (countsFirst && isCount(telling[from - 1])) continue;
         // "Pasta, cooked ham" is not "Pasta, cooked".
         const next = telling[from + name.length];
         if (name.includes(',') && isWord(next) && !ITEM_LINKS([next], 0)) continue;

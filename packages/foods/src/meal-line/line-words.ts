@@ -26,12 +26,12 @@ export const LINKS = phrases<Link>([
      ${participles('filled stuffed loaded packed bursting infused enriched fortified', 'with')}|
      fait* avec|prepare* avec|preparee avec|à base de|à base d|compose* de|composee de`,
   ],
-  ['on', 'on|sur|in|dans|over|atop|inside|on top of|served on|served over|wrapped in|nestled in|spread on'],
+  ['on', 'on|sur|in|dans|over|atop|inside|on top of|served on|served over|wrapped in|nestled in|nestled between|between|tucked into|stirred into|mixed into|spread on'],
 ]);
 /** A word that denies the next. */
 export const NOT = anyOf('no|not|without|minus|hold|except|sans|pas de|pas d|sauf');
 /** What follows these is no further item: "a peach or 2 plums", "le jus de 2 oranges". */
-export const DEPENDS = anyOf('or|ou|of|de|d|not|no|pas|without|sans|minus|less|moins|except|sauf');
+export const DEPENDS = anyOf('or|ou|not|no|pas|without|sans|minus|less|moins|except|sauf');
 export const OF = anyOf('of|de|d');
 export const TIMES = anyOf('x|×|*|times|fois');
 export const CARBS = anyOf(

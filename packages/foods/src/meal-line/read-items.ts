@@ -1,18 +1,22 @@
+import { round } from '@carb-diary/core/counting/decimal';
 import { isArticle } from './amount';
 import { changedCarbs, isPartOf, says, type Read } from './dish-parts';
-import { asProposal, type Guess, type ItemReader } from './guess';
+import { asProposal, carbsOf, type Guess, type ItemReader } from './guess';
 import type { LikelyFood } from './likely/likely-foods';
 import { queryOf } from './likely/query';
 import { NOT } from './line-words';
+import { amountOf } from './quantity';
 import { guessLikely, readItem } from './read-item';
 import { textOf } from './read-name';
 import { pastChoice } from './remembered';
 import type { TypedItem } from './split-line';
 import { asWords } from './tokens';
-import { asTwoFoods } from './two-foods';
+import { asSeveralFoods } from './two-foods';
 
 /** The most items that may describe the one before them. */
 const MOST_FOLLOWERS = 4;
+/** How many times heavier a counted thing may become by what is said to be on it. */
+const MOST_HEAVIER = 1.8;
 const SUGAR = /^(added |de )?(sugar|sucre)/;
 
 const alone = (item: TypedItem, reader: ItemReader): Read => ({
@@ -41,7 +45,7 @@ function mayDescribe({ link, amount, rate, name }: TypedItem): boolean {
 
 /** Whether a food's name takes in what follows an item, as "Omelet with cheese" does. */
 function explains(match: LikelyFood, own: LikelyFood | undefined, followers: readonly TypedItem[], reader: ItemReader): boolean {
-  if (match.loose || (own && !own.loose && match.score <= own.score)) return false;
+  if (match.loose || match.addsFood || (own && !own.loose && match.score <= own.score)) return false;
   const { terms } = queryOf(['', ...followers.map(({ name }) => textOf(name))], '', reader.catalog, reader.lineLanguage);
   const lacked = new Set(match.unexplained.map(({ key }) => key));
   return followers.every(({ link }, at) => {
@@ -68,37 +72,46 @@ function withDescriptions(item: TypedItem, rest: readonly TypedItem[], reader: I
       const best = reader.likely(item, followers)[0]?.score ?? 0;
       if (!likely[0] || likely[0].score < best - 1) return null;
       // The sizes of what follows are not the item's.
-      return guessLikely({ ...whole, name: item.name }, likely, reader);
+      const merged = guessLikely({ ...whole, name: item.name }, likely, reader);
+      // "3 pancakes with syrup" are not three stacks.
+      const single = (item.amount?.count ?? 0) > 1 && !item.amount?.measured ? alone(item, reader).guess.match : undefined;
+      return single && merged.match && amountOf(merged.match.quantity) > MOST_HEAVIER * amountOf(single.quantity) ? null : merged;
     });
     if (guess) return { item: whole, guess, taken };
   }
   return null;
 }
 
+const hasAmount = (item: TypedItem | undefined): boolean => item?.amount !== undefined && !item.amount.vague;
+
+/** Whether a smoothie or a salad is followed by all that is in it, each with its amount. */
+function listsParts({ name, amount }: TypedItem, [first, second]: readonly TypedItem[], reader: ItemReader): boolean {
+  const all = hasAmount(first) && hasAmount(second) && second?.link !== 'apart';
+  const tied = first?.link === 'with' || first?.link === 'madeWith';
+  return all && tied && !amount?.measured && says(textOf(name), reader.catalog.words.mixtures);
+}
+
 /** A dish with those of the next items that are its own parts, which set them and are not counted twice. */
 function withParts(dish: Read, rest: readonly TypedItem[], reader: ItemReader): { reads: Read[]; taken: number } {
   const parts: Read[] = [];
-  const mixture = says(textOf(dish.item.name), reader.catalog.words.mixtures) && !dish.item.amount?.measured;
-  const measured = ({ amount }: TypedItem): boolean => amount !== undefined && !amount.vague;
-  const listed = mixture && rest[0] && rest[0].link !== 'on' && measured(rest[0]) && rest[1] && measured(rest[1]);
+  const listed = listsParts(dish.item, rest, reader);
   for (const item of reader.uncooked ? [] : rest) {
     const continues = parts.length > 0 && (item.link === 'and' || item.link === 'comma');
     if (item.link === 'apart' || (!continues && /and|comma/.test(item.link)) || item.amount?.carbs || item.rate) break;
     const part = alone(item, reader);
     const inherited = continues && parts[0]?.item.link === 'madeWith' && !item.amount;
-    const isIn = listed ? measured(item) && part.guess.match : isPartOf(dish, inherited ? { ...part, item: { ...item, link: 'madeWith' } } : part, reader);
+    const isIn = listed ? hasAmount(item) && part.guess.match : isPartOf(dish, inherited ? { ...part, item: { ...item, link: 'madeWith' } } : part, reader);
     if (!isIn) break;
     parts.push(part);
   }
   const [first, ...others] = parts;
   if (!first) return { reads: [dish], taken: 0 };
   // A smoothie of a banana and some milk is no more than those.
-  if (listed && others.length > 0)
+  if (listed)
     return {
       reads: [{ item: { ...first.item, start: dish.item.start }, guess: asProposal(first.guess) }, ...others.map(({ item, guess }) => ({ item, guess: asProposal(guess) }))],
       taken: parts.length,
     };
-  if (listed && !isPartOf(dish, first, reader)) return { reads: [dish], taken: 0 };
   const item = joined(dish.item, parts.map((part) => part.item));
   if (pastChoice(item, reader.history)) return { reads: [alone(item, reader)], taken: parts.length };
   const weighed = item.amount === dish.item.amount ? dish : alone({ ...dish.item, amount: item.amount }, reader);
@@ -123,9 +136,13 @@ function withoutPart(item: TypedItem, reader: ItemReader): Read | null {
   if (!food) return null;
   const grams = item.amount?.measured ? null : changedCarbs(base.guess, [], [part], reader);
   if (grams !== null) return { item, guess: asFigure(base.guess, grams, item, reader) };
-  // With no recipe to take the bun out of, the whole burger's figure would be far too high.
+  // With no recipe to take the bun out of, a usual bun is taken off the burger.
   const staple = /bread|starch/.test(part.guess.match?.food.category ?? '');
-  if (food.category === 'dish' && staple) return { item, guess: { reason: 'unsureFood', others: base.guess.others } };
+  if (food.category === 'dish' && staple && base.guess.match && part.guess.match) {
+    const [all, less] = [base.guess.match, part.guess.match].map((one) => carbsOf(one.food, one.quantity, reader.fibreInCarbs));
+    const rest = Math.max(0, (all ?? 0) - (less ?? 0) * (item.amount?.count ?? 1));
+    return { item, guess: asFigure(base.guess, item.amount?.measured ? null : round(rest, 1), item, reader) };
+  }
   const plain = !reader.catalog.traits(food.id).recipe && food.category !== 'dish' && food.category !== 'sweet' && part.guess.match;
   return { item, guess: plain ? base.guess : asProposal(base.guess) };
 }
@@ -138,14 +155,14 @@ function readOwnWords(item: TypedItem, reader: ItemReader): Read[] {
   const understood = best && !best.loose && !best.unexplained.some(({ strong, key, clause }) => clause === 0 && (strong || key.startsWith('-')));
   if (understood || pastChoice(item, reader.history)) return [read];
   const without = withoutPart(item, reader);
-  return without ? [without] : (asTwoFoods(item, reader)?.map((one) => alone(one, reader)) ?? [read]);
+  return without ? [without] : (asSeveralFoods(item, reader)?.map((one) => alone(one, reader)) ?? [read]);
 }
 
 /** The foods of a run of items. One food may take several items, and one item may name two foods. */
 export function readItems(items: readonly TypedItem[], reader: ItemReader): Read[] {
   const [item, ...rest] = items;
   if (!item) return [];
-  const described = reader.uncooked || item.name.length === 0 ? null : withDescriptions(item, rest, reader);
+  const described = reader.uncooked || item.name.length === 0 || listsParts(item, rest, reader) ? null : withDescriptions(item, rest, reader);
   const own = described ? [described] : readOwnWords(item, reader);
   const left = rest.slice(described?.taken ?? 0);
   const { reads, taken } = withParts(own[own.length - 1] as Read, left, reader);

@@ -63,7 +63,7 @@ export function readMealLine(line: string, context: LineContext): LinePart[] {
 
   const tokens = tokenize(withoutHeadings(line));
   const reader = itemReader(line, tokens, context);
-  const marked = withNamesMarked(tokens, reader.findNamed, context.catalog.words.singleDishes);
+  const marked = withNamesMarked(tokens, reader);
   const typed = splitLine(withoutTalk(marked, sentenceWords(reader.lineLanguage)));
   const items = withRemarksAttached(typed.slice(0, LIMITS.itemsPerMeal), reader);
   const read = inContext(readAll(items, reader), context.beside ?? []);

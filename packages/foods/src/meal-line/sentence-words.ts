@@ -41,12 +41,14 @@ const ENGLISH = (): SentenceWords => ({
     ${each('sipped sipping munched munching nibbled chewed snacked snacking feasted dined', 'on')} ${each('indulged indulging indulge', 'in')}
     ${each('paired pairing complemented complementing complement accompanied followed combined along together rounded-off', 'with by it-with')}
     ${each('washed washing wash', 'down it-down it-all-down down-with it-down-with it-all-down-with')}
-    paired pairing complemented accompanied alongside as-well-as in-addition-to next-to then also after-that afterwards later
+    ${each('treated treat treating helped', 'myself-to himself-to herself-to ourselves-to')} kept found followed
+    paired pairing complemented accompanied afterward alongside as-well-as in-addition-to next-to then also after-that afterwards later
     and-then finally lastly additionally on-the-side to-drink`),
   fillers: list(`i we he she they you it me us him them myself himself herself ourselves my our his her their your its the this
     these those that i-m i-ve we-re i-ll hes shes was were is are be been will would gonna going-to want wants just only
     about around roughly approx approximately ~ maybe probably like exactly nearly almost please thanks thank-you hi hello hey ok okay
-    um uh er so well oh think guess today tonight yesterday now again still already too very really quite rather pretty super
+    um uh er so well oh think guess today todays tonight tonights yesterday yesterdays off up out straight right directly together
+    lovingly substantial thirst-quenching sunny-side-up on-top now again still already too very really quite rather pretty super
     any all both either such even absolutely simply perfectly nicely lightly freshly finely thinly gently generously beautifully
     deliciously delightfully wonderfully conveniently specifically entirely fully always usual favorite favourite own
     delicious delightful tasty yummy lovely nice good great wonderful amazing fantastic scrumptious delectable mouthwatering
@@ -58,7 +60,7 @@ const ENGLISH = (): SentenceWords => ({
     salty buttery cheesy fruity meaty chewy flaky soft light quick fresh ripe classic perfect golden moist fizzy chunky silky
     full traditional lean mild strong assorted`),
   occasions: list(`breakfast brunch lunch lunchtime dinner dinnertime supper teatime tea-time snack snacktime snack-time meal dessert
-    starter main-course morning mid-morning midday noon afternoon mid-afternoon evening night late-night bedtime day time break
+    starter main-course morning* evenings afternoons mid-morning midday noon afternoon mid-afternoon evening night late-night bedtime day time break
     routine treat bite boost pick-me-up option choice start finish addition combination combo indulgence fix delight`),
   beforeOccasion: list('for at during as as-part-of in after before to'),
   remarks: list(`for to which who as while during because since when after before from at perfect-for ideal-for great-for making

@@ -28,14 +28,15 @@ function amountsFollowFoods(rest: readonly Piece[]): boolean {
 
 /**
  * Whose an amount is: the item's so far or the next food's. It is only `likelyNext` in "ketchup 150 g rice",
- * and `neither` food's alone in "a peach or 2 plums".
+ * an `ingredient`'s in "une omelette de 2 œufs", and `neither` food's alone in "a peach or 2 plums".
  */
-function ownerOf(item: TypedItem, rest: readonly Piece[]): 'this' | 'next' | 'likelyNext' | 'neither' {
+function ownerOf(item: TypedItem, rest: readonly Piece[]): 'this' | 'next' | 'likelyNext' | 'ingredient' | 'neither' {
   const [piece, next] = rest;
   if (piece?.is !== 'amount' || piece.amount.per) return 'this';
   if (item.amount?.carbs || item.rate || (item.amountLast && piece.amount.carbs)) return 'next';
   if (item.name.length === 0 || next?.is !== 'name' || !namesFood(next)) return 'this';
-  if (DEPENDS(item.name, item.name.length - 1) && piece.amount.sharing !== 'each') return 'neither';
+  if (DEPENDS(item.name, item.name.length - 1)) return 'neither';
+  if (OF(item.name, item.name.length - 1) && piece.amount.sharing !== 'each') return 'ingredient';
   if (item.amount) return piece.bracketed && !item.amountLast ? 'this' : 'next';
   if (OF(next.tokens, 0) || piece.amount.vague || /^(an?|une?)$/.test(piece.tokens[0]?.word ?? '')) return 'next';
   return amountsFollowFoods(rest) ? 'this' : 'likelyNext';
@@ -45,7 +46,10 @@ function withAmount(item: TypedItem, piece: Extract<Piece, { is: 'amount' }>, be
   const { amount, bracketed } = piece;
   // "2 slices of pizza (45 g carbs)" is one figure.
   if (!item.amount || (amount.carbs && bracketed && !amount.sharing)) return amount;
-  // "1 kg 5" and "2 packs of 3".
+  // "2 packs of 3" are most likely six.
+  const packs = before?.is === 'amount' && item.amount.noun && !item.amount.measured && item.amount.count;
+  if (packs && amount.count && !amount.measured) return { ...amount, count: packs * amount.count, range: true };
+  // "1 kg 5".
   if (before?.is === 'amount' && !amount.measured && !amount.times) return UNCLEAR;
   // A label's "3/4 cup (30 g)" gives the weight of all of it.
   const whole = amount.measured && /^(cup|tbsp|tsp)$/.test(item.amount.noun ?? '');
@@ -60,11 +64,11 @@ function itemsOf({ pieces, link }: Clause): TypedItem[] {
   pieces.forEach((piece, at) => {
     const previous = items[items.length - 1];
     const owner = previous ? ownerOf(previous, pieces.slice(at)) : 'next';
-    const anotherFood = namesFood(piece) && previous?.amount && pieces.slice(0, at).some(isNamed(previous));
+    const anotherFood = namesFood(piece) && previous?.amount && previous.amount !== UNCLEAR && pieces.slice(0, at).some(isNamed(previous));
     const continues = previous && (owner === 'this' || owner === 'neither') && !anotherFood;
     const item: TypedItem = continues
       ? previous
-      : { start: piece.start, end: piece.end, link: previous ? 'apart' : link, name: [], aside: [] };
+      : { start: piece.start, end: piece.end, link: owner === 'ingredient' ? 'madeWith' : previous ? 'apart' : link, name: [], aside: [] };
     if (item !== previous) items.push(item);
     item.end = piece.end;
 

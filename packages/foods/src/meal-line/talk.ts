@@ -8,6 +8,8 @@ import { anyOf, endOfRun, type Token } from './tokens';
 const ARTICLE = anyOf('a|an|another|un|une');
 const BETWEEN_ADJECTIVES = anyOf('and|yet|but|et|,');
 const AFTER_OCCASION = anyOf('of|de|d|:');
+const SUBJECT = anyOf('i|we|he|she');
+const HAS_OBJECT = anyOf('a|an|the|its|their|my|me|it|each|every|that');
 const DEFINITE = anyOf('le|la|l');
 
 /** Where a phrase such as "for a quick snack" ends. Null when there is none, or it may stand for a food. */
@@ -47,6 +49,27 @@ function praiseEnd(tokens: readonly Token[], at: number, { fillers, adjectives }
   const weighed = tokens[measure]?.type === 'digits' && readAmount(tokens, measure, false);
   const follows = noun ? OF(tokens, noun.next) : weighed && /word|name/.test(tokens[weighed.next]?.type ?? '');
   return follows ? end : at;
+}
+
+/** A verb of the list, or any past tense after "I". */
+function verbAt(tokens: readonly Token[], at: number, { verbs, denials }: SentenceWords): { next: number } | null {
+  const next = tokens[at + 1];
+  const past = SUBJECT(tokens, at) && next?.type === 'word' && /..ed$/.test(next.word) && !denials(tokens, at + 1);
+  return past ? (verbs(tokens, at + 1) ?? { next: at + 2 }) : verbs(tokens, at);
+}
+
+/** The words that open a remark. `last` is the token that was kept before them. */
+function remarkAt(tokens: readonly Token[], at: number, last: Token | undefined, words: SentenceWords): { next: number } | null {
+  const token = tokens[at];
+  if (AT(tokens, at) && readAmount(tokens, at + 1, false)?.meaning.per) return null;
+  // "I treated myself to a latte".
+  if (token?.word === 'to' && last?.word === ';') return null;
+  const listed = words.remarks(tokens, at);
+  if (listed || token?.type !== 'word') return listed;
+  if (token.word === 'that') return last && last.type !== 'stop' && !LINKS([last], 0) ? { next: at + 1 } : null;
+  // A participle after a comma comments on the food: ", bringing back memories".
+  const participle = last?.word === ',' && /...ing$/.test(token.word) && !words.fillers(tokens, at);
+  return participle && HAS_OBJECT(tokens, at + 1) ? { next: at + 1 } : null;
 }
 
 /** The end of a phrase that belongs to an amount, whose small words must all stay. */
@@ -90,8 +113,8 @@ export function withoutTalk(tokens: readonly Token[], words: SentenceWords): Tok
       continue;
     }
     const occasion = occasionEnd(tokens, at, opens || mode === 'aside', words);
-    const [verb, link, filler] = [words.verbs(tokens, at), LINKS(tokens, at), words.fillers(tokens, at)];
-    const remark = AT(tokens, at) && readAmount(tokens, at + 1, false)?.meaning.per ? null : words.remarks(tokens, at);
+    const [verb, link, filler] = [verbAt(tokens, at, words), LINKS(tokens, at), words.fillers(tokens, at)];
+    const remark = remarkAt(tokens, at, last, words);
     const longest = Math.max(...[verb, link, filler, remark].map((found) => found?.next ?? 0));
     const grammar = grammarEnd(tokens, at);
     const article = ARTICLE(tokens, at);
@@ -102,7 +125,7 @@ export function withoutTalk(tokens: readonly Token[], words: SentenceWords): Tok
     } else if (grammar && grammar >= longest && grammar > (occasion ?? 0) && (mode === 'plain' || readNumber(tokens, at))) {
       mode = 'plain';
       keep(grammar);
-    } else if (occasion || verb?.next === longest) {
+    } else if (occasion || (verb?.next === longest && !(remark && last?.word === ',' && !ARTICLE(tokens, verb.next)))) {
       mode = 'plain';
       stop(token, Math.max(occasion ?? 0, verb?.next ?? 0));
     } else if (link?.next === longest) {
@@ -122,7 +145,7 @@ export function withoutTalk(tokens: readonly Token[], words: SentenceWords): Tok
       if (amount && (!article || amount.noun || amount.measured || last?.type === 'aside')) mode = 'plain';
       else if (harmless || token.type === 'mark') at = harmless?.next ?? at + 1;
       else keep(at + 1, 'aside');
-    } else if (article && last && NOT([last], 0)) at++;
+    } else if (article && last && (NOT([last], 0) || OF([last], 0))) at++;
     else if (article || readNumber(tokens, at)) {
       const next = praiseEnd(tokens, at + 1, words);
       if (token.word === 'another') kept.push({ ...token, word: 'a' });

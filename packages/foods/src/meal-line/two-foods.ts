@@ -23,8 +23,8 @@ function goTogether(first: Food, second: Food, joint: 'of' | 'with' | null, name
   return sliced(names[1]) || /[^s]s$/.test(names[0] ?? '') || isStaple(first) || (second.category === 'starch' && first.category !== 'fruit' && first.category !== 'sweet');
 }
 
-/** An item as the two foods that it names with no separator: "steak haché frites", "2 tartines de nutella". */
-export function asTwoFoods(item: TypedItem, context: ReadContext): [TypedItem, TypedItem] | null {
+/** An item as the foods that it names with no separator: "steak haché frites", "2 tartines de nutella". */
+export function asSeveralFoods(item: TypedItem, context: ReadContext): TypedItem[] | null {
   const words = asWords(item.name);
   if (words.length > MOST_WORDS || item.name.some(({ type }) => type === 'denied')) return null;
   for (let cut = words.length - 1; cut > 0; cut--) {
@@ -36,9 +36,12 @@ export function asTwoFoods(item: TypedItem, context: ReadContext): [TypedItem, T
     const first: TypedItem = { ...item, name: before, end: last.end, aside: [], amount: amountLast ? undefined : amount, doubtful: true };
     const second: TypedItem = { ...item, name: after, start: next.start, link: 'with', amount: amountLast ? amount : undefined, doubtful: true };
     const food = namedFood(first, context).choice?.foods[0];
-    const other = food && namedFood(second, context).choice?.foods[0];
+    if (!food) continue;
+    const rest = namedFood(second, context).choice ? [second] : asSeveralFoods(second, context);
+    const other = rest?.[0] && namedFood(rest[0], context).choice?.foods[0];
     const joint = also ? 'with' : of ? 'of' : null;
-    if (other && goTogether(food, other, joint, [before, after].map(textOf), context)) return [first, second];
+    // Three foods in a row are a list, whatever they are.
+    if (other && (rest.length > 1 || goTogether(food, other, joint, [before, after].map(textOf), context))) return [first, ...rest];
   }
   return null;
 }

@@ -48,7 +48,7 @@ function nounFit({ noun: own, portion, usual }: Described, nouns: readonly strin
 export function labelPortion(food: Food, amount: Amount, name: readonly Token[], region: Region): LabelPortion | null {
   const { noun, count = 1, packaging = [] } = amount;
   const nameSizes = noun ? [] : meaningsIn(name, SIZES);
-  const sizes = [...amount.sizes, ...nameSizes].filter((size) => size !== 'whole' && size !== 'level');
+  const sizes = [...amount.sizes, ...nameSizes].filter((size) => size !== 'whole' && size !== 'level' && size !== 'us');
   const typed = new Set([...packaging, ...name.map(({ word }) => word)].map(stem));
   const nameNouns = meaningsIn(name, NOUNS);
   const plural = /[^s]s$/.test(name[name.length - 1]?.word ?? '');
@@ -62,7 +62,7 @@ export function labelPortion(food: Food, amount: Amount, name: readonly Token[],
     if (fit === 0 || NEVER_MEANT.test(portion.label)) continue;
     // The size of "piece, large pizza" is the pizza's, which people give as the slice's.
     const own = described.sizes.length > 0 || !portion.label.includes(',') ? described.sizes : label.sizes;
-    const ownSizes = own.filter((size) => size !== 'whole' && size !== 'us');
+    const ownSizes: Size[] = own.filter((size) => size !== 'whole' && size !== 'us');
     const sameSize = sizes.some((size) => ownSizes.includes(size));
     const plain = ownSizes.length === 0 || ownSizes.includes('medium');
     let score = 4 * fit + (usual ? 0.3 : 0) - (share < 1 ? 0.5 : 0) + (inName ? 0.8 : 0);

@@ -38,7 +38,9 @@ export function usualQuantity(food: Food, { name }: Pick<TypedItem, 'name'>, { r
   const plural = one && name.some(({ word }) => /[^su][sx]$/.test(word) && word.length > 3) && !/[sx]\b/.test(first.portion.label);
   const helping = portions.find(({ noun, sizes }) => (noun === 'serving' || noun === 'handful') && sizes.length === 0);
   const small = first.portion.size < SMALL_PIECE_GRAMS;
-  if (plural && helping) return { measure: portionMeasure(helping.portion), count: 1 };
+  const shared = one && food.category === 'vegetable' && first.portion.size > HELPING.vegetable;
+  if (shared && !helping) return inGrams(HELPING.vegetable / 2);
+  if ((plural || shared) && helping) return { measure: portionMeasure(helping.portion), count: 1 };
   const several = plural && first.portion.size < 100 && first.portion.kind !== undefined;
   return { measure: portionMeasure(first.portion), count: several ? (small ? 4 : 2) : 1 };
 }

@@ -20,6 +20,8 @@ export interface NameScore {
   loose: boolean;
   /** The typed terms that the name does not have. */
   unexplained: TypedTerm[];
+  /** Its head names a food that was not typed. */
+  addsFood: boolean;
   /** The keys of the name's head. */
   head: string[];
   /** The name says "and" or "with". */
@@ -51,7 +53,7 @@ const nameReader = oncePer(({ termsOf }: Vocabulary) =>
   memoized((text): Name => {
     const specified = text.replace(UNSPECIFIED, '');
     const chunks = (specified.replace(DEFINITION, '').match(/\(?(?:[^,;()]|,(?=\d))+/g) ?? [])
-      .map((chunk) => ({ terms: termsOf(chunk), brand: /^\(\s*[A-Z]|[A-Z]{3}/.test(chunk) }))
+      .map((chunk) => ({ terms: termsOf(chunk), brand: /^\(\s*[A-Z]|^[^a-z]*[A-Z]{3}[^a-z]*$/.test(chunk) }))
       .filter(({ terms }) => terms.length > 0);
     const first = chunks[0]?.terms ?? [];
     const cut = first.findIndex(({ after }, at) => at > 0 && /^(with|on|in|from|avec|aux?)$/.test(after ?? ''));
@@ -104,7 +106,7 @@ export function scoreName(
 
   terms.forEach((term, at) => {
     const { key, weight, strong, clause, head } = term;
-    const has = name.keys.has(key) || others?.has(key) === true;
+    const has = name.keys.has(key) || (clause === 0 && others?.has(key) === true);
     if (!has) unexplained.push(term);
     if (counted.has(key)) return;
     counted.add(key);
@@ -117,7 +119,8 @@ export function scoreName(
   });
 
   const brandSaid = name.chunks.some(({ terms: words, brand }) => brand && words.some(({ key, word }) => said.has(key) && !isWeak(word)));
-  score -= unsaidCost(name.head, said, true, vocabulary) * (brandSaid ? COST.alternative : 1);
+  const headCost = unsaidCost(name.head, said, true, vocabulary) * (brandSaid ? COST.alternative : 1);
+  score -= headCost;
   for (const chunk of name.chunks) score -= unsaidCost(chunk.terms, said, false, vocabulary);
 
   const own = new Set(terms.filter(({ clause }) => clause === 0).map(({ key }) => key));
@@ -131,8 +134,9 @@ export function scoreName(
   const lacksNoun = typedNoun ? unexplained.includes(typedNoun) : unexplained.filter(({ clause }) => clause === 0).length === own.size;
   return {
     score,
-    loose: !named || lacksNoun || lacked > 2 * held,
+    loose: !named || lacksNoun || lacked > 1.4 * held,
     unexplained,
+    addsFood: headCost >= COST.headWord,
     head: name.head.map(({ key }) => key),
     compound: /\b(and|with|et|avec|aux?|on)\b/.test(text),
   };

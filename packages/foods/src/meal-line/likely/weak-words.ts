@@ -18,6 +18,8 @@ const GENERAL = stems(`drink beverage dish food item product variety kind type s
   based made prepared added ready eat heat filled topped topping filling layer side half link patty fillet strip rod ear spear
   drummette section chunk ball round pat sheet unit size sized inch cut store shop bought local place joint chain recipe
   regular original natural organic real pure extra double other different various leftover commercially enriched style
+  goodness taste texture crunch warmth craving thirst tooth burst fun way day time zing kick breath mouth family nutrient balance
+  packaged frozen complete nfs home
   boisson sorte genre facon marque reste`);
 
 /** Adjectives and adverbs, by their ending. It is only asked of words that no table knows. */

@@ -23,7 +23,10 @@ const wordsSchema = object({
   singleDishes: words,
   fruitFlavours: words,
   countedIn: array(
-    object({ said: words, measure: object({ FR: word, GB: word, US: word, CA: word }).noUnknown() }).noUnknown(),
+    object({
+      said: words,
+      measure: object({ FR: word, GB: word, US: word, CA: word }).noUnknown(),
+    }).noUnknown(),
   ).required(),
   madeOf: array(object({ said: words, of: words }).noUnknown()).required(),
   mixtures: words,

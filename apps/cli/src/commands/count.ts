@@ -61,7 +61,8 @@ async function count(words: string[], options: CatalogOptions): Promise<void> {
       print('?', `${text}: ${REASONS[reason]} ${answer}`.trimEnd());
     }
     print(format.carbs(total), unsettled.length > 0 ? 'Total so far, without the parts marked ?' : 'Total');
-    if (proposed.length > 0 && proposedTotal !== null) print(format.carbs(proposedTotal), 'Total as proposed');
+    if (proposed.length > 0 && proposedTotal !== null)
+      print(format.carbs(proposedTotal), 'Total as proposed');
   }
 }
 

@@ -69,7 +69,8 @@ function readClauses(tokens: readonly Token[]): Clause[] {
 }
 
 /** "No sauce" describes the food before it, and "no sugar muesli" is a food. */
-const isDenial = (words: readonly Token[]): boolean => words.length - (NOT(words, 0)?.next ?? -Infinity) === 1;
+const isDenial = (words: readonly Token[]): boolean =>
+  words.length - (NOT(words, 0)?.next ?? -Infinity) === 1;
 
 export function namesFood(piece: Piece | undefined): boolean {
   if (piece?.is !== 'name') return false;

@@ -31,7 +31,7 @@ const OWN_SIZE: Record<Region, RegExp> = {
 export function meaningsIn<Meaning>(tokens: readonly Token[], find: Phrases<Meaning>): Meaning[] {
   const words = asWords(tokens);
   const meanings: Meaning[] = [];
-  for (let at = 0; at < words.length; ) {
+  for (let at = 0; at < words.length;) {
     const found = find(words, at);
     if (found) meanings.push(found.meaning);
     at = found?.next ?? at + 1;

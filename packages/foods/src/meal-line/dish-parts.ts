@@ -63,15 +63,22 @@ export function isPartOf(dish: Read, part: Read, context: ReadContext): boolean 
   const { link, amount } = part.item;
   const [dishName, partName] = [`${textOf(dish.item.name)} ${food.name}`, textOf(part.item.name)];
   // A glass of milk is drunk beside the porridge.
-  if (/^(glass|mug|bottle|can|carton)$/.test(amount?.noun ?? '') && link !== 'madeWith' && !isLiquid(food)) return false;
+  if (/^(glass|mug|bottle|can|carton)$/.test(amount?.noun ?? '') && link !== 'madeWith' && !isLiquid(food))
+    return false;
   const { madeOf } = context.catalog.words;
-  const noun = wordsOf(partName).slice(...(context.lineLanguage === 'fr' ? [0, 1] : [-1])).join();
+  const noun = wordsOf(partName)
+    .slice(...(context.lineLanguage === 'fr' ? [0, 1] : [-1]))
+    .join();
   if (madeOf.some(({ said, of }) => says(dishName, said) && says(noun, of))) return true;
 
   const { recipe, state } = context.catalog.traits(food.id);
-  if (link === 'madeWith') return recipe !== undefined || !amount || isArticle(amount) ? state !== 'dry' : food.category === 'dish' || food.category === 'drink';
+  if (link === 'madeWith')
+    return recipe !== undefined || !amount || isArticle(amount)
+      ? state !== 'dry'
+      : food.category === 'dish' || food.category === 'drink';
   if (says(food.name.replace(/^.*?( with | avec |$)/, ''), [partName])) return true;
-  if (!recipe || food.category === 'sweet' || (isLiquid(part.guess.match.food) && !isLiquid(food))) return false;
+  if (!recipe || food.category === 'sweet' || (isLiquid(part.guess.match.food) && !isLiquid(food)))
+    return false;
   // Sugar is in the pancake, and "with sugar" is more on top.
   const weight = recipe.parts.reduce((sum, { grams }) => sum + grams, 0);
   const assembled = Math.abs(weight / recipe.yield - 1) < ASSEMBLED_WITHIN;
@@ -82,7 +89,12 @@ export function isPartOf(dish: Read, part: Read, context: ReadContext): boolean 
  * A dish's carbohydrate once its named parts are set to what was typed and those `without` are taken out.
  * Null when that changes nothing, or when its recipe is not known.
  */
-export function changedCarbs(dish: Guess, parts: readonly Read[], without: readonly Read[], context: ReadContext): number | null {
+export function changedCarbs(
+  dish: Guess,
+  parts: readonly Read[],
+  without: readonly Read[],
+  context: ReadContext,
+): number | null {
   const { fibreInCarbs } = context;
   const ingredients = ingredientsOf(dish, context);
   if (!dish.match || ingredients.length === 0) return null;
@@ -90,10 +102,14 @@ export function changedCarbs(dish: Guess, parts: readonly Read[], without: reado
   const replaced = new Set<Ingredient>();
   let change = 0;
   for (const part of [...parts, ...without]) {
-    const old = ingredientFor(part, ingredients.filter((one) => !replaced.has(one)));
+    const old = ingredientFor(
+      part,
+      ingredients.filter((one) => !replaced.has(one)),
+    );
     const { match } = part.guess;
     const { amount } = part.item;
-    const measured = amount && !amount.vague && !(old && isArticle(amount) && match?.food.category === 'bread');
+    const measured =
+      amount && !amount.vague && !(old && isArticle(amount) && match?.food.category === 'bread');
     if (old) replaced.add(old);
     if (old) change -= carbsOfPart(old);
     if (without.includes(part) || !match) continue;

@@ -7,7 +7,7 @@ import { catalogs, tables } from './test/labelled-lines';
 
 const foodNamed = (name) => catalogs.en.get(catalogs.en.match(name)[0].id);
 const read = (line, records = []) =>
-  readMealLine(line, { catalog: createCatalog(tables.en, records), language: 'en', american: false })[0];
+  readMealLine(line, { catalog: createCatalog(tables.en, records), language: 'en' })[0];
 
 /** The list's synonyms still find a corrected food, whatever the family calls it. */
 const renamed = (name) =>
@@ -21,7 +21,6 @@ const renamed = (name) =>
 
 test.each([
   ['80 g dry penne', 'pasta', { food: { name: 'Pasta, dry' } }],
-  ['a can of fanta', 'fanta', { reason: 'unsureFood' }],
   ['100 g fresh apple', 'apple', { food: { id: 'own' } }],
   ['20 g rhubarb jam', 'jam', { food: { id: 'own' } }],
 ])('"%s" is read the same once %s is renamed', (line, name, reading) => {

@@ -38,11 +38,14 @@ export const carbsOf = (food: Food, quantity: Quantity, fibreInCarbs: boolean): 
   carbsIn(food.nutrition, amountOf(quantity), fibreInCarbs);
 
 /** The guess as one that the user must see. */
-export const asProposal = (guess: Guess): Guess => ({ ...guess, reason: guess.reason ?? 'unsureFood', leeway: undefined });
+export const asProposal = (guess: Guess): Guess => ({
+  ...guess,
+  reason: guess.reason ?? 'unsureFood',
+  leeway: undefined,
+});
 
 /** Reads items, keeping what it has found for as long as their words stay the same. */
 export interface ItemReader extends ReadContext {
   line: string;
   recall<Value>(kind: string, items: readonly TypedItem[], make: () => Value): Value;
 }
-

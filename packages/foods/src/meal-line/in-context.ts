@@ -26,9 +26,15 @@ const MOST_SPREAD_GRAMS = 32;
 /** The grams of a topping or a filling, which are less than a helping of the same food. */
 const TOPPING = 60;
 
-const baseOf = ({ category }: Pick<Food, 'category'>, basis: { carbs: number; per: number }, quantity: Quantity): Base => ({
+const baseOf = (
+  { category }: Pick<Food, 'category'>,
+  basis: { carbs: number; per: number },
+  quantity: Quantity,
+): Base => ({
   category,
-  slices: /slice|tranche/.test(quantity.measure.label ?? '') ? quantity.count : Math.round(amountOf(quantity) / SLICE_GRAMS),
+  slices: /slice|tranche/.test(quantity.measure.label ?? '')
+    ? quantity.count
+    : Math.round(amountOf(quantity) / SLICE_GRAMS),
   dense: basis.carbs / basis.per > 0.5,
 });
 
@@ -38,18 +44,31 @@ function quantityOn(base: Base, food: Food, usual: Quantity): Quantity | null {
   const one = usual.measure.size;
   if (food.density && food.category !== 'sweet' && one > MILK_ML.onCereal) {
     const milky = food.category === 'dairy' || /milk|lait/i.test(food.name);
-    const ml = !milky ? 0 : base.category === 'drink' ? MILK_ML.inDrink : base.category === 'starch' && base.dense ? MILK_ML.onCereal : 0;
-    return ml ? { measure: unitMeasures(food).find(({ kind }) => kind === 'ml') ?? UNIT_MEASURE, count: ml } : null;
+    const ml = !milky
+      ? 0
+      : base.category === 'drink'
+        ? MILK_ML.inDrink
+        : base.category === 'starch' && base.dense
+          ? MILK_ML.onCereal
+          : 0;
+    return ml
+      ? { measure: unitMeasures(food).find(({ kind }) => kind === 'ml') ?? UNIT_MEASURE, count: ml }
+      : null;
   }
-  if (base.category === 'drink') return food.category === 'sweet' && one <= MOST_SPREAD_GRAMS ? grams(Math.min(one, SUGAR_IN_DRINK * 2)) : null;
-  const spooned = one <= MOST_SPREAD_GRAMS && /^(tbsp|tsp|knob|c\. à|noix|noisette)/.test(usual.measure.label ?? '');
+  if (base.category === 'drink')
+    return food.category === 'sweet' && one <= MOST_SPREAD_GRAMS
+      ? grams(Math.min(one, SUGAR_IN_DRINK * 2))
+      : null;
+  const spooned =
+    one <= MOST_SPREAD_GRAMS && /^(tbsp|tsp|knob|c\. à|noix|noisette)/.test(usual.measure.label ?? '');
   if (base.category === 'bread' && spooned)
     return grams(Math.min(one * 2, SPREAD_PER_SLICE) * Math.min(MOST_SLICES, Math.max(1, base.slices)));
   const topping = food.category === 'fruit' && base.category !== 'other' && usual.count > 1;
   return topping && amountOf(usual) > TOPPING ? grams(TOPPING) : null;
 }
 
-const baseIn = ({ match }: Guess): Base | undefined => match && baseOf(match.food, match.food.nutrition, match.quantity);
+const baseIn = ({ match }: Guess): Base | undefined =>
+  match && baseOf(match.food, match.food.nutrition, match.quantity);
 
 /** The food that an item is said to go with: the toast of "toast with butter and jam" and of "jam on toast". */
 function baseFor(reads: readonly Read[], at: number): Base | undefined {
@@ -59,7 +78,8 @@ function baseFor(reads: readonly Read[], at: number): Base | undefined {
     const before = reads[place - 1];
     if (!before || reads[place]?.item.link === 'apart') return undefined;
     const base = baseIn(before.guess);
-    if (reads[place]?.item.link === 'with' || base?.category === 'bread' || !before.guess.open || place === 1) return base;
+    if (reads[place]?.item.link === 'with' || base?.category === 'bread' || !before.guess.open || place === 1)
+      return base;
   }
   return undefined;
 }
@@ -74,7 +94,12 @@ export function inContext(reads: readonly Read[], beside: readonly MealItem[]): 
     const quantity = base && guess.match && quantityOn(base, guess.match.food, guess.match.quantity);
     // "Milk" in a list is a glass of it, unless there is cereal.
     const listed = item.link === 'and' || item.link === 'comma';
-    if (!quantity || !guess.match || (listed && base.category === 'drink' && reads[at - 1]?.item.link !== 'with')) return read;
+    if (
+      !quantity ||
+      !guess.match ||
+      (listed && base.category === 'drink' && reads[at - 1]?.item.link !== 'with')
+    )
+      return read;
     const match = { ...guess.match, quantity };
     return { item, guess: { ...guess, match, others: [match, ...guess.others.slice(1)] } };
   });

@@ -46,10 +46,12 @@ function languageOf(tokens: readonly Token[], language: Language): Language {
   return signs.includes(language) ? language : (signs[0] ?? language);
 }
 
-const wordsIn = (tokens: readonly Token[]): string => tokens.map(({ text, type }) => text + type[0]).join(' ');
+const wordsIn = (tokens: readonly Token[]): string =>
+  tokens.map(({ text, type }) => text + type[0]).join(' ');
 const keyOf = ({ name, aside, amount, amountLast, peel, link, doubtful }: TypedItem): string =>
-  JSON.stringify([wordsIn(name), wordsIn(aside), amount, amountLast, peel, link, doubtful], (key, value: unknown) =>
-    key === 'names' ? undefined : value,
+  JSON.stringify(
+    [wordsIn(name), wordsIn(aside), amount, amountLast, peel, link, doubtful],
+    (key, value: unknown) => (key === 'names' ? undefined : value),
   );
 
 export function itemReader(line: string, tokens: readonly Token[], options: ReaderOptions): ItemReader {
@@ -85,7 +87,9 @@ export function itemReader(line: string, tokens: readonly Token[], options: Read
       const clauses = all.map(({ name }) => textOf(name));
       const remark = textOf(all.flatMap(({ aside }) => aside)) + (uncooked ? ' raw dry cru' : '');
       const key = [lineLanguage, remark, ...clauses].join('|');
-      return kept(memory.likely, key, () => likelyFoods(queryOf(clauses, remark, catalog, lineLanguage), reader));
+      return kept(memory.likely, key, () =>
+        likelyFoods(queryOf(clauses, remark, catalog, lineLanguage), reader),
+      );
     },
     recall: <Value>(kind: string, items: readonly TypedItem[], make: () => Value) =>
       kept(readings, [kind, lineLanguage, uncooked, fibreInCarbs, ...items.map(keyOf)].join(), make) as Value,

@@ -46,7 +46,8 @@ export function withNamesMarked(
     const key = keys[at] ?? '';
     const [before, after] = [telling[at - 1], telling[at + 1]];
     // "2 eggs on toast" are not two of the dish.
-    const isCount = (one: Token | undefined): boolean => one !== undefined && (readNumber([one], 0)?.meaning ?? 0) > 1;
+    const isCount = (one: Token | undefined): boolean =>
+      one !== undefined && (readNumber([one], 0)?.meaning ?? 0) > 1;
     const countsFirst = ITEM_LINKS(marked, place) && /[^s][sx]$/.test(before?.word ?? '');
     const pairs = LINKS.test(key)
       ? [[before, after]]
@@ -59,9 +60,13 @@ export function withNamesMarked(
       if (!pair.every((one) => one === token || isWord(one))) continue;
       const names = findNamed(pair.map((one) => one?.text).join(' '))
         // A British "bag of chips" is no name in America, where it is a bag of crisps.
-        .filter(({ id }) => !NOUNS(marked, place) || catalog.traits(id).regions?.includes(catalog.region) !== false)
+        .filter(
+          ({ id }) => !NOUNS(marked, place) || catalog.traits(id).regions?.includes(catalog.region) !== false,
+        )
         .flatMap((food) => food.names);
-      for (const name of [...names, ...(key === 'and' ? catalog.words.singleDishes : [])].flatMap(knownSpellings)) {
+      for (const name of [...names, ...(key === 'and' ? catalog.words.singleDishes : [])].flatMap(
+        knownSpellings,
+      )) {
         const from = at - name.indexOf(key);
         if (name.length < 2 || from > at || !name.every((word, step) => keys[from + step] === word)) continue;
         if (countsFirst && isCount(telling[from - 1])) continue;

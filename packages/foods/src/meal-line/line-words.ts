@@ -26,7 +26,10 @@ export const LINKS = phrases<Link>([
      ${participles('filled stuffed loaded packed bursting infused enriched fortified', 'with')}|
      fait* avec|prepare* avec|preparee avec|à base de|à base d|compose* de|composee de`,
   ],
-  ['on', 'on|sur|in|dans|over|atop|inside|on top of|served on|served over|wrapped in|nestled in|nestled between|between|tucked into|stirred into|mixed into|spread on'],
+  [
+    'on',
+    'on|sur|in|dans|over|atop|inside|on top of|served on|served over|wrapped in|nestled in|nestled between|between|tucked into|stirred into|mixed into|spread on',
+  ],
 ]);
 /** A word that denies the next. */
 export const NOT = anyOf('no|not|without|minus|hold|except|sans|pas de|pas d|sauf');

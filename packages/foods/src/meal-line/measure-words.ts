@@ -61,11 +61,20 @@ export type Size =
   'tiny' | 'small' | 'medium' | 'large' | 'huge' | 'thin' | 'thick' | 'heaped' | 'level' | 'whole' | 'us';
 
 export const SIZES = phrases<Size>([
-  ['tiny', 'mini*|miniature|tiny|very small|extra small|fun size|fun sized|bite size|bite sized|tres petit*|tout petit*|toute petite'],
+  [
+    'tiny',
+    'mini*|miniature|tiny|very small|extra small|fun size|fun sized|bite size|bite sized|tres petit*|tout petit*|toute petite',
+  ],
   ['small', 'small|little|small size|small sized|petit*'],
-  ['medium', 'medium|medium size|medium sized|regular|regular size|regular sized|standard|average|moyen|moyens|moyenne*|de taille moyenne'],
+  [
+    'medium',
+    'medium|medium size|medium sized|regular|regular size|regular sized|standard|average|moyen|moyens|moyenne*|de taille moyenne',
+  ],
   ['large', 'large|big|large size|large sized|grand*|gros|grosse*'],
-  ['huge', 'extra large|jumbo|giant|king size|king sized|very large|very big|huge|tres gros|tres grosse*|tres grand*'],
+  [
+    'huge',
+    'extra large|jumbo|giant|king size|king sized|very large|very big|huge|tres gros|tres grosse*|tres grand*',
+  ],
   ['thin', 'thin|fine|fines|mince*'],
   ['thick', 'thick|epais|epaisse*'],
   ['heaped', 'heaped|heaping|rounded|bombee*'],

@@ -118,7 +118,9 @@ export function readNumber(tokens: readonly Token[], at: number): FoundNumber {
   const upper = range && withFactors(tokens, range.next);
   if (!upper) return found;
   // The dash of "2-3" is no minus sign.
-  const most = Number.isNaN(upper.meaning) ? withFactors(tokens.slice(range.next), 0)?.meaning : upper.meaning;
+  const most = Number.isNaN(upper.meaning)
+    ? withFactors(tokens.slice(range.next), 0)?.meaning
+    : upper.meaning;
   const narrow = most !== undefined && most > found.meaning && most <= 3 * found.meaning;
   return { meaning: narrow ? (found.meaning + most) / 2 : NaN, next: upper.next, range: true };
 }

@@ -61,9 +61,19 @@ function spoonedQuantity(food: Food, count: number, { noun = '', sizes }: Amount
   const poured = measuredQuantity(food, count, { base: 'ml', size: ml });
   if (poured !== 'unknownMeasure') return poured;
   for (const other of ['tbsp', 'tsp']) {
-    const spoon = choosePortion(food, { count, noun: other, sizes: ['level'], name: [], sliceWords: [], region });
+    const spoon = choosePortion(food, {
+      count,
+      noun: other,
+      sizes: ['level'],
+      name: [],
+      sliceWords: [],
+      region,
+    });
     if (spoon)
-      return { measure: portionMeasure(spoon.portion), count: scale(count * spoon.per, ml, volumes[other] ?? ml, 2) };
+      return {
+        measure: portionMeasure(spoon.portion),
+        count: scale(count * spoon.per, ml, volumes[other] ?? ml, 2),
+      };
   }
   return 'unknownMeasure';
 }
@@ -132,7 +142,8 @@ export function isPossible(quantity: Quantity): boolean {
   return total >= LIMITS.minAmount && total <= LIMITS.maxAmount;
 }
 
-export const isReadable = ({ count = 1, measured }: Amount): boolean => count > 0 && (measured?.value ?? 1) > 0;
+export const isReadable = ({ count = 1, measured }: Amount): boolean =>
+  count > 0 && (measured?.value ?? 1) > 0;
 
 /** The typed amount as it applies to a food, or why it does not. A range gives its middle. */
 export function quantityOf(food: Food, item: TypedItem, catalog: Catalog): Outcome {

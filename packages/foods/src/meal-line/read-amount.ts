@@ -21,7 +21,11 @@ function readQualifiers(tokens: readonly Token[], at: number): Found<Amount> {
   // "Petite cuillère" is a measure of its own.
   while (!NOUNS(tokens, next)) {
     const [size, pack] = [SIZES(tokens, next), PACKAGING(tokens, next)];
-    if (pack) meaning.packaging = [...(meaning.packaging ?? []), ...tokens.slice(next, pack.next).map(({ word }) => word)];
+    if (pack)
+      meaning.packaging = [
+        ...(meaning.packaging ?? []),
+        ...tokens.slice(next, pack.next).map(({ word }) => word),
+      ];
     else if (size) meaning.sizes.push(size.meaning);
     else break;
     next = (pack ?? size)?.next ?? next;
@@ -55,7 +59,10 @@ function readWeight(tokens: readonly Token[], at: number): Found<Amount> | null 
   const ounces = unit.meaning.names.includes('lb') ? readWeight(tokens, unit.next) : null;
   const rest = ounces?.meaning.measured;
   if (ounces && rest?.unit.ounce)
-    return { ...ounces, meaning: { sizes: [], measured: { ...rest, value: 16 * measured.value + rest.value } } };
+    return {
+      ...ounces,
+      meaning: { sizes: [], measured: { ...rest, value: 16 * measured.value + rest.value } },
+    };
   return { meaning: { measured, sizes: [], ...(number.range && { range: true }) }, next: unit.next };
 }
 
@@ -84,7 +91,11 @@ function readMeasured(tokens: readonly Token[], at: number): Found<Amount> | nul
   const rate = carbs || perWeight?.meaning.per?.value === 100 ? perWeight : null;
   const sharing = SHARING(tokens, last.next);
   const meaning = {
-    ...(weight?.meaning ?? { measured: { value: number.meaning, unit: GRAM }, sizes: [], range: number.range }),
+    ...(weight?.meaning ?? {
+      measured: { value: number.meaning, unit: GRAM },
+      sizes: [],
+      range: number.range,
+    }),
     ...((carbs ?? rate) && { carbs: true }),
     ...(sharing && { sharing: sharing.meaning }),
     ...rate?.meaning,
@@ -122,11 +133,15 @@ function readCounted(tokens: readonly Token[], at: number): Found<Amount> | null
   // The weight of each: "2 x 125 g", "2 pots de 125 g", "a small 330 ml can", "2 (12 oz) cans".
   const bracket = tokens[counted.next]?.word === '(' ? 1 : 0;
   const sizesEnd = endOfRun(tokens, counted.next + bracket, SIZES);
-  const link = household ? (OF(tokens, counted.next) ?? TIMES(tokens, counted.next) ?? counted) : { next: sizesEnd };
+  const link = household
+    ? (OF(tokens, counted.next) ?? TIMES(tokens, counted.next) ?? counted)
+    : { next: sizesEnd };
   const each = readMeasured(tokens, link.next);
   // "A side of 20 g ketchup" ends its measure with "of".
   if (!each || (link === counted && !OF(tokens, counted.next - 1))) return counted;
-  const noun = household ? null : readHousehold(tokens, each.next + (tokens[each.next]?.word === ')' ? 1 : 0));
+  const noun = household
+    ? null
+    : readHousehold(tokens, each.next + (tokens[each.next]?.word === ')' ? 1 : 0));
   if (bracket && !noun) return counted;
   // "one fifty grams" and "2 150 g" may each be one number, unlike "2 12 oz cans".
   const sameType = tokens[counted.next - 1]?.type === tokens[counted.next]?.type && sizesEnd === counted.next;
@@ -143,21 +158,27 @@ function readUncounted(tokens: readonly Token[], at: number): Found<Amount> | nu
   const plural = tokens
     .slice(at, household.next)
     .some(({ word }) => /[^so][sx]$/.test(word) && word !== 'box');
-  return { ...household, meaning: { ...household.meaning, count: plural ? 2 : 1, ...(plural && { vague: true }) } };
+  return {
+    ...household,
+    meaning: { ...household.meaning, count: plural ? 2 : 1, ...(plural && { vague: true }) },
+  };
 }
 
 /** The amount that starts at a token. `opensItem` allows one with no number. */
 export function readAmount(tokens: readonly Token[], at: number, opensItem: boolean): Found<Amount> | null {
   const lead = WEIGHING(tokens, at) ?? AT(tokens, at);
   const led = lead && readMeasured(tokens, lead.next);
-  if (led && (led.meaning.carbs || !AT(tokens, at))) return { ...led, meaning: { ...led.meaning, weighed: true } };
+  if (led && (led.meaning.carbs || !AT(tokens, at)))
+    return { ...led, meaning: { ...led.meaning, weighed: true } };
 
   const vague = VAGUE(tokens, at);
   const counted = readCounted(tokens, at);
   // "a little glass of" is an amount, and "a little" is not.
   if (vague && vague.next >= (counted?.next ?? 0)) {
     const next = OF(tokens, vague.next)?.next ?? vague.next;
-    return readWeight(tokens, next) ?? { meaning: { ...vague.meaning, vague: true, sizes: [] }, next: vague.next };
+    return (
+      readWeight(tokens, next) ?? { meaning: { ...vague.meaning, vague: true, sizes: [] }, next: vague.next }
+    );
   }
 
   let found = readMeasured(tokens, at);
@@ -168,4 +189,3 @@ export function readAmount(tokens: readonly Token[], at: number, opensItem: bool
   const halfEnd = found && halfMoreEnd(tokens, found.next, true);
   return found && halfEnd ? { meaning: withHalfMore(found.meaning), next: halfEnd } : found;
 }
-

@@ -17,8 +17,11 @@ function typedCarbs({ amount, rate }: TypedItem): number {
   const times = sharing === 'each' ? count : 1;
   if (!rate) return figure.value * times;
   const per = rate.per ? rate.per.value * rate.per.unit.size : NaN;
-  const clear = !amount?.carbs && !amount?.plus && (count === 1 || sharing) && rate.per?.unit.base === measured.unit.base;
-  return clear && figure.value <= per ? (figure.value * measured.value * measured.unit.size * times) / per : NaN;
+  const clear =
+    !amount?.carbs && !amount?.plus && (count === 1 || sharing) && rate.per?.unit.base === measured.unit.base;
+  return clear && figure.value <= per
+    ? (figure.value * measured.value * measured.unit.size * times) / per
+    : NaN;
 }
 
 /** An item whose carbohydrate was typed: outright, or as a weight at a label's rate. */
@@ -28,5 +31,9 @@ export function readFigure(item: TypedItem, line: string): Guess {
   const name = labelOf({ name: item.name.length > 0 ? item.name : item.aside }, line);
   const denied = item.name.some(({ type }) => type === 'denied');
   const unsure = item.amount?.range || item.rate?.range || item.doubtful || denied;
-  return { figure: { grams: scale(grams, 1, 1, 2), name }, others: [], ...(unsure && { reason: 'badAmount' }) };
+  return {
+    figure: { grams: scale(grams, 1, 1, 2), name },
+    others: [],
+    ...(unsure && { reason: 'badAmount' }),
+  };
 }

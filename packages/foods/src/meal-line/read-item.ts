@@ -20,9 +20,10 @@ const MEASURE_BONUS = 1.5;
 /** A weight this many times over or under the usual one's may be something else, such as its carbohydrate. */
 const FAR_FROM_USUAL = 2.5;
 /** How many times over or under the truth a guessed amount may be. */
-const LEEWAY = { measured: 1, counted: 1.5, open: 2 };
+const LEEWAY = { counted: 1.5, open: 2 };
 
-const hasNoAmount = ({ amount }: TypedItem): boolean => !amount || (!amount.measured && !amount.noun && !amount.count);
+const hasNoAmount = ({ amount }: TypedItem): boolean =>
+  !amount || (!amount.measured && !amount.noun && !amount.count);
 
 function alternatives(foods: readonly Food[], item: TypedItem, context: ReadContext): LineMatch[] {
   const found = foods.length < MOST_OTHERS ? context.search(textOf(item.name)) : [];
@@ -34,25 +35,37 @@ function alternatives(foods: readonly Food[], item: TypedItem, context: ReadCont
 
 /** The likeliest food, where having the typed measure counts toward it. */
 function likeliest(likely: readonly LikelyFood[], item: TypedItem, { catalog }: ReadContext): LikelyFood[] {
-  const close = likely.filter(({ loose, score }) => !loose && score >= (likely[0]?.score ?? 0) - MEASURE_BONUS);
-  const fitOf = (food: Food): number => (item.amount && close.length > 1 ? (likelyQuantity(food, item, catalog)?.fit ?? 0) : 0);
-  return close.map((one) => ({ ...one, score: one.score + MEASURE_BONUS * fitOf(one.food) })).sort((a, b) => b.score - a.score);
+  const close = likely.filter(
+    ({ loose, score }) => !loose && score >= (likely[0]?.score ?? 0) - MEASURE_BONUS,
+  );
+  const fitOf = (food: Food): number =>
+    item.amount && close.length > 1 ? (likelyQuantity(food, item, catalog)?.fit ?? 0) : 0;
+  return close
+    .map((one) => ({ ...one, score: one.score + MEASURE_BONUS * fitOf(one.food) }))
+    .sort((a, b) => b.score - a.score);
 }
 
 /** The usual size, when "a yogurt 15 g" is so far under it that the figure is more likely its carbohydrate. */
 function doubtedWeight(food: Food, item: TypedItem, typed: Quantity, context: ReadContext): Quantity | null {
   const { amount } = item;
-  if (!amount?.measured || amount.count === undefined || amount.weighed || item.amountLast === undefined) return null;
+  if (!amount?.measured || amount.count === undefined || amount.weighed || item.amountLast === undefined)
+    return null;
   if (amount.sharing === 'each' || amount.sharing === 'all') return null;
   const counted = quantityOf(food, { ...item, amount: { ...amount, measured: undefined } }, context.catalog);
   if (typeof counted === 'string') return null;
   const ratio = amountOf(counted) / amountOf(typed);
   if (Math.max(ratio, 1 / ratio) <= FAR_FROM_USUAL) return null;
-  return ratio > 1 && amountOf(typed) <= FAR_FROM_USUAL * carbsOf(food, counted, context.fibreInCarbs) * 2 ? counted : typed;
+  return ratio > 1 && amountOf(typed) <= FAR_FROM_USUAL * carbsOf(food, counted, context.fibreInCarbs) * 2
+    ? counted
+    : typed;
 }
 
 /** Why a food that is sure cannot be counted at the typed amount, with the amount to propose if it is another. */
-function amountDoubt(food: Food, item: TypedItem, context: ReadContext): { reason: UnsettledReason; quantity?: Quantity } | null {
+function amountDoubt(
+  food: Food,
+  item: TypedItem,
+  context: ReadContext,
+): { reason: UnsettledReason; quantity?: Quantity } | null {
   const { catalog } = context;
   const typed = quantityOf(food, item, catalog);
   if (typeof typed === 'string') return { reason: typed };
@@ -64,25 +77,46 @@ function amountDoubt(food: Food, item: TypedItem, context: ReadContext): { reaso
   return varies ? { reason: 'noAmount' } : null;
 }
 
+/** How far out a guessed amount may be. "Une frite" and "a chocolate" may be any of the food's portions. */
+function leewayOf({ portions }: Food, quantity: Quantity, item: TypedItem): number {
+  if (hasNoAmount(item)) return LEEWAY.open;
+  const largest = item.amount?.noun ? 0 : Math.max(0, ...portions.map(({ size }) => size));
+  return Math.max(LEEWAY.counted, largest / amountOf(quantity));
+}
+
 /** Reads an item as one of some foods, the first being the likeliest. */
-function guessAmong({ foods, sure }: FoodChoice, item: TypedItem, context: ReadContext, likely: () => readonly LikelyFood[]): Guess {
+function guessAmong(
+  { foods, sure }: FoodChoice,
+  item: TypedItem,
+  context: ReadContext,
+  likely: () => readonly LikelyFood[],
+): Guess {
   const [food] = foods;
   if (!food) return { reason: 'noFood', others: [] };
   const doubt = amountDoubt(food, item, context);
   const certain = sure && !item.doubtful && item.aside.length === 0;
   const reason = certain ? doubt?.reason : 'unsureFood';
   const close = reason && !hasNoAmount(item) ? likely().filter(({ loose }) => !loose) : [];
-  const akin = close.filter((one) => one.score > (close[0]?.score ?? 0) - AKIN && one.food.category === food.category);
-  const guessed = likelyQuantity(food, item, context.catalog, akin.map((one) => one.food));
-  const usual = hasNoAmount(item) || (doubt?.reason === 'noAmount' && item.amount && isArticle(item.amount) && item.amount.sizes.length === 0)
-    ? ownUsualQuantity(food, context.history)
-    : null;
+  const akin = close.filter(
+    (one) => one.score > (close[0]?.score ?? 0) - AKIN && one.food.category === food.category,
+  );
+  const guessed = likelyQuantity(
+    food,
+    item,
+    context.catalog,
+    akin.map((one) => one.food),
+  );
+  const usual =
+    hasNoAmount(item) ||
+    (doubt?.reason === 'noAmount' && item.amount && isArticle(item.amount) && item.amount.sizes.length === 0)
+      ? ownUsualQuantity(food, context.history)
+      : null;
   const quantity = doubt?.quantity ?? (usual ? times(usual, item.amount?.share ?? 1) : guessed?.quantity);
 
   const others = alternatives([...foods, ...close.map((one) => one.food)], item, context);
   if (!quantity) return { reason: reason ?? 'badAmount', others };
   const match = { food, quantity };
-  const factor = !doubt ? LEEWAY.measured : hasNoAmount(item) ? LEEWAY.open : LEEWAY.counted;
+  const factor = doubt ? leewayOf(food, quantity, item) : 1;
   const bounded = doubt?.reason !== 'badAmount' && !item.doubtful && item.aside.length === 0;
   return {
     reason,
@@ -97,13 +131,21 @@ function guessAmong({ foods, sure }: FoodChoice, item: TypedItem, context: ReadC
 export function guessLikely(item: TypedItem, likely: readonly LikelyFood[], context: ReadContext): Guess {
   const [best, ...rest] = likeliest(likely, item, context);
   if (!best) {
-    const others = alternatives([...context.search(textOf(item.name)), ...likely.map(({ food }) => food)], item, context);
+    const others = alternatives(
+      [...context.search(textOf(item.name)), ...likely.map(({ food }) => food)],
+      item,
+      context,
+    );
     return { reason: others.length > 0 ? 'unsureFood' : 'noFood', others };
   }
-  const foods = [best, ...rest.filter(({ score }) => score >= best.score - AS_LIKELY)].map(({ food }) => food);
+  const foods = [best, ...rest.filter(({ score }) => score >= best.score - AS_LIKELY)].map(
+    ({ food }) => food,
+  );
   const guess = guessAmong({ foods, sure: false }, item, context, () => likely);
   // A word that the food does not explain may be anything: "chicken tempura".
-  const understood = best.unexplained.every(({ strong, word }) => !strong && !/^(fried|sweet|sweetened|crispy|crunchy)$/.test(word));
+  const understood = best.unexplained.every(
+    ({ strong, word }) => !strong && !/^(fried|sweet|sweetened|crispy|crunchy)$/.test(word),
+  );
   return understood ? guess : { ...guess, leeway: undefined };
 }
 
@@ -114,7 +156,9 @@ function guessAsBefore(item: TypedItem, named: FoodChoice | null, context: ReadC
   const { chosen, sameAmount } = past;
   if (chosen.kind === 'direct') {
     const others = alternatives(named?.foods ?? [], item, context);
-    return sameAmount ? { reason: 'unsureFood', figure: { grams: chosen.served, name: chosen.name }, others } : null;
+    return sameAmount
+      ? { reason: 'unsureFood', figure: { grams: chosen.served, name: chosen.name }, others }
+      : null;
   }
   const food = context.catalog.get(context.catalog.listedAs(chosen.foodId) ?? '');
   if (!food) return null;
@@ -122,7 +166,8 @@ function guessAsBefore(item: TypedItem, named: FoodChoice | null, context: ReadC
   const plain = named?.sure ? named.foods[0] : undefined;
   const sure = !plain || haveLikeCarbs(plain, food);
   const guess = guessAmong({ foods: [food, ...(named?.foods ?? [])], sure }, item, context, () => []);
-  if (!sameAmount || !guess.reason || item.amount?.measured || chosen.basis.unit !== food.nutrition.unit) return guess;
+  if (!sameAmount || !guess.reason || item.amount?.measured || chosen.basis.unit !== food.nutrition.unit)
+    return guess;
   const match = { food, quantity: { measure: chosen.measure, count: chosen.count } };
   return { ...guess, match, open: false, others: [match, ...guess.others.slice(1)] };
 }

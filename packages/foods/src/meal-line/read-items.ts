@@ -6,7 +6,7 @@ import type { LikelyFood } from './likely/likely-foods';
 import { queryOf } from './likely/query';
 import { NOT } from './line-words';
 import { amountOf } from './quantity';
-import { guessLikely, readItem } from './read-item';
+import { guessLikely, namedFood, readItem } from './read-item';
 import { textOf } from './read-name';
 import { pastChoice } from './remembered';
 import type { TypedItem } from './split-line';
@@ -44,9 +44,19 @@ function mayDescribe({ link, amount, rate, name }: TypedItem): boolean {
 }
 
 /** Whether a food's name takes in what follows an item, as "Omelet with cheese" does. */
-function explains(match: LikelyFood, own: LikelyFood | undefined, followers: readonly TypedItem[], reader: ItemReader): boolean {
+function explains(
+  match: LikelyFood,
+  own: LikelyFood | undefined,
+  followers: readonly TypedItem[],
+  reader: ItemReader,
+): boolean {
   if (match.loose || match.addsFood || (own && !own.loose && match.score <= own.score)) return false;
-  const { terms } = queryOf(['', ...followers.map(({ name }) => textOf(name))], '', reader.catalog, reader.lineLanguage);
+  const { terms } = queryOf(
+    ['', ...followers.map(({ name }) => textOf(name))],
+    '',
+    reader.catalog,
+    reader.lineLanguage,
+  );
   const lacked = new Set(match.unexplained.map(({ key }) => key));
   return followers.every(({ link }, at) => {
     const strong = terms.filter((term) => term.clause === at + 1 && term.strong);
@@ -54,28 +64,48 @@ function explains(match: LikelyFood, own: LikelyFood | undefined, followers: rea
     const last = at === followers.length - 1;
     if (link === 'madeWith' && !last) return true;
     // "Apple and juice" is no apple juice, and "yogurt, fruit" is two foods.
-    const listed = (link === 'and' || link === 'comma') && at === 0;
-    if (!match.compound && (listed || (link !== 'madeWith' && held.some(({ key, head }) => head && match.head.includes(key))))) return false;
+    if (link === 'comma' && at === 0 && strong.length > 0) return false;
+    const listed = link === 'and' && at === 0;
+    if (
+      !match.compound &&
+      (listed || (link !== 'madeWith' && held.some(({ key, head }) => head && match.head.includes(key))))
+    )
+      return false;
     return strong.length === 0 || held.some(({ head }) => head) || held.length * 2 >= strong.length;
   });
 }
 
 /** The item with as many of those after it as one food's name takes in. Null when that is none. */
-function withDescriptions(item: TypedItem, rest: readonly TypedItem[], reader: ItemReader): (Read & { taken: number }) | null {
+function withDescriptions(
+  item: TypedItem,
+  rest: readonly TypedItem[],
+  reader: ItemReader,
+): (Read & { taken: number }) | null {
   const end = rest.findIndex((one) => !mayDescribe(one));
   for (let taken = Math.min(end < 0 ? rest.length : end, MOST_FOLLOWERS); taken > 0; taken--) {
     const followers = rest.slice(0, taken);
     const whole = joined(item, followers);
     const guess = reader.recall('whole', [item, ...followers], (): Guess | null => {
-      if (pastChoice(whole, reader.history)) return readItem(whole, reader);
-      const likely = reader.likely(item, followers).filter((match) => explains(match, reader.likely(item)[0], followers, reader));
+      // "Peaches in juice" is a name, whose "in" was taken for a separator.
+      const named =
+        taken === 1 && rest[0]?.link === 'on' && !rest[0].amount && namedFood(whole, reader).choice?.foods[0];
+      if ((named && / (in|on|dans|sur) /.test(named.name)) || pastChoice(whole, reader.history))
+        return readItem(whole, reader);
+      const likely = reader
+        .likely(item, followers)
+        .filter((match) => explains(match, reader.likely(item)[0], followers, reader));
       const best = reader.likely(item, followers)[0]?.score ?? 0;
       if (!likely[0] || likely[0].score < best - 1) return null;
       // The sizes of what follows are not the item's.
       const merged = guessLikely({ ...whole, name: item.name }, likely, reader);
       // "3 pancakes with syrup" are not three stacks.
-      const single = (item.amount?.count ?? 0) > 1 && !item.amount?.measured ? alone(item, reader).guess.match : undefined;
-      return single && merged.match && amountOf(merged.match.quantity) > MOST_HEAVIER * amountOf(single.quantity) ? null : merged;
+      const single =
+        (item.amount?.count ?? 0) > 1 && !item.amount?.measured ? alone(item, reader).guess.match : undefined;
+      return single &&
+        merged.match &&
+        amountOf(merged.match.quantity) > MOST_HEAVIER * amountOf(single.quantity)
+        ? null
+        : merged;
     });
     if (guess) return { item: whole, guess, taken };
   }
@@ -85,22 +115,38 @@ function withDescriptions(item: TypedItem, rest: readonly TypedItem[], reader: I
 const hasAmount = (item: TypedItem | undefined): boolean => item?.amount !== undefined && !item.amount.vague;
 
 /** Whether a smoothie or a salad is followed by all that is in it, each with its amount. */
-function listsParts({ name, amount }: TypedItem, [first, second]: readonly TypedItem[], reader: ItemReader): boolean {
+function listsParts(
+  { name, amount }: TypedItem,
+  [first, second]: readonly TypedItem[],
+  reader: ItemReader,
+): boolean {
   const all = hasAmount(first) && hasAmount(second) && second?.link !== 'apart';
   const tied = first?.link === 'with' || first?.link === 'madeWith';
   return all && tied && !amount?.measured && says(textOf(name), reader.catalog.words.mixtures);
 }
 
 /** A dish with those of the next items that are its own parts, which set them and are not counted twice. */
-function withParts(dish: Read, rest: readonly TypedItem[], reader: ItemReader): { reads: Read[]; taken: number } {
+function withParts(
+  dish: Read,
+  rest: readonly TypedItem[],
+  reader: ItemReader,
+): { reads: Read[]; taken: number } {
   const parts: Read[] = [];
   const listed = listsParts(dish.item, rest, reader);
   for (const item of reader.uncooked ? [] : rest) {
     const continues = parts.length > 0 && (item.link === 'and' || item.link === 'comma');
-    if (item.link === 'apart' || (!continues && /and|comma/.test(item.link)) || item.amount?.carbs || item.rate) break;
+    if (
+      item.link === 'apart' ||
+      (!continues && /and|comma/.test(item.link)) ||
+      item.amount?.carbs ||
+      item.rate
+    )
+      break;
     const part = alone(item, reader);
     const inherited = continues && parts[0]?.item.link === 'madeWith' && !item.amount;
-    const isIn = listed ? hasAmount(item) && part.guess.match : isPartOf(dish, inherited ? { ...part, item: { ...item, link: 'madeWith' } } : part, reader);
+    const isIn = listed
+      ? hasAmount(item) && part.guess.match
+      : isPartOf(dish, inherited ? { ...part, item: { ...item, link: 'madeWith' } } : part, reader);
     if (!isIn) break;
     parts.push(part);
   }
@@ -109,19 +155,35 @@ function withParts(dish: Read, rest: readonly TypedItem[], reader: ItemReader): 
   // A smoothie of a banana and some milk is no more than those.
   if (listed)
     return {
-      reads: [{ item: { ...first.item, start: dish.item.start }, guess: asProposal(first.guess) }, ...others.map(({ item, guess }) => ({ item, guess: asProposal(guess) }))],
+      reads: [
+        { item: { ...first.item, start: dish.item.start }, guess: asProposal(first.guess) },
+        ...others.map(({ item, guess }) => ({ item, guess: asProposal(guess) })),
+      ],
       taken: parts.length,
     };
-  const item = joined(dish.item, parts.map((part) => part.item));
+  const item = joined(
+    dish.item,
+    parts.map((part) => part.item),
+  );
   if (pastChoice(item, reader.history)) return { reads: [alone(item, reader)], taken: parts.length };
-  const weighed = item.amount === dish.item.amount ? dish : alone({ ...dish.item, amount: item.amount }, reader);
+  const weighed =
+    item.amount === dish.item.amount ? dish : alone({ ...dish.item, amount: item.amount }, reader);
   const grams = item.amount?.measured ? null : changedCarbs(weighed.guess, parts, [], reader);
   return { reads: [{ item, guess: asFigure(weighed.guess, grams, item, reader) }], taken: parts.length };
 }
 
-function asFigure(guess: Guess, grams: number | null, { start, end }: TypedItem, { line }: ItemReader): Guess {
+function asFigure(
+  guess: Guess,
+  grams: number | null,
+  { start, end }: TypedItem,
+  { line }: ItemReader,
+): Guess {
   if (grams === null) return asProposal(guess);
-  return { reason: 'unsureFood', figure: { grams, name: line.slice(start, end).slice(0, 80) }, others: guess.others };
+  return {
+    reason: 'unsureFood',
+    figure: { grams, name: line.slice(start, end).slice(0, 80) },
+    others: guess.others,
+  };
 }
 
 /** An item that says what it is without: "pasta no sauce", "a burger without the bun". Null for any other. */
@@ -139,11 +201,17 @@ function withoutPart(item: TypedItem, reader: ItemReader): Read | null {
   // With no recipe to take the bun out of, a usual bun is taken off the burger.
   const staple = /bread|starch/.test(part.guess.match?.food.category ?? '');
   if (food.category === 'dish' && staple && base.guess.match && part.guess.match) {
-    const [all, less] = [base.guess.match, part.guess.match].map((one) => carbsOf(one.food, one.quantity, reader.fibreInCarbs));
+    const [all, less] = [base.guess.match, part.guess.match].map((one) =>
+      carbsOf(one.food, one.quantity, reader.fibreInCarbs),
+    );
     const rest = Math.max(0, (all ?? 0) - (less ?? 0) * (item.amount?.count ?? 1));
     return { item, guess: asFigure(base.guess, item.amount?.measured ? null : round(rest, 1), item, reader) };
   }
-  const plain = !reader.catalog.traits(food.id).recipe && food.category !== 'dish' && food.category !== 'sweet' && part.guess.match;
+  const plain =
+    !reader.catalog.traits(food.id).recipe &&
+    food.category !== 'dish' &&
+    food.category !== 'sweet' &&
+    part.guess.match;
   return { item, guess: plain ? base.guess : asProposal(base.guess) };
 }
 
@@ -152,7 +220,10 @@ function readOwnWords(item: TypedItem, reader: ItemReader): Read[] {
   const read = alone(item, reader);
   if (read.guess.reason !== 'unsureFood' && read.guess.reason !== 'noFood') return [read];
   const [best] = reader.likely(item);
-  const understood = best && !best.loose && !best.unexplained.some(({ strong, key, clause }) => clause === 0 && (strong || key.startsWith('-')));
+  const understood =
+    best &&
+    !best.loose &&
+    !best.unexplained.some(({ strong, key, clause }) => clause === 0 && (strong || key.startsWith('-')));
   if (understood || pastChoice(item, reader.history)) return [read];
   const without = withoutPart(item, reader);
   return without ? [without] : (asSeveralFoods(item, reader)?.map((one) => alone(one, reader)) ?? [read]);
@@ -162,7 +233,10 @@ function readOwnWords(item: TypedItem, reader: ItemReader): Read[] {
 export function readItems(items: readonly TypedItem[], reader: ItemReader): Read[] {
   const [item, ...rest] = items;
   if (!item) return [];
-  const described = reader.uncooked || item.name.length === 0 || listsParts(item, rest, reader) ? null : withDescriptions(item, rest, reader);
+  const described =
+    reader.uncooked || item.name.length === 0 || listsParts(item, rest, reader)
+      ? null
+      : withDescriptions(item, rest, reader);
   const own = described ? [described] : readOwnWords(item, reader);
   const left = rest.slice(described?.taken ?? 0);
   const { reads, taken } = withParts(own[own.length - 1] as Read, left, reader);

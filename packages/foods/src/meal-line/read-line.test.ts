@@ -1,10 +1,12 @@
 import { measuredAmount } from '@carb-diary/core/counting/measures';
 import { LIMITS } from '@carb-diary/core/records/limits';
+import { bundledTables } from '@carb-diary/foods/bundled';
 import { sampleFood, sampleNutrition } from '@carb-diary/samples/records';
 import fc from 'fast-check';
 import { readFileSync } from 'node:fs';
 import { describe, expect, test, vi } from 'vitest';
 import { createCatalog } from '../catalog';
+import { openTables } from '../tables/tables';
 import { lineWithout } from './line-part';
 import { readMealLine } from './read-line';
 import { catalogs, judgeLine, readLabelledLines, tables } from './test/labelled-lines';
@@ -40,7 +42,7 @@ test.each([
   ['quinoa', 'noAmount'],
   ['1,250 g rice', 'badAmount'],
   ['200 ml rice', 'unknownMeasure'],
-  ['100 g chips', 'unsureFood'],
+  ['100 g chestnuts', 'unsureFood'],
   ['40 g zorblat', 'noFood'],
 ])('"%s" is unsettled for %s', (line, reason) => {
   expect(read(line)).toMatchObject([{ status: 'unsettled', reason, text: line }]);
@@ -61,12 +63,10 @@ test('a portion stays a portion, and a direct figure keeps its name', () => {
   ]);
 });
 
-test('a North American recipe is asked about elsewhere, until it is a habit', () => {
-  const line = 'a can of Fanta';
-  expect(read(line)).toMatchObject([{ status: 'food' }]);
-  expect(read(line, { american: false })).toMatchObject([{ reason: 'unsureFood' }]);
-  const habits = new Map([[idOf('Fanta'), 1]]);
-  expect(read(line, { american: false, habits })).toMatchObject([{ status: 'food' }]);
+test("a word with two meanings has the region's", () => {
+  const british = createCatalog(openTables(bundledTables, [], 'en', 'GB'));
+  expect(read('100 g chips')[0].food.name).toMatch(/crisps/);
+  expect(read('100 g chips', { catalog: british })[0].food.name).toMatch(/^Chips/);
 });
 
 describe('habits', () => {

@@ -53,13 +53,26 @@ function readAll(items: readonly TypedItem[], reader: ItemReader): Read[] {
 function withinLimit(reads: readonly Read[], unread: TypedItem | undefined, line: string): readonly Read[] {
   const extra = reads[LIMITS.itemsPerMeal]?.item ?? unread;
   if (!extra) return reads;
-  return [...reads.slice(0, LIMITS.itemsPerMeal), { item: { ...extra, end: line.trimEnd().length }, guess: TOO_LONG }];
+  return [
+    ...reads.slice(0, LIMITS.itemsPerMeal),
+    { item: { ...extra, end: line.trimEnd().length }, guess: TOO_LONG },
+  ];
 }
 
 /** The items of a typed or dictated meal, in order. What is not certain is left unsettled, with a proposal if we have one. */
 export function readMealLine(line: string, context: LineContext): LinePart[] {
   if (line.length > LIMITS.mealLine)
-    return [{ text: line, start: 0, end: line.length, before: null, after: null, words: '', ...readingOf(TOO_LONG, false) }];
+    return [
+      {
+        text: line,
+        start: 0,
+        end: line.length,
+        before: null,
+        after: null,
+        words: '',
+        ...readingOf(TOO_LONG, false),
+      },
+    ];
 
   const tokens = tokenize(withoutHeadings(line));
   const reader = itemReader(line, tokens, context);
@@ -68,7 +81,10 @@ export function readMealLine(line: string, context: LineContext): LinePart[] {
   const items = withRemarksAttached(typed.slice(0, LIMITS.itemsPerMeal), reader);
   const read = inContext(readAll(items, reader), context.beside ?? []);
   const reads = withinLimit(read, typed[LIMITS.itemsPerMeal], line);
-  const minor = minorGuesses(reads.map(({ guess }) => guess), reader.fibreInCarbs);
+  const minor = minorGuesses(
+    reads.map(({ guess }) => guess),
+    reader.fibreInCarbs,
+  );
 
   return reads.map(({ item, guess }, at) => ({
     text: line.slice(item.start, item.end),

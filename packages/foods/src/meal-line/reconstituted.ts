@@ -42,5 +42,5 @@ export function chooseByAmount(
   if (small && usually === 'dry') return choose(dry);
   const drunk = amount.measured?.unit.base === 'ml' || /^(mug|glass|bowl)$/.test(amount.noun ?? '');
   if (drunk) return choose(prepared);
-  return small || usually === 'dry' && amount.measured ? either(dry, prepared) : either(prepared, dry);
+  return small || (usually === 'dry' && amount.measured) ? either(dry, prepared) : either(prepared, dry);
 }

@@ -7,11 +7,14 @@ import type { TypedItem } from './split-line';
 
 function isRemark(item: TypedItem, context: ReadContext): boolean {
   const { amount, name, rate } = item;
-  if (rate || (amount && !isArticle(amount) && !amount.vague) || name.some(({ type }) => type === 'denied')) return false;
+  if (rate || (amount && !isArticle(amount) && !amount.vague) || name.some(({ type }) => type === 'denied'))
+    return false;
   if (name.length === 0) return item.aside.length > 0 || item.peel !== undefined || amount !== undefined;
   const { terms } = queryOf([textOf(name)], '', context.catalog, context.lineLanguage);
   // "A dessert" and "a drink" name no food, and yet something was eaten.
-  const something = terms.some(({ strong, word }) => strong || /^(dessert|drink|snack|meal|side|boisson|plat|entree|starter)/.test(word));
+  const something = terms.some(
+    ({ strong, word }) => strong || /^(dessert|drink|snack|meal|side|boisson|plat|entree|starter)/.test(word),
+  );
   return !something && !namedFood(item, context).choice;
 }
 

@@ -30,13 +30,17 @@ const choicesIn = oncePer((history: readonly Meal[]) => {
 });
 
 /** What the person last chose for an item's name. `sameAmount` says that they had typed the same amount too. */
-export function pastChoice(item: TypedItem, history: readonly Meal[]): { chosen: MealItem; sameAmount: boolean } | null {
+export function pastChoice(
+  item: TypedItem,
+  history: readonly Meal[],
+): { chosen: MealItem; sameAmount: boolean } | null {
   const words = wordsOfItem(item);
   const choices = choicesIn(history);
   const latest = nameIn(words) === '' ? undefined : choices.get(nameIn(words));
   if (!latest) return null;
   const same = choices.get(words);
-  const stillMeant = same?.kind === 'food' && latest.kind === 'food' ? same.foodId === latest.foodId : same === latest;
+  const stillMeant =
+    same?.kind === 'food' && latest.kind === 'food' ? same.foodId === latest.foodId : same === latest;
   return same && stillMeant ? { chosen: same, sameAmount: true } : { chosen: latest, sameAmount: false };
 }
 

@@ -21,7 +21,8 @@ const always = (): boolean => true;
 
 const anyWord = (list: string): RegExp => new RegExp(`\\b(${list})\\b`, 'g');
 const UNCOOKED = anyWord(`${UNCOOKED_WORDS.join('|')}|non cuite?s?`);
-const SAYS_COOKED = /\b(cooked|boiled|steamed|baked|roast(ed)?|fried|grilled|mashed|canned|tinned|leftover|cuite?s?|vapeur|conserve|boite)\b/;
+const SAYS_COOKED =
+  /\b(cooked|boiled|steamed|baked|roast(ed)?|fried|grilled|mashed|canned|tinned|leftover|cuite?s?|vapeur|conserve|boite)\b/;
 /** Words that change no food's carbohydrate. */
 const NEUTRAL = anyWord(
   'weight|weighed|poids|pesee?s?|organic|bio|homemade|home made|maison|leftover|plain|natures?|' +
@@ -94,11 +95,7 @@ function chooseUncooked(text: string, context: FoodContext): FoodChoice | null {
 }
 
 /** The food that the words name as typed, or else said another way. */
-function chooseAsSaid(
-  text: string,
-  amount: Amount | undefined,
-  context: FoodContext,
-): FoodChoice | null {
+function chooseAsSaid(text: string, amount: Amount | undefined, context: FoodContext): FoodChoice | null {
   const plain = fold(text)
     .replace(NEUTRAL, '')
     .replace(/\btinned\b/, 'canned')
@@ -127,13 +124,18 @@ function chooseAsSaid(
 }
 
 /** The food that the words name. In a recipe it is the raw or dry one, unless the words say that it is cooked. */
-export function chooseReworded(text: string, amount: Amount | undefined, context: FoodContext): FoodChoice | null {
+export function chooseReworded(
+  text: string,
+  amount: Amount | undefined,
+  context: FoodContext,
+): FoodChoice | null {
   const choice = chooseAsSaid(text, amount, context);
   const food = choice?.foods[0];
   if (!context.uncooked || !food || food.scope === 'personal' || SAYS_COOKED.test(fold(text))) return choice;
   const name = context.catalog.traits(food.id).uncooked?.[context.language];
   const raw = name
     ? chooseFood(name, { ...context, foreign: false, habits: undefined })
-    : SAYS_COOKED.test(fold(food.name)) && (chooseFood(`${text} raw`, context) ?? chooseFood(`${text} cru`, context));
+    : SAYS_COOKED.test(fold(food.name)) &&
+      (chooseFood(`${text} raw`, context) ?? chooseFood(`${text} cru`, context));
   return raw ? { foods: [...raw.foods, food], sure: raw.sure && choice.sure } : choice;
 }

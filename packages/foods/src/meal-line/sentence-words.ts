@@ -44,7 +44,8 @@ const ENGLISH = (): SentenceWords => ({
     ${each('treated treat treating helped', 'myself-to himself-to herself-to ourselves-to')} kept found followed
     paired pairing complemented accompanied afterward alongside as-well-as in-addition-to next-to then also after-that afterwards later
     and-then finally lastly additionally on-the-side to-drink`),
-  fillers: list(`i we he she they you it me us him them myself himself herself ourselves my our his her their your its the this
+  fillers:
+    list(`i we he she they you it me us him them myself himself herself ourselves my our his her their your its the this
     these those that i-m i-ve we-re i-ll hes shes was were is are be been will would gonna going-to want wants just only
     about around roughly approx approximately ~ maybe probably like exactly nearly almost please thanks thank-you hi hello hey ok okay
     um uh er so well oh think guess today todays tonight tonights yesterday yesterdays off up out straight right directly together
@@ -56,40 +57,50 @@ const ENGLISH = (): SentenceWords => ({
     generous modest decent succulent juicy tender fluffy soothing hydrating revitalizing invigorating energizing fulfilling
     convenient simple vibrant colorful aromatic fragrant delicate decadent luscious tempting iconic unique trusty cozy humble
     steaming piping gooey zesty bubbly single on-the-go to-go in-size of-course at-home in-the-end ${TIME} at-${TIME}`),
-  adjectives: list(`warm hot cold cool chilled icy ice-cold crisp crispy crunchy creamy rich smooth sweet savory savoury spicy tangy
+  adjectives:
+    list(`warm hot cold cool chilled icy ice-cold crisp crispy crunchy creamy rich smooth sweet savory savoury spicy tangy
     salty buttery cheesy fruity meaty chewy flaky soft light quick fresh ripe classic perfect golden moist fizzy chunky silky
     full traditional lean mild strong assorted`),
-  occasions: list(`breakfast brunch lunch lunchtime dinner dinnertime supper teatime tea-time snack snacktime snack-time meal dessert
+  occasions:
+    list(`breakfast brunch lunch lunchtime dinner dinnertime supper teatime tea-time snack snacktime snack-time meal dessert
     starter main-course morning* evenings afternoons mid-morning midday noon afternoon mid-afternoon evening night late-night bedtime day time break
     routine treat bite boost pick-me-up option choice start finish addition combination combo indulgence fix delight`),
   beforeOccasion: list('for at during as as-part-of in after before to'),
-  remarks: list(`for to which who as while during because since when after before from at perfect-for ideal-for great-for making
+  remarks:
+    list(`for to which who as while during because since when after before from at perfect-for ideal-for great-for making
     giving providing offering creating ensuring keeping full-of that-was that-were that-i that-hit`),
-  inRemark: list(`satisfy satisfying keep stay hydrated hydration complete round-out kickstart kick start begin fuel boost energy
+  inRemark:
+    list(`satisfy satisfying keep stay hydrated hydration complete round-out kickstart kick start begin fuel boost energy
     brighten unwind relax quench thirst hunger craving* sweet-tooth taste flavor flavour flavors texture crunch sweetness creaminess
     richness freshness goodness warmth zing extra added bit little touch perfection enhance top off up things going hit spot made
     make add out way of school work me`),
-  denials: list(`${each('didn-t did-not didnt won-t wouldn-t hasn-t haven-t never not', 'eat eaten have had drink finish touch want')}
+  denials:
+    list(`${each('didn-t did-not didnt won-t wouldn-t hasn-t haven-t never not', 'eat eaten have had drink finish touch want')}
     left leaving skipped refused instead-of rather-than apart-from dropped spilled spilt shared sharing-with split`),
 });
 
 const FRENCH = (): SentenceWords => ({
-  verbs: list(`mange* mangee mangent manger mangeons bu boit bois boire pris prend* prendre eu donne* commande achete fini termine
+  verbs:
+    list(`mange* mangee mangent manger mangeons bu boit bois boire pris prend* prendre eu donne* commande achete fini termine
     grignote avale deguste savoure ajoute rajoute il-y-avait y-avait c-etait ce-sera puis ensuite aussi apres enfin ainsi-qu ainsi-que
     ${each('accompagne* accompagnee* suivi* suivie*', 'de d par')} en-plus pour-finir à-cote a-goute`),
-  fillers: list(`j je ai j-ai il elle on nous ils elles tu lui me m s se il-a elle-a on-a qui-a avons ont est suis va vais vient-de
+  fillers:
+    list(`j je ai j-ai il elle on nous ils elles tu lui me m s se il-a elle-a on-a qui-a avons ont est suis va vais vient-de
     mon ma mes sa ses notre nos leur* ce cet cette ces environ env à-peu-pres ~ peut-etre juste seulement presque tres bien trop
     assez vraiment bon bons bonne* delicieux delicieuse* excellent* beau bel belle* super savoureux savoureuse* copieux copieuse*
     bonjour salut coucou merci stp svp s-il-te-plait s-il-vous-plait alors donc euh ben voila aujourd-hui hier encore deja
     à-la-cantine à-la-maison à-l-ecole au-restaurant au-resto ${TIME} à-${TIME} vers-${TIME}`),
-  adjectives: list(`chaud* froid* tiede* frais fraiche* croustillant* croquant* cremeux cremeuse* onctueux onctueuse* fondant*
+  adjectives:
+    list(`chaud* froid* tiede* frais fraiche* croustillant* croquant* cremeux cremeuse* onctueux onctueuse* fondant*
     leger* legere* rapide* classique* mur* dore* doree*`),
-  occasions: list(`petit-dejeuner petit-dej p-tit-dej dejeuner diner souper gouter collation repas dessert entree plat apero
+  occasions:
+    list(`petit-dejeuner petit-dej p-tit-dej dejeuner diner souper gouter collation repas dessert entree plat apero
     matin midi apres-midi soir quatre-heures recre`),
   beforeOccasion: list('pour pour-le pour-la pour-l au à-la à-l en comme pendant-le apres-le avant-le'),
   remarks: list('pour qui parce-que parce-qu car pendant quand chez de-chez avant'),
   inRemark: list('le la les l de d du moi faim gout etait'),
-  denials: list(`${each('n-a-pas n-ai-pas pas', 'mange bu fini voulu pris touche')} laisse* laissee refuse au-lieu-de au-lieu-d
+  denials:
+    list(`${each('n-a-pas n-ai-pas pas', 'mange bu fini voulu pris touche')} laisse* laissee refuse au-lieu-de au-lieu-d
     à-la-place-de partage* partagee renverse`),
 });
 

@@ -30,7 +30,10 @@ function amountsFollowFoods(rest: readonly Piece[]): boolean {
  * Whose an amount is: the item's so far or the next food's. It is only `likelyNext` in "ketchup 150 g rice",
  * an `ingredient`'s in "une omelette de 2 œufs", and `neither` food's alone in "a peach or 2 plums".
  */
-function ownerOf(item: TypedItem, rest: readonly Piece[]): 'this' | 'next' | 'likelyNext' | 'ingredient' | 'neither' {
+function ownerOf(
+  item: TypedItem,
+  rest: readonly Piece[],
+): 'this' | 'next' | 'likelyNext' | 'ingredient' | 'neither' {
   const [piece, next] = rest;
   if (piece?.is !== 'amount' || piece.amount.per) return 'this';
   if (item.amount?.carbs || item.rate || (item.amountLast && piece.amount.carbs)) return 'next';
@@ -38,7 +41,8 @@ function ownerOf(item: TypedItem, rest: readonly Piece[]): 'this' | 'next' | 'li
   if (DEPENDS(item.name, item.name.length - 1)) return 'neither';
   if (OF(item.name, item.name.length - 1) && piece.amount.sharing !== 'each') return 'ingredient';
   if (item.amount) return piece.bracketed && !item.amountLast ? 'this' : 'next';
-  if (OF(next.tokens, 0) || piece.amount.vague || /^(an?|une?)$/.test(piece.tokens[0]?.word ?? '')) return 'next';
+  if (OF(next.tokens, 0) || piece.amount.vague || /^(an?|une?)$/.test(piece.tokens[0]?.word ?? ''))
+    return 'next';
   return amountsFollowFoods(rest) ? 'this' : 'likelyNext';
 }
 
@@ -48,7 +52,8 @@ function withAmount(item: TypedItem, piece: Extract<Piece, { is: 'amount' }>, be
   if (!item.amount || (amount.carbs && bracketed && !amount.sharing)) return amount;
   // "2 packs of 3" are most likely six.
   const packs = before?.is === 'amount' && item.amount.noun && !item.amount.measured && item.amount.count;
-  if (packs && amount.count && !amount.measured) return { ...amount, count: packs * amount.count, range: true };
+  if (packs && amount.count && !amount.measured)
+    return { ...amount, count: packs * amount.count, range: true };
   // "1 kg 5".
   if (before?.is === 'amount' && !amount.measured && !amount.times) return UNCLEAR;
   // A label's "3/4 cup (30 g)" gives the weight of all of it.
@@ -64,11 +69,21 @@ function itemsOf({ pieces, link }: Clause): TypedItem[] {
   pieces.forEach((piece, at) => {
     const previous = items[items.length - 1];
     const owner = previous ? ownerOf(previous, pieces.slice(at)) : 'next';
-    const anotherFood = namesFood(piece) && previous?.amount && previous.amount !== UNCLEAR && pieces.slice(0, at).some(isNamed(previous));
+    const anotherFood =
+      namesFood(piece) &&
+      previous?.amount &&
+      previous.amount !== UNCLEAR &&
+      pieces.slice(0, at).some(isNamed(previous));
     const continues = previous && (owner === 'this' || owner === 'neither') && !anotherFood;
     const item: TypedItem = continues
       ? previous
-      : { start: piece.start, end: piece.end, link: owner === 'ingredient' ? 'madeWith' : previous ? 'apart' : link, name: [], aside: [] };
+      : {
+          start: piece.start,
+          end: piece.end,
+          link: owner === 'ingredient' ? 'madeWith' : previous ? 'apart' : link,
+          name: [],
+          aside: [],
+        };
     if (item !== previous) items.push(item);
     item.end = piece.end;
 
@@ -89,7 +104,8 @@ function itemsOf({ pieces, link }: Clause): TypedItem[] {
 function shareAmount(first: TypedItem, second: TypedItem, [whole, fraction]: readonly Token[]): void {
   first.doubtful = second.doubtful = true;
   const count = second.amount?.count;
-  if (!count || !second.amount || whole?.type !== 'digits' || fraction?.type !== 'digits' || count % 1 === 0) return;
+  if (!count || !second.amount || whole?.type !== 'digits' || fraction?.type !== 'digits' || count % 1 === 0)
+    return;
   Object.assign(first, { amount: { count: Math.floor(count), sizes: [] }, end: whole.end });
   Object.assign(second, { amount: { ...second.amount, count: count % 1 }, start: fraction.start });
 }
@@ -102,7 +118,12 @@ function withSums(items: readonly TypedItem[]): TypedItem[] {
     const first = before?.name.length === 0 && !before.rate ? before.amount : undefined;
     const measures = [first, item.amount].every((one) => one && !one.carbs && (one.noun ?? one.measured));
     if (before && first && measures && item.link === 'and' && item.name.length > 0 && !item.amountLast)
-      summed[summed.length - 1] = { ...item, start: before.start, link: before.link, amount: { ...first, plus: item.amount } };
+      summed[summed.length - 1] = {
+        ...item,
+        start: before.start,
+        link: before.link,
+        amount: { ...first, plus: item.amount },
+      };
     else summed.push(item);
   }
   return summed;

@@ -13,7 +13,12 @@ const HAS_OBJECT = anyOf('a|an|the|its|their|my|me|it|each|every|that');
 const DEFINITE = anyOf('le|la|l');
 
 /** Where a phrase such as "for a quick snack" ends. Null when there is none, or it may stand for a food. */
-function occasionEnd(tokens: readonly Token[], at: number, opens: boolean, words: SentenceWords): number | null {
+function occasionEnd(
+  tokens: readonly Token[],
+  at: number,
+  opens: boolean,
+  words: SentenceWords,
+): number | null {
   const { beforeOccasion, fillers, adjectives, occasions, verbs, remarks } = words;
   const lead = beforeOccasion(tokens, at);
   if ((!lead && !opens) || BETWEEN_ADJECTIVES(tokens, at)) return null;
@@ -22,7 +27,14 @@ function occasionEnd(tokens: readonly Token[], at: number, opens: boolean, words
   const first = from;
   for (let next = from; !occasions(tokens, from); from = next) {
     const joins = from > first ? BETWEEN_ADJECTIVES(tokens, from) : null;
-    next = (fillers(tokens, from) ?? adjectives(tokens, from) ?? SIZES(tokens, from) ?? DEFINITE(tokens, from) ?? joins)?.next ?? from;
+    next =
+      (
+        fillers(tokens, from) ??
+        adjectives(tokens, from) ??
+        SIZES(tokens, from) ??
+        DEFINITE(tokens, from) ??
+        joins
+      )?.next ?? from;
     if (next === from) return null;
   }
   const end = endOfRun(tokens, from, occasions);
@@ -47,26 +59,39 @@ function praiseEnd(tokens: readonly Token[], at: number, { fillers, adjectives }
   const measure = endOfRun(tokens, end, SIZES, PACKAGING, fillers);
   const noun = NOUNS(tokens, measure);
   const weighed = tokens[measure]?.type === 'digits' && readAmount(tokens, measure, false);
-  const follows = noun ? OF(tokens, noun.next) : weighed && /word|name/.test(tokens[weighed.next]?.type ?? '');
+  const follows = noun
+    ? OF(tokens, noun.next)
+    : weighed && /word|name/.test(tokens[weighed.next]?.type ?? '');
   return follows ? end : at;
 }
 
 /** A verb of the list, or any past tense after "I". */
-function verbAt(tokens: readonly Token[], at: number, { verbs, denials }: SentenceWords): { next: number } | null {
+function verbAt(
+  tokens: readonly Token[],
+  at: number,
+  { verbs, denials }: SentenceWords,
+): { next: number } | null {
   const next = tokens[at + 1];
-  const past = SUBJECT(tokens, at) && next?.type === 'word' && /..ed$/.test(next.word) && !denials(tokens, at + 1);
+  const past =
+    SUBJECT(tokens, at) && next?.type === 'word' && /..ed$/.test(next.word) && !denials(tokens, at + 1);
   return past ? (verbs(tokens, at + 1) ?? { next: at + 2 }) : verbs(tokens, at);
 }
 
 /** The words that open a remark. `last` is the token that was kept before them. */
-function remarkAt(tokens: readonly Token[], at: number, last: Token | undefined, words: SentenceWords): { next: number } | null {
+function remarkAt(
+  tokens: readonly Token[],
+  at: number,
+  last: Token | undefined,
+  words: SentenceWords,
+): { next: number } | null {
   const token = tokens[at];
   if (AT(tokens, at) && readAmount(tokens, at + 1, false)?.meaning.per) return null;
   // "I treated myself to a latte".
   if (token?.word === 'to' && last?.word === ';') return null;
   const listed = words.remarks(tokens, at);
   if (listed || token?.type !== 'word') return listed;
-  if (token.word === 'that') return last && last.type !== 'stop' && !LINKS([last], 0) ? { next: at + 1 } : null;
+  if (token.word === 'that')
+    return last && last.type !== 'stop' && !LINKS([last], 0) ? { next: at + 1 } : null;
   // A participle after a comma comments on the food: ", bringing back memories".
   const participle = last?.word === ',' && /...ing$/.test(token.word) && !words.fillers(tokens, at);
   return participle && HAS_OBJECT(tokens, at + 1) ? { next: at + 1 } : null;
@@ -122,10 +147,18 @@ export function withoutTalk(tokens: readonly Token[], words: SentenceWords): Tok
     if (words.denials(tokens, at) && tokens[at + 1]?.word !== 'over') {
       mode = 'denied';
       stop(token, at);
-    } else if (grammar && grammar >= longest && grammar > (occasion ?? 0) && (mode === 'plain' || readNumber(tokens, at))) {
+    } else if (
+      grammar &&
+      grammar >= longest &&
+      grammar > (occasion ?? 0) &&
+      (mode === 'plain' || readNumber(tokens, at))
+    ) {
       mode = 'plain';
       keep(grammar);
-    } else if (occasion || (verb?.next === longest && !(remark && last?.word === ',' && !ARTICLE(tokens, verb.next)))) {
+    } else if (
+      occasion ||
+      (verb?.next === longest && !(remark && last?.word === ',' && !ARTICLE(tokens, verb.next)))
+    ) {
       mode = 'plain';
       stop(token, Math.max(occasion ?? 0, verb?.next ?? 0));
     } else if (link?.next === longest) {

@@ -43,7 +43,11 @@ export function tokenize(line: string): Token[] {
   const tokens: Token[] = [];
   const add = (type: TokenType, text: string, start: number): void => {
     // "à" is never the English article.
-    const word = /^à$/i.test(text.normalize('NFC')) ? 'à' : fold(text).replace(/[\s'’ʼ]/g, '').replace(/[⁄∕]/g, '/');
+    const word = /^à$/i.test(text.normalize('NFC'))
+      ? 'à'
+      : fold(text)
+          .replace(/[\s'’ʼ]/g, '')
+          .replace(/[⁄∕]/g, '/');
     tokens.push({ type, text, word, start, end: start + text.length });
   };
 
@@ -51,7 +55,8 @@ export function tokenize(line: string): Token[] {
     const before = tokens[tokens.length - 1];
     const touches = before?.end === start;
     if (time) tokens.push({ type: 'word', text, word: TIME, start, end: start + text.length });
-    else if (touches && before.word.includes('/') && /^(rd|th|nd|e|ème)s?$/.test(text)) before.end += text.length;
+    else if (touches && before.word.includes('/') && /^(rd|th|nd|e|ème)s?$/.test(text))
+      before.end += text.length;
     else if (letters || digits?.endsWith('%')) add('word', text, start);
     else if (digits?.startsWith(',') && touches && before.type !== 'stop') {
       add('stop', ',', start);
@@ -85,13 +90,15 @@ export function phrases<Meaning>(entries: readonly (readonly [Meaning, string])[
     for (const phrase of list.trim().split(/\s*\|\s*/)) {
       const endings = /\w\*/.test(phrase) ? ['', 's', 'e', 'es'] : [''];
       const spellings = endings.map((ending) => phrase.replace(/\b\*/, ending));
-      for (const spelling of spellings.flatMap((one) => (one.includes('à') && one !== 'à' ? [one, one.replace('à', 'a')] : one))) {
+      for (const spelling of spellings.flatMap((one) =>
+        one.includes('à') && one !== 'à' ? [one, one.replace('à', 'a')] : one,
+      )) {
         const [first = '', ...words] = spelling.split(' ');
         if (!byFirstWord.get(first)?.push({ words, meaning })) byFirstWord.set(first, [{ words, meaning }]);
       }
     }
   }
-  const wordOf = (token: Token | undefined): string => 
+  const wordOf = (token: Token | undefined): string =>
     token && token.type !== 'name' && token.type !== 'aside' && token.type !== 'denied' ? token.word : '';
 
   return (tokens, at) => {

@@ -11,16 +11,29 @@ const WITH = anyOf('au|aux|à la|à l|à');
 const MOST_WORDS = 8;
 
 const isStaple = ({ category }: Food): boolean => category === 'starch' || category === 'bread';
-const isSavoury = (food: Food): boolean => isStaple(food) || ['other', 'vegetable', 'dish'].includes(food.category);
+const isSavoury = (food: Food): boolean =>
+  isStaple(food) || ['other', 'vegetable', 'dish'].includes(food.category);
 
 /** Whether two foods that are named side by side are both eaten, and one is not the other's flavour. */
-function goTogether(first: Food, second: Food, joint: 'of' | 'with' | null, names: string[], context: ReadContext): boolean {
+function goTogether(
+  first: Food,
+  second: Food,
+  joint: 'of' | 'with' | null,
+  names: string[],
+  context: ReadContext,
+): boolean {
   const sliced = (name = ''): boolean => says(name, context.catalog.words.slices);
   if (joint === 'of') return sliced(names[0]) && !isStaple(second);
   if (joint === 'with') return isStaple(first) || (first.category === 'other' && isSavoury(second));
-  if (context.lineLanguage === 'fr') return isStaple(first) || (isSavoury(first) && isSavoury(second) && first.category !== 'dish');
+  if (context.lineLanguage === 'fr')
+    return isStaple(first) || (isSavoury(first) && isSavoury(second) && first.category !== 'dish');
   // English puts a flavour first, and never in the plural.
-  return sliced(names[1]) || /[^s]s$/.test(names[0] ?? '') || isStaple(first) || (second.category === 'starch' && first.category !== 'fruit' && first.category !== 'sweet');
+  return (
+    sliced(names[1]) ||
+    /[^s]s$/.test(names[0] ?? '') ||
+    isStaple(first) ||
+    (second.category === 'starch' && first.category !== 'fruit' && first.category !== 'sweet')
+  );
 }
 
 /** An item as the foods that it names with no separator: "steak haché frites", "2 tartines de nutella". */
@@ -33,15 +46,30 @@ export function asSeveralFoods(item: TypedItem, context: ReadContext): TypedItem
     const [last, next] = [before[before.length - 1], after[0]];
     if (!last || !next || OF(words, cut - 1) || WITH(words, cut - 1) || /^(la|l)$/.test(last.word)) continue;
     const { amount, amountLast } = item;
-    const first: TypedItem = { ...item, name: before, end: last.end, aside: [], amount: amountLast ? undefined : amount, doubtful: true };
-    const second: TypedItem = { ...item, name: after, start: next.start, link: 'with', amount: amountLast ? amount : undefined, doubtful: true };
+    const first: TypedItem = {
+      ...item,
+      name: before,
+      end: last.end,
+      aside: [],
+      amount: amountLast ? undefined : amount,
+      doubtful: true,
+    };
+    const second: TypedItem = {
+      ...item,
+      name: after,
+      start: next.start,
+      link: 'with',
+      amount: amountLast ? amount : undefined,
+      doubtful: true,
+    };
     const food = namedFood(first, context).choice?.foods[0];
     if (!food) continue;
     const rest = namedFood(second, context).choice ? [second] : asSeveralFoods(second, context);
     const other = rest?.[0] && namedFood(rest[0], context).choice?.foods[0];
     const joint = also ? 'with' : of ? 'of' : null;
     // Three foods in a row are a list, whatever they are.
-    if (other && (rest.length > 1 || goTogether(food, other, joint, [before, after].map(textOf), context))) return [first, ...rest];
+    if (other && (rest.length > 1 || goTogether(food, other, joint, [before, after].map(textOf), context)))
+      return [first, ...rest];
   }
   return null;
 }

@@ -49,7 +49,8 @@ function shortlist({ index, ids, costs }: Shelf, { terms }: Query, { rootsOf }: 
         if (before === turn || (before === 0 && !(opens && headSizes[phrase] && ids[phrase]))) continue;
         if (before === 0) {
           found[found.length] = phrase;
-          scores[phrase] = -0.3 * (sizes[phrase] ?? 0) - 0.5 * (headSizes[phrase] ?? 0) - 0.02 * (costs[phrase] ?? 0);
+          scores[phrase] =
+            -0.3 * (sizes[phrase] ?? 0) - 0.5 * (headSizes[phrase] ?? 0) - 0.02 * (costs[phrase] ?? 0);
         }
         lastTurn[phrase] = turn;
         scores[phrase] = (scores[phrase] ?? 0) + gain + (place === PLACE.tail ? 0 : 0.5);
@@ -57,13 +58,18 @@ function shortlist({ index, ids, costs }: Shelf, { terms }: Query, { rootsOf }: 
     }
   });
   if (found.length <= SHORTLIST) return found;
-  const least = Float32Array.from(found, (phrase) => scores[phrase] ?? 0).sort()[found.length - SHORTLIST] ?? 0;
+  const least =
+    Float32Array.from(found, (phrase) => scores[phrase] ?? 0).sort()[found.length - SHORTLIST] ?? 0;
   const better = found.filter((phrase) => (scores[phrase] ?? 0) > least);
   return better.concat(found.filter((phrase) => scores[phrase] === least)).slice(0, SHORTLIST);
 }
 
 /** The keys of all the names of an everyday food, whose phrases are neighbours and end with one that mixes them. */
-function otherNames({ ids, texts, index }: Shelf, phrase: number, { termsOf }: Vocabulary): Set<string> | null {
+function otherNames(
+  { ids, texts, index }: Shelf,
+  phrase: number,
+  { termsOf }: Vocabulary,
+): Set<string> | null {
   let at = phrase;
   while (ids[at + 1] === ids[phrase]) at++;
   return index.headSizes[at] ? null : new Set(termsOf(texts[at] ?? '').map(({ key }) => key));
@@ -82,7 +88,10 @@ function priorOf({ kind, ids }: Shelf, sameLanguage: boolean): number {
 
 function isSweetened({ nutrition, category }: Food): boolean {
   const sugars = perReference(nutrition, nutrition.sugars ?? nutrition.carbs);
-  return sugars > MOST_SUGAR_WHEN_FREE * (category === 'drink' || category === 'sweet' ? 1 : 2.5) && category !== 'fruit';
+  return (
+    sugars > MOST_SUGAR_WHEN_FREE * (category === 'drink' || category === 'sweet' ? 1 : 2.5) &&
+    category !== 'fruit'
+  );
 }
 
 /** The foods that a sentence's words may mean, best first, with the loose matches last. */

@@ -18,25 +18,76 @@ export interface LikelyQuantity {
 }
 
 /** A usual helping in grams, for a food with no portion of its own. */
-const HELPING: Record<Category, number> = { starch: 180, bread: 50, fruit: 130, vegetable: 100, dairy: 125, sweet: 50, drink: 250, dish: 280, other: 80 };
+const HELPING: Record<Category, number> = {
+  starch: 180,
+  bread: 50,
+  fruit: 130,
+  vegetable: 100,
+  dairy: 125,
+  sweet: 50,
+  drink: 250,
+  dish: 280,
+  other: 80,
+};
 /** What a household's measures hold, in millilitres. A pot is a yogurt pot, as in French baking. */
-const HOLDS: Record<string, number> = { spoon: 15, glass: 200, mug: 250, bowl: 300, pot: 125, ladle: 100, can: 330, bottle: 500, carton: 200, pouch: 180, shot: 40, scoop: 70, handful: 60, inch: 16, pinch: 0.4, knob: 10 };
+const HOLDS: Record<string, number> = {
+  spoon: 15,
+  glass: 200,
+  mug: 250,
+  bowl: 300,
+  pot: 125,
+  ladle: 100,
+  can: 330,
+  bottle: 500,
+  carton: 200,
+  pouch: 180,
+  shot: 40,
+  scoop: 70,
+  handful: 60,
+  inch: 16,
+  pinch: 0.4,
+  knob: 10,
+};
 /** What other measures are, as a share of a usual helping. */
-const SHARES: Record<string, number> = { plate: 1.3, slice: 0.4, lump: 0.3, wedge: 0.3, square: 0.2, leaf: 0.05, clove: 0.05, floret: 0.15, stalk: 0.3 };
+const SHARES: Record<string, number> = {
+  plate: 1.3,
+  slice: 0.4,
+  lump: 0.3,
+  wedge: 0.3,
+  square: 0.2,
+  leaf: 0.05,
+  clove: 0.05,
+  floret: 0.15,
+  stalk: 0.3,
+};
 const SMALL_PIECE_GRAMS = 20;
 const MOST_ML_PER_GRAM_OF_LIQUID = 1.03;
 
-const inGrams = (grams: number): Quantity => ({ measure: UNIT_MEASURE, count: round(grams, grams < 10 ? 1 : 0) });
-export const times = ({ measure, count }: Quantity, factor: number): Quantity => ({ measure, count: round(count * factor, 2) });
+const inGrams = (grams: number): Quantity => ({
+  measure: UNIT_MEASURE,
+  count: round(grams, grams < 10 ? 1 : 0),
+});
+export const times = ({ measure, count }: Quantity, factor: number): Quantity => ({
+  measure,
+  count: round(count * factor, 2),
+});
 
 /** What a person takes of a food when they give no amount. A plural such as "sausages" is more than one. */
 export function usualQuantity(food: Food, { name }: Pick<TypedItem, 'name'>, { region }: Catalog): Quantity {
   const portions = describedPortions(food, region);
   const [first] = portions;
-  if (!first) return food.nutrition.unit === 'serving' ? { measure: UNIT_MEASURE, count: 1 } : inGrams(HELPING[food.category]);
+  if (!first)
+    return food.nutrition.unit === 'serving'
+      ? { measure: UNIT_MEASURE, count: 1 }
+      : inGrams(HELPING[food.category]);
   const one = first.noun === null || first.noun === 'piece';
-  const plural = one && name.some(({ word }) => /[^su][sx]$/.test(word) && word.length > 3) && !/[sx]\b/.test(first.portion.label);
-  const helping = portions.find(({ noun, sizes }) => (noun === 'serving' || noun === 'handful') && sizes.length === 0);
+  const plural =
+    one &&
+    name.some(({ word }) => /[^su][sx]$/.test(word) && word.length > 3) &&
+    !/[sx]\b/.test(first.portion.label);
+  const helping = portions.find(
+    ({ noun, sizes }) => (noun === 'serving' || noun === 'handful') && sizes.length === 0,
+  );
   const small = first.portion.size < SMALL_PIECE_GRAMS;
   const shared = one && food.category === 'vegetable' && first.portion.size > HELPING.vegetable;
   if (shared && !helping) return inGrams(HELPING.vegetable / 2);
@@ -54,7 +105,13 @@ function densityOf(food: Food, { region }: Catalog): number {
     if (found) return found.portion.size / found.share / (VOLUMES.US[noun] ?? 1);
   }
   const dense = food.nutrition.carbs / food.nutrition.per < 0.45;
-  return food.category === 'drink' ? MOST_ML_PER_GRAM_OF_LIQUID : !dense ? 0.4 : food.category === 'vegetable' ? 0.6 : 0.85;
+  return food.category === 'drink'
+    ? MOST_ML_PER_GRAM_OF_LIQUID
+    : !dense
+      ? 0.4
+      : food.category === 'vegetable'
+        ? 0.6
+        : 0.85;
 }
 
 function fromMeasured(food: Food, item: TypedItem, amount: Amount, catalog: Catalog): LikelyQuantity | null {
@@ -68,18 +125,30 @@ function fromMeasured(food: Food, item: TypedItem, amount: Amount, catalog: Cata
   return { quantity: inGrams(weighs ? base * densityOf(food, catalog) : base), fit: 0.5 };
 }
 
-function fromCount(food: Food, item: TypedItem, amount: Amount, catalog: Catalog, akin: readonly Food[]): LikelyQuantity {
+function fromCount(
+  food: Food,
+  item: TypedItem,
+  amount: Amount,
+  catalog: Catalog,
+  akin: readonly Food[],
+): LikelyQuantity {
   const { count = 1, noun = '', sizes } = amount;
   const own = labelPortion(food, amount, item.name, catalog.region);
   const ml = [VOLUMES[catalog.region], HOLDS].find((table) => Object.hasOwn(table, noun))?.[noun];
   const exact = Object.hasOwn(VOLUMES.US, noun) && sizes.length === 0;
-  let best: LikelyQuantity | null = own && { quantity: times({ measure: portionMeasure(own.portion), count }, own.per), fit: own.fit };
-  if (food.nutrition.unit === 'serving') return best ?? { quantity: { measure: UNIT_MEASURE, count }, fit: 0.3 };
+  let best: LikelyQuantity | null = own && {
+    quantity: times({ measure: portionMeasure(own.portion), count }, own.per),
+    fit: own.fit,
+  };
+  if (food.nutrition.unit === 'serving')
+    return best ?? { quantity: { measure: UNIT_MEASURE, count }, fit: 0.3 };
 
   // A like food may have the measure that this one lacks.
   for (const other of (best?.fit ?? 0) < 0.75 ? akin : []) {
-    const lent = other.nutrition.unit === food.nutrition.unit && labelPortion(other, amount, item.name, catalog.region);
-    if (lent && lent.fit * 0.75 > (best?.fit ?? 0)) best = { quantity: inGrams(lent.portion.size * lent.per * count), fit: lent.fit * 0.75 };
+    const lent =
+      other.nutrition.unit === food.nutrition.unit && labelPortion(other, amount, item.name, catalog.region);
+    if (lent && lent.fit * 0.75 > (best?.fit ?? 0))
+      best = { quantity: inGrams(lent.portion.size * lent.per * count), fit: lent.fit * 0.75 };
   }
   const fit = exact && food.density ? 0.9 : 0.4;
   if (best && best.fit >= (ml ? fit : 0.15)) return best;
@@ -90,7 +159,12 @@ function fromCount(food: Food, item: TypedItem, amount: Amount, catalog: Catalog
   return { quantity: times(usual, factor * (share ?? 1)), fit: 0.1 };
 }
 
-function guessed(food: Food, item: TypedItem, catalog: Catalog, akin: readonly Food[]): LikelyQuantity | null {
+function guessed(
+  food: Food,
+  item: TypedItem,
+  catalog: Catalog,
+  akin: readonly Food[],
+): LikelyQuantity | null {
   const { amount } = item;
   const usual = (): Quantity => usualQuantity(food, item, catalog);
   if (!amount || (amount.count === undefined && !amount.measured)) {
@@ -102,13 +176,21 @@ function guessed(food: Food, item: TypedItem, catalog: Catalog, akin: readonly F
   const { count = 1 } = amount;
   const counted = fromCount(food, item, amount, catalog, akin);
   // "A few chips" are not three helpings.
-  if (amount.vague && !amount.noun && counted.fit < 1) return { quantity: times(usual(), 0.5), fit: 0.3 };
-  if (amount.noun || amount.times || amount.vague || !mayBeWeight(count, amountOf(counted.quantity), item)) return counted;
+  const crumbs = amountOf(counted.quantity) < SMALL_PIECE_GRAMS && count === 3;
+  if (amount.vague && !amount.noun && (counted.fit < 1 || crumbs))
+    return { quantity: times(usual(), 0.5), fit: 0.3 };
+  if (amount.noun || amount.times || amount.vague || !mayBeWeight(count, amountOf(counted.quantity), item))
+    return counted;
   return fromMeasured(food, item, { sizes: [], measured: { value: count, unit: GRAM } }, catalog);
 }
 
 /** Our best reading of an item's amount for a food. `akin` are like foods. Null when the amount is impossible. */
-export function likelyQuantity(food: Food, item: TypedItem, catalog: Catalog, akin: readonly Food[] = []): LikelyQuantity | null {
+export function likelyQuantity(
+  food: Food,
+  item: TypedItem,
+  catalog: Catalog,
+  akin: readonly Food[] = [],
+): LikelyQuantity | null {
   const typed = quantityOf(food, item, catalog);
   if (typeof typed !== 'string') return { quantity: typed, fit: 1 };
   const guess = guessed(food, item, catalog, akin);

@@ -56,19 +56,34 @@ const nameReader = oncePer(({ termsOf }: Vocabulary) =>
       .map((chunk) => ({ terms: termsOf(chunk), brand: /^\(\s*[A-Z]|^[^a-z]*[A-Z]{3}[^a-z]*$/.test(chunk) }))
       .filter(({ terms }) => terms.length > 0);
     const first = chunks[0]?.terms ?? [];
-    const cut = first.findIndex(({ after }, at) => at > 0 && /^(with|on|in|from|avec|aux?)$/.test(after ?? ''));
+    const cut = first.findIndex(
+      ({ after }, at) => at > 0 && /^(with|on|in|from|avec|aux?)$/.test(after ?? ''),
+    );
     const head = cut < 0 ? first : first.slice(0, cut);
     const all = chunks.flatMap(({ terms }) => terms);
-    const pairs = chunks.flatMap(({ terms }) => terms.slice(1).map(({ key }, at) => `${terms[at]?.key} ${key}`));
+    const pairs = chunks.flatMap(({ terms }) =>
+      terms.slice(1).map(({ key }, at) => `${terms[at]?.key} ${key}`),
+    );
     const rest = [{ terms: first.slice(head.length), brand: false }, ...chunks.slice(1)];
-    return { head, chunks: rest, keys: new Set(all.map(({ key }) => key)), pairs: new Set(pairs), general: specified !== text };
+    return {
+      head,
+      chunks: rest,
+      keys: new Set(all.map(({ key }) => key)),
+      pairs: new Set(pairs),
+      general: specified !== text,
+    };
   }),
 );
 
 const opposite = (key: string): string => (key.startsWith('-') ? key.slice(1) : `-${key}`);
 
 /** What the words of a name that were not typed count against it. */
-function unsaidCost(terms: readonly Term[], said: ReadonlySet<string>, inHead: boolean, vocabulary: Vocabulary): number {
+function unsaidCost(
+  terms: readonly Term[],
+  said: ReadonlySet<string>,
+  inHead: boolean,
+  vocabulary: Vocabulary,
+): number {
   const offersChoice = terms.some(({ after }) => after === 'or');
   const answered = offersChoice && terms.some(({ key }) => said.has(key));
   let cost = 0;
@@ -77,9 +92,14 @@ function unsaidCost(terms: readonly Term[], said: ReadonlySet<string>, inHead: b
   for (const { key, word, after } of terms) {
     added ||= after === 'with' || after === 'avec';
     if (said.has(key)) continue;
-    if (key === '-reconstitut' || vocabulary.changes.has(key)) cost += offersChoice ? COST.detail : COST.change;
+    if (key === '-reconstitut' || vocabulary.changes.has(key))
+      cost += offersChoice ? COST.detail : COST.change;
     else if (key.startsWith('-') || isAssumed(word)) cost += COST.assumed * (key.startsWith('-') ? 2 : 1);
-    else if (isWeak(word) || (inHead && vocabulary.kinds.has(key) && terms.every((one) => !said.has(one.key)))) cost += COST.weak;
+    else if (
+      isWeak(word) ||
+      (inHead && vocabulary.kinds.has(key) && terms.every((one) => !said.has(one.key)))
+    )
+      cost += COST.weak;
     else if (inHead) cost += COST.headWord;
     else cost += details++ > 0 ? COST.furtherDetail : added ? COST.addedFood : COST.detail;
   }
@@ -111,14 +131,17 @@ export function scoreName(
     if (counted.has(key)) return;
     counted.add(key);
     if (has) score += name.keys.has(key) ? weight : weight * 0.7;
-    else if (name.keys.has(opposite(key)) && !said.has(opposite(key))) score -= strong || key.startsWith('-') ? COST.contradiction : 1;
+    else if (name.keys.has(opposite(key)) && !said.has(opposite(key)))
+      score -= strong || key.startsWith('-') ? COST.contradiction : 1;
     else if (strong) score -= weight * COST.lackedShare + (head && clause === 0 ? COST.lackedHead : 0);
     else if (clause >= 0) score -= vocabulary.changes.has(key) ? COST.detail : COST.lackedWeak;
     if (strong && clause === 0) has ? (held += weight) : (lacked += weight);
     if (at > 0 && name.pairs.has(`${terms[at - 1]?.key} ${key}`)) score += BONUS.sameOrder;
   });
 
-  const brandSaid = name.chunks.some(({ terms: words, brand }) => brand && words.some(({ key, word }) => said.has(key) && !isWeak(word)));
+  const brandSaid = name.chunks.some(
+    ({ terms: words, brand }) => brand && words.some(({ key, word }) => said.has(key) && !isWeak(word)),
+  );
   const headCost = unsaidCost(name.head, said, true, vocabulary) * (brandSaid ? COST.alternative : 1);
   score -= headCost;
   for (const chunk of name.chunks) score -= unsaidCost(chunk.terms, said, false, vocabulary);
@@ -128,10 +151,14 @@ export function scoreName(
   const noun = nouns[language === 'fr' ? 0 : nouns.length - 1];
   const typedNoun = terms.find(({ head, clause }) => head && clause === 0);
   const offersChoice = name.head.some(({ after }) => after === 'or');
-  const isNoun = (key = ''): boolean => (offersChoice ? nouns.some((one) => one.key === key) : noun?.key === key);
+  const isNoun = (key = ''): boolean =>
+    offersChoice ? nouns.some((one) => one.key === key) : noun?.key === key;
   if (isNoun(typedNoun?.key)) score += BONUS.sameNoun;
-  const named = !noun || brandSaid || [...own].some(isNoun) || (nouns.length === 1 && vocabulary.kinds.has(noun.key));
-  const lacksNoun = typedNoun ? unexplained.includes(typedNoun) : unexplained.filter(({ clause }) => clause === 0).length === own.size;
+  const named =
+    !noun || brandSaid || [...own].some(isNoun) || (nouns.length === 1 && vocabulary.kinds.has(noun.key));
+  const lacksNoun = typedNoun
+    ? unexplained.includes(typedNoun)
+    : unexplained.filter(({ clause }) => clause === 0).length === own.size;
   return {
     score,
     loose: !named || lacksNoun || lacked > 1.4 * held,

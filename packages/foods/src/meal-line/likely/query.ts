@@ -27,13 +27,18 @@ const WEIGHT = { weak: 0.7, remark: 1.2, denied: 1.2, least: 1.8, most: 3.4 };
 
 /** The places, among an index's words, of those that have a root. */
 export const wordsWithRoot = oncePer((index: WordIndex) =>
-  memoized((root) => wordsStartingWith(index, root).filter((at) => rootOf(index.words[at] ?? '') === root || index.words[at] === root)),
+  memoized((root) =>
+    wordsStartingWith(index, root).filter(
+      (at) => rootOf(index.words[at] ?? '') === root || index.words[at] === root,
+    ),
+  ),
 );
 
 function namesWith(roots: readonly string[], shelves: readonly Shelf[]): number {
   let count = 0;
   for (const { index } of shelves)
-    for (const root of roots) for (const at of wordsWithRoot(index)(root)) count += index.postings[at]?.length ?? 0;
+    for (const root of roots)
+      for (const at of wordsWithRoot(index)(root)) count += index.postings[at]?.length ?? 0;
   return count;
 }
 
@@ -48,7 +53,8 @@ function weighed(text: string, clause: number, catalog: Catalog, language: Langu
     const [mended] = unknown && clause >= 0 ? termsOf(catalog.respelt(typed.word) ?? '') : [];
     const term = { ...typed, ...(mended && { key: mended.key }), clause };
     if (clause < 0) return { ...term, weight: WEIGHT.remark, strong: false };
-    if (unknown && !mended) return { ...term, weight: WEIGHT.least, strong: !LOOKS_DESCRIPTIVE.test(term.word) };
+    if (unknown && !mended)
+      return { ...term, weight: WEIGHT.least, strong: !LOOKS_DESCRIPTIVE.test(term.word) };
     const rarity = Math.log(total / namesWith(rootsOf(term.key), shelves)) / 2;
     return { ...term, weight: Math.min(WEIGHT.most, Math.max(WEIGHT.least, rarity)), strong: true };
   });
@@ -57,7 +63,9 @@ function weighed(text: string, clause: number, catalog: Catalog, language: Langu
   const { changes } = vocabularyOf(catalog.words);
   const cut = terms.findIndex(({ after }, at) => at > 0 && /^(with|in|on|from|for)$/.test(after ?? ''));
   const strong = terms.slice(0, cut < 0 ? undefined : cut).filter((term) => term.strong);
-  const nouns = strong.filter(({ key, word }) => !(changes.has(key) && word.includes(' ')) && !/[^e]ed$/.test(word));
+  const nouns = strong.filter(
+    ({ key, word }) => !(changes.has(key) && word.includes(' ')) && !/[^e]ed$/.test(word),
+  );
   const among = nouns.length > 0 ? nouns : strong;
   const head = among[language === 'fr' ? 0 : among.length - 1];
   if (head) head.head = true;
@@ -65,7 +73,12 @@ function weighed(text: string, clause: number, catalog: Catalog, language: Langu
 }
 
 /** `clauses` are the item's name, and then the names of what may be part of it. */
-export function queryOf(clauses: readonly string[], remark: string, catalog: Catalog, language: Language): Query {
+export function queryOf(
+  clauses: readonly string[],
+  remark: string,
+  catalog: Catalog,
+  language: Language,
+): Query {
   const terms = [
     ...clauses.flatMap((text, clause) => weighed(text, clause, catalog, language)),
     ...weighed(remark, -1, catalog, language),

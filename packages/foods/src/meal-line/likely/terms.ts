@@ -14,11 +14,15 @@ export interface Term {
 }
 
 const SMALL = new Set(
-  `a an and au aux avec d de des du en et in l la le les n of on s un une with or ou the from to as for by than dans sur`.split(' '),
+  `a an and au aux avec d de des du en et in l la le les n of on s un une with or ou the from to as for by than dans sur`.split(
+    ' ',
+  ),
 );
 const DENIES = new Set('no not non without sans excluding minus except pas'.split(' '));
 /** These endings make another food: a breaded fish is no bread. */
-const OWN_ROOT = new Set('dressing pudding stuffing herring dumpling corned pickled curried battered'.split(' '));
+const OWN_ROOT = new Set(
+  'dressing pudding stuffing herring dumpling corned pickled curried battered'.split(' '),
+);
 const WORD = /\d+(?:\.\d+)?%?|[a-z\u00f8-\u02af\u0370-\u1fff\u3040-\ud7ff]+|\//g;
 
 /** One form for a noun and the adjectives made from it: cheese and cheesy, toast and toasted. */
@@ -45,29 +49,44 @@ export const vocabularyOf = oncePer((words: FoodWords): Vocabulary => {
     roots.set(term.key, [...new Set(spellings.map((stems) => rootOf(stems[stems.length - 1] ?? '')))]);
     for (const stems of spellings) {
       const known = [...(phrases.get(stems[0] ?? '') ?? []), { stems, term }];
-      phrases.set(stems[0] ?? '', known.sort((a, b) => b.stems.length - a.stems.length));
+      phrases.set(
+        stems[0] ?? '',
+        known.sort((a, b) => b.stems.length - a.stems.length),
+      );
     }
   }
 
   const termsOf = memoized((text): Term[] => {
-    const all = fold(text).replace(/['’ʼ]s\b/g, 's').replace(/\bother than\b/g, 'not').replace(/(\d) %/g, '$1%').match(WORD) ?? [];
+    const all =
+      fold(text)
+        .replace(/['’ʼ]s\b/g, 's')
+        .replace(/\bother than\b/g, 'not')
+        .replace(/(\d) %/g, '$1%')
+        .match(WORD) ?? [];
     const stems = all.map(stem);
     const terms: Term[] = [];
     let after: string | undefined;
     let denied = false;
     for (let at = 0; at < all.length; at++) {
       const word = all[at] ?? '';
-      const phrase = phrases.get(stems[at] ?? '')?.find((one) => one.stems.every((each, step) => stems[at + step] === each));
+      const phrase = phrases
+        .get(stems[at] ?? '')
+        ?.find((one) => one.stems.every((each, step) => stems[at + step] === each));
       const last = terms[terms.length - 1];
       if (!phrase && DENIES.has(word)) denied = true;
-      else if (!phrase && (word === '/' || SMALL.has(word))) after = word === '/' || word === 'ou' ? 'or' : (after ?? word);
+      else if (!phrase && (word === '/' || SMALL.has(word)))
+        after = word === '/' || word === 'ou' ? 'or' : (after ?? word);
       else if (last && (phrase?.term.word === 'not eaten' || (!phrase && word === 'free'))) {
         last.key = `-${last.key}`;
         at += (phrase?.stems.length ?? 1) - 1;
       } else if (!(denied && word === 'added')) {
         const less = /^(.{4,})less$/.exec(word)?.[1];
         const term = phrase?.term ?? (less ? { ...termsOf(less)[0], word } : { word });
-        terms.push({ word: term.word, key: (denied || less ? '-' : '') + ('key' in term ? term.key : rootOf(word)), after });
+        terms.push({
+          word: term.word,
+          key: (denied || less ? '-' : '') + ('key' in term ? term.key : rootOf(word)),
+          after,
+        });
         at += (phrase?.stems.length ?? 1) - 1;
         after = undefined;
         denied = false;
@@ -75,7 +94,8 @@ export const vocabularyOf = oncePer((words: FoodWords): Vocabulary => {
     }
     return terms;
   });
-  const keysOf = (list: readonly string[]): Set<string> => new Set(list.flatMap(termsOf).map(({ key }) => key));
+  const keysOf = (list: readonly string[]): Set<string> =>
+    new Set(list.flatMap(termsOf).map(({ key }) => key));
   return {
     termsOf,
     rootsOf: (key) => roots.get(key) ?? [key],

@@ -8,13 +8,15 @@ import { tokenize } from '../tokens';
 const stems = (text: string): Set<string> => new Set(text.trim().split(/\s+/).map(stem));
 
 /** What a name may say without being another food than the one that is called by the rest of it. */
-const ASSUMED = stems(`raw cooked fresh plain regular original whole prepared ready eat serve drink made 100% added fat eaten
+const ASSUMED =
+  stems(`raw cooked fresh plain regular original whole prepared ready eat serve drink made 100% added fat eaten
   flavored type style form all commercially commercial enriched unenriched salt salted boiled drained brewed reconstituted
   bottled canned carton restaurant fast food medium white hot leaf based only average
   cru crue cuit cuite nature frais fraiche preemballe aliment moyen standard`);
 
 /** Shapes, packs and general nouns, which seldom tell one food from another. */
-const GENERAL = stems(`drink beverage dish food item product variety kind type style brand version mix mixture blend form flavored
+const GENERAL =
+  stems(`drink beverage dish food item product variety kind type style brand version mix mixture blend form flavored
   based made prepared added ready eat heat filled topped topping filling layer side half link patty fillet strip rod ear spear
   drummette section chunk ball round pat sheet unit size sized inch cut store shop bought local place joint chain recipe
   regular original natural organic real pure extra double other different various leftover commercially enriched style
@@ -23,7 +25,8 @@ const GENERAL = stems(`drink beverage dish food item product variety kind type s
   boisson sorte genre facon marque reste`);
 
 /** Adjectives and adverbs, by their ending. It is only asked of words that no table knows. */
-export const LOOKS_DESCRIPTIVE = /^\d|[a-z]{3}(ly|ing|ful|ous|ive|able|ible|ness|ed|ish|ic|y|ment|eux|euses?|antes?)$/;
+export const LOOKS_DESCRIPTIVE =
+  /^\d|[a-z]{3}(ly|ing|ful|ous|ive|able|ible|ness|ed|ish|ic|y|ment|eux|euses?|antes?)$/;
 
 export const isAssumed = (word: string): boolean => ASSUMED.has(stem(word));
 
@@ -31,7 +34,11 @@ export const isAssumed = (word: string): boolean => ASSUMED.has(stem(word));
 export const isWeak = memoized((word): boolean => {
   if (GENERAL.has(stem(word)) || word.endsWith('%')) return true;
   const tokens = tokenize(word);
-  const lists = [sentenceWords('en'), sentenceWords('fr')].flatMap(({ adjectives, occasions, fillers }) => [adjectives, occasions, fillers]);
+  const lists = [sentenceWords('en'), sentenceWords('fr')].flatMap(({ adjectives, occasions, fillers }) => [
+    adjectives,
+    occasions,
+    fillers,
+  ]);
   const measure = NOUNS(tokens, 0)?.meaning;
   if (measure) return measure !== 'bar';
   return [DESCRIPTIONS, SIZES, PACKAGING, ...lists].some((find) => find(tokens, 0)?.next === tokens.length);

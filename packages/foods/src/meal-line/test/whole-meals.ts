@@ -18,7 +18,8 @@ export function mealCounter(packs = []) {
   const catalogs = new Map();
   return ({ region, lang: language, line }, context = {}) => {
     const key = `${language}-${region}`;
-    if (!catalogs.has(key)) catalogs.set(key, createCatalog(openTables(bundledTables, packs, language, region)));
+    if (!catalogs.has(key))
+      catalogs.set(key, createCatalog(openTables(bundledTables, packs, language, region)));
     const parts = readMealLine(line, { catalog: catalogs.get(key), language, ...context });
     const count = countLine(parts, regionIncludesFibre(region));
     return { ...count, parts, asked: count.counted.length < parts.length };

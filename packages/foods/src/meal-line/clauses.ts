@@ -88,7 +88,7 @@ function completes(before: readonly Piece[], { pieces, link }: Clause): boolean 
   const foodless = !pieces.some(namesFood);
   if (foodless && has.length === 1 && has[0]?.per) return true;
   if (link === 'apart' || [...had, ...has].some(({ carbs }) => carbs)) return false;
-  if (has.length > 0) return foodless && link === 'comma';
+  if (has.length > 0) return foodless && (link === 'comma' || (link === 'on' && has[0]?.noun !== undefined));
   return foodless || (!before.some(namesFood) && (link === 'comma' || link === 'and'));
 }
 

@@ -1,4 +1,4 @@
-import type { Food, Portion } from '@carb-diary/core/records/food';
+import type { Portion } from '@carb-diary/core/records/food';
 import type { Region } from '@carb-diary/core/text/region';
 import { stem } from '../search/words';
 import { NOUNS, SIZES, type Size } from './measure-words';
@@ -58,7 +58,7 @@ function describe(portion: Portion, place: number): Described {
 }
 
 /** A food's portions, the usual one first. A region's own can or slice takes the place of the plain one. */
-export function describedPortions({ portions }: Pick<Food, 'portions'>, region: Region): Described[] {
+export function describedPortions(portions: readonly Portion[], region: Region): Described[] {
   const described = portions.map(describe);
   const own = described.find(({ portion }) => portion.kind !== 'cup' && OWN_SIZE[region].test(portion.label));
   const plain = own && described.find(({ noun, share }) => noun === own.noun && share === 1);

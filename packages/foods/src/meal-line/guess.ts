@@ -5,8 +5,10 @@ import type { Meal } from '@carb-diary/core/records/meal';
 import type { Language } from '@carb-diary/core/text/language';
 import type { FoodContext } from './choose-food';
 import type { LikelyFood } from './likely/likely-foods';
+import { queryOf } from './likely/query';
 import type { Figure, LineMatch, UnsettledReason } from './line-part';
 import { amountOf } from './quantity';
+import { textOf } from './read-name';
 import type { TypedItem } from './split-line';
 
 /** What is known of a line while its items are read. */
@@ -48,4 +50,9 @@ export const asProposal = (guess: Guess): Guess => ({
 export interface ItemReader extends ReadContext {
   line: string;
   recall<Value>(kind: string, items: readonly TypedItem[], make: () => Value): Value;
+}
+
+/** The words of an item that name a food or a sort of one, by their keys. */
+export function nounsOf({ name }: TypedItem, { catalog, lineLanguage }: ReadContext): string[] {
+  return queryOf([textOf(name)], '', catalog, lineLanguage).terms.flatMap(({ strong, key }) => (strong ? key : []));
 }

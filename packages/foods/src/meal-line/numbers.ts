@@ -59,7 +59,7 @@ const isFraction = (token: Token | undefined): boolean =>
 
 /** "1 pomme ,5 biscuits" and "-50 g" are slips, not amounts. */
 function isSlip(token: Token, before: Token | undefined): boolean {
-  if (!before || before.type === 'stop') return false;
+  if (!before || before.type === 'stop' || before.word === '(') return false;
   const touches = before.end === token.start;
   if (token.word.startsWith(',')) return true;
   return touches && (token.word.startsWith('.') || /^[-−]$/.test(before.word));

@@ -99,7 +99,7 @@ export interface PortionAsked {
 export function choosePortion(food: Food, asked: PortionAsked): PortionChoice | null {
   const { count, noun, sizes, name, sliceWords } = asked;
   const isSlice = (wordStem: string): boolean => sliceWords.some((word) => stem(word) === wordStem);
-  const portions = describedPortions({ portions: withServingPiece(food.portions) }, asked.region);
+  const portions = describedPortions(withServingPiece(food.portions), asked.region);
   const typed = name.map(({ word }) => stem(word));
   const pick = (among: readonly Described[]): PortionChoice | null => {
     const one =

@@ -7,11 +7,12 @@ import type { LikelyFood } from './likely/likely-foods';
 import { likelyQuantity, times } from './likely/likely-quantity';
 import type { LineMatch, UnsettledReason } from './line-part';
 import { amountOf, quantityOf } from './quantity';
-import { readName, textOf } from './read-name';
+import { readName, textOf, withSizeFromName } from './read-name';
 import { ownUsualQuantity, pastChoice } from './remembered';
 import type { TypedItem } from './split-line';
 
 const MOST_OTHERS = 7;
+const NO_MATTER_GRAMS = 3;
 /** A food that scores this near the best is as likely, and one within `AKIN` may lend it a portion. */
 const AS_LIKELY = 0.8;
 const AKIN = 4;
@@ -39,7 +40,7 @@ function likeliest(likely: readonly LikelyFood[], item: TypedItem, { catalog }: 
     ({ loose, score }) => !loose && score >= (likely[0]?.score ?? 0) - MEASURE_BONUS,
   );
   const fitOf = (food: Food): number =>
-    item.amount && close.length > 1 ? (likelyQuantity(food, item, catalog)?.fit ?? 0) : 0;
+    item.amount && close.length > 1 ? (likelyQuantity(food, withSizeFromName(item, food), catalog)?.fit ?? 0) : 0;
   return close
     .map((one) => ({ ...one, score: one.score + MEASURE_BONUS * fitOf(one.food) }))
     .sort((a, b) => b.score - a.score);
@@ -85,14 +86,13 @@ function leewayOf({ portions }: Food, quantity: Quantity, item: TypedItem): numb
 }
 
 /** Reads an item as one of some foods, the first being the likeliest. */
-function guessAmong(
-  { foods, sure }: FoodChoice,
-  item: TypedItem,
+function guessAmong({ foods, sure }: FoodChoice, typed: TypedItem,
   context: ReadContext,
   likely: () => readonly LikelyFood[],
 ): Guess {
   const [food] = foods;
   if (!food) return { reason: 'noFood', others: [] };
+  const item = withSizeFromName(typed, food);
   const doubt = amountDoubt(food, item, context);
   const certain = sure && !item.doubtful && item.aside.length === 0;
   const reason = certain ? doubt?.reason : 'unsureFood';
@@ -177,6 +177,17 @@ export function namedFood(typed: TypedItem, context: ReadContext): ReturnType<ty
   return readName(typed, context, (food, one) => typeof quantityOf(food, one, context.catalog) !== 'string');
 }
 
+/** The guess, unless another food's name has far more of the words and counts differently: "medium crust pizza". */
+function orBetterNamed(guess: Guess, item: TypedItem, likely: readonly LikelyFood[], context: ReadContext): Guess {
+  const [best] = likely;
+  const own = likely.find(({ food }) => food.id === guess.match?.food.id);
+  if (!guess.match || guess.match.food.scope !== 'table' || !best || best.loose || best.unexplained.some(({ strong }) => strong)) return guess;
+  if (own && (best.score < own.score + AS_LIKELY || own.unexplained.length === 0 && !own.addsFood)) return guess;
+  const other = guessLikely(item, likely, context);
+  const [before, after] = [guess.match, other.match ?? guess.match].map(({ food, quantity }) => carbsOf(food, quantity, context.fibreInCarbs));
+  return Math.abs((before ?? 0) - (after ?? 0)) > NO_MATTER_GRAMS ? other : guess;
+}
+
 /** Reads one item by itself. */
 export function readItem(typed: TypedItem, context: ReadContext): Guess {
   if (textOf(typed.name) === '' || typed.name.some(({ type }) => type === 'denied'))
@@ -189,5 +200,6 @@ export function readItem(typed: TypedItem, context: ReadContext): Guess {
   const [best] = typed.aside.length > 0 ? likely() : [];
   const remarked = best && !best.loose && typed.aside.length > best.unexplained.length;
   if (!choice?.foods.length || remarked) return guessLikely(typed, likely(), context);
-  return guessAmong(choice, item, context, likely);
+  const named = guessAmong(choice, item, context, likely);
+  return typed.name.length < 3 ? named : orBetterNamed(named, typed, likely(), context);
 }

@@ -1,7 +1,7 @@
 import { round } from '@carb-diary/core/counting/decimal';
 import { isArticle } from './amount';
 import { changedCarbs, isPartOf, says, type Read } from './dish-parts';
-import { asProposal, carbsOf, type Guess, type ItemReader } from './guess';
+import { asProposal, carbsOf, nounsOf, type Guess, type ItemReader } from './guess';
 import type { LikelyFood } from './likely/likely-foods';
 import { queryOf } from './likely/query';
 import { NOT } from './line-words';
@@ -75,6 +75,16 @@ function explains(
   });
 }
 
+/** Reads "a ham and mushroom pie" as one food, when some name has every word and the last one as its noun. */
+function withSharedNoun(whole: TypedItem, followers: readonly TypedItem[], reader: ItemReader): Guess | null {
+  const and = followers.findIndex(({ link }) => link === 'and');
+  const last = followers[and];
+  if (!last || reader.lineLanguage !== 'en' || followers.slice(0, and).some(({ link }) => link !== 'comma')) return null;
+  if (nounsOf(last, reader).length < 2 && !followers[and + 1]?.amount) return null;
+  const likely = reader.likely(whole).filter(({ loose, compound, addsFood, unexplained }) => !loose && compound && !addsFood && !unexplained.some(({ strong }) => strong));
+  return likely.length > 0 ? guessLikely(whole, likely, reader) : null;
+}
+
 /** The item with as many of those after it as one food's name takes in. Null when that is none. */
 function withDescriptions(
   item: TypedItem,
@@ -91,9 +101,9 @@ function withDescriptions(
         taken === 1 && rest[0]?.link === 'on' && !rest[0].amount && namedFood(whole, reader).choice?.foods[0];
       if ((named && / (in|on|dans|sur) /.test(named.name)) || pastChoice(whole, reader.history))
         return readItem(whole, reader);
-      const likely = reader
-        .likely(item, followers)
-        .filter((match) => explains(match, reader.likely(item)[0], followers, reader));
+            const shared = withSharedNoun(whole, followers, reader);
+      if (shared) return shared;
+      const likely = reader.likely(item, followers).filter((match) => explains(match, reader.likely(item)[0], followers, reader));
       const best = reader.likely(item, followers)[0]?.score ?? 0;
       if (!likely[0] || likely[0].score < best - 1) return null;
       // The sizes of what follows are not the item's.
@@ -126,15 +136,11 @@ function listsParts(
 }
 
 /** A dish with those of the next items that are its own parts, which set them and are not counted twice. */
-function withParts(
-  dish: Read,
-  rest: readonly TypedItem[],
-  reader: ItemReader,
-): { reads: Read[]; taken: number } {
+function withParts(dish: Read, rest: readonly TypedItem[], filled: boolean, reader: ItemReader): { reads: Read[]; taken: number } {
   const parts: Read[] = [];
   const listed = listsParts(dish.item, rest, reader);
   for (const item of reader.uncooked ? [] : rest) {
-    const continues = parts.length > 0 && (item.link === 'and' || item.link === 'comma');
+    const continues = (filled || parts.length > 0) && (item.link === 'and' || item.link === 'comma');
     if (
       item.link === 'apart' ||
       (!continues && /and|comma/.test(item.link)) ||
@@ -143,7 +149,8 @@ function withParts(
     )
       break;
     const part = alone(item, reader);
-    const inherited = continues && parts[0]?.item.link === 'madeWith' && !item.amount;
+    const inherited = continues && (filled || parts[0]?.item.link === 'madeWith') && (!item.amount || item.amount.vague);
+    if (continues && parts.length === 0 && !inherited) break;
     const isIn = listed
       ? hasAmount(item) && part.guess.match
       : isPartOf(dish, inherited ? { ...part, item: { ...item, link: 'madeWith' } } : part, reader);
@@ -226,7 +233,9 @@ function readOwnWords(item: TypedItem, reader: ItemReader): Read[] {
     !best.unexplained.some(({ strong, key, clause }) => clause === 0 && (strong || key.startsWith('-')));
   if (understood || pastChoice(item, reader.history)) return [read];
   const without = withoutPart(item, reader);
-  return without ? [without] : (asSeveralFoods(item, reader)?.map((one) => alone(one, reader)) ?? [read]);
+  const isLeftOut = (one: TypedItem): boolean =>
+    !best || best.loose || nounsOf(one, reader).every((noun) => best.unexplained.some(({ key }) => key === noun));
+  return without ? [without] : (asSeveralFoods(item, reader, isLeftOut)?.map((one) => alone(one, reader)) ?? [read]);
 }
 
 /** The foods of a run of items. One food may take several items, and one item may name two foods. */
@@ -239,6 +248,8 @@ export function readItems(items: readonly TypedItem[], reader: ItemReader): Read
       : withDescriptions(item, rest, reader);
   const own = described ? [described] : readOwnWords(item, reader);
   const left = rest.slice(described?.taken ?? 0);
-  const { reads, taken } = withParts(own[own.length - 1] as Read, left, reader);
+  // A list of fillings may go on past those that the food's name has.
+  const filled = rest.slice(0, described?.taken ?? 0).some(({ link }) => link === 'madeWith');
+  const { reads, taken } = withParts(own[own.length - 1] as Read, left, filled, reader);
   return [...own.slice(0, -1), ...reads, ...readItems(left.slice(taken), reader)];
 }

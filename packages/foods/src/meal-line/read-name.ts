@@ -5,11 +5,13 @@ import { CONCENTRATE_WORDS, UNCOOKED_WORDS } from '../words/states';
 import { GRAM } from '../words/units';
 import { combined, type Amount } from './amount';
 import { haveLikeCarbs, type FoodChoice, type FoodContext } from './choose-food';
+import { OF } from './line-words';
 import { NOUNS, SIZES } from './measure-words';
 import { chooseByAmount } from './reconstituted';
 import { chooseReworded } from './rewordings';
+import { sentenceWords } from './sentence-words';
 import type { TypedItem } from './split-line';
-import { asWords, type Token } from './tokens';
+import { asWords, endOfRun, type Token } from './tokens';
 
 const NOT_AS_EATEN = [...UNCOOKED_WORDS, ...CONCENTRATE_WORDS];
 
@@ -131,4 +133,16 @@ export function readName(
   }
   // A table's portions are its own ("1 bagel" may be a miniature), so its foods are only weighed.
   return { item, choice: item.amount?.measured ? chooseFromTables(textOf(item.name), context) : null };
+}
+
+/** The item with a size that starts its name moved to its amount, unless the food's own name has that word. */
+export function withSizeFromName(item: TypedItem, food: Food): TypedItem {
+  const { amount, name } = item;
+  const words = asWords(name);
+  const at = endOfRun(words, 0, OF, sentenceWords('en').adjectives);
+  const size = SIZES(words, at);
+  if (!size || !amount || amount.sizes.length > 0 || /whole|us|level/.test(size.meaning) || size.next >= name.length) return item;
+  const pair = wordsOf(textOf(name.slice(at, size.next + 1))).join(' ');
+  if (wordsOf(`${food.name} ${food.tableName ?? ''}`).join(' ').includes(pair)) return item;
+  return { ...item, name: name.slice(size.next), amount: { ...amount, sizes: [size.meaning] } };
 }

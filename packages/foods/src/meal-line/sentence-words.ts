@@ -32,7 +32,7 @@ const each = (firsts: string, seconds: string): string =>
 const ENGLISH = (): SentenceWords => ({
   verbs: list(`had have has having ate eat eats eating eaten drank drinking took take taking got get
     enjoy enjoys enjoyed enjoying savor savored savoring savour savoured savouring relished relishing devoured consumed
-    grabbed grabbing ordered bought chose picked picked-up gave give poured opened tried finished finishing
+    grabbed grabbing ordered bought chose dug-into offered picked picked-up gave give poured opened tried finished finishing
     included includes featured features comprised comprising consisted consists consisting contained adding
     started starting began kicked-off kick-off kickstarted ended sipped sipping munched munching nibbled chewed snacked snacking
     indulged indulging feasted dined treated opted decided relaxed fueled satisfied quenched refreshed whipped-up cooked-up
@@ -49,6 +49,7 @@ const ENGLISH = (): SentenceWords => ({
     these those that i-m i-ve we-re i-ll hes shes was were is are be been will would gonna going-to want wants just only
     about around roughly approx approximately ~ maybe probably like exactly nearly almost please thanks thank-you hi hello hey ok okay
     um uh er so well oh think guess today todays tonight tonights yesterday yesterdays off up out straight right directly together
+    ready-to-eat ready-to-drink ready-to-heat ready-to-serve ready-to-feed served drizzled essentially there intact
     lovingly substantial thirst-quenching sunny-side-up on-top now again still already too very really quite rather pretty super
     any all both either such even absolutely simply perfectly nicely lightly freshly finely thinly gently generously beautifully
     deliciously delightfully wonderfully conveniently specifically entirely fully always usual favorite favourite own
@@ -64,7 +65,7 @@ const ENGLISH = (): SentenceWords => ({
   occasions:
     list(`breakfast brunch lunch lunchtime dinner dinnertime supper teatime tea-time snack snacktime snack-time meal dessert
     starter main-course morning* evenings afternoons mid-morning midday noon afternoon mid-afternoon evening night late-night bedtime day time break
-    routine treat bite boost pick-me-up option choice start finish addition combination combo indulgence fix delight`),
+    routine treat bite boost energy-boost pick-me-up option choice start finish addition combination combo indulgence fix delight`),
   beforeOccasion: list('for at during as as-part-of in after before to'),
   remarks:
     list(`for to which who as while during because since when after before from at perfect-for ideal-for great-for making

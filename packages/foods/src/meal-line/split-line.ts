@@ -50,6 +50,11 @@ function withAmount(item: TypedItem, piece: Extract<Piece, { is: 'amount' }>, be
   const { amount, bracketed } = piece;
   // "2 slices of pizza (45 g carbs)" is one figure.
   if (!item.amount || (amount.carbs && bracketed && !amount.sharing)) return amount;
+  // "Juice from a small carton" says what it came in, which matters only when nothing better was said.
+  if (amount.noun && amount.count === 1 && !amount.measured && before?.is !== 'amount') {
+    item.doubtful = true;
+    return item.amount.measured || (item.amount.noun ?? 'serving') !== 'serving' || item.amount.count !== 1 ? item.amount : amount;
+  }
   // "2 packs of 3" are most likely six.
   const packs = before?.is === 'amount' && item.amount.noun && !item.amount.measured && item.amount.count;
   if (packs && amount.count && !amount.measured)

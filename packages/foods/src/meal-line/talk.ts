@@ -87,7 +87,7 @@ function remarkAt(
   const token = tokens[at];
   if (AT(tokens, at) && readAmount(tokens, at + 1, false)?.meaning.per) return null;
   // "I treated myself to a latte".
-  if (token?.word === 'to' && last?.word === ';') return null;
+  if (token?.word === 'to' && last?.word === ';' && (ARTICLE(tokens, at + 1) ?? words.verbs(tokens, at + 1))) return null;
   const listed = words.remarks(tokens, at);
   if (listed || token?.type !== 'word') return listed;
   if (token.word === 'that')
@@ -137,6 +137,11 @@ export function withoutTalk(tokens: readonly Token[], words: SentenceWords): Tok
       keep(at + 1, 'denied');
       continue;
     }
+    // The small word of "caffeine-containing" or "sweet-and-sour" parts nothing.
+    if (token.hyphened && mode === 'plain' && last?.type === 'word' && (LINKS(tokens, at) ?? words.remarks(tokens, at))) {
+      keep(at + 1, 'name');
+      continue;
+    }
     const occasion = occasionEnd(tokens, at, opens || mode === 'aside', words);
     const [verb, link, filler] = [verbAt(tokens, at, words), LINKS(tokens, at), words.fillers(tokens, at)];
     const remark = remarkAt(tokens, at, last, words);
@@ -172,6 +177,7 @@ export function withoutTalk(tokens: readonly Token[], words: SentenceWords): Tok
       mode = 'aside';
       at = remark.next;
     } else if (filler) at = filler.next;
+    else if (token.word === 'to' && opens) at++;
     else if (mode === 'aside') {
       const amount = readAmount(tokens, at, false)?.meaning;
       const harmless = words.inRemark(tokens, at) ?? words.adjectives(tokens, at) ?? article;

@@ -15,12 +15,14 @@ export interface Token {
   word: string;
   start: number;
   end: number;
+  /** A hyphen ties it to the word before. */
+  hyphened?: boolean;
 }
 
 const LETTER = 'a-z\\u00c0-\\u00d6\\u00d8-\\u00f6\\u00f8-\\u02af\\u0300-\\u1fff\\u3040-\\ud7ff';
 const CLOCK_TIME = '\\b[012]?\\d(?:[:h][0-5]\\d(?: ?[ap]m)?| ?[ap]m| ?h)(?![\\wà-ÿ]| ?g\\b)';
 /** "A 12-inch pizza" is not twelve pizzas. */
-const LENGTH = '\\d+[- ]?(?:inch(?:es)?|pouces?|cm)\\b';
+const LENGTH = '\\d+[- ]?(?:inch(?:es)?|pouces?|cm|calories?|kcal)\\b';
 const DIGITS = `(?!${LENGTH})[.,]?\\d+(?:(?:[.,]| ?[/⁄∕] ?)\\d+)*(?:\\s?%)?|[½⅓⅔¼¾⅛]`;
 const TOKEN = new RegExp(
   `(${CLOCK_TIME})|\\d+[eh]\\d+|(${DIGITS})|(${LENGTH}|[${LETTER}]+(?:['’ʼ]s\\b)?)|[^\\s'’ʼ"«»“”\\u200b-\\u200f\\ufe0f]|\\n`,
@@ -48,7 +50,8 @@ export function tokenize(line: string): Token[] {
       : fold(text)
           .replace(/[\s'’ʼ]/g, '')
           .replace(/[⁄∕]/g, '/');
-    tokens.push({ type, text, word, start, end: start + text.length });
+    const hyphened = line[start - 1] === '-' && tokens[tokens.length - 1]?.end === start - 1;
+    tokens.push({ type, text, word, start, end: start + text.length, hyphened });
   };
 
   for (const { 0: text, 1: time, 2: digits, 3: letters, index: start } of line.matchAll(TOKEN)) {
@@ -63,7 +66,7 @@ export function tokenize(line: string): Token[] {
       add('digits', text.slice(1), start + 1);
     } else if (digits) add('digits', text, start);
     else if (text === '.' && isAbbreviationDot(before, line, start)) continue;
-    else if (text === '-' && touches && before.type === 'word') continue;
+    else if (text === '-' && touches && (before.type === 'word' || /^\d-[a-z]/i.test(line.slice(start - 1, start + 2)))) continue;
     else add(STOPS.includes(text) ? 'stop' : MARKS.includes(text) ? 'mark' : 'symbol', text, start);
   }
   return tokens;

@@ -1,6 +1,6 @@
 import type { Food } from '@carb-diary/core/records/food';
 import { says } from './dish-parts';
-import type { ReadContext } from './guess';
+import { nounsOf, type ReadContext } from './guess';
 import { OF } from './line-words';
 import { namedFood } from './read-item';
 import { textOf } from './read-name';
@@ -9,6 +9,8 @@ import { anyOf, asWords } from './tokens';
 
 const WITH = anyOf('au|aux|à la|à l|à');
 const MOST_WORDS = 8;
+
+const hasNoun = (item: TypedItem, context: ReadContext): boolean => nounsOf(item, context).length > 0;
 
 const isStaple = ({ category }: Food): boolean => category === 'starch' || category === 'bread';
 const isSavoury = (food: Food): boolean =>
@@ -36,8 +38,8 @@ function goTogether(
   );
 }
 
-/** An item as the foods that it names with no separator: "steak haché frites", "2 tartines de nutella". */
-export function asSeveralFoods(item: TypedItem, context: ReadContext): TypedItem[] | null {
+/** An item as the foods that it names with no separator: "steak haché frites", "2 tartines de nutella". One of them must be left out by the likeliest single food. */
+export function asSeveralFoods(item: TypedItem, context: ReadContext, isLeftOut: (item: TypedItem) => boolean): TypedItem[] | null {
   const words = asWords(item.name);
   if (words.length > MOST_WORDS || item.name.some(({ type }) => type === 'denied')) return null;
   for (let cut = words.length - 1; cut > 0; cut--) {
@@ -62,9 +64,10 @@ export function asSeveralFoods(item: TypedItem, context: ReadContext): TypedItem
       amount: amountLast ? amount : undefined,
       doubtful: true,
     };
-    const food = namedFood(first, context).choice?.foods[0];
+    if (!isLeftOut(first) && !isLeftOut(second)) continue;
+    const food = [first, second].every((one) => hasNoun(one, context)) && namedFood(first, context).choice?.foods[0];
     if (!food) continue;
-    const rest = namedFood(second, context).choice ? [second] : asSeveralFoods(second, context);
+    const rest = namedFood(second, context).choice ? [second] : asSeveralFoods(second, context, () => true);
     const other = rest?.[0] && namedFood(rest[0], context).choice?.foods[0];
     const joint = also ? 'with' : of ? 'of' : null;
     // Three foods in a row are a list, whatever they are.

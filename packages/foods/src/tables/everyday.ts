@@ -48,11 +48,13 @@ export function meaningKey(locale: string, text: string): string {
   return `${locale} ${phraseOf(text).stems.join(' ')}`;
 }
 
+const isNear = (a: number, b: number): boolean => Math.abs(a - b) <= 0.15 * Math.max(a, b);
+
 /** An installed table's portions follow ours, where they say something more. */
 function withTablePortions(ours: Portion[], { source, portions }: Food): Portion[] {
   if (tableById(source)?.builtIn) return ours;
   const isNew = ({ kind, label, size }: Portion): boolean =>
-    !ours.some((our) => our.label === label || (kind ? our.kind === kind : our.size === size));
+    !ours.some((our) => our.label === label || (kind ? our.kind === kind && isNear(our.size, size) : our.size === size));
   return [...ours, ...portions.filter(isNew)].slice(0, LIMITS.portionsPerFood);
 }
 

@@ -3,7 +3,7 @@ import type { Region } from '@carb-diary/core/text/region';
 import { stem } from '../../search/words';
 import type { Amount } from '../amount';
 import { describedPortions, labelWords, meaningsIn, type Described } from '../described-portions';
-import { NOUNS, SIZES, STAND_INS, type Size } from '../measure-words';
+import { NOUNS, STAND_INS, type Size } from '../measure-words';
 import type { Token } from '../tokens';
 
 /** `per` is how many of the portion make one of what was typed. `fit` is 1 when its label says all that was. */
@@ -40,6 +40,7 @@ const SIZE_FACTOR: Partial<Record<Size, number>> = {
   huge: 1.8,
 };
 const CRUMB_GRAMS = 10;
+const MOST_SLICE_GRAMS = 350;
 
 /** How much more than the plain portion these sizes are. */
 export const sizeFactor = (sizes: readonly Size[]): number => SIZE_FACTOR[sizes[0] ?? 'medium'] ?? 1;
@@ -71,8 +72,7 @@ export function labelPortion(
   region: Region,
 ): LabelPortion | null {
   const { noun, count = 1, packaging = [] } = amount;
-  const nameSizes = noun ? [] : meaningsIn(name, SIZES);
-  const sizes = [...amount.sizes, ...nameSizes].filter(
+  const sizes = amount.sizes.filter(
     (size) => size !== 'whole' && size !== 'level' && size !== 'us',
   );
   const typed = new Set([...packaging, ...name.map(({ word }) => word)].map(stem));
@@ -80,7 +80,7 @@ export function labelPortion(
   const plural = /[^s]s$/.test(name[name.length - 1]?.word ?? '');
   let best: (LabelPortion & { score: number }) | null = null;
 
-  for (const described of describedPortions(food, region)) {
+  for (const described of describedPortions(food.portions, region)) {
     const { portion, share, usual } = described;
     const label = labelWords(portion.label);
     const inName = !noun && label.nouns.some((one) => nameNouns.includes(one));
@@ -101,6 +101,7 @@ export function labelPortion(
     }
     // "A small fries" and "a Skittles" are not one fry and one sweet.
     if (!noun && count <= 1 && plural && portion.size < CRUMB_GRAMS) score -= 3;
+    if (noun && /slice|piece/.test(noun) && portion.size > MOST_SLICE_GRAMS) score -= 3;
     if (best && score <= best.score) continue;
     const resized =
       sizes.length > 0 && !sameSize ? sizeFactor(sizes) / (plain ? 1 : sizeFactor(ownSizes)) : 1;

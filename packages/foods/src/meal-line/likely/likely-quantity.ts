@@ -74,7 +74,7 @@ export const times = ({ measure, count }: Quantity, factor: number): Quantity =>
 
 /** What a person takes of a food when they give no amount. A plural such as "sausages" is more than one. */
 export function usualQuantity(food: Food, { name }: Pick<TypedItem, 'name'>, { region }: Catalog): Quantity {
-  const portions = describedPortions(food, region);
+  const portions = describedPortions(food.portions, region);
   const [first] = portions;
   if (!first)
     return food.nutrition.unit === 'serving'
@@ -99,7 +99,7 @@ export function usualQuantity(food: Food, { name }: Pick<TypedItem, 'name'>, { r
 /** Grams in a millilitre, by the food's own cup or spoon where it has one. */
 function densityOf(food: Food, { region }: Catalog): number {
   if (food.density) return food.density;
-  const portions = describedPortions(food, region);
+  const portions = describedPortions(food.portions, region);
   for (const noun of ['cup', 'tbsp', 'tsp']) {
     const found = portions.find((one) => one.noun === noun && !one.sizes.includes('heaped'));
     if (found) return found.portion.size / found.share / (VOLUMES.US[noun] ?? 1);

@@ -1,7 +1,7 @@
 import type { Language } from '@carb-diary/core/text/language';
 import { memoized, oncePer } from '../memoized';
 import type { Query, TypedTerm } from './query';
-import type { Term, Vocabulary } from './terms';
+import { keyOfAll, type Term, type Vocabulary } from './terms';
 import { isAssumed, isWeak } from './weak-words';
 
 /** A food's name in its comma-separated chunks. The first, up to any "with", is its head. */
@@ -32,6 +32,8 @@ const UNSPECIFIED = /\bNFS\b|\bNS as to [^,;]*|\(aliment moyen\)|\baverage\b/g;
 /** Lists that say what a group of foods takes in or leaves out. */
 const DEFINITION = /\b(?:including|excluding|includes)\b[^;)]*/gi;
 
+const SHAPES = /^(bowl|filling|topping|mix|ball|stick|breakfast|dinner|meal|dessert|cup|pot)s?$/;
+
 const COST = {
   lackedShare: 0.5,
   lackedHead: 2.5,
@@ -43,6 +45,7 @@ const COST = {
   furtherDetail: 0.25,
   change: 1.6,
   assumed: 0.06,
+  denied: 0.4,
   weak: 0.3,
   /** The share of its cost that a word keeps when the name offers it as an alternative to a typed one. */
   alternative: 0.15,
@@ -77,33 +80,37 @@ const nameReader = oncePer(({ termsOf }: Vocabulary) =>
 
 const opposite = (key: string): string => (key.startsWith('-') ? key.slice(1) : `-${key}`);
 
+/** The words that a name offers as alternatives: the meats of "Chicken or turkey soup", and not its noun. */
+function choicesIn(terms: readonly Term[]): Term[] {
+  return terms.flatMap(({ after }, at) => {
+    const reach = at === 2 && terms.length >= 4 && terms[0]?.key === terms[3]?.key ? 2 : 1;
+    return after === 'or' ? terms.slice(Math.max(0, at - reach), at + reach) : [];
+  });
+}
+
 /** What the words of a name that were not typed count against it. */
-function unsaidCost(
-  terms: readonly Term[],
-  said: ReadonlySet<string>,
-  inHead: boolean,
-  vocabulary: Vocabulary,
-): number {
-  const offersChoice = terms.some(({ after }) => after === 'or');
-  const answered = offersChoice && terms.some(({ key }) => said.has(key));
-  let cost = 0;
+function unsaidCost(terms: readonly Term[], said: ReadonlySet<string>, inHead: boolean, { changes }: Vocabulary): number {
+  const choices = choicesIn(terms);
+  const answered = choices.some(({ key }) => said.has(key));
+  let total = 0;
   let details = 0;
   let added = false;
-  for (const { key, word, after } of terms) {
+  for (const term of terms) {
+    const { key, word, after } = term;
     added ||= after === 'with' || after === 'avec';
     if (said.has(key)) continue;
-    if (key === '-reconstitut' || vocabulary.changes.has(key))
-      cost += offersChoice ? COST.detail : COST.change;
-    else if (key.startsWith('-') || isAssumed(word)) cost += COST.assumed * (key.startsWith('-') ? 2 : 1);
-    else if (
-      isWeak(word) ||
-      (inHead && vocabulary.kinds.has(key) && terms.every((one) => !said.has(one.key)))
-    )
-      cost += COST.weak;
-    else if (inHead) cost += COST.headWord;
-    else cost += details++ > 0 ? COST.furtherDetail : added ? COST.addedFood : COST.detail;
+    // "Burrito bowl" and "Pie filling" end in a word that makes them another food.
+    const endsHead = inHead && term === terms[terms.length - 1] && terms.length > 1;
+    let cost: number;
+    if (key === '-reconstitut' || changes.has(key)) cost = COST.change;
+    else if (isAssumed(word)) cost = inHead ? COST.weak : COST.assumed;
+    else if (key.startsWith('-')) cost = COST.denied;
+    else if (isWeak(word)) cost = endsHead && SHAPES.test(word) ? COST.headWord : COST.weak;
+    else if (inHead) cost = COST.headWord;
+    else cost = details++ > 0 ? COST.furtherDetail : added ? COST.addedFood : COST.detail;
+    total += choices.includes(term) ? cost * (answered ? COST.alternative : 0.6) : cost;
   }
-  return answered ? cost * COST.alternative : cost;
+  return total;
 }
 
 /**
@@ -142,7 +149,9 @@ export function scoreName(
   const brandSaid = name.chunks.some(
     ({ terms: words, brand }) => brand && words.some(({ key, word }) => said.has(key) && !isWeak(word)),
   );
-  const headCost = unsaidCost(name.head, said, true, vocabulary) * (brandSaid ? COST.alternative : 1);
+  // Nobody says the "Fish" of "Fish, salmon".
+  const isKind = name.chunks[0]?.terms.length === 0 && vocabulary.kinds.has(keyOfAll(name.head));
+  const headCost = Math.min(isKind ? COST.weak : Infinity, unsaidCost(name.head, said, true, vocabulary) * (brandSaid ? COST.alternative : 1));
   score -= headCost;
   for (const chunk of name.chunks) score -= unsaidCost(chunk.terms, said, false, vocabulary);
 
@@ -155,7 +164,7 @@ export function scoreName(
     offersChoice ? nouns.some((one) => one.key === key) : noun?.key === key;
   if (isNoun(typedNoun?.key)) score += BONUS.sameNoun;
   const named =
-    !noun || brandSaid || [...own].some(isNoun) || (nouns.length === 1 && vocabulary.kinds.has(noun.key));
+    !noun || brandSaid || [...own].some(isNoun) || isKind;
   const lacksNoun = typedNoun
     ? unexplained.includes(typedNoun)
     : unexplained.filter(({ clause }) => clause === 0).length === own.size;

@@ -19,9 +19,9 @@ const SMALL = new Set(
   ),
 );
 const DENIES = new Set('no not non without sans excluding minus except pas'.split(' '));
-/** These endings make another food: a breaded fish is no bread. */
+/** These only look as if they were made from another word: a brownie is not just brown. */
 const OWN_ROOT = new Set(
-  'dressing pudding stuffing herring dumpling corned pickled curried battered'.split(' '),
+  'dressing pudding stuffing herring dumpling corned pickled curried cookie brownie smoothie toastie'.split(' ').map(stem),
 );
 const WORD = /\d+(?:\.\d+)?%?|[a-z\u00f8-\u02af\u0370-\u1fff\u3040-\ud7ff]+|\//g;
 
@@ -30,6 +30,8 @@ export function rootOf(word: string): string {
   const plain = stem(word);
   return OWN_ROOT.has(plain) ? plain : plain.replace(/^(.{4,}?)(ed|ing|i)$/, '$1');
 }
+
+export const keyOfAll = (terms: readonly Term[]): string => terms.map(({ key }) => key).join(' ');
 
 export interface Vocabulary {
   termsOf(text: string): Term[];
@@ -95,7 +97,7 @@ export const vocabularyOf = oncePer((words: FoodWords): Vocabulary => {
     return terms;
   });
   const keysOf = (list: readonly string[]): Set<string> =>
-    new Set(list.flatMap(termsOf).map(({ key }) => key));
+    new Set(list.map((phrase) => keyOfAll(termsOf(phrase))));
   return {
     termsOf,
     rootsOf: (key) => roots.get(key) ?? [key],

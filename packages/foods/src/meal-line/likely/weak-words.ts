@@ -9,7 +9,7 @@ const stems = (text: string): Set<string> => new Set(text.trim().split(/\s+/).ma
 
 /** What a name may say without being another food than the one that is called by the rest of it. */
 const ASSUMED =
-  stems(`raw cooked fresh plain regular original whole prepared ready eat serve drink made 100% added fat eaten
+  stems(`raw cooked fresh plain regular original whole prepared ready eat serve drink made 100% added fat eaten peel
   flavored type style form all commercially commercial enriched unenriched salt salted boiled drained brewed reconstituted
   bottled canned carton restaurant fast food medium white hot leaf based only average
   cru crue cuit cuite nature frais fraiche preemballe aliment moyen standard`);
@@ -21,6 +21,7 @@ const GENERAL =
   drummette section chunk ball round pat sheet unit size sized inch cut store shop bought local place joint chain recipe
   regular original natural organic real pure extra double other different various leftover commercially enriched style
   goodness taste texture crunch warmth craving thirst tooth burst fun way day time zing kick breath mouth family nutrient balance
+  fast restaurant piece amount occasion touch containing topped drizzled warmed chunky
   packaged frozen complete nfs home
   boisson sorte genre facon marque reste`);
 

@@ -54,5 +54,7 @@ export interface ItemReader extends ReadContext {
 
 /** The words of an item that name a food or a sort of one, by their keys. */
 export function nounsOf({ name }: TypedItem, { catalog, lineLanguage }: ReadContext): string[] {
-  return queryOf([textOf(name)], '', catalog, lineLanguage).terms.flatMap(({ strong, key }) => (strong ? key : []));
+  return queryOf([textOf(name)], '', catalog, lineLanguage).terms.flatMap(({ strong, key }) =>
+    strong ? key : [],
+  );
 }

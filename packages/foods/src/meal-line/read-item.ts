@@ -40,7 +40,9 @@ function likeliest(likely: readonly LikelyFood[], item: TypedItem, { catalog }: 
     ({ loose, score }) => !loose && score >= (likely[0]?.score ?? 0) - MEASURE_BONUS,
   );
   const fitOf = (food: Food): number =>
-    item.amount && close.length > 1 ? (likelyQuantity(food, withSizeFromName(item, food), catalog)?.fit ?? 0) : 0;
+    item.amount && close.length > 1
+      ? (likelyQuantity(food, withSizeFromName(item, food), catalog)?.fit ?? 0)
+      : 0;
   return close
     .map((one) => ({ ...one, score: one.score + MEASURE_BONUS * fitOf(one.food) }))
     .sort((a, b) => b.score - a.score);
@@ -86,7 +88,9 @@ function leewayOf({ portions }: Food, quantity: Quantity, item: TypedItem): numb
 }
 
 /** Reads an item as one of some foods, the first being the likeliest. */
-function guessAmong({ foods, sure }: FoodChoice, typed: TypedItem,
+function guessAmong(
+  { foods, sure }: FoodChoice,
+  typed: TypedItem,
   context: ReadContext,
   likely: () => readonly LikelyFood[],
 ): Guess {
@@ -178,13 +182,32 @@ export function namedFood(typed: TypedItem, context: ReadContext): ReturnType<ty
 }
 
 /** The guess, unless another food's name has far more of the words and counts differently: "medium crust pizza". */
-function orBetterNamed(guess: Guess, item: TypedItem, likely: readonly LikelyFood[], context: ReadContext): Guess {
+function orBetterNamed(
+  guess: Guess,
+  item: TypedItem,
+  likely: readonly LikelyFood[],
+  context: ReadContext,
+): Guess {
   const [best] = likely;
   const own = likely.find(({ food }) => food.id === guess.match?.food.id);
-  if (!guess.match || guess.match.food.scope !== 'table' || !best || best.loose || best.unexplained.some(({ strong }) => strong)) return guess;
-  if (own && (best.score < own.score + AS_LIKELY || own.unexplained.length === 0 && !own.addsFood)) return guess;
+  if (
+    !guess.match ||
+    guess.match.food.scope !== 'table' ||
+    !best ||
+    best.loose ||
+    best.unexplained.some(({ strong }) => strong)
+  )
+    return guess;
+  if (
+    own &&
+    (best.score < own.score + AS_LIKELY ||
+      (own.unexplained.every(({ word }) => word === 'sugar free') && !own.addsFood))
+  )
+    return guess;
   const other = guessLikely(item, likely, context);
-  const [before, after] = [guess.match, other.match ?? guess.match].map(({ food, quantity }) => carbsOf(food, quantity, context.fibreInCarbs));
+  const [before, after] = [guess.match, other.match ?? guess.match].map(({ food, quantity }) =>
+    carbsOf(food, quantity, context.fibreInCarbs),
+  );
   return Math.abs((before ?? 0) - (after ?? 0)) > NO_MATTER_GRAMS ? other : guess;
 }
 
@@ -201,5 +224,8 @@ export function readItem(typed: TypedItem, context: ReadContext): Guess {
   const remarked = best && !best.loose && typed.aside.length > best.unexplained.length;
   if (!choice?.foods.length || remarked) return guessLikely(typed, likely(), context);
   const named = guessAmong(choice, item, context, likely);
-  return typed.name.length < 3 ? named : orBetterNamed(named, typed, likely(), context);
+  return typed.name.length < 3 ||
+    choice.foods.some((food) => named.match && !haveLikeCarbs(food, named.match.food))
+    ? named
+    : orBetterNamed(named, typed, likely(), context);
 }

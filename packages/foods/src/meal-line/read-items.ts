@@ -79,9 +79,15 @@ function explains(
 function withSharedNoun(whole: TypedItem, followers: readonly TypedItem[], reader: ItemReader): Guess | null {
   const and = followers.findIndex(({ link }) => link === 'and');
   const last = followers[and];
-  if (!last || reader.lineLanguage !== 'en' || followers.slice(0, and).some(({ link }) => link !== 'comma')) return null;
+  if (!last || reader.lineLanguage !== 'en' || followers.slice(0, and).some(({ link }) => link !== 'comma'))
+    return null;
   if (nounsOf(last, reader).length < 2 && !followers[and + 1]?.amount) return null;
-  const likely = reader.likely(whole).filter(({ loose, compound, addsFood, unexplained }) => !loose && compound && !addsFood && !unexplained.some(({ strong }) => strong));
+  const likely = reader
+    .likely(whole)
+    .filter(
+      ({ loose, compound, addsFood, unexplained }) =>
+        !loose && compound && !addsFood && !unexplained.some(({ strong }) => strong),
+    );
   return likely.length > 0 ? guessLikely(whole, likely, reader) : null;
 }
 
@@ -101,9 +107,11 @@ function withDescriptions(
         taken === 1 && rest[0]?.link === 'on' && !rest[0].amount && namedFood(whole, reader).choice?.foods[0];
       if ((named && / (in|on|dans|sur) /.test(named.name)) || pastChoice(whole, reader.history))
         return readItem(whole, reader);
-            const shared = withSharedNoun(whole, followers, reader);
+      const shared = withSharedNoun(whole, followers, reader);
       if (shared) return shared;
-      const likely = reader.likely(item, followers).filter((match) => explains(match, reader.likely(item)[0], followers, reader));
+      const likely = reader
+        .likely(item, followers)
+        .filter((match) => explains(match, reader.likely(item)[0], followers, reader));
       const best = reader.likely(item, followers)[0]?.score ?? 0;
       if (!likely[0] || likely[0].score < best - 1) return null;
       // The sizes of what follows are not the item's.
@@ -136,7 +144,12 @@ function listsParts(
 }
 
 /** A dish with those of the next items that are its own parts, which set them and are not counted twice. */
-function withParts(dish: Read, rest: readonly TypedItem[], filled: boolean, reader: ItemReader): { reads: Read[]; taken: number } {
+function withParts(
+  dish: Read,
+  rest: readonly TypedItem[],
+  filled: boolean,
+  reader: ItemReader,
+): { reads: Read[]; taken: number } {
   const parts: Read[] = [];
   const listed = listsParts(dish.item, rest, reader);
   for (const item of reader.uncooked ? [] : rest) {
@@ -149,7 +162,8 @@ function withParts(dish: Read, rest: readonly TypedItem[], filled: boolean, read
     )
       break;
     const part = alone(item, reader);
-    const inherited = continues && (filled || parts[0]?.item.link === 'madeWith') && (!item.amount || item.amount.vague);
+    const inherited =
+      continues && (filled || parts[0]?.item.link === 'madeWith') && (!item.amount || item.amount.vague);
     if (continues && parts.length === 0 && !inherited) break;
     const isIn = listed
       ? hasAmount(item) && part.guess.match
@@ -234,8 +248,12 @@ function readOwnWords(item: TypedItem, reader: ItemReader): Read[] {
   if (understood || pastChoice(item, reader.history)) return [read];
   const without = withoutPart(item, reader);
   const isLeftOut = (one: TypedItem): boolean =>
-    !best || best.loose || nounsOf(one, reader).every((noun) => best.unexplained.some(({ key }) => key === noun));
-  return without ? [without] : (asSeveralFoods(item, reader, isLeftOut)?.map((one) => alone(one, reader)) ?? [read]);
+    !best ||
+    best.loose ||
+    nounsOf(one, reader).every((noun) => best.unexplained.some(({ key }) => key === noun));
+  return without
+    ? [without]
+    : (asSeveralFoods(item, reader, isLeftOut)?.map((one) => alone(one, reader)) ?? [read]);
 }
 
 /** The foods of a run of items. One food may take several items, and one item may name two foods. */

@@ -141,8 +141,20 @@ export function withSizeFromName(item: TypedItem, food: Food): TypedItem {
   const words = asWords(name);
   const at = endOfRun(words, 0, OF, sentenceWords('en').adjectives);
   const size = SIZES(words, at);
-  if (!size || !amount || amount.sizes.length > 0 || /whole|us|level/.test(size.meaning) || size.next >= name.length) return item;
+  if (
+    !size ||
+    !amount ||
+    amount.sizes.length > 0 ||
+    /whole|us|level/.test(size.meaning) ||
+    size.next >= name.length
+  )
+    return item;
   const pair = wordsOf(textOf(name.slice(at, size.next + 1))).join(' ');
-  if (wordsOf(`${food.name} ${food.tableName ?? ''}`).join(' ').includes(pair)) return item;
+  if (
+    wordsOf(`${food.name} ${food.tableName ?? ''}`)
+      .join(' ')
+      .includes(pair)
+  )
+    return item;
   return { ...item, name: name.slice(size.next), amount: { ...amount, sizes: [size.meaning] } };
 }

@@ -53,7 +53,9 @@ function withAmount(item: TypedItem, piece: Extract<Piece, { is: 'amount' }>, be
   // "Juice from a small carton" says what it came in, which matters only when nothing better was said.
   if (amount.noun && amount.count === 1 && !amount.measured && before?.is !== 'amount') {
     item.doubtful = true;
-    return item.amount.measured || (item.amount.noun ?? 'serving') !== 'serving' || item.amount.count !== 1 ? item.amount : amount;
+    return item.amount.measured || (item.amount.noun ?? 'serving') !== 'serving' || item.amount.count !== 1
+      ? item.amount
+      : amount;
   }
   // "2 packs of 3" are most likely six.
   const packs = before?.is === 'amount' && item.amount.noun && !item.amount.measured && item.amount.count;

@@ -87,7 +87,8 @@ function remarkAt(
   const token = tokens[at];
   if (AT(tokens, at) && readAmount(tokens, at + 1, false)?.meaning.per) return null;
   // "I treated myself to a latte".
-  if (token?.word === 'to' && last?.word === ';' && (ARTICLE(tokens, at + 1) ?? words.verbs(tokens, at + 1))) return null;
+  if (token?.word === 'to' && last?.word === ';' && (ARTICLE(tokens, at + 1) ?? words.verbs(tokens, at + 1)))
+    return null;
   const listed = words.remarks(tokens, at);
   if (listed || token?.type !== 'word') return listed;
   if (token.word === 'that')
@@ -138,7 +139,12 @@ export function withoutTalk(tokens: readonly Token[], words: SentenceWords): Tok
       continue;
     }
     // The small word of "caffeine-containing" or "sweet-and-sour" parts nothing.
-    if (token.hyphened && mode === 'plain' && last?.type === 'word' && (LINKS(tokens, at) ?? words.remarks(tokens, at))) {
+    if (
+      token.hyphened &&
+      mode === 'plain' &&
+      last?.type === 'word' &&
+      (LINKS(tokens, at) ?? words.remarks(tokens, at))
+    ) {
       keep(at + 1, 'name');
       continue;
     }

@@ -66,7 +66,12 @@ export function tokenize(line: string): Token[] {
       add('digits', text.slice(1), start + 1);
     } else if (digits) add('digits', text, start);
     else if (text === '.' && isAbbreviationDot(before, line, start)) continue;
-    else if (text === '-' && touches && (before.type === 'word' || /^\d-[a-z]/i.test(line.slice(start - 1, start + 2)))) continue;
+    else if (
+      text === '-' &&
+      touches &&
+      (before.type === 'word' || /^\d-[a-z]/i.test(line.slice(start - 1, start + 2)))
+    )
+      continue;
     else add(STOPS.includes(text) ? 'stop' : MARKS.includes(text) ? 'mark' : 'symbol', text, start);
   }
   return tokens;

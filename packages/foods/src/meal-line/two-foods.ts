@@ -39,7 +39,11 @@ function goTogether(
 }
 
 /** An item as the foods that it names with no separator: "steak haché frites", "2 tartines de nutella". One of them must be left out by the likeliest single food. */
-export function asSeveralFoods(item: TypedItem, context: ReadContext, isLeftOut: (item: TypedItem) => boolean): TypedItem[] | null {
+export function asSeveralFoods(
+  item: TypedItem,
+  context: ReadContext,
+  isLeftOut: (item: TypedItem) => boolean,
+): TypedItem[] | null {
   const words = asWords(item.name);
   if (words.length > MOST_WORDS || item.name.some(({ type }) => type === 'denied')) return null;
   for (let cut = words.length - 1; cut > 0; cut--) {
@@ -65,7 +69,8 @@ export function asSeveralFoods(item: TypedItem, context: ReadContext, isLeftOut:
       doubtful: true,
     };
     if (!isLeftOut(first) && !isLeftOut(second)) continue;
-    const food = [first, second].every((one) => hasNoun(one, context)) && namedFood(first, context).choice?.foods[0];
+    const food =
+      [first, second].every((one) => hasNoun(one, context)) && namedFood(first, context).choice?.foods[0];
     if (!food) continue;
     const rest = namedFood(second, context).choice ? [second] : asSeveralFoods(second, context, () => true);
     const other = rest?.[0] && namedFood(rest[0], context).choice?.foods[0];

@@ -54,7 +54,10 @@ const isNear = (a: number, b: number): boolean => Math.abs(a - b) <= 0.15 * Math
 function withTablePortions(ours: Portion[], { source, portions }: Food): Portion[] {
   if (tableById(source)?.builtIn) return ours;
   const isNew = ({ kind, label, size }: Portion): boolean =>
-    !ours.some((our) => our.label === label || (kind ? our.kind === kind && isNear(our.size, size) : our.size === size));
+    !ours.some(
+      (our) =>
+        our.label === label || (kind ? our.kind === kind && isNear(our.size, size) : our.size === size),
+    );
   return [...ours, ...portions.filter(isNew)].slice(0, LIMITS.portionsPerFood);
 }
 

@@ -72,9 +72,7 @@ export function labelPortion(
   region: Region,
 ): LabelPortion | null {
   const { noun, count = 1, packaging = [] } = amount;
-  const sizes = amount.sizes.filter(
-    (size) => size !== 'whole' && size !== 'level' && size !== 'us',
-  );
+  const sizes = amount.sizes.filter((size) => size !== 'whole' && size !== 'level' && size !== 'us');
   const typed = new Set([...packaging, ...name.map(({ word }) => word)].map(stem));
   const nameNouns = meaningsIn(name, NOUNS);
   const plural = /[^s]s$/.test(name[name.length - 1]?.word ?? '');

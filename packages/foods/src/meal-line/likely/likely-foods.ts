@@ -59,7 +59,7 @@ function shortlist({ index, ids, costs }: Shelf, { terms }: Query, { rootsOf }: 
   });
   if (found.length <= SHORTLIST) return found;
   const least =
-    Float32Array.from(found, (phrase) => scores[phrase] ?? 0).sort()[found.length - SHORTLIST] ?? 0;
+    new Float32Array(found.map((phrase) => scores[phrase] ?? 0)).sort()[found.length - SHORTLIST] ?? 0;
   const better = found.filter((phrase) => (scores[phrase] ?? 0) > least);
   return better.concat(found.filter((phrase) => scores[phrase] === least)).slice(0, SHORTLIST);
 }

@@ -89,7 +89,12 @@ function choicesIn(terms: readonly Term[]): Term[] {
 }
 
 /** What the words of a name that were not typed count against it. */
-function unsaidCost(terms: readonly Term[], said: ReadonlySet<string>, inHead: boolean, { changes }: Vocabulary): number {
+function unsaidCost(
+  terms: readonly Term[],
+  said: ReadonlySet<string>,
+  inHead: boolean,
+  { changes }: Vocabulary,
+): number {
   const choices = choicesIn(terms);
   const answered = choices.some(({ key }) => said.has(key));
   let total = 0;
@@ -142,7 +147,8 @@ export function scoreName(
       score -= strong || key.startsWith('-') ? COST.contradiction : 1;
     else if (strong) score -= weight * COST.lackedShare + (head && clause === 0 ? COST.lackedHead : 0);
     else if (clause >= 0) score -= vocabulary.changes.has(key) ? COST.detail : COST.lackedWeak;
-    if (strong && clause === 0) has ? (held += weight) : (lacked += weight);
+    if (strong && clause === 0 && has) held += weight;
+    else if (strong && clause === 0) lacked += weight;
     if (at > 0 && name.pairs.has(`${terms[at - 1]?.key} ${key}`)) score += BONUS.sameOrder;
   });
 
@@ -151,7 +157,10 @@ export function scoreName(
   );
   // Nobody says the "Fish" of "Fish, salmon".
   const isKind = name.chunks[0]?.terms.length === 0 && vocabulary.kinds.has(keyOfAll(name.head));
-  const headCost = Math.min(isKind ? COST.weak : Infinity, unsaidCost(name.head, said, true, vocabulary) * (brandSaid ? COST.alternative : 1));
+  const headCost = Math.min(
+    isKind ? COST.weak : Infinity,
+    unsaidCost(name.head, said, true, vocabulary) * (brandSaid ? COST.alternative : 1),
+  );
   score -= headCost;
   for (const chunk of name.chunks) score -= unsaidCost(chunk.terms, said, false, vocabulary);
 
@@ -159,12 +168,13 @@ export function scoreName(
   const nouns = name.head.filter(({ word, key }) => !isWeak(word) && !key.startsWith('-'));
   const noun = nouns[language === 'fr' ? 0 : nouns.length - 1];
   const typedNoun = terms.find(({ head, clause }) => head && clause === 0);
-  const offersChoice = name.head.some(({ after }) => after === 'or');
-  const isNoun = (key = ''): boolean =>
-    offersChoice ? nouns.some((one) => one.key === key) : noun?.key === key;
+  const choices = choicesIn(name.head);
+  // Either food of "Beans and rice" may be said first, with the other after it.
+  const joined = name.head.some(({ after }) => after === 'and') && terms.some(({ clause }) => clause > 0);
+  const ownNouns = joined ? nouns : noun && choices.includes(noun) ? choices : [noun];
+  const isNoun = (key = ''): boolean => ownNouns.some((one) => one?.key === key);
   if (isNoun(typedNoun?.key)) score += BONUS.sameNoun;
-  const named =
-    !noun || brandSaid || [...own].some(isNoun) || isKind;
+  const named = !noun || brandSaid || [...own].some(isNoun) || isKind;
   const lacksNoun = typedNoun
     ? unexplained.includes(typedNoun)
     : unexplained.filter(({ clause }) => clause === 0).length === own.size;

@@ -21,7 +21,9 @@ const SMALL = new Set(
 const DENIES = new Set('no not non without sans excluding minus except pas'.split(' '));
 /** These only look as if they were made from another word: a brownie is not just brown. */
 const OWN_ROOT = new Set(
-  'dressing pudding stuffing herring dumpling corned pickled curried cookie brownie smoothie toastie'.split(' ').map(stem),
+  'dressing pudding stuffing herring dumpling corned pickled curried cookie brownie smoothie toastie'
+    .split(' ')
+    .map(stem),
 );
 const WORD = /\d+(?:\.\d+)?%?|[a-z\u00f8-\u02af\u0370-\u1fff\u3040-\ud7ff]+|\//g;
 

@@ -1,4 +1,5 @@
 import { convertedCarbs, perReference } from '@carb-diary/core/counting/carbs';
+import type { AgeGroup } from '@carb-diary/core/records/age-group';
 import type { Category, Food, FoodRecord } from '@carb-diary/core/records/food';
 import { fold } from '@carb-diary/core/text/fold';
 import type { Region } from '@carb-diary/core/text/region';
@@ -64,6 +65,8 @@ export interface Catalog {
   shelves(): readonly Shelf[];
   /** The id that results show in the place of this one, or null when the food is hidden. */
   listedAs(id: string): string | null;
+  /** Whose servings its foods have, when they are not an adult's: see `catalogFor`. */
+  ageGroup: AgeGroup | null;
   region: Region;
   words: FoodWords;
 }
@@ -192,6 +195,7 @@ export function createCatalog(tables: Tables, records: readonly FoodRecord[] = [
     meant,
     shelves: () => [own.shelf(), ...tables.shelves],
     listedAs,
+    ageGroup: null,
     region: tables.region,
     words: tables.words,
     byBarcode: own.byBarcode,

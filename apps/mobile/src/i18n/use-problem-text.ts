@@ -6,6 +6,7 @@ const strings = defineStrings<Record<FieldProblem['code'], (limit: string) => st
   en: {
     required: () => 'Fill this in',
     notANumber: () => 'Type a number, such as 12.5',
+    notAYear: () => 'Type the year in four digits, such as 2019',
     ambiguous: () => 'Thousands or decimals? Type it like 1250 or 1.25',
     tooLong: (limit) => `At most ${limit} characters`,
     tooSmall: (limit) => `At least ${limit}`,
@@ -14,6 +15,7 @@ const strings = defineStrings<Record<FieldProblem['code'], (limit: string) => st
   fr: {
     required: () => 'À remplir',
     notANumber: () => 'Saisissez un nombre, par exemple 12,5',
+    notAYear: () => 'Saisissez l’année en quatre chiffres, par exemple 2019',
     ambiguous: () => 'Milliers ou décimales\u00a0? Écrivez par exemple 1250 ou 1,25',
     tooLong: (limit) => `${limit} caractères au plus`,
     tooSmall: (limit) => `Au moins ${limit}`,

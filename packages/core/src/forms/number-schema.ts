@@ -3,7 +3,7 @@ import { parseTypedNumber, type NumberField } from './typed-number';
 
 /** Forms report a problem as a code with its limit; the app words it in the user's language. */
 export type FieldProblem =
-  | { code: 'required' | 'notANumber' | 'ambiguous' }
+  | { code: 'required' | 'notANumber' | 'notAYear' | 'ambiguous' }
   | { code: 'tooLong' | 'tooSmall' | 'tooLarge'; limit: number };
 
 /** As a yup message, which form libraries need to be text: `tooLarge:5000`. */

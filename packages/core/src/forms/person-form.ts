@@ -9,12 +9,27 @@ import { parseTypedNumber } from './typed-number';
 
 const target = typedNumberSchema({ min: 0, max: LIMITS.target, optional: true });
 
+const birthYear = string()
+  .defined()
+  .test(
+    'year',
+    problemMessage({ code: 'notAYear' }),
+    (text) => text.trim() === '' || typedYear(text) !== undefined,
+  );
+
+/** Undefined unless the text is a year in which someone alive may have been born. */
+export function typedYear(text: string): number | undefined {
+  const year = /^\s*\d{4}\s*$/.test(text) ? Number(text) : 0;
+  return year >= LIMITS.firstBirthYear && year <= new Date().getFullYear() ? year : undefined;
+}
+
 export const personFormSchema = object({
   name: string()
     .trim()
     .required(problemMessage({ code: 'required' }))
     .max(LIMITS.personName, problemMessage({ code: 'tooLong', limit: LIMITS.personName })),
   color: mixed<PersonColor>().required(),
+  birthYear,
   targets: object({ breakfast: target, lunch: target, snack: target, dinner: target }),
   fibreInCarbs: boolean().required(),
   exchangeGrams: mixed<ExchangeSize>().defined().nullable(),
@@ -33,7 +48,7 @@ export function toPersonForm(person: PersonSettings, format: Format): PersonForm
     const grams = person.targets[type];
     return grams === null ? '' : format.number(grams);
   });
-  return { name, color, targets, fibreInCarbs, exchangeGrams };
+  return { name, color, birthYear: String(person.birthYear ?? ''), targets, fibreInCarbs, exchangeGrams };
 }
 
 export function fromPersonForm(form: PersonForm): PersonSettings {
@@ -41,5 +56,5 @@ export function fromPersonForm(form: PersonForm): PersonSettings {
     const { value } = parseTypedNumber(form.targets[type]);
     return value === undefined ? null : round(value, 1);
   });
-  return { ...form, targets };
+  return { ...form, birthYear: typedYear(form.birthYear), targets };
 }

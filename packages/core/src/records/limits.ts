@@ -3,6 +3,7 @@ export const LIMITS = {
   personName: 40,
   personsPerAccount: 50,
   target: 500,
+  firstBirthYear: 1900,
   typedFoodName: 80,
   tableFoodName: 200,
   brand: 80,

@@ -3,15 +3,19 @@ import { MEAL_TYPES } from './meal';
 import type { Person } from './person';
 
 /** What decides a person's figures. A meal type stands for its target. */
-export const COUNTING_SETTINGS = ['fibreInCarbs', ...MEAL_TYPES, 'exchangeGrams'] as const;
+export const COUNTING_SETTINGS = ['fibreInCarbs', ...MEAL_TYPES, 'exchangeGrams', 'birthYear'] as const;
 export type CountingSetting = (typeof COUNTING_SETTINGS)[number];
 
-export type Counting = Pick<Person, 'targets' | 'fibreInCarbs' | 'exchangeGrams' | 'pinnedFoodIds'>;
+export type Counting = Pick<
+  Person,
+  'targets' | 'fibreInCarbs' | 'exchangeGrams' | 'birthYear' | 'pinnedFoodIds'
+>;
 
 /** For two records of one person: whose value to use, where both have one. */
 export type SettingChoices = Partial<Record<CountingSetting, 'kept' | 'other'>>;
 
 export function settingValue(person: Counting, setting: CountingSetting): number | boolean | null {
+  if (setting === 'birthYear') return person.birthYear ?? null;
   return setting === 'fibreInCarbs' || setting === 'exchangeGrams'
     ? person[setting]
     : person.targets[setting];
@@ -46,8 +50,10 @@ export function withSettingsOf<Kept extends Counting>(
   const source = (setting: CountingSetting): Counting => (settings.includes(setting) ? other : kept);
   const targets = { ...kept.targets };
   for (const type of MEAL_TYPES) targets[type] = source(type).targets[type];
+  const { birthYear } = source('birthYear');
   return {
     ...kept,
+    ...(birthYear === kept.birthYear ? {} : { birthYear }),
     targets,
     fibreInCarbs: source('fibreInCarbs').fibreInCarbs,
     exchangeGrams: source('exchangeGrams').exchangeGrams,

@@ -23,6 +23,8 @@ export interface Person extends RecordStamp {
   /** Grams of carbohydrate in one exchange, for a person who also counts in those. */
   exchangeGrams: ExchangeSize | null;
   pinnedFoodIds: string[];
+  /** Sizes a child's servings: read it with `ageGroupOn`. */
+  birthYear?: number;
   createdAt: string;
   /** Where the family lives: read it with `diaryRegion`. A later app may know other regions. */
   region?: string;

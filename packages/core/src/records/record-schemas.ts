@@ -103,6 +103,7 @@ const person = v.object({
   createdAt: instant,
   mergedInto: v.optional(id),
   region: v.optional(id),
+  birthYear: v.optional(v.pipe(v.number(), v.integer(), v.minValue(LIMITS.firstBirthYear), v.maxValue(9999))),
 });
 
 const food = v.object({

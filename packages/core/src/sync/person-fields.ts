@@ -6,7 +6,7 @@ import { versionId, type Lineage, type Version } from './entry';
 // Two parents often change different things of one person. Each version says which edits each of its
 // fields has been through, so a field that only one side has changed needs no question.
 
-const SETTINGS = ['name', 'color', 'fibreInCarbs', 'exchangeGrams', 'region'] as const;
+const SETTINGS = ['name', 'color', 'fibreInCarbs', 'exchangeGrams', 'birthYear', 'region'] as const;
 const PIN = 'pin:';
 
 /** Each setting, each target and each pin is a field. A food that is not pinned has no value. */

@@ -88,6 +88,7 @@ const OPTIONAL_FIELDS: Record<OptionalField<DiaryRecord>, true> = {
   importId: true,
   unsorted: true,
   region: true,
+  birthYear: true,
 };
 
 function newerFields(old: object, record: object): object {

@@ -61,6 +61,9 @@ function withTablePortions(ours: Portion[], { source, portions }: Food): Portion
   return [...ours, ...portions.filter(isNew)].slice(0, LIMITS.portionsPerFood);
 }
 
+/** Whether a table food's portion is the everyday list's, rather than the table's. */
+export const isEverydayPortion = ({ id }: Portion): boolean => /^e\d+$/.test(id);
+
 export function withEverydayName(food: Food, everyday: EverydayFood, language: Language): Food {
   const { category, density, refusePercent } = everyday;
   const portions = everyday.portions.map((portion, at) => ({

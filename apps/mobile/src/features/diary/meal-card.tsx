@@ -11,7 +11,7 @@ import { useDayName } from '@/i18n/use-day-name';
 import { useMealWords } from '@/parts/meal/use-meal-words';
 import { SyncMark } from '@/parts/sync/sync-mark';
 import { newId } from '@/platform/ids';
-import { useCatalog } from '@/state/catalog/use-catalog';
+import { useEaterCatalog } from '@/state/catalog/use-eater-catalog';
 import { startMealFrom } from '@/state/navigation/to-builder';
 import { Button } from '@/ui/button';
 import { CarbFigure } from '@/ui/carb-figure';
@@ -73,7 +73,7 @@ export function MealCard({ meal, person, dated, flagged }: Props): ReactNode {
   const dayName = useDayName();
   const { surface } = useTheme();
   const { narrow } = useRoom();
-  const catalog = useCatalog();
+  const catalog = useEaterCatalog(person);
 
   const repeat = (): void => {
     if (!catalog) return;

@@ -1,11 +1,13 @@
-import type { PersonForm } from '@carb-diary/core/forms/person-form';
+import { typedYear, type PersonForm } from '@carb-diary/core/forms/person-form';
+import { ageGroupOn } from '@carb-diary/core/records/age-group';
 import { MEAL_TYPES } from '@carb-diary/core/records/meal';
 import { EXCHANGE_SIZES } from '@carb-diary/core/records/person';
 import type { ReactNode } from 'react';
-import { Controller, type Control } from 'react-hook-form';
+import { Controller, useWatch, type Control } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
+import { useToday } from '@/platform/clock';
 import { Choice } from '@/ui/choice';
 import { MEAL_TYPE_GLYPHS } from '@/ui/food-glyphs';
 import { FormField } from '@/ui/form-field';
@@ -21,6 +23,22 @@ const styles = StyleSheet.create({
   targets: { alignItems: 'flex-start' },
   target: { flexGrow: 1, minWidth: '40%' },
 });
+
+function BirthYearField({ control }: { control: Control<PersonForm> }): ReactNode {
+  const t = useStrings(personStrings);
+  const today = useToday();
+  const birthYear = typedYear(useWatch({ control, name: 'birthYear' }));
+  return (
+    <FormField
+      control={control}
+      name="birthYear"
+      label={t.birthYear}
+      hint={birthYear ? t.portions[ageGroupOn(today, { birthYear }) ?? 'adult'] : t.birthYearHelp}
+      inputMode="numeric"
+      autoComplete="off"
+    />
+  );
+}
 
 export function PersonFields({
   control,
@@ -53,6 +71,7 @@ export function PersonFields({
         name="color"
         render={({ field }) => <ColorChoice value={field.value} onChange={field.onChange} />}
       />
+      <BirthYearField control={control} />
       <Section title={t.targets} hint={t.targetsHelp}>
         <Row gap="md" wrap style={styles.targets}>
           {MEAL_TYPES.map((type) => (

@@ -25,11 +25,12 @@ export function SettingChoiceFields({ kept, other, choices, onChange }: Props): 
   const t = useStrings(settingChoiceStrings);
   const format = useFormat();
   const nameOf = (setting: CountingSetting): string =>
-    setting === 'fibreInCarbs' || setting === 'exchangeGrams'
+    setting === 'fibreInCarbs' || setting === 'exchangeGrams' || setting === 'birthYear'
       ? t[setting]
       : t.target(format.words.mealType[setting]);
   const valueOf = (person: Counting, setting: CountingSetting): string => {
     const value = settingValue(person, setting);
+    if (setting === 'birthYear') return String(value);
     return typeof value === 'boolean' ? format.words.convention(value) : format.grams(value ?? 0);
   };
   const disputed = disputedSettings(kept, other);

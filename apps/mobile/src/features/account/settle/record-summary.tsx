@@ -93,7 +93,7 @@ function FoodSummary({ food }: { food: FoodRecord }): ReactNode {
 function PersonSummary({ person }: { person: Person }): ReactNode {
   const t = useStrings(settleStrings);
   const format = useFormat();
-  const { exchangeGrams, pinnedFoodIds } = person;
+  const { birthYear, exchangeGrams, pinnedFoodIds } = person;
   return (
     <Summary
       title={person.name}
@@ -102,6 +102,7 @@ function PersonSummary({ person }: { person: Person }): ReactNode {
           const target = person.targets[type];
           return target !== null && t.target(format.words.mealType[type], format.grams(target));
         }),
+        birthYear !== undefined && t.born(birthYear),
         format.words.convention(person.fibreInCarbs),
         exchangeGrams !== null && t.exchange(format.grams(exchangeGrams)),
         pinnedFoodIds.length > 0 && t.pinned(pinnedFoodIds.length),

@@ -17,6 +17,7 @@ export const settleStrings = defineStrings({
     draft: 'Meal in progress',
     carbsPer: (amount: string) => `Carbohydrate in ${amount}`,
     target: (meal: string, grams: string) => `${meal} target: ${grams}`,
+    born: (year: number) => `Born in ${year}`,
     exchange: (grams: string) => `Exchanges of ${grams}`,
     pinned: (count: number) => `Pinned foods: ${count}`,
     refusals: {
@@ -62,6 +63,7 @@ export const settleStrings = defineStrings({
     draft: 'Repas en cours',
     carbsPer: (amount) => `Glucides pour ${amount}`,
     target: (meal, grams) => `${meal} : objectif de ${grams}`,
+    born: (year) => `Naissance en ${year}`,
     exchange: (grams) => `Équivalents de ${grams}`,
     pinned: (count) => `Aliments épinglés : ${count}`,
     refusals: {

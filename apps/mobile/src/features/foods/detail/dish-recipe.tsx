@@ -1,5 +1,6 @@
 import { carbsIn, totalCarbs } from '@carb-diary/core/counting/carbs';
 import type { Food } from '@carb-diary/core/records/food';
+import { foodFor } from '@carb-diary/foods/child-portions';
 import { dishItems } from '@carb-diary/foods/dish-parts';
 import { dish } from '@carb-diary/foods/tables/definitions/dish';
 import { router } from 'expo-router';
@@ -10,6 +11,8 @@ import { useStrings } from '@/i18n/strings';
 import { ItemRow } from '@/parts/meal/item-row';
 import { newId } from '@/platform/ids';
 import { useCatalog } from '@/state/catalog/use-catalog';
+import { useAgeGroup } from '@/state/catalog/use-eater-catalog';
+import { useSelectedPerson } from '@/state/diary/persons';
 import { useFibreConvention } from '@/state/diary/region';
 import { startRecipeFrom } from '@/state/navigation/to-recipe-editor';
 import { Button } from '@/ui/button';
@@ -26,7 +29,7 @@ export function DishRecipe({ food }: { food: Food }): ReactNode {
   const format = useFormat();
   const convention = useFibreConvention();
   const catalog = useCatalog();
-  const [portion] = food.portions;
+  const [portion] = foodFor(useAgeGroup(useSelectedPerson()), food).portions;
   if (!catalog || !portion || food.scope !== 'table') return null;
   if (food.source === dish.id && catalog.traits(food.id).typicalLabel)
     return <Notice message={t.typicalLabel} />;

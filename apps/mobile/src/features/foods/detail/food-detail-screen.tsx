@@ -2,6 +2,7 @@ import { carbsIn } from '@carb-diary/core/counting/carbs';
 import { recounted } from '@carb-diary/core/counting/items';
 import { recipeCarbs, unsettledIngredients } from '@carb-diary/core/counting/recipe';
 import type { Food } from '@carb-diary/core/records/food';
+import { foodFor } from '@carb-diary/foods/child-portions';
 import { dish } from '@carb-diary/foods/tables/definitions/dish';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
@@ -11,6 +12,7 @@ import { useStrings } from '@/i18n/strings';
 import { ItemRow } from '@/parts/meal/item-row';
 import { UnsettledRecipe } from '@/parts/meal/unsettled-recipe';
 import { SyncMark } from '@/parts/sync/sync-mark';
+import { useAgeGroup } from '@/state/catalog/use-eater-catalog';
 import { useSelectedPerson } from '@/state/diary/persons';
 import { useFibreConvention } from '@/state/diary/region';
 import { addToMeal } from '@/state/navigation/to-builder';
@@ -57,14 +59,17 @@ function FoodTitle({ food }: { food: Food }): ReactNode {
   );
 }
 
-function Portions({ food: { portions, nutrition } }: { food: Food }): ReactNode {
+function Portions({ food }: { food: Food }): ReactNode {
   const t = useStrings(foodDetailStrings);
   const format = useFormat();
   const convention = useFibreConvention();
+  const person = useSelectedPerson();
+  const sized = foodFor(useAgeGroup(person), food);
+  const { portions, nutrition } = sized;
   if (portions.length === 0) return null;
   return (
     <Section
-      title={t.portions}
+      title={person && sized !== food ? t.portionsFor(person.name) : t.portions}
       hint={portions.some(({ estimate }) => estimate) ? t.estimatesHelp : undefined}
     >
       <Group testID="portions">

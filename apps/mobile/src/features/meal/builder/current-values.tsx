@@ -1,19 +1,19 @@
 import { atCurrentValue } from '@carb-diary/core/counting/log-again';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useStrings } from '@/i18n/strings';
-import { useCatalog } from '@/state/catalog/use-catalog';
+import { useEaterCatalog } from '@/state/catalog/use-eater-catalog';
 import { reportFoodChanges, useBuilderState } from '@/state/drafts/builder-state';
 import type { DraftHandle } from '@/state/drafts/use-draft';
 import { Notice } from '@/ui/notice';
 import { builderStrings } from './strings';
 
 /** A meal that is not saved yet follows its foods: correcting one recounts it, and one that is gone is pointed out. */
-export function CurrentValues({ handle: { draft, change } }: { handle: DraftHandle }): ReactNode {
+export function CurrentValues({ handle: { draft, person, change } }: { handle: DraftHandle }): ReactNode {
   const t = useStrings(builderStrings);
   const reported = useBuilderState(({ foodChanges }) =>
     foodChanges?.mealId === draft.mealId ? foodChanges.changes : null,
   );
-  const catalog = useCatalog();
+  const catalog = useEaterCatalog(person);
   const pairs = draft.items.map((item) => {
     const food = item.kind === 'food' ? (catalog?.get(item.foodId) ?? null) : null;
     return { item, today: atCurrentValue(item, food, draft.fibreInCarbs) };

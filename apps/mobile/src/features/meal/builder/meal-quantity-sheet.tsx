@@ -3,10 +3,12 @@ import { add } from '@carb-diary/core/counting/decimal';
 import { pastItems } from '@carb-diary/core/counting/habits';
 import { draftTarget } from '@carb-diary/core/records/drafts';
 import type { FoodItem, MealItem } from '@carb-diary/core/records/meal';
+import { foodFor } from '@carb-diary/foods/child-portions';
 import type { ReactNode } from 'react';
 import type { AmountActions } from '@/parts/quantity/amount-sheet';
 import { QuantitySheet, type QuantitySubject } from '@/parts/quantity/quantity-sheet';
 import { useNow } from '@/platform/clock';
+import { useAgeGroup } from '@/state/catalog/use-eater-catalog';
 import { useRecentMeals } from '@/state/diary/meal-queries';
 import type { DraftHandle } from '@/state/drafts/use-draft';
 import { PinButton } from '../habits/pin-button';
@@ -19,17 +21,18 @@ type Props = QuantitySubject &
     lineItems?: readonly MealItem[];
   };
 
-/** The quantity editor with what the meal and its person add: target, habit and pin. */
+/** The quantity editor with what the meal and its person add: portions, target, habit and pin. */
 export function MealQuantitySheet({ handle: { draft, person }, lineItems = [], ...props }: Props): ReactNode {
   const recent = useRecentMeals(person.id);
   const target = draftTarget(draft, person, useNow());
   const saved = useRestOfSitting(draft);
+  const ageGroup = useAgeGroup(person);
   if (recent.isPending) return null;
   const { food, item } = props;
   const others = [...draft.items, ...lineItems].filter(({ id }) => id !== item?.id);
   return (
     <QuantitySheet
-      {...props}
+      {...(food ? { ...props, food: foodFor(ageGroup, food) } : props)}
       personName={person.name}
       fibreInCarbs={draft.fibreInCarbs}
       past={pastItems(recent.data ?? [], item?.foodId ?? food?.id ?? '')}

@@ -15,7 +15,7 @@ import { useDayName } from '@/i18n/use-day-name';
 import { useMealWords } from '@/parts/meal/use-meal-words';
 import { useNow } from '@/platform/clock';
 import { newId } from '@/platform/ids';
-import { useCatalog } from '@/state/catalog/use-catalog';
+import { useEaterCatalog } from '@/state/catalog/use-eater-catalog';
 import { useRecentMeals } from '@/state/diary/meal-queries';
 import { reportFoodChanges } from '@/state/drafts/builder-state';
 import type { DraftHandle } from '@/state/drafts/use-draft';
@@ -80,7 +80,7 @@ const Offers = memo(function Offers(props: OffersProps): ReactNode {
   const format = useFormat();
   const words = useMealWords();
   const dayName = useDayName();
-  const catalog = useCatalog();
+  const catalog = useEaterCatalog(person);
   const offers = useMemo(
     () => (catalog ? offersOf(meals, type, person.pinnedFoodIds, catalog) : []),
     [meals, type, person.pinnedFoodIds, catalog],

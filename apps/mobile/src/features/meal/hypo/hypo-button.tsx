@@ -11,7 +11,7 @@ import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
 import { DirectSheet } from '@/parts/quantity/direct-sheet';
 import { newId } from '@/platform/ids';
-import { useCatalog } from '@/state/catalog/use-catalog';
+import { useEaterCatalog } from '@/state/catalog/use-eater-catalog';
 import { showDiaryDay } from '@/state/diary/diary-day';
 import { useDiary } from '@/state/diary/diary-provider';
 import { useRecentMeals } from '@/state/diary/meal-queries';
@@ -40,7 +40,7 @@ function HypoSheet({
   const format = useFormat();
   const { device } = useDiary();
   const write = useWrite();
-  const catalog = useCatalog();
+  const catalog = useEaterCatalog(person);
   const recent = useRecentMeals(person.id).data ?? [];
   const [typing, setTyping] = useState(false);
   const saving = useRef(false);

@@ -1,4 +1,5 @@
 import { quotedFigure, type FoodDetails } from '@carb-diary/core/forms/food-label';
+import { weightlessServingWords } from '@carb-diary/core/forms/serving-words';
 import { NUTRIENTS, type Category, type FoodUnit, type Nutrient } from '@carb-diary/core/records/food';
 
 type Figures = Record<Nutrient, number | null>;
@@ -14,6 +15,8 @@ export interface FlatFood extends Figures {
   portions: { label: string; grams: number }[];
   /** Only for a serving with no weight, which has no figure per 100 g. */
   perServing?: Figures;
+  /** What that serving is said to be: "3 biscuits". */
+  serving?: string;
 }
 
 function figures(figureOf: (nutrient: Nutrient) => number | null): Figures {
@@ -24,6 +27,9 @@ export function flatFood({ name, brand, barcode, category, nutrition, portions }
   const { unit, fibreInCarbs } = nutrition;
   const food = { name, brand, barcode, category, unit, fibreInCarbs };
   const quoted = figures((nutrient) => quotedFigure(nutrition, nutrient));
-  if (unit === 'serving') return { ...food, ...figures(() => null), portions: [], perServing: quoted };
+  if (unit === 'serving') {
+    const serving = weightlessServingWords({ nutrition, portions });
+    return { ...food, ...figures(() => null), portions: [], perServing: quoted, ...(serving && { serving }) };
+  }
   return { ...food, ...quoted, portions: portions.map(({ label, size }) => ({ label, grams: size })) };
 }

@@ -124,8 +124,9 @@ function printReport({ foods, meals, problems, summary }: Report, options: Impor
   const format = new Format(options.lang);
   for (const food of options.dryRun ? foods : []) {
     const per = food.perServing ? format.amount(1, 'serving') : format.amount(100, food.unit);
+    const name = food.serving ? `${food.name} (${food.serving})` : food.name;
     console.log(
-      `${format.carbs((food.perServing ?? food).carbs ?? 0).padStart(7)} / ${per}  ${printable(food.name)}`,
+      `${format.carbs((food.perServing ?? food).carbs ?? 0).padStart(7)} / ${per}  ${printable(name)}`,
     );
   }
   for (const { day, type, totalCarbs } of meals)

@@ -1,4 +1,4 @@
-import type { Portion } from '../records/food';
+import type { Food, Portion } from '../records/food';
 import { LIMITS } from '../records/limits';
 import type { Language } from '../text/language';
 import { SERVING_PORTION_ID, servingPortion } from './food-label';
@@ -20,6 +20,12 @@ export function describedServing(size: number, typed: string, language: Language
 export function servingWords({ label }: Pick<Portion, 'label'>): string {
   const match = SERVING_LABEL.exec(label);
   return match ? (match[1] ?? '') : label;
+}
+
+/** What a figure per serving is for. Empty when nothing was said, or when the figure is for a weight. */
+export function weightlessServingWords({ nutrition, portions }: Pick<Food, 'nutrition' | 'portions'>): string {
+  const serving = nutrition.unit === 'serving' && portions.find(({ id }) => id === SERVING_PORTION_ID);
+  return serving ? servingWords(serving) : '';
 }
 
 /** "3 biscuits", from a pack's "3 biscuits (33 g)" or "33 g (3 biscuits)". Empty when it counts no pieces. */

@@ -74,18 +74,25 @@ const IN_OTHER_UNIT = new RegExp(
 /** Among a portion's words only the symbols are sure: "1 gr bol" is a large bowl. */
 const AMOUNT = /\(?(?<![\d/x×.,-]\s?)(\d[\d.,]*)\s?(g|ml)\b\)?/i;
 
+/** A bare number takes its word from the column of units: "3" and "biscuits", or "150" and "g". */
+function portionWords(cells: readonly string[], { portion, unit }: ListLayout): string {
+  const words = cleanText(cells[portion]);
+  const unitWord = cleanText(cells[unit]);
+  const named = unitNamed(fold(unitWord));
+  return /^[\d.,/½¼¾]+$/.test(words) ? `${words} ${named?.size === 1 ? named.base : unitWord}`.trim() : words;
+}
+
 function servingOf(cells: readonly string[], { headers }: Table, layout: ListLayout): Serving {
-  const words = cleanText(cells[layout.portion]);
+  const words = portionWords(cells, layout);
   const weight = cleanText(cells[layout.weight]);
   const unitCell = fold(cells[layout.unit] ?? '');
   const [, digitsInWords, unitInWords] = AMOUNT.exec(words) ?? [];
-  const countedInUnit = unitNamed(unitCell)?.size === 1 && /^[\d.,]+$/.test(words) ? words : undefined;
-  const digits = weight === '' ? (digitsInWords ?? countedInUnit) : weight.replace(UNIT_AFTER, '');
+  const digits = weight === '' ? digitsInWords : weight.replace(UNIT_AFTER, '');
   const weightHeader = headers[layout.weight] ?? '';
   const unitWords =
     weight === '' ? (unitInWords ?? unitCell) : `${weight} ${headerWords(weightHeader)} ${unitCell}`;
   const label = cleanText(
-    countedInUnit ? '' : words.replace(AMOUNT, '').replace(/^1 (?!\d)|[\s,=–-]+$/g, ''),
+    words.replace(AMOUNT, '').replace(/^1 (?!\d)|[\s,=–-]+$/g, ''),
   );
   const unit = IN_ML.test(unitWords) ? 'ml' : 'g';
   // Ounces and the like are not weights that this reads.

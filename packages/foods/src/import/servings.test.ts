@@ -1,6 +1,7 @@
 import { foodFormValues, foodFromForm } from '@carb-diary/core/forms/food-form-values';
 import { sampleFood } from '@carb-diary/samples/records';
 import { expect, test } from 'vitest';
+import { flatFood } from '../flat-food';
 import { choosePortion } from '../meal-line/portions';
 import { tokenize } from '../meal-line/tokens';
 import { readSheets } from '../sheets/read-sheets';
@@ -43,6 +44,15 @@ test.each(['Size', 'How much'])(
     ]);
   },
 );
+
+test('a count and its unit, in two columns, are one portion', async () => {
+  const { foods } = await read('Food,Qty,Unit,Carbs per portion\nOreo,3,biscuits,21\nToast,1,slice,15\nRice,150,g,42');
+  expect(foods.map(flatFood)).toMatchObject([
+    { serving: '3 biscuits', perServing: { carbs: 21 } },
+    { serving: 'slice', perServing: { carbs: 15 } },
+    { carbs: 28, portions: [{ label: 'serving', grams: 150 }] },
+  ]);
+});
 
 test('a portion that cannot be used is reported', async () => {
   const { problems } = await read('Nom;Glucides pour 100 g;Portion\nJus de pomme;11,2;1 verre (200 ml)');

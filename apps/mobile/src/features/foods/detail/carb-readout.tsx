@@ -1,4 +1,5 @@
 import { carbLevel, carbsIn, isUnconverted, referenceAmount } from '@carb-diary/core/counting/carbs';
+import { weightlessServingWords } from '@carb-diary/core/forms/serving-words';
 import type { Food } from '@carb-diary/core/records/food';
 import type { ReactNode } from 'react';
 import { commonStrings } from '@/i18n/common-strings';
@@ -35,7 +36,7 @@ export function CarbReadout({ food }: { food: Food }): ReactNode {
       <Readout
         testID="food-carbs"
         grams={carbs}
-        captions={[ofCarbs, t.carbsPer(format.amount(amount, nutrition.unit))]}
+        captions={[ofCarbs, t.carbsPer(format.amount(amount, nutrition.unit)), weightlessServingWords(food) || null]}
       >
         <Row wrap>
           {level && <CarbLevelBadge level={level} />}

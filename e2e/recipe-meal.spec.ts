@@ -58,7 +58,9 @@ test('a meal with a recipe in it follows its ingredients, and is counted rightly
     await typeLine(page, '100 g zorb cake');
     await expect(button(page, 'Open the recipe')).toBeVisible();
     await expect(button(page, /^Save to diary/)).toBeDisabled();
+    await expect(shown(page, 'item')).not.toContainText('3.0');
     await button(page, 'Open the recipe').click();
+    await expect(shown(page, 'recipe-carbs')).toHaveText('– g');
     await openItem(page, 'Check its amount');
     await enterAmount(page, '200');
     await button(sheet(page), 'Add').click();

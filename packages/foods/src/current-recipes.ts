@@ -1,5 +1,5 @@
 import { atCurrentValue } from '@carb-diary/core/counting/log-again';
-import { recipeNutrition, unsettledIngredients } from '@carb-diary/core/counting/recipe';
+import { isUnsettledIngredient, recipeNutrition } from '@carb-diary/core/counting/recipe';
 import { isDeletedFood, type Food, type FoodRecord } from '@carb-diary/core/records/food';
 import { openOwnFoods } from './own-foods';
 
@@ -63,10 +63,7 @@ export function currentRecipes(
       const counted = atCurrentValue(item, food, false);
       const today = gone && food && food.id !== counted.foodId ? { ...counted, foodId: food.id } : counted;
       if (gone && today !== item) outdated = true;
-      const unsettled =
-        food !== null &&
-        food !== gone &&
-        (food.nutrition.unit !== item.basis.unit || unsettledIngredients(food).length > 0);
+      const unsettled = food !== gone && isUnsettledIngredient(item, food);
       return { item, today, food, unsettled };
     });
     if (Object.keys(seen).length > 0) lastSeen[record.id] = { updatedAt: record.updatedAt, foods: seen };

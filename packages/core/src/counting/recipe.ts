@@ -31,6 +31,16 @@ export function unsettledIngredients(food: (Food & Partial<Pick<FoodRecord, 'rec
   return food?.recipe?.ingredients.filter(({ id }) => food.recipe?.unsettled?.includes(id)) ?? [];
 }
 
+/** Whether a food is a recipe that cannot be counted for now. Its figures are outdated, and are not shown. */
+export function isUnsettled(food: Food | null | undefined): boolean {
+  return unsettledIngredients(food ?? null).length > 0;
+}
+
+/** Whether an ingredient cannot be counted from its food as it stands today. */
+export function isUnsettledIngredient({ basis }: FoodItem, today: Food | null | undefined): boolean {
+  return Boolean(today && (today.nutrition.unit !== basis.unit || isUnsettled(today)));
+}
+
 /** The carbohydrate in the whole dish: what the same items would count in a meal. */
 export function recipeCarbs(ingredients: readonly FoodItem[], fibreInCarbs: boolean): number {
   return sumTenths(ingredients.map(({ basis, served }) => carbsIn(basis, served, fibreInCarbs)));

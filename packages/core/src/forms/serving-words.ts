@@ -23,7 +23,10 @@ export function servingWords({ label }: Pick<Portion, 'label'>): string {
 }
 
 /** What a figure per serving is for. Empty when nothing was said, or when the figure is for a weight. */
-export function weightlessServingWords({ nutrition, portions }: Pick<Food, 'nutrition' | 'portions'>): string {
+export function weightlessServingWords({
+  nutrition,
+  portions,
+}: Pick<Food, 'nutrition' | 'portions'>): string {
   const serving = nutrition.unit === 'serving' && portions.find(({ id }) => id === SERVING_PORTION_ID);
   return serving ? servingWords(serving) : '';
 }

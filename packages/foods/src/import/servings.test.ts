@@ -46,7 +46,9 @@ test.each(['Size', 'How much'])(
 );
 
 test('a count and its unit, in two columns, are one portion', async () => {
-  const { foods } = await read('Food,Qty,Unit,Carbs per portion\nOreo,3,biscuits,21\nToast,1,slice,15\nRice,150,g,42');
+  const { foods } = await read(
+    'Food,Qty,Unit,Carbs per portion\nOreo,3,biscuits,21\nToast,1,slice,15\nRice,150,g,42',
+  );
   expect(foods.map(flatFood)).toMatchObject([
     { serving: '3 biscuits', perServing: { carbs: 21 } },
     { serving: 'slice', perServing: { carbs: 15 } },

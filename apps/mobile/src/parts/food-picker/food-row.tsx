@@ -1,5 +1,6 @@
 import { carbLevel, carbsIn, isUnconverted, referenceAmount } from '@carb-diary/core/counting/carbs';
-import { unsettledIngredients } from '@carb-diary/core/counting/recipe';
+import { isUnsettled } from '@carb-diary/core/counting/recipe';
+import { weightlessServingWords } from '@carb-diary/core/forms/serving-words';
 import type { Food } from '@carb-diary/core/records/food';
 import { dish } from '@carb-diary/foods/tables/definitions/dish';
 import type { ReactNode } from 'react';
@@ -24,10 +25,11 @@ export function FoodRow({ food, fibreInCarbs, onPress }: Props): ReactNode {
   const format = useFormat();
   const { nutrition } = food;
   const amount = referenceAmount(nutrition);
-  const unsettled = unsettledIngredients(food).length > 0;
+  const unsettled = isUnsettled(food);
   const level = !unsettled && carbLevel(nutrition, fibreInCarbs);
   const about = [
     food.brand,
+    weightlessServingWords(food),
     format.words.category[food.category],
     food.scope === 'table' ? food.source === dish.id && t.estimate : t.scopes[food.scope],
   ];

@@ -9,7 +9,7 @@ import {
 } from '@carb-diary/core/counting/items';
 import { currentQuantity } from '@carb-diary/core/counting/log-again';
 import { portionMeasure, sameMeasure, UNIT_MEASURE, unitMeasures } from '@carb-diary/core/counting/measures';
-import { unsettledIngredients } from '@carb-diary/core/counting/recipe';
+import { isUnsettled } from '@carb-diary/core/counting/recipe';
 import { secondLook } from '@carb-diary/core/counting/second-look';
 import { countRule } from '@carb-diary/core/forms/quantity-form';
 import type { CarbBasis, Food } from '@carb-diary/core/records/food';
@@ -96,7 +96,7 @@ export function QuantitySheet(props: Props): ReactNode {
   const fitted =
     typeof carbsToTarget === 'number' ? amountForCarbs(basis, carbsToTarget, fibreInCarbs) : null;
 
-  if (!item && props.food && unsettledIngredients(props.food).length > 0) {
+  if (!item && props.food && isUnsettled(props.food)) {
     return (
       <Sheet title={props.food.name} onClose={props.onClose}>
         <UnsettledRecipe food={props.food} onLeave={props.onClose} />
@@ -117,7 +117,7 @@ export function QuantitySheet(props: Props): ReactNode {
         past && next.served !== item?.served ? secondLook(next, food?.portions ?? [], past) : null
       }
     >
-      {food && !sameBasis(basis, food.nutrition) && unsettledIngredients(food).length === 0 && (
+      {food && !sameBasis(basis, food.nutrition) && !isUnsettled(food) && (
         <Notice message={t.changed(carbsPer(food.nutrition))}>
           <Button
             compact

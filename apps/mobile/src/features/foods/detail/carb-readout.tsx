@@ -36,7 +36,11 @@ export function CarbReadout({ food }: { food: Food }): ReactNode {
       <Readout
         testID="food-carbs"
         grams={carbs}
-        captions={[ofCarbs, t.carbsPer(format.amount(amount, nutrition.unit)), weightlessServingWords(food) || null]}
+        captions={[
+          ofCarbs,
+          t.carbsPer(format.amount(amount, nutrition.unit)),
+          weightlessServingWords(food) || null,
+        ]}
       >
         <Row wrap>
           {level && <CarbLevelBadge level={level} />}

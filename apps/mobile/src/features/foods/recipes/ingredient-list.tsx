@@ -1,5 +1,5 @@
 import { recounted } from '@carb-diary/core/counting/items';
-import { unsettledIngredients } from '@carb-diary/core/counting/recipe';
+import { isUnsettledIngredient } from '@carb-diary/core/counting/recipe';
 import type { FoodItem } from '@carb-diary/core/records/meal';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
@@ -31,10 +31,7 @@ export function IngredientList({ items, line, change }: Props): ReactNode {
   const [edited, setEdited] = useState<FoodItem | null>(null);
 
   const food = (edited && catalog?.get(edited.foodId)) ?? null;
-  const isUnsettled = ({ foodId, basis }: FoodItem): boolean => {
-    const today = catalog?.get(foodId);
-    return Boolean(today && (today.nutrition.unit !== basis.unit || unsettledIngredients(today).length > 0));
-  };
+  const isUnsettled = (item: FoodItem): boolean => isUnsettledIngredient(item, catalog?.get(item.foodId));
 
   const remove = (item: FoodItem, at: number): void => {
     change((current) => current.filter(({ id }) => id !== item.id));

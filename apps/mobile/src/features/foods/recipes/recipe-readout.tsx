@@ -1,10 +1,11 @@
 import { carbsIn } from '@carb-diary/core/counting/carbs';
-import { recipeCarbs, recipeNutrition } from '@carb-diary/core/counting/recipe';
+import { isUnsettledIngredient, recipeCarbs, recipeNutrition } from '@carb-diary/core/counting/recipe';
 import type { RecipeFormValues } from '@carb-diary/core/forms/recipe-form';
 import { parseTypedNumber } from '@carb-diary/core/forms/typed-number';
 import type { ReactNode } from 'react';
 import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
+import { useCatalog } from '@/state/catalog/use-catalog';
 import { useFibreConvention } from '@/state/diary/region';
 import { Row } from '@/ui/layout';
 import { Readout } from '@/ui/readout';
@@ -21,9 +22,13 @@ export function RecipeReadout({ ingredients, weight, servings, approximate }: Pr
   const t = useStrings(recipeStrings);
   const format = useFormat();
   const convention = useFibreConvention();
+  const catalog = useCatalog();
+  const counts =
+    ingredients.length > 0 &&
+    !ingredients.some((item) => isUnsettledIngredient(item, catalog?.get(item.foodId)));
   const share = (typed: string, amount: number, word: (carbs: string) => string): string | null => {
     const per = parseTypedNumber(typed).value;
-    if (!per || ingredients.length === 0) return null;
+    if (!per || !counts) return null;
     const dish = recipeNutrition(ingredients, { per, unit: 'g' }, () => null);
     return word(`${approximate ? '~' : ''}${format.carbs(carbsIn(dish, amount, convention))}`);
   };
@@ -33,7 +38,7 @@ export function RecipeReadout({ ingredients, weight, servings, approximate }: Pr
   return (
     <Readout
       testID="recipe-carbs"
-      grams={ingredients.length === 0 ? null : recipeCarbs(ingredients, convention)}
+      grams={counts ? recipeCarbs(ingredients, convention) : null}
       approximate={approximate}
       captions={t.wholeDish}
     >

@@ -19,10 +19,12 @@ import { Group } from '@/ui/list';
 import { TextLimit, useBarLimit } from '@/ui/room';
 import { showToast } from '@/ui/toast';
 import { MealQuantitySheet } from './meal-quantity-sheet';
+import type { MealCount } from './use-meal-count';
 
 interface Props {
   handle: DraftHandle;
   line: Line;
+  waiting: MealCount['waiting'];
   /** The line has the keyboard, so the row that it is writing stays in sight. */
   typing: boolean;
 }
@@ -42,7 +44,7 @@ function FoodItemEditor({ onSplit, ...props }: EditorProps): ReactNode {
 }
 
 /** The meal's items, then the parts of its line: a tap edits one, a swipe removes it. */
-export function ItemList({ handle, line, typing }: Props): ReactNode {
+export function ItemList({ handle, line, waiting, typing }: Props): ReactNode {
   const { draft, change } = handle;
   const t = useStrings(mealPartStrings);
   const { tooManyItems } = useStrings(draftStrings);
@@ -94,6 +96,7 @@ export function ItemList({ handle, line, typing }: Props): ReactNode {
               key={item.id}
               item={item}
               fibreInCarbs={draft.fibreInCarbs}
+              unsettled={waiting.has(item.id)}
               onPress={() => setEditedId(item.id)}
               onRemove={() => remove(item)}
             />

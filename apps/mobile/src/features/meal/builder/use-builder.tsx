@@ -113,8 +113,8 @@ export function useBuilder(handle: DraftHandle, { onSaved, onCopied, onDelete }:
   const content = (
     <>
       <MealHeading handle={handle} />
-      <ItemList handle={handle} line={line} typing={typing} />
-      {count.waiting.map((food) => (
+      <ItemList handle={handle} line={line} waiting={count.waiting} typing={typing} />
+      {[...new Set(count.waiting.values())].map((food) => (
         <UnsettledRecipe key={food.id} food={food} />
       ))}
       {dockSize === 'tight' && items.length > 0 && target}

@@ -1,5 +1,5 @@
 import { totalCarbs } from '@carb-diary/core/counting/carbs';
-import { unsettledIngredients } from '@carb-diary/core/counting/recipe';
+import { isUnsettled } from '@carb-diary/core/counting/recipe';
 import type { Food } from '@carb-diary/core/records/food';
 import type { MealItem } from '@carb-diary/core/records/meal';
 import type { Line } from '@/parts/meal/line/use-line';
@@ -13,8 +13,8 @@ export interface MealCount {
   total: number | undefined;
   /** The total leaves something out, or holds proposals. */
   doubt: 'incomplete' | 'approximate' | null;
-  /** The recipes in the meal that cannot be counted. */
-  waiting: Food[];
+  /** The recipes in the meal that cannot be counted, by their items' ids. */
+  waiting: ReadonlyMap<string, Food>;
   savable: boolean;
 }
 
@@ -27,7 +27,7 @@ export function useMealCount({ draft, saved }: DraftHandle, line: Line): MealCou
     items.flatMap((item) => {
       const isSaved = saved?.items.some(({ id }) => id === item.id);
       const food = item.kind === 'food' && !isSaved ? catalog?.get(item.foodId) : null;
-      return food && unsettledIngredients(food).length > 0 ? [[item.id, food] as const] : [];
+      return food && isUnsettled(food) ? [[item.id, food] as const] : [];
     }),
   );
   const incomplete = line.incomplete || waiting.size > 0;
@@ -35,7 +35,7 @@ export function useMealCount({ draft, saved }: DraftHandle, line: Line): MealCou
     items,
     total: line.reading ? undefined : totalCarbs(items.filter(({ id }) => !waiting.has(id))),
     doubt: incomplete ? 'incomplete' : line.proposals.length > 0 ? 'approximate' : null,
-    waiting: [...new Set(waiting.values())],
+    waiting,
     savable: items.length > 0 && line.settled && !incomplete,
   };
 }

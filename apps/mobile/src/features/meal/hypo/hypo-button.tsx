@@ -2,7 +2,7 @@ import { totalCarbs } from '@carb-diary/core/counting/carbs';
 import { distinctMeals } from '@carb-diary/core/counting/habits';
 import { directItem } from '@carb-diary/core/counting/items';
 import { logAgain } from '@carb-diary/core/counting/log-again';
-import { unsettledIngredients } from '@carb-diary/core/counting/recipe';
+import { isUnsettled } from '@carb-diary/core/counting/recipe';
 import { isEmptyDraft, mealFromDraft, newDraft } from '@carb-diary/core/records/drafts';
 import type { MealItem } from '@carb-diary/core/records/meal';
 import { router } from 'expo-router';
@@ -75,7 +75,7 @@ function HypoSheet({
   const isFigure = ([only, ...more]: MealItem[]): boolean =>
     more.length === 0 && only?.kind === 'direct' && FIGURES.includes(only.served);
   const isUnsettled = (item: MealItem): boolean =>
-    item.kind === 'food' && unsettledIngredients(catalog?.get(item.foodId) ?? null).length > 0;
+    item.kind === 'food' && isUnsettled(catalog?.get(item.foodId));
   const past = distinctMeals(
     recent.filter(({ hypo, items }) => hypo && !isFigure(items) && !items.some(isUnsettled)),
   ).slice(0, PAST_TREATMENTS);

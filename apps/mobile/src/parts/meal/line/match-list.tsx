@@ -1,4 +1,5 @@
 import { foodItem, snapshotOf } from '@carb-diary/core/counting/items';
+import { isUnsettled } from '@carb-diary/core/counting/recipe';
 import type { LineMatch } from '@carb-diary/foods/meal-line/line-part';
 import type { ReactNode } from 'react';
 import { FoodRow } from '@/parts/food-picker/food-row';
@@ -16,7 +17,7 @@ export function MatchList({ matches, fibreInCarbs, onChoose }: Props): ReactNode
   const matchRow = (match: LineMatch): ReactNode => {
     const { food, quantity } = match;
     const row = { fibreInCarbs, onPress: () => onChoose(match) };
-    return quantity ? (
+    return quantity && !isUnsettled(food) ? (
       <ItemRow key={food.id} item={foodItem(food.id, snapshotOf(food), quantity, fibreInCarbs)} {...row} />
     ) : (
       <FoodRow key={food.id} food={food} {...row} />

@@ -1,3 +1,4 @@
+import { isUnsettled } from '@carb-diary/core/counting/recipe';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
@@ -29,6 +30,7 @@ export function TypedRow({ entry, line, inSight }: Props): ReactNode {
   const { part, item, problem } = entry;
   const t = useStrings(lineStrings);
   const hasTile = useRowTiles();
+  const food = part.status === 'food' ? part.food : part.status === 'unsettled' ? part.proposal?.food : null;
   const open = (): void => {
     Keyboard.dismiss();
     line.open(part);
@@ -41,6 +43,7 @@ export function TypedRow({ entry, line, inSight }: Props): ReactNode {
           onRemove={remove}
           item={item}
           fibreInCarbs={line.counting.fibreInCarbs}
+          unsettled={isUnsettled(food)}
           minor={part.status === 'food' && part.minor}
           proposal={problem && (problem === 'noAmount' ? t.proposed : t.proposedFor(part.text))}
           onPress={open}

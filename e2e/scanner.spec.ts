@@ -230,3 +230,19 @@ test("the form's own scanner fills its blanks and keeps what was typed", async (
   await expect(page.getByRole('heading', { name: 'Our spread' })).toBeVisible();
   await expect(shown(page, 'portions')).toContainText(/serving15\sg8\.6\sg.*whole pack400\sg228\.0\sg/);
 });
+
+test('an ingredient is scanned without losing the unsaved recipe', async ({ page, camera, services }) => {
+  services.off.set(CODE, SPREAD);
+  camera.show(barsOf(CODE));
+  await openTab(page, 'Foods');
+  await button(page, 'New personal food').click();
+  await button(page, 'Home-made? Make a recipe').click();
+  await field(page, 'Name').fill('Sunday cake');
+  await button(page, 'Add an ingredient').click();
+  await scan(page);
+  await button(page, 'Save and add to recipe').click();
+  await enterAmount(page, '200', 'g');
+  await button(sheet(page), 'Add').click();
+  await expect(shown(page, 'recipe-carbs')).toHaveText('114.0 g');
+  await expect(field(page, 'Name')).toHaveValue('Sunday cake');
+});

@@ -1,7 +1,7 @@
-import type { Food, Portion } from '../records/food';
+import type { Portion } from '../records/food';
 import { LIMITS } from '../records/limits';
 import type { Language } from '../text/language';
-import { SERVING_PORTION_ID, servingPortion } from './food-label';
+import { SERVING_PORTION_ID, servingPortion, type FoodDetails } from './food-label';
 
 const SERVING_LABEL = /^(?:serving|portion)(?: \((.*)\))?$/i;
 const SEVERAL =
@@ -26,7 +26,7 @@ export function servingWords({ label }: Pick<Portion, 'label'>): string {
 export function weightlessServingWords({
   nutrition,
   portions,
-}: Pick<Food, 'nutrition' | 'portions'>): string {
+}: Pick<FoodDetails, 'nutrition' | 'portions'>): string {
   const serving = nutrition.unit === 'serving' && portions.find(({ id }) => id === SERVING_PORTION_ID);
   return serving ? servingWords(serving) : '';
 }

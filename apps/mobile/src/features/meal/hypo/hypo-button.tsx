@@ -74,10 +74,10 @@ function HypoSheet({
 
   const isFigure = ([only, ...more]: MealItem[]): boolean =>
     more.length === 0 && only?.kind === 'direct' && FIGURES.includes(only.served);
-  const isUnsettled = (item: MealItem): boolean =>
+  const cannotBeCounted = (item: MealItem): boolean =>
     item.kind === 'food' && isUnsettled(catalog?.get(item.foodId));
   const past = distinctMeals(
-    recent.filter(({ hypo, items }) => hypo && !isFigure(items) && !items.some(isUnsettled)),
+    recent.filter(({ hypo, items }) => hypo && !isFigure(items) && !items.some(cannotBeCounted)),
   ).slice(0, PAST_TREATMENTS);
   const amountOf = (item: MealItem): string =>
     item.kind === 'food' ? format.quantity(item) : format.carbs(item.carbs);

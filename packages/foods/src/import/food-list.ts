@@ -91,9 +91,7 @@ function servingOf(cells: readonly string[], { headers }: Table, layout: ListLay
   const weightHeader = headers[layout.weight] ?? '';
   const unitWords =
     weight === '' ? (unitInWords ?? unitCell) : `${weight} ${headerWords(weightHeader)} ${unitCell}`;
-  const label = cleanText(
-    words.replace(AMOUNT, '').replace(/^1 (?!\d)|[\s,=–-]+$/g, ''),
-  );
+  const label = cleanText(words.replace(AMOUNT, '').replace(/^1 (?!\d)|[\s,=–-]+$/g, ''));
   const unit = IN_ML.test(unitWords) ? 'ml' : 'g';
   // Ounces and the like are not weights that this reads.
   if (digits === undefined || IN_OTHER_UNIT.test(unitWords)) return { label, size: null, unit };

@@ -17,6 +17,7 @@ import type { UnsettledReason } from './line-part';
 import type { Peel } from './line-words';
 import { VOLUMES } from './measure-words';
 import { choosePortion } from './portions';
+import { servingOfOne } from './serving-of-one';
 import type { TypedItem } from './split-line';
 
 type Item = TypedItem & Pick<Catalog, 'region' | 'words'>;
@@ -89,10 +90,9 @@ function countedQuantity(food: Food, count: number, amount: Amount, item: Item):
   const choice = choosePortion(food, { count, noun, sizes, name, sliceWords: words.slices, region });
   if (choice) return { measure: portionMeasure(choice.portion), count: count * choice.per };
   const servings = food.nutrition.unit === 'serving' && sizes.length === 0;
-  // "3 oreos" is not 3 servings when a serving is said to be something else, such as "2 x 15 g".
-  const mayBeSeveral = food.portions.some(({ label }) => /\d/.test(label));
-  if (servings && ((!noun && !mayBeSeveral) || noun === 'serving' || noun === 'share'))
-    return { measure: UNIT_MEASURE, count };
+  if (servings && (noun === 'serving' || noun === 'share')) return { measure: UNIT_MEASURE, count };
+  const one = !noun && sizes.length === 0 ? servingOfOne(food) : null;
+  if (one) return { measure: one, count };
   return spoonedQuantity(food, count, amount, item);
 }
 

@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
   body: { padding: space.md, paddingBottom: 0, gap: space.sm },
   item: { alignItems: 'flex-start', justifyContent: 'space-between', gap: space.md },
   stacked: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
-  itemCarbs: { flexShrink: 0, fontVariant: ['tabular-nums'] },
+  itemCarbs: { flexShrink: 0, textAlign: 'right', fontVariant: ['tabular-nums'] },
   foot: { paddingLeft: space.md, justifyContent: 'flex-end', rowGap: 0 },
   marks: { flexGrow: 1, flexShrink: 1, paddingTop: space.xs },
 });

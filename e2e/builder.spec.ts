@@ -158,7 +158,7 @@ test('search filters, sorts, and offers to create what it lacks', async ({ page 
     shown(page, 'food').evaluateAll((rows) =>
       rows
         .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
-        .map((row) => Number(/Fruit([\d.]+)\sg/.exec(row.textContent)[1])),
+        .map((row) => Number(/([\d.]+)\sgper/.exec(row.textContent)[1])),
     );
   await expect(async () => {
     const sorted = await figures();

@@ -46,6 +46,10 @@ test('proposals are changed or accepted before saving, and a dish splits into it
   await expect(shown(page, 'meal-carbs')).toHaveText(proposed.replace('~', ''));
 
   await openTab(page, 'Meal');
+  await typeLine(page, '100 g banana and lettuce');
+  await expect(shown(page, 'item').last()).toHaveText(/lettuce.*~[\d.]+\sg$/i);
+  await expect(button(page, /^Save to diary/)).toBeEnabled();
+
   await typeLine(page, '130 g croque-monsieur');
   await expect(shown(page, 'item')).toContainText('Estimate');
   for (const place of ['in the line', 'among the items']) {
@@ -62,17 +66,22 @@ test('proposals are changed or accepted before saving, and a dish splits into it
   }
 });
 
-test('an unknown part is searched, scanned, created or given', async ({ page, services }) => {
+test('an unknown part is searched, scanned, created or given, and each choice is remembered', async ({
+  page,
+  services,
+}) => {
   services.off.set(CODE, { product_name: 'Oat bar', nutrition: offNutrition({ carbohydrates: 50 }) });
-  const line = 'zorblat, quuxel, flimwok, grumbix';
+  const line = '100 g zorblat, quuxel, 40 g flimwok, 50 g of grumbix';
+  // The amount that was typed stays with the part.
   const add = async (grams) => {
-    await enterAmount(page, grams, 'g');
+    await expect(field(sheet(page), 'Amount')).toHaveValue(grams);
     await button(sheet(page), 'Add').click();
   };
   await typeLine(page, line);
 
-  await openPart(page, 'zorblat');
+  await openPart(page, '100 g zorblat');
   await button(sheet(page), 'Search').click();
+  await expect(page.getByRole('searchbox')).toHaveValue('zorblat');
   await page.getByRole('searchbox').fill('banana');
   await sheet(page).getByText('Banana', { exact: true }).click();
   await add('100');
@@ -82,7 +91,7 @@ test('an unknown part is searched, scanned, created or given', async ({ page, se
   await field(page, 'Grams of carbohydrate').fill('12');
   await button(sheet(page), 'Add').click();
 
-  await openPart(page, 'flimwok');
+  await openPart(page, '40 g flimwok');
   await button(sheet(page), 'Scan').click();
   await button(page, 'Back').click();
   // Having scanned nothing, the user is back at that part.
@@ -92,7 +101,7 @@ test('an unknown part is searched, scanned, created or given', async ({ page, se
   await button(page, /^Save and add/).click();
   await add('40');
 
-  await openPart(page, 'grumbix');
+  await openPart(page, '50 g of grumbix');
   await button(sheet(page), 'Create a food').click();
   await expect(field(page, 'Name')).toHaveValue('grumbix');
   await fillFood(page, { name: 'Gran’s cake', carbs: '60' });
@@ -103,6 +112,13 @@ test('an unknown part is searched, scanned, created or given', async ({ page, se
   await expect(shown(page, 'item')).toContainText(chosen);
   await expect(shown(page, 'meal-total')).toHaveText('82.2 g');
   await saveMeal(page);
+
+  await page.goto('/');
+  await typeLine(page, '200 g zorblat, quuxel, 20 g flimwok, 50 g of grumbix');
+  await expect(shown(page, 'item')).toContainText([/^Banana200\sg/, /^Oat bar20\sg/, 'Gran’s cake']);
+  // A bare figure is offered again, never assumed.
+  await expect(shown(page, 'proposal')).toHaveText([/^quuxel.*~12\.0\sg$/]);
+  await expect(shown(page, 'meal-total')).toHaveText('~92.5 g');
 });
 
 test('a pasted list fills a recipe, which is saved only once its proposals are accepted', async ({

@@ -9,6 +9,7 @@ import { Fragment, useState, type ReactNode } from 'react';
 import { useStrings } from '@/i18n/strings';
 import type { AmountActions } from '@/parts/quantity/amount-sheet';
 import { DirectSheet } from '@/parts/quantity/direct-sheet';
+import { useCatalog } from '@/state/catalog/use-catalog';
 import { createFood, scanFood } from '@/state/navigation/to-food-form';
 import { Button, IconButton } from '@/ui/button';
 import { Section } from '@/ui/list';
@@ -20,6 +21,7 @@ import { OtherWays, type Way } from './other-ways';
 import { PartSearch } from './part-search';
 import { lineStrings } from './strings';
 import type { Line } from './use-line';
+import { useLineReader } from './use-line-reader';
 
 interface Props {
   entry: LineEntry;
@@ -52,14 +54,20 @@ export function PartEditor(props: Props): ReactNode {
   const { fibreInCarbs, hypo, purpose } = line.counting;
   const t = useStrings(lineStrings);
   const splitAction = useSplitAction(fibreInCarbs);
+  const catalog = useCatalog();
+  const reader = useLineReader();
   const matches = matchesOf(part);
   const [best] = matches;
   const [reached, setReached] = useState(() => firstStep(entry, best));
   // It waits under the scanner or the food form, for their food.
-  if (!useIsFocused()) return null;
+  if (!useIsFocused() || !catalog || !reader) return null;
 
+  const name = reader.typedName(part.text).slice(0, LIMITS.typedFoodName);
   const matchOf = (food: Food): LineMatch =>
-    matches.find((match) => match.food.id === food.id) ?? { food, quantity: null };
+    matches.find((match) => match.food.id === food.id) ?? {
+      food,
+      quantity: reader.typedQuantity(part.text, food, catalog),
+    };
   const step = arrived ? matchOf(arrived) : reached;
   const go = (next: Step): void => {
     forgetArrived();
@@ -87,7 +95,7 @@ export function PartEditor(props: Props): ReactNode {
     if (way === 'search' || way === 'knownCarbs') return go(way);
     forgetArrived();
     if (way === 'scan') scanFood({ pick: purpose });
-    else createFood({ name: part.words.slice(0, LIMITS.typedFoodName), pick: purpose });
+    else createFood({ name, pick: purpose });
   };
   const title = t.quoted(part.text);
   const choices = (except?: Food | Way): ReactNode => (
@@ -102,7 +110,7 @@ export function PartEditor(props: Props): ReactNode {
   );
 
   if (step === 'search') {
-    const search = { title, overline: personName, words: part.words, fibreInCarbs, onClose };
+    const search = { title, overline: personName, words: name, fibreInCarbs, onClose };
     return (
       <PartSearch {...search} onPick={(food) => go(matchOf(food))}>
         <OtherWays except="search" onChoose={take} />

@@ -1,7 +1,6 @@
 import { LIMITS } from '@carb-diary/core/records/limits';
 import type { Meal, MealItem } from '@carb-diary/core/records/meal';
 import { lineWithout, type LinePart } from '@carb-diary/foods/meal-line/line-part';
-import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { useLanguage } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
@@ -12,6 +11,7 @@ import { showToast } from '@/ui/toast';
 import { swapped } from '../item-changes';
 import { mealPartStrings } from '../strings';
 import { entryOf, isCounted, isProposed, type Counting, type LineEntry } from './line-entries';
+import { useLineReader } from './use-line-reader';
 
 /** What is typed, and the items that it joins. */
 export interface LineAndItems {
@@ -63,11 +63,7 @@ function useEntries(owner: LineOwner, counting: Counting): LineEntry[] | undefin
   const { line, items: beside, purpose, fibreInCarbs, history, habits } = owner;
   const language = useLanguage();
   const catalog = useCatalog();
-  const { data: read } = useQuery({
-    queryKey: ['meal-line-reader'],
-    queryFn: async () => (await import('@carb-diary/foods/meal-line/read-line')).readMealLine,
-    retry: true,
-  });
+  const read = useLineReader()?.readMealLine;
   // The reader's first run costs several keystrokes' worth, so it is made before anyone types.
   useEffect(() => {
     const timer = setTimeout(() => catalog && read?.(WARM_UP_LINE, { catalog, language }));

@@ -1,0 +1,8 @@
+import { useQuery } from '@tanstack/react-query';
+import type * as LineReader from './line-reader';
+
+/** The code that reads a line, which loads after the first screen is drawn. */
+export function useLineReader(): typeof LineReader | undefined {
+  return useQuery({ queryKey: ['meal-line-reader'], queryFn: () => import('./line-reader'), retry: true })
+    .data;
+}

@@ -1,6 +1,7 @@
 import type { Quantity } from '@carb-diary/core/counting/items';
 import type { Food } from '@carb-diary/core/records/food';
 import type { Catalog } from '../catalog';
+import { OF } from './line-words';
 import { quantityOf } from './quantity';
 import { splitLine, type TypedItem } from './split-line';
 import { tokenize } from './tokens';
@@ -16,7 +17,9 @@ function onlyItem(text: string): TypedItem | undefined {
 /** The food's words as they were typed, without the amount. */
 export function typedName(text: string): string {
   const name = onlyItem(text)?.name;
-  return name ? text.slice(name[0]?.start ?? 0, name.at(-1)?.end ?? 0) : text;
+  if (!name) return text;
+  const first = name[OF(name, 0)?.next ?? 0];
+  return first ? text.slice(first.start, name.at(-1)?.end) : '';
 }
 
 /** The typed amount as it applies to a food. Null when there is none, or the food cannot be measured so. */

@@ -70,8 +70,7 @@ test('a meal is logged by keyboard alone, and its total is announced', async ({ 
     await keyboard.press('Enter');
     await expect(field(sheet(page), 'Amount')).toBeFocused();
     await tabTo(page, option(sheet(page), 'g'));
-    // Past the other units, to the first portion.
-    for (let step = 0; step < 3; step++) await keyboard.press('ArrowRight');
+    await keyboard.press('ArrowRight');
     await expect(option(sheet(page), 'g')).toBeChecked();
     await keyboard.press('Space');
     await expect(option(sheet(page), /^medium/)).toBeChecked();

@@ -3,7 +3,7 @@ import type { FoodQuery, Found } from '@carb-diary/foods/catalog';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, useCallback, useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
@@ -31,7 +31,11 @@ interface Props {
 
 /** No food has this id. */
 const LOOSE_HEADING = '';
-const ROWS_WHEN_HIDDEN = 60;
+/**
+ * Under another screen rows have no height, and the list, back in front, would build every food's to
+ * fill itself. So it is given more foods only as it is scrolled.
+ */
+const ROWS_A_PAGE = 60;
 
 const isHeading = (id: string): number => Number(id === LOOSE_HEADING);
 
@@ -50,6 +54,9 @@ export const FoodResults = memo(function FoodResults({ query, onPick, pick, onCa
   const { words } = useFormat();
   const inFront = useIsFocused();
   const ids = useMemo(() => catalog && withLooseHeading(catalog.find(query)), [catalog, query]);
+  const [scrolled, setScrolled] = useState({ query, pages: 1 });
+  const pages = scrolled.query === query ? scrolled.pages : 1;
+  const rows = useMemo(() => ids?.slice(0, pages * ROWS_A_PAGE), [ids, pages]);
   const name = query.text.trim();
   // Only a list that has the heading needs the name, so the rows of any other are not redrawn for it.
   const looseName = ids?.includes(LOOSE_HEADING) ? name : null;
@@ -91,8 +98,9 @@ export const FoodResults = memo(function FoodResults({ query, onPick, pick, onCa
     <View style={[styles.list, { backgroundColor: surface }]}>
       <FlashList
         ref={list}
-        // Under another screen rows have no height, and a redraw would build every food's.
-        data={inFront ? ids : ids.slice(0, ROWS_WHEN_HIDDEN)}
+        data={rows}
+        onEndReached={() => inFront && ids.length > pages * ROWS_A_PAGE && setScrolled({ query, pages: pages + 1 })}
+        onEndReachedThreshold={2}
         getItemType={isHeading}
         ListHeaderComponent={filterNote || null}
         ListFooterComponent={looseName === null ? null : <TableOffer afterEmptySearch />}

@@ -99,7 +99,9 @@ export const FoodResults = memo(function FoodResults({ query, onPick, pick, onCa
       <FlashList
         ref={list}
         data={rows}
-        onEndReached={() => inFront && ids.length > pages * ROWS_A_PAGE && setScrolled({ query, pages: pages + 1 })}
+        onEndReached={() =>
+          inFront && ids.length > pages * ROWS_A_PAGE && setScrolled({ query, pages: pages + 1 })
+        }
         onEndReachedThreshold={2}
         getItemType={isHeading}
         ListHeaderComponent={filterNote || null}

@@ -2,6 +2,7 @@ import { correctionOf } from '@carb-diary/core/forms/food-form-targets';
 import type { Food, FoodRecord } from '@carb-diary/core/records/food';
 import { useStrings } from '@/i18n/strings';
 import { newId } from '@/platform/ids';
+import { useReplica } from '@/state/diary/diary-provider';
 import { useWrite } from '@/state/diary/use-write';
 import { showToast } from '@/ui/toast';
 import { foodDetailStrings } from './strings';
@@ -15,10 +16,13 @@ interface FoodChanges {
 
 export function useFoodChanges(): FoodChanges {
   const t = useStrings(foodDetailStrings);
+  const replica = useReplica();
   const write = useWrite();
   const erase = (id: string): Promise<boolean> => write([{ remove: { kind: 'food', id } }]);
   return {
-    async remove(record) {
+    async remove(shown) {
+      // The screen may not yet show a correction that was just saved.
+      const record = (await replica.get('food', shown.id).catch(() => null)) ?? shown;
       // A shared food stays on record for the members' recipes: see `isDeletedFood`.
       const stays = record.scope === 'shared' && !record.overrides;
       if (!(await (stays ? write([{ put: { ...record, hidden: true } }]) : erase(record.id)))) return false;

@@ -39,6 +39,10 @@ test('proposals are changed or accepted before saving, and a dish splits into it
   await expect(shown(page, 'proposal')).toHaveCount(1);
   const proposed = await total.textContent();
   await button(page, 'Looks right').click();
+  await expect(shown(page, 'toast')).toContainText('Accepted: Rice');
+  await button(page, 'Undo').click();
+  await expect(total).toHaveText(proposed);
+  await button(page, 'Looks right').click();
   await expect(total).toHaveText(proposed.replace('~', ''));
   await expect(shown(page, 'item')).toContainText(['Orange juice100 g', 'Banana', 'Rice']);
   await expect(field(page, 'Type a meal')).toHaveValue('');

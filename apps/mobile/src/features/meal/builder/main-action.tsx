@@ -1,5 +1,5 @@
 import type { Person } from '@carb-diary/core/records/person';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStrings } from '@/i18n/strings';
 import { lineStrings } from '@/parts/meal/line/strings';
@@ -18,17 +18,24 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.sm,
     borderRadius: radius.group,
   },
+  deaf: { pointerEvents: 'none' },
   name: { maxWidth: 96 },
 });
 
 /** Says whose meal it saves: logging for the wrong child is a dosing error. */
 export function SaveButton(props: { person: Person; disabled: boolean; onPress: () => void }): ReactNode {
-  const { person, ...button } = props;
+  const { person, disabled, onPress } = props;
+  // It takes no tap between a keystroke and its reading, which is too short a time to look disabled.
+  const dimmed = useDeferredValue(disabled);
   const t = useStrings(builderStrings);
   const { accent } = useTheme();
   const text = { tone: 'onAccent', numberOfLines: 1 } as const;
   return (
-    <Touchable {...button} style={[styles.button, { backgroundColor: accent }]}>
+    <Touchable
+      disabled={dimmed}
+      style={[styles.button, disabled && styles.deaf, { backgroundColor: accent }]}
+      onPress={() => disabled || onPress()}
+    >
       <Text variant="strong" {...text}>
         {t.save}
       </Text>

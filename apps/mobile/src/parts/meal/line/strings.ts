@@ -15,6 +15,10 @@ export const lineStrings = defineStrings({
     proposed: 'Proposed',
     proposedFor: (text: string) => `Proposed for “${text}”`,
     looksRight: 'Looks right',
+    accepted: {
+      few: (names: string) => `Accepted: ${names}`,
+      many: (count: number, carbs: string) => `${count} proposals accepted (${carbs})`,
+    },
     approximate: 'approximate',
     incomplete: 'incomplete',
     quoted: (text: string) => `“${text}”`,
@@ -44,6 +48,10 @@ export const lineStrings = defineStrings({
     proposed: 'Proposé',
     proposedFor: (text) => `Proposé pour «\u00a0${text}\u00a0»`,
     looksRight: 'C’est bon',
+    accepted: {
+      few: (names) => `Validé\u00a0: ${names}`,
+      many: (count, carbs) => `${count} propositions validées (${carbs})`,
+    },
     approximate: 'approximatif',
     incomplete: 'incomplet',
     quoted: (text) => `«\u00a0${text}\u00a0»`,

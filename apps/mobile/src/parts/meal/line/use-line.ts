@@ -1,17 +1,18 @@
+import { totalCarbs } from '@carb-diary/core/counting/carbs';
 import { LIMITS } from '@carb-diary/core/records/limits';
 import type { Meal, MealItem } from '@carb-diary/core/records/meal';
 import { lineWithout, type LinePart } from '@carb-diary/foods/meal-line/line-part';
-import { useEffect, useMemo, useState } from 'react';
-import { useLanguage } from '@/i18n/language';
+import { useMemo, useState } from 'react';
+import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
 import { newId } from '@/platform/ids';
-import { useCatalog } from '@/state/catalog/use-catalog';
 import { draftStrings } from '@/state/drafts/strings';
 import { showToast } from '@/ui/toast';
 import { swapped } from '../item-changes';
 import { mealPartStrings } from '../strings';
-import { entryOf, isCounted, isProposed, type Counting, type LineEntry } from './line-entries';
-import { useLineReader } from './use-line-reader';
+import { isCounted, isProposed, type Counting, type LineEntry } from './line-entries';
+import { lineStrings } from './strings';
+import { useLineEntries } from './use-line-entries';
 
 /** What is typed, and the items that it joins. */
 export interface LineAndItems {
@@ -39,7 +40,7 @@ export interface Line {
   incomplete: boolean;
   /** There is text, and the foods to read it by are still loading. */
   reading: boolean;
-  /** Everything that is typed is counted. */
+  /** Everything that is typed, to the last keystroke, is counted. */
   settled: boolean;
   counting: Counting;
   /** Moves the counted parts among the items. */
@@ -54,72 +55,67 @@ export interface Line {
   open: (part: LinePart | null) => void;
 }
 
-const WARM_UP_LINE = '2 bananes, 100 g pizza, 1 s';
+const MOST_NAMED = 2;
 const NO_MEALS: readonly Meal[] = [];
 
 const itemsOf = (entries: readonly LineEntry[]): MealItem[] => entries.flatMap(({ item }) => item ?? []);
-
-function useEntries(owner: LineOwner, counting: Counting): LineEntry[] | undefined {
-  const { line, items: beside, purpose, fibreInCarbs, history, habits } = owner;
-  const language = useLanguage();
-  const catalog = useCatalog();
-  const read = useLineReader()?.readMealLine;
-  // The reader's first run costs several keystrokes' worth, so it is made before anyone types.
-  useEffect(() => {
-    const timer = setTimeout(() => catalog && read?.(WARM_UP_LINE, { catalog, language }));
-    return () => clearTimeout(timer);
-  }, [read, catalog, language]);
-  return useMemo(() => {
-    if (line.trim() === '') return [];
-    if (!read || !catalog || !history) return undefined;
-    const parts = read(line, { catalog, language, habits, history, beside, purpose, fibreInCarbs });
-    return parts.map((part) => entryOf(part, counting));
-  }, [read, line, catalog, language, habits, history, beside, purpose, fibreInCarbs, counting]);
-}
 
 /** Reads what is typed as it is typed, and turns its parts into items. */
 export function useLine(owner: LineOwner): Line {
   const { line, purpose, fibreInCarbs, hypo, history = NO_MEALS, change } = owner;
   const t = useStrings(mealPartStrings);
   const { tooManyItems } = useStrings(draftStrings);
+  const { accepted } = useStrings(lineStrings);
+  const format = useFormat();
   const counting = useMemo(
     () => ({ purpose, fibreInCarbs, hypo, history, newId }),
     [purpose, fibreInCarbs, hypo, history],
   );
-  const read = useEntries(owner, counting);
+  const { entries: read, behind, readNow } = useLineEntries(owner, counting, owner.history !== undefined);
   const entries = read ?? [];
+  const proposals = itemsOf(entries.filter(isProposed));
   const [openAt, setOpenAt] = useState<number | null>(null);
   const opened = entries.find(({ part }) => part.start === openAt);
   // Otherwise the next part to be typed in that place would open by itself.
   if (read && !opened && openAt !== null) setOpenAt(null);
 
-  /** The line that is left, or null when the items do not fit. */
-  const move = (parts: readonly LinePart[], added: MealItem[]): string | null => {
-    if (owner.items.length + added.length > LIMITS.itemsPerMeal) {
-      showToast({ message: tooManyItems(LIMITS.itemsPerMeal) });
-      return null;
-    }
+  const move = (parts: readonly LinePart[], added: MealItem[], message?: string): void => {
+    if (parts.length === 0) return;
+    if (owner.items.length + added.length > LIMITS.itemsPerMeal)
+      return showToast({ message: tooManyItems(LIMITS.itemsPerMeal) });
     const rest = lineWithout(line, parts);
     change(({ items }) => ({ line: rest, items: swapped(items, [], added) }));
-    return rest;
-  };
-  const moveAll = (moved: readonly LineEntry[]): void => {
-    const parts = moved.map(({ part }) => part);
-    if (parts.length > 0) move(parts, itemsOf(moved));
-  };
-  const replace: Line['replace'] = (part, added, message) => {
-    const rest = move([part], added);
-    if (rest === null || message === undefined) return;
+    // Whatever was typed or settled since is kept.
+    const restored = (now: string): string =>
+      now === rest ? line : [now.trim(), ...parts.map(({ text }) => text)].filter(Boolean).join('; ');
     const undo = (): void =>
-      change((now) => ({
-        items: swapped(now.items, added, []),
-        // Whatever was typed or settled since is kept.
-        line: now.line === rest ? line : [now.line.trim(), part.text].filter(Boolean).join('; '),
-      }));
-    showToast({ message, undo });
+      change((now) => ({ items: swapped(now.items, added, []), line: restored(now.line) }));
+    if (message) showToast({ message, undo });
+  };
+  const moveAll = (moved: readonly LineEntry[], message?: string): void =>
+    move(
+      moved.map(({ part }) => part),
+      itemsOf(moved),
+      message,
+    );
+  // A row that is behind the text stands at another place in it.
+  const replace: Line['replace'] = (part, added, message) => {
+    if (!behind) move([part], added, message);
+  };
+  // A proposal may have scrolled out of sight, so the message says what was accepted.
+  const accept = (): void => {
+    const named = proposals.map((item) => `${format.itemName(item)} (${format.carbs(item.carbs)})`);
+    const message =
+      named.length > MOST_NAMED
+        ? accepted.many(named.length, format.carbs(totalCarbs(proposals)))
+        : accepted.few(named.join(', '));
+    if (!behind)
+      moveAll(
+        entries.filter(({ item }) => item),
+        message,
+      );
   };
 
-  const proposals = itemsOf(entries.filter(isProposed));
   // A line that fills the field may have been cut in the middle of a number.
   const incomplete = entries.some(({ item }) => !item) || line.length >= LIMITS.mealLine;
   return {
@@ -130,10 +126,10 @@ export function useLine(owner: LineOwner): Line {
     proposals,
     incomplete,
     reading: !read,
-    settled: read !== undefined && !incomplete && proposals.length === 0,
+    settled: read !== undefined && !behind && !incomplete && proposals.length === 0,
     counting,
-    commit: () => moveAll(entries.filter(isCounted)),
-    accept: () => moveAll(entries.filter(({ item }) => item)),
+    commit: () => moveAll(readNow()?.filter(isCounted) ?? []),
+    accept,
     replace,
     remove: (part) => replace(part, [], t.removed(part.text)),
     opened,

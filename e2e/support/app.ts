@@ -84,6 +84,7 @@ export async function addFood(page: Page, name: string, amount: string, measure?
 
 export async function typeLine(page: Page, line: string) {
   await field(page, 'Type a meal').fill(line);
+  await expect(shown(page, 'line-field')).toHaveAttribute('aria-busy', 'false');
 }
 
 /** In the builder: whose meal Save would save, and its total. */

@@ -66,7 +66,7 @@ export function LineField(props: Props): ReactNode {
   };
   return (
     <Field hideLabel label={label} error={error}>
-      <Row style={[styles.box, !leading && styles.padded, look]}>
+      <Row testID="line-field" aria-busy={line.behind} style={[styles.box, !leading && styles.padded, look]}>
         {leading}
         <GrowingInput
           aria-label={label}

@@ -40,6 +40,8 @@ export interface Line {
   incomplete: boolean;
   /** There is text, and the foods to read it by are still loading. */
   reading: boolean;
+  /** The last keystroke is drawn, and not yet read. */
+  behind: boolean;
   /** Everything that is typed, to the last keystroke, is counted. */
   settled: boolean;
   counting: Counting;
@@ -126,6 +128,7 @@ export function useLine(owner: LineOwner): Line {
     proposals,
     incomplete,
     reading: !read,
+    behind,
     settled: read !== undefined && !behind && !incomplete && proposals.length === 0,
     counting,
     commit: () => moveAll(readNow()?.filter(isCounted) ?? []),

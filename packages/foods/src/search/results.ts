@@ -1,7 +1,7 @@
 import type { Query } from './query';
 import { FIT, scan, type ScanOptions } from './scan';
 import type { Shelf, ShelfKind } from './shelf';
-import { wordsOf } from './words';
+import { stem, wordsOf } from './words';
 
 /**
  * - `exact`: the words are the food's name or a synonym, or its name up to the first comma.
@@ -61,6 +61,8 @@ const COST = {
   headWord: 3,
   firstWord: 8,
   partOfSynonym: 12,
+  /** More than the gap between the commonest food and the rarest. */
+  reordered: 27,
   lackedWord: 45,
   lackingInTable: 60,
 };
@@ -75,6 +77,12 @@ const TEXTS_READ = 30;
 function habitGroup(count: number, named: boolean): number {
   const weight = named ? count * NAMED_HABIT_WEIGHT : count;
   return Math.max(0, OWN_GROUP - Math.ceil(Math.log2(weight + 1) * 3));
+}
+
+/** The same words in another order are often another food: "lait de riz" is not "riz au lait". */
+function isReordered(name: string, words: readonly string[]): boolean {
+  const first = stem(wordsOf(name)[0] ?? '');
+  return words.findIndex((word) => stem(word) === first) > 0;
 }
 
 /** The ranking with one food first, as an exact match. */
@@ -156,6 +164,8 @@ export class Results {
         cost += otherHeadWords * COST.headWord + (holdsFirst[phrase] ? 0 : COST.firstWord);
         // A food's name is its first phrase. Part of a synonym that is not on screen looks like a stray result.
         if (phrase > 0 && ids[phrase - 1] === ids[phrase]) cost += COST.partOfSynonym;
+      } else if (headSize > 1 && headSize === words.length && isReordered(texts[phrase] ?? '', words)) {
+        cost += COST.reordered;
       }
       if (mayLack > 0) cost += (words.length - heldWords) * COST.lackedWord;
 

@@ -5,9 +5,11 @@ import { stem, wordsOf } from './words';
 const ALSO_SAID: Record<Language, string> = {
   en: `dried dry, dry dried, uncooked raw dry, raw uncooked, boiled cooked, steamed cooked, tinned canned, canned tinned,
     yoghurt yogurt, donut doughnut, soya soy, minced ground, mince ground, skim skimmed, skimmed skim, grilled broiled,
-    roast roasted, roasted roast, toasted toast, mash mashed, veggie vegetable vegetarian, veg vegetable, choc chocolate`,
+    roast roasted, roasted roast, toasted toast, mash mashed, veggie vegetable vegetarian, veg vegetable, choc chocolate,
+    chili chilli, chilli chili, doughnut donut, st saint`,
   fr: `sec sèche, sèche sec, bouilli cuit, vapeur cuit, boîte conserve appertisé, conserve boîte appertisé, congelé surgelé,
-    yogourt yaourt, light allégé, allégé light, choco chocolat, entier entière, blanc blanche, frais fraîche`,
+    yogourt yaourt, light allégé, allégé light, choco chocolat, entier entière, blanc blanche, frais fraîche,
+    st saint, ste sainte`,
 };
 
 export type Translate = (wordStem: string) => readonly string[];

@@ -13,6 +13,8 @@ const startOfWord = new uFuzzy(ONE_ERROR);
 /** Shorter beginnings are one error away from too many words. */
 const MIN_START = 5;
 const MAX_WORD = 24;
+/** A shorter word with its vowels changed is too often another food. */
+const MIN_BY_EAR = 7;
 
 /** An index's words by their length and their first letter, and by their length and their last. */
 const groupsByIndex = new WeakMap<WordIndex, Map<string, number[]>>();
@@ -53,6 +55,14 @@ function oneErrorAway(index: WordIndex, typed: string): number[] {
   return lacksAnEnd.concat(wholeWord.filter(index.words, typed, likely) ?? []);
 }
 
+/** The same consonants in the same syllables, with any vowels and a silent h: "cauliflour", "shepard". */
+function byEar(typed: string): RegExp {
+  const sounds = typed.replace(/[aeiouy][aeiouyw]*|(.)\1*/g, (_, consonant?: string) =>
+    consonant ? `${consonant}+h?` : '[aeiouy][aeiouyw]*',
+  );
+  return new RegExp(`^${sounds}$`);
+}
+
 /** The index's words that a word may be a misspelling of, whole or, with `starts`, half typed. */
 export function nearWords(index: WordIndex, word: string, starts: boolean): number[] {
   const typed = stem(word);
@@ -68,8 +78,11 @@ export function nearWords(index: WordIndex, word: string, starts: boolean): numb
   const { words } = index;
   const sameStart = among(index, length - 2, MAX_WORD, (size) => [`${typed[0]}${size}`]);
   const anyDoubling = new RegExp(`^${typed.replace(/(.)\1*/g, '$1+')}$`);
-  const doubled = sameStart.filter((at) => anyDoubling.test(words[at] ?? ''));
-  return doubled.length > 0 ? doubled : (startOfWord.filter(words, typed, sameStart) ?? []);
+  for (const spelling of length < MIN_BY_EAR ? [anyDoubling] : [anyDoubling, byEar(typed)]) {
+    const alike = sameStart.filter((at) => spelling.test(words[at] ?? ''));
+    if (alike.length > 0) return alike;
+  }
+  return startOfWord.filter(words, typed, sameStart) ?? [];
 }
 
 const sorted = (word: string): string => [...word].sort().join('');

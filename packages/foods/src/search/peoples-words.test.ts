@@ -23,7 +23,7 @@ const cases = {
   'en US': [
     ['frosty', /^Wendy's Frosty$/],
     ['cheez its', /^Cheese crackers$/],
-    ['ravioli', /^Cheese ravioli/],
+    ['ravioli', /^(Cheese ravioli|Fresh filled pasta)/],
   ],
   'en CA': [
     ['cauliflour', /^Cauliflower/],

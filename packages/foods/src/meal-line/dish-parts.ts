@@ -21,6 +21,7 @@ interface Ingredient {
 
 /** A recipe that loses or gains less than this share of its weight is put together, and not baked or stewed. */
 const ASSEMBLED_WITHIN = 0.03;
+const LEAST_CARBS_WITH_BREAD = 0.1;
 
 const stemsOf = (text: string): string => ` ${wordsOf(text).map(stem).join(' ')} `;
 
@@ -52,7 +53,9 @@ function ingredientFor({ item, guess }: Read, ingredients: readonly Ingredient[]
   return (
     ingredients.find((one) => one.food.id === food?.id) ??
     ingredients.find((one) => one.food.category === food?.category && says(one.food.name, [name])) ??
-    ingredients.find((one) => sameKind(one.food))
+    ingredients.find((one) => sameKind(one.food)) ??
+    // The oranges of "le jus de 2 oranges" are its main part.
+    (item.link === 'madeWith' && food?.category === 'fruit' && ingredients[0]?.food.category === 'drink' ? ingredients[0] : undefined)
   );
 }
 
@@ -69,7 +72,11 @@ export function isPartOf(dish: Read, part: Read, context: ReadContext): boolean 
   const noun = wordsOf(partName)
     .slice(...(context.lineLanguage === 'fr' ? [0, 1] : [-1]))
     .join();
-  if (madeOf.some(({ said, of }) => says(dishName, said) && says(noun, of))) return true;
+  // The sausage that a table calls a hot dog has no bun.
+  const bread = part.guess.match.food.category === 'bread';
+  if (bread && food.nutrition.carbs / food.nutrition.per < LEAST_CARBS_WITH_BREAD) return false;
+  const servedOn = bread && link === 'on' && food.category === 'dish';
+  if (madeOf.some(({ said, of }) => says(dishName, said) && (says(noun, of) || (servedOn && of.includes('bread'))))) return true;
 
   const { recipe, state } = context.catalog.traits(food.id);
   if (link === 'madeWith')

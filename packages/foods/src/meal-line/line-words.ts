@@ -56,6 +56,12 @@ export const VAGUE = phrases<{ count?: number; share?: number }>([
      une bouchee|une gorgee|une goutte|un nuage|un soupcon|une pointe`,
   ],
 ]);
+export const WEIGHED_WHEN = phrases([
+  ['uncooked', 'before cooking|before it was cooked|before being cooked'],
+  ['cooked', 'after cooking|once cooked|when cooked'],
+  ['cru', 'avant cuisson|avant la cuisson'],
+  ['cuit', 'apres cuisson|apres la cuisson|une fois cuit*'],
+]);
 export const WEIGHING = anyOf('weighing|weighing in at|weighed in at|totaling|totalling|measuring|pesant');
 
 /** After a figure, these make it a rate: "30 g carbs per 100 g". */

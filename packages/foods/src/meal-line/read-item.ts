@@ -12,6 +12,9 @@ import { ownUsualQuantity, pastChoice } from './remembered';
 import type { TypedItem } from './split-line';
 
 const MOST_OTHERS = 7;
+/** Search is slow to find nothing for a long description. */
+const MOST_SEARCHED_WORDS = 4;
+const DRAINED_SHARE = 0.6;
 const NO_MATTER_GRAMS = 3;
 /** A food that scores this near the best is as likely, and one within `AKIN` may lend it a portion. */
 const AS_LIKELY = 0.8;
@@ -27,7 +30,7 @@ const hasNoAmount = ({ amount }: TypedItem): boolean =>
   !amount || (!amount.measured && !amount.noun && !amount.count);
 
 function alternatives(foods: readonly Food[], item: TypedItem, context: ReadContext): LineMatch[] {
-  const found = foods.length < MOST_OTHERS ? context.search(textOf(item.name)) : [];
+  const found = foods.length < MOST_OTHERS && item.name.length <= MOST_SEARCHED_WORDS ? context.search(textOf(item.name)) : [];
   const distinct = [...new Map([...foods, ...found].map((food) => [food.id, food])).values()];
   return distinct
     .slice(0, MOST_OTHERS)
@@ -73,6 +76,9 @@ function amountDoubt(
   const typed = quantityOf(food, item, catalog);
   if (typeof typed === 'string') return { reason: typed };
   if (item.amount?.range) return { reason: 'badAmount' };
+  // A tin's weight includes its liquid.
+  if (item.amount?.measured && /^(can|box|pot)$/.test(item.amount.noun ?? '') && /drained|égoutt/.test(food.name))
+    return { reason: 'badAmount', quantity: times(typed, DRAINED_SHARE) };
   const instead = doubtedWeight(food, item, typed, context);
   if (instead) return { reason: 'badAmount', quantity: instead };
   const measured = item.amount?.measured ?? /^(cup|tbsp|tsp|pint)$/.test(item.amount?.noun ?? '');
@@ -117,7 +123,7 @@ function guessAmong(
       : null;
   const quantity = doubt?.quantity ?? (usual ? times(usual, item.amount?.share ?? 1) : guessed?.quantity);
 
-  const others = alternatives([...foods, ...close.map((one) => one.food)], item, context);
+  const others = alternatives([...foods, ...(typed.name.length > MOST_SEARCHED_WORDS ? likely() : close).map((one) => one.food)], item, context);
   if (!quantity) return { reason: reason ?? 'badAmount', others };
   const match = { food, quantity };
   const factor = doubt ? leewayOf(food, quantity, item) : 1;

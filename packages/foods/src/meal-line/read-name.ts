@@ -13,11 +13,13 @@ import { sentenceWords } from './sentence-words';
 import type { TypedItem } from './split-line';
 import { asWords, endOfRun, type Token } from './tokens';
 
+/** A longer name is a description, which is only ever proposed from. */
+const MOST_TABLE_WORDS = 3;
 const NOT_AS_EATEN = [...UNCOOKED_WORDS, ...CONCENTRATE_WORDS];
 
 /** A food that only a table has is sure when every row of that name counts the same. */
 function chooseFromTables(text: string, { catalog, findNamed }: FoodContext): FoodChoice | null {
-  if (findNamed(text).length > 0) return null;
+  if (wordsOf(text).length > MOST_TABLE_WORDS || findNamed(text).length > 0) return null;
   const exact = catalog.match(text).filter(({ confidence }) => confidence === 'exact');
   const foods = exact.slice(0, 20).flatMap(({ id }) => catalog.get(id) ?? []);
   const [first] = foods;
@@ -27,7 +29,7 @@ function chooseFromTables(text: string, { catalog, findNamed }: FoodContext): Fo
   // Translated word by word, fromage blanc is "Cheese, white".
   const translated = !typed.every((word) => words.map(stem).includes(word));
   // The table's only row may be for a powder or a raw grain, which the line did not ask for.
-  const unsaid = words.some((word) => NOT_AS_EATEN.includes(word) && !typed.includes(stem(word)));
+  const unsaid = words.some((word) => (NOT_AS_EATEN.includes(word) || /^\d$/.test(word)) && !typed.includes(stem(word)));
   return { foods, sure: !translated && !unsaid && foods.every((food) => haveLikeCarbs(food, first)) };
 }
 

@@ -5,11 +5,15 @@ import { namedFood } from './read-item';
 import { textOf } from './read-name';
 import type { TypedItem } from './split-line';
 
+/** Words that say what the food before them is like: "frosted", "reduced fat", "a fruit flavor". */
+const ONLY_DESCRIBES = /^(\w{3,}[^e]ed|(low|reduced) (fat|sodium)|skin|caffeine)$|\b(flavou?r|variety|coating|crust|filling|vitamin \w)$/;
+
 function isRemark(item: TypedItem, context: ReadContext): boolean {
   const { amount, name, rate } = item;
   if (rate || (amount && !isArticle(amount) && !amount.vague) || name.some(({ type }) => type === 'denied'))
     return false;
   if (name.length === 0) return item.aside.length > 0 || item.peel !== undefined || amount !== undefined;
+  if (item.link !== 'apart' && ONLY_DESCRIBES.test(name.map(({ word }) => word).join(' '))) return true;
   const { terms } = queryOf([textOf(name)], '', context.catalog, context.lineLanguage);
   // "A dessert" and "a drink" name no food, and yet something was eaten.
   const something = terms.some(

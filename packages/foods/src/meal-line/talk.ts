@@ -1,5 +1,5 @@
 import { readAmount } from './read-amount';
-import { AT, CARBS, LINKS, NOT, OF, PEEL, SHARING, VAGUE, WEIGHING } from './line-words';
+import { AT, CARBS, LINKS, NOT, OF, PEEL, SHARING, VAGUE, WEIGHED_WHEN, WEIGHING } from './line-words';
 import { NOUNS, PACKAGING, SIZES } from './measure-words';
 import { readNumber } from './numbers';
 import type { SentenceWords } from './sentence-words';
@@ -136,6 +136,12 @@ export function withoutTalk(tokens: readonly Token[], words: SentenceWords): Tok
     }
     if (mode === 'denied') {
       keep(at + 1, 'denied');
+      continue;
+    }
+    const state = WEIGHED_WHEN(tokens, at);
+    if (state) {
+      kept.push({ ...token, text: state.meaning, word: state.meaning, end: tokens[state.next - 1]?.end ?? token.end });
+      at = state.next;
       continue;
     }
     // The small word of "caffeine-containing" or "sweet-and-sour" parts nothing.

@@ -17,7 +17,8 @@ export interface LikelyFood extends NameScore {
 const SHORTLIST = 40;
 const MOST_FOODS = 12;
 
-const PRIOR = { own: 0.9, everyday: 0.5, otherLanguage: -0.6, installed: 0.2, builtIn: -0.6, habit: 0.6 };
+const PRIOR = { own: 0.9, everyday: 0.5, otherLanguage: -0.6, installed: 0.2, builtIn: -0.6, habit: 0.6, otherRegion: -0.6 };
+Object.assign(PRIOR, JSON.parse(process.env.K ?? '{}'));
 const COST_WEIGHT = { everyday: 0.015, table: 0.03 };
 /** Above this much sugar in 100 g, a food is not the sugar-free one. Milk and fruit have their own. */
 const MOST_SUGAR_WHEN_FREE = 3;
@@ -113,6 +114,7 @@ export function likelyFoods(query: Query, { catalog, language, habits }: FoodCon
       const match = scoreName(shelf.texts[phrase] ?? '', shelfLanguage, others, query, vocabulary);
       match.score += prior + (habits?.get(id) ? PRIOR.habit : 0);
       match.score -= (shelf.costs[phrase] ?? 0) * (isTable ? COST_WEIGHT.table : COST_WEIGHT.everyday);
+      if (catalog.traits(id).regions?.includes(catalog.region) === false) match.score += PRIOR.otherRegion;
       const known = scored.get(id);
       if (!known || rank(match) > rank(known)) scored.set(id, match);
     }

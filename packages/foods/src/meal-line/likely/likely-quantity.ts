@@ -61,7 +61,8 @@ const SHARES: Record<string, number> = {
   stalk: 0.3,
 };
 const SMALL_PIECE_GRAMS = 20;
-const MOST_ML_PER_GRAM_OF_LIQUID = 1.03;
+const MOST_UNLIKE = 6;
+const DRINK_DENSITY = 1.03;
 
 const inGrams = (grams: number): Quantity => ({
   measure: UNIT_MEASURE,
@@ -106,7 +107,7 @@ function densityOf(food: Food, { region }: Catalog): number {
   }
   const dense = food.nutrition.carbs / food.nutrition.per < 0.45;
   return food.category === 'drink'
-    ? MOST_ML_PER_GRAM_OF_LIQUID
+    ? DRINK_DENSITY
     : !dense
       ? 0.4
       : food.category === 'vegetable'
@@ -151,7 +152,9 @@ function fromCount(
       best = { quantity: inGrams(lent.portion.size * lent.per * count), fit: lent.fit * 0.75 };
   }
   const fit = exact && food.density ? 0.9 : 0.4;
-  if (best && best.fit >= (ml ? fit : 0.15)) return best;
+  // A pot of sugar is not its sachet.
+  const unlike = ml && best && best.fit < 0.8 && amountOf(best.quantity) * MOST_UNLIKE < ml * count * densityOf(food, catalog);
+  if (best && !unlike && best.fit >= (ml ? fit : 0.15)) return best;
   const factor = count * sizeFactor(sizes);
   if (ml) return { quantity: inGrams(ml * factor * densityOf(food, catalog)), fit };
   const usual = usualQuantity(food, { name: [] }, catalog);

@@ -36,6 +36,8 @@ const SHAPES = /^(bowl|filling|topping|mix|ball|stick|breakfast|dinner|meal|dess
 
 const COST = {
   lackedShare: 0.5,
+  /** The share of its weight that a word keeps when only another of the food's names has it. */
+  otherName: 0.7,
   lackedHead: 2.5,
   lackedWeak: 0.1,
   contradiction: 3,
@@ -50,6 +52,7 @@ const COST = {
   /** The share of its cost that a word keeps when the name offers it as an alternative to a typed one. */
   alternative: 0.15,
 };
+Object.assign(COST, JSON.parse(process.env.K ?? '{}'));
 const BONUS = { general: 0.35, sameOrder: 0.35, sameNoun: 0.6 };
 
 const nameReader = oncePer(({ termsOf }: Vocabulary) =>
@@ -142,7 +145,7 @@ export function scoreName(
     if (!has) unexplained.push(term);
     if (counted.has(key)) return;
     counted.add(key);
-    if (has) score += name.keys.has(key) ? weight : weight * 0.7;
+    if (has) score += name.keys.has(key) ? weight : weight * COST.otherName;
     else if (name.keys.has(opposite(key)) && !said.has(opposite(key)))
       score -= strong || key.startsWith('-') ? COST.contradiction : 1;
     else if (strong) score -= weight * COST.lackedShare + (head && clause === 0 ? COST.lackedHead : 0);
@@ -177,7 +180,7 @@ export function scoreName(
   const named = !noun || brandSaid || [...own].some(isNoun) || isKind;
   const lacksNoun = typedNoun
     ? unexplained.includes(typedNoun)
-    : unexplained.filter(({ clause }) => clause === 0).length === own.size;
+    : name.head.some(({ key }) => !own.has(key));
   return {
     score,
     loose: !named || lacksNoun || lacked > 1.4 * held,

@@ -46,13 +46,15 @@ function weighed(text: string, clause: number, catalog: Catalog, language: Langu
   const { termsOf, rootsOf } = vocabularyOf(catalog.words);
   const shelves = catalog.shelves();
   const total = shelves.reduce((sum, { ids }) => sum + ids.length, 0);
-  const terms = termsOf(text).map((typed): TypedTerm => {
+  const terms = termsOf(text).map((typed, at): TypedTerm => {
     if (typed.key.startsWith('-')) return { ...typed, clause, weight: WEIGHT.denied, strong: false };
     if (isWeak(typed.word)) return { ...typed, clause, weight: WEIGHT.weak, strong: false };
     const unknown = namesWith(rootsOf(typed.key), shelves) === 0;
     const [mended] = unknown && clause >= 0 ? termsOf(catalog.respelt(typed.word) ?? '') : [];
     const term = { ...typed, ...(mended && { key: mended.key }), clause };
     if (clause < 0) return { ...term, weight: WEIGHT.remark, strong: false };
+    // One of "chicken or turkey" is enough.
+    if (typed.after === 'or' && at > 0) return { ...term, weight: WEIGHT.remark, strong: false };
     if (unknown && !mended)
       return { ...term, weight: WEIGHT.least, strong: !LOOKS_DESCRIPTIVE.test(term.word) };
     const rarity = Math.log(total / namesWith(rootsOf(term.key), shelves)) / 2;

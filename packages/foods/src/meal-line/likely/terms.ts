@@ -25,7 +25,7 @@ const OWN_ROOT = new Set(
     .split(' ')
     .map(stem),
 );
-const WORD = /\d+(?:\.\d+)?%?|[a-z\u00f8-\u02af\u0370-\u1fff\u3040-\ud7ff]+|\//g;
+const WORD = /\b[a-z]\d\b|\d+(?:\.\d+)?%?|[a-z\u00f8-\u02af\u0370-\u1fff\u3040-\ud7ff]+|\//g;
 
 /** One form for a noun and the adjectives made from it: cheese and cheesy, toast and toasted. */
 export function rootOf(word: string): string {

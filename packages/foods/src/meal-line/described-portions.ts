@@ -48,9 +48,10 @@ export const labelWords = memoized((text) => {
 
 function describe(portion: Portion, place: number): Described {
   const { label, kind = 'piece' } = portion;
-  const { nouns, stems, ...words } = labelWords(label.replace(/\(.*|, .*/, ''));
+  const { nouns, stems } = labelWords(label.replace(/\(.*|, .*/, ''));
   const noun = nouns[0] ?? (NOT_NOUNS.includes(kind) ? null : kind);
-  const sizes = words.sizes.filter((size) => size !== 'us' || kind !== 'cup');
+  // The size of "piece, small pizza" is the pizza's, which people give as the slice's.
+  const sizes = labelWords(label.replace(/\(.*/, '')).sizes.filter((size) => size !== 'us' || kind !== 'cup');
   if (kind === 'small' || kind === 'medium' || kind === 'large') sizes.push(kind);
   const half = /^(half(?!-)|moiti|demi-|oreillon|cerneau)/i.test(label);
   const share = kind === 'slice' ? 1 : half ? 0.5 : /^quart(er)?\b/i.test(label) ? 0.25 : 1;

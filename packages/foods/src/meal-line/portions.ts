@@ -28,7 +28,9 @@ function ofSize(portions: readonly Described[], asked: readonly Size[]): Describ
     portions.find((one) => wanted.every((size) => size && one.sizes.includes(size)));
   if (sizes.every((size) => size === 'medium' || size === 'level')) {
     const usual = portions.filter((one) => !sizes.includes('level') || !one.sizes.includes('heaped'));
-    const plain = usual.find((one) => one.sizes.every((size) => size === 'medium' || size === 'whole'));
+    const plain = usual.find(
+      (one) => one.sizes.every((size) => size === 'medium' || size === 'whole') || (one.usual && one.noun === 'slice'),
+    );
     // With no plain one, "a spoon" may be the heaped spoon, but "a jar" is not the miniature.
     const [first] = usual;
     const only = usual.length === 1 && !first?.sizes.some((size) => size === 'tiny' || size === 'large');

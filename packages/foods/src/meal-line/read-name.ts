@@ -33,6 +33,12 @@ function chooseFromTables(text: string, { catalog, findNamed }: FoodContext): Fo
   return { foods, sure: !translated && !unsaid && foods.every((food) => haveLikeCarbs(food, first)) };
 }
 
+/** A size of the food itself, and not of its crust or its grain. */
+function sizeAt(words: readonly Token[], at: number): ReturnType<typeof SIZES> {
+  const size = SIZES(words, at);
+  return size && /^(crust|grain|fat|rare|patty|curd)$/.test(words[size.next]?.word ?? '') ? null : size;
+}
+
 export const textOf = (name: readonly Token[]): string =>
   name
     .map(({ text }) => text)
@@ -56,7 +62,7 @@ function withMeasureFromName(item: TypedItem, { singularOrders }: FoodWords): Ty
   };
 
   words.forEach((_, at) => {
-    const [size, noun] = [SIZES(words, at), NOUNS(words, at)];
+    const [size, noun] = [sizeAt(words, at), NOUNS(words, at)];
     // "150 g of whole X" may be another food, or X weighed in its peel.
     if (size && !(amount?.measured && size.meaning === 'whole'))
       take(at, size.next, { sizes: [size.meaning] });
@@ -142,7 +148,7 @@ export function withSizeFromName(item: TypedItem, food: Food): TypedItem {
   const { amount, name } = item;
   const words = asWords(name);
   const at = endOfRun(words, 0, OF, sentenceWords('en').adjectives);
-  const size = SIZES(words, at);
+  const size = sizeAt(words, at);
   if (
     !size ||
     !amount ||

@@ -84,11 +84,9 @@ export function labelPortion(
     const inName = !noun && label.nouns.some((one) => nameNouns.includes(one));
     const fit = inName ? 1 : nounFit(described, label.nouns, noun, food);
     if (fit === 0 || NEVER_MEANT.test(portion.label)) continue;
-    // The size of "piece, large pizza" is the pizza's, which people give as the slice's.
-    const own = described.sizes.length > 0 || !portion.label.includes(',') ? described.sizes : label.sizes;
-    const ownSizes: Size[] = own.filter((size) => size !== 'whole' && size !== 'us');
+    const ownSizes: Size[] = described.sizes.filter((size) => size !== 'whole' && size !== 'us');
     const sameSize = sizes.some((size) => ownSizes.includes(size));
-    const plain = ownSizes.length === 0 || ownSizes.includes('medium');
+    const plain = (usual && sizes.length === 0) || ownSizes.length === 0 || ownSizes.includes('medium');
     let score = 4 * fit + (usual ? 0.3 : 0) - (share < 1 ? 0.5 : 0) + (inName ? 0.8 : 0);
     if (sizes.length > 0) score += sameSize ? 2.2 : plain ? 0 : -1.5;
     else score += plain ? 0.2 * ownSizes.length : ownSizes.includes('small') ? -0.5 : -1;

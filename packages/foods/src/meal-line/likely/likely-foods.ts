@@ -17,7 +17,7 @@ export interface LikelyFood extends NameScore {
 const SHORTLIST = 40;
 const MOST_FOODS = 12;
 
-const PRIOR = { own: 0.9, everyday: 0.5, otherLanguage: -0.6, installed: 0.2, builtIn: -0.6, habit: 0.6, otherRegion: -0.6 };
+const PRIOR = { own: 0.9, everyday: 0.5, otherLanguage: -0.6, installed: 0.4, builtIn: -0.6, habit: 0.6, otherRegion: -0.6 };
 Object.assign(PRIOR, JSON.parse(process.env.K ?? '{}'));
 const COST_WEIGHT = { everyday: 0.015, table: 0.03 };
 /** Above this much sugar in 100 g, a food is not the sugar-free one. Milk and fruit have their own. */

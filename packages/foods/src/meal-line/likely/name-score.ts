@@ -37,14 +37,14 @@ const SHAPES = /^(bowl|filling|topping|mix|ball|stick|breakfast|dinner|meal|dess
 const COST = {
   lackedShare: 0.5,
   /** The share of its weight that a word keeps when only another of the food's names has it. */
-  otherName: 0.7,
+  otherName: 0.5,
   lackedHead: 2.5,
   lackedWeak: 0.1,
   contradiction: 3,
-  headWord: 1.5,
-  addedFood: 0.9,
+  headWord: 1.8,
+  addedFood: 1.1,
   detail: 0.55,
-  furtherDetail: 0.25,
+  furtherDetail: 0.4,
   change: 1.6,
   assumed: 0.06,
   denied: 0.4,

@@ -24,6 +24,8 @@ export interface FoodContext {
 export interface FoodChoice {
   foods: Food[];
   sure: boolean;
+  /** Only a table's row has that name. */
+  fromTable?: boolean;
 }
 
 /** Canned fruit in syrup holds nearly twice what it does in juice, so the line must say which. */

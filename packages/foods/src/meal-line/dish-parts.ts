@@ -4,6 +4,7 @@ import type { Food } from '@carb-diary/core/records/food';
 import { stem, wordsOf } from '../search/words';
 import { isArticle } from './amount';
 import { carbsOf, type Guess, type ReadContext } from './guess';
+import type { Link } from './line-words';
 import { amountOf } from './quantity';
 import { textOf } from './read-name';
 import type { TypedItem } from './split-line';
@@ -21,6 +22,7 @@ interface Ingredient {
 
 /** A recipe that loses or gains less than this share of its weight is put together, and not baked or stewed. */
 const ASSEMBLED_WITHIN = 0.03;
+const MOST_FILLING_CARBS = 4;
 const LEAST_CARBS_WITH_BREAD = 0.1;
 
 const stemsOf = (text: string): string => ` ${wordsOf(text).map(stem).join(' ')} `;
@@ -57,6 +59,16 @@ function ingredientFor({ item, guess }: Read, ingredients: readonly Ingredient[]
     // The oranges of "le jus de 2 oranges" are its main part.
     (item.link === 'madeWith' && food?.category === 'fruit' && ingredients[0]?.food.category === 'drink' ? ingredients[0] : undefined)
   );
+}
+
+/** Whether a food with no amount, in a list after a dish, is in it: the tomato of "a burger with cheese, lettuce and tomato". */
+export function isFilling(dish: Read, { guess: { match } }: Read, link: Link, context: ReadContext): boolean {
+  const food = dish.guess.match?.food;
+  if (!match || food?.category !== 'dish') return false;
+  if (link === 'madeWith') return !/drink|fruit|sweet/.test(match.food.category);
+  const filled = context.catalog.words.madeOf.some(({ said, of }) => of.includes('bread') && says(`${textOf(dish.item.name)} ${food.name}`, said));
+  const slight = carbsOf(match.food, match.quantity, context.fibreInCarbs) <= MOST_FILLING_CARBS;
+  return link === 'with' && filled && slight && /vegetable|other|dairy/.test(match.food.category);
 }
 
 /** Whether the words after a dish name a part of it, and not something that is eaten with it. */

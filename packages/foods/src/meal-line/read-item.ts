@@ -226,9 +226,10 @@ export function readItem(typed: TypedItem, context: ReadContext): Guess {
   if (before) return before;
   const likely = (): LikelyFood[] => context.likely(typed);
   // A remark may name a brand or a sort: "a cheeseburger from McDonald's".
-  const [best] = typed.aside.length > 0 ? likely() : [];
+  const [best] = typed.aside.length > 0 || choice?.fromTable ? likely() : [];
   const remarked = best && !best.loose && typed.aside.length > best.unexplained.length;
-  if (!choice?.foods.length || remarked) return guessLikely(typed, likely(), context);
+  const disputed = best && choice?.fromTable && !choice.foods.every((food) => haveLikeCarbs(food, best.food));
+  if (!choice?.foods.length || remarked || disputed) return guessLikely(typed, likely(), context);
   const named = guessAmong(choice, item, context, likely);
   return typed.name.length < 3 ||
     choice.foods.some((food) => named.match && !haveLikeCarbs(food, named.match.food))

@@ -1,10 +1,10 @@
 import { round } from '@carb-diary/core/counting/decimal';
 import { isArticle } from './amount';
-import { changedCarbs, isPartOf, says, type Read } from './dish-parts';
+import { changedCarbs, isFilling, isPartOf, says, type Read } from './dish-parts';
 import { asProposal, carbsOf, nounsOf, type Guess, type ItemReader } from './guess';
 import type { LikelyFood } from './likely/likely-foods';
 import { queryOf } from './likely/query';
-import { NOT } from './line-words';
+import { NOT, type Link } from './line-words';
 import { amountOf } from './quantity';
 import { guessLikely, namedFood, readItem } from './read-item';
 import { textOf } from './read-name';
@@ -147,13 +147,13 @@ function listsParts(
 function withParts(
   dish: Read,
   rest: readonly TypedItem[],
-  filled: boolean,
+  filling: Link | undefined,
   reader: ItemReader,
 ): { reads: Read[]; taken: number } {
   const parts: Read[] = [];
   const listed = listsParts(dish.item, rest, reader);
   for (const item of reader.uncooked ? [] : rest) {
-    const continues = (filled || parts.length > 0) && (item.link === 'and' || item.link === 'comma');
+    const continues = (filling !== undefined || parts.length > 0) && (item.link === 'and' || item.link === 'comma');
     if (
       item.link === 'apart' ||
       (!continues && /and|comma/.test(item.link)) ||
@@ -162,12 +162,11 @@ function withParts(
     )
       break;
     const part = alone(item, reader);
-    const inherited =
-      continues && (filled || parts[0]?.item.link === 'madeWith') && (!item.amount || item.amount.vague);
-    if (continues && parts.length === 0 && !inherited) break;
+    const tie = continues ? (parts[0]?.item.link ?? filling) : undefined;
     const isIn = listed
       ? hasAmount(item) && part.guess.match
-      : isPartOf(dish, inherited ? { ...part, item: { ...item, link: 'madeWith' } } : part, reader);
+      : (!hasAmount(item) && isFilling(dish, part, tie ?? item.link, reader)) ||
+        ((parts.length > 0 || !continues) && isPartOf(dish, part, reader));
     if (!isIn) break;
     parts.push(part);
   }
@@ -267,7 +266,7 @@ export function readItems(items: readonly TypedItem[], reader: ItemReader): Read
   const own = described ? [described] : readOwnWords(item, reader);
   const left = rest.slice(described?.taken ?? 0);
   // A list of fillings may go on past those that the food's name has.
-  const filled = rest.slice(0, described?.taken ?? 0).some(({ link }) => link === 'madeWith');
-  const { reads, taken } = withParts(own[own.length - 1] as Read, left, filled, reader);
+  const filling = rest.slice(0, described?.taken ?? 0).find(({ link }) => link === 'madeWith' || link === 'with')?.link;
+  const { reads, taken } = withParts(own[own.length - 1] as Read, left, filling, reader);
   return [...own.slice(0, -1), ...reads, ...readItems(left.slice(taken), reader)];
 }

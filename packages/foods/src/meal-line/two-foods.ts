@@ -29,6 +29,8 @@ function goTogether(
   if (joint === 'with') return isStaple(first) || (first.category === 'other' && isSavoury(second));
   if (context.lineLanguage === 'fr')
     return isStaple(first) || (isSavoury(first) && isSavoury(second) && first.category !== 'dish');
+  // The cereal of "Lucky Charms cereal" is no second food.
+  if (context.catalog.words.kinds.includes(names[1] ?? '')) return false;
   // English puts a flavour first, and never in the plural.
   return (
     sliced(names[1]) ||

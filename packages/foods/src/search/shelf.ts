@@ -1,3 +1,4 @@
+import type { Language } from '@carb-diary/core/text/language';
 import type { ScanOptions } from './scan';
 import type { WordIndex } from './word-index';
 
@@ -7,6 +8,8 @@ export type ShelfKind = 'own' | 'everyday' | 'foreign' | 'table';
 /** One source of foods, as search sees it. The lists are by phrase, and a food may have several. */
 export interface Shelf extends Pick<ScanOptions, 'translate'> {
   kind: ShelfKind;
+  /** The language of its names. A family's own foods may be in either. */
+  language?: Language;
   index: WordIndex;
   /** Null where the phrase's food is in a table that is not installed. */
   ids: readonly (string | null)[];

@@ -88,6 +88,7 @@ export function openTables(
   const alsoSaid = sameMeaning(language);
   const everydayShelves = Object.entries(bundled.everyday.names).map(([namesLanguage, names]): Shelf => ({
     ...names,
+    language: namesLanguage as Language,
     kind: namesLanguage === language ? 'everyday' : 'foreign',
     ids: names.foods.map((place) => everydayIds[place] ?? null),
     costs: names.costs.map((cost, phrase) => cost + (costsHere[names.foods[phrase] ?? 0] ?? 0)),
@@ -101,6 +102,7 @@ export function openTables(
       const glossary = bundled.glossary[pack.language];
       const shelf = {
         kind: 'table',
+        language: pack.language,
         index: pack.index,
         ids: pack.ids,
         texts: pack.names,

@@ -1,6 +1,5 @@
 import { perReference } from '@carb-diary/core/counting/carbs';
 import type { Food } from '@carb-diary/core/records/food';
-import type { Language } from '@carb-diary/core/text/language';
 import type { Shelf } from '../../search/shelf';
 import { PLACE, PLACES } from '../../search/word-index';
 import { tableById } from '../../tables/registry';
@@ -18,7 +17,6 @@ const SHORTLIST = 40;
 const MOST_FOODS = 12;
 
 const PRIOR = { own: 0.9, everyday: 0.5, otherLanguage: -0.6, installed: 0.4, builtIn: -0.6, habit: 0.6, otherRegion: -0.6 };
-Object.assign(PRIOR, JSON.parse(process.env.K ?? '{}'));
 const COST_WEIGHT = { everyday: 0.015, table: 0.03 };
 /** Above this much sugar in 100 g, a food is not the sugar-free one. Milk and fruit have their own. */
 const MOST_SUGAR_WHEN_FREE = 3;
@@ -76,11 +74,6 @@ function otherNames(
   return index.headSizes[at] ? null : new Set(termsOf(texts[at] ?? '').map(({ key }) => key));
 }
 
-function languageOf({ kind, baseCost }: Shelf, own: Language): Language {
-  const foreign = kind === 'foreign' || (kind === 'table' && baseCost > 0);
-  return foreign === (own === 'en') ? 'fr' : 'en';
-}
-
 function priorOf({ kind, ids }: Shelf, sameLanguage: boolean): number {
   if (kind === 'own') return PRIOR.own;
   if (kind !== 'table') return sameLanguage ? PRIOR.everyday : PRIOR.otherLanguage;
@@ -96,13 +89,13 @@ function isSweetened({ nutrition, category }: Food): boolean {
 }
 
 /** The foods that a sentence's words may mean, best first, with the loose matches last. */
-export function likelyFoods(query: Query, { catalog, language, habits }: FoodContext): LikelyFood[] {
+export function likelyFoods(query: Query, { catalog, habits }: FoodContext): LikelyFood[] {
   const vocabulary = vocabularyOf(catalog.words);
   const scored = new Map<string, NameScore>();
   const rank = ({ score, loose }: NameScore): number => (loose ? score - 100 : score);
 
   for (const shelf of catalog.shelves()) {
-    const shelfLanguage = shelf.kind === 'own' ? query.language : languageOf(shelf, language);
+    const shelfLanguage = shelf.language ?? query.language;
     const isTable = shelf.kind === 'table';
     // A table in the other language is only read word by word, which is too loose to propose from.
     if (isTable && shelfLanguage !== query.language) continue;

@@ -34,6 +34,17 @@ const DEFINITION = /\b(?:including|excluding|includes)\b[^;)]*/gi;
 
 const SHAPES = /^(bowl|filling|topping|mix|ball|stick|breakfast|dinner|meal|dessert|cup|pot)s?$/;
 
+/** The keys of the states that a typed state rules out. */
+const STATES = new Map([
+  ['raw', ['cook', 'boil']],
+  ['dry', ['cook', 'boil']],
+  ['uncook', ['cook', 'boil']],
+  ['cru', ['cuit']],
+  ['cook', ['dry']],
+  ['fried', ['baked', 'grill', 'roast', 'raw']],
+  ['sweeten', ['sugar fre']],
+]);
+
 const COST = {
   lackedShare: 0.5,
   /** The share of its weight that a word keeps when only another of the food's names has it. */
@@ -41,6 +52,7 @@ const COST = {
   lackedHead: 2.5,
   lackedWeak: 0.1,
   contradiction: 3,
+  otherState: 2,
   headWord: 1.8,
   addedFood: 1.1,
   detail: 0.55,
@@ -52,7 +64,6 @@ const COST = {
   /** The share of its cost that a word keeps when the name offers it as an alternative to a typed one. */
   alternative: 0.15,
 };
-Object.assign(COST, JSON.parse(process.env.K ?? '{}'));
 const BONUS = { general: 0.35, sameOrder: 0.35, sameNoun: 0.6 };
 
 const nameReader = oncePer(({ termsOf }: Vocabulary) =>
@@ -148,6 +159,7 @@ export function scoreName(
     if (has) score += name.keys.has(key) ? weight : weight * COST.otherName;
     else if (name.keys.has(opposite(key)) && !said.has(opposite(key)))
       score -= strong || key.startsWith('-') ? COST.contradiction : 1;
+    else if (STATES.get(key)?.some((other) => name.keys.has(other) && !said.has(other))) score -= COST.otherState;
     else if (strong) score -= weight * COST.lackedShare + (head && clause === 0 ? COST.lackedHead : 0);
     else if (clause >= 0) score -= vocabulary.changes.has(key) ? COST.detail : COST.lackedWeak;
     if (strong && clause === 0 && has) held += weight;

@@ -65,10 +65,10 @@ function ingredientFor({ item, guess }: Read, ingredients: readonly Ingredient[]
 export function isFilling(dish: Read, { guess: { match } }: Read, link: Link, context: ReadContext): boolean {
   const food = dish.guess.match?.food;
   if (!match || food?.category !== 'dish') return false;
-  if (link === 'madeWith') return !/drink|fruit|sweet/.test(match.food.category);
+  const carbs = carbsOf(match.food, match.quantity, context.fibreInCarbs);
+  if (link === 'madeWith') return carbs <= 2 * MOST_FILLING_CARBS && !/drink|fruit|sweet/.test(match.food.category);
   const filled = context.catalog.words.madeOf.some(({ said, of }) => of.includes('bread') && says(`${textOf(dish.item.name)} ${food.name}`, said));
-  const slight = carbsOf(match.food, match.quantity, context.fibreInCarbs) <= MOST_FILLING_CARBS;
-  return link === 'with' && filled && slight && /vegetable|other|dairy/.test(match.food.category);
+  return link === 'with' && filled && carbs <= MOST_FILLING_CARBS && /vegetable|other|dairy/.test(match.food.category);
 }
 
 /** Whether the words after a dish name a part of it, and not something that is eaten with it. */

@@ -58,7 +58,7 @@ export const NOUNS = phrases<string>([
 ]);
 
 export type Size =
-  'tiny' | 'small' | 'medium' | 'large' | 'huge' | 'thin' | 'thick' | 'heaped' | 'level' | 'whole' | 'us';
+  'tiny' | 'small' | 'medium' | 'large' | 'huge' | 'thin' | 'thick' | 'generous' | 'heaped' | 'level' | 'whole' | 'us';
 
 export const SIZES = phrases<Size>([
   [
@@ -77,6 +77,7 @@ export const SIZES = phrases<Size>([
   ],
   ['thin', 'thin|fine|fines|mince*'],
   ['thick', 'thick|epais|epaisse*'],
+  ['generous', 'generous|copieux|copieuse*'],
   ['heaped', 'heaped|heaping|rounded|bombee*'],
   ['level', 'level|rase*'],
   ['whole', 'whole|entire|entier*'],

@@ -13,7 +13,8 @@ export interface PortionChoice {
   per: number;
 }
 
-const CRUMB_GRAMS = 10;
+/** A portion under this weight is one of many that are eaten together. */
+export const CRUMB_GRAMS = 10;
 
 const NEAREST_SIZE: Partial<Record<Size, Size>> = {
   thick: 'large',

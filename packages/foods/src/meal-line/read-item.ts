@@ -89,7 +89,7 @@ function amountDoubt(
 /** How far out a guessed amount may be. "Une frite" and "a chocolate" may be any of the food's portions. */
 function leewayOf({ portions }: Food, quantity: Quantity, item: TypedItem): number {
   if (hasNoAmount(item)) return LEEWAY.open;
-  const largest = item.amount?.noun ? 0 : Math.max(0, ...portions.map(({ size }) => size));
+  const largest = Math.max(0, ...portions.map(({ size }) => size));
   return Math.max(LEEWAY.counted, largest / amountOf(quantity));
 }
 

@@ -81,11 +81,12 @@ function withSharedNoun(whole: TypedItem, followers: readonly TypedItem[], reade
   const last = followers[and];
   if (!last || reader.lineLanguage !== 'en' || followers.slice(0, and).some(({ link }) => link !== 'comma'))
     return null;
-  if (nounsOf(last, reader).length < 2 && !followers[and + 1]?.amount) return null;
+  const nouns = nounsOf(last, reader);
+  if (nouns.length < 2 && !followers[and + 1]?.amount) return null;
   const likely = reader
     .likely(whole)
     .filter(
-      ({ loose, compound, addsFood, unexplained }) =>
+      ({ loose, compound, addsFood, unexplained, head }) => (nouns.length < 2 || head.includes(nouns[nouns.length - 1] ?? '')) &&
         !loose && compound && !addsFood && !unexplained.some(({ strong }) => strong),
     );
   return likely.length > 0 ? guessLikely(whole, likely, reader) : null;

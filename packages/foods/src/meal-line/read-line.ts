@@ -20,8 +20,6 @@ import { tokenize } from './tokens';
 export interface LineContext extends ReaderOptions {
   /** The items that the meal already holds, which a spread may go with. */
   beside?: readonly MealItem[];
-  /** No longer read: the catalog has the region. */
-  american?: boolean;
 }
 
 const MOST_OTHERS = 6;

@@ -3,7 +3,9 @@ import type { ItemReader, ReadContext } from './guess';
 import { queryOf } from './likely/query';
 import { namedFood } from './read-item';
 import { textOf } from './read-name';
+import { sentenceWords } from './sentence-words';
 import type { TypedItem } from './split-line';
+import { asWords } from './tokens';
 
 /** Words that say what the food before them is like: "frosted", "reduced fat", "a fruit flavor". */
 const ONLY_DESCRIBES = /^(\w{3,}[^e]ed|(low|reduced) (fat|sodium)|skin|caffeine)$|\b(flavou?r|variety|coating|crust|filling|vitamin \w)$/;
@@ -19,7 +21,8 @@ function isRemark(item: TypedItem, context: ReadContext): boolean {
   const something = terms.some(
     ({ strong, word }) => strong || /^(dessert|drink|snack|meal|side|boisson|plat|entree|starter)/.test(word),
   );
-  return !something && !namedFood(item, context).choice;
+  const occasion = amount && sentenceWords(context.lineLanguage).occasions(asWords(name), name.length - 1);
+  return !something && !occasion && !namedFood(item, context).choice;
 }
 
 /**

@@ -47,7 +47,7 @@ const ENGLISH = (): SentenceWords => ({
   fillers:
     list(`i we he she they you it me us him them myself himself herself ourselves my our his her their your its the this
     these those that i-m i-ve we-re i-ll hes shes was were is are be been will would gonna going-to want wants just only
-    about around roughly approx approximately ~ maybe probably like exactly nearly almost please thanks thank-you hi hello hey ok okay
+    about around roughly approx approximately ~ maybe probably like exactly please thanks thank-you hi hello hey ok okay
     um uh er so well oh think guess today todays tonight tonights yesterday yesterdays off up out straight right directly together
     ready-to-eat ready-to-drink ready-to-heat ready-to-serve ready-to-feed served drizzled essentially there intact
     lovingly substantial thirst-quenching sunny-side-up on-top now again still already too very really quite rather pretty super
@@ -55,7 +55,7 @@ const ENGLISH = (): SentenceWords => ({
     deliciously delightfully wonderfully conveniently specifically entirely fully always usual favorite favourite own
     delicious delightful tasty yummy lovely nice good great wonderful amazing fantastic scrumptious delectable mouthwatering
     flavorful flavourful satisfying refreshing hearty comforting nutritious wholesome healthy nourishing indulgent irresistible
-    generous modest decent succulent juicy tender fluffy soothing hydrating revitalizing invigorating energizing fulfilling
+    modest decent succulent juicy tender fluffy soothing hydrating revitalizing invigorating energizing fulfilling
     convenient simple vibrant colorful aromatic fragrant delicate decadent luscious tempting iconic unique trusty cozy humble
     steaming piping gooey zesty bubbly single on-the-go to-go in-size of-course at-home in-the-end ${TIME} at-${TIME}`),
   adjectives:
@@ -87,8 +87,8 @@ const FRENCH = (): SentenceWords => ({
     ${each('accompagne* accompagnee* suivi* suivie*', 'de d par')} en-plus pour-finir à-cote a-goute`),
   fillers:
     list(`j je ai j-ai il elle on nous ils elles tu lui me m s se il-a elle-a on-a qui-a avons ont est suis va vais vient-de
-    mon ma mes sa ses notre nos leur* ce cet cette ces environ env à-peu-pres ~ peut-etre juste seulement presque tres bien trop
-    assez vraiment bon bons bonne* delicieux delicieuse* excellent* beau bel belle* super savoureux savoureuse* copieux copieuse*
+    mon ma mes sa ses notre nos leur* ce cet cette ces environ env à-peu-pres ~ peut-etre juste seulement tres bien trop
+    assez vraiment bon bons bonne* delicieux delicieuse* excellent* beau bel belle* super savoureux savoureuse*
     bonjour salut coucou merci stp svp s-il-te-plait s-il-vous-plait alors donc euh ben voila aujourd-hui hier encore deja
     à-la-cantine à-la-maison à-l-ecole au-restaurant au-resto ${TIME} à-${TIME} vers-${TIME}`),
   adjectives:

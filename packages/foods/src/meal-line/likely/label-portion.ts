@@ -4,6 +4,7 @@ import { stem } from '../../search/words';
 import type { Amount } from '../amount';
 import { describedPortions, labelWords, meaningsIn, type Described } from '../described-portions';
 import { NOUNS, STAND_INS, type Size } from '../measure-words';
+import { CRUMB_GRAMS } from '../portions';
 import type { Token } from '../tokens';
 
 /** `per` is how many of the portion make one of what was typed. `fit` is 1 when its label says all that was. */
@@ -36,10 +37,9 @@ const SIZE_FACTOR: Partial<Record<Size, number>> = {
   thin: 0.7,
   large: 1.4,
   thick: 1.4,
-  heaped: 1.5,
+  generous: 1.15, heaped: 1.5,
   huge: 1.8,
 };
-const CRUMB_GRAMS = 10;
 const MOST_SLICE_GRAMS = 350;
 
 /** How much more than the plain portion these sizes are. */

@@ -7,6 +7,7 @@ import { GRAM } from '../../words/units';
 import type { Amount } from '../amount';
 import { describedPortions } from '../described-portions';
 import { VOLUMES } from '../measure-words';
+import { CRUMB_GRAMS } from '../portions';
 import { amountOf, isPossible, isReadable, mayBeWeight, measuredQuantity, quantityOf } from '../quantity';
 import type { TypedItem } from '../split-line';
 import { labelPortion, sizeFactor } from './label-portion';
@@ -158,6 +159,9 @@ function fromCount(
   const factor = count * sizeFactor(sizes);
   if (ml) return { quantity: inGrams(ml * factor * densityOf(food, catalog)), fit };
   const usual = usualQuantity(food, { name: [] }, catalog);
+  // A pack of sweets is not one sweet.
+  if (/^(packet|box|container|tube|serving|plate)$/.test(noun) && amountOf(usual) < CRUMB_GRAMS)
+    return { quantity: inGrams(HELPING[food.category] * factor), fit: 0.1 };
   const share = Object.hasOwn(SHARES, noun) && amountOf(usual) > 2 * SMALL_PIECE_GRAMS ? SHARES[noun] : 1;
   return { quantity: times(usual, factor * (share ?? 1)), fit: 0.1 };
 }

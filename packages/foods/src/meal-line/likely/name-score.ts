@@ -192,7 +192,7 @@ export function scoreName(
   const named = !noun || brandSaid || [...own].some(isNoun) || isKind;
   const lacksNoun = typedNoun
     ? unexplained.includes(typedNoun)
-    : name.head.some(({ key }) => !own.has(key));
+    : isKind || name.head.some(({ key }) => !own.has(key));
   return {
     score,
     loose: !named || lacksNoun || lacked > 1.4 * held,

@@ -21,7 +21,7 @@ const GENERAL =
   drummette section chunk ball round pat sheet unit size sized inch cut store shop bought local place joint chain recipe
   regular original natural organic real pure extra double other different various leftover commercially enriched style
   goodness taste texture crunch warmth craving thirst tooth burst fun way day time zing kick breath mouth family nutrient balance
-  fast restaurant piece amount occasion touch containing topped drizzled warmed chunky
+  almost nearly presque fast restaurant piece amount occasion touch containing topped drizzled warmed chunky
   packaged frozen complete nfs home
   boisson sorte genre facon marque reste`);
 

@@ -3,17 +3,10 @@ import { round } from '@carb-diary/core/counting/decimal';
 import type { Food } from '@carb-diary/core/records/food';
 import { stem, wordsOf } from '../search/words';
 import { isArticle } from './amount';
-import { carbsOf, type Guess, type ReadContext } from './guess';
+import { carbsOf, type Guess, type Read, type ReadContext } from './guess';
 import type { Link } from './line-words';
 import { amountOf } from './quantity';
 import { textOf } from './read-name';
-import type { TypedItem } from './split-line';
-
-/** An item with its reading. */
-export interface Read {
-  item: TypedItem;
-  guess: Guess;
-}
 
 interface Ingredient {
   food: Food;
@@ -57,7 +50,9 @@ function ingredientFor({ item, guess }: Read, ingredients: readonly Ingredient[]
     ingredients.find((one) => one.food.category === food?.category && says(one.food.name, [name])) ??
     ingredients.find((one) => sameKind(one.food)) ??
     // The oranges of "le jus de 2 oranges" are its main part.
-    (item.link === 'madeWith' && food?.category === 'fruit' && ingredients[0]?.food.category === 'drink' ? ingredients[0] : undefined)
+    (item.link === 'madeWith' && food?.category === 'fruit' && ingredients[0]?.food.category === 'drink'
+      ? ingredients[0]
+      : undefined)
   );
 }
 
@@ -66,9 +61,17 @@ export function isFilling(dish: Read, { guess: { match } }: Read, link: Link, co
   const food = dish.guess.match?.food;
   if (!match || food?.category !== 'dish') return false;
   const carbs = carbsOf(match.food, match.quantity, context.fibreInCarbs);
-  if (link === 'madeWith') return carbs <= 2 * MOST_FILLING_CARBS && !/drink|fruit|sweet/.test(match.food.category);
-  const filled = context.catalog.words.madeOf.some(({ said, of }) => of.includes('bread') && says(`${textOf(dish.item.name)} ${food.name}`, said));
-  return link === 'with' && filled && carbs <= MOST_FILLING_CARBS && /vegetable|other|dairy/.test(match.food.category);
+  if (link === 'madeWith')
+    return carbs <= 2 * MOST_FILLING_CARBS && !/drink|fruit|sweet/.test(match.food.category);
+  const filled = context.catalog.words.madeOf.some(
+    ({ said, of }) => of.includes('bread') && says(`${textOf(dish.item.name)} ${food.name}`, said),
+  );
+  return (
+    link === 'with' &&
+    filled &&
+    carbs <= MOST_FILLING_CARBS &&
+    /vegetable|other|dairy/.test(match.food.category)
+  );
 }
 
 /** Whether the words after a dish name a part of it, and not something that is eaten with it. */
@@ -80,6 +83,8 @@ export function isPartOf(dish: Read, part: Read, context: ReadContext): boolean 
   // A glass of milk is drunk beside the porridge.
   if (/^(glass|mug|bottle|can|carton)$/.test(amount?.noun ?? '') && link !== 'madeWith' && !isLiquid(food))
     return false;
+  // What is weighed beside a weighed dish is more.
+  if (dish.item.amount?.measured && amount?.measured && link !== 'madeWith' && !isLiquid(food)) return false;
   const { madeOf } = context.catalog.words;
   const noun = wordsOf(partName)
     .slice(...(context.lineLanguage === 'fr' ? [0, 1] : [-1]))
@@ -88,7 +93,12 @@ export function isPartOf(dish: Read, part: Read, context: ReadContext): boolean 
   const bread = part.guess.match.food.category === 'bread';
   if (bread && food.nutrition.carbs / food.nutrition.per < LEAST_CARBS_WITH_BREAD) return false;
   const servedOn = bread && link === 'on' && food.category === 'dish';
-  if (madeOf.some(({ said, of }) => says(dishName, said) && (says(noun, of) || (servedOn && of.includes('bread'))))) return true;
+  if (
+    madeOf.some(
+      ({ said, of }) => says(dishName, said) && (says(noun, of) || (servedOn && of.includes('bread'))),
+    )
+  )
+    return true;
 
   const { recipe, state } = context.catalog.traits(food.id);
   if (link === 'madeWith')

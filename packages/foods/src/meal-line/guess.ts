@@ -36,6 +36,12 @@ export interface Guess {
   others: LineMatch[];
 }
 
+/** An item with its reading. */
+export interface Read {
+  item: TypedItem;
+  guess: Guess;
+}
+
 export const carbsOf = (food: Food, quantity: Quantity, fibreInCarbs: boolean): number =>
   carbsIn(food.nutrition, amountOf(quantity), fibreInCarbs);
 

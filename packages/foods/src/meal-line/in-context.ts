@@ -2,8 +2,7 @@ import type { Quantity } from '@carb-diary/core/counting/items';
 import { UNIT_MEASURE, unitMeasures } from '@carb-diary/core/counting/measures';
 import type { Category, Food } from '@carb-diary/core/records/food';
 import type { MealItem } from '@carb-diary/core/records/meal';
-import type { Read } from './dish-parts';
-import type { Guess } from './guess';
+import type { Guess, Read } from './guess';
 import { amountOf } from './quantity';
 
 /** What a food with no amount is eaten with. */

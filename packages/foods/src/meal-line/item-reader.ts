@@ -75,7 +75,8 @@ export function itemReader(line: string, tokens: readonly Token[], options: Read
     uncooked,
     fibreInCarbs,
     findNamed: namedIn(catalog),
-    search: (name) =>
+    // A word of one or two letters starts thousands of names, and is still being typed.
+    search: (name) => /(^| )[a-z]{1,2}$/i.test(name) ? [] :
       kept(memory.found, name, () =>
         catalog
           .match(name, habits)

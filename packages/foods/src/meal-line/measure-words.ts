@@ -58,7 +58,18 @@ export const NOUNS = phrases<string>([
 ]);
 
 export type Size =
-  'tiny' | 'small' | 'medium' | 'large' | 'huge' | 'thin' | 'thick' | 'generous' | 'heaped' | 'level' | 'whole' | 'us';
+  | 'tiny'
+  | 'small'
+  | 'medium'
+  | 'large'
+  | 'huge'
+  | 'thin'
+  | 'thick'
+  | 'generous'
+  | 'heaped'
+  | 'level'
+  | 'whole'
+  | 'us';
 
 export const SIZES = phrases<Size>([
   [

@@ -30,7 +30,9 @@ function ofSize(portions: readonly Described[], asked: readonly Size[]): Describ
   if (sizes.every((size) => size === 'medium' || size === 'level')) {
     const usual = portions.filter((one) => !sizes.includes('level') || !one.sizes.includes('heaped'));
     const plain = usual.find(
-      (one) => one.sizes.every((size) => size === 'medium' || size === 'whole') || (one.usual && one.noun === 'slice'),
+      (one) =>
+        one.sizes.every((size) => size === 'medium' || size === 'whole') ||
+        (one.usual && one.noun === 'slice'),
     );
     // With no plain one, "a spoon" may be the heaped spoon, but "a jar" is not the miniature.
     const [first] = usual;

@@ -66,9 +66,12 @@ test.each([
 });
 
 describe('a part that hardly matters', () => {
-  test.each(['butter', 'chicken', 'lettuce', 'mixed greens', 'black coffee'])('%s is counted unasked', (line) => {
-    expect(count(line).parts).toMatchObject([{ status: 'food', minor: true }]);
-  });
+  test.each(['butter', 'chicken', 'lettuce', 'mixed greens', 'black coffee'])(
+    '%s is counted unasked',
+    (line) => {
+      expect(count(line).parts).toMatchObject([{ status: 'food', minor: true }]);
+    },
+  );
 
   test.each(['jam', 'chicken zorblat', 'breaded chicken', 'a chocolate'])('%s is asked about', (line) => {
     expect(count(line).asked).toBe(true);
@@ -84,7 +87,8 @@ describe('a part that hardly matters', () => {
 
 describe('what the person chose before', () => {
   const foodNamed = (name) => catalogs.en.get(catalogs.en.match(name)[0].id);
-  const weighed = (name, grams) => foodItem('i', snapshotOf(foodNamed(name)), { measure: UNIT_MEASURE, count: grams }, true);
+  const weighed = (name, grams) =>
+    foodItem('i', snapshotOf(foodNamed(name)), { measure: UNIT_MEASURE, count: grams }, true);
   const after = (line, item) => ({
     history: [sampleMeal({ items: [{ ...item, typed: count(line, {}, 'US').parts[0].words }] })],
   });
@@ -107,11 +111,16 @@ describe('what the person chose before', () => {
   });
 
   test("never changes a plain word's food unasked", () => {
-    expect(shown('100 g apple', after('100 g apple', weighed('raisins', 100)), 'US')).toMatch(/^\?Raisins 100 /);
+    expect(shown('100 g apple', after('100 g apple', weighed('raisins', 100)), 'US')).toMatch(
+      /^\?Raisins 100 /,
+    );
   });
 });
 
 test('a pasted recipe is read without its headings, raw and dry', () => {
-  const list = 'Ingredients\nServes 4\nFor the sauce:\n- 1 onion, finely chopped\n2) 300 g spaghetti\n• 100 g cooked rice';
-  expect(shown(list, { purpose: 'recipe' })).toMatch(/^Onion[^;]*; Pasta, dry 300 [^;]*; Rice, white, cooked 100 [^;]*$/);
+  const list =
+    'Ingredients\nServes 4\nFor the sauce:\n- 1 onion, finely chopped\n2) 300 g spaghetti\n• 100 g cooked rice';
+  expect(shown(list, { purpose: 'recipe' })).toMatch(
+    /^Onion[^;]*; Pasta, dry 300 [^;]*; Rice, white, cooked 100 [^;]*$/,
+  );
 });

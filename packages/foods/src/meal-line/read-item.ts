@@ -1,11 +1,12 @@
 import type { Quantity } from '@carb-diary/core/counting/items';
 import type { Food } from '@carb-diary/core/records/food';
 import { isArticle, UNCLEAR } from './amount';
+import { amountDoubt } from './amount-doubt';
 import { haveLikeCarbs, type FoodChoice } from './choose-food';
-import { carbsOf, type Guess, type ReadContext } from './guess';
+import { carbsOf, type Guess, type ItemReader, type Read, type ReadContext } from './guess';
 import type { LikelyFood } from './likely/likely-foods';
 import { likelyQuantity, times } from './likely/likely-quantity';
-import type { LineMatch, UnsettledReason } from './line-part';
+import type { LineMatch } from './line-part';
 import { amountOf, quantityOf } from './quantity';
 import { readName, textOf, withSizeFromName } from './read-name';
 import { ownUsualQuantity, pastChoice } from './remembered';
@@ -14,15 +15,12 @@ import type { TypedItem } from './split-line';
 const MOST_OTHERS = 7;
 /** Search is slow to find nothing for a long description. */
 const MOST_SEARCHED_WORDS = 4;
-const DRAINED_SHARE = 0.6;
 const NO_MATTER_GRAMS = 3;
 /** A food that scores this near the best is as likely, and one within `AKIN` may lend it a portion. */
 const AS_LIKELY = 0.8;
 const AKIN = 4;
 /** What having the typed measure adds to a food's score. */
 const MEASURE_BONUS = 1.5;
-/** A weight this many times over or under the usual one's may be something else, such as its carbohydrate. */
-const FAR_FROM_USUAL = 2.5;
 /** How many times over or under the truth a guessed amount may be. */
 const LEEWAY = { counted: 1.5, open: 2 };
 
@@ -30,7 +28,10 @@ const hasNoAmount = ({ amount }: TypedItem): boolean =>
   !amount || (!amount.measured && !amount.noun && !amount.count);
 
 function alternatives(foods: readonly Food[], item: TypedItem, context: ReadContext): LineMatch[] {
-  const found = foods.length < MOST_OTHERS && item.name.length <= MOST_SEARCHED_WORDS ? context.search(textOf(item.name)) : [];
+  const found =
+    foods.length < MOST_OTHERS && item.name.length <= MOST_SEARCHED_WORDS
+      ? context.search(textOf(item.name))
+      : [];
   const distinct = [...new Map([...foods, ...found].map((food) => [food.id, food])).values()];
   return distinct
     .slice(0, MOST_OTHERS)
@@ -49,41 +50,6 @@ function likeliest(likely: readonly LikelyFood[], item: TypedItem, { catalog }: 
   return close
     .map((one) => ({ ...one, score: one.score + MEASURE_BONUS * fitOf(one.food) }))
     .sort((a, b) => b.score - a.score);
-}
-
-/** The usual size, when "a yogurt 15 g" is so far under it that the figure is more likely its carbohydrate. */
-function doubtedWeight(food: Food, item: TypedItem, typed: Quantity, context: ReadContext): Quantity | null {
-  const { amount } = item;
-  if (!amount?.measured || amount.count === undefined || amount.weighed || item.amountLast === undefined)
-    return null;
-  if (amount.sharing === 'each' || amount.sharing === 'all') return null;
-  const counted = quantityOf(food, { ...item, amount: { ...amount, measured: undefined } }, context.catalog);
-  if (typeof counted === 'string') return null;
-  const ratio = amountOf(counted) / amountOf(typed);
-  if (Math.max(ratio, 1 / ratio) <= FAR_FROM_USUAL) return null;
-  return ratio > 1 && amountOf(typed) <= FAR_FROM_USUAL * carbsOf(food, counted, context.fibreInCarbs) * 2
-    ? counted
-    : typed;
-}
-
-/** Why a food that is sure cannot be counted at the typed amount, with the amount to propose if it is another. */
-function amountDoubt(
-  food: Food,
-  item: TypedItem,
-  context: ReadContext,
-): { reason: UnsettledReason; quantity?: Quantity } | null {
-  const { catalog } = context;
-  const typed = quantityOf(food, item, catalog);
-  if (typeof typed === 'string') return { reason: typed };
-  if (item.amount?.range) return { reason: 'badAmount' };
-  // A tin's weight includes its liquid.
-  if (item.amount?.measured && /^(can|box|pot)$/.test(item.amount.noun ?? '') && /drained|égoutt/.test(food.name))
-    return { reason: 'badAmount', quantity: times(typed, DRAINED_SHARE) };
-  const instead = doubtedWeight(food, item, typed, context);
-  if (instead) return { reason: 'badAmount', quantity: instead };
-  const measured = item.amount?.measured ?? /^(cup|tbsp|tsp|pint)$/.test(item.amount?.noun ?? '');
-  const varies = catalog.traits(food.id).spread && food.scope === 'table' && !measured;
-  return varies ? { reason: 'noAmount' } : null;
 }
 
 /** How far out a guessed amount may be. "Une frite" and "a chocolate" may be any of the food's portions. */
@@ -123,7 +89,11 @@ function guessAmong(
       : null;
   const quantity = doubt?.quantity ?? (usual ? times(usual, item.amount?.share ?? 1) : guessed?.quantity);
 
-  const others = alternatives([...foods, ...(typed.name.length > MOST_SEARCHED_WORDS ? likely() : close).map((one) => one.food)], item, context);
+  const others = alternatives(
+    [...foods, ...(typed.name.length > MOST_SEARCHED_WORDS ? likely() : close).map((one) => one.food)],
+    item,
+    context,
+  );
   if (!quantity) return { reason: reason ?? 'badAmount', others };
   const match = { food, quantity };
   const factor = doubt ? leewayOf(food, quantity, item) : 1;
@@ -236,3 +206,10 @@ export function readItem(typed: TypedItem, context: ReadContext): Guess {
     ? named
     : orBetterNamed(named, typed, likely(), context);
 }
+
+/** An item read by itself, from memory when its words have not changed. */
+export const alone = (item: TypedItem, reader: ItemReader): Read => ({
+  item,
+  guess: reader.recall('item', [item], () => readItem(item, reader)),
+});
+

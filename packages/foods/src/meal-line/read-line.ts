@@ -1,7 +1,6 @@
 import { LIMITS } from '@carb-diary/core/records/limits';
 import type { MealItem } from '@carb-diary/core/records/meal';
-import type { Read } from './dish-parts';
-import type { Guess, ItemReader } from './guess';
+import type { Guess, ItemReader, Read } from './guess';
 import { withoutHeadings } from './headings';
 import { inContext } from './in-context';
 import { itemReader, type ReaderOptions } from './item-reader';

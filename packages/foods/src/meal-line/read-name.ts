@@ -29,8 +29,14 @@ function chooseFromTables(text: string, { catalog, findNamed }: FoodContext): Fo
   // Translated word by word, fromage blanc is "Cheese, white".
   const translated = !typed.every((word) => words.map(stem).includes(word));
   // The table's only row may be for a powder or a raw grain, which the line did not ask for.
-  const unsaid = words.some((word) => (NOT_AS_EATEN.includes(word) || /^\d$/.test(word)) && !typed.includes(stem(word)));
-  return { foods, fromTable: true, sure: !translated && !unsaid && foods.every((food) => haveLikeCarbs(food, first)) };
+  const unsaid = words.some(
+    (word) => (NOT_AS_EATEN.includes(word) || /^\d$/.test(word)) && !typed.includes(stem(word)),
+  );
+  return {
+    foods,
+    fromTable: true,
+    sure: !translated && !unsaid && foods.every((food) => haveLikeCarbs(food, first)),
+  };
 }
 
 /** A size of the food itself, and not of its crust or its grain. */

@@ -8,7 +8,8 @@ import type { TypedItem } from './split-line';
 import { asWords } from './tokens';
 
 /** Words that say what the food before them is like: "frosted", "reduced fat", "a fruit flavor". */
-const ONLY_DESCRIBES = /^(\w{3,}[^e]ed|(low|reduced) (fat|sodium)|skin|caffeine)$|\b(flavou?r|variety|coating|crust|filling|vitamin \w)$/;
+const ONLY_DESCRIBES =
+  /^(\w{3,}[^e]ed|(low|reduced) (fat|sodium)|skin|caffeine)$|\b(flavou?r|variety|coating|crust|filling|vitamin \w)$/;
 
 function isRemark(item: TypedItem, context: ReadContext): boolean {
   const { amount, name, rate } = item;

@@ -131,7 +131,9 @@ export function chooseReworded(
 ): FoodChoice | null {
   // "A 400 g tin of chickpeas" is of canned ones.
   const tinned = amount?.measured?.unit.base === 'g' && /^(can|box)$/.test(amount.noun ?? '');
-  const canned = tinned ? (chooseFood(`canned ${text}`, context) ?? chooseFood(`${text} en conserve`, context)) : null;
+  const canned = tinned
+    ? (chooseFood(`canned ${text}`, context) ?? chooseFood(`${text} en conserve`, context))
+    : null;
   if (canned) return canned;
   const choice = chooseAsSaid(text, amount, context);
   const food = choice?.foods[0];

@@ -140,3 +140,18 @@ function withSums(items: readonly TypedItem[]): TypedItem[] {
 export function splitLine(tokens: readonly Token[]): TypedItem[] {
   return withSums(clausesOf(tokens).flatMap(itemsOf));
 }
+
+/** Several items as one, which spans them all. */
+export function joined(first: TypedItem, followers: readonly TypedItem[]): TypedItem {
+  const all = [first, ...followers];
+  // In "a hot dog on a bun weighing 100 g", the weight is of both.
+  const weight = first.amount?.measured ? undefined : followers.find(({ amount }) => amount?.weighed)?.amount;
+  return {
+    ...first,
+    end: Math.max(...all.map(({ end }) => end)),
+    name: all.flatMap(({ name }) => name),
+    aside: all.flatMap(({ aside }) => aside),
+    amount: weight ?? first.amount,
+  };
+}
+

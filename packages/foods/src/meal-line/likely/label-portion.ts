@@ -37,7 +37,8 @@ const SIZE_FACTOR: Partial<Record<Size, number>> = {
   thin: 0.7,
   large: 1.4,
   thick: 1.4,
-  generous: 1.15, heaped: 1.5,
+  generous: 1.15,
+  heaped: 1.5,
   huge: 1.8,
 };
 const MOST_SLICE_GRAMS = 350;

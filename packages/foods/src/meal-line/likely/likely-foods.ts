@@ -16,7 +16,15 @@ export interface LikelyFood extends NameScore {
 const SHORTLIST = 40;
 const MOST_FOODS = 12;
 
-const PRIOR = { own: 0.9, everyday: 0.5, otherLanguage: -0.6, installed: 0.4, builtIn: -0.6, habit: 0.6, otherRegion: -0.6 };
+const PRIOR = {
+  own: 0.9,
+  everyday: 0.5,
+  otherLanguage: -0.6,
+  installed: 0.4,
+  builtIn: -0.6,
+  habit: 0.6,
+  otherRegion: -0.6,
+};
 const COST_WEIGHT = { everyday: 0.015, table: 0.03 };
 /** Above this much sugar in 100 g, a food is not the sugar-free one. Milk and fruit have their own. */
 const MOST_SUGAR_WHEN_FREE = 3;

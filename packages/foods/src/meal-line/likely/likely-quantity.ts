@@ -154,7 +154,11 @@ function fromCount(
   }
   const fit = exact && food.density ? 0.9 : 0.4;
   // A pot of sugar is not its sachet.
-  const unlike = ml && best && best.fit < 0.8 && amountOf(best.quantity) * MOST_UNLIKE < ml * count * densityOf(food, catalog);
+  const unlike =
+    ml &&
+    best &&
+    best.fit < 0.8 &&
+    amountOf(best.quantity) * MOST_UNLIKE < ml * count * densityOf(food, catalog);
   if (best && !unlike && best.fit >= (ml ? fit : 0.15)) return best;
   const factor = count * sizeFactor(sizes);
   if (ml) return { quantity: inGrams(ml * factor * densityOf(food, catalog)), fit };

@@ -159,7 +159,8 @@ export function scoreName(
     if (has) score += name.keys.has(key) ? weight : weight * COST.otherName;
     else if (name.keys.has(opposite(key)) && !said.has(opposite(key)))
       score -= strong || key.startsWith('-') ? COST.contradiction : 1;
-    else if (STATES.get(key)?.some((other) => name.keys.has(other) && !said.has(other))) score -= COST.otherState;
+    else if (STATES.get(key)?.some((other) => name.keys.has(other) && !said.has(other)))
+      score -= COST.otherState;
     else if (strong) score -= weight * COST.lackedShare + (head && clause === 0 ? COST.lackedHead : 0);
     else if (clause >= 0) score -= vocabulary.changes.has(key) ? COST.detail : COST.lackedWeak;
     if (strong && clause === 0 && has) held += weight;

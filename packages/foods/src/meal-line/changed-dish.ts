@@ -1,0 +1,122 @@
+import { round } from '@carb-diary/core/counting/decimal';
+import { LIMITS } from '@carb-diary/core/records/limits';
+import { isArticle } from './amount';
+import { changedCarbs, isFilling, isPartOf, says } from './dish-parts';
+import { asProposal, carbsOf, type Guess, type ItemReader, type Read } from './guess';
+import { NOT, type Link } from './line-words';
+import { alone } from './read-item';
+import { textOf } from './read-name';
+import { pastChoice } from './remembered';
+import { joined, type TypedItem } from './split-line';
+import { asWords } from './tokens';
+
+const SUGAR = /^(added |de )?(sugar|sucre)/;
+
+const hasAmount = (item: TypedItem | undefined): boolean => item?.amount !== undefined && !item.amount.vague;
+
+/** Whether a smoothie or a salad is followed by all that is in it, each with its amount. */
+export function listsParts(
+  { name, amount }: TypedItem,
+  [first, second]: readonly TypedItem[],
+  reader: ItemReader,
+): boolean {
+  const all = hasAmount(first) && hasAmount(second) && second?.link !== 'apart';
+  const tied = first?.link === 'with' || first?.link === 'madeWith';
+  return all && tied && !amount?.measured && says(textOf(name), reader.catalog.words.mixtures);
+}
+
+/** A dish with those of the next items that are its own parts, which set them and are not counted twice. */
+export function withParts(
+  dish: Read,
+  rest: readonly TypedItem[],
+  filling: Link | undefined,
+  reader: ItemReader,
+): { reads: Read[]; taken: number } {
+  const parts: Read[] = [];
+  const listed = listsParts(dish.item, rest, reader);
+  for (const item of reader.uncooked ? [] : rest) {
+    const continues =
+      (filling !== undefined || parts.length > 0) && (item.link === 'and' || item.link === 'comma');
+    if (
+      item.link === 'apart' ||
+      (!continues && /and|comma/.test(item.link)) ||
+      item.amount?.carbs ||
+      item.rate
+    )
+      break;
+    const part = alone(item, reader);
+    const tie = continues ? (parts[0]?.item.link ?? filling) : undefined;
+    const isIn = listed
+      ? hasAmount(item) && part.guess.match
+      : (!hasAmount(item) && isFilling(dish, part, tie ?? item.link, reader)) ||
+        ((parts.length > 0 || !continues) && isPartOf(dish, part, reader));
+    if (!isIn) break;
+    parts.push(part);
+  }
+  const [first, ...others] = parts;
+  if (!first) return { reads: [dish], taken: 0 };
+  // A smoothie of a banana and some milk is no more than those.
+  if (listed)
+    return {
+      reads: [
+        { item: { ...first.item, start: dish.item.start }, guess: asProposal(first.guess) },
+        ...others.map(({ item, guess }) => ({ item, guess: asProposal(guess) })),
+      ],
+      taken: parts.length,
+    };
+  const item = joined(
+    dish.item,
+    parts.map((part) => part.item),
+  );
+  // A figure that was chosen for 200 ml of milk is not that of 300 ml.
+  const unmeasured = parts.every(({ item: { amount } }) => !amount || isArticle(amount));
+  if (unmeasured && pastChoice(item, reader.history)) return { reads: [alone(item, reader)], taken: parts.length };
+  const weighed =
+    item.amount === dish.item.amount ? dish : alone({ ...dish.item, amount: item.amount }, reader);
+  const grams = item.amount?.measured ? null : changedCarbs(weighed.guess, parts, [], reader);
+  return { reads: [{ item, guess: asFigure(weighed.guess, grams, item, reader) }], taken: parts.length };
+}
+
+function asFigure(
+  guess: Guess,
+  grams: number | null,
+  { start, end }: TypedItem,
+  { line }: ItemReader,
+): Guess {
+  if (grams === null) return asProposal(guess);
+  return {
+    reason: 'unsureFood',
+    figure: { grams, name: line.slice(start, end).slice(0, LIMITS.typedFoodName) },
+    others: guess.others,
+  };
+}
+
+/** An item that says what it is without: "pasta no sauce", "a burger without the bun". Null for any other. */
+export function withoutPart(item: TypedItem, reader: ItemReader): Read | null {
+  const words = asWords(item.name);
+  const at = words.findIndex((_, place) => place > 0 && NOT(words, place));
+  const left = item.name.slice(NOT(words, at)?.next ?? words.length);
+  if (left.length === 0 || SUGAR.test(textOf(left).toLowerCase())) return null;
+  const base = alone({ ...item, name: item.name.slice(0, at) }, reader);
+  const part = alone({ ...item, name: left, amount: undefined, link: 'on' }, reader);
+  const food = base.guess.match?.food;
+  if (!food) return null;
+  const grams = item.amount?.measured ? null : changedCarbs(base.guess, [], [part], reader);
+  if (grams !== null) return { item, guess: asFigure(base.guess, grams, item, reader) };
+  // With no recipe to take the bun out of, a usual bun is taken off the burger.
+  const staple = /bread|starch/.test(part.guess.match?.food.category ?? '');
+  if (food.category === 'dish' && staple && base.guess.match && part.guess.match) {
+    const [all, less] = [base.guess.match, part.guess.match].map((one) =>
+      carbsOf(one.food, one.quantity, reader.fibreInCarbs),
+    );
+    const rest = Math.max(0, (all ?? 0) - (less ?? 0) * (item.amount?.count ?? 1));
+    return { item, guess: asFigure(base.guess, item.amount?.measured ? null : round(rest, 1), item, reader) };
+  }
+  const plain =
+    !reader.catalog.traits(food.id).recipe &&
+    food.category !== 'dish' &&
+    food.category !== 'sweet' &&
+    part.guess.match;
+  return { item, guess: plain ? base.guess : asProposal(base.guess) };
+}
+

@@ -1,0 +1,109 @@
+import { isArticle } from './amount';
+import { nounsOf, type Guess, type ItemReader, type Read } from './guess';
+import type { LikelyFood } from './likely/likely-foods';
+import { queryOf } from './likely/query';
+import { amountOf } from './quantity';
+import { alone, guessLikely, namedFood, readItem } from './read-item';
+import { textOf } from './read-name';
+import { pastChoice } from './remembered';
+import { joined, type TypedItem } from './split-line';
+
+/** The most items that may describe the one before them. */
+const MOST_FOLLOWERS = 4;
+/** How many times heavier a counted thing may become by what is said to be on it. */
+const MOST_HEAVIER = 1.8;
+
+function mayDescribe({ link, amount, rate, name }: TypedItem): boolean {
+  if (link === 'apart' || rate || amount?.carbs || name.some(({ type }) => type === 'denied')) return false;
+  return !amount || (link !== 'and' && link !== 'comma' && (isArticle(amount) || amount.weighed === true));
+}
+
+/** Whether a food's name takes in what follows an item, as "Omelet with cheese" does. */
+function explains(
+  match: LikelyFood,
+  own: LikelyFood | undefined,
+  followers: readonly TypedItem[],
+  reader: ItemReader,
+): boolean {
+  if (match.loose || match.addsFood || (own && !own.loose && match.score <= own.score)) return false;
+  const { terms } = queryOf(
+    ['', ...followers.map(({ name }) => textOf(name))],
+    '',
+    reader.catalog,
+    reader.lineLanguage,
+  );
+  const lacked = new Set(match.unexplained.map(({ key }) => key));
+  return followers.every(({ link }, at) => {
+    const strong = terms.filter((term) => term.clause === at + 1 && term.strong);
+    const held = strong.filter(({ key }) => !lacked.has(key));
+    const last = at === followers.length - 1;
+    if (link === 'madeWith' && !last) return true;
+    // "Apple and juice" is no apple juice, and "yogurt, fruit" is two foods.
+    if (link === 'comma' && at === 0 && strong.length > 0) return false;
+    const listed = link === 'and' && at === 0;
+    if (
+      !match.compound &&
+      (listed || (link !== 'madeWith' && held.some(({ key, head }) => head && match.head.includes(key))))
+    )
+      return false;
+    return strong.length === 0 || held.some(({ head }) => head) || held.length * 2 >= strong.length;
+  });
+}
+
+/** Reads "a ham and mushroom pie" as one food, when some name has every word and the last one as its noun. */
+function withSharedNoun(whole: TypedItem, followers: readonly TypedItem[], reader: ItemReader): Guess | null {
+  const and = followers.findIndex(({ link }) => link === 'and');
+  const last = followers[and];
+  if (!last || reader.lineLanguage !== 'en' || followers.slice(0, and).some(({ link }) => link !== 'comma'))
+    return null;
+  const nouns = nounsOf(last, reader);
+  if (nouns.length < 2 && !followers[and + 1]?.amount) return null;
+  const likely = reader
+    .likely(whole)
+    .filter(
+      ({ loose, compound, addsFood, unexplained, head }) =>
+        (nouns.length < 2 || head.includes(nouns[nouns.length - 1] ?? '')) &&
+        !loose &&
+        compound &&
+        !addsFood &&
+        !unexplained.some(({ strong }) => strong),
+    );
+  return likely.length > 0 ? guessLikely(whole, likely, reader) : null;
+}
+
+/** The item with as many of those after it as one food's name takes in. Null when that is none. */
+export function withDescriptions(
+  item: TypedItem,
+  rest: readonly TypedItem[],
+  reader: ItemReader,
+): (Read & { taken: number }) | null {
+  const end = rest.findIndex((one) => !mayDescribe(one));
+  for (let taken = Math.min(end < 0 ? rest.length : end, MOST_FOLLOWERS); taken > 0; taken--) {
+    const followers = rest.slice(0, taken);
+    const whole = joined(item, followers);
+    const guess = reader.recall('whole', [item, ...followers], (): Guess | null => {
+      // "Peaches in juice" is a name, whose "in" was taken for a separator.
+      const named =
+        taken === 1 && rest[0]?.link === 'on' && !rest[0].amount && namedFood(whole, reader).choice?.foods[0];
+      if ((named && / (in|on|dans|sur) /.test(named.name)) || pastChoice(whole, reader.history))
+        return readItem(whole, reader);
+      const shared = withSharedNoun(whole, followers, reader);
+      if (shared) return shared;
+      const likely = reader
+        .likely(item, followers)
+        .filter((match) => explains(match, reader.likely(item)[0], followers, reader));
+      const best = reader.likely(item, followers)[0]?.score ?? 0;
+      if (!likely[0] || likely[0].score < best - 1) return null;
+      // The sizes of what follows are not the item's.
+      const merged = guessLikely({ ...whole, name: item.name }, likely, reader);
+      // "3 pancakes with syrup" are not three stacks.
+      const single =
+        (item.amount?.count ?? 0) > 1 && !item.amount?.measured ? alone(item, reader).guess.match : undefined;
+      const heavier = single && merged.match ? amountOf(merged.match.quantity) / amountOf(single.quantity) : 1;
+      return heavier > MOST_HEAVIER ? null : merged;
+    });
+    if (guess) return { item: whole, guess, taken };
+  }
+  return null;
+}
+

@@ -70,7 +70,8 @@ export function withParts(
   );
   // A figure that was chosen for 200 ml of milk is not that of 300 ml.
   const unmeasured = parts.every(({ item: { amount } }) => !amount || isArticle(amount));
-  if (unmeasured && pastChoice(item, reader.history)) return { reads: [alone(item, reader)], taken: parts.length };
+  if (unmeasured && pastChoice(item, reader.history))
+    return { reads: [alone(item, reader)], taken: parts.length };
   const weighed =
     item.amount === dish.item.amount ? dish : alone({ ...dish.item, amount: item.amount }, reader);
   const grams = item.amount?.measured ? null : changedCarbs(weighed.guess, parts, [], reader);
@@ -119,4 +120,3 @@ export function withoutPart(item: TypedItem, reader: ItemReader): Read | null {
     part.guess.match;
   return { item, guess: plain ? base.guess : asProposal(base.guess) };
 }
-

@@ -99,11 +99,11 @@ export function withDescriptions(
       // "3 pancakes with syrup" are not three stacks.
       const single =
         (item.amount?.count ?? 0) > 1 && !item.amount?.measured ? alone(item, reader).guess.match : undefined;
-      const heavier = single && merged.match ? amountOf(merged.match.quantity) / amountOf(single.quantity) : 1;
+      const heavier =
+        single && merged.match ? amountOf(merged.match.quantity) / amountOf(single.quantity) : 1;
       return heavier > MOST_HEAVIER ? null : merged;
     });
     if (guess) return { item: whole, guess, taken };
   }
   return null;
 }
-

@@ -76,13 +76,15 @@ export function itemReader(line: string, tokens: readonly Token[], options: Read
     fibreInCarbs,
     findNamed: namedIn(catalog),
     // A word of one or two letters starts thousands of names, and is still being typed.
-    search: (name) => /(^| )[a-z]{1,2}$/i.test(name) ? [] :
-      kept(memory.found, name, () =>
-        catalog
-          .match(name, habits)
-          .slice(0, MOST_FOUND)
-          .flatMap(({ id }) => catalog.get(id) ?? []),
-      ),
+    search: (name) =>
+      /(^| )[a-z]{1,2}$/i.test(name)
+        ? []
+        : kept(memory.found, name, () =>
+            catalog
+              .match(name, habits)
+              .slice(0, MOST_FOUND)
+              .flatMap(({ id }) => catalog.get(id) ?? []),
+          ),
     likely(item, followers = []) {
       const all = [item, ...followers];
       const clauses = all.map(({ name }) => textOf(name));

@@ -212,4 +212,3 @@ export const alone = (item: TypedItem, reader: ItemReader): Read => ({
   item,
   guess: reader.recall('item', [item], () => readItem(item, reader)),
 });
-

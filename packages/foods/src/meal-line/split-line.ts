@@ -154,4 +154,3 @@ export function joined(first: TypedItem, followers: readonly TypedItem[]): Typed
     amount: weight ?? first.amount,
   };
 }
-

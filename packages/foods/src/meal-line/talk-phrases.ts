@@ -54,7 +54,11 @@ export function occasionEnd(
 }
 
 /** Where the words that only lead up to a measure end: "a warm" before "100 g of soup" or "cup of tea". */
-export function praiseEnd(tokens: readonly Token[], at: number, { fillers, adjectives }: SentenceWords): number {
+export function praiseEnd(
+  tokens: readonly Token[],
+  at: number,
+  { fillers, adjectives }: SentenceWords,
+): number {
   const end = endOfRun(tokens, at, fillers, adjectives);
   const measure = endOfRun(tokens, end, SIZES, PACKAGING, fillers);
   const noun = NOUNS(tokens, measure);
@@ -106,4 +110,3 @@ export function grammarEnd(tokens: readonly Token[], at: number): number | undef
     amount && amount.next > at + 1 ? amount : null,
   )?.next;
 }
-

@@ -1,3 +1,4 @@
+import { derivedId } from '@carb-diary/core/records/derived-id';
 import { CATEGORIES, PORTION_KINDS } from '@carb-diary/core/records/food';
 import { LIMITS } from '@carb-diary/core/records/limits';
 import { LANGUAGES } from '@carb-diary/core/text/language';
@@ -41,8 +42,16 @@ const LOCALES = LANGUAGES.flatMap((language) => REGIONS.map((region) => `${langu
 /** A line gives its row in a table under that table's id. */
 const rowCodes = Object.fromEntries(TABLES.map(({ id, code }) => [id, string().matches(code)]));
 
+/** The most that a record may name a food by, which released servers hold every meal to. */
+const ID_LENGTH = 36;
+const DIGEST_LENGTH = 4;
+
+/** A slug that would make too long an id is cut, and ends with a digest of the whole. */
 export function codeIn(table: string, entry: object): string | undefined {
-  return (entry as Record<string, string | undefined>)[table];
+  const code = (entry as Record<string, string | undefined>)[table];
+  const room = ID_LENGTH - `${table}-`.length;
+  if (typeof code !== 'string' || code.length <= room) return code;
+  return code.slice(0, room - DIGEST_LENGTH) + derivedId(code).slice(-DIGEST_LENGTH);
 }
 
 export function rowIds(entry: object, tables = TABLES): string[] {

@@ -1,5 +1,5 @@
 import { correctionOf } from '@carb-diary/core/forms/food-form-targets';
-import { recordProblem } from '@carb-diary/core/records/record-schemas';
+import { ID_PATTERN, recordProblem } from '@carb-diary/core/records/record-schemas';
 import { bundledTables } from '@carb-diary/foods/bundled';
 import { sampleFood } from '@carb-diary/samples/records';
 import { describe, expect, it } from 'vitest';
@@ -12,6 +12,10 @@ import { readMeasures } from '../src/tables/usda-measures';
 
 const entries = readEverydayEntries();
 const tables = openTables(bundledTables, [], 'en');
+
+it('gives every built-in food an id that a meal may hold', () => {
+  expect(bundledTables.packs.flatMap(({ ids }) => ids).filter((id) => !ID_PATTERN.test(id))).toEqual([]);
+});
 
 describe('USDA', () => {
   it('has every food, each one fit to be stored as a correction', () => {

@@ -10,7 +10,10 @@ const SEVERAL =
 /** A serving under the words that say what it is: "slice", or "serving (3 biscuits)", since a count goes before a label. */
 export function describedServing(size: number, typed: string, language: Language): Portion {
   const portion = servingPortion(size, language);
-  const words = typed.trim().replace(/^1( (?!\d)|$)/, '');
+  const words = typed
+    .trim()
+    .replace(/^(\d+)[.,]00?(?= |$)/, '$1')
+    .replace(/^1( (?!\d)|$)/, '');
   if (words === '') return portion;
   const label = /^(about |environ )?[\d½¼¾⅓⅔]/i.test(words) ? `${portion.label} (${words})` : words;
   return { ...portion, label: label.slice(0, LIMITS.portionLabel) };

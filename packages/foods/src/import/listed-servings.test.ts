@@ -26,6 +26,7 @@ test.each([
   ['Oreo,3 biscuits,21', '2 servings of oreos', 42],
   ['Oreo,3 cookies (34 g),21', '6 oreos', 42],
   ['Oreo,3 oreos,21', '3 oreos', 21],
+  ['Oreo,3.00 biscuits,21', '3 oreos', 21],
   ['Oreo,3 pieces,21', '3 oreos', 21],
   ['Oreo,1 biscuit,7', '3 oreos', 21],
   ['Oreo,1 cookie (11 g),7', '3 oreos', 21],

@@ -8,6 +8,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { commonStrings } from '@/i18n/common-strings';
 import { useStrings } from '@/i18n/strings';
+import { BehindLine } from '@/parts/just-eaten/behind-line';
 import { PersonRow } from '@/parts/persons/person-row';
 import { personChoiceStrings } from '@/parts/persons/strings';
 import { SyncNotices } from '@/parts/sync/sync-notices';
@@ -75,6 +76,7 @@ export function PersonPickerScreen(): ReactNode {
           ))}
         </Group>
       )}
+      {persons.length > 0 && <BehindLine />}
     </Screen>
   );
 }

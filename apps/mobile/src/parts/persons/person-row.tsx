@@ -1,6 +1,7 @@
 import type { Person } from '@carb-diary/core/records/person';
 import type { ReactNode } from 'react';
 import { useStrings } from '@/i18n/strings';
+import { JustEaten } from '@/parts/just-eaten/just-eaten';
 import { SyncMark } from '@/parts/sync/sync-mark';
 import { useToday } from '@/platform/clock';
 import { useDayTotals } from '@/state/diary/meal-queries';
@@ -18,7 +19,7 @@ interface Props {
   accessory?: ReactNode;
 }
 
-/** A person with today's total. */
+/** A person with today's total, and what they have just had. */
 export function PersonRow({ person, onPress, accessory }: Props): ReactNode {
   const t = useStrings(personChoiceStrings);
   const today = useToday();
@@ -38,6 +39,7 @@ export function PersonRow({ person, onPress, accessory }: Props): ReactNode {
         <CarbFigure grams={grams} />
         {t.today}
       </Text>
+      <JustEaten bare personId={person.id} />
       <SyncMark id={person.id} kind="person" />
     </ListRow>
   );

@@ -6,6 +6,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { create } from 'zustand';
 import { useStrings } from '@/i18n/strings';
+import { BehindLine } from '@/parts/just-eaten/behind-line';
 import { usePerson, usePersons, useSelectPerson } from '@/state/diary/persons';
 import { Avatar } from '@/ui/avatar';
 import { Button } from '@/ui/button';
@@ -91,6 +92,7 @@ export const PersonSwitch = memo(function PersonSwitch(): ReactNode {
               />
             ))}
           </Group>
+          <BehindLine />
         </Sheet>
       )}
     </>

@@ -15,6 +15,7 @@ import { focusAndSelect } from '@/platform/select-text';
 import { Button, IconButton } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
 import { radius } from '@/ui/theme';
 import { AmountReadout } from './amount-readout';
@@ -27,8 +28,8 @@ export interface AmountActions<Item> {
   onConfirm: (item: Item) => void;
   /** Where confirming does more than add the item. */
   confirmLabel?: string;
-  /** A second way to confirm, such as adding and staying to pick another food. */
-  alternative?: { label: string; onConfirm: (item: Item) => void };
+  /** A second way to confirm, such as adding and staying to pick another food, with what to know first. */
+  alternative?: { label: string; caution?: string; onConfirm: (item: Item) => void };
   /** Whose meal the item is for. A recipe's ingredient is nobody's. */
   personName?: string;
   onRemove?: () => void;
@@ -111,8 +112,9 @@ export function AmountSheet<Item extends MealItem>(props: Props<Item>): ReactNod
   const leftUnit = measure.kind === 'whole' ? unit : (measure.label ?? servings ?? props.measureName);
 
   // The question goes by itself once the amount is changed.
+  const asking = doubt !== null && doubt.served === item?.served;
   const footer =
-    doubt && doubt.served === item?.served ? (
+    asking ? (
       <SecondLookQuestion
         served={doubt.served}
         look={doubt.look}
@@ -152,7 +154,16 @@ export function AmountSheet<Item extends MealItem>(props: Props<Item>): ReactNod
       overline={props.personName}
       pinned={<AmountReadout item={item} unit={unit} />}
       actions={props.actions}
-      footer={footer}
+      footer={
+        <>
+          {alternative?.caution && !asking && (
+            <Text variant="caption" tone="caution" role="alert">
+              {alternative.caution}
+            </Text>
+          )}
+          {footer}
+        </>
+      }
       onClose={props.onClose}
       // Selecting once typing has begun would make the next digit replace those before it.
       onShow={() => !form.typed && focusAmount()}

@@ -6,6 +6,8 @@ import { useReplica } from './diary-provider';
 
 /** About a month of meals: habits follow what is eaten now, and cost the same in any year. */
 const RECENT_MEALS = 150;
+/** Enough for a day of meals and hypo treatments, beside any that are dated ahead. */
+const LATEST_MEALS = 24;
 
 export function useMeals(personId: string, from: Day, to: Day): UseQueryResult<Meal[]> {
   const replica = useReplica();
@@ -20,6 +22,14 @@ export function useDayTotals(personId: string, from: Day, to: Day): UseQueryResu
   return useQuery({
     queryKey: ['meal', 'totals', personId, from, to],
     queryFn: () => replica.dayTotals(personId, from, to),
+  });
+}
+
+export function useLatestMeals(personId: string): UseQueryResult<Meal[]> {
+  const replica = useReplica();
+  return useQuery({
+    queryKey: ['meal', 'latest', personId],
+    queryFn: () => replica.recentMeals(personId, LATEST_MEALS),
   });
 }
 

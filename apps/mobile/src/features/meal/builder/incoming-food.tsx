@@ -10,6 +10,7 @@ import { useBuilderState } from '@/state/drafts/builder-state';
 import type { DraftHandle } from '@/state/drafts/use-draft';
 import { MealQuantitySheet } from './meal-quantity-sheet';
 import { builderStrings } from './strings';
+import { useAlreadyLogged } from './use-already-logged';
 
 interface Props {
   handle: DraftHandle;
@@ -24,6 +25,7 @@ export function IncomingFood({ handle, lineItems, onSave }: Props): ReactNode {
   const format = useFormat();
   const now = useNow();
   const food = useBuilderState(({ incomingFood }) => incomingFood);
+  const logged = useAlreadyLogged(draft);
   if (!useIsFocused() || !food) return null;
 
   const close = (): void => useBuilderState.setState({ incomingFood: null });
@@ -31,6 +33,7 @@ export function IncomingFood({ handle, lineItems, onSave }: Props): ReactNode {
   const wholeMeal = isEmptyDraft(draft) && draft.moment === null;
   const saveAtOnce = {
     label: t.addAndSave(format.mealTitle({ type: draftType(draft, now), hypo: draft.hypo }), person.name),
+    caution: logged ? `${logged.title}\u00a0· ${logged.details}` : undefined,
     onConfirm: (item: MealItem) => {
       close();
       // Added first, so that a failed save leaves it in the builder.

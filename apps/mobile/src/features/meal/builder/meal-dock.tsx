@@ -20,6 +20,8 @@ interface Props {
   /** "6 exchanges", for a person who uses them. */
   exchanges: string | null;
   size: DockSize;
+  /** Said under the total, where it cannot scroll out of sight before Save. */
+  alreadyLogged?: string;
   /** Beside the total. */
   action: ReactNode;
   children: ReactNode;
@@ -39,18 +41,19 @@ const styles = StyleSheet.create({
 });
 
 /** Like a scale's display, under what is weighed: the total and what to do with it, always in sight. */
-export function MealDock({ count, exchanges, size, action, children }: Props): ReactNode {
+export function MealDock({ count, exchanges, size, alreadyLogged, action, children }: Props): ReactNode {
   const { total, doubt, items } = count;
   const t = useStrings(builderStrings);
   const doubts = useStrings(lineStrings);
   const { ofCarbs } = useStrings(commonStrings);
   const format = useFormat();
   const theme = useTheme();
-  const counted = items.length === 0 ? t.empty : [ofCarbs, exchanges].filter(Boolean).join(' · ');
+  const counted = items.length === 0 ? (alreadyLogged ?? t.empty) : [alreadyLogged ?? ofCarbs, exchanges].filter(Boolean).join(' · ');
   const caption = doubt ? doubts[doubt] : total === undefined ? ofCarbs : counted;
   useAnnounceChange(
     total === undefined ? '' : `${t.total(format.carbs(total))}${doubt ? `, ${caption}` : ''}`,
   );
+  const cautions = doubt !== null || (alreadyLogged !== undefined && items.length > 0);
   const tight = size === 'tight';
   return (
     <Column
@@ -68,7 +71,7 @@ export function MealDock({ count, exchanges, size, action, children }: Props): R
               approximate={doubt !== null}
               tone={doubt ? 'caution' : 'accent'}
             />
-            <Text variant="caption" tone={doubt ? 'caution' : 'muted'} style={styles.caption}>
+            <Text variant="caption" tone={cautions ? 'caution' : 'muted'} style={styles.caption}>
               {caption}
             </Text>
           </Column>

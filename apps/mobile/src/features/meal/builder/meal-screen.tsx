@@ -21,6 +21,7 @@ import { builderStrings } from './strings';
 import { useBuilder } from './use-builder';
 import { useFreshChoices } from './use-fresh-choices';
 import { useDiscardDraft } from './use-meal-commands';
+import { WhatJustHappened } from './what-just-happened';
 
 function NewMeal({ handle }: { handle: DraftHandle }): ReactNode {
   const t = useStrings(builderStrings);
@@ -42,6 +43,7 @@ function NewMeal({ handle }: { handle: DraftHandle }): ReactNode {
       <ClockNotices />
       <ProblemNotices />
       <DraftNotices handle={handle} />
+      <WhatJustHappened handle={handle} />
       {handle.draft.items.some(({ kind }) => kind === 'food') && <CurrentValues handle={handle} />}
       {content}
       <Habits handle={handle} items={items}>

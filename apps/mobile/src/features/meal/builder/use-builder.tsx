@@ -31,6 +31,7 @@ import { MealPartEditor } from './meal-part-editor';
 import { MealTarget } from './meal-target';
 import { NoteField } from './note-field';
 import { builderStrings } from './strings';
+import { useAlreadyLogged } from './use-already-logged';
 import { useDockSize } from './use-dock-size';
 import { useMealCount } from './use-meal-count';
 import { useMealLine } from './use-meal-line';
@@ -64,6 +65,7 @@ export function useBuilder(handle: DraftHandle, { onSaved, onCopied, onDelete }:
   const report = useReportFailure();
   const line = useMealLine(handle);
   const count = useMealCount(handle, line);
+  const logged = useAlreadyLogged(draft);
   const dockSize = useDockSize();
   const visibleHeight = useVisibleHeight();
   const [menuOpen, setMenuOpen] = useState(false);
@@ -144,7 +146,7 @@ export function useBuilder(handle: DraftHandle, { onSaved, onCopied, onDelete }:
       <SaveButton person={person} disabled={!count.savable} onPress={() => void save(items)} />
     );
   const footer = (
-    <MealDock count={count} exchanges={words.exchanges(total ?? 0, person)} size={dockSize} action={action}>
+    <MealDock count={count} exchanges={words.exchanges(total ?? 0, person)} size={dockSize} alreadyLogged={logged?.title} action={action}>
       {dockSize !== 'tight' && target}
       <LineField
         line={line}

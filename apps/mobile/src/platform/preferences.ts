@@ -1,3 +1,4 @@
+import type { WeighingDish } from '@carb-diary/core/forms/dish-form';
 import type { Language } from '@carb-diary/core/text/language';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
@@ -8,14 +9,18 @@ interface Preferences {
   language: Language | null;
   /** By diary, so that the app reopens on the last person. */
   lastPersonIds: Record<string, string | undefined>;
+  /** The pans that recipes are weighed in, the last used first. */
+  dishes: WeighingDish[];
 }
+
+const MOST_DISHES = 12;
 
 /** True once the stored preferences have been read, or have proved unreadable. */
 export const usePreferencesRead = create(() => false);
 
 /** This device's own choices. They hold no health data and do not sync. */
 export const usePreferences = create<Preferences>()(
-  persist((): Preferences => ({ language: null, lastPersonIds: {} }), {
+  persist((): Preferences => ({ language: null, lastPersonIds: {}, dishes: [] }), {
     name: 'preferences',
     storage: createJSONStorage(() => AsyncStorage),
     onRehydrateStorage: () => () => usePreferencesRead.setState(true),
@@ -30,4 +35,13 @@ export function rememberPerson(diaryKey: string, personId: string | undefined): 
   usePreferences.setState(({ lastPersonIds }) => ({
     lastPersonIds: { ...lastPersonIds, [diaryKey]: personId },
   }));
+}
+
+export function forgetDish(name: string): void {
+  usePreferences.setState(({ dishes }) => ({ dishes: dishes.filter((dish) => dish.name !== name) }));
+}
+
+export function rememberDish(dish: WeighingDish): void {
+  forgetDish(dish.name);
+  usePreferences.setState(({ dishes }) => ({ dishes: [dish, ...dishes].slice(0, MOST_DISHES) }));
 }

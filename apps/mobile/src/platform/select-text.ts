@@ -6,6 +6,11 @@ export function focusAndSelect(input: TextInput, length: number): void {
   input.setSelection(0, length);
 }
 
+export function focusAtEnd(input: TextInput, length: number): void {
+  input.focus();
+  input.setSelection(length, length);
+}
+
 export const SELECT_ON_FOCUS: Pick<TextInputProps, 'selectTextOnFocus' | 'onFocus'> = {
   selectTextOnFocus: true,
 };

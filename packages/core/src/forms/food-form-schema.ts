@@ -72,7 +72,7 @@ export function ruleProblem(text: string, rule: NumberRule): string | null {
   return problem && problemMessage(problem);
 }
 
-export function amountProblem(text: string): string | null {
+function amountProblem(text: string): string | null {
   return ruleProblem(text, { min: LIMITS.minAmount, max: LIMITS.maxAmount });
 }
 

@@ -19,11 +19,14 @@ export function countRule(measure: Measure, unit: FoodUnit): NumberRule {
     min: Math.ceil(scale(LIMITS.minAmount, 100, measure.size, 6)) / 100,
     max: Math.floor(scale(LIMITS.maxAmount, 100, measure.size, 6)) / 100,
     fractions: true,
+    sums: true,
     belowThousand: isCounted(measure, unit),
   };
 }
 
-export const DIRECT_RULE: NumberRule = { min: 0, max: LIMITS.directCarbs };
+export const DIRECT_RULE: NumberRule = { min: 0, max: LIMITS.directCarbs, sums: true };
+/** What a kitchen scale reads, with the plate or the pan. */
+export const SCALE_RULE: NumberRule = { min: 0, max: LIMITS.scaleReading, sums: true };
 
 /** The typed number, or null while it breaks the rule. */
 export function validNumber(text: string, rule: NumberRule): number | null {
@@ -78,6 +81,7 @@ const leftRule = (served: number, size: number): NumberRule => ({
   max: scale(served, 1, size, 2),
   optional: true,
   fractions: true,
+  sums: true,
 });
 
 /** Null while what is left is not a number, or is more than was served. `size` is the `leftoverSize`. */

@@ -6,9 +6,10 @@ import { LIMITS } from '../records/limits';
 import type { FoodItem } from '../records/meal';
 import type { Unstamped } from '../records/record';
 import type { Language } from '../text/language';
-import { amountProblem, nameProblem, ruleProblem, typedField } from './food-form-schema';
+import { nameProblem, ruleProblem, typedField } from './food-form-schema';
 import { numberText } from './food-form-values';
 import { SERVING_PORTION_ID, servingPortion } from './food-label';
+import type { NumberRule } from './number-schema';
 import { parseTypedNumber } from './typed-number';
 
 const MAX_SERVINGS = 200;
@@ -24,10 +25,21 @@ export interface RecipeFormValues {
 /** Besides the food form's own. */
 export type RecipeFormProblem = 'noIngredients' | 'tooManyIngredients' | 'noYield' | 'lighterThanCarbs';
 
+const WEIGHT_RULE: NumberRule = { min: LIMITS.minAmount, max: LIMITS.maxAmount, sums: true };
+
+/** The cooked weight, which may be typed as a sum. */
+export function cookedWeight(text: string): number | undefined {
+  const { value = 0 } = parseTypedNumber(text, WEIGHT_RULE);
+  return value > 0 ? value : undefined;
+}
+
 function weightProblem(text: string, form: RecipeFormValues): string | null {
   if (text.trim() === '') return form.servings.trim() === '' ? 'noYield' : null;
-  const weight = parseTypedNumber(text).value ?? 0;
-  return amountProblem(text) ?? (weight < recipeCarbs(form.ingredients, false) ? 'lighterThanCarbs' : null);
+  const weight = cookedWeight(text) ?? 0;
+  return (
+    ruleProblem(text, WEIGHT_RULE) ??
+    (weight < recipeCarbs(form.ingredients, false) ? 'lighterThanCarbs' : null)
+  );
 }
 
 export const recipeFormSchema: ObjectSchema<RecipeFormValues> = object({
@@ -59,7 +71,7 @@ export function foodFromRecipe(
   foodOf: (id: string) => Food | null,
   language: Language,
 ): Unstamped<FoodRecord> {
-  const weight = parseTypedNumber(typed.weight).value;
+  const weight = cookedWeight(typed.weight);
   const servings = parseTypedNumber(typed.servings).value;
   const made = weight
     ? { per: weight, unit: 'g' as const }

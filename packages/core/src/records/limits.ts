@@ -12,6 +12,7 @@ export const LIMITS = {
   kcalPer100: 950,
   minAmount: 0.1,
   maxAmount: 5000,
+  scaleReading: 20_000,
   directCarbs: 1000,
   itemsPerMeal: 50,
   note: 2000,

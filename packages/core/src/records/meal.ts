@@ -40,6 +40,8 @@ export interface FoodItem extends ItemAmounts {
   measure: Measure;
   /** As typed: `served` is this many of the measure. */
   count: number;
+  /** What the scale read before this food went on, when its weight is the difference of two readings. */
+  weighedOnto?: number;
 }
 
 /** A carbohydrate figure with no food. `served` and `eaten` are grams of it; the name may be empty. */

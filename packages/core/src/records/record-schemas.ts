@@ -70,6 +70,7 @@ const foodItem = v.object({
   basis: v.object(basis),
   measure: v.object({ kind: v.picklist(MEASURE_KINDS), size, label: v.optional(text(LIMITS.portionLabel)) }),
   count: size,
+  weighedOnto: v.optional(between(0, LIMITS.scaleReading)),
 });
 
 const directItem = v.object({ kind: v.literal('direct'), ...amounts, name: text(LIMITS.tableFoodName) });

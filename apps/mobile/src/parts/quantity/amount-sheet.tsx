@@ -1,3 +1,4 @@
+import type { OnTheScale } from '@carb-diary/core/counting/running-weight';
 import type { SecondLook } from '@carb-diary/core/counting/second-look';
 import { isCounted, stepCount } from '@carb-diary/core/forms/quantity-form';
 import type { FoodUnit } from '@carb-diary/core/records/food';
@@ -5,6 +6,7 @@ import type { MealItem } from '@carb-diary/core/records/meal';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
+import ScaleGlyph from 'lucide-react-native/icons/weight';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 import { commonStrings } from '@/i18n/common-strings';
@@ -16,13 +18,16 @@ import { Button, IconButton } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
-import { TextField } from '@/ui/text-field';
 import { radius } from '@/ui/theme';
 import { AmountReadout } from './amount-readout';
 import { LeftoverFields } from './leftover-fields';
+import { ScaleFields } from './scale-fields';
+import { scaleStrings } from './scale-strings';
 import { SecondLookQuestion } from './second-look-question';
 import { quantityStrings } from './strings';
+import { SumField } from './sum-field';
 import type { AmountForm } from './use-amount-form';
+import { useScale } from './use-scale';
 
 export interface AmountActions<Item> {
   onConfirm: (item: Item) => void;
@@ -51,6 +56,10 @@ interface Props<Item extends MealItem> extends AmountActions<Item> {
   /** Shown in the field, after the number. */
   measureName?: string;
   isNew: boolean;
+  /** The amount may be a fraction. */
+  fractions?: boolean;
+  /** What the food would go onto, where it can be weighed. */
+  plate?: OnTheScale;
   secondLook: (item: Item) => SecondLook | null;
   children?: ReactNode;
 }
@@ -63,12 +72,14 @@ const styles = StyleSheet.create({
 
 /** The quantity editor: a number, its carbohydrate live, and a second look at an odd amount. */
 export function AmountSheet<Item extends MealItem>(props: Props<Item>): ReactNode {
-  const { form, unit, alternative, onRemove } = props;
+  const { form, unit, plate, alternative, onRemove } = props;
   const { item, measure, count, problems } = form;
   const t = useStrings(quantityStrings);
   const common = useStrings(commonStrings);
   const format = useFormat();
   const problemText = useProblemText();
+  const weighing = useStrings(scaleStrings);
+  const scale = useScale(form, plate);
   const input = useRef<TextInput>(null);
   const confirmed = useRef(false);
   const [submitted, setSubmitted] = useState(false);
@@ -79,7 +90,7 @@ export function AmountSheet<Item extends MealItem>(props: Props<Item>): ReactNod
   const finish = (then: (item: Item) => void): void => {
     if (!item || confirmed.current) return;
     confirmed.current = true;
-    then(item);
+    then(scale.placed(item));
   };
   const submit = (then = props.onConfirm): void => {
     setSubmitted(true);
@@ -95,7 +106,8 @@ export function AmountSheet<Item extends MealItem>(props: Props<Item>): ReactNod
   };
   // Another measure brings another number, selected for typing over.
   const onMeasureChange = useEffectEvent(focusAmount);
-  useEffect(() => onMeasureChange(), [measure]);
+  const atScale = scale.readings !== null;
+  useEffect(() => onMeasureChange(), [measure, atScale]);
   const stepper = (direction: 1 | -1): ReactNode =>
     isCounted(measure, unit) && (
       <IconButton
@@ -113,39 +125,38 @@ export function AmountSheet<Item extends MealItem>(props: Props<Item>): ReactNod
 
   // The question goes by itself once the amount is changed.
   const asking = doubt !== null && doubt.served === item?.served;
-  const footer =
-    asking ? (
-      <SecondLookQuestion
-        served={doubt.served}
-        look={doubt.look}
-        unit={unit}
-        onYes={() => finish(doubt.then)}
-        onEdit={() => {
-          setDoubt(null);
-          focusAmount();
-        }}
-      />
-    ) : (
-      <Row style={{ alignItems: 'stretch' }}>
-        {onRemove && (
-          <IconButton kind="danger" label={t.remove} glyph={Trash} style={{ width: 52 }} onPress={onRemove} />
-        )}
-        {alternative && (
-          <Button
-            compact
-            kind="secondary"
-            label={alternative.label}
-            style={styles.alternative}
-            onPress={() => submit(alternative.onConfirm)}
-          />
-        )}
+  const footer = asking ? (
+    <SecondLookQuestion
+      served={doubt.served}
+      look={doubt.look}
+      unit={unit}
+      onYes={() => finish(doubt.then)}
+      onEdit={() => {
+        setDoubt(null);
+        focusAmount();
+      }}
+    />
+  ) : (
+    <Row style={{ alignItems: 'stretch' }}>
+      {onRemove && (
+        <IconButton kind="danger" label={t.remove} glyph={Trash} style={{ width: 52 }} onPress={onRemove} />
+      )}
+      {alternative && (
         <Button
-          label={props.confirmLabel ?? (props.isNew ? t.add : common.done)}
-          style={styles.grow}
-          onPress={() => submit()}
+          compact
+          kind="secondary"
+          label={alternative.label}
+          style={styles.alternative}
+          onPress={() => submit(alternative.onConfirm)}
         />
-      </Row>
-    );
+      )}
+      <Button
+        label={props.confirmLabel ?? (props.isNew ? t.add : common.done)}
+        style={styles.grow}
+        onPress={() => submit()}
+      />
+    </Row>
+  );
 
   return (
     <Sheet
@@ -168,25 +179,55 @@ export function AmountSheet<Item extends MealItem>(props: Props<Item>): ReactNod
       // Selecting once typing has begun would make the next digit replace those before it.
       onShow={() => !form.typed && focusAmount()}
     >
-      <TextField
-        ref={input}
-        large
-        hideLabel
-        selectTextOnFocus
-        label={props.amountLabel}
-        inputMode="decimal"
-        enterKeyHint="done"
-        autoComplete="off"
-        submitBehavior="submit"
-        unit={props.measureName}
-        value={form.text}
-        error={errorOf(problems.count)}
-        beside={[stepper(-1), stepper(1)]}
-        onChangeText={form.type}
-        onSubmitEditing={() => submit()}
-      />
+      {plate && scale.readings ? (
+        <ScaleFields
+          readings={scale.readings}
+          plate={plate}
+          submitted={submitted}
+          amountError={errorOf(problems.count)}
+          onChange={scale.read}
+          onSubmit={() => submit()}
+        />
+      ) : (
+        <SumField
+          ref={input}
+          large
+          hideLabel
+          selectTextOnFocus
+          label={props.amountLabel}
+          enterKeyHint="done"
+          submitBehavior="submit"
+          unit={props.measureName}
+          value={form.text}
+          error={errorOf(problems.count)}
+          fractions={props.fractions}
+          moreKeys={
+            plate && (
+              <IconButton
+                kind="neutral"
+                label={weighing.start}
+                glyph={ScaleGlyph}
+                style={styles.grow}
+                onPress={scale.start}
+              />
+            )
+          }
+          beside={[stepper(-1), stepper(1)]}
+          onChangeText={form.type}
+          onSubmitEditing={() => submit()}
+        />
+      )}
 
       {props.children}
+      {scale.readings ? (
+        <Button compact kind="plain" label={weighing.stop} onPress={scale.stop} />
+      ) : (
+        plate &&
+        plate.grams > 0 &&
+        props.isNew && (
+          <Button compact kind="secondary" glyph={ScaleGlyph} label={weighing.start} onPress={scale.start} />
+        )
+      )}
       {props.extra}
       {props.leftovers && (
         <LeftoverFields

@@ -2,8 +2,9 @@ import { EATEN_SHARES, type Leftover } from '@carb-diary/core/forms/quantity-for
 import type { ReactNode } from 'react';
 import { useStrings } from '@/i18n/strings';
 import { Choice } from '@/ui/choice';
-import { TextField, type TextFieldProps } from '@/ui/text-field';
+import type { TextFieldProps } from '@/ui/text-field';
 import { quantityStrings } from './strings';
+import { SumField } from './sum-field';
 
 export function ShareChoice({
   value,
@@ -36,9 +37,9 @@ export function LeftoverFields({ leftover, onChange, ...field }: Props): ReactNo
   return (
     <>
       <ShareChoice value={leftover.share} onChange={(share) => onChange({ share, left: '' })} />
-      <TextField
+      <SumField
+        fractions
         label={t.left}
-        inputMode="decimal"
         value={leftover.left}
         onChangeText={(left) => onChange({ share: left === '' ? 1 : null, left })}
         {...field}

@@ -10,10 +10,11 @@ import {
 import { currentQuantity } from '@carb-diary/core/counting/log-again';
 import { portionMeasure, sameMeasure, UNIT_MEASURE, unitMeasures } from '@carb-diary/core/counting/measures';
 import { isUnsettled } from '@carb-diary/core/counting/recipe';
+import { onTheScale } from '@carb-diary/core/counting/running-weight';
 import { secondLook } from '@carb-diary/core/counting/second-look';
 import { countRule } from '@carb-diary/core/forms/quantity-form';
 import type { CarbBasis, Food } from '@carb-diary/core/records/food';
-import type { FoodItem, Measure } from '@carb-diary/core/records/meal';
+import type { FoodItem, MealItem, Measure } from '@carb-diary/core/records/meal';
 import Target from 'lucide-react-native/icons/target';
 import { useState, type ReactNode } from 'react';
 import { useFormat } from '@/i18n/language';
@@ -40,6 +41,8 @@ type Props = QuantitySubject &
     past?: readonly FoodItem[];
     /** The carbohydrate that this item would need for the meal to meet its target. */
     carbsToTarget?: number | null;
+    /** The items of the meal or recipe, which may still be on the scale. */
+    weighed?: readonly MealItem[];
   };
 
 /** The food's own unit, its portions, then the other scales. An item keeps a measure that is gone. */
@@ -113,6 +116,8 @@ export function QuantitySheet(props: Props): ReactNode {
       amountLabel={t.amount}
       measureName={form.measure.kind === 'portion' || unit === 'serving' ? undefined : nameOf(form.measure)}
       isNew={!item}
+      fractions
+      plate={unit === 'g' ? onTheScale(props.weighed ?? [], id) : undefined}
       secondLook={(next) =>
         past && next.served !== item?.served ? secondLook(next, food?.portions ?? [], past) : null
       }

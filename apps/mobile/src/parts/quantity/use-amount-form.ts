@@ -39,7 +39,8 @@ export interface AmountForm<Item extends MealItem> {
   /** What confirming would give. Null while a field has a problem. */
   item: Item | null;
   problems: Partial<QuantityForm>;
-  type: (text: string) => void;
+  /** In the measure that is chosen, unless another is given. */
+  type: (text: string, measure?: Measure) => void;
   setQuantity: (quantity: Quantity) => void;
   chooseMeasure: (measure: Measure) => void;
   setLeftover: (leftover: Leftover) => void;
@@ -86,7 +87,7 @@ export function useAmountForm<Item extends MealItem>(subject: AmountSubject<Item
 
   /** 1 slice left must not become 1 g left. */
   const keepAmountLeft = (): void => {
-    const left = validNumber(rest.left, { min: 0, max: Infinity, fractions: true });
+    const left = validNumber(rest.left, { min: 0, max: Infinity, fractions: true, sums: true });
     if (left !== null) setRest({ share: null, left: '', amount: left * size });
   };
 
@@ -111,7 +112,10 @@ export function useAmountForm<Item extends MealItem>(subject: AmountSubject<Item
     leftover,
     item: served && eaten !== null ? withEaten(served, eaten, fibreInCarbs) : null,
     problems: quantityProblems({ count: text, left: leftover.left }, rule, served?.served ?? null, size),
-    type: (next) => setEntry({ measure, text: next, exact: null, proposed: false }),
+    type: (next, to = measure) => {
+      if (to !== measure) keepAmountLeft();
+      setEntry({ measure: to, text: next, exact: null, proposed: false });
+    },
     setQuantity: (quantity) => {
       keepAmountLeft();
       setEntry(entryOf(quantity.measure, quantity.count));

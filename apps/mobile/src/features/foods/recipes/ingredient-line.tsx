@@ -1,3 +1,4 @@
+import type { FoodItem } from '@carb-diary/core/records/meal';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useStrings } from '@/i18n/strings';
@@ -13,7 +14,7 @@ import { recipeStrings } from './strings';
 const FIELD_HEIGHT = 180;
 
 /** The field for a typed or pasted list of ingredients, with what settles its parts. */
-export function IngredientLine({ line }: { line: Line }): ReactNode {
+export function IngredientLine({ line, weighed }: { line: Line; weighed: readonly FoodItem[] }): ReactNode {
   const t = useStrings(recipeStrings);
   const { looksRight } = useStrings(lineStrings);
   const { food } = usePickedIngredient();
@@ -27,7 +28,9 @@ export function IngredientLine({ line }: { line: Line }): ReactNode {
           entry={line.opened}
           arrived={food}
           forgetArrived={() => usePickedIngredient.setState({ food: null })}
-          amountSheet={(props) => <QuantitySheet {...props} fibreInCarbs={line.counting.fibreInCarbs} />}
+          amountSheet={(props) => (
+            <QuantitySheet {...props} weighed={weighed} fibreInCarbs={line.counting.fibreInCarbs} />
+          )}
         />
       )}
     </>

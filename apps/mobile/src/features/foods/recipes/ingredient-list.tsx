@@ -64,6 +64,7 @@ export function IngredientList({ items, line, change }: Props): ReactNode {
           {...(food && isUnsettled(edited) ? { food } : { item: edited, food })}
           fibreInCarbs={fibreInCarbs}
           past={[]}
+          weighed={items}
           onConfirm={replace}
           onClose={() => setEdited(null)}
         />

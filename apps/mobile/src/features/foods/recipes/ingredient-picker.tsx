@@ -14,9 +14,12 @@ import { recipeStrings } from './strings';
 const setFood = (food: Food | null): void => usePickedIngredient.setState({ food });
 
 export function IngredientPicker({
+  weighed,
   onAdd,
   onBack,
 }: {
+  /** The ingredients so far, which may still be on the scale. */
+  weighed: readonly FoodItem[];
   onAdd: (item: FoodItem) => void;
   onBack: () => void;
 }): ReactNode {
@@ -37,6 +40,7 @@ export function IngredientPicker({
           food={food}
           fibreInCarbs={fibreInCarbs}
           past={[]}
+          weighed={weighed}
           onConfirm={onAdd}
           onClose={() => setFood(null)}
         />

@@ -6,14 +6,12 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import { useLanguage } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
 import { useCatalog } from '@/state/catalog/use-catalog';
 import { useWrite } from '@/state/diary/use-write';
 import { Button } from '@/ui/button';
 import { FormField } from '@/ui/form-field';
-import { Row } from '@/ui/layout';
 import { Section } from '@/ui/list';
 import { Notice } from '@/ui/notice';
 import { Header, Screen } from '@/ui/screen';
@@ -24,6 +22,7 @@ import { IngredientLine } from './ingredient-line';
 import { IngredientList } from './ingredient-list';
 import { IngredientPicker } from './ingredient-picker';
 import { RecipeReadout } from './recipe-readout';
+import { RecipeYield } from './recipe-yield';
 import { recipeStrings } from './strings';
 import { useIngredientLine, type ChangeIngredients } from './use-ingredient-line';
 
@@ -35,11 +34,6 @@ interface Props {
   defaultValues: RecipeFormValues;
   onSaved: (food: Food) => void;
 }
-
-const styles = StyleSheet.create({
-  made: { alignItems: 'flex-start' },
-  cell: { flexGrow: 1, flexBasis: '40%' },
-});
 
 export function RecipeEditor({ title, saveLabel, note, target, defaultValues, onSaved }: Props): ReactNode {
   const t = useStrings(recipeStrings);
@@ -81,12 +75,11 @@ export function RecipeEditor({ title, saveLabel, note, target, defaultValues, on
   if (picking) {
     return (
       <>
-        <IngredientPicker onAdd={add} onBack={() => setPicking(false)} />
+        <IngredientPicker weighed={all} onAdd={add} onBack={() => setPicking(false)} />
         {guard.question}
       </>
     );
   }
-  const number = { control, inputMode: 'decimal', problems: t.problems, style: styles.cell } as const;
   return (
     <>
       <Screen
@@ -99,7 +92,7 @@ export function RecipeEditor({ title, saveLabel, note, target, defaultValues, on
           {ingredients.length + line.entries.length > 0 && (
             <IngredientList items={ingredients} line={line} change={change} />
           )}
-          <IngredientLine line={line} />
+          <IngredientLine line={line} weighed={all} />
           {formState.errors.ingredients && all.length === 0 && (
             <Notice kind="error" message={t.problems.noIngredients} />
           )}
@@ -115,12 +108,7 @@ export function RecipeEditor({ title, saveLabel, note, target, defaultValues, on
             <Notice message={t.problems.tooManyIngredients} />
           )}
         </Section>
-        <Section title={t.makes} hint={t.makesHelp}>
-          <Row gap="md" wrap style={styles.made}>
-            <FormField {...number} name="weight" label={t.weight} unit="g" />
-            <FormField {...number} name="servings" label={t.servings} />
-          </Row>
-        </Section>
+        <RecipeYield control={control} />
       </Screen>
       {guard.question}
     </>

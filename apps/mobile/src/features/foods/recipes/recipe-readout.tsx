@@ -1,6 +1,6 @@
 import { carbsIn } from '@carb-diary/core/counting/carbs';
 import { isUnsettledIngredient, recipeCarbs, recipeNutrition } from '@carb-diary/core/counting/recipe';
-import type { RecipeFormValues } from '@carb-diary/core/forms/recipe-form';
+import { cookedWeight, type RecipeFormValues } from '@carb-diary/core/forms/recipe-form';
 import { parseTypedNumber } from '@carb-diary/core/forms/typed-number';
 import type { ReactNode } from 'react';
 import { useFormat } from '@/i18n/language';
@@ -26,15 +26,15 @@ export function RecipeReadout({ ingredients, weight, servings, approximate }: Pr
   const counts =
     ingredients.length > 0 &&
     !ingredients.some((item) => isUnsettledIngredient(item, catalog?.get(item.foodId)));
-  const share = (typed: string, amount: number, word: (carbs: string) => string): string | null => {
-    const per = parseTypedNumber(typed).value;
+  const share = (per: number | undefined, amount: number, word: (carbs: string) => string): string | null => {
     if (!per || !counts) return null;
     const dish = recipeNutrition(ingredients, { per, unit: 'g' }, () => null);
     return word(`${approximate ? '~' : ''}${format.carbs(carbsIn(dish, amount, convention))}`);
   };
-  const shares = [share(servings, 1, t.perServing), share(weight, 100, t.per100)].filter(
-    (text) => text !== null,
-  );
+  const shares = [
+    share(parseTypedNumber(servings).value, 1, t.perServing),
+    share(cookedWeight(weight), 100, t.per100),
+  ].filter((text) => text !== null);
   return (
     <Readout
       testID="recipe-carbs"

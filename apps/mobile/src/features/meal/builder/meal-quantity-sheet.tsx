@@ -35,6 +35,7 @@ export function MealQuantitySheet({ handle: { draft, person }, lineItems = [], .
       {...(food ? { ...props, food: foodFor(ageGroup, food) } : props)}
       personName={person.name}
       fibreInCarbs={draft.fibreInCarbs}
+      weighed={[...draft.items, ...lineItems]}
       past={pastItems(recent.data ?? [], item?.foodId ?? food?.id ?? '')}
       carbsToTarget={target === null ? null : -targetDifference(add(totalCarbs(others), saved), target)}
       actions={food && <PinButton person={person} food={food} />}

@@ -20,6 +20,8 @@ export interface ScreenProps {
   footer?: ReactNode;
   /** False when the content is a list that scrolls by itself. */
   scroll?: boolean;
+  /** The content starts anew, from its top, whenever this changes. */
+  contentKey?: number;
   /** The tab bar below already keeps clear of the home bar. */
   aboveTabs?: boolean;
   children: ReactNode;
@@ -41,7 +43,14 @@ const styles = StyleSheet.create({
 });
 
 /** Every screen's frame: safe areas, the keyboard, and a column that stays narrow on a tablet. */
-export function Screen({ header, footer, scroll = true, aboveTabs, children }: ScreenProps): ReactNode {
+export function Screen({
+  header,
+  footer,
+  scroll = true,
+  contentKey,
+  aboveTabs,
+  children,
+}: ScreenProps): ReactNode {
   const theme = useTheme();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const keyboardShown = useKeyboardShown();
@@ -60,6 +69,7 @@ export function Screen({ header, footer, scroll = true, aboveTabs, children }: S
         <View style={styles.fill}>
           {scroll ? (
             <FormScrollView
+              key={contentKey}
               style={styles.fill}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[styles.column, styles.content]}

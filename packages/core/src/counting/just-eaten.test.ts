@@ -10,7 +10,14 @@ const clock = (time) => new Date(`${DAY}T${time}Z`);
 const ids = (meals) => meals.map(({ id }) => id);
 
 it('gives the last meal with its dessert, and the hypo treatments of the last hours', () => {
-  const meals = [hypo('13:10'), at('12:40', 'lunch'), at('12:00', 'lunch'), hypo('09:00'), at('07:30', 'breakfast'), hypo('03:00')];
+  const meals = [
+    hypo('13:10'),
+    at('12:40', 'lunch'),
+    at('12:00', 'lunch'),
+    hypo('09:00'),
+    at('07:30', 'breakfast'),
+    hypo('03:00'),
+  ];
   const { meal, hypos } = justEaten(meals, clock('13:15'));
   expect(ids(meal)).toEqual(['12:00', '12:40']);
   expect(ids(hypos)).toEqual(['09:00', '13:10']);
@@ -29,8 +36,15 @@ it('counts minutes as a clock shows them', () => {
 
 it('finds a main meal that is already logged that day, at any hour', () => {
   const saved = [at('12:00', 'lunch'), at('16:00', 'snack'), at('19:00', 'dinner', { hypo: true })];
-  const found = (fields) => ids(alreadyLogged({ id: 'new', day: DAY, type: 'lunch', hypo: false, ...fields }, saved));
+  const found = (fields) =>
+    ids(alreadyLogged({ id: 'new', day: DAY, type: 'lunch', hypo: false, ...fields }, saved));
   expect(found({})).toEqual(['12:00']);
-  for (const other of [{ type: 'snack' }, { type: 'dinner' }, { hypo: true }, { day: '2026-06-13' }, { id: '12:00' }])
+  for (const other of [
+    { type: 'snack' },
+    { type: 'dinner' },
+    { hypo: true },
+    { day: '2026-06-13' },
+    { id: '12:00' },
+  ])
     expect(found(other)).toEqual([]);
 });

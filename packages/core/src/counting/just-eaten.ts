@@ -34,7 +34,10 @@ export function justEaten(meals: readonly Meal[], now: Date): JustEaten {
 }
 
 /** What is already saved for the same breakfast, lunch or dinner. A day has any number of snacks. */
-export function alreadyLogged(meal: Pick<Meal, 'id' | 'day' | 'type' | 'hypo'>, saved: readonly Meal[]): Meal[] {
+export function alreadyLogged(
+  meal: Pick<Meal, 'id' | 'day' | 'type' | 'hypo'>,
+  saved: readonly Meal[],
+): Meal[] {
   if (meal.hypo || meal.type === 'snack') return [];
   return inOrder(saved).filter(
     (other) => other.id !== meal.id && other.day === meal.day && countedType(other) === meal.type,

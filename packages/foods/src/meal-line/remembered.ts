@@ -1,5 +1,6 @@
 import { pastItems } from '@carb-diary/core/counting/habits';
 import type { Quantity } from '@carb-diary/core/counting/items';
+import { currentQuantity } from '@carb-diary/core/counting/log-again';
 import type { Food } from '@carb-diary/core/records/food';
 import { LIMITS } from '@carb-diary/core/records/limits';
 import type { Meal, MealItem } from '@carb-diary/core/records/meal';
@@ -44,12 +45,12 @@ export function pastChoice(
   return same && stillMeant ? { chosen: same, sameAmount: true } : { chosen: latest, sameAmount: false };
 }
 
-/** The middle one of the person's latest helpings of a food. */
+/** The middle one of the person's latest helpings of a food, in its portions of today. */
 export function ownUsualQuantity(food: Food, history: readonly Meal[]): Quantity | null {
   const latest = pastItems(history, food.id)
     .filter(({ basis }) => basis.unit === food.nutrition.unit)
     .slice(0, USUAL_OF)
     .sort((a, b) => a.served - b.served);
   const middle = latest[Math.floor((latest.length - 1) / 2)];
-  return middle ? { measure: middle.measure, count: middle.count } : null;
+  return middle ? currentQuantity(middle, food) : null;
 }

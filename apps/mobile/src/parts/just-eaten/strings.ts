@@ -11,7 +11,7 @@ export const justEatenStrings = defineStrings({
     thisDevice: 'this device',
     mayBeBehind: 'Meals from other devices may be missing.',
     checking: 'Checking the other devices…',
-    alreadyLogged: (meal: string) => `${meal} already logged`,
+    alreadyLogged: (meal: string) => `A ${meal.toLowerCase()} is already logged`,
   },
   fr: {
     justNow: 'à l’instant',
@@ -22,6 +22,6 @@ export const justEatenStrings = defineStrings({
     thisDevice: 'cet appareil',
     mayBeBehind: 'Des repas notés ailleurs peuvent manquer.',
     checking: 'Recherche des repas notés ailleurs…',
-    alreadyLogged: (meal) => `${meal} déjà noté`,
+    alreadyLogged: (meal) => `Un ${meal.toLowerCase()} est déjà noté`,
   },
 });

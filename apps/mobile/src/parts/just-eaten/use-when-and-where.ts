@@ -14,14 +14,19 @@ export function useWhenAndWhere(): (meals: readonly Meal[]) => string {
   const now = useNow();
   const span = (minutes: number): string => {
     if (minutes >= DAY_MINUTES) return t.days(Math.floor(minutes / DAY_MINUTES));
-    const parts = [minutes >= 60 && `${Math.floor(minutes / 60)}\u00a0h`, minutes % 60 > 0 && `${minutes % 60}\u00a0min`];
+    const parts = [
+      minutes >= 60 && `${Math.floor(minutes / 60)}\u00a0h`,
+      minutes % 60 > 0 && `${minutes % 60}\u00a0min`,
+    ];
     return parts.filter(Boolean).join('\u00a0');
   };
   return (meals) => {
     const last = meals.at(-1);
     const minutes = last ? minutesSince(last, now) : 0;
     const when = minutes === 0 ? t.justNow : minutes > 0 ? t.ago(span(minutes)) : t.ahead(span(-minutes));
-    const devices = meals.map(({ deviceId, deviceName }) => (deviceId === device.id ? t.thisDevice : deviceName));
+    const devices = meals.map(({ deviceId, deviceName }) =>
+      deviceId === device.id ? t.thisDevice : deviceName,
+    );
     const where = [...new Set(devices)].filter(Boolean).join(', ');
     return [meals.length > 1 ? t.several(meals.length, when) : when, where].filter(Boolean).join('\u00a0· ');
   };

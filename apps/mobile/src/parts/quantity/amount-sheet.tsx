@@ -201,6 +201,7 @@ export function AmountSheet<Item extends MealItem>(props: Props<Item>): ReactNod
           value={form.text}
           error={errorOf(problems.count)}
           fractions={props.fractions}
+          counted={isCounted(measure, unit)}
           moreKeys={
             plate && (
               <IconButton

@@ -17,6 +17,8 @@ interface Props extends TextFieldProps {
   onChangeText: (text: string) => void;
   /** The field also takes "1/2" and "450/4". */
   fractions?: boolean;
+  /** It sits between a stepper's − and +, which keys with the same signs would be taken for. */
+  counted?: boolean;
   /** After the signs. */
   moreKeys?: ReactNode;
 }
@@ -29,7 +31,7 @@ const styles = StyleSheet.create({
 });
 
 /** A number field that takes sums. A phone's number pad has no signs, so it brings its own keys. */
-export function SumField({ ref, fractions, moreKeys, style, ...field }: Props): ReactNode {
+export function SumField({ ref, fractions, counted, moreKeys, style, ...field }: Props): ReactNode {
   const { value, onChangeText } = field;
   const t = useStrings(scaleStrings);
   const { sunken } = useTheme();
@@ -79,8 +81,8 @@ export function SumField({ ref, fractions, moreKeys, style, ...field }: Props): 
       />
       {open && (
         <Row>
-          {key('minus')}
-          {key('plus')}
+          {!counted && key('minus')}
+          {!counted && key('plus')}
           {fractions && key('divide')}
           {moreKeys}
         </Row>

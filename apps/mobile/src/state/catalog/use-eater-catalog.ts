@@ -12,9 +12,13 @@ export function useAgeGroup(person: Person | null | undefined, day?: Day): AgeGr
   return person ? ageGroupOn(day ?? today, person) : null;
 }
 
+/** The catalog with the servings, plates and bowls of an age. Undefined while loading. */
+export function useCatalogFor(group: AgeGroup | null = null): Catalog | undefined {
+  const catalog = useCatalog();
+  return catalog && catalogFor(group, catalog);
+}
+
 /** The catalog with this person's servings, plates and bowls. Undefined while loading. */
 export function useEaterCatalog(person: Person | null | undefined, day?: Day): Catalog | undefined {
-  const catalog = useCatalog();
-  const group = useAgeGroup(person, day);
-  return catalog && catalogFor(group, catalog);
+  return useCatalogFor(useAgeGroup(person, day));
 }

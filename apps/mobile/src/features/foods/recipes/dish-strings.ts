@@ -20,7 +20,7 @@ export const dishStrings = defineStrings({
     name: 'Nom du récipient',
     nameHelp: 'Facultatif. Avec un nom, cet appareil le retient.',
     empty: 'Poids à vide',
-    full: 'Poids avec le plat',
+    full: 'Poids du récipient plein',
     use: (grams) => (grams ? `Prendre ${grams}` : 'Prendre ce poids'),
     forget: (name) => `Oublier ${name}`,
     problems: { notHeavier: 'Il doit dépasser le poids à vide' },

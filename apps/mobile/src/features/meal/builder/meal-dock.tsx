@@ -48,7 +48,8 @@ export function MealDock({ count, exchanges, size, alreadyLogged, action, childr
   const { ofCarbs } = useStrings(commonStrings);
   const format = useFormat();
   const theme = useTheme();
-  const counted = items.length === 0 ? (alreadyLogged ?? t.empty) : [alreadyLogged ?? ofCarbs, exchanges].filter(Boolean).join(' · ');
+  const counted =
+    items.length === 0 ? t.empty : [alreadyLogged ?? ofCarbs, exchanges].filter(Boolean).join(' · ');
   const caption = doubt ? doubts[doubt] : total === undefined ? ofCarbs : counted;
   useAnnounceChange(
     total === undefined ? '' : `${t.total(format.carbs(total))}${doubt ? `, ${caption}` : ''}`,

@@ -1,7 +1,7 @@
 import { isEmptyDraft } from '@carb-diary/core/records/drafts';
 import { router } from 'expo-router';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useStrings } from '@/i18n/strings';
 import { ClockNotices } from '@/parts/account/clock-notices';
 import { LostCopyNotice } from '@/parts/account/lost-copy-notice';
@@ -27,8 +27,13 @@ function NewMeal({ handle }: { handle: DraftHandle }): ReactNode {
   const t = useStrings(builderStrings);
   const discard = useDiscardDraft();
   useFreshChoices(handle);
+  // After a save the tab goes back to its top, which says what was just eaten.
+  const [saves, setSaves] = useState(0);
   const { menu, content, footer, items } = useBuilder(handle, {
-    onSaved: () => router.navigate('/diary'),
+    onSaved: () => {
+      setSaves(saves + 1);
+      router.navigate('/diary');
+    },
     onDelete: () => discard(handle.draft),
   });
   const actions = (
@@ -38,7 +43,7 @@ function NewMeal({ handle }: { handle: DraftHandle }): ReactNode {
     </>
   );
   return (
-    <TabScreen actions={actions} footer={footer}>
+    <TabScreen actions={actions} footer={footer} contentKey={saves}>
       <LostCopyNotice />
       <ClockNotices />
       <ProblemNotices />

@@ -11,7 +11,7 @@ import { useMeals } from '@/state/diary/meal-queries';
 export interface AlreadyLogged {
   /** The id of the latest of the saved meals. */
   mealId: string;
-  /** "Lunch already logged" */
+  /** "A lunch is already logged" */
   title: string;
   /** How much, when and from which device. */
   details: string;
@@ -25,7 +25,10 @@ export function useAlreadyLogged(draft: OpenDraft): AlreadyLogged | null {
   const now = useNow();
   const { day } = draftMoment(draft, now);
   const { data: saved = [] } = useMeals(draft.personId, day, day);
-  const meals = alreadyLogged({ id: draft.mealId, day, type: draftType(draft, now), hypo: draft.hypo }, saved);
+  const meals = alreadyLogged(
+    { id: draft.mealId, day, type: draftType(draft, now), hypo: draft.hypo },
+    saved,
+  );
   const last = meals.at(-1);
   if (!last || draft.editsVersion !== null) return null;
   return {

@@ -146,7 +146,13 @@ export function useBuilder(handle: DraftHandle, { onSaved, onCopied, onDelete }:
       <SaveButton person={person} disabled={!count.savable} onPress={() => void save(items)} />
     );
   const footer = (
-    <MealDock count={count} exchanges={words.exchanges(total ?? 0, person)} size={dockSize} alreadyLogged={logged?.title} action={action}>
+    <MealDock
+      count={count}
+      exchanges={words.exchanges(total ?? 0, person)}
+      size={dockSize}
+      alreadyLogged={logged?.title}
+      action={action}
+    >
       {dockSize !== 'tight' && target}
       <LineField
         line={line}

@@ -1,12 +1,14 @@
 import { useLine, type Line } from '@/parts/meal/line/use-line';
+import { useAgeGroup } from '@/state/catalog/use-eater-catalog';
 import { useRecentMeals } from '@/state/diary/meal-queries';
 import { useHabits } from '@/state/diary/use-habits';
 import type { DraftHandle } from '@/state/drafts/use-draft';
 
-/** The draft's line, read with its person's habits and earlier choices. */
+/** The draft's line, read with its person's portions, habits and earlier choices. */
 export function useMealLine({ draft, person, change }: DraftHandle): Line {
   const { line, items, fibreInCarbs, hypo } = draft;
   const habits = useHabits(person.id);
   const { data: history } = useRecentMeals(person.id);
-  return useLine({ purpose: 'meal', line, items, fibreInCarbs, hypo, habits, history, change });
+  const ageGroup = useAgeGroup(person);
+  return useLine({ purpose: 'meal', line, items, fibreInCarbs, hypo, ageGroup, habits, history, change });
 }

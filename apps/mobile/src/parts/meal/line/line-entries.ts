@@ -1,6 +1,7 @@
 import { pastItems } from '@carb-diary/core/counting/habits';
 import { foodItem, snapshotOf } from '@carb-diary/core/counting/items';
 import { directSecondLook, secondLook } from '@carb-diary/core/counting/second-look';
+import type { AgeGroup } from '@carb-diary/core/records/age-group';
 import type { Food } from '@carb-diary/core/records/food';
 import type { FoodItem, Meal, MealItem } from '@carb-diary/core/records/meal';
 import type { NewId } from '@carb-diary/core/records/record';
@@ -21,6 +22,8 @@ export interface Counting {
   purpose: 'meal' | 'recipe';
   fibreInCarbs: boolean;
   hypo: boolean;
+  /** Whose servings are read, when they are not an adult's. */
+  ageGroup?: AgeGroup | null;
   history: readonly Meal[];
   newId: NewId;
 }

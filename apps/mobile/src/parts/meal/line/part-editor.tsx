@@ -1,6 +1,7 @@
 import type { Food } from '@carb-diary/core/records/food';
 import { LIMITS } from '@carb-diary/core/records/limits';
 import type { FoodItem, MealItem } from '@carb-diary/core/records/meal';
+import { foodFor } from '@carb-diary/foods/child-portions';
 import type { LineMatch } from '@carb-diary/foods/meal-line/line-part';
 import { itemOfPart } from '@carb-diary/foods/meal-line/part-item';
 import { useIsFocused } from 'expo-router';
@@ -9,7 +10,7 @@ import { Fragment, useState, type ReactNode } from 'react';
 import { useStrings } from '@/i18n/strings';
 import type { AmountActions } from '@/parts/quantity/amount-sheet';
 import { DirectSheet } from '@/parts/quantity/direct-sheet';
-import { useCatalog } from '@/state/catalog/use-catalog';
+import { useCatalogFor } from '@/state/catalog/use-eater-catalog';
 import { createFood, scanFood } from '@/state/navigation/to-food-form';
 import { Button, IconButton } from '@/ui/button';
 import { Section } from '@/ui/list';
@@ -54,7 +55,7 @@ export function PartEditor(props: Props): ReactNode {
   const { fibreInCarbs, hypo, purpose } = line.counting;
   const t = useStrings(lineStrings);
   const splitAction = useSplitAction(fibreInCarbs);
-  const catalog = useCatalog();
+  const catalog = useCatalogFor(line.counting.ageGroup);
   const reader = useLineReader();
   const matches = matchesOf(part);
   const [best] = matches;
@@ -66,7 +67,7 @@ export function PartEditor(props: Props): ReactNode {
   const matchOf = (food: Food): LineMatch =>
     matches.find((match) => match.food.id === food.id) ?? {
       food,
-      quantity: reader.typedQuantity(part.text, food, catalog),
+      quantity: reader.typedQuantity(part.text, foodFor(catalog.ageGroup, food), catalog),
     };
   const step = arrived ? matchOf(arrived) : reached;
   const go = (next: Step): void => {

@@ -1,7 +1,7 @@
 import type { MealItem } from '@carb-diary/core/records/meal';
 import { useCallback, useDeferredValue, useEffect, useMemo } from 'react';
 import { useLanguage } from '@/i18n/language';
-import { useCatalog } from '@/state/catalog/use-catalog';
+import { useCatalogFor } from '@/state/catalog/use-eater-catalog';
 import { entryOf, type Counting, type LineEntry } from './line-entries';
 import { useLineReader } from './use-line-reader';
 
@@ -30,7 +30,7 @@ export function useLineEntries(
   historyLoaded: boolean,
 ): LineEntries {
   const language = useLanguage();
-  const catalog = useCatalog();
+  const catalog = useCatalogFor(counting.ageGroup);
   const readLine = useLineReader()?.readMealLine;
   // The reader's first runs cost several keystrokes' worth, so they are made before anyone types.
   useEffect(() => {

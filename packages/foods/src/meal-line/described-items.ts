@@ -21,11 +21,15 @@ function mayDescribe({ link, amount, rate, name }: TypedItem): boolean {
 /** Whether a food's name takes in what follows an item, as "Omelet with cheese" does. */
 function explains(
   match: LikelyFood,
-  own: LikelyFood | undefined,
+  item: TypedItem,
   followers: readonly TypedItem[],
   reader: ItemReader,
 ): boolean {
+  const [own] = reader.likely(item);
+  const nouns = nounsOf(item, reader);
   if (match.loose || match.addsFood || (own && !own.loose && match.score <= own.score)) return false;
+  // Toast with peanut butter is no "Cereal, peanut butter toast crunch".
+  if (own && !own.loose && !match.head.some((key) => own.head.includes(key) || nouns.includes(key))) return false;
   const { terms } = queryOf(
     ['', ...followers.map(({ name }) => textOf(name))],
     '',
@@ -91,7 +95,7 @@ export function withDescriptions(
       if (shared) return shared;
       const likely = reader
         .likely(item, followers)
-        .filter((match) => explains(match, reader.likely(item)[0], followers, reader));
+        .filter((match) => explains(match, item, followers, reader));
       const best = reader.likely(item, followers)[0]?.score ?? 0;
       if (!likely[0] || likely[0].score < best - 1) return null;
       // The sizes of what follows are not the item's.

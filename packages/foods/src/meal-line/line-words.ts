@@ -53,7 +53,7 @@ export const VAGUE = phrases<{ count?: number; share?: number }>([
   [
     { share: 0.15 },
     `a splash|a dash|a drop|a touch|a hint|a sprinkle|a sprinkling|a dusting|a bite|a sip|a mouthful|a taste of|
-     une bouchee|une gorgee|une goutte|un nuage|un soupcon|une pointe`,
+     une bouchee|une gorgee|une goutte|un nuage|un soupcon`,
   ],
 ]);
 export const WEIGHED_WHEN = phrases([

@@ -41,7 +41,7 @@ export const NOUNS = phrases<string>([
   ['ladle', 'ladle*|ladleful*|louche*'],
   ['plate', 'plate|plates|plateful*|assiette*'],
   ['serving', 'serving*|portion*|helping*|order of|orders of|side of|side order|dish of'],
-  ['share', 'part|parts'],
+  ['share', 'part|parts|pointe de|pointes de'],
   ['slice', 'slice*|tranche*|rondelle*|rasher*|ring|rings'],
   ['piece', 'piece*'],
   ['lump', 'lump*|cube*|chunk*|morceau|morceaux'],

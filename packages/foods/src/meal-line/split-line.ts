@@ -1,4 +1,4 @@
-import { combined, UNCLEAR, withHalfMore, type Amount } from './amount';
+import { combined, isArticle, UNCLEAR, withHalfMore, type Amount } from './amount';
 import { clausesOf, namesFood, type Clause, type Piece } from './clauses';
 import { DEPENDS, OF, type Link, type Peel } from './line-words';
 import type { Token } from './tokens';
@@ -117,7 +117,7 @@ function shareAmount(first: TypedItem, second: TypedItem, [whole, fraction]: rea
   Object.assign(second, { amount: { ...second.amount, count: count % 1 }, start: fraction.start });
 }
 
-/** An amount with no food before "plus" is of the next food: "1 cup + 2 tbsp flour". */
+/** An amount with no food is of the next in "1 cup + 2 tbsp flour", and of the last in "we had tacos, I ate two". */
 function withSums(items: readonly TypedItem[]): TypedItem[] {
   const summed: TypedItem[] = [];
   for (const item of items) {
@@ -131,6 +131,8 @@ function withSums(items: readonly TypedItem[]): TypedItem[] {
         link: before.link,
         amount: { ...first, plus: item.amount },
       };
+    else if (before && before.name.length > 0 && !before.amount && item.name.length === 0 && item.amount?.count && !item.amount.carbs && !isArticle(item.amount))
+      summed[summed.length - 1] = { ...before, end: item.end, amount: item.amount, doubtful: true };
     else summed.push(item);
   }
   return summed;

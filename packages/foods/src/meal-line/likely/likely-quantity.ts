@@ -91,7 +91,7 @@ export function usualQuantity(food: Food, { name }: Pick<TypedItem, 'name'>, { r
     ({ noun, sizes }) => (noun === 'serving' || noun === 'handful') && sizes.length === 0,
   );
   const small = first.portion.size < SMALL_PIECE_GRAMS;
-  const shared = one && food.category === 'vegetable' && first.portion.size > HELPING.vegetable;
+  const shared = one && food.category === 'vegetable' && first.portion.size > 1.5 * HELPING.vegetable;
   if (shared && !helping) return inGrams(HELPING.vegetable / 2);
   if ((plural || shared) && helping) return { measure: portionMeasure(helping.portion), count: 1 };
   const several = plural && first.portion.size < 100 && first.portion.kind !== undefined;

@@ -20,7 +20,7 @@ export interface NameScore {
   loose: boolean;
   /** The typed terms that the name does not have. */
   unexplained: TypedTerm[];
-  /** Its head names a food that was not typed. */
+  /** Before any comma, it names a food that was not typed. */
   addsFood: boolean;
   /** The keys of the name's head. */
   head: string[];
@@ -198,7 +198,7 @@ export function scoreName(
     score,
     loose: !named || lacksNoun || lacked > 1.4 * held,
     unexplained,
-    addsFood: headCost >= COST.headWord,
+    addsFood: headCost >= COST.headWord || unsaidCost(name.chunks[0]?.terms ?? [], said, true, vocabulary) >= COST.headWord,
     head: name.head.map(({ key }) => key),
     compound: /\b(and|with|et|avec|aux?|on)\b/.test(text),
   };

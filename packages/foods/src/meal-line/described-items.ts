@@ -50,7 +50,7 @@ function explains(
       (listed || (link !== 'madeWith' && held.some(({ key, head }) => head && match.head.includes(key))))
     )
       return false;
-    return strong.length === 0 || held.some(({ head }) => head) || held.length * 2 >= strong.length;
+    return strong.length === 0 || held.some(({ head }) => head) || (link !== 'and' && held.length * 2 > strong.length);
   });
 }
 

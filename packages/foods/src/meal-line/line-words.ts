@@ -15,7 +15,7 @@ export const LINKS = phrases<Link>([
   ['and', 'and|et|&|plus|but|mais'],
   [
     'with',
-    `with|avec|w /|featuring|containing|including|
+    `with|avec|w|w /|featuring|containing|including|
      ${participles('topped adorned complete sprinkled drizzled covered coated smothered slathered dressed garnished spread', 'with', 'in')}|
      ${participles('sweetened flavored flavoured seasoned enhanced mixed dusted finished served dipped drenched', 'with', 'in')}|
      ${participles('nappe* garni* saupoudre* arrose* tartine* recouvert*', 'de', 'd')}|nappee de|garnie de|servi* avec`,
@@ -43,7 +43,7 @@ export const CARBS = anyOf(
 /** Amounts that are no figure: a guess at a `count` of pieces, or at a `share` of the usual amount. */
 export const VAGUE = phrases<{ count?: number; share?: number }>([
   [{}, 'some|a mix of|a mixture of|a variety of|a selection of|an assortment of'],
-  [{ count: 2 }, 'a couple'],
+  [{ count: 2 }, 'a couple|couple'],
   [{ count: 3 }, 'a few|few|several|quelques|plusieurs'],
   [{ count: 10 }, 'une dizaine'],
   [{ count: 15 }, 'une quinzaine'],

@@ -9,6 +9,7 @@ import type { TypedItem } from './split-line';
 
 /** A weight this many times over or under the usual one's may be something else, such as its carbohydrate. */
 const FAR_FROM_USUAL = 2.5;
+const MOST_PLATED_CARBS = 45;
 const DRAINED_SHARE = 0.6;
 /** Pieces of this weight are a helping each. */
 const HELPING_GRAMS = 100;
@@ -77,5 +78,9 @@ export function amountDoubt(
   const instead = doubtedWeight(food, item, typed, context) ?? smallerPieces(food, item, typed, context);
   if (instead) return { reason: 'badAmount', quantity: instead };
   const measured = item.amount?.measured ?? /^(cup|tbsp|tsp|pint)$/.test(item.amount?.noun ?? '');
-  return !measured && varies(food, item, context) ? { reason: 'noAmount' } : null;
+  // Plates differ by a third, which matters when they hold much.
+  const plated = /^(plate|bowl|serving)$/.test(item.amount?.noun ?? '') && typed.measure.estimate;
+  const heaped =
+    plated && food.scope === 'table' && carbsOf(food, typed, context.fibreInCarbs) > MOST_PLATED_CARBS;
+  return !measured && (heaped || varies(food, item, context)) ? { reason: 'noAmount' } : null;
 }

@@ -89,7 +89,11 @@ function completes(before: readonly Piece[], { pieces, link }: Clause): boolean 
   if (foodless && has.length === 1 && has[0]?.per) return true;
   if (link === 'apart' || [...had, ...has].some(({ carbs }) => carbs)) return false;
   if (has.length > 0) return foodless && (link === 'comma' || (link === 'on' && has[0]?.noun !== undefined));
-  return foodless || (!before.some(namesFood) && (link === 'comma' || (link === 'and' && before.some(({ is }) => is === 'name'))));
+  return (
+    foodless ||
+    (!before.some(namesFood) &&
+      (link === 'comma' || (link === 'and' && before.some(({ is }) => is === 'name'))))
+  );
 }
 
 /** A line's clauses, each with all that is said of its foods. */

@@ -29,7 +29,8 @@ function explains(
   const nouns = nounsOf(item, reader);
   if (match.loose || match.addsFood || (own && !own.loose && match.score <= own.score)) return false;
   // Toast with peanut butter is no "Cereal, peanut butter toast crunch".
-  if (own && !own.loose && !match.head.some((key) => own.head.includes(key) || nouns.includes(key))) return false;
+  if (own && !own.loose && !match.head.some((key) => own.head.includes(key) || nouns.includes(key)))
+    return false;
   const { terms } = queryOf(
     ['', ...followers.map(({ name }) => textOf(name))],
     '',
@@ -50,7 +51,11 @@ function explains(
       (listed || (link !== 'madeWith' && held.some(({ key, head }) => head && match.head.includes(key))))
     )
       return false;
-    return strong.length === 0 || held.some(({ head }) => head) || (link !== 'and' && held.length * 2 > strong.length);
+    return (
+      strong.length === 0 ||
+      held.some(({ head }) => head) ||
+      (link !== 'and' && held.length * 2 > strong.length)
+    );
   });
 }
 

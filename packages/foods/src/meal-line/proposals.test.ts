@@ -23,6 +23,7 @@ test.each([
   ['GB', 'an apple 500 g', /^\?Apple 500 /],
   ['US', 'a burrito', /^\?/],
   ['FR', '3 poissons panés', /^\?/],
+  ['GB', 'a plate of pasta', /^\?Pasta/],
   ['GB', '2-3 digestives', /^\?Digestive/],
   ['GB', '150 rice', /^\?Rice.* 150 /],
   ['GB', 'a 400 g tin of chickpeas', /^\?Chickpeas.* 240 /],
@@ -43,6 +44,7 @@ test.each([
   ['GB', 'porridge made with 40 g oats and 200 ml milk', /^\?porridge made with[^;]* = 3\d(\.\d)?$/],
   ['GB', 'pancakes with 200 ml milk', /; Semi.* 206 /],
   ['GB', '2 sausages and mash', /sausage.*; \?Mashed/],
+  ['FR', 'blanquette de veau riz', /; \?Riz/],
   ['FR', 'saumon riz brocolis', /Saumon.*; \?Riz.*; \?Brocoli/],
   // An amount that was not typed goes by what the food is eaten with.
   ['GB', 'a slice of toast with jam', /\?Jam 15 /],

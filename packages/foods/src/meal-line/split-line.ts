@@ -131,7 +131,15 @@ function withSums(items: readonly TypedItem[]): TypedItem[] {
         link: before.link,
         amount: { ...first, plus: item.amount },
       };
-    else if (before && before.name.length > 0 && !before.amount && item.name.length === 0 && item.amount?.count && !item.amount.carbs && !isArticle(item.amount))
+    else if (
+      before &&
+      before.name.length > 0 &&
+      !before.amount &&
+      item.name.length === 0 &&
+      item.amount?.count &&
+      !item.amount.carbs &&
+      !isArticle(item.amount)
+    )
       summed[summed.length - 1] = { ...before, end: item.end, amount: item.amount, doubtful: true };
     else summed.push(item);
   }

@@ -28,7 +28,11 @@ function goTogether(
   if (joint === 'of') return sliced(names[0]) && !isStaple(second);
   if (joint === 'with') return isStaple(first) || (first.category === 'other' && isSavoury(second));
   if (context.lineLanguage === 'fr')
-    return isStaple(first) || (isSavoury(first) && isStaple(second)) || (isSavoury(first) && isSavoury(second) && first.category !== 'dish');
+    return (
+      isStaple(first) ||
+      (isSavoury(first) && isStaple(second)) ||
+      (isSavoury(first) && isSavoury(second) && first.category !== 'dish')
+    );
   // The cereal of "Lucky Charms cereal" is no second food.
   if (context.catalog.words.kinds.includes(names[1] ?? '')) return false;
   // English puts a flavour first, and never in the plural.

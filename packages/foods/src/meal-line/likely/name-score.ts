@@ -198,7 +198,9 @@ export function scoreName(
     score,
     loose: !named || lacksNoun || lacked > 1.4 * held,
     unexplained,
-    addsFood: headCost >= COST.headWord || unsaidCost(name.chunks[0]?.terms ?? [], said, true, vocabulary) >= COST.headWord,
+    addsFood:
+      headCost >= COST.headWord ||
+      unsaidCost(name.chunks[0]?.terms ?? [], said, true, vocabulary) >= COST.headWord,
     head: name.head.map(({ key }) => key),
     compound: /\b(and|with|et|avec|aux?|on)\b/.test(text),
   };

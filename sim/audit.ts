@@ -50,6 +50,8 @@ export async function audit(devices: readonly Device[], store: RecordStore, mode
     const { meals, others } = await replica.outbox.count();
     const isDone = meals + others === 0 && loop.state().status === 'idle' && loop.state().complete;
     const same = [agrees(account, records), agrees(SHARED_OWNER, records.filter(isShared))];
+    for (const plan of records.filter((record) => record.kind === 'plan'))
+      if (model.wasDeleted(account, plan.personId)) findings.doubled.add(`${name}/${plan.id}`);
     if (!isDone || same.includes(false)) findings.diverged.add(name);
   }
 

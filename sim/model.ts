@@ -102,6 +102,10 @@ export class Model {
     this.deletions.push({ device, personId });
   }
 
+  wasDeleted(account: AccountId, personId: string): boolean {
+    return this.deletions.some((each) => each.personId === personId && each.device.account === account);
+  }
+
   /** The device asked what to do with an unsent meal of a deleted person. */
   offered(device: Device, meal: DiaryRecord): void {
     this.offers.add(`${device.name}/${meal.id}`).add(markOf(meal));

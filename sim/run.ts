@@ -71,6 +71,8 @@ export class Run {
       [30, () => user.editPerson()],
       [15, () => user.deletePerson()],
       [25, () => user.touchDraft()],
+      [25, () => user.touchPlan()],
+      [20, () => user.confirmPlan()],
       [30, () => user.touchFood()],
       [40, () => user.settleConflict()],
       [20, () => user.keepBoth()],

@@ -1,8 +1,9 @@
+import { totalCarbs } from '@carb-diary/core/counting/carbs';
 import { directItem } from '@carb-diary/core/counting/items';
 import { newDraft } from '@carb-diary/core/records/drafts';
 import type { Meal } from '@carb-diary/core/records/meal';
 import type { DiaryRecord, RecordKind, RecordOf } from '@carb-diary/core/records/record';
-import { sampleFood, sampleMeal, samplePerson } from '@carb-diary/samples/records';
+import { sampleFood, sampleMeal, samplePerson, samplePlan } from '@carb-diary/samples/records';
 import type { Device } from './device';
 import type { Dice } from './dice';
 import { photoOf, type Model } from './model';
@@ -116,6 +117,30 @@ export class User {
     const draft = newDraft(person, { id: name, name }, () => 'draft', new Date(0));
     const line = this.model.newMark(this.device);
     await replica.write([this.dice.chance(0.3) ? { remove: draft } : { put: { ...draft, line } }]);
+  }
+
+  /** Plans, changes or deletes one of a few meals, so that devices collide. */
+  async touchPlan(): Promise<void> {
+    const person = await this.any('person');
+    if (!person) return;
+    const [id, mealId] = ['plan', 'planned'].map((prefix) => `${prefix}-${person.id}`);
+    const plan = samplePlan({ id, mealId, personId: person.id, note: this.model.newMark(this.device) });
+    if (this.dice.chance(0.2)) await this.device.replica.write([{ remove: plan }]);
+    else await this.create(plan);
+  }
+
+  /** Another device may have confirmed the same plan, unknown to this one. */
+  async confirmPlan(): Promise<void> {
+    const plan = await this.any('plan');
+    if (!plan || (await this.device.replica.get('meal', plan.mealId))) return;
+    const meal = {
+      ...this.newMeal(plan.personId, plan.mealId),
+      items: plan.items,
+      totalCarbs: totalCarbs(plan.items),
+    };
+    await this.create(meal);
+    this.model.overwroteOwn(this.device, meal);
+    this.model.saved(this.device, meal);
   }
 
   /** A member's shared food is refused. */

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import { button } from './app';
 
@@ -19,7 +19,11 @@ export async function exported(page: Page, label: string) {
 }
 
 /** The text that a button prints. A headless browser has no print dialog, so it is caught as it is sent. */
-export async function printed(page: Page, label: string | RegExp) {
+export async function printed(
+  page: Page,
+  label: string | RegExp,
+  press = (target: Locator) => target.click(),
+) {
   const text = page.evaluate(
     () =>
       new Promise<string>((resolve) => {
@@ -30,6 +34,6 @@ export async function printed(page: Page, label: string | RegExp) {
         document.addEventListener('load', catchPrint, true);
       }),
   );
-  await button(page, label).click();
+  await press(button(page, label));
   return text;
 }

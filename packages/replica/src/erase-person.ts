@@ -6,7 +6,7 @@ import type { SqlValue } from './sql-driver';
 
 const STRAND = 'INSERT OR REPLACE INTO stranded_meals';
 const ERASED = `person_id = NULL, day = NULL, eaten_at = NULL, carbs = NULL, words = NULL, body = NULL,
-  versions = '[]'`;
+  planned_day = NULL, versions = '[]'`;
 
 /** Sets aside all of a person's meals for the user to move, export or discard. */
 export function strandMeals({ sql }: Transaction, personId: string, name: string): Promise<void> {
@@ -15,7 +15,7 @@ export function strandMeals({ sql }: Transaction, personId: string, name: string
 }
 
 /**
- * Erases a deleted person's meals and drafts. The server does the same, so none needs sending.
+ * Erases a deleted person's meals, drafts and plans. The server does the same, so none needs sending.
  * `elsewhere` is given when another device deleted them: unsent meals are then set aside.
  */
 export async function erasePerson(
@@ -28,7 +28,7 @@ export async function erasePerson(
   const stranded: SqlValue[][] = [];
   const delicate = [
     ...(await slots.select(`${ALL_RECORDS} WHERE conflicted = 1 AND turn IS NULL`)),
-    ...(await slots.select(`${UNSENT_RECORDS} WHERE o.kind IN ('meal', 'draft')`)),
+    ...(await slots.select(`${UNSENT_RECORDS} WHERE o.kind IN ('meal', 'draft', 'plan')`)),
   ];
   for (const { entry, unsent } of delicate) {
     const kept = withoutPersons(entry, gone);
@@ -44,5 +44,8 @@ export async function erasePerson(
   await insertRows(tx.sql, STRAND, stranded);
   await tx.sql.run(`UPDATE records SET ${ERASED} WHERE person_id = ? AND day IS NOT NULL`, [personId]);
   await tx.sql.run(`UPDATE records SET ${ERASED} WHERE person_id = ? AND kind = 'draft'`, [personId]);
-  tx.topics.add('meal').add('draft').add('sync');
+  await tx.sql.run(`UPDATE records SET ${ERASED} WHERE person_id = ? AND planned_day IS NOT NULL`, [
+    personId,
+  ]);
+  tx.topics.add('meal').add('draft').add('plan').add('sync');
 }

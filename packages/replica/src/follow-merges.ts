@@ -3,6 +3,7 @@ import type { Draft, Meal } from '@carb-diary/core/records/meal';
 import { isMerged, mergeTargets } from '@carb-diary/core/records/merged-persons';
 import type { Person } from '@carb-diary/core/records/person';
 import { unequalSettings, withSettingsOf } from '@carb-diary/core/records/person-settings';
+import type { Plan } from '@carb-diary/core/records/plan';
 import { currentRecord, nameOf, type Entry, type Version } from '@carb-diary/core/sync/entry';
 import { versionsShown, written, type Pen } from '@carb-diary/core/sync/write';
 import { IN_LIST, type Database, type Transaction } from './database';
@@ -11,13 +12,19 @@ import { ALL_RECORDS, Slots } from './slots';
 
 const LIVE = `${ALL_RECORDS} WHERE body IS NOT NULL`;
 const PERSONS = `${LIVE} AND r.kind = 'person'`;
-/** Two halves, so that each uses its index. */
-const MEALS_AND_DRAFTS = `${LIVE} AND key IN (
+/** In parts, so that each uses its index. */
+const BELONGINGS = `${LIVE} AND key IN (
   SELECT key FROM records WHERE person_id ${IN_LIST} AND day IS NOT NULL
+  UNION ALL SELECT key FROM records WHERE person_id ${IN_LIST} AND planned_day IS NOT NULL
   UNION ALL SELECT key FROM records WHERE kind = 'draft' AND person_id ${IN_LIST})`;
 
 /** Unlike a user's write it is never refused here, since that would stop the sync that it is part of. */
-function rewrite(slots: Slots, record: Person | Meal | Draft, replaced: readonly Version[], pen: Pen): void {
+function rewrite(
+  slots: Slots,
+  record: Person | Meal | Draft | Plan,
+  replaced: readonly Version[],
+  pen: Pen,
+): void {
   slots.queue(written(slots.get(nameOf(record)).entry, record, replaced, pen).entry, pen.counter);
 }
 
@@ -44,13 +51,14 @@ function upholdMerge(slots: Slots, entry: Entry, pen: Pen): void {
   if (unequalSettings(kept, offered).length > 0) rewrite(slots, offered, [], pen);
 }
 
-function handedOver(record: Meal | Draft, personId: string): Meal | Draft {
+function handedOver(record: Meal | Draft | Plan, personId: string): Meal | Draft | Plan {
+  if (record.kind === 'plan') return { ...record, personId };
   const isNewMeal = record.kind === 'draft' && record.editsVersion === null;
   // A device has one new meal for each person, so this one is offered as another device's would be.
   return { ...record, personId, deviceId: isNewMeal ? record.id : record.deviceId };
 }
 
-/** Gives merged persons' meals and drafts to whoever remains. Resolves to whether anyone is merged. */
+/** Gives merged persons' meals, drafts and plans to whoever remains. Resolves to whether anyone is merged. */
 async function followMerges(tx: Transaction, author: Author): Promise<boolean> {
   const marked = await tx.sql.all(`SELECT 1 FROM ${PERSONS} AND instr(body || versions, '"mergedInto"')`);
   if (marked.length === 0) return false;
@@ -64,9 +72,10 @@ async function followMerges(tx: Transaction, author: Author): Promise<boolean> {
   const targets = mergeTargets(persons.flatMap((name) => personVersions(slots.get(name).entry)[0] ?? []));
 
   const ids = JSON.stringify([...targets.keys()]);
-  for (const { entry } of await slots.select(MEALS_AND_DRAFTS, [ids, ids])) {
+  for (const { entry } of await slots.select(BELONGINGS, [ids, ids, ids])) {
     const record = currentRecord(entry);
-    if (record?.kind !== 'meal' && (record?.kind !== 'draft' || isEmptyDraft(record))) continue;
+    if (!record || record.kind === 'person' || record.kind === 'food') continue;
+    if (record.kind === 'draft' && isEmptyDraft(record)) continue;
     const personId = targets.get(record.personId);
     if (personId) rewrite(slots, handedOver(record, personId), versionsShown(entry), await yieldingPen());
   }
@@ -89,7 +98,7 @@ export function followingMerges(database: Database, author: Author): Database {
         const { topics } = tx;
         if (topics.has('person')) {
           mayHaveMerges = (await followMerges(tx, author)) || mayHaveMerges;
-        } else if (mayHaveMerges && (topics.has('meal') || topics.has('draft'))) {
+        } else if (mayHaveMerges && (topics.has('meal') || topics.has('draft') || topics.has('plan'))) {
           mayHaveMerges = await followMerges(tx, author);
         }
         return result;

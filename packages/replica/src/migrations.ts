@@ -39,6 +39,12 @@ const MIGRATIONS = [
    CREATE TABLE stranded_meals (id TEXT PRIMARY KEY, person_name TEXT, body TEXT NOT NULL);
 
    CREATE TABLE state (name TEXT PRIMARY KEY, value TEXT NOT NULL);`,
+
+  // `day` is for meals alone, which every total relies on. The first release stored plans without reading them.
+  `ALTER TABLE records ADD COLUMN planned_day TEXT;
+   UPDATE records SET person_id = json_extract(body, '$.personId'), planned_day = json_extract(body, '$.day')
+     WHERE kind = 'plan' AND body IS NOT NULL AND json_valid(body);
+   CREATE INDEX plans ON records (person_id, planned_day) WHERE planned_day IS NOT NULL;`,
 ];
 
 /** Runs inside a transaction, so an interrupted update leaves the database as it was. */

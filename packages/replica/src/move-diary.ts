@@ -141,7 +141,7 @@ export interface MoveOptions {
 export async function moveDiary(from: DeviceReplica, to: DeviceReplica, options: MoveOptions): Promise<void> {
   const ids = await movePersons(from, to, options);
   await moveUnsettled(from, to, ids);
-  for (const kind of ['food', 'meal', 'draft'] as const) {
+  for (const kind of ['food', 'meal', 'draft', 'plan'] as const) {
     for await (const page of pages(from, kind)) await copy(to, kind, page, ids);
   }
 }

@@ -12,7 +12,7 @@ import { selectSlots, Slots, UNSENT_RECORDS } from './slots';
 export interface UnsentCount {
   /** Saved or edited meals that only this device has, stranded ones included. */
   meals: number;
-  /** Persons, foods and deletions. Drafts are never counted. */
+  /** Persons, foods, plans and deletions. Drafts are never counted. */
   others: number;
 }
 
@@ -30,7 +30,7 @@ export interface Outbox {
   /** For an export before signing out: unsent persons, foods and meals, stranded ones included. */
   records(): Promise<DiaryRecord[]>;
   refused(): Promise<RefusedChange[]>;
-  /** Queues a refused change again. Editing its record does so too. Those that the quota held back go with it. */
+  /** Queues a refused change again. Editing its record does so too. Those that the quota or an older server held back go with it. */
   retry(change: EntryName): Promise<void>;
   /** Goes back to the server's version. A person that it never had leaves their meals stranded. */
   discard(change: EntryName): Promise<void>;
@@ -82,7 +82,7 @@ export function openOutbox(database: Database, author: Author): Outbox {
     retry: (change) =>
       database.transact(async ({ sql, topics }) => {
         await sql.run(
-          `UPDATE outbox SET refusal = NULL WHERE key = ? OR json_extract(refusal, '$.reason') = 'quota'`,
+          `UPDATE outbox SET refusal = NULL WHERE key = ? OR json_extract(refusal, '$.reason') IN ('quota', 'serverTooOld')`,
           [entryKey(change)],
         );
         topics.add('sync');

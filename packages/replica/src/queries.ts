@@ -1,6 +1,7 @@
 import type { Draft } from '@carb-diary/core/records/meal';
 import { mergeTargets, withoutMerged } from '@carb-diary/core/records/merged-persons';
 import type { Person } from '@carb-diary/core/records/person';
+import type { Plan } from '@carb-diary/core/records/plan';
 import type { DiaryRecord, RecordKind, RecordOf } from '@carb-diary/core/records/record';
 import { entryKey, possibleNames } from '@carb-diary/core/sync/entry';
 import { IN_LIST, type Database } from './database';
@@ -64,6 +65,11 @@ export function replicaQueries(
     async drafts(personId) {
       const drafts = await select<Draft>(`kind = 'draft' AND person_id = ?`, [personId]);
       return drafts.sort(byInstant(({ updatedAt }) => updatedAt)).reverse();
+    },
+    async plans(personId, from, to) {
+      const where = 'person_id = ? AND planned_day BETWEEN ? AND ? ORDER BY id';
+      const plans = await select<Plan>(where, [personId, from, to]);
+      return plans.sort(byInstant(({ day, time }) => `${day}T${time}Z`));
     },
     meals: (personId, from, to) => select(`${IN_DAYS} ORDER BY day, eaten_at, id`, [personId, from, to]),
     recentMeals: (personId, limit) => select(`${MEALS} ORDER BY eaten_at DESC LIMIT ?`, [personId, limit]),

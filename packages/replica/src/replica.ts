@@ -2,6 +2,7 @@ import type { Day } from '@carb-diary/core/records/days';
 import type { FoodRecord } from '@carb-diary/core/records/food';
 import type { Draft, Meal, MealTerms } from '@carb-diary/core/records/meal';
 import type { Person } from '@carb-diary/core/records/person';
+import type { Plan } from '@carb-diary/core/records/plan';
 import type { DiaryRecord, RecordKind, RecordOf, Unstamped } from '@carb-diary/core/records/record';
 
 export type Write =
@@ -23,7 +24,7 @@ export type ReplicaTopic = RecordKind | 'sync';
 export interface Replica {
   /**
    * Stamps, validates and commits the records with their outbox entries, all or none. Removing a
-   * person removes their meals and drafts. Putting a removed meal or food back undoes its removal.
+   * person removes their meals, drafts and plans. Putting a removed meal or food back undoes its removal.
    * Rejects with a `ReplicaError`.
    */
   write(writes: readonly Write[]): Promise<void>;
@@ -43,6 +44,8 @@ export interface Replica {
   foods(): Promise<FoodRecord[]>;
   /** Every device's, newest first. */
   drafts(personId: string): Promise<Draft[]>;
+  /** Both days included, in order, those that have become meals too. */
+  plans(personId: string, from: Day, to: Day): Promise<Plan[]>;
   /** Both days included, in the order eaten. */
   meals(personId: string, from: Day, to: Day): Promise<Meal[]>;
   /** Newest first. */

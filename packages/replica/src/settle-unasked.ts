@@ -1,6 +1,7 @@
 import { entryKey, hasSeen, type EntryName, type Version } from '@carb-diary/core/sync/entry';
 import { distinctVersions, mergeEntries, sameContent } from '@carb-diary/core/sync/merge';
 import { withAllChanges } from '@carb-diary/core/sync/person-fields';
+import { repeatedVersions } from '@carb-diary/core/sync/same-meal';
 import { asOwnMeal, ownSeparateMeal, withoutVersion } from '@carb-diary/core/sync/separate-meals';
 import { written, type Pen } from '@carb-diary/core/sync/write';
 import type { Transaction } from './database';
@@ -19,7 +20,7 @@ export async function moveOut(slots: Slots, name: EntryName, version: Version, p
 
 /**
  * Settles those of the loaded records' conflicts that need no question: changes to different fields of
- * a person, and two meals that were saved under one id.
+ * a person, one meal that two devices logged, and two meals that were saved under one id.
  */
 export async function settleUnasked(
   slots: Slots,
@@ -33,7 +34,9 @@ export async function settleUnasked(
     const person = withAllChanges(entry.versions);
     // Stamped just after the versions that it joins, so that a user's rival edit is the one in use.
     if (person) slots.queue(written(entry, person, entry.versions, { ...pen, now: 0 }).entry, pen.counter);
-    const meal = ownSeparateMeal(entry, pen.writer);
+    const repeats = repeatedVersions(entry);
+    if (repeats.length > 0) slots.queue(repeats.reduce(withoutVersion, entry), pen.counter);
+    const meal = ownSeparateMeal(slots.get(name).entry, pen.writer);
     if (meal) await moveOut(slots, name, meal, pen);
   }
 }

@@ -128,6 +128,7 @@ function recordRow(entry: Entry, stamps: readonly Stamp[]): SqlValue[] {
     JSON.stringify(record ? [{ ...winner, record: undefined }, ...losers] : entry.versions),
     JSON.stringify(stamps),
     record && JSON.stringify(record),
+    record?.kind === 'plan' ? record.day : null,
   ];
 }
 

@@ -4,6 +4,7 @@ import { momentAt } from '@carb-diary/core/records/days';
 import type { FoodRecord, Nutrition } from '@carb-diary/core/records/food';
 import type { Meal } from '@carb-diary/core/records/meal';
 import { NO_TARGETS, type Person } from '@carb-diary/core/records/person';
+import type { Plan } from '@carb-diary/core/records/plan';
 import { RECORD_FORMAT } from '@carb-diary/core/records/record';
 
 // Valid records for tests, benchmarks and the simulation. Lint keeps them out of the product.
@@ -79,6 +80,24 @@ export function sampleMeal(fields: Partial<Meal> = {}): Meal {
     fibreInCarbs: false,
     deviceId: 'kitchen',
     deviceName: 'Kitchen tablet',
+    ...fields,
+  };
+}
+
+export function samplePlan(fields: Partial<Plan> = {}): Plan {
+  return {
+    ...STAMP,
+    kind: 'plan',
+    id: 'canteen',
+    personId: 'lea',
+    mealId: 'canteen-lunch',
+    day: '2026-06-12',
+    time: '12:00',
+    type: 'lunch',
+    items: [directItem('pasta', 40, 'Pasta'), directItem('apple', 15, 'Apple')],
+    line: '',
+    note: null,
+    fibreInCarbs: false,
     ...fields,
   };
 }

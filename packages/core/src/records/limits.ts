@@ -19,6 +19,7 @@ export const LIMITS = {
   deviceName: 80,
   pinnedFoods: 50,
   mealLine: 1000,
+  planDaysAhead: 60,
   /** Above the largest meal or recipe that the schemas accept, with room for newer fields. */
   recordBytes: 128_000,
   /** Far deeper than any record, and far short of what SQLite and `JSON.stringify` can follow. */

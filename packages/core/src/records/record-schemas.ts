@@ -6,6 +6,7 @@ import { itemsProblem } from './item-rules';
 import { LIMITS } from './limits';
 import { MEAL_TYPES, MEASURE_KINDS } from './meal';
 import { EXCHANGE_SIZES, PERSON_COLORS } from './person';
+import { CLOCK_TIME } from './plan';
 import type { DiaryRecord, RecordProblem } from './record';
 import { sizeProblem } from './record-size';
 
@@ -150,8 +151,22 @@ const draft = v.object({
   startedAt: instant,
 });
 
+const plan = v.object({
+  kind: v.literal('plan'),
+  ...stamp,
+  personId: id,
+  mealId: id,
+  day: moment.day,
+  time: matching(CLOCK_TIME),
+  type: mealType,
+  items: mealContent.items,
+  line: text(LIMITS.mealLine),
+  note: mealContent.note,
+  fibreInCarbs: flag,
+});
+
 /** With this type, the compiler asks for a rule for each field that a record must have. */
-const recordSchema: v.GenericSchema<DiaryRecord> = v.variant('kind', [person, food, meal, draft]);
+const recordSchema: v.GenericSchema<DiaryRecord> = v.variant('kind', [person, food, meal, draft, plan]);
 
 function problemOf({ path, type }: v.GenericIssue): RecordProblem {
   const steps = path?.map(({ key }) => (typeof key === 'number' ? `[${key}]` : `.${String(key)}`));

@@ -78,9 +78,11 @@ export function isDeletedPerson(entry: Entry): boolean {
   return entry.kind === 'person' && entry.versions[0]?.record === null;
 }
 
-/** Whose meal or draft it is. */
+/** Whose meal, draft or plan it is. */
 export function personOf({ record }: Version): string | null {
-  return record?.kind === 'meal' || record?.kind === 'draft' ? record.personId : null;
+  return record?.kind === 'meal' || record?.kind === 'draft' || record?.kind === 'plan'
+    ? record.personId
+    : null;
 }
 
 export function personsOf(entries: readonly Entry[]): string[] {

@@ -1,3 +1,4 @@
+import { keepsOneVersion } from '../records/record';
 import { hasSeen, lastSeen, personOf, versionId, type Entry, type Version } from './entry';
 
 function latestFirst(a: Version, b: Version): number {
@@ -26,9 +27,9 @@ export function mergeEntries(a: Entry, b: Entry): Entry {
     ...a.versions.filter((version) => holds(b, version) || !hasSeen(b, version)),
     ...b.versions.filter((version) => !hasSeen(a, version)),
   ];
-  // Deleting a person is final, and a draft is not worth a question.
+  // Deleting a person is final.
   const versions = (deletions.length > 0 ? deletions : remaining).sort(latestFirst);
-  const single = deletions.length > 0 || a.kind === 'draft';
+  const single = deletions.length > 0 || keepsOneVersion(a.kind);
   return {
     kind: a.kind,
     id: a.id,

@@ -1,4 +1,4 @@
-import { RECORD_FORMAT, type DiaryRecord, type Unstamped } from '../records/record';
+import { keepsOneVersion, RECORD_FORMAT, type DiaryRecord, type Unstamped } from '../records/record';
 import { currentRecord, lastSeen, type Entry, type Version } from './entry';
 import { sameContent, withVersion } from './merge';
 import { withLineage } from './person-fields';
@@ -59,7 +59,7 @@ export function versionsReplaced(
   held: readonly Stamp[],
 ): Version[] {
   const { kind, versions } = entry;
-  if (kind === 'draft') return versions;
+  if (keepsOneVersion(kind)) return versions;
   const named = versions.filter(({ updatedAt }) => updatedAt === madeOn);
   const [first] = named;
   const isCertain =

@@ -115,7 +115,7 @@ export async function backupOfRecords(
 }
 
 /**
- * The persons given, their meals and drafts, and the account's own foods, sent or not. Shared foods
+ * The persons given, their meals, drafts and plans, and the account's own foods, sent or not. Shared foods
  * belong to the server, and every meal holds what it needs of them.
  */
 export async function backupOfAccount(

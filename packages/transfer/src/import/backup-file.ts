@@ -20,7 +20,12 @@ function faultOf(value: unknown, row: number, firstRows: Map<string, number>): R
 /** Records are taken whole, with any fields that this app does not know. A bad one costs only itself. */
 export async function backupFile(bytes: Uint8Array, onProgress?: OnProgress): Promise<DiaryFile> {
   const owners = new Map<string, Owner>();
-  const byKind: Record<Exclude<RecordKind, 'person'>, FileRecord[]> = { food: [], meal: [], draft: [] };
+  const byKind: Record<Exclude<RecordKind, 'person'>, FileRecord[]> = {
+    food: [],
+    meal: [],
+    draft: [],
+    plan: [],
+  };
   const problems: RowProblem[] = [];
   const firstRows = new Map<string, number>();
   const check = (value: unknown, row: number): void => {
@@ -40,7 +45,7 @@ export async function backupFile(bytes: Uint8Array, onProgress?: OnProgress): Pr
   if (firstRows.size + problems.length === 0) throw new ImportError('empty');
   for (const { record } of byKind.meal)
     if (record.kind === 'meal') owners.get(record.personId)?.mealIds.push(record.id);
-  const records = byKind.food.concat(byKind.meal, byKind.draft);
+  const records = byKind.food.concat(byKind.meal, byKind.draft, byKind.plan);
   return {
     source: 'backup',
     part,

@@ -9,6 +9,7 @@ export interface ChangeSummary {
   foods: number;
   persons: number;
   drafts: number;
+  plans: number;
   /** Null when there is no meal. */
   period: Period | null;
   /** The latest meals, which the user is likeliest to remember and so to check. */
@@ -16,7 +17,7 @@ export interface ChangeSummary {
 }
 
 export function summarizeChanges(changes: readonly Change[]): ChangeSummary {
-  const counts = { meal: 0, food: 0, person: 0, draft: 0 };
+  const counts = { meal: 0, food: 0, person: 0, draft: 0, plan: 0 };
   let period: Period | null = null;
   const latest: Meal[] = [];
   for (const { record } of changes) {
@@ -34,6 +35,7 @@ export function summarizeChanges(changes: readonly Change[]): ChangeSummary {
     foods: counts.food,
     persons: counts.person,
     drafts: counts.draft,
+    plans: counts.plan,
     period,
     latest,
   };

@@ -71,11 +71,12 @@ function countsTheSame(held: Meal, read: Meal): boolean {
 
 function titleOf(record: DiaryRecord): string {
   if (record.kind === 'meal') return `${record.day} ${wallTime(record)}`;
+  if (record.kind === 'plan') return `${record.day} ${record.time}`;
   return record.kind === 'draft' ? record.startedAt.slice(0, 10) : record.name;
 }
 
 class Planner {
-  /** Meals that had to take another id, for the drafts that edit them. */
+  /** Meals that had to take another id, for the drafts and plans that name them. */
   private readonly mealIds = new Map<string, string>();
   /** Another app's meals, under the ids that they take here. */
   private readonly otherAppMeals = new Map<string, { meal: Meal; row: number; isReturning: boolean }>();
@@ -166,7 +167,7 @@ class Planner {
   private placed(record: DiaryRecord, id: string): DiaryRecord {
     if (record.kind === 'food' || record.kind === 'person') return record;
     const personId = this.personIdOf(record);
-    if (record.kind === 'draft') {
+    if (record.kind === 'draft' || record.kind === 'plan') {
       const moved = this.mealIds.get(record.mealId) ?? derivedId(personId, record.mealId);
       return { ...record, id, personId, mealId: personId === record.personId ? record.mealId : moved };
     }

@@ -1,4 +1,5 @@
 import { addDays, type Day } from '@carb-diary/core/records/days';
+import { LIMITS } from '@carb-diary/core/records/limits';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -12,6 +13,8 @@ import { calendarStrings } from '@/parts/calendar/strings';
 import { useDaysAhead } from '@/parts/calendar/use-days-ahead';
 import { useToday } from '@/platform/clock';
 import { showDiaryDay, useDiaryDay } from '@/state/diary/diary-day';
+import { usePerson } from '@/state/diary/persons';
+import { useOpenPlans } from '@/state/diary/plan-queries';
 import { Button, IconButton } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { diaryStrings } from './strings';
@@ -23,6 +26,9 @@ export function DaySelector({ personId, day }: { personId: string; day: Day }): 
   const name = useDayName()(day);
   const today = useToday();
   const nextAhead = useDaysAhead(personId).find((each) => each > day);
+  const { plans = [] } = useOpenPlans(usePerson(), addDays(today, 2), addDays(today, LIMITS.planDaysAhead));
+  // Past tomorrow, only the days that hold something are worth a page.
+  const [nextFilled] = [nextAhead, plans.find((plan) => plan.day > day)?.day].filter(Boolean).sort();
   const [calendarOpen, setCalendarOpen] = useState(false);
   // From the store, not the last render, so that every one of several quick taps counts.
   const step = (days: number): void => showDiaryDay(addDays(useDiaryDay.getState().day ?? today, days));
@@ -47,8 +53,8 @@ export function DaySelector({ personId, day }: { personId: string; day: Day }): 
           repeatable
           label={t.nextDay}
           glyph={ChevronRight}
-          disabled={day > today && !nextAhead}
-          onPress={() => (day > today && nextAhead ? showDiaryDay(nextAhead) : step(1))}
+          disabled={day > today && !nextFilled}
+          onPress={() => (day > today && nextFilled ? showDiaryDay(nextFilled) : step(1))}
         />
         {calendarOpen && (
           <CalendarSheet

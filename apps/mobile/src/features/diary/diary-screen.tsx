@@ -1,6 +1,7 @@
 import { carbsOfMeals } from '@carb-diary/core/counting/carbs';
 import { addDays, daysEnding } from '@carb-diary/core/records/days';
 import { router, useFocusEffect } from 'expo-router';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Search from 'lucide-react-native/icons/search';
 import { useCallback, useMemo, type ReactNode } from 'react';
@@ -9,14 +10,17 @@ import { useStrings } from '@/i18n/strings';
 import { chartEnd } from '@/parts/calendar/month-grid';
 import { useMealWords } from '@/parts/meal/use-meal-words';
 import { TabScreen } from '@/parts/persons/tab-screen';
+import { DayPlans } from '@/parts/plans/day-plans';
+import { planPartStrings } from '@/parts/plans/strings';
 import { SyncNotices } from '@/parts/sync/sync-notices';
 import { SyncStatusLine } from '@/parts/sync/sync-status-line';
 import { useToday } from '@/platform/clock';
 import { findSaved, showDiaryDay, useDiaryDay } from '@/state/diary/diary-day';
 import { useMeals } from '@/state/diary/meal-queries';
 import { usePerson } from '@/state/diary/persons';
+import { useOpenPlans } from '@/state/diary/plan-queries';
 import { useDiaryComplete } from '@/state/sync/use-sync-state';
-import { IconButton } from '@/ui/button';
+import { Button, IconButton } from '@/ui/button';
 import { Readout } from '@/ui/readout';
 import { WhenLoaded } from '@/ui/when-loaded';
 import { DayMeals } from './day-meals';
@@ -27,6 +31,7 @@ import { WeekChart } from './week-chart';
 
 export function DiaryScreen(): ReactNode {
   const t = useStrings(diaryStrings);
+  const { plans: plansTitle } = useStrings(planPartStrings);
   const format = useFormat();
   const words = useMealWords();
   const person = usePerson();
@@ -36,6 +41,7 @@ export function DiaryScreen(): ReactNode {
   const weekEnd = chartEnd(day, today);
   // The whole week and a day on either side, so that most changes of day wait for nothing.
   const nearby = useMeals(person.id, addDays(weekEnd, -7), addDays(weekEnd, 1));
+  const { plans = [] } = useOpenPlans(person, day, day);
   const complete = useDiaryComplete();
   useFocusEffect(useCallback(() => () => useDiaryDay.setState({ saved: null }), []));
 
@@ -78,11 +84,18 @@ export function DiaryScreen(): ReactNode {
       </Readout>
       <WhenLoaded query={nearby}>
         {(data) =>
-          (complete || meals.length > 0) && (
+          (meals.length > 0 || (complete && plans.length === 0)) && (
             <DayMeals person={person} meals={meals} nearby={data} isToday={day === today} />
           )
         }
       </WhenLoaded>
+      {nearby.isSuccess && <DayPlans person={person} plans={plans} meals={meals} />}
+      <Button
+        kind="plain"
+        glyph={CalendarClock}
+        label={plansTitle}
+        onPress={() => router.navigate('/plans')}
+      />
       <SyncStatusLine />
     </TabScreen>
   );

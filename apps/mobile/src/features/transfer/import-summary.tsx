@@ -26,7 +26,7 @@ export function ImportReadout({ label, plan, summary }: Props & { label: string 
   const format = useFormat();
   const { accentWash } = useTheme();
   const { period } = summary;
-  const [main = t.nothingNew, ...others] = (['meals', 'persons', 'foods', 'drafts'] as const)
+  const [main = t.nothingNew, ...others] = (['meals', 'persons', 'foods', 'drafts', 'plans'] as const)
     .filter((kind) => summary[kind] > 0)
     .map((kind) => t[kind](summary[kind]));
   const details = [

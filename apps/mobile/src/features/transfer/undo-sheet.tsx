@@ -41,7 +41,7 @@ export function UndoSheet({ preview: { meals, foods, restored, edited }, ...acti
               trailing={<CarbFigure grams={record.totalCarbs} />}
             />
           ) : (
-            <ListRow key={record.id} title={record.kind === 'draft' ? t.drafts(1) : record.name} />
+            <ListRow key={record.id} title={'name' in record ? record.name : t[`${record.kind}s`](1)} />
           )
         }
       />

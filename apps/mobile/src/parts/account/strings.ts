@@ -60,13 +60,25 @@ export const damageStrings = defineStrings({
   en: {
     title: (count: number) =>
       `${count} damaged ${plural('en', count, 'entry was', 'entries were')} lost on this device`,
-    kinds: { meal: 'A meal', person: 'A person', food: 'A food', draft: 'A meal in progress' },
+    kinds: {
+      meal: 'A meal',
+      person: 'A person',
+      food: 'A food',
+      draft: 'A meal in progress',
+      plan: 'A planned meal',
+    },
     help: 'There was no other copy. Enter what is missing again, or import a backup in Settings.',
   },
   fr: {
     title: (count) =>
       `${count} ${plural('fr', count, 'élément endommagé a été perdu', 'éléments endommagés ont été perdus')} sur cet appareil`,
-    kinds: { meal: 'Un repas', person: 'Une personne', food: 'Un aliment', draft: 'Un repas en cours' },
+    kinds: {
+      meal: 'Un repas',
+      person: 'Une personne',
+      food: 'Un aliment',
+      draft: 'Un repas en cours',
+      plan: 'Un repas prévu',
+    },
     help: 'Il n’y avait pas d’autre copie. Saisissez à nouveau ce qui manque, ou importez une sauvegarde dans les Réglages.',
   },
 });

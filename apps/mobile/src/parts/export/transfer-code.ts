@@ -8,3 +8,4 @@ export { csvOfDiaries } from '@carb-diary/transfer/csv/write-csv';
 export { reportHtml } from '@carb-diary/transfer/report/report-html';
 export { findOtherImports } from '@carb-diary/transfer/import/find-imports';
 export { previewUndo } from '@carb-diary/transfer/import/undo-preview';
+export { planSheetHtml } from '@carb-diary/transfer/plans/sheet-html';

@@ -3,9 +3,11 @@ import type { OpenDraft } from '@carb-diary/core/records/drafts';
 import type { Food } from '@carb-diary/core/records/food';
 import { create } from 'zustand';
 
-/** A meal that is logged again or copied, on its way to a person's builder. */
+/** A meal that is logged again, copied or planned, on its way to a person's builder. */
 export interface IncomingMeal extends Pick<OpenDraft, 'personId' | 'items' | 'type' | 'moment' | 'hypo'> {
   changes: FoodChange[];
+  /** What a plan brings besides. */
+  planned?: Pick<OpenDraft, 'mealId' | 'line' | 'note'>;
 }
 
 interface BuilderState {

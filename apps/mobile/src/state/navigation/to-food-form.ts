@@ -3,6 +3,7 @@ import type { LookupResult } from '@carb-diary/foods/lookup/product';
 import { router, useLocalSearchParams, type Href } from 'expo-router';
 import { createHandoff } from './handoff';
 import { addToMeal } from './to-builder';
+import { addToPlan } from './to-plan-editor';
 import { addToRecipe } from './to-recipe-editor';
 
 /** What is already known of a food that is about to be created. */
@@ -15,16 +16,17 @@ export interface FoodSeed {
 export const foodSeed = createHandoff<FoodSeed>();
 
 /** What the user is adding a food to, if anything, so that the flow goes on to its amount. */
-export type Picking = 'meal' | 'recipe' | null;
+export type Picking = 'meal' | 'recipe' | 'plan' | null;
 
 export const ADD_TO: Record<NonNullable<Picking>, (food: Food) => void> = {
   meal: addToMeal,
   recipe: addToRecipe,
+  plan: addToPlan,
 };
 
 export function usePicking(): Picking {
   const { pick } = useLocalSearchParams<{ pick?: string }>();
-  return pick === 'meal' || pick === 'recipe' ? pick : null;
+  return pick === 'meal' || pick === 'recipe' || pick === 'plan' ? pick : null;
 }
 
 export function newFoodHref(pick: Picking): Href {

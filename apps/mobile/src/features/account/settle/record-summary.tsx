@@ -115,6 +115,7 @@ function PersonSummary({ person }: { person: Person }): ReactNode {
 /** Enough of a record to tell two versions of it apart. A null record is a deletion. */
 export function RecordSummary({ kind, record }: { kind: RecordKind; record: DiaryRecord | null }): ReactNode {
   const t = useStrings(settleStrings);
+  const dayName = useDayName();
   switch (record?.kind) {
     case undefined:
       return <Summary title={t.deleted[kind]} />;
@@ -126,5 +127,7 @@ export function RecordSummary({ kind, record }: { kind: RecordKind; record: Diar
       return <PersonSummary person={record} />;
     case 'draft':
       return <Summary title={t.draft} />;
+    case 'plan':
+      return <Summary title={t.plan} lines={[dayName(record.day)]} />;
   }
 }

@@ -11,6 +11,6 @@ export function useAfterCreating(): { pick: Picking; saveLabel: string; onSaved:
   const common = useStrings(commonStrings);
   const pick = usePicking();
   return pick
-    ? { pick, saveLabel: pick === 'meal' ? t.saveAndAdd : t.saveAsIngredient, onSaved: ADD_TO[pick] }
+    ? { pick, saveLabel: pick === 'recipe' ? t.saveAsIngredient : t.saveAndAdd, onSaved: ADD_TO[pick] }
     : { pick, saveLabel: common.save, onSaved: ({ id }) => router.replace(`/food/${id}`) };
 }

@@ -28,11 +28,12 @@ export function IncomingMeal({
   const take = (how: 'replace' | 'add'): void => {
     const { incomingMeal } = useBuilderState.getState();
     if (!incomingMeal) return;
-    const { items, changes } = incomingMeal;
+    const { items, changes, planned } = incomingMeal;
     close();
     reportFoodChanges(draft.mealId, changes);
-    if (how === 'add') addItems(items);
-    else change((latest) => replacedBy(latest, incomingMeal, new Date()));
+    if (how === 'add')
+      addItems(items, planned && { line: [draft.line, planned.line].filter(Boolean).join('; ') });
+    else change((latest) => ({ ...replacedBy(latest, incomingMeal, new Date()), ...planned }));
   };
   const takeUnasked = useEffectEvent(() => take('replace'));
   useEffect(() => {

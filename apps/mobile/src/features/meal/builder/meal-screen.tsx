@@ -6,6 +6,7 @@ import { useStrings } from '@/i18n/strings';
 import { ClockNotices } from '@/parts/account/clock-notices';
 import { LostCopyNotice } from '@/parts/account/lost-copy-notice';
 import { TabScreen } from '@/parts/persons/tab-screen';
+import { TodaysPlan } from '@/parts/plans/todays-plan';
 import { ProblemNotices } from '@/parts/sync/sync-notices';
 import { TableOffer } from '@/parts/tables/table-offer';
 import { usePerson } from '@/state/diary/persons';
@@ -51,6 +52,7 @@ function NewMeal({ handle }: { handle: DraftHandle }): ReactNode {
       <WhatJustHappened handle={handle} />
       {handle.draft.items.some(({ kind }) => kind === 'food') && <CurrentValues handle={handle} />}
       {content}
+      {isEmptyDraft(handle.draft) && <TodaysPlan person={handle.person} />}
       <Habits handle={handle} items={items}>
         {isEmptyDraft(handle.draft) && (
           <EmptyState

@@ -12,6 +12,7 @@ import { LineField } from '@/parts/meal/line/line-field';
 import { lineStrings } from '@/parts/meal/line/strings';
 import { UnsettledRecipe } from '@/parts/meal/unsettled-recipe';
 import { useMealWords } from '@/parts/meal/use-meal-words';
+import { PlanInstead } from '@/parts/plans/plan-instead';
 import { useVisibleHeight } from '@/platform/keyboard';
 import { showDiaryDay } from '@/state/diary/diary-day';
 import { useReportFailure } from '@/state/diary/use-write';
@@ -115,6 +116,7 @@ export function useBuilder(handle: DraftHandle, { onSaved, onCopied, onDelete }:
   const content = (
     <>
       <MealHeading handle={handle} />
+      <PlanInstead draft={draft} line={line} />
       <ItemList handle={handle} line={line} waiting={count.waiting} typing={typing} />
       {[...new Set(count.waiting.values())].map((food) => (
         <UnsettledRecipe key={food.id} food={food} />

@@ -11,7 +11,7 @@ import { useStrings } from '@/i18n/strings';
 import type { AmountActions } from '@/parts/quantity/amount-sheet';
 import { DirectSheet } from '@/parts/quantity/direct-sheet';
 import { useCatalogFor } from '@/state/catalog/use-eater-catalog';
-import { createFood, scanFood } from '@/state/navigation/to-food-form';
+import { createFood, scanFood, type Picking } from '@/state/navigation/to-food-form';
 import { Button, IconButton } from '@/ui/button';
 import { Section } from '@/ui/list';
 import { Sheet } from '@/ui/sheet';
@@ -29,6 +29,8 @@ interface Props {
   line: Line;
   /** Whose meal it is. A recipe is nobody's. */
   personName?: string;
+  /** Where a scanned or created food comes back to, if not to the line's own kind of screen. */
+  pick?: Picking;
   /** The food that was scanned or created for this part, on another screen. */
   arrived: Food | null;
   forgetArrived: () => void;
@@ -53,6 +55,7 @@ export function PartEditor(props: Props): ReactNode {
   const { entry, line, personName, arrived, forgetArrived, amountSheet } = props;
   const { part } = entry;
   const { fibreInCarbs, hypo, purpose } = line.counting;
+  const { pick = purpose } = props;
   const t = useStrings(lineStrings);
   const splitAction = useSplitAction(fibreInCarbs);
   const catalog = useCatalogFor(line.counting.ageGroup);
@@ -95,8 +98,8 @@ export function PartEditor(props: Props): ReactNode {
   const take = (way: Way): void => {
     if (way === 'search' || way === 'knownCarbs') return go(way);
     forgetArrived();
-    if (way === 'scan') scanFood({ pick: purpose });
-    else createFood({ name, pick: purpose });
+    if (way === 'scan') scanFood({ pick });
+    else createFood({ name, pick });
   };
   const title = t.quoted(part.text);
   const choices = (except?: Food | Way): ReactNode => (

@@ -1,0 +1,41 @@
+import { defineStrings } from '@/i18n/strings';
+
+export const planPartStrings = defineStrings({
+  en: {
+    plans: 'Planned meals',
+    planned: 'Planned',
+    notInTotal: 'Planned, and not in the day’s total',
+    noFigure: 'No figure yet',
+    atLeast: 'The total leaves out dishes that have no figure.',
+    eaten: 'Eaten as planned',
+    someLeft: 'Some was left',
+    finish: 'Finish counting',
+    loggedOtherwise: 'This meal is already in the diary.',
+    howMuch: 'How much was eaten?',
+    shares: { threeQuarters: 'Three quarters', half: 'Half', quarter: 'A quarter' },
+    allBut: 'Everything but…',
+    somethingElse: 'Change it dish by dish',
+    hoursAhead: 'This meal is hours ahead. A plan counts in no total until you confirm it.',
+    keepAsPlan: 'Keep as a plan',
+    keptAsPlan: 'Kept as a plan',
+  },
+  fr: {
+    plans: 'Repas prévus',
+    planned: 'Prévu',
+    notInTotal: 'Prévu, hors du total du jour',
+    noFigure: 'Pas encore compté',
+    atLeast: 'Le total ne comprend pas les plats non comptés.',
+    eaten: 'Mangé comme prévu',
+    someLeft: 'Il en est resté',
+    finish: 'Finir de compter',
+    loggedOtherwise: 'Ce repas est déjà dans le journal.',
+    howMuch: 'Quelle part a été mangée ?',
+    shares: { threeQuarters: 'Les trois quarts', half: 'La moitié', quarter: 'Un quart' },
+    allBut: 'Tout, sauf…',
+    somethingElse: 'Modifier plat par plat',
+    hoursAhead:
+      'Ce repas est dans plusieurs heures. Un repas prévu ne compte dans aucun total avant d’être confirmé.',
+    keepAsPlan: 'Garder comme prévu',
+    keptAsPlan: 'Ajouté aux repas prévus',
+  },
+});

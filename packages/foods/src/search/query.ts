@@ -10,7 +10,7 @@ const MAX_WORDS = 32;
 const FILLERS = new Set(
   `some my fresh plain organic homemade ripe regular normal classic natural original small medium large big
    slice piece bowl glass cup mug plate portion serving can bottle pot handful square scoop frozen
-   bio nature maison frais fraiche mur classique petit grand gros grosse moyen moyenne
+   bio nature maison fermier fermiere local locale artisanal frais fraiche mur classique petit grand gros grosse moyen moyenne
    tranche morceau bol verre tasse assiette part canette bouteille poignee carre boule surgele`
     .split(/\s+/)
     .map(stem),

@@ -27,5 +27,6 @@ test("the language and each diary's last person are kept on the device", async (
   expect(JSON.parse(await AsyncStorage.getItem('preferences')).state).toEqual({
     language: 'fr',
     lastPersonIds: { home: 'lea', cloud: 'tom' },
+    dishes: [],
   });
 });

@@ -4,7 +4,7 @@ import { foodItem, snapshotOf } from '@carb-diary/core/counting/items';
 import { atCurrentValue, logAgain } from '@carb-diary/core/counting/log-again';
 import { portionMeasure } from '@carb-diary/core/counting/measures';
 import { AGE_GROUPS } from '@carb-diary/core/records/age-group';
-import { sampleFood } from '@carb-diary/samples/records';
+import { sampleFood, sampleMeal } from '@carb-diary/samples/records';
 import { describe, expect, it } from 'vitest';
 import { bundledTables } from '@carb-diary/foods/bundled';
 import { createCatalog } from './catalog';
@@ -69,6 +69,29 @@ describe('a child’s portions', () => {
     expect(part.quantity).toMatchObject({ measure: { size: 130, estimate: true }, count: 1 });
   });
 
+  it('is what the meal line proposes, from a habit or for a food with no portions', () => {
+    const rice = foodIn(adult, 'Rice, white, cooked');
+    const item = foodItem(
+      'i',
+      snapshotOf(rice),
+      { measure: portionMeasure(rice.portions[0]), count: 2 },
+      false,
+    );
+    const proposed = (line, catalog, history = []) => {
+      const { measure, count } = readMealLine(line, { catalog, language: 'en', history })[0].proposal
+        .quantity;
+      return measure.size * count;
+    };
+    expect(proposed('rice', nursery)).toBe(120);
+    expect(proposed('rice', nursery, [sampleMeal({ items: [item] })])).toBe(240);
+    const tables = openTables(bundledTables, [], 'en', 'GB');
+    const own = createCatalog(tables, [sampleFood({ name: 'Zorblat', category: 'dish', portions: [] })]);
+    expect(proposed('zorblat', catalogFor('nursery', own))).toBe(180);
+    expect(proposed('a bowl of zorblat', catalogFor('nursery', own))).toBeLessThan(
+      proposed('a bowl of zorblat', own),
+    );
+  });
+
   it('moves no item, and tells of the change when one is logged again', () => {
     const rice = foodIn(adult, 'Rice, white, cooked');
     const item = foodItem(
@@ -80,7 +103,7 @@ describe('a child’s portions', () => {
     expect(atCurrentValue(item, nursery.get(rice.id), false)).toBe(item);
     const { items, changes } = logAgain([item], nursery.get, false, () => 'j');
     expect(items[0].served).toBe(120);
-    expect(changes).toMatchObject([{ before: item.carbs, after: items[0].carbs }]);
+    expect(changes).toMatchObject([{ before: item.carbs, after: items[0].carbs, resized: { served: 120 } }]);
   });
 });
 

@@ -15,7 +15,10 @@ import { openDiaryFile } from './import/open-file';
 import { mealsOver } from './test/family';
 import { bytesOf, diaryWith, everything, importInto, NOW, planOf } from './test/importing';
 
-const PERSONS = [samplePerson(), samplePerson({ id: 'tom', name: '=Tom; "T"', fibreInCarbs: true })];
+const PERSONS = [
+  samplePerson({ birthYear: 2019 }),
+  samplePerson({ id: 'tom', name: '=Tom; "T"', fibreInCarbs: true }),
+];
 
 const piece = fc.constantFrom(...'=+-@\'";,\t\n 1/.eé€œ🍎<', 'Gâteau', 'n/a');
 const anyText = fc.array(piece, { maxLength: 8 }).map((pieces) => pieces.join(''));

@@ -27,6 +27,8 @@ export interface FoodChange {
   name: string;
   before: number;
   after: number | null;
+  /** The new item, when its portion now weighs more or less, as a growing child's serving does. */
+  resized?: FoodItem;
 }
 
 export interface LoggedAgain {
@@ -49,7 +51,12 @@ export function logAgain(
     const quantity = food && currentQuantity(asBefore, food);
     const today = food && quantity && foodItem(asBefore.id, snapshotOf(food), quantity, fibreInCarbs);
     if (today?.carbs !== asBefore.carbs) {
-      changes.push({ name: (today ?? asBefore).name, before: asBefore.carbs, after: today?.carbs ?? null });
+      changes.push({
+        name: (today ?? asBefore).name,
+        before: asBefore.carbs,
+        after: today?.carbs ?? null,
+        ...(today && today.served !== asBefore.served ? { resized: today } : {}),
+      });
     }
     return today ?? asBefore;
   });

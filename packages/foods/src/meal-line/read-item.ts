@@ -1,4 +1,5 @@
 import type { Quantity } from '@carb-diary/core/counting/items';
+import { currentQuantity } from '@carb-diary/core/counting/log-again';
 import type { Food } from '@carb-diary/core/records/food';
 import { isArticle, UNCLEAR } from './amount';
 import { amountDoubt } from './amount-doubt';
@@ -148,7 +149,7 @@ function guessAsBefore(item: TypedItem, named: FoodChoice | null, context: ReadC
   const guess = guessAmong({ foods: [food, ...(named?.foods ?? [])], sure }, item, context, () => []);
   if (!sameAmount || !guess.reason || item.amount?.measured || chosen.basis.unit !== food.nutrition.unit)
     return guess;
-  const match = { food, quantity: { measure: chosen.measure, count: chosen.count } };
+  const match = { food, quantity: currentQuantity(chosen, food) ?? chosen };
   return { ...guess, match, open: false, others: [match, ...guess.others.slice(1)] };
 }
 

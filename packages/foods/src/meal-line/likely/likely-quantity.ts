@@ -3,6 +3,7 @@ import type { Quantity } from '@carb-diary/core/counting/items';
 import { portionMeasure, UNIT_MEASURE } from '@carb-diary/core/counting/measures';
 import type { Category, Food } from '@carb-diary/core/records/food';
 import type { Catalog } from '../../catalog';
+import { helpingFor } from '../../child-portions';
 import { GRAM } from '../../words/units';
 import type { Amount } from '../amount';
 import { describedPortions } from '../described-portions';
@@ -75,13 +76,17 @@ export const times = ({ measure, count }: Quantity, factor: number): Quantity =>
 });
 
 /** What a person takes of a food when they give no amount. A plural such as "sausages" is more than one. */
-export function usualQuantity(food: Food, { name }: Pick<TypedItem, 'name'>, { region }: Catalog): Quantity {
+export function usualQuantity(
+  food: Food,
+  { name }: Pick<TypedItem, 'name'>,
+  { region, ageGroup }: Catalog,
+): Quantity {
   const portions = describedPortions(food.portions, region);
   const [first] = portions;
   if (!first)
     return food.nutrition.unit === 'serving'
       ? { measure: UNIT_MEASURE, count: 1 }
-      : inGrams(HELPING[food.category]);
+      : inGrams(helpingFor(ageGroup, food, HELPING[food.category]));
   const one = first.noun === null || first.noun === 'piece';
   const plural =
     one &&
@@ -161,11 +166,17 @@ function fromCount(
     amountOf(best.quantity) * MOST_UNLIKE < ml * count * densityOf(food, catalog);
   if (best && !unlike && best.fit >= (ml ? fit : 0.15)) return best;
   const factor = count * sizeFactor(sizes);
+  if (ml && noun === 'bowl') {
+    const bowl = helpingFor(catalog.ageGroup, food, ml * densityOf(food, catalog));
+    return { quantity: inGrams(bowl * factor), fit };
+  }
   if (ml) return { quantity: inGrams(ml * factor * densityOf(food, catalog)), fit };
   const usual = usualQuantity(food, { name: [] }, catalog);
   // A pack of sweets is not one sweet.
-  if (/^(packet|box|container|tube|serving|plate)$/.test(noun) && amountOf(usual) < CRUMB_GRAMS)
-    return { quantity: inGrams(HELPING[food.category] * factor), fit: 0.1 };
+  if (/^(packet|box|container|tube|serving|plate)$/.test(noun) && amountOf(usual) < CRUMB_GRAMS) {
+    const group = noun === 'serving' || noun === 'plate' ? catalog.ageGroup : null;
+    return { quantity: inGrams(helpingFor(group, food, HELPING[food.category]) * factor), fit: 0.1 };
+  }
   const share = Object.hasOwn(SHARES, noun) && amountOf(usual) > 2 * SMALL_PIECE_GRAMS ? SHARES[noun] : 1;
   return { quantity: times(usual, factor * (share ?? 1)), fit: 0.1 };
 }

@@ -49,9 +49,11 @@ function FoodChangesNotice({ mealId }: { mealId: string }): ReactNode {
   const format = useFormat();
   const found = useBuilderState(({ foodChanges }) => foodChanges);
   if (found?.mealId !== mealId || found.changes.length === 0) return null;
-  const lines = found.changes.map(({ name, before, after }) =>
-    after === null ? t.foodGone(name) : t.foodChanged(name, format.carbs(before), format.carbs(after)),
-  );
+  const lines = found.changes.map(({ name, before, after, resized }) => {
+    if (after === null) return t.foodGone(name);
+    const [was, is] = [format.carbs(before), format.carbs(after)];
+    return resized ? t.portionChanged(name, format.quantity(resized), was, is) : t.foodChanged(name, was, is);
+  });
   return (
     <Notice kind="caution" title={t.changedTitle} message={lines.join('\n')}>
       <Button

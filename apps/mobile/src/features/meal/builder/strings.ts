@@ -43,6 +43,8 @@ export const builderStrings = defineStrings({
     changedTitle: 'A food has changed',
     foodChanged: (name: string, before: string, after: string) =>
       `${name} has changed: ${after} instead of ${before}.`,
+    portionChanged: (name: string, portion: string, before: string, after: string) =>
+      `${name} is now ${portion}: ${after} of carbs instead of ${before}.`,
     foodGone: (name: string) => `${name} was deleted or is measured differently: its old figures are used.`,
     oldDraft: (day: string, time: string) =>
       `This meal was started earlier (${day}, ${time}) and never saved.`,
@@ -102,6 +104,8 @@ export const builderStrings = defineStrings({
     gone: 'Ce repas n’est plus dans le journal',
     changedTitle: 'Un aliment a changé',
     foodChanged: (name, before, after) => `${name} a changé\u00a0: ${after} au lieu de ${before}.`,
+    portionChanged: (name, portion, before, after) =>
+      `${name} passe à ${portion}\u00a0: ${after} de glucides au lieu de ${before}.`,
     foodGone: (name) =>
       `${name} n’existe plus ou se mesure autrement\u00a0: ses anciennes valeurs sont reprises.`,
     oldDraft: (day, time) => `Ce repas a été commencé plus tôt (${day}, ${time}) sans être enregistré.`,

@@ -10,6 +10,7 @@ import { dishRows } from './dishes';
 import { readEverydayEntries } from './everyday-entries';
 import { buildEverydayList } from './everyday-list';
 import { buildGlossary } from './glossary';
+import { buildPictures } from './pictures';
 import { readUsda } from './usda';
 
 const usda = readUsda();
@@ -49,12 +50,14 @@ const tables: BundledTables = {
   glossary: buildGlossary(entries),
 };
 
-const folder = new URL('../generated/', import.meta.url);
-const unfinished = new URL(`tables.${process.pid}.tmp`, folder);
-mkdirSync(folder, { recursive: true });
-// Engines and bundlers read one string of JSON several times faster than the same data as code.
-writeFileSync(
-  unfinished,
-  `export const bundledTables = JSON.parse(${JSON.stringify(JSON.stringify(tables))});\n`,
-);
-renameSync(unfinished, new URL('tables.js', folder));
+function writeModule(file: string, name: string, data: object): void {
+  const folder = new URL('../generated/', import.meta.url);
+  const unfinished = new URL(`${file}.${process.pid}.tmp`, folder);
+  mkdirSync(folder, { recursive: true });
+  // Engines and bundlers read one string of JSON several times faster than the same data as code.
+  writeFileSync(unfinished, `export const ${name} = JSON.parse(${JSON.stringify(JSON.stringify(data))});\n`);
+  renameSync(unfinished, new URL(`${file}.js`, folder));
+}
+
+writeModule('tables', 'bundledTables', tables);
+writeModule('pictures', 'bundledPictures', buildPictures(entries));

@@ -19,6 +19,8 @@ Food data
 ${await tableCredits()}
 - Products looked up by barcode: © Open Food Facts contributors, Open Database License; UPCitemdb.
 
+Pictures of foods
+${readFileSync(join(ROOT, 'packages/foods/pictures/NOTICE.txt'), 'utf8')}
 Compiled to WebAssembly
 - SQLite (public domain) by way of wa-sqlite (MIT), in expo-sqlite.
 - ZXing-C++ (Apache-2.0), in zxing-wasm.

@@ -22,6 +22,8 @@ export const pictureNameOf = (entry: EverydayEntry): string | undefined => ruleF
 
 /** A food that is weighed before it is cooked or diluted must not be matched to what is on the table. */
 const NOT_AS_SERVED = /\b(uncooked|weighed|powder|granules|concentrate|undiluted|condensed|dried|mix|frozen$)/i;
+/** Only part of such a food is the one that would be drawn. */
+const WITH_ANOTHER = / on toast| with (rice|liquid|bread|sausages|meat|vegetables)\b/;
 /** These foods are served dry. */
 const isCereal = (look: LookName): boolean => LOOKS[look].served === 'bowl' && !LOOKS[look].sauce;
 /** A cup of the food as it is drawn, rather than mashed or packed down. */
@@ -33,7 +35,8 @@ export function appearanceOf(entry: EverydayEntry): Appearance | undefined {
   if (!Object.hasOwn(LOOKS, name) || !colours[0] || !colours.every((one) => /^#[0-9A-F]{6}$/.test(one)))
     throw new Error(`"${entry.en}" has the look "${name} ${colours.join(' ')}", which cannot be drawn.`);
   const look = name as LookName;
-  if (NOT_AS_SERVED.test(entry.en) || (isUncooked({ state: entry.state }) && !isCereal(look))) return undefined;
+  if (NOT_AS_SERVED.test(entry.en) || WITH_ANOTHER.test(entry.en)) return undefined;
+  if (isUncooked({ state: entry.state }) && !isCereal(look)) return undefined;
   const { served, density: usual } = LOOKS[look];
   // A cup of a sliced food is one of cubes or crumbs, with air between them.
   const isLoose = served === 'heap' || served === 'bowl' || served === 'glass';

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { Picture } from './picture';
 import { radius, type Tone } from './theme';
 import { useTheme } from './use-theme';
 
@@ -23,8 +24,13 @@ export const Icon = memo(function Icon({ glyph: Drawing, size = 22, tone = 'text
   );
 });
 
+interface TileProps extends Props {
+  /** An SVG to show instead of the icon. */
+  picture?: string;
+}
+
 /** An icon on a wash of the accent, to lead a row or an empty state. */
-export const IconTile = memo(function IconTile({ glyph, size = 40, tone = 'accent' }: Props): ReactNode {
+export const IconTile = memo(function IconTile({ glyph, picture, size = 40, tone = 'accent' }: TileProps): ReactNode {
   const theme = useTheme();
   const washes: Partial<Record<Tone, string>> = {
     accent: theme.accentWash,
@@ -39,7 +45,7 @@ export const IconTile = memo(function IconTile({ glyph, size = 40, tone = 'accen
   };
   return (
     <View style={[tile, { alignItems: 'center', justifyContent: 'center' }]}>
-      <Icon glyph={glyph} size={size / 2} tone={tone} />
+      {picture ? <Picture svg={picture} size={size * 0.7} /> : <Icon glyph={glyph} size={size / 2} tone={tone} />}
     </View>
   );
 });

@@ -89,6 +89,8 @@ interface ListRowProps {
   title: string;
   subtitle?: string;
   glyph?: Glyph;
+  /** An SVG that the glyph's tile shows instead. */
+  picture?: string;
   /** Instead of a glyph: an avatar, say. */
   leading?: ReactNode;
   /** A figure or a value, inside the tappable area. */
@@ -130,7 +132,7 @@ export function ListRow(props: ListRowProps): ReactNode {
   );
   const content = (
     <>
-      {glyph ? !narrow && <IconTile glyph={glyph} tone={danger ? 'danger' : 'accent'} /> : props.leading}
+      {glyph ? !narrow && <IconTile glyph={glyph} picture={props.picture} tone={danger ? 'danger' : 'accent'} /> : props.leading}
       {narrow ? (
         <Row grow wrap style={styles.stacked}>
           {main}

@@ -30,13 +30,13 @@ export function drawAmount(
   const ml = grams / density;
   const width = 2 * PLATE.radius;
   const plated = (food: Shape[], scale: Scale): Drawing => ({
-    viewBox: '-17.5 -10.6 31.5 21',
+    viewBox: '-17.5 -10.8 31.5 20.2',
     shapes: [...fork(-15.3, ware), ...plate(ware), ...food],
     scale,
   });
   switch (look.served) {
     case 'heap':
-      return plated(heap(ml, look, colours), { of: 'plate', width });
+      return plated(heap(ml, grams, look, colours), { of: 'plate', width });
     case 'wedge':
       return plated(wedge(ml, look, colours), { of: 'wedge', width, thickness: look.thickness });
     case 'slices':
@@ -45,13 +45,13 @@ export function drawAmount(
       return plated(baton(ml, look, colours), { of: 'baton', width, length: batonLength(ml, look) });
     case 'bowl':
       return {
-        viewBox: '-9.8 -6.6 24 16',
+        viewBox: '-10.2 -6 24.3 15.6',
         shapes: [...spoon(10.8, 2.4, ware), ...bowl(bowlful(ml, look, colours), ware)],
         scale: { of: 'bowl', width: 2 * BOWL.radius },
       };
     case 'glass':
       return {
-        viewBox: '-11.25 -13.4 22.5 15',
+        viewBox: '-11.7 -13.4 23.4 15',
         shapes: glass(glassLevel(ml), colours[0] ?? ware.china, ware),
         scale: { of: 'glass', width: 2 * GLASS.rim, height: GLASS.height },
       };

@@ -98,7 +98,7 @@ export const batonLength = (ml: number, look: Baton): number => ml / batonSectio
 function volumeRange(look: Look): [least: number, most: number] {
   switch (look.served) {
     case 'heap':
-      return [35, Math.min(600 / look.density, (Math.PI * PLATE.well ** 3 * look.slope * 1.4) / 2)];
+      return [35, Math.min(600 / look.density, (Math.PI * PLATE.well ** 3 * look.slope * 1.8) / 2)];
     case 'bowl':
       return [50, bowlVolume(BOWL.radius - 0.7)];
     case 'glass':

@@ -21,37 +21,53 @@ function silhouette(mound: Mound, lumps: number): string {
 
 const GARNISH: Piece = { form: 'chunk', length: 0.75, width: 0.75 };
 
-/** Large pieces come in every colour. Among small ones, the other colours are bits mixed in. */
-function covering(ml: number, piece: Piece, mound: Mound, colours: readonly string[]): Shape[] {
-  const count = Math.min(piecesIn(ml, piece), piecesOver(mound, piece, piece.form === 'swirl' ? 0.32 : 2.1));
-  if (piece.length === piece.width || colours.length === 1) return strew(count, piece, mound, colours);
+/** Pieces as wide as they are long come in every colour. Among others, the later colours are bits mixed in. */
+function covering(most: number, piece: Piece, mound: Mound, colours: readonly string[]): Shape[] {
+  const count = Math.min(most, piecesOver(mound, piece, piece.form === 'swirl' ? 0.32 : 2.3));
+  if ((piece.length === piece.width && piece.width > GARNISH.width) || colours.length === 1)
+    return strew(count, piece, mound, colours);
   return [
     ...strew(count, piece, mound, colours.slice(0, 1)),
     ...strew(piecesOver(mound, GARNISH, 0.1), GARNISH, mound, colours.slice(1), 1),
   ];
 }
 
-export function heap(ml: number, { slope, piece }: Heap, colours: readonly string[]): Shape[] {
+/** Light on the crest, without which a heap of small pieces looks flat. */
+function crestLight({ radius, height }: Mound): Shape[] {
+  return [0.75, 0.6, 0.45, 0.3].map((share) => ({
+    d: oval(seen([-0.08 * radius, 0], height * (1 - share ** 2)), radius * share, radius * share * 0.55),
+    fill: '#FFFFFF',
+    opacity: 0.05,
+  }));
+}
+
+export function heap(ml: number, grams: number, { slope, piece }: Heap, colours: readonly string[]): Shape[] {
   const [colour = '#FFFFFF'] = colours;
   const mound = moundOf(ml, slope);
   const isSmooth = piece.form === 'swirl';
+  const count = piecesIn(grams, piece);
   const inset = isSmooth ? 0 : Math.min(mound.radius * 0.6, piece.length * 0.3);
   const body = silhouette({ ...mound, radius: mound.radius - inset }, isSmooth ? 0.018 : 0.008);
+  // Too few pieces to hide the plate have no heap under them.
+  const isMassed = isSmooth || count >= piecesOver(mound, piece, 1.3);
+  const mass = [
+    { d: body, fill: shade(colour, -0.2), down: isSmooth ? 0.25 : 0 },
+    { d: body, fill: shade(colour, isSmooth ? -0.03 : -0.22) },
+  ];
   const pieces = isSmooth ? { ...mound, radius: mound.radius * 0.9 } : mound;
   return [
-    { d: oval([0.15, 0.3], mound.radius - inset / 2), fill: '#000000', opacity: 0.13 },
-    { d: body, fill: shade(colour, -0.2), down: isSmooth ? 0.25 : 0 },
-    { d: body, fill: shade(colour, isSmooth ? -0.03 : -0.26) },
-    ...covering(ml, piece, pieces, colours),
+    { d: oval([0.15, 0.3], mound.radius - inset / 2), fill: '#000000', opacity: isMassed ? 0.15 : 0.07 },
+    ...(isMassed ? mass : []),
+    ...covering(count, piece, pieces, colours),
+    ...(isMassed ? crestLight(mound) : []),
   ];
 }
 
 export function bowlful(ml: number, { piece, sauce }: Bowlful, colours: readonly string[]): Shape[] {
   const [colour = '#FFFFFF', ...floating] = colours;
   const level = bowlLevel(ml);
-  const flat = { radius: level.radius, height: 0 };
   const surface = oval([0, 0], level.radius);
-  const inside = { ...flat, radius: level.radius - piece.length * 0.3 };
+  const inside = { radius: level.radius - piece.length * 0.2, height: 0 };
   const shapes: Shape[] = sauce
     ? [
         { d: surface, fill: shade(colour, -0.1) },
@@ -60,6 +76,6 @@ export function bowlful(ml: number, { piece, sauce }: Bowlful, colours: readonly
           ? strew(piecesOver(inside, piece, piece.length > 1 ? 0.75 : 0.16), piece, inside, floating)
           : []),
       ]
-    : [{ d: surface, fill: shade(colour, -0.35) }, ...covering(ml, piece, flat, colours)];
+    : [{ d: surface, fill: shade(colour, -0.28) }, ...covering(Infinity, piece, inside, colours)];
   return shapes.map((shape) => ({ ...shape, down: (shape.down ?? 0) + belowRim(level) }));
 }

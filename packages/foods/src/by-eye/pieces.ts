@@ -1,12 +1,10 @@
 import { heightAt, type Mound, type Point } from './geometry';
 import type { Piece } from './looks';
-import { around, jitter, line, oval, polygon, scatter, seen, shade, times, TURN, xy, type Shape } from './shapes';
+import { around, blob, jitter, line, oval, scatter, seen, shade, times, TURN, xy, type Shape } from './shapes';
 
 /** Pieces are drawn a layer to a path, which keeps a thousand grains of rice to twenty paths. */
 const LAYERS = 6;
 const MOST_IN_LAYER = 420;
-/** The share of a heap that is food rather than air. */
-const PACKING = 0.62;
 
 const isSolid = ({ form }: Piece): boolean => ['flake', 'chunk', 'disc', 'floret'].includes(form);
 
@@ -47,10 +45,10 @@ function outline({ form, length, width }: Piece, centre: Point, mound: Mound, se
       }).join('');
     case 'flake':
     case 'chunk': {
-      const [corners, rough] = form === 'flake' ? [9, 0.45] : [5, 0.25];
-      return polygon(
+      const [corners, rough] = form === 'flake' ? [11, 0.55] : [5, 0.35];
+      return blob(
         times(corners, (at) => {
-          const reach = (size / 2) * (1 - rough * jitter(seed, at + 4));
+          const reach = (size / (form === 'chunk' ? 1.8 : 1.6)) * (1 - rough * jitter(seed, at + 4));
           const [across, down] = around([0, 0], reach, angle + (TURN * at) / corners);
           return [x + across, y + down * 0.78];
         }),
@@ -62,14 +60,14 @@ function outline({ form, length, width }: Piece, centre: Point, mound: Mound, se
 /** One layer of pieces: their shaded sides, their tops, then the light on them. */
 function painted(piece: Piece, d: string, colour: string): Shape[] {
   const { form, width } = piece;
-  const side = shade(colour, -0.24);
+  const side = shade(colour, form === 'floret' ? -0.32 : -0.24);
   if (form === 'swirl')
     return [
       { d, stroke: side, width: width * 0.7, down: width * 0.5, opacity: 0.3 },
       { d, stroke: shade(colour, 0.3), width, opacity: 0.75 },
     ];
   if (isSolid(piece)) {
-    const rounding = width * (form === 'chunk' ? 0.24 : 0.06);
+    const rounding = width * (form === 'chunk' ? 0.2 : 0.06);
     const thickness = width * (form === 'chunk' ? 0.17 : form === 'flake' ? 0.04 : 0.13);
     const rim = form === 'floret' ? shade(colour, -0.12) : form === 'chunk' ? colour : shade(colour, 0.2);
     return [
@@ -101,10 +99,12 @@ function footprint({ form, length, width }: Piece): number {
   return form === 'ring' ? length * length * 0.6 : length * width * (form === 'stick' ? 1 : 0.75);
 }
 
-/** How many pieces a volume holds. A small helping of potatoes is three pieces, not a covered mound. */
-export function piecesIn(ml: number, piece: Piece): number {
-  const thickness = piece.form === 'flake' ? 0.15 : piece.width * (piece.form === 'disc' ? 0.3 : 0.8);
-  return Math.max(1, Math.round((ml * PACKING) / (footprint(piece) * thickness)));
+/** How many pieces a weight is. A small helping of potatoes is three pieces, not a covered mound. */
+export function piecesIn(grams: number, piece: Piece): number {
+  const { form, width } = piece;
+  // A moist food weighs about a gram a millilitre. Of a chip's width, a third is air.
+  const depth = form === 'flake' ? 0.06 : width * (form === 'disc' ? 0.25 : form === 'floret' ? 0.4 : 0.7);
+  return Math.max(1, Math.round(grams / (footprint(piece) * depth)));
 }
 
 /** How many pieces cover a mound `cover` times over. */
@@ -116,15 +116,16 @@ export function piecesOver({ radius }: Mound, piece: Piece, cover: number): numb
 export function strew(count: number, piece: Piece, mound: Mound, colours: readonly string[], salt = 0): Shape[] {
   const reach = Math.max(mound.radius * 0.45, mound.radius - Math.min(piece.length * 0.36, piece.width * 1.6));
   const places = scatter(count, reach, salt).map((centre, at) => ({ centre, seed: at + salt * 1000 }));
-  const isLumpy = piece.width > 1.5 && piece.form !== 'flake';
+  const isLumpy = piece.width > 1.5 && !['flake', 'disc'].includes(piece.form);
   // Large pieces hide those behind them, so their layers go from the back to the front.
   if (isLumpy) places.sort((a, b) => a.centre[1] - b.centre[1]);
   const layers = Math.min(count, isLumpy ? LAYERS * 4 : LAYERS);
-  const layerOf = (at: number): number => (isLumpy ? Math.floor((at * layers) / count) : at % layers);
+  const layerOf = (at: number): number => Math.floor(layers * (isLumpy ? at / count : jitter(at, 9)));
   return times(layers, (layer) => {
     const outlines = places
       .filter((_, at) => layerOf(at) === layer)
       .map(({ centre, seed }) => outline(piece, centre, mound, seed));
+    if (outlines.length === 0) return [];
     const light = isLumpy ? jitter(layer, 7) : (layer + 1) / layers;
     const colour = shade(colours[layer % colours.length] ?? '#FFFFFF', 0.15 * light - 0.11);
     const shapes = painted(piece, outlines.join(''), colour);

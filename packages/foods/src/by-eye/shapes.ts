@@ -12,7 +12,7 @@ export interface Shape {
 }
 
 /** The table is seen from where an eater sits, with no perspective, so that widths can be compared anywhere. */
-const VIEW_ANGLE = (44 * Math.PI) / 180;
+const VIEW_ANGLE = (39 * Math.PI) / 180;
 /** What a centimetre towards the eater, and one upwards, measure in the picture. */
 export const DEPTH = Math.sin(VIEW_ANGLE);
 export const RISE = Math.cos(VIEW_ANGLE);
@@ -32,6 +32,15 @@ const short = (value: number): number => Math.round(value * 100) / 100;
 export const xy = ([x, y]: Point): string => `${short(x)} ${short(y)}`;
 export const line = (points: readonly Point[]): string => `M${points.map(xy).join('L')}`;
 export const polygon = (points: readonly Point[]): string => `${line(points)}Z`;
+
+/** A polygon with its corners rounded off. */
+export function blob(corners: readonly Point[]): string {
+  const midway = (at: number): string => {
+    const [from = [0, 0], to = from] = [corners[at % corners.length], corners[(at + 1) % corners.length]];
+    return xy([(from[0] + to[0]) / 2, (from[1] + to[1]) / 2]);
+  };
+  return `M${midway(corners.length - 1)}${corners.map((corner, at) => `Q${xy(corner)} ${midway(at)}`).join('')}Z`;
+}
 
 export function arcTo(end: Point, across: number, down: number, clockwise = false): string {
   return `A${xy([across, down])} 0 0 ${Number(clockwise)} ${xy(end)}`;
@@ -65,6 +74,8 @@ export function scatter(count: number, radius: number, salt = 0): Point[] {
   const gap = radius / Math.sqrt(count);
   return times(count, (at) => {
     const seed = around([0, 0], gap * Math.sqrt(at + 0.3), at * GOLDEN_ANGLE + salt * 2.1);
-    return around(seed, gap * 0.55 * jitter(at, salt), TURN * jitter(at, salt + 0.5));
+    const [x, y] = around(seed, gap * 0.8 * jitter(at, salt), TURN * jitter(at, salt + 0.5));
+    const kept = Math.min(1, radius / Math.hypot(x, y));
+    return [x * kept, y * kept];
   });
 }

@@ -62,8 +62,9 @@ export function wedge(ml: number, look: Wedge, colours: readonly string[]): Shap
     ...(of === 'cake' && topping ? [band(0.4, 0.52, topping)] : []),
     solid(face(radius), of === 'cake' ? top : PASTRY),
     ...(of === 'pizza' ? [solid(face(radius - crust + 0.35), TOMATO)] : []),
+    { d: face(radius - crust), stroke: shade(PASTRY, -0.15), width: 0.15, opacity: of === 'tart' ? 1 : 0 },
     solid(face(radius - crust - (of === 'pizza' ? 0.2 : 0)), top),
-    { d: dots(spread(170, 0.5, 1), thickness, 0.45), fill: shade(top, -0.25), opacity: 0.3 },
+    { d: dots(spread(170, 0.5, 1), thickness, 0.45), fill: shade(top, -0.25), opacity: of === 'cake' ? 0.1 : 0.3 },
     ...(of === 'pizza' ? [{ d: dots(spread(90, 0.5, 3), thickness, 0.4), fill: TOMATO, opacity: 0.6 }] : []),
     ...(topping
       ? [

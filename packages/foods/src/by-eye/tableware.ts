@@ -8,7 +8,7 @@ export const TABLEWARE = {
 };
 export type Tableware = (typeof TABLEWARE)['light'];
 
-export const CUTLERY_LENGTH = 19;
+const CUTLERY_LENGTH = 19;
 const MIDDLE: Point = [0, 0];
 
 export function plate({ china, well, edge }: Tableware): Shape[] {
@@ -24,7 +24,6 @@ export function plate({ china, well, edge }: Tableware): Shape[] {
 /** Half of a piece of cutlery, from its tip to the end of its handle, as pairs of half-width and length. */
 const FORK = [0.08, 0, 0.1, 3.9, 0, 4.1];
 const FORK_BODY = [1.15, 3.9, 1.05, 5, 0.35, 6.4, 0.25, 8.5, 0.7, 17.6, 0.55, 18.6, 0.15, 19];
-const SPOON = [0.4, 0, 1.2, 0.6, 1.8, 1.8, 2, 3.2, 1.7, 4.8, 0.9, 5.9, ...FORK_BODY.slice(4)];
 
 function mirrored(half: readonly number[], x: number, y: number): string {
   const side = (sign: number): Point[] =>
@@ -42,8 +41,12 @@ export function fork(x: number, ware: Tableware): Shape[] {
 }
 
 export function spoon(x: number, y: number, ware: Tableware): Shape[] {
-  const hollow = oval(seen([x, y + 3.1 - CUTLERY_LENGTH / 2]), 1.45, 2.3 * DEPTH);
-  return [steelShape(mirrored(SPOON, x, y), ware), { d: hollow, fill: shade(ware.steel, 0.35) }];
+  const head = seen([x, y + 3.2 - CUTLERY_LENGTH / 2]);
+  return [
+    steelShape(mirrored(FORK_BODY, x, y), ware),
+    steelShape(oval(head, 1.9, 3.2 * DEPTH), ware),
+    { d: oval(head, 1.5, 2.6 * DEPTH), fill: shade(ware.steel, 0.35) },
+  ];
 }
 
 /** The middle of the bowl's rim is the picture's origin. */
@@ -60,9 +63,9 @@ export function bowl(contents: readonly Shape[], { china, well, edge }: Tablewar
   const wall = (down: number): string =>
     `M${xy(left)}${arcTo(right, outer, outer)}${arcTo(left, outer, down, true)}Z`;
   return [
-    { d: oval([0, outer - 1.3], 4.6, 1.9), fill: edge, opacity: 0.45 },
     { d: oval(MIDDLE, radius), fill: well },
     ...contents,
+    { d: oval([0, outer - 1.1], 4.2, 1.6), fill: shade(edge, -0.1) },
     { d: wall(radius * DEPTH), fill: edge },
     { d: oval(MIDDLE, radius + 0.1), stroke: china, width: 0.4 },
   ];

@@ -6,6 +6,7 @@ import { dish } from '@carb-diary/foods/tables/definitions/dish';
 import type { ReactNode } from 'react';
 import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
+import { useFoodPictures } from '@/state/catalog/use-food-pictures';
 import { CarbFigure } from '@/ui/carb-figure';
 import { CATEGORY_GLYPHS } from '@/ui/food-glyphs';
 import { Column, Row } from '@/ui/layout';
@@ -23,6 +24,7 @@ interface Props {
 export function FoodRow({ food, fibreInCarbs, onPress }: Props): ReactNode {
   const t = useStrings(searchStrings);
   const format = useFormat();
+  const pictures = useFoodPictures();
   const { nutrition } = food;
   const amount = referenceAmount(nutrition);
   const unsettled = isUnsettled(food);
@@ -45,6 +47,7 @@ export function FoodRow({ food, fibreInCarbs, onPress }: Props): ReactNode {
     <ListRow
       testID="food"
       glyph={CATEGORY_GLYPHS[food.category]}
+      picture={pictures?.picture(food)}
       title={food.name}
       trailing={figure}
       onPress={onPress}

@@ -5,11 +5,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
+import { useFoodPictures } from '@/state/catalog/use-food-pictures';
 import { CarbFigure } from '@/ui/carb-figure';
 import { itemGlyph } from '@/ui/food-glyphs';
 import { Icon, type Glyph } from '@/ui/icon';
 import { Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list';
+import { Picture } from '@/ui/picture';
 import { Tag } from '@/ui/tag';
 import { Text } from '@/ui/text';
 import { radius } from '@/ui/theme';
@@ -45,10 +47,10 @@ const styles = StyleSheet.create({
 });
 
 /** Pencilled in, where a counted item's tile is filled. */
-function OutlineTile({ glyph }: { glyph: Glyph }): ReactNode {
+function OutlineTile({ glyph, picture }: { glyph: Glyph; picture?: string }): ReactNode {
   return (
     <View style={[styles.outline, { borderColor: useTheme().caution }]}>
-      <Icon glyph={glyph} size={20} tone="caution" />
+      {picture ? <Picture svg={picture} size={26} /> : <Icon glyph={glyph} size={20} tone="caution" />}
     </View>
   );
 }
@@ -60,8 +62,9 @@ export function ItemRow({ item, fibreInCarbs, unsettled, minor, proposal, ...row
   const eaten = useMealWords().eaten(item);
   const food = item.kind === 'food' ? item : null;
   const isOurDish = food?.foodId.startsWith(`${dish.id}-`);
-  const glyph = itemGlyph(item);
-  const tile = proposal ? { leading: <OutlineTile glyph={glyph} /> } : { glyph };
+  const pictures = useFoodPictures();
+  const icon = { glyph: itemGlyph(item), picture: food ? pictures?.picture({ id: food.foodId }) : undefined };
+  const tile = proposal ? { leading: <OutlineTile {...icon} /> } : icon;
   const hasTile = useRowTiles();
   const figure = (
     <CarbFigure

@@ -56,6 +56,8 @@ interface Props<Item extends MealItem> extends AmountActions<Item> {
   /** Shown in the field, after the number. */
   measureName?: string;
   isNew: boolean;
+  /** Sets the amount in another way, in the place of its field. */
+  picker?: ReactNode;
   /** The amount may be a fraction. */
   fractions?: boolean;
   /** What the food would go onto, where it can be weighed. */
@@ -179,7 +181,7 @@ export function AmountSheet<Item extends MealItem>(props: Props<Item>): ReactNod
       // Selecting once typing has begun would make the next digit replace those before it.
       onShow={() => !form.typed && focusAmount()}
     >
-      {plate && scale.readings ? (
+      {props.picker ? props.picker : plate && scale.readings ? (
         <ScaleFields
           readings={scale.readings}
           plate={plate}

@@ -15,17 +15,21 @@ import { secondLook } from '@carb-diary/core/counting/second-look';
 import { countRule } from '@carb-diary/core/forms/quantity-form';
 import type { CarbBasis, Food } from '@carb-diary/core/records/food';
 import type { FoodItem, MealItem, Measure } from '@carb-diary/core/records/meal';
+import Eye from 'lucide-react-native/icons/eye';
 import Target from 'lucide-react-native/icons/target';
 import { useState, type ReactNode } from 'react';
 import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
 import { UnsettledRecipe } from '@/parts/meal/unsettled-recipe';
 import { newId } from '@/platform/ids';
+import { useFoodPictures } from '@/state/catalog/use-food-pictures';
 import { Button } from '@/ui/button';
 import { Choice } from '@/ui/choice';
 import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import { AmountSheet, type AmountActions } from './amount-sheet';
+import { ByEyeFields } from './by-eye/by-eye-fields';
+import { byEyeStrings } from './by-eye/strings';
 import { quantityStrings } from './strings';
 import { useAmountForm } from './use-amount-form';
 
@@ -80,6 +84,18 @@ export function QuantitySheet(props: Props): ReactNode {
     build: (quantity) => foodItem(id, snapshot, quantity, fibreInCarbs),
   });
 
+  const eye = useStrings(byEyeStrings);
+  const pictures = useFoodPictures();
+  const appearance = food && pictures?.appearance(food);
+  const [byEye, setByEye] = useState(false);
+  const typeAgain = (): void => {
+    setByEye(false);
+    if (form.item) form.setQuantity({ measure: UNIT_MEASURE, count: form.item.served });
+  };
+  const picker = byEye && appearance && (
+    <ByEyeFields food={food} appearance={appearance} form={form} onLeave={typeAgain} />
+  );
+
   const offered = measuresOf(basis, food, initial.measure);
   // With more below them they take one line, which must start with the one in use.
   const oneLine = Boolean(props.leftovers || props.extra);
@@ -117,7 +133,8 @@ export function QuantitySheet(props: Props): ReactNode {
       measureName={form.measure.kind === 'portion' || unit === 'serving' ? undefined : nameOf(form.measure)}
       isNew={!item}
       fractions
-      plate={unit === 'g' ? onTheScale(props.weighed ?? [], id) : undefined}
+      picker={picker}
+      plate={unit === 'g' && !picker ? onTheScale(props.weighed ?? [], id) : undefined}
       secondLook={(next) =>
         past && next.served !== item?.served ? secondLook(next, food?.portions ?? [], past) : null
       }
@@ -131,7 +148,7 @@ export function QuantitySheet(props: Props): ReactNode {
           />
         </Notice>
       )}
-      <Choice
+      {!picker && <Choice
         hideLabel
         fill={!oneLine}
         scroll={oneLine}
@@ -140,8 +157,11 @@ export function QuantitySheet(props: Props): ReactNode {
         options={measures.map((measure) => ({ value: measure, label: nameOf(measure) }))}
         value={measures.find((measure) => sameMeasure(measure, form.measure))}
         onChange={form.chooseMeasure}
-      />
-      {fitted !== null && (
+      />}
+      {appearance && !picker && (
+        <Button compact kind="secondary" glyph={Eye} label={eye.start} onPress={() => setByEye(true)} />
+      )}
+      {fitted !== null && !picker && (
         <Button
           compact
           kind="secondary"

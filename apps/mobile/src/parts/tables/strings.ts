@@ -43,7 +43,7 @@ export const catalogStrings = defineStrings({
     importList: 'Import a list of foods',
     importListHelp: 'From a CSV or Excel file',
     typical:
-      'A table gives a typical recipe. When a food has a label, trust the label. Short names, and portions marked ~, were written by an AI model.',
+      'A table gives a typical recipe. When a food has a label, trust the label. Short names, and portions marked ~, were written by an AI model. Most pictures are Fluent Emoji, © Microsoft, MIT licence.',
     install: 'Install',
     otherWays: 'Use a file',
     later: 'Not now',
@@ -77,7 +77,7 @@ export const catalogStrings = defineStrings({
     importList: 'Importer une liste d’aliments',
     importListHelp: 'Depuis un fichier CSV ou Excel',
     typical:
-      'Une table donne une recette type. Si l’aliment a une étiquette, fiez-vous à elle. Les noms courts et les portions marquées ~ ont été écrits par un modèle d’IA.',
+      'Une table donne une recette type. Si l’aliment a une étiquette, fiez-vous à elle. Les noms courts et les portions marquées ~ ont été écrits par un modèle d’IA. La plupart des images sont des Fluent Emoji, © Microsoft, licence MIT.',
     install: 'Installer',
     otherWays: 'Utiliser un fichier',
     later: 'Plus tard',

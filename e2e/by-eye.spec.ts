@@ -3,7 +3,10 @@ import { expect, signIn, test } from './support/fixtures';
 
 test.use({ viewport: { width: 360, height: 640 } });
 
-test('a portion is judged by eye, counted as an estimate, and shown with its picture', async ({ page, member }) => {
+test('a portion is judged by eye, counted as an estimate, and shown with its picture', async ({
+  page,
+  member,
+}) => {
   await signIn(page, member);
   await startWithPerson(page);
   await pickFood(page, 'Rice, white, cooked');
@@ -24,11 +27,11 @@ test('a portion is judged by eye, counted as an estimate, and shown with its pic
   expect(await shown(page, 'amount-drawing').innerHTML()).not.toBe(before);
 
   await button(sheet(page), 'Type an amount').click();
-  await expect(field(sheet(page), 'Amount')).toHaveValue('160');
+  await expect(field(sheet(page), 'Amount')).toHaveValue('148');
   await button(sheet(page), 'Judge by eye').click();
   await button(sheet(page), 'Larger').click();
   await button(sheet(page), 'Add').click();
-  await expect(shown(page, 'item')).toContainText(/~180\sg/);
+  await expect(shown(page, 'item')).toContainText(/~160\sg/);
   await expect(shown(page, 'item').locator('img')).toBeVisible();
   await saveMeal(page);
 

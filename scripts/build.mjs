@@ -54,7 +54,11 @@ const STEPS = {
   },
   notices: {
     label: 'the list of licences',
-    inputs: ['scripts/notices.mjs', 'packages/foods/pictures/NOTICE.txt', 'packages/foods/src/tables/definitions'],
+    inputs: [
+      'scripts/notices.mjs',
+      'packages/foods/pictures/NOTICE.txt',
+      'packages/foods/src/tables/definitions',
+    ],
     output: 'dist/THIRD-PARTY-NOTICES.txt',
     make: writeNotices,
   },

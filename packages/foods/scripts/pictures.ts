@@ -18,10 +18,12 @@ function svgOf(name: string): string {
   return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${icons.width} ${icons.height}">${icon.body}</svg>`;
 }
 
-export const pictureNameOf = (entry: EverydayEntry): string | undefined => ruleFor(PICTURE_RULES, entry, true);
+export const pictureNameOf = (entry: EverydayEntry): string | undefined =>
+  ruleFor(PICTURE_RULES, entry, true);
 
 /** A food that is weighed before it is cooked or diluted must not be matched to what is on the table. */
-const NOT_AS_SERVED = /\b(uncooked|weighed|powder|granules|concentrate|undiluted|condensed|dried|mix|frozen$)/i;
+const NOT_AS_SERVED =
+  /\b(uncooked|weighed|powder|granules|concentrate|undiluted|condensed|dried|mix|frozen$)/i;
 /** Only part of such a food is the one that would be drawn. */
 const WITH_ANOTHER = / on toast| with (rice|liquid|bread|sausages|meat|vegetables)\b/;
 /** These foods are served dry. */

@@ -15,7 +15,9 @@ const DESCRIPTION = /,| \(| with | in | on /;
 
 function wordsOf(text: string): string[] {
   const words = fold(text).match(/[a-z0-9]+/g) ?? [];
-  return words.map((word) => word.replace(/(?<=..)(ies|ie|y)$/, 'i').replace(/(?<=...)(es|e|s)$|(?<=..)s$/, ''));
+  return words.map((word) =>
+    word.replace(/(?<=..)(ies|ie|y)$/, 'i').replace(/(?<=...)(es|e|s)$|(?<=..)s$/, ''),
+  );
 }
 
 /** Reads `[categories]` headings and `value: phrase, phrase` lines. Of two equal phrases, the first holds. */
@@ -47,7 +49,11 @@ const endings = (words: readonly string[]): string[] => words.map((_, at) => wor
  * The value of the longest phrase that ends the food's name, reading "Rice, brown" as "brown rice".
  * With `anywhere`, a phrase earlier in the name will do when none ends it.
  */
-export function ruleFor(rules: WordRules, { en, category }: NamedEntry, anywhere = false): string | undefined {
+export function ruleFor(
+  rules: WordRules,
+  { en, category }: NamedEntry,
+  anywhere = false,
+): string | undefined {
   const head = wordsOf(en.split(DESCRIPTION)[0] ?? '');
   const [beforeComma = '', qualifier = ''] = en.split(',');
   const phrases = [

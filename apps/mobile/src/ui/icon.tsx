@@ -30,7 +30,12 @@ interface TileProps extends Props {
 }
 
 /** An icon on a wash of the accent, to lead a row or an empty state. */
-export const IconTile = memo(function IconTile({ glyph, picture, size = 40, tone = 'accent' }: TileProps): ReactNode {
+export const IconTile = memo(function IconTile({
+  glyph,
+  picture,
+  size = 40,
+  tone = 'accent',
+}: TileProps): ReactNode {
   const theme = useTheme();
   const washes: Partial<Record<Tone, string>> = {
     accent: theme.accentWash,
@@ -45,7 +50,11 @@ export const IconTile = memo(function IconTile({ glyph, picture, size = 40, tone
   };
   return (
     <View style={[tile, { alignItems: 'center', justifyContent: 'center' }]}>
-      {picture ? <Picture svg={picture} size={size * 0.7} /> : <Icon glyph={glyph} size={size / 2} tone={tone} />}
+      {picture ? (
+        <Picture svg={picture} size={size * 0.7} />
+      ) : (
+        <Icon glyph={glyph} size={size / 2} tone={tone} />
+      )}
     </View>
   );
 });

@@ -132,7 +132,9 @@ export function ListRow(props: ListRowProps): ReactNode {
   );
   const content = (
     <>
-      {glyph ? !narrow && <IconTile glyph={glyph} picture={props.picture} tone={danger ? 'danger' : 'accent'} /> : props.leading}
+      {glyph
+        ? !narrow && <IconTile glyph={glyph} picture={props.picture} tone={danger ? 'danger' : 'accent'} />
+        : props.leading}
       {narrow ? (
         <Row grow wrap style={styles.stacked}>
           {main}

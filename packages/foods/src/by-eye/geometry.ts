@@ -124,7 +124,9 @@ const WEIGHTS = [1, 10, 100].flatMap((decade) =>
 /** The whole weights that can be drawn, smallest first. */
 export function sizesOf({ look, density }: Appearance): number[] {
   const [least, most] = volumeRange(LOOKS[look]);
-  return WEIGHTS.filter((grams) => Number.isInteger(grams) && grams / density >= least && grams / density <= most);
+  return WEIGHTS.filter(
+    (grams) => Number.isInteger(grams) && grams / density >= least && grams / density <= most,
+  );
 }
 
 /** The place in `sizes` of the one nearest to an amount. */

@@ -66,7 +66,13 @@ const wedge = (of: Wedge['of'], density: number, radius: number, thickness: numb
   radius,
   thickness,
 });
-const slices = (density: number, width: number, height: number, squareness: number, thickest = 1.8): Look => ({
+const slices = (
+  density: number,
+  width: number,
+  height: number,
+  squareness: number,
+  thickest = 1.8,
+): Look => ({
   served: 'slices',
   density,
   width,

@@ -1,6 +1,19 @@
 import { heightAt, type Mound, type Point } from './geometry';
 import type { Piece } from './looks';
-import { around, blob, jitter, line, oval, scatter, seen, shade, times, TURN, xy, type Shape } from './shapes';
+import {
+  around,
+  blob,
+  jitter,
+  line,
+  oval,
+  scatter,
+  seen,
+  shade,
+  times,
+  TURN,
+  xy,
+  type Shape,
+} from './shapes';
 
 /** Pieces are drawn a layer to a path, which keeps a thousand grains of rice to twenty paths. */
 const LAYERS = 6;
@@ -45,7 +58,7 @@ function outline({ form, length, width }: Piece, centre: Point, mound: Mound, se
       }).join('');
     case 'flake':
     case 'chunk': {
-      const [corners, rough] = form === 'flake' ? [11, 0.55] : [5, 0.35];
+      const [corners, rough] = form === 'flake' ? [9, 0.5] : [5, 0.35];
       return blob(
         times(corners, (at) => {
           const reach = (size / (form === 'chunk' ? 1.8 : 1.6)) * (1 - rough * jitter(seed, at + 4));
@@ -60,7 +73,7 @@ function outline({ form, length, width }: Piece, centre: Point, mound: Mound, se
 /** One layer of pieces: their shaded sides, their tops, then the light on them. */
 function painted(piece: Piece, d: string, colour: string): Shape[] {
   const { form, width } = piece;
-  const side = shade(colour, form === 'floret' ? -0.32 : -0.24);
+  const side = shade(colour, form === 'floret' ? -0.4 : -0.24);
   if (form === 'swirl')
     return [
       { d, stroke: side, width: width * 0.7, down: width * 0.5, opacity: 0.3 },
@@ -69,7 +82,7 @@ function painted(piece: Piece, d: string, colour: string): Shape[] {
   if (isSolid(piece)) {
     const rounding = width * (form === 'chunk' ? 0.2 : 0.06);
     const thickness = width * (form === 'chunk' ? 0.17 : form === 'flake' ? 0.04 : 0.13);
-    const rim = form === 'floret' ? shade(colour, -0.12) : form === 'chunk' ? colour : shade(colour, 0.2);
+    const rim = form === 'floret' ? shade(colour, -0.25) : form === 'chunk' ? colour : shade(colour, 0.2);
     return [
       { d, fill: side, stroke: side, width: rounding + 0.1, down: thickness },
       { d, fill: colour, stroke: rim, width: rounding },
@@ -113,8 +126,17 @@ export function piecesOver({ radius }: Mound, piece: Piece, cover: number): numb
 }
 
 /** Pieces strewn over a mound. Each layer takes the next colour, and the lower ones lie in shadow. */
-export function strew(count: number, piece: Piece, mound: Mound, colours: readonly string[], salt = 0): Shape[] {
-  const reach = Math.max(mound.radius * 0.45, mound.radius - Math.min(piece.length * 0.36, piece.width * 1.6));
+export function strew(
+  count: number,
+  piece: Piece,
+  mound: Mound,
+  colours: readonly string[],
+  salt = 0,
+): Shape[] {
+  const reach = Math.max(
+    mound.radius * 0.45,
+    mound.radius - Math.min(piece.length * 0.36, piece.width * 1.6),
+  );
   const places = scatter(count, reach, salt).map((centre, at) => ({ centre, seed: at + salt * 1000 }));
   const isLumpy = piece.width > 1.5 && !['flake', 'disc'].includes(piece.form);
   // Large pieces hide those behind them, so their layers go from the back to the front.

@@ -1,6 +1,19 @@
 import { batonLength, faceOutline, slicesOf, wedgeAngle, type Point } from './geometry';
 import type { Baton, Slices, Wedge } from './looks';
-import { around, jitter, line, oval, polygon, RISE, scatter, seen, shade, times, TURN, type Shape } from './shapes';
+import {
+  around,
+  jitter,
+  line,
+  oval,
+  polygon,
+  RISE,
+  scatter,
+  seen,
+  shade,
+  times,
+  TURN,
+  type Shape,
+} from './shapes';
 
 const PASTRY = '#DDA55B';
 const TOMATO = '#D4502F';
@@ -64,7 +77,11 @@ export function wedge(ml: number, look: Wedge, colours: readonly string[]): Shap
     ...(of === 'pizza' ? [solid(face(radius - crust + 0.35), TOMATO)] : []),
     { d: face(radius - crust), stroke: shade(PASTRY, -0.15), width: 0.15, opacity: of === 'tart' ? 1 : 0 },
     solid(face(radius - crust - (of === 'pizza' ? 0.2 : 0)), top),
-    { d: dots(spread(170, 0.5, 1), thickness, 0.45), fill: shade(top, -0.25), opacity: of === 'cake' ? 0.1 : 0.3 },
+    {
+      d: dots(spread(170, 0.5, 1), thickness, 0.45),
+      fill: shade(top, -0.25),
+      opacity: of === 'cake' ? 0.1 : 0.3,
+    },
     ...(of === 'pizza' ? [{ d: dots(spread(90, 0.5, 3), thickness, 0.4), fill: TOMATO, opacity: 0.6 }] : []),
     ...(topping
       ? [

@@ -33,7 +33,12 @@ function mirrored(half: readonly number[], x: number, y: number): string {
   return polygon([...side(1), ...side(-1).reverse()]);
 }
 
-const steelShape = (d: string, { steel }: Tableware): Shape => ({ d, fill: steel, stroke: steel, width: 0.16 });
+const steelShape = (d: string, { steel }: Tableware): Shape => ({
+  d,
+  fill: steel,
+  stroke: steel,
+  width: 0.16,
+});
 
 export function fork(x: number, ware: Tableware): Shape[] {
   const tines = [-1.05, -0.35, 0.35, 1.05].map((offset) => mirrored(FORK, x + offset, 0));

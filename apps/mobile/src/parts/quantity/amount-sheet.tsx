@@ -181,7 +181,9 @@ export function AmountSheet<Item extends MealItem>(props: Props<Item>): ReactNod
       // Selecting once typing has begun would make the next digit replace those before it.
       onShow={() => !form.typed && focusAmount()}
     >
-      {props.picker ? props.picker : plate && scale.readings ? (
+      {props.picker ? (
+        props.picker
+      ) : plate && scale.readings ? (
         <ScaleFields
           readings={scale.readings}
           plate={plate}

@@ -87,12 +87,16 @@ export function QuantitySheet(props: Props): ReactNode {
   const eye = useStrings(byEyeStrings);
   const pictures = useFoodPictures();
   const appearance = food && pictures?.appearance(food);
-  const [byEye, setByEye] = useState(false);
+  // A look at the drawing must not round off an amount that was weighed, so leaving it brings that back.
+  const [beforeEye, setBeforeEye] = useState<{ measure: Measure; count: number | null } | null>(null);
   const typeAgain = (): void => {
-    setByEye(false);
-    if (form.item) form.setQuantity({ measure: UNIT_MEASURE, count: form.item.served });
+    if (!beforeEye) return;
+    const { measure, count } = beforeEye;
+    if (count === null) form.type('', measure);
+    else form.setQuantity({ measure, count });
+    setBeforeEye(null);
   };
-  const picker = byEye && appearance && (
+  const picker = beforeEye && appearance && (
     <ByEyeFields food={food} appearance={appearance} form={form} onLeave={typeAgain} />
   );
 
@@ -148,18 +152,26 @@ export function QuantitySheet(props: Props): ReactNode {
           />
         </Notice>
       )}
-      {!picker && <Choice
-        hideLabel
-        fill={!oneLine}
-        scroll={oneLine}
-        label={t.measure}
-        hint={isUnconverted(basis, fibreInCarbs) ? t.unconverted : undefined}
-        options={measures.map((measure) => ({ value: measure, label: nameOf(measure) }))}
-        value={measures.find((measure) => sameMeasure(measure, form.measure))}
-        onChange={form.chooseMeasure}
-      />}
+      {!picker && (
+        <Choice
+          hideLabel
+          fill={!oneLine}
+          scroll={oneLine}
+          label={t.measure}
+          hint={isUnconverted(basis, fibreInCarbs) ? t.unconverted : undefined}
+          options={measures.map((measure) => ({ value: measure, label: nameOf(measure) }))}
+          value={measures.find((measure) => sameMeasure(measure, form.measure))}
+          onChange={form.chooseMeasure}
+        />
+      )}
       {appearance && !picker && (
-        <Button compact kind="secondary" glyph={Eye} label={eye.start} onPress={() => setByEye(true)} />
+        <Button
+          compact
+          kind="secondary"
+          glyph={Eye}
+          label={eye.start}
+          onPress={() => setBeforeEye({ measure: form.measure, count: form.count })}
+        />
       )}
       {fitted !== null && !picker && (
         <Button

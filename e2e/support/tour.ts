@@ -6,6 +6,7 @@ import { buildingAMeal, keepingFoods, readingTheDiary } from './tour-daily';
 import { firstSteps, hostedPages, trouble } from './tour-edges';
 import { NOW, setServerTime } from './tour-family';
 import { Guide, type AtStop } from './tour-guide';
+import { planningMeals } from './tour-plans';
 import { rareMoments } from './tour-rare';
 import { managingTheAccount, movingData } from './tour-settings';
 
@@ -21,6 +22,7 @@ export type Leg = (guide: Guide, surroundings: Surroundings) => Promise<void>;
 const LEGS = {
   'building a meal': buildingAMeal,
   'reading the diary': readingTheDiary,
+  'planning meals': planningMeals,
   'keeping foods': keepingFoods,
   'managing the account': managingTheAccount,
   'moving data': movingData,

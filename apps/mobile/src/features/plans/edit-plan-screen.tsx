@@ -21,9 +21,7 @@ import { Button, IconButton } from '@/ui/button';
 import { DateTimeInput } from '@/ui/date-time-input';
 import { EmptyState } from '@/ui/empty-state';
 import { Field } from '@/ui/field';
-import { Column } from '@/ui/layout';
 import { goBack, Header, Screen } from '@/ui/screen';
-import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
 import { showToast } from '@/ui/toast';
 import { useDiscardGuard } from '@/ui/use-discard-guard';
@@ -68,11 +66,7 @@ function PlanEditor({ saved, person }: { saved: Plan; person: Person }): ReactNo
   );
   const isReady = isDayAllowed && !isEmpty && CLOCK_TIME.test(plan.time);
   const footer = <Button label={t.savePlan} disabled={!isReady} onPress={() => void save()} />;
-  const heading = (
-    <Column grow>
-      <Text variant="strong">{format.day(isDayAllowed ? plan.day : opened.day, 'long')}</Text>
-    </Column>
-  );
+  const heading = { title: format.day(isDayAllowed ? plan.day : opened.day, 'long'), subtitle: format.words.mealType[plan.type] };
   return (
     <Screen header={header} footer={footer}>
       <PlanDishes ref={settled} {...{ plan, person, change, heading }} />

@@ -10,6 +10,7 @@ import { LineField } from '@/parts/meal/line/line-field';
 import { PartEditor } from '@/parts/meal/line/part-editor';
 import { TypedRow } from '@/parts/meal/line/typed-row';
 import { useLine } from '@/parts/meal/line/use-line';
+import { PlanHeading, type PlanTitle } from '@/parts/plans/plan-heading';
 import { settledPlan } from '@/parts/plans/settled-plan';
 import { planPartStrings } from '@/parts/plans/strings';
 import { useAgeGroup } from '@/state/catalog/use-eater-catalog';
@@ -17,8 +18,7 @@ import { useRecentMeals } from '@/state/diary/meal-queries';
 import { useHabits } from '@/state/diary/use-habits';
 import { usePlanPicking } from '@/state/navigation/to-plan-editor';
 import { Button } from '@/ui/button';
-import { CarbFigure } from '@/ui/carb-figure';
-import { Column, Row } from '@/ui/layout';
+import { Column } from '@/ui/layout';
 import { Group } from '@/ui/list';
 import { Text } from '@/ui/text';
 import { PlanItemSheet, PlanQuantitySheet } from './plan-item-sheet';
@@ -32,8 +32,7 @@ interface Props {
   change: ChangePlan;
   /** Gets the plan as it would be saved, proposals included. Null while its dishes are being read. */
   ref: Ref<OpenPlan | null>;
-  /** Beside the total. */
-  heading: ReactNode;
+  heading: PlanTitle;
   children?: ReactNode;
 }
 
@@ -72,14 +71,7 @@ export function PlanDishes({ plan, person, change, ref, heading, children }: Pro
   };
   return (
     <Column gap="sm" testID="plan-dishes">
-      <Row>
-        {heading}
-        <CarbFigure
-          approximate
-          grams={settled ? totalCarbs(settled.items) : undefined}
-          tone={isIncomplete ? 'caution' : 'text'}
-        />
-      </Row>
+      <PlanHeading {...heading} grams={settled ? totalCarbs(settled.items) : undefined} incomplete={isIncomplete} />
       {children}
       <Group>
         {items.map((item) => (

@@ -7,9 +7,7 @@ import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
 import { IconButton } from '@/ui/button';
 import { Choice } from '@/ui/choice';
-import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
-import { Text } from '@/ui/text';
 import { PlanDishes, type ChangePlan } from './plan-dishes';
 import { planStrings } from './strings';
 
@@ -37,19 +35,11 @@ export function ReviewedMeal({ dishes, guessed, replaces, onLeaveOut, ...editor 
   const format = useFormat();
   const day = format.day(plan.day, 'long');
   const lines = asWholeLines(uncountedDishes(plan).join('\n'));
-  const heading = (
-    <>
-      <IconButton label={t.leaveOut(day)} glyph={X} kind="plain" onPress={onLeaveOut} />
-      <Column grow>
-        <Text variant="strong" role="heading">
-          {day}
-        </Text>
-        <Text variant="small" tone="muted">
-          {[format.words.mealType[plan.type], replaces && t.replaces].filter(Boolean).join(' · ')}
-        </Text>
-      </Column>
-    </>
-  );
+  const heading = {
+ title: day,
+ subtitle: [format.words.mealType[plan.type], replaces && t.replaces].filter(Boolean).join(' · '),
+ leading: <IconButton label={t.leaveOut(day)} glyph={X} kind="plain" onPress={onLeaveOut} />,
+ };
   return (
     <PlanDishes {...editor} heading={heading}>
       {guessed === 'badDate' && <Notice dense kind="caution" message={t.badDate} />}

@@ -7,12 +7,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
-import { CarbFigure } from '@/ui/carb-figure';
-import { Column, Row } from '@/ui/layout';
+import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { radius, space } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { useTheme } from '@/ui/use-theme';
+import { PlanHeading } from './plan-heading';
 import { planPartStrings } from './strings';
 
 interface Props {
@@ -47,19 +47,7 @@ export function PlanCard({ plan, title, children }: Props): ReactNode {
   return (
     <View testID="plan" style={[styles.card, { borderColor: accent }]}>
       <Touchable style={styles.content} onPress={() => router.navigate(`/plans/${plan.id}`)}>
-        <Row>
-          <Column grow>
-            <Text variant="strong">{title ?? name}</Text>
-            <Text variant="small" tone="muted">
-              {title ? name : t.planned} · {time}
-            </Text>
-          </Column>
-          <CarbFigure
-            approximate
-            grams={plan.items.length > 0 ? totalCarbs(plan.items) : null}
-            tone={uncounted.length > 0 ? 'caution' : 'text'}
-          />
-        </Row>
+        <PlanHeading title={title ?? name} subtitle={`${title ? name : t.planned} · ${time}`} grams={plan.items.length > 0 ? totalCarbs(plan.items) : null} incomplete={uncounted.length > 0} />
         {plan.items.map((item) => (
           <Row key={item.id} style={styles.dish}>
             <Text variant="small" style={styles.name}>

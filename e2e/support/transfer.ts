@@ -27,11 +27,15 @@ export async function printed(
   const text = page.evaluate(
     () =>
       new Promise<string>((resolve) => {
-        const catchPrint = ({ target }: Event) => {
-          const frame = target instanceof HTMLIFrameElement && target.contentWindow;
-          if (frame) frame.print = () => resolve(frame.document.body.textContent);
-        };
-        document.addEventListener('load', catchPrint, true);
+        // Unnamed, since the benchmarks' loader wraps named functions in a helper that the page lacks.
+        document.addEventListener(
+          'load',
+          ({ target }) => {
+            const frame = target instanceof HTMLIFrameElement && target.contentWindow;
+            if (frame) frame.print = () => resolve(frame.document.body.textContent);
+          },
+          true,
+        );
       }),
   );
   await press(button(page, label));

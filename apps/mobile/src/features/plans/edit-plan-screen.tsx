@@ -66,7 +66,10 @@ function PlanEditor({ saved, person }: { saved: Plan; person: Person }): ReactNo
   );
   const isReady = isDayAllowed && !isEmpty && CLOCK_TIME.test(plan.time);
   const footer = <Button label={t.savePlan} disabled={!isReady} onPress={() => void save()} />;
-  const heading = { title: format.day(isDayAllowed ? plan.day : opened.day, 'long'), subtitle: format.words.mealType[plan.type] };
+  const heading = {
+    title: format.day(isDayAllowed ? plan.day : opened.day, 'long'),
+    subtitle: format.words.mealType[plan.type],
+  };
   return (
     <Screen header={header} footer={footer}>
       <PlanDishes ref={settled} {...{ plan, person, change, heading }} />

@@ -71,7 +71,11 @@ export function PlanDishes({ plan, person, change, ref, heading, children }: Pro
   };
   return (
     <Column gap="sm" testID="plan-dishes">
-      <PlanHeading {...heading} grams={settled ? totalCarbs(settled.items) : undefined} incomplete={isIncomplete} />
+      <PlanHeading
+        {...heading}
+        grams={settled ? totalCarbs(settled.items) : undefined}
+        incomplete={isIncomplete}
+      />
       {children}
       <Group>
         {items.map((item) => (

@@ -36,10 +36,10 @@ export function ReviewedMeal({ dishes, guessed, replaces, onLeaveOut, ...editor 
   const day = format.day(plan.day, 'long');
   const lines = asWholeLines(uncountedDishes(plan).join('\n'));
   const heading = {
- title: day,
- subtitle: [format.words.mealType[plan.type], replaces && t.replaces].filter(Boolean).join(' · '),
- leading: <IconButton label={t.leaveOut(day)} glyph={X} kind="plain" onPress={onLeaveOut} />,
- };
+    title: day,
+    subtitle: [format.words.mealType[plan.type], replaces && t.replaces].filter(Boolean).join(' · '),
+    leading: <IconButton label={t.leaveOut(day)} glyph={X} kind="plain" onPress={onLeaveOut} />,
+  };
   return (
     <PlanDishes {...editor} heading={heading}>
       {guessed === 'badDate' && <Notice dense kind="caution" message={t.badDate} />}

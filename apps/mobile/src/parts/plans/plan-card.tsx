@@ -47,7 +47,12 @@ export function PlanCard({ plan, title, children }: Props): ReactNode {
   return (
     <View testID="plan" style={[styles.card, { borderColor: accent }]}>
       <Touchable style={styles.content} onPress={() => router.navigate(`/plans/${plan.id}`)}>
-        <PlanHeading title={title ?? name} subtitle={`${title ? name : t.planned} · ${time}`} grams={plan.items.length > 0 ? totalCarbs(plan.items) : null} incomplete={uncounted.length > 0} />
+        <PlanHeading
+          title={title ?? name}
+          subtitle={`${title ? name : t.planned} · ${time}`}
+          grams={plan.items.length > 0 ? totalCarbs(plan.items) : null}
+          incomplete={uncounted.length > 0}
+        />
         {plan.items.map((item) => (
           <Row key={item.id} style={styles.dish}>
             <Text variant="small" style={styles.name}>

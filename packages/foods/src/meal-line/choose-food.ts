@@ -8,6 +8,7 @@ import type { ShelfKind } from '../search/shelf';
 import { stem, wordsOf } from '../search/words';
 import { isUncooked } from '../tables/food-knowledge';
 import { UNCOOKED_WORDS } from '../words/states';
+import { memoized } from './memoized';
 
 export interface FoodContext {
   catalog: Catalog;
@@ -35,14 +36,15 @@ const SAYS_AMERICAN = /\bameri[cq]/;
 const DRY_OVER_COOKED = 1.6;
 const NEGATION = /\b(?:sans|non|no|not|without) (?:added )?(\w+)|(\w+)[ -]free\b/g;
 
-const stemsOf = (text: string): string[] => wordsOf(text).map(stem);
+const stemsOf = memoized((text): readonly string[] => wordsOf(text).map(stem));
 /** French puts no comma before the state that English names after one: "Navet cuit", "Turnip, cooked". */
 const FRENCH_STATE = / (cuite?s?|crue?s?|natures?|(non )?sucrée?s?|grillée?s?|rôtie?s?|égouttée?s?)\s*$/;
 const headOf = (name: string): string => name.replace(/,(?!\d).*|\(.*/, '').replace(FRENCH_STATE, '');
 const within = (some: readonly string[], all: readonly string[]): boolean =>
   some.every((one) => all.includes(one));
-const negated = (text: string): string[] =>
-  [...fold(text).matchAll(NEGATION)].map((found) => stem(found[1] ?? found[2] ?? ''));
+const negated = memoized((text): string[] =>
+  [...fold(text).matchAll(NEGATION)].map((found) => stem(found[1] ?? found[2] ?? '')),
+);
 
 const carbsOf = ({ nutrition }: Food): number => perReference(nutrition, nutrition.carbs);
 
@@ -61,21 +63,25 @@ export function haveLikeCarbs(a: Food, b: Food): boolean {
 const FIT = { spelled: 0, same: 1, reordered: 2, described: 3, head: 4, none: 5 } as const;
 
 function fitOf(text: string, typed: readonly string[], names: readonly string[]): number {
-  const lower = text.normalize('NFC').toLowerCase();
-  // A word that the name denies must be denied in the line too: "thé sucré" is not "Thé non sucré".
-  const denied = names.flatMap(negated).filter((word) => typed.includes(word));
   // A synonym counts only when typed whole. Porridge is also "cooked oats", yet "porridge oats" are dry.
   const said = names.map(stemsOf).filter((words, at) => at === 0 || within(words, typed));
+  const allSaid = within(typed, said.flat());
+  // A word that the name denies must be denied in the line too: "thé sucré" is not "Thé non sucré".
+  const unlessDenied = (fit: number): number =>
+    names.flatMap(negated).some((word) => typed.includes(word) && !negated(text).includes(word))
+      ? FIT.none
+      : fit;
   const fits = names.map((name) => {
     const words = stemsOf(name);
-    if (words.join() === typed.join()) {
+    if (words.length === typed.length && words.join() === typed.join()) {
+      const lower = text.normalize('NFC').toLowerCase();
       // Accents and plurals tell pâtes from pâté.
       const spelled = name.toLowerCase() === lower || (lower.endsWith('s') && fold(name) === lower);
       return spelled ? FIT.spelled : FIT.same;
     }
-    if (!within(denied, negated(text)) || !within(typed, said.flat())) return FIT.none;
-    if (within(words, typed)) return within(typed, words) ? FIT.reordered : FIT.described;
-    return within(stemsOf(headOf(name)), typed) ? FIT.head : FIT.none;
+    if (!allSaid) return FIT.none;
+    if (within(words, typed)) return unlessDenied(within(typed, words) ? FIT.reordered : FIT.described);
+    return within(stemsOf(headOf(name)), typed) ? unlessDenied(FIT.head) : FIT.none;
   });
   return Math.min(FIT.none, ...fits);
 }

@@ -12,7 +12,8 @@ export function kept<Value>(store: Map<string, Value>, key: string, make: () => 
 
 export function memoized<Value>(make: (text: string) => Value): (text: string) => Value {
   const store = new Map<string, Value>();
-  return (text) => kept(store, text, () => make(text));
+  // Most calls find their value, and then make no closure.
+  return (text) => store.get(text) ?? kept(store, text, () => make(text));
 }
 
 /** Makes one value for each object, and lets it go with the object. */

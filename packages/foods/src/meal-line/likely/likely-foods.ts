@@ -4,9 +4,10 @@ import type { Shelf } from '../../search/shelf';
 import { PLACE, PLACES } from '../../search/word-index';
 import { tableById } from '../../tables/registry';
 import type { FoodContext } from '../choose-food';
+import { oncePer } from '../memoized';
 import { scoreName, type NameScore } from './name-score';
 import { wordsWithRoot, type Query } from './query';
-import { vocabularyOf, type Vocabulary } from './terms';
+import { vocabularyOf, type Term, type Vocabulary } from './terms';
 
 export interface LikelyFood extends NameScore {
   food: Food;
@@ -71,6 +72,8 @@ function shortlist({ index, ids, costs }: Shelf, { terms }: Query, { rootsOf }: 
   return better.concat(found.filter((phrase) => scores[phrase] === least)).slice(0, SHORTLIST);
 }
 
+const keysOf = oncePer((terms: Term[]) => new Set(terms.map(({ key }) => key)));
+
 /** The keys of all the names of an everyday food, whose phrases are neighbours and end with one that mixes them. */
 function otherNames(
   { ids, texts, index }: Shelf,
@@ -79,7 +82,7 @@ function otherNames(
 ): Set<string> | null {
   let at = phrase;
   while (ids[at + 1] === ids[phrase]) at++;
-  return index.headSizes[at] ? null : new Set(termsOf(texts[at] ?? '').map(({ key }) => key));
+  return index.headSizes[at] ? null : keysOf(termsOf(texts[at] ?? ''));
 }
 
 function priorOf({ kind, ids }: Shelf, sameLanguage: boolean): number {

@@ -7,6 +7,9 @@ import { isAssumed, isWeak } from './weak-words';
 /** A food's name in its comma-separated chunks. The first, up to any "with", is its head. */
 interface Name {
   head: Term[];
+  nouns: Term[];
+  headKeys: string[];
+  compound: boolean;
   chunks: { terms: Term[]; brand: boolean }[];
   keys: Set<string>;
   pairs: Set<string>;
@@ -84,6 +87,9 @@ const nameReader = oncePer(({ termsOf }: Vocabulary) =>
     const rest = [{ terms: first.slice(head.length), brand: false }, ...chunks.slice(1)];
     return {
       head,
+      nouns: head.filter(({ word, key }) => !isWeak(word) && !key.startsWith('-')),
+      headKeys: head.map(({ key }) => key),
+      compound: /\b(and|with|et|avec|aux?|on)\b/.test(text),
       chunks: rest,
       keys: new Set(all.map(({ key }) => key)),
       pairs: new Set(pairs),
@@ -92,10 +98,12 @@ const nameReader = oncePer(({ termsOf }: Vocabulary) =>
   }),
 );
 
+const isAlternative = ({ after }: Term): boolean => after === 'or';
 const opposite = (key: string): string => (key.startsWith('-') ? key.slice(1) : `-${key}`);
 
 /** The words that a name offers as alternatives: the meats of "Chicken or turkey soup", and not its noun. */
 function choicesIn(terms: readonly Term[]): Term[] {
+  if (!terms.some(isAlternative)) return [];
   return terms.flatMap(({ after }, at) => {
     const reach = at === 2 && terms.length >= 4 && terms[0]?.key === terms[3]?.key ? 2 : 1;
     return after === 'or' ? terms.slice(Math.max(0, at - reach), at + reach) : [];
@@ -109,6 +117,7 @@ function unsaidCost(
   inHead: boolean,
   { changes }: Vocabulary,
 ): number {
+  if (terms.length === 0) return 0;
   const choices = choicesIn(terms);
   const answered = choices.some(({ key }) => said.has(key));
   let total = 0;
@@ -132,6 +141,13 @@ function unsaidCost(
   return total;
 }
 
+/** Worked out once for a query, which is held against hundreds of names. */
+const keysTyped = oncePer(({ terms }: Query) => ({
+  said: new Set(terms.map(({ key }) => key)),
+  own: new Set(terms.filter(({ clause }) => clause === 0).map(({ key }) => key)),
+  typedNoun: terms.find(({ head, clause }) => head && clause === 0),
+}));
+
 /**
  * How well a name fits what was typed. `others` are the keys of the food's other names, which
  * may explain a typed word that this one lacks.
@@ -140,11 +156,12 @@ export function scoreName(
   text: string,
   language: Language,
   others: ReadonlySet<string> | null,
-  { terms }: Query,
+  query: Query,
   vocabulary: Vocabulary,
 ): NameScore {
   const name = nameReader(vocabulary)(text);
-  const said = new Set(terms.map(({ key }) => key));
+  const { terms } = query;
+  const { said, own, typedNoun } = keysTyped(query);
   const counted = new Set<string>();
   const unexplained: TypedTerm[] = [];
   let score = name.general ? BONUS.general : 0;
@@ -180,10 +197,8 @@ export function scoreName(
   score -= headCost;
   for (const chunk of name.chunks) score -= unsaidCost(chunk.terms, said, false, vocabulary);
 
-  const own = new Set(terms.filter(({ clause }) => clause === 0).map(({ key }) => key));
-  const nouns = name.head.filter(({ word, key }) => !isWeak(word) && !key.startsWith('-'));
+  const { nouns } = name;
   const noun = nouns[language === 'fr' ? 0 : nouns.length - 1];
-  const typedNoun = terms.find(({ head, clause }) => head && clause === 0);
   const choices = choicesIn(name.head);
   // Either food of "Beans and rice" may be said first, with the other after it.
   const joined = name.head.some(({ after }) => after === 'and') && terms.some(({ clause }) => clause > 0);
@@ -201,7 +216,7 @@ export function scoreName(
     addsFood:
       headCost >= COST.headWord ||
       unsaidCost(name.chunks[0]?.terms ?? [], said, true, vocabulary) >= COST.headWord,
-    head: name.head.map(({ key }) => key),
-    compound: /\b(and|with|et|avec|aux?|on)\b/.test(text),
+    head: name.headKeys,
+    compound: name.compound,
   };
 }

@@ -29,7 +29,7 @@ const GENERAL =
 export const LOOKS_DESCRIPTIVE =
   /^\d|[a-z]{3}(ly|ing|ful|ous|ive|able|ible|ness|ed|ish|ic|y|ment|eux|euses?|antes?)$/;
 
-export const isAssumed = (word: string): boolean => ASSUMED.has(stem(word));
+export const isAssumed = memoized((word): boolean => ASSUMED.has(stem(word)));
 
 /** Whether a word describes or measures a food rather than naming it. */
 export const isWeak = memoized((word): boolean => {

@@ -1,7 +1,9 @@
 // Builds the bundled tables. Its arguments are the files and folders of the tables to embed.
 import { mkdirSync, readdirSync, readFileSync, renameSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { buildIndex } from '../src/search/word-index';
 import type { BuiltInTable } from '../src/tables/definition';
+import { dish } from '../src/tables/definitions/dish';
 import { packBuilder, type Pack, type TableRow } from '../src/tables/pack';
 import { TABLES } from '../src/tables/registry';
 import { readAllTables } from '../src/tables/table-files';
@@ -22,7 +24,8 @@ function builtInPack({ id, edition, language, fibreInCarbs }: BuiltInTable): Pac
   if (!rows) throw new Error(`The built-in table ${id} has no rows.`);
   const builder = packBuilder({ source: id, edition, language, fibreInCarbs });
   for (const row of rows) builder.add(row);
-  return builder.finish();
+  // Our dishes are found by their everyday names alone.
+  return id === dish.id ? { ...builder.finish(), index: buildIndex([]) } : builder.finish();
 }
 
 /** The tables in a file, or in the spreadsheets of a folder. */

@@ -1,7 +1,7 @@
 import { fold } from '@carb-diary/core/text/fold';
 import { LANGUAGES, type Language } from '@carb-diary/core/text/language';
 import { buildIndex, phraseOf, type Phrase } from '../src/search/word-index';
-import { meaningKey, type EverydayList, type EverydayNames } from '../src/tables/everyday';
+import { meaningKey, type EverydayLabel, type EverydayList, type EverydayNames } from '../src/tables/everyday';
 import { isUncooked, type FoodTraits } from '../src/tables/food-knowledge';
 import { recipeOf } from './dishes';
 import { codeIn, COMMONEST, entryFinder, rowIds, type EverydayEntry } from './everyday-entries';
@@ -78,6 +78,14 @@ export function buildEverydayList(
   const entries = [...unsorted].sort((a, b) => b.rank - a.rank);
   const rows = new Map(usda.map((row) => [row.code, row]));
   const find = entryFinder(entries);
+  // Some 11,000 portions have a thousand labels between them, which the app then loads only once.
+  const labels: EverydayLabel[] = [];
+  const places = new Map<string, number>();
+  const placeOf = (label: EverydayLabel): number => {
+    const key = JSON.stringify(label);
+    if (!places.has(key)) places.set(key, labels.push(label) - 1);
+    return places.get(key) ?? 0;
+  };
   const foods = entries.map((entry) => {
     const { category, en, fr, density, weighWhole, portions } = entry;
     const code = codeIn('usda', entry);
@@ -96,12 +104,13 @@ export function buildEverydayList(
       replaces: entry.replaces
         ? entries.findIndex((one) => one.en === entry.replaces && !one.replaces)
         : undefined,
-      portions,
+      portions: portions.flatMap(({ grams, ...label }) => [placeOf(label), grams]),
     };
   });
   const meanings = entries.flatMap((entry, place) => meaningKeys(entry).map((key) => [key, place] as const));
   return {
     foods,
+    labels,
     names: { en: namesIn('en', entries), fr: namesIn('fr', entries) },
     meanings: Object.fromEntries(meanings),
     words: readFoodWords(),

@@ -1,17 +1,18 @@
 import type { Meal, MealItem } from '@carb-diary/core/records/meal';
 import { LANGUAGES, type Language } from '@carb-diary/core/text/language';
-import type { EverydayFood, EverydayList } from './tables/everyday';
+import { portionsOf, type EverydayFood, type EverydayLabel, type EverydayList } from './tables/everyday';
 
 interface NamedFood extends EverydayFood {
   /** Its name and its synonyms. */
   names: Record<Language, string[]>;
+  labels: readonly EverydayLabel[];
 }
 
 /** The everyday foods that a table's row stands for. They are known whichever tables are installed. */
 export type EverydayByRow = ReadonlyMap<string, readonly NamedFood[]>;
 
-export function everydayByRow(list: Pick<EverydayList, 'foods' | 'names'>): EverydayByRow {
-  const foods = list.foods.map((food): NamedFood => ({ ...food, names: { en: [], fr: [] } }));
+export function everydayByRow(list: Pick<EverydayList, 'foods' | 'labels' | 'names'>): EverydayByRow {
+  const foods = list.foods.map((food): NamedFood => ({ ...food, labels: list.labels, names: { en: [], fr: [] } }));
   for (const language of LANGUAGES) {
     const { foods: places, texts } = list.names[language];
     places.forEach((place, phrase) => foods[place]?.names[language].push(texts[phrase] ?? ''));
@@ -30,7 +31,7 @@ function itemIn(language: Language, item: MealItem, byRow: EverydayByRow): MealI
   const foods = byRow.get(item.foodId) ?? [];
   const food = foods.length === 1 ? foods[0] : foods.find((each) => reads(each, item.name));
   if (!food) return item;
-  const portion = food.portions.find((each) => reads(each, item.measure.label));
+  const portion = portionsOf(food, food.labels).find((each) => reads(each, item.measure.label));
   const measure = portion ? { ...item.measure, label: portion[language] } : item.measure;
   return { ...item, name: food[language], measure };
 }

@@ -6,10 +6,13 @@ import { dish } from './definitions/dish';
 import type { FoodTraits, FoodWords } from './food-knowledge';
 import { tableById } from './registry';
 
-export interface EverydayPortion extends Record<Language, string> {
+export interface EverydayLabel extends Record<Language, string> {
   kind?: PortionKind;
-  grams: number;
   estimate?: boolean;
+}
+
+export interface EverydayPortion extends EverydayLabel {
+  grams: number;
 }
 
 /** A table row under the name that families use. Its nutrients come only from the table. */
@@ -22,7 +25,8 @@ export interface EverydayFood extends Record<Language, string> {
   traits?: FoodTraits;
   /** The place in the list of the food that this one stands in for, in its regions. */
   replaces?: number;
-  portions: EverydayPortion[];
+  /** Pairs of a place in the list's `labels` and grams. */
+  portions: number[];
 }
 
 /** The names and synonyms of one language, by phrase. */
@@ -37,6 +41,7 @@ export interface EverydayNames {
 export interface EverydayList {
   /** The commonest first. */
   foods: EverydayFood[];
+  labels: EverydayLabel[];
   names: Record<Language, EverydayNames>;
   /** The place in `foods` of what a plain word means in one region, by `meaningKey`. */
   meanings: Record<string, number>;
@@ -64,9 +69,18 @@ function withTablePortions(ours: Portion[], { source, portions }: Food): Portion
 /** Whether a table food's portion is the everyday list's, rather than the table's. */
 export const isEverydayPortion = ({ id }: Portion): boolean => /^e\d+$/.test(id);
 
-export function withEverydayName(food: Food, everyday: EverydayFood, language: Language): Food {
+export function portionsOf({ portions }: EverydayFood, labels: readonly EverydayLabel[]): EverydayPortion[] {
+  const found: EverydayPortion[] = [];
+  for (let at = 0; at < portions.length; at += 2) {
+    const label = labels[portions[at] ?? -1];
+    if (label) found.push({ ...label, grams: portions[at + 1] ?? 0 });
+  }
+  return found;
+}
+
+export function withEverydayName(food: Food, everyday: EverydayFood, labels: readonly EverydayLabel[], language: Language): Food {
   const { category, density, refusePercent } = everyday;
-  const portions = everyday.portions.map((portion, at) => ({
+  const portions = portionsOf(everyday, labels).map((portion, at) => ({
     id: `e${at}`,
     label: portion[language],
     size: portion.grams,

@@ -79,7 +79,7 @@ export function openTables(
   const regionsTable = TABLES.filter(
     ({ id, regions }) => regions.includes(region) && packs.some(({ source }) => source === id),
   ).pop();
-  const { foods: everydayFoods, meanings } = bundled.everyday;
+  const { foods: everydayFoods, labels, meanings } = bundled.everyday;
   const { everydayById, everydayIds, twins, sameFoods } = shownRows(everydayFoods, region, has);
   const costsHere = everydayFoods.map(({ traits }) =>
     traits?.regions?.includes(region) === false ? OTHER_REGION_COST : 0,
@@ -133,7 +133,7 @@ export function openTables(
     get(id) {
       const food = read(id, (pack, row) => packFood(pack, row, language));
       const everyday = everydayById.get(id);
-      return food && everyday ? withEverydayName(food, everyday, language) : (food ?? null);
+      return food && everyday ? withEverydayName(food, everyday, labels, language) : (food ?? null);
     },
     traits: (id) => everydayById.get(id)?.traits,
     words: bundled.everyday.words,

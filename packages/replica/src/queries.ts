@@ -21,6 +21,11 @@ const UNHIDDEN = `(shared = 0 OR NOT EXISTS
   (SELECT 1 FROM records own WHERE own.key = 'food:' || records.id AND own.body IS NOT NULL))`;
 const IN_DAYS = 'person_id = ? AND day BETWEEN ? AND ?';
 const MEALS = 'person_id = ? AND eaten_at IS NOT NULL';
+/** Beside `max`, SQLite takes the other columns from the row that has the maximum. */
+const LAST_CHOICES = `SELECT meal.key AS key, max(meal.eaten_at)
+  FROM records meal, json_each(CASE WHEN instr(body, '"typed":') AND json_valid(body) THEN body END, '$.items') item
+  WHERE person_id = ? AND day < ? AND item.type = 'object'
+  GROUP BY json_extract(item.value, '$.typed') HAVING json_extract(item.value, '$.typed') IS NOT NULL`;
 
 export function replicaQueries(
   database: Database,
@@ -73,6 +78,8 @@ export function replicaQueries(
     },
     meals: (personId, from, to) => select(`${IN_DAYS} ORDER BY day, eaten_at, id`, [personId, from, to]),
     recentMeals: (personId, limit) => select(`${MEALS} ORDER BY eaten_at DESC LIMIT ?`, [personId, limit]),
+    mealsWithChoices: (personId, before, limit) =>
+      select(`key IN (SELECT key FROM (${LAST_CHOICES})) ORDER BY eaten_at DESC LIMIT ?`, [personId, before, limit]),
     searchMeals: mealSearch(database),
     async countMeals(personId) {
       const count = 'SELECT count(*) AS count FROM records WHERE person_id = ? AND day IS NOT NULL';

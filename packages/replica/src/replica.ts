@@ -50,6 +50,8 @@ export interface Replica {
   meals(personId: string, from: Day, to: Day): Promise<Meal[]>;
   /** Newest first. */
   recentMeals(personId: string, limit: number): Promise<Meal[]>;
+  /** Newest first: for each of the typed words that an item was chosen for, the last meal before a day to hold it. */
+  mealsWithChoices(personId: string, before: Day, limit: number): Promise<Meal[]>;
   /** Newest first: the meals that match. */
   searchMeals(personId: string, matches: (meal: MealTerms) => boolean, limit: number): Promise<Meal[]>;
   countMeals(personId: string): Promise<number>;

@@ -14,7 +14,7 @@ import { PlanHeading, type PlanTitle } from '@/parts/plans/plan-heading';
 import { settledPlan } from '@/parts/plans/settled-plan';
 import { planPartStrings } from '@/parts/plans/strings';
 import { useAgeGroup } from '@/state/catalog/use-eater-catalog';
-import { useRecentMeals } from '@/state/diary/meal-queries';
+import { useLineHistory } from '@/state/diary/meal-queries';
 import { useHabits } from '@/state/diary/use-habits';
 import { usePlanPicking } from '@/state/navigation/to-plan-editor';
 import { Button } from '@/ui/button';
@@ -44,7 +44,7 @@ export function PlanDishes({ plan, person, change, ref, heading, children }: Pro
   const t = useStrings(planStrings);
   const { atLeast } = useStrings(planPartStrings);
   const habits = useHabits(person.id);
-  const { data: history } = useRecentMeals(person.id);
+  const history = useLineHistory(person.id);
   const ageGroup = useAgeGroup(person);
   const line = useLine({
     purpose: 'meal',

@@ -1,11 +1,14 @@
-import type { Day } from '@carb-diary/core/records/days';
+import { addDays, type Day } from '@carb-diary/core/records/days';
 import type { Meal } from '@carb-diary/core/records/meal';
 import type { DayTotal } from '@carb-diary/replica/replica';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { useReplica } from './diary-provider';
 
 /** About a month of meals: habits follow what is eaten now, and cost the same in any year. */
 const RECENT_MEALS = 150;
+/** More sets of words than a family has for its foods. */
+const EARLIER_CHOICES = 300;
 /** Enough for a day of meals and hypo treatments, beside any that are dated ahead. */
 const LATEST_MEALS = 24;
 
@@ -41,4 +44,21 @@ export function useRecentMeals(personId: string): UseQueryResult<Meal[]> {
     // A new meal moves every other along, so comparing them would find nothing to share.
     structuralSharing: false,
   });
+}
+
+/** What the meal line learns from: the recent meals, then the older ones that hold a choice for typed words. */
+export function useLineHistory(personId: string): Meal[] | undefined {
+  const replica = useReplica();
+  const { data: recent } = useRecentMeals(personId);
+  const oldest = recent?.[RECENT_MEALS - 1];
+  const before = oldest && addDays(oldest.day, 1);
+  // It looks through the whole diary, so it is read again when the day moves on, and not at each save.
+  const { data: earlier } = useQuery({
+    queryKey: ['earlier-choices', personId, before],
+    queryFn: () => (before ? replica.mealsWithChoices(personId, before, EARLIER_CHOICES) : []),
+  });
+  return useMemo(() => {
+    const older = oldest && earlier?.filter(({ eatenAt }) => eatenAt < oldest.eatenAt);
+    return recent && older?.length ? [...recent, ...older] : recent;
+  }, [recent, oldest, earlier]);
 }

@@ -1,7 +1,12 @@
 import { fold } from '@carb-diary/core/text/fold';
 import { LANGUAGES, type Language } from '@carb-diary/core/text/language';
 import { buildIndex, phraseOf, type Phrase } from '../src/search/word-index';
-import { meaningKey, type EverydayLabel, type EverydayList, type EverydayNames } from '../src/tables/everyday';
+import {
+  meaningKey,
+  type EverydayLabel,
+  type EverydayList,
+  type EverydayNames,
+} from '../src/tables/everyday';
 import { isUncooked, type FoodTraits } from '../src/tables/food-knowledge';
 import { recipeOf } from './dishes';
 import { codeIn, COMMONEST, entryFinder, rowIds, type EverydayEntry } from './everyday-entries';

@@ -12,7 +12,11 @@ interface NamedFood extends EverydayFood {
 export type EverydayByRow = ReadonlyMap<string, readonly NamedFood[]>;
 
 export function everydayByRow(list: Pick<EverydayList, 'foods' | 'labels' | 'names'>): EverydayByRow {
-  const foods = list.foods.map((food): NamedFood => ({ ...food, labels: list.labels, names: { en: [], fr: [] } }));
+  const foods = list.foods.map((food): NamedFood => ({
+    ...food,
+    labels: list.labels,
+    names: { en: [], fr: [] },
+  }));
   for (const language of LANGUAGES) {
     const { foods: places, texts } = list.names[language];
     places.forEach((place, phrase) => foods[place]?.names[language].push(texts[phrase] ?? ''));

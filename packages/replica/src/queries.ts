@@ -79,7 +79,11 @@ export function replicaQueries(
     meals: (personId, from, to) => select(`${IN_DAYS} ORDER BY day, eaten_at, id`, [personId, from, to]),
     recentMeals: (personId, limit) => select(`${MEALS} ORDER BY eaten_at DESC LIMIT ?`, [personId, limit]),
     mealsWithChoices: (personId, before, limit) =>
-      select(`key IN (SELECT key FROM (${LAST_CHOICES})) ORDER BY eaten_at DESC LIMIT ?`, [personId, before, limit]),
+      select(`key IN (SELECT key FROM (${LAST_CHOICES})) ORDER BY eaten_at DESC LIMIT ?`, [
+        personId,
+        before,
+        limit,
+      ]),
     searchMeals: mealSearch(database),
     async countMeals(personId) {
       const count = 'SELECT count(*) AS count FROM records WHERE person_id = ? AND day IS NOT NULL';

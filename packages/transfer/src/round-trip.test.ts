@@ -1,4 +1,4 @@
-import { directItem, foodItem, withShareEaten } from '@carb-diary/core/counting/items';
+import { directItem, foodItem, snapshotOf, withShareEaten } from '@carb-diary/core/counting/items';
 import { momentAt } from '@carb-diary/core/records/days';
 import { draftEditing } from '@carb-diary/core/records/drafts';
 import { CATEGORIES, FOOD_UNITS } from '@carb-diary/core/records/food';
@@ -170,4 +170,20 @@ test('a large backup is compressed JSON, and reads again', async () => {
   await expect(openDiaryFile(bytesOf(file).subarray(0, 9000))).rejects.toMatchObject({
     code: 'damagedBackup',
   });
+});
+
+test('a backup keeps the words that an item was chosen for, and that another is a guess', async () => {
+  const guess = foodItem(
+    'guess',
+    snapshotOf(sampleFood()),
+    { measure: { kind: 'unit', size: 1 }, count: 5 },
+    false,
+  );
+  const items = [
+    { ...directItem('chosen', 60), typed: ':school lunch' },
+    { ...guess, leeway: 0.5 },
+  ];
+  const [from, to] = [await diaryWith(...PERSONS, sampleMeal({ items })), await diaryWith()];
+  await importInto(to, (await backupOfAccount(from, ['lea'], NOW))[0]);
+  expect(await to.page('meal', null, 9)).toMatchObject([{ items }]);
 });

@@ -28,10 +28,10 @@ export function sameBasis(a: CarbBasis, b: CarbBasis): boolean {
   );
 }
 
-/** An item served and eaten whole. Given an item as the snapshot, it is that item with a new amount. */
+/** An item served and eaten whole. Given an item as the snapshot, it is that item with a new amount, and no longer a guess. */
 export function foodItem(
   id: string,
-  snapshot: FoodSnapshot,
+  { leeway: _, ...snapshot }: FoodSnapshot & Pick<FoodItem, 'leeway'>,
   { measure, count }: Quantity,
   fibreInCarbs: boolean,
 ): FoodItem {

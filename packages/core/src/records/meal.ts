@@ -42,6 +42,8 @@ export interface FoodItem extends ItemAmounts {
   count: number;
   /** What the scale read before this food went on, when its weight is the difference of two readings. */
   weighedOnto?: number;
+  /** The meal line guessed it without asking: the grams of carbohydrate by which it may be out. */
+  leeway?: number;
 }
 
 /** A carbohydrate figure with no food. `served` and `eaten` are grams of it; the name may be empty. */

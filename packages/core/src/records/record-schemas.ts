@@ -60,7 +60,8 @@ const basis = {
   fibreInCarbs: flag,
 };
 
-const amounts = { id, served: figure, eaten: figure, carbs: figure };
+const typed = v.optional(text(LIMITS.tableFoodName));
+const amounts = { id, served: figure, eaten: figure, carbs: figure, typed };
 
 const foodItem = v.object({
   kind: v.literal('food'),
@@ -72,6 +73,7 @@ const foodItem = v.object({
   measure: v.object({ kind: v.picklist(MEASURE_KINDS), size, label: v.optional(text(LIMITS.portionLabel)) }),
   count: size,
   weighedOnto: v.optional(between(0, LIMITS.scaleReading)),
+  leeway: v.optional(figure),
 });
 
 const directItem = v.object({ kind: v.literal('direct'), ...amounts, name: text(LIMITS.tableFoodName) });

@@ -85,11 +85,16 @@ function baseFor(reads: readonly Read[], at: number): Base | undefined {
 
 /** Sizes each food that has no amount by what it goes with: the jam on two slices, the milk on cereal. */
 export function inContext(reads: readonly Read[], beside: readonly MealItem[]): Read[] {
-  const held = [...beside].reverse().find((item) => item.kind === 'food' && item.category === 'bread');
-  const earlier = held?.kind === 'food' ? baseOf(held, held.basis, held) : undefined;
+  // Bread and cereal that have already become items, the latest first.
+  const earlier = beside
+    .flatMap((item) => (item.kind === 'food' ? baseOf(item, item.basis, item) : []))
+    .filter(({ category, dense }) => category === 'bread' || (category === 'starch' && dense))
+    .reverse();
   return reads.map((read, at) => {
     const { item, guess } = read;
-    const base = guess.open ? (baseFor(reads, at) ?? earlier) : undefined;
+    const suits = (one: Base): boolean =>
+      Boolean(guess.match && quantityOn(one, guess.match.food, guess.match.quantity));
+    const base = guess.open ? (baseFor(reads, at) ?? earlier.find(suits)) : undefined;
     const quantity = base && guess.match && quantityOn(base, guess.match.food, guess.match.quantity);
     // "Milk" in a list is a glass of it, unless there is cereal.
     const listed = item.link === 'and' || item.link === 'comma';

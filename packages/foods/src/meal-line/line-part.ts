@@ -32,10 +32,10 @@ export type UnsettledReason =
 /**
  * `others` has the best first. In an unsettled part, the food that is proposed or sure is the first.
  * It proposes a food (`proposal`), a `figure` such as that of a burger without its bun, or neither.
- * A `minor` food is a guess that is counted unasked, since no likely reading holds much more or less.
+ * A `minor` food is a guess that is counted unasked, since no likely reading is more than `leeway` grams away.
  */
 export type Reading =
-  | { status: 'food'; food: Food; quantity: Quantity; minor?: boolean; others: LineMatch[] }
+  | { status: 'food'; food: Food; quantity: Quantity; minor?: boolean; leeway?: number; others: LineMatch[] }
   | ({ status: 'direct' } & Figure)
   | {
       status: 'unsettled';

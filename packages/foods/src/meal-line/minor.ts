@@ -1,3 +1,5 @@
+import { round } from '@carb-diary/core/counting/decimal';
+import type { MealItem } from '@carb-diary/core/records/meal';
 import { carbsOf, type Guess } from './guess';
 
 /** The grams of carbohydrate by which one part that is counted unasked may be out, and all of them together. */
@@ -16,15 +18,23 @@ function mostError({ match, leeway }: Guess, fibreInCarbs: boolean): number {
   return Math.max(...errors);
 }
 
-/** Which of a line's guesses matter too little to ask about. Earlier ones come first, so that typing on changes none. */
-export function minorGuesses(guesses: readonly Guess[], fibreInCarbs: boolean): boolean[] {
-  let hidden = 0;
+/**
+ * For each guess that matters too little to ask about, the grams by which it may be out, and null for the
+ * others. The meal's items and the earlier guesses come first, so that typing on changes none.
+ */
+export function minorLeeways(
+  guesses: readonly Guess[],
+  beside: readonly MealItem[],
+  fibreInCarbs: boolean,
+): (number | null)[] {
+  let hidden = beside.reduce((sum, item) => sum + ((item.kind === 'food' && item.leeway) || 0), 0);
   return guesses.map((guess) => {
     const error = guess.reason ? mostError(guess, fibreInCarbs) : Infinity;
     // Two guesses may agree and both be wrong, so a part that holds much is always shown.
     const small = guess.match && carbsOf(guess.match.food, guess.match.quantity, fibreInCarbs) <= MOST_IN_ALL;
-    if (!small || error > MOST_FOR_ONE || hidden + error > MOST_IN_ALL) return false;
-    hidden += error;
-    return true;
+    if (!small || error > MOST_FOR_ONE || hidden + error > MOST_IN_ALL) return null;
+    const leeway = round(error, 3);
+    hidden += leeway;
+    return leeway;
   });
 }

@@ -6,7 +6,7 @@ import { inContext } from './in-context';
 import { itemReader, type ReaderOptions } from './item-reader';
 import { withNamesMarked } from './known-names';
 import type { LinePart, Reading } from './line-part';
-import { minorGuesses } from './minor';
+import { minorLeeways } from './minor';
 import { readFigure } from './read-figure';
 import { readItems } from './read-items';
 import { withRemarksAttached } from './remarks';
@@ -17,16 +17,17 @@ import { withoutTalk } from './talk';
 import { tokenize } from './tokens';
 
 export interface LineContext extends ReaderOptions {
-  /** The items that the meal already holds, which a spread may go with. */
+  /** The items that the meal already holds, which a spread may go with, and whose guesses count against the limit. */
   beside?: readonly MealItem[];
 }
 
 const MOST_OTHERS = 6;
 const TOO_LONG: Guess = { reason: 'tooLong', others: [] };
 
-function readingOf({ reason, match, figure, others }: Guess, minor: boolean): Reading {
+function readingOf({ reason, match, figure, others }: Guess, leeway: number | null): Reading {
+  const minor = leeway !== null;
   if (match && (!reason || minor))
-    return { status: 'food', ...match, ...(minor && { minor }), others: others.slice(1) };
+    return { status: 'food', ...match, ...(minor && { minor, leeway }), others: others.slice(1) };
   if (figure && !reason) return { status: 'direct', ...figure };
   return {
     status: 'unsettled',
@@ -67,7 +68,7 @@ export function readMealLine(line: string, context: LineContext): LinePart[] {
         before: null,
         after: null,
         words: '',
-        ...readingOf(TOO_LONG, false),
+        ...readingOf(TOO_LONG, null),
       },
     ];
 
@@ -76,10 +77,12 @@ export function readMealLine(line: string, context: LineContext): LinePart[] {
   const marked = withNamesMarked(tokens, reader);
   const typed = splitLine(withoutTalk(marked, sentenceWords(reader.lineLanguage)));
   const items = withRemarksAttached(typed.slice(0, LIMITS.itemsPerMeal), reader);
-  const read = inContext(readAll(items, reader), context.beside ?? []);
+  const { beside = [] } = context;
+  const read = inContext(readAll(items, reader), beside);
   const reads = withinLimit(read, typed[LIMITS.itemsPerMeal], line);
-  const minor = minorGuesses(
+  const leeways = minorLeeways(
     reads.map(({ guess }) => guess),
+    beside,
     reader.fibreInCarbs,
   );
 
@@ -90,6 +93,6 @@ export function readMealLine(line: string, context: LineContext): LinePart[] {
     before: reads[at - 1]?.item.end ?? null,
     after: reads[at + 1]?.item.start ?? null,
     words: wordsOfItem(item),
-    ...readingOf(guess, minor[at] ?? false),
+    ...readingOf(guess, leeways[at] ?? null),
   }));
 }

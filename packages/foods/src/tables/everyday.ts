@@ -78,7 +78,12 @@ export function portionsOf({ portions }: EverydayFood, labels: readonly Everyday
   return found;
 }
 
-export function withEverydayName(food: Food, everyday: EverydayFood, labels: readonly EverydayLabel[], language: Language): Food {
+export function withEverydayName(
+  food: Food,
+  everyday: EverydayFood,
+  labels: readonly EverydayLabel[],
+  language: Language,
+): Food {
   const { category, density, refusePercent } = everyday;
   const portions = portionsOf(everyday, labels).map((portion, at) => ({
     id: `e${at}`,

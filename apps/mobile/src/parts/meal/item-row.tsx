@@ -27,8 +27,6 @@ interface Props {
   accessory?: ReactNode;
   /** Its food is now measured differently, so its figure is not shown. */
   unsettled?: boolean;
-  /** It is a guess that matters too little to ask about. */
-  minor?: boolean;
   /** It is only proposed, and this says what for. */
   proposal?: string;
 }
@@ -56,7 +54,7 @@ function OutlineTile({ glyph, picture }: { glyph: Glyph; picture?: string }): Re
 }
 
 /** An item of a meal: its name, the amount with its weight, and its carbohydrate. */
-export function ItemRow({ item, fibreInCarbs, unsettled, minor, proposal, ...row }: Props): ReactNode {
+export function ItemRow({ item, fibreInCarbs, unsettled, proposal, ...row }: Props): ReactNode {
   const t = useStrings(mealPartStrings);
   const format = useFormat();
   const eaten = useMealWords().eaten(item);
@@ -69,7 +67,7 @@ export function ItemRow({ item, fibreInCarbs, unsettled, minor, proposal, ...row
   const figure = (
     <CarbFigure
       grams={unsettled ? null : item.carbs}
-      approximate={minor || Boolean(proposal)}
+      approximate={food?.leeway !== undefined || Boolean(proposal)}
       tone={proposal ? 'caution' : 'text'}
     />
   );

@@ -44,7 +44,6 @@ export function TypedRow({ entry, line, inSight }: Props): ReactNode {
           item={item}
           fibreInCarbs={line.counting.fibreInCarbs}
           unsettled={isUnsettled(food)}
-          minor={part.status === 'food' && part.minor}
           proposal={problem && (problem === 'noAmount' ? t.proposed : t.proposedFor(part.text))}
           onPress={open}
         />

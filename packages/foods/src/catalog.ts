@@ -5,6 +5,7 @@ import { fold } from '@carb-diary/core/text/fold';
 import type { Region } from '@carb-diary/core/text/region';
 import { openOwnFoods, type OwnFoods } from './own-foods';
 import { namedFoods, type NamedFood } from './search/names';
+import { withoutVessel } from './search/query';
 import { rank } from './search/rank';
 import { respelt } from './search/respell';
 import { withFirst, type Confidence, type Ranking } from './search/results';
@@ -145,7 +146,13 @@ export function createCatalog(tables: Tables, records: readonly FoodRecord[] = [
     const isOwnName =
       ranking.confidences[0] === 'exact' && own.byId.get(ranking.ids[0] ?? '')?.overrides === null;
     const first = isOwnName ? null : meant(text);
-    return first ? withFirst(ranking, first) : ranking;
+    if (first) return withFirst(ranking, first);
+    // Taken as a word, "verre" is a slip for "verte", and "verre de lait" finds a lettuce.
+    const contents = ranking.confidences[0] === 'exact' ? null : withoutVessel(text);
+    if (!contents) return ranking;
+    const found = ranked(contents, habits);
+    // The vessel is an amount, so the meal line must not take the whole text for a food's name.
+    return { ...found, confidences: found.confidences.map((sure) => (sure === 'exact' ? 'words' : sure)) };
   }
 
   let everything: Set<string> | undefined;

@@ -16,6 +16,15 @@ const FILLERS = new Set(
     .map(stem),
 );
 
+/** Vessels that leave a food what it is. A tin or a packet does not: its peaches and noodles are others. */
+const VESSEL =
+  /^\s*(?:(?:an?|une?) )?(?:(?:glass|cup|mug|pint|bowl|plate) of |(?:verre|tasse|pinte|bol|assiette) d(?:e |['’]))(?=\S)/i;
+
+/** "Milk" for "a glass of milk". Null when the text names no vessel. */
+export function withoutVessel(text: string): string | null {
+  return VESSEL.test(text) ? text.replace(VESSEL, '') : null;
+}
+
 export interface Query {
   words: string[];
   /** The words that were typed with accents, without their plural. */

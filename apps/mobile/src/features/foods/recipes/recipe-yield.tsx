@@ -11,20 +11,25 @@ import { Button } from '@/ui/button';
 import { FormField } from '@/ui/form-field';
 import { Row } from '@/ui/layout';
 import { Section } from '@/ui/list';
+import { useRoom } from '@/ui/room';
 import { DishSheet } from './dish-sheet';
 import { dishStrings } from './dish-strings';
 import { recipeStrings } from './strings';
 
+/** With large text the two no longer fit side by side, and wrap. */
+const WIDTHS = { weight: 176, servings: 92 };
+
 const styles = StyleSheet.create({
   made: { alignItems: 'flex-start' },
-  weight: { flexGrow: 3, flexBasis: 176 },
-  servings: { flexGrow: 1, flexBasis: 92 },
+  weight: { flexGrow: 3, flexShrink: 1 },
+  servings: { flexGrow: 1 },
 });
 
 /** What the recipe makes: its cooked weight, its servings or both. */
 export function RecipeYield({ control }: { control: Control<RecipeFormValues> }): ReactNode {
   const t = useStrings(recipeStrings);
   const { open } = useStrings(dishStrings);
+  const { scale } = useRoom();
   const format = useFormat();
   const problemText = useProblemText(t.problems);
   const [weighing, setWeighing] = useState(false);
@@ -40,7 +45,7 @@ export function RecipeYield({ control }: { control: Control<RecipeFormValues> })
           label={t.weight}
           unit="g"
           error={error?.message && problemText(error.message)}
-          style={styles.weight}
+          style={[styles.weight, { flexBasis: WIDTHS.weight * scale }]}
           onChangeText={onChange}
         />
         <FormField
@@ -49,7 +54,7 @@ export function RecipeYield({ control }: { control: Control<RecipeFormValues> })
           label={t.servings}
           inputMode="decimal"
           problems={t.problems}
-          style={styles.servings}
+          style={[styles.servings, { flexBasis: WIDTHS.servings * scale }]}
         />
       </Row>
       <Button compact kind="neutral" glyph={CookingPot} label={open} onPress={() => setWeighing(true)} />

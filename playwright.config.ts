@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 import { findChromium } from './scripts/find-chromium.mjs';
 
 export default defineConfig({
@@ -8,6 +9,8 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   retries: 0,
+  // Tests spend much of their time waiting, so two workers pay even on two cores.
+  workers: Math.max(2, availableParallelism() >> 1),
   reporter: 'list',
   // Only guards against a hang: no test depends on the machine's speed.
   timeout: 120_000,

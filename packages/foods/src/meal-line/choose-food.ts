@@ -33,6 +33,8 @@ export interface FoodChoice {
 const CANNED_WITHOUT_LIQUID = /^(?!.*\b(juice|syrup|jus|sirop)\b).*\b(canned|tinned|en conserve|en boite)\b/;
 /** Typed words that ask for the North American recipe, wherever the family lives. */
 const SAYS_AMERICAN = /\bameri[cq]/;
+const MOST_SORTS = 3;
+const MOST_SORTS_TRIED = 40;
 const DRY_OVER_COOKED = 1.6;
 const NEGATION = /\b(?:sans|non|no|not|without) (?:added )?(\w+)|(\w+)[ -]free\b/g;
 
@@ -200,4 +202,17 @@ export function chooseFood(text: string, context: FoodContext): FoodChoice | nul
 
   const choice = { foods: tied, sure };
   return shelf === 'own' ? choice : withRivals(choice, typed, candidates, context);
+}
+
+/** The commonest other sorts of a food that the words may mean: for "milk", whole milk and not milk chocolate. */
+export function otherSorts(text: string, food: Food, { catalog, findNamed }: FoodContext): Food[] {
+  const typed = stemsOf(text);
+  const sorts: Food[] = [];
+  for (const named of findNamed(text).slice(0, MOST_SORTS_TRIED)) {
+    // A synonym may name it by what it goes with.
+    const isSort = isSortOf(typed, { ...named, names: named.names.slice(0, 1), fit: FIT.none });
+    const other = isSort && named.id !== food.id ? catalog.get(named.id) : null;
+    if (other?.category === food.category && sorts.push(other) === MOST_SORTS) break;
+  }
+  return sorts;
 }

@@ -3,7 +3,7 @@ import { currentQuantity } from '@carb-diary/core/counting/log-again';
 import type { Food } from '@carb-diary/core/records/food';
 import { isArticle, UNCLEAR } from './amount';
 import { amountDoubt } from './amount-doubt';
-import { haveLikeCarbs, type FoodChoice } from './choose-food';
+import { haveLikeCarbs, otherSorts, type FoodChoice } from './choose-food';
 import { carbsOf, type Guess, type ItemReader, type Read, type ReadContext } from './guess';
 import type { LikelyFood } from './likely/likely-foods';
 import { likelyQuantity, times } from './likely/likely-quantity';
@@ -29,9 +29,10 @@ const hasNoAmount = ({ amount }: TypedItem): boolean =>
   !amount || (!amount.measured && !amount.noun && !amount.count);
 
 function alternatives(foods: readonly Food[], item: TypedItem, context: ReadContext): LineMatch[] {
+  const text = textOf(item.name);
   const found =
     foods.length < MOST_OTHERS && item.name.length <= MOST_SEARCHED_WORDS
-      ? context.search(textOf(item.name))
+      ? [...(foods[0] ? otherSorts(text, foods[0], context) : []), ...context.search(text)]
       : [];
   const distinct = [...new Map([...foods, ...found].map((food) => [food.id, food])).values()];
   return distinct

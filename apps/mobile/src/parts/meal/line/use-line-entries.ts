@@ -20,8 +20,16 @@ interface LineEntries {
   readNow: () => LineEntry[] | undefined;
 }
 
-/** Between them they take every way of finding a food: by name, by a slip, by likeness, and not at all. */
-const WARM_UP_LINES = ['2 bananes, 100 g pizza, 1 s', 'some bananna', 'toast with crispy ri', 'but zzqx'];
+/** A short task each, they take every way of finding a food: by name, by a slip, by likeness, and not at all. */
+const WARM_UP_LINES = [
+  '5 g carbs',
+  '1 kiwi',
+  '2 bananes, 100 g pizza',
+  '1 s',
+  'some bananna',
+  'toast with crispy ri',
+  'but zzqx',
+];
 
 /** The line's entries. A keystroke is drawn first and read after, so that neither makes a long task. */
 export function useLineEntries(

@@ -193,7 +193,13 @@ export function chooseFood(text: string, context: FoodContext): FoodChoice | nul
     first.category === 'dish' &&
     shelf !== 'own' &&
     candidates.some((one) => one.shelf === shelf && one.id !== first.id);
+  // English has borrowed "fromage frais" for one food, and in French the words name others.
+  const borrowed =
+    shelf === shelves[2] &&
+    typed.length > 1 &&
+    candidates.some((one) => one.shelf === shelves[1] && one.id !== first.id && isSortOf(typed, one));
   const sure =
+    !borrowed &&
     !oneOfSeveral &&
     !ambiguous &&
     !mayBeDry &&

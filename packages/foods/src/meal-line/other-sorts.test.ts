@@ -11,3 +11,8 @@ test.each([
   const [{ others }] = count({ region, lang, line }).parts;
   expect(others.slice(1, 4).map(({ food }) => food.name)).toEqual(expect.arrayContaining(sorts));
 });
+
+test('a name that the other language has borrowed is sure only in that language', () => {
+  expect(count({ region: 'FR', lang: 'fr', line: 'un fromage frais' }).asked).toBe(true);
+  expect(count({ region: 'GB', lang: 'en', line: 'a fromage frais' }).asked).toBe(false);
+});

@@ -1,15 +1,18 @@
 import type { Quantity } from '@carb-diary/core/counting/items';
 import type { Food } from '@carb-diary/core/records/food';
+import { fold } from '@carb-diary/core/text/fold';
 import { carbsOf, type ReadContext } from './guess';
 import { times } from './likely/likely-quantity';
 import type { UnsettledReason } from './line-part';
+import { portionSpread } from './portion-spread';
 import { amountOf, quantityOf } from './quantity';
 import { textOf } from './read-name';
 import type { TypedItem } from './split-line';
 
 /** A weight this many times over or under the usual one's may be something else, such as its carbohydrate. */
 const FAR_FROM_USUAL = 2.5;
-const MOST_PLATED_CARBS = 45;
+/** The grams of carbohydrate by which a portion that is counted unasked may well be out. */
+const MOST_LIKELY_ERROR = 7;
 const DRAINED_SHARE = 0.6;
 /** Pieces of this weight are a helping each. */
 const HELPING_GRAMS = 100;
@@ -32,11 +35,12 @@ function smallerPieces(
 
 /** Whether real ones vary widely. A general word such as "burrito" does when most dishes of that name do. */
 function varies(
-  { id, scope, category }: Food,
+  { id, category }: Food,
   item: TypedItem,
-  { catalog, findNamed }: ReadContext,
+  { catalog, findNamed, habits }: ReadContext,
 ): boolean {
-  if (scope !== 'table') return false;
+  if (!habits?.get(id) && catalog.words.manySorts.includes(fold(textOf(item.name)).replace(/s$/, '')))
+    return true;
   const sorts =
     category === 'dish' ? findNamed(textOf(item.name)).filter(({ shelf }) => shelf === 'everyday') : [];
   const varying = sorts.filter((one) => catalog.traits(one.id).spread);
@@ -78,9 +82,7 @@ export function amountDoubt(
   const instead = doubtedWeight(food, item, typed, context) ?? smallerPieces(food, item, typed, context);
   if (instead) return { reason: 'badAmount', quantity: instead };
   const measured = item.amount?.measured ?? /^(cup|tbsp|tsp|pint)$/.test(item.amount?.noun ?? '');
-  // Plates differ by a third, which matters when they hold much.
-  const plated = /^(plate|bowl|serving)$/.test(item.amount?.noun ?? '') && typed.measure.estimate;
-  const heaped =
-    plated && food.scope === 'table' && carbsOf(food, typed, context.fibreInCarbs) > MOST_PLATED_CARBS;
-  return !measured && (heaped || varies(food, item, context)) ? { reason: 'noAmount' } : null;
+  if (measured || !item.amount || food.scope !== 'table') return null;
+  const error = portionSpread(food, item.amount, typed) * carbsOf(food, typed, context.fibreInCarbs);
+  return error > MOST_LIKELY_ERROR || varies(food, item, context) ? { reason: 'noAmount' } : null;
 }

@@ -63,7 +63,8 @@ export function describedPortions(portions: readonly Portion[], region: Region):
   const described = portions.map(describe);
   const own = described.find(({ portion }) => portion.kind !== 'cup' && OWN_SIZE[region].test(portion.label));
   const plain = own && described.find(({ noun, share }) => noun === own.noun && share === 1);
-  if (!own || !plain) return described;
+  // An American stick of butter is no knob.
+  if (!own || !plain || own.portion.size > 3 * plain.portion.size) return described;
   const others = described.filter((one) => one !== own && one !== plain);
   others.splice(described.indexOf(plain), 0, { ...own, sizes: [], usual: plain.usual });
   return others;

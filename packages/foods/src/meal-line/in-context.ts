@@ -2,8 +2,10 @@ import type { Quantity } from '@carb-diary/core/counting/items';
 import { UNIT_MEASURE, unitMeasures } from '@carb-diary/core/counting/measures';
 import type { Category, Food } from '@carb-diary/core/records/food';
 import type { MealItem } from '@carb-diary/core/records/meal';
-import type { Guess, Read } from './guess';
+import { asProposal, type Guess, type Read } from './guess';
+import { times } from './likely/likely-quantity';
 import { amountOf } from './quantity';
+import { textOf } from './read-name';
 
 /** What a food with no amount is eaten with. */
 interface Base {
@@ -62,6 +64,9 @@ function quantityOn(base: Base, food: Food, usual: Quantity): Quantity | null {
     one <= MOST_SPREAD_GRAMS && /^(tbsp|tsp|knob|c\. à|noix|noisette)/.test(usual.measure.label ?? '');
   if (base.category === 'bread' && spooned)
     return grams(Math.min(one * 2, SPREAD_PER_SLICE) * Math.min(MOST_SLICES, Math.max(1, base.slices)));
+  // Honey on porridge is more than the teaspoon that goes in tea.
+  if (spooned && food.category === 'sweet' && /dairy|starch|dish/.test(base.category))
+    return grams(Math.max(one, Math.min(one * 2, SPREAD_PER_SLICE)));
   const topping = food.category === 'fruit' && base.category !== 'other' && usual.count > 1;
   return topping && amountOf(usual) > TOPPING ? grams(TOPPING) : null;
 }
@@ -83,6 +88,14 @@ function baseFor(reads: readonly Read[], at: number): Base | undefined {
   return undefined;
 }
 
+/** The count of "a coffee with 2 milks", which is not of glasses. It is 0 for any other item. */
+function dashesIn(reads: readonly Read[], at: number): number {
+  const { item } = reads[at] as Read;
+  const { count = 0, noun, measured, sizes = [] } = item.amount ?? {};
+  const bare = !noun && !measured && sizes.length === 0 && /^(milk|lait)s?$/i.test(textOf(item.name));
+  return bare && item.link === 'with' && baseFor(reads, at)?.category === 'drink' ? count : 0;
+}
+
 /** Sizes each food that has no amount by what it goes with: the jam on two slices, the milk on cereal. */
 export function inContext(reads: readonly Read[], beside: readonly MealItem[]): Read[] {
   // Bread and cereal that have already become items, the latest first.
@@ -94,8 +107,10 @@ export function inContext(reads: readonly Read[], beside: readonly MealItem[]): 
     const { item, guess } = read;
     const suits = (one: Base): boolean =>
       Boolean(guess.match && quantityOn(one, guess.match.food, guess.match.quantity));
-    const base = guess.open ? (baseFor(reads, at) ?? earlier.find(suits)) : undefined;
-    const quantity = base && guess.match && quantityOn(base, guess.match.food, guess.match.quantity);
+    const dashes = dashesIn(reads, at);
+    const base = guess.open || dashes ? (baseFor(reads, at) ?? earlier.find(suits)) : undefined;
+    const each = base && guess.match && quantityOn(base, guess.match.food, guess.match.quantity);
+    const quantity = each && times(each, dashes || 1);
     // "Milk" in a list is a glass of it, unless there is cereal.
     const listed = item.link === 'and' || item.link === 'comma';
     if (
@@ -105,6 +120,9 @@ export function inContext(reads: readonly Read[], beside: readonly MealItem[]): 
     )
       return read;
     const match = { ...guess.match, quantity };
-    return { item, guess: { ...guess, match, others: [match, ...guess.others.slice(1)] } };
+    return {
+      item,
+      guess: { ...(dashes ? asProposal(guess) : guess), match, others: [match, ...guess.others.slice(1)] },
+    };
   });
 }

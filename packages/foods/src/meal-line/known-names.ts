@@ -45,6 +45,13 @@ export function withNamesMarked(
     if (token.type === 'name' || !GRAMMAR.some((read) => read(marked, place))) return;
     const key = keys[at] ?? '';
     const [before, after] = [telling[at - 1], telling[at + 1]];
+    // The "wedges" of "chicken, wedges and beans" measure nothing.
+    const isEdge = (side: number): boolean =>
+      !marked[side] || marked[side].type === 'stop' || ITEM_LINKS(marked, side) !== null;
+    if (NOUNS(marked, place) && isEdge(place - 1) && isEdge(place + 1)) {
+      const names = findNamed(token.text).flatMap((food) => food.names);
+      if (names.some((name) => name.toLowerCase() === token.word)) token.type = 'name';
+    }
     // "2 eggs on toast" are not two of the dish.
     const isCount = (one: Token | undefined): boolean =>
       one !== undefined && (readNumber([one], 0)?.meaning ?? 0) > 1;

@@ -12,13 +12,13 @@ const participles = (verbs: string, ...links: string[]): string =>
     .join('|');
 
 export const LINKS = phrases<Link>([
-  ['and', 'and|et|&|plus|but|mais'],
+  ['and', 'and|et|pis|&|plus|but|mais'],
   [
     'with',
     `with|avec|w|w /|featuring|containing|including|
      ${participles('topped adorned complete sprinkled drizzled covered coated smothered slathered dressed garnished spread', 'with', 'in')}|
      ${participles('sweetened flavored flavoured seasoned enhanced mixed dusted finished served dipped drenched', 'with', 'in')}|
-     ${participles('nappe* garni* saupoudre* arrose* tartine* recouvert*', 'de', 'd')}|nappee de|garnie de|servi* avec`,
+     ${participles('nappe* garni* saupoudre* arrose* tartinee tartinees recouvert*', 'de', 'd')}|nappee de|garnie de|servi* avec`,
   ],
   [
     'madeWith',

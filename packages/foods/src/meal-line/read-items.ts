@@ -1,5 +1,6 @@
 import { listsParts, withoutPart, withParts } from './changed-dish';
 import { withDescriptions } from './described-items';
+import { hasWrongBread, withSharedCount } from './filled-bread';
 import { nounsOf, type ItemReader, type Read } from './guess';
 import { alone } from './read-item';
 import { pastChoice } from './remembered';
@@ -30,10 +31,13 @@ function readOwnWords(item: TypedItem, reader: ItemReader): Read[] {
 export function readItems(items: readonly TypedItem[], reader: ItemReader): Read[] {
   const [item, ...rest] = items;
   if (!item) return [];
-  const described =
+  const whole =
     reader.uncooked || item.name.length === 0 || listsParts(item, rest, reader)
       ? null
       : withDescriptions(item, rest, reader);
+  const described = whole && !hasWrongBread(whole, reader) ? whole : null;
+  const shared = described ? items : withSharedCount(items, reader);
+  if (shared !== items) return readItems(shared, reader);
   const own = described ? [described] : readOwnWords(item, reader);
   const left = rest.slice(described?.taken ?? 0);
   // A list of fillings may go on past those that the food's name has.

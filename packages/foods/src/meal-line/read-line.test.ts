@@ -118,6 +118,15 @@ describe("a family's own foods", () => {
     expect(amountOf(parts[0])).toBe(amount);
   });
 
+  test('one is meant with a general noun after its name, unless that makes another food', () => {
+    const own = createCatalog(tables.en, [
+      sampleFood({ id: 'oreo', name: 'Oreo' }),
+      sampleFood({ id: 'apple', name: 'Apple' }),
+    ]);
+    expect(read('22 g oreo biscuits', { catalog: own })).toMatchObject([{ food: { id: 'oreo' } }]);
+    expect(read('100 g apple sauce', { catalog: own })[0].food?.id).not.toBe('apple');
+  });
+
   test('a dry pack named like the cooked food is asked about until it is a habit', () => {
     const withPack = createCatalog(tables.en, [sampleFood({ id: 'pack', name: 'Pasta' })]);
     expect(read('150 g pasta', { catalog: withPack })).toMatchObject([{ reason: 'unsureFood' }]);

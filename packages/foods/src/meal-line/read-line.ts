@@ -1,5 +1,6 @@
 import { LIMITS } from '@carb-diary/core/records/limits';
 import type { MealItem } from '@carb-diary/core/records/meal';
+import { asSandwiches } from './filled-bread';
 import type { Guess, ItemReader, Read } from './guess';
 import { withoutHeadings } from './headings';
 import { inContext } from './in-context';
@@ -15,6 +16,7 @@ import { sentenceWords } from './sentence-words';
 import { splitLine, type TypedItem } from './split-line';
 import { withoutTalk } from './talk';
 import { tokenize } from './tokens';
+import { withUnsaidNouns } from './unsaid-nouns';
 
 export interface LineContext extends ReaderOptions {
   /** The items that the meal already holds, which a spread may go with, and whose guesses count against the limit. */
@@ -72,13 +74,13 @@ export function readMealLine(line: string, context: LineContext): LinePart[] {
       },
     ];
 
-  const tokens = tokenize(withoutHeadings(line));
+  const tokens = withUnsaidNouns(tokenize(withoutHeadings(line)), context.catalog.words);
   const reader = itemReader(line, tokens, context);
   const marked = withNamesMarked(tokens, reader);
   const typed = splitLine(withoutTalk(marked, sentenceWords(reader.lineLanguage)));
   const items = withRemarksAttached(typed.slice(0, LIMITS.itemsPerMeal), reader);
   const { beside = [] } = context;
-  const read = inContext(readAll(items, reader), beside);
+  const read = inContext(asSandwiches(readAll(items, reader), reader), beside);
   const reads = withinLimit(read, typed[LIMITS.itemsPerMeal], line);
   const leeways = minorLeeways(
     reads.map(({ guess }) => guess),

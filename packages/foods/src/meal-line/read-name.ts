@@ -137,7 +137,11 @@ export function readName(
   }
   for (const reading of readings.flatMap(withPortionLabelFromName)) {
     const choice = choose(reading);
-    if (choice?.foods[0] && fits(choice.foods[0], reading)) return { item: reading, choice };
+    const food = choice?.foods[0];
+    // "Une tartine de chèvre" is bread too, and no slice of cheese.
+    const onBread =
+      words.slices.includes((reading.amount?.noun ?? '').replace(/s$/, '')) && food?.category !== 'bread';
+    if (food && !onBread && fits(food, reading)) return { item: reading, choice };
   }
   // The measure may belong to the misspelt name: "100 g bâtonnets de craabe".
   for (const reading of readings.filter(({ amount }) => !(amount?.measured && amount.noun))) {
@@ -163,12 +167,8 @@ export function withSizeFromName(item: TypedItem, food: Food): TypedItem {
     size.next >= name.length
   )
     return item;
-  const pair = wordsOf(textOf(name.slice(at, size.next + 1))).join(' ');
-  if (
-    wordsOf(`${food.name} ${food.tableName ?? ''}`)
-      .join(' ')
-      .includes(pair)
-  )
-    return item;
+  const stemsOf = (text: string): string => wordsOf(text).map(stem).join(' ');
+  const pair = stemsOf(textOf(name.slice(at, size.next + 1)));
+  if (stemsOf(`${food.name} ${food.tableName ?? ''}`).includes(pair)) return item;
   return { ...item, name: name.slice(size.next), amount: { ...amount, sizes: [size.meaning] } };
 }

@@ -1,5 +1,6 @@
 import type { Food } from '@carb-diary/core/records/food';
 import { fold } from '@carb-diary/core/text/fold';
+import { stem, wordsOf } from '../search/words';
 import { isRaw, isUncooked, type FoodTraits } from '../tables/food-knowledge';
 import { RAW_WORDS, UNCOOKED_WORDS } from '../words/states';
 import type { Amount } from './amount';
@@ -22,7 +23,7 @@ const always = (): boolean => true;
 const anyWord = (list: string): RegExp => new RegExp(`\\b(${list})\\b`, 'g');
 const UNCOOKED = anyWord(`${UNCOOKED_WORDS.join('|')}|non cuite?s?`);
 const SAYS_COOKED =
-  /\b(cooked|boiled|steamed|baked|roast(ed)?|fried|grilled|mashed|canned|tinned|leftover|cuite?s?|vapeur|conserve|boite)\b/;
+  /\b(cooked|boiled|steamed|baked|roast(ed)?|fried|grilled|mashed|canned|tinned|leftover|cuite?s?|durs?|vapeur|conserve|boite)\b/;
 /** Words that change no food's carbohydrate. */
 const NEUTRAL = anyWord(
   'weight|weighed|poids|pesee?s?|organic|bio|homemade|home made|maison|leftover|plain|natures?|' +
@@ -94,6 +95,17 @@ function chooseUncooked(text: string, context: FoodContext): FoodChoice | null {
   return name ? chooseFood(name, { ...context, foreign: false }) : null;
 }
 
+/** The family's own "Oreo" is meant by "oreo biscuits", since both are names of one built-in food. */
+function ownInstead(text: string, listed: Food, context: FoodContext): FoodChoice | null {
+  const words = wordsOf(text);
+  const bare = words.filter((word) => !context.catalog.words.kinds.some((kind) => stem(kind) === stem(word)));
+  if (listed.scope !== 'table' || bare.length === words.length || bare.length === 0) return null;
+  const own = chooseFood(bare.join(' '), context);
+  if (!own || own.foods[0]?.scope === 'table') return null;
+  const names = context.findNamed(bare.join(' ')).find(({ id }) => id === listed.id)?.names ?? [];
+  return names.some((name) => wordsOf(name).map(stem).join() === bare.map(stem).join()) ? own : null;
+}
+
 /** The food that the words name as typed, or else said another way. */
 function chooseAsSaid(text: string, amount: Amount | undefined, context: FoodContext): FoodChoice | null {
   const plain = fold(text)
@@ -105,6 +117,8 @@ function chooseAsSaid(text: string, amount: Amount | undefined, context: FoodCon
   const direct = chooseFood(text, context) ?? (plain === fold(text) ? null : chooseFood(plain, context));
   const traitsOf = ({ id }: Food): FoodTraits => context.catalog.traits(id);
   if (direct) {
+    const own = direct.foods[0] && ownInstead(plain, direct.foods[0], context);
+    if (own) return own;
     // A crêpe from a shop is much sweeter than one made at home.
     const shopBought = direct.foods[0] && traitsOf(direct.foods[0]).shopBought;
     return shopBought && /homemade|maison/.test(fold(text)) ? { ...direct, sure: false } : direct;
@@ -114,7 +128,9 @@ function chooseAsSaid(text: string, amount: Amount | undefined, context: FoodCon
   for (const [said, meant, holds] of amount?.measured ? REWORDINGS : [...REWORDINGS, TOASTED]) {
     for (const words of meant) {
       const reworded = plain.replace(said, words).trim();
-      const choice = reworded === plain ? null : chooseFood(reworded, context);
+      // The "rôtie" of "rôtie au fromage" is the food, and not how the cheese is cooked.
+      const beheaded = /^aux? /.test(reworded);
+      const choice = reworded === plain || beheaded ? null : chooseFood(reworded, context);
       if (choice?.foods[0] && holds(choice.foods[0], traitsOf(choice.foods[0]))) return choice;
     }
   }

@@ -50,7 +50,7 @@ const ENGLISH = (): SentenceWords => ({
     about around roughly approx approximately ~ maybe probably like exactly please thanks thank-you hi hello hey ok okay
     um uh er so well oh think guess today todays tonight tonights yesterday yesterdays off up out straight right directly together
     ready-to-eat ready-to-drink ready-to-heat ready-to-serve ready-to-feed served drizzled essentially there intact
-    lovingly substantial thirst-quenching sunny-side-up on-top now again still already too very really quite rather pretty super
+    lovingly substantial thirst-quenching with-all-the-trimmings sunny-side-up over-easy over-medium over-hard on-top now again still already too very really quite rather pretty super
     any all both either such even absolutely simply perfectly nicely lightly freshly finely thinly gently generously beautifully
     deliciously delightfully wonderfully conveniently specifically entirely fully always usual favorite favourite own
     delicious delightful tasty yummy lovely nice good great wonderful amazing fantastic scrumptious delectable mouthwatering

@@ -1,5 +1,7 @@
 import type { Food } from '@carb-diary/core/records/food';
+import { wordsOf } from '../search/words';
 import { says } from './dish-parts';
+import { isLightFilling } from './filled-bread';
 import { nounsOf, type ReadContext } from './guess';
 import { OF } from './line-words';
 import { namedFood } from './read-item';
@@ -25,19 +27,25 @@ function goTogether(
   context: ReadContext,
 ): boolean {
   const sliced = (name = ''): boolean => says(name, context.catalog.words.slices);
+  // The "basmati" of "poulet curry riz basmati" is the rice that the dish has.
+  const said = says(names[0] ?? '', wordsOf(second.name).slice(0, 1));
+  if (said && !joint && second.category === 'starch') return false;
   if (joint === 'of') return sliced(names[0]) && !isStaple(second);
   if (joint === 'with') return isStaple(first) || (first.category === 'other' && isSavoury(second));
   if (context.lineLanguage === 'fr')
     return (
       isStaple(first) ||
       (isSavoury(first) && isStaple(second)) ||
-      (isSavoury(first) && isSavoury(second) && first.category !== 'dish')
+      // A dish may be named after its vegetable, but not in the plural: "nuggets haricots verts".
+      (isSavoury(first) && isSavoury(second) && (first.category !== 'dish' || /^\S+s$/.test(names[0] ?? '')))
     );
   // The cereal of "Lucky Charms cereal" is no second food.
   if (context.catalog.words.kinds.includes(names[1] ?? '')) return false;
   // English puts a flavour first, and never in the plural.
   return (
     sliced(names[1]) ||
+    // The crumbs of a "fish finger wrap" count too.
+    (second.category === 'bread' && /other|dish/.test(first.category) && !isLightFilling(first)) ||
     /[^s]s$/.test(names[0] ?? '') ||
     isStaple(first) ||
     (second.category === 'starch' && first.category !== 'fruit' && first.category !== 'sweet')
@@ -52,7 +60,9 @@ export function asSeveralFoods(
 ): TypedItem[] | null {
   const words = asWords(item.name);
   if (words.length > MOST_WORDS || item.name.some(({ type }) => type === 'denied')) return null;
-  for (let cut = words.length - 1; cut > 0; cut--) {
+  // "Toast au beurre de pinotte" parts at its "au", so those cuts come first.
+  const cuts = words.map((_, at) => words.length - 1 - at).slice(0, -1);
+  for (const cut of new Set([...cuts.filter((at) => WITH(words, at)), ...cuts])) {
     const [of, also] = [OF(words, cut), WITH(words, cut)];
     const [before, after] = [item.name.slice(0, cut), item.name.slice((also ?? of)?.next ?? cut)];
     const [last, next] = [before[before.length - 1], after[0]];

@@ -51,6 +51,14 @@ export interface FoodWords {
   syrups: { said: string[]; diluted: string }[];
   /** Words that name a food and its slice at once. */
   slices: string[];
+  /** Breads and sandwiches that are named after their filling: "a bacon baguette". */
+  filled: string[];
+  /** Sorts of a food that stand for it `after` some word: the bread of "ham on rye". */
+  unsaidNouns: { after: string[]; said: string[]; noun: string }[];
+  /** Foods of which people take two slices or pieces when they do not say how many. */
+  inTwos: string[];
+  /** General words whose sorts differ much: "a yogurt" is plain or sweet. One of them is proposed until it is a habit. */
+  manySorts: string[];
   /** Plurals that name one order: "small fries" is one portion. */
   singularOrders: string[];
   /** Names with "and" that are one dish, whether or not a table has it. */

@@ -1,17 +1,18 @@
 import { round } from '@carb-diary/core/counting/decimal';
 import type { Quantity } from '@carb-diary/core/counting/items';
 import { portionMeasure, UNIT_MEASURE } from '@carb-diary/core/counting/measures';
-import type { Category, Food } from '@carb-diary/core/records/food';
+import type { Food } from '@carb-diary/core/records/food';
 import type { Catalog } from '../../catalog';
 import { helpingFor } from '../../child-portions';
 import { GRAM } from '../../words/units';
-import type { Amount } from '../amount';
+import { isArticle, type Amount } from '../amount';
 import { describedPortions } from '../described-portions';
 import { VOLUMES } from '../measure-words';
 import { CRUMB_GRAMS } from '../portions';
 import { amountOf, isPossible, isReadable, mayBeWeight, measuredQuantity, quantityOf } from '../quantity';
 import type { TypedItem } from '../split-line';
 import { labelPortion, sizeFactor } from './label-portion';
+import { HELPING, inGrams, SMALL_PIECE_GRAMS, usualQuantity } from './usual-quantity';
 
 /** `fit` is 1 when the food has the very measure that was typed, and falls toward 0 as more is guessed. */
 export interface LikelyQuantity {
@@ -19,18 +20,6 @@ export interface LikelyQuantity {
   fit: number;
 }
 
-/** A usual helping in grams, for a food with no portion of its own. */
-const HELPING: Record<Category, number> = {
-  starch: 180,
-  bread: 50,
-  fruit: 130,
-  vegetable: 100,
-  dairy: 125,
-  sweet: 50,
-  drink: 250,
-  dish: 280,
-  other: 80,
-};
 /** What a household's measures hold, in millilitres. A pot is a yogurt pot, as in French baking. */
 const HOLDS: Record<string, number> = {
   spoon: 15,
@@ -62,46 +51,13 @@ const SHARES: Record<string, number> = {
   floret: 0.15,
   stalk: 0.3,
 };
-const SMALL_PIECE_GRAMS = 20;
 const MOST_UNLIKE = 6;
 const DRINK_DENSITY = 1.03;
 
-const inGrams = (grams: number): Quantity => ({
-  measure: UNIT_MEASURE,
-  count: round(grams, grams < 10 ? 1 : 0),
-});
 export const times = ({ measure, count }: Quantity, factor: number): Quantity => ({
   measure,
   count: round(count * factor, 2),
 });
-
-/** What a person takes of a food when they give no amount. A plural such as "sausages" is more than one. */
-export function usualQuantity(
-  food: Food,
-  { name }: Pick<TypedItem, 'name'>,
-  { region, ageGroup }: Catalog,
-): Quantity {
-  const portions = describedPortions(food.portions, region);
-  const [first] = portions;
-  if (!first)
-    return food.nutrition.unit === 'serving'
-      ? { measure: UNIT_MEASURE, count: 1 }
-      : inGrams(helpingFor(ageGroup, food, HELPING[food.category]));
-  const one = first.noun === null || first.noun === 'piece';
-  const plural =
-    one &&
-    name.some(({ word }) => /[^su][sx]$/.test(word) && word.length > 3) &&
-    !/[sx]\b/.test(first.portion.label);
-  const helping = portions.find(
-    ({ noun, sizes }) => (noun === 'serving' || noun === 'handful') && sizes.length === 0,
-  );
-  const small = first.portion.size < SMALL_PIECE_GRAMS;
-  const shared = one && food.category === 'vegetable' && first.portion.size > 1.5 * HELPING.vegetable;
-  if (shared && !helping) return inGrams(HELPING.vegetable / 2);
-  if ((plural || shared) && helping) return { measure: portionMeasure(helping.portion), count: 1 };
-  const several = plural && first.portion.size < 100 && first.portion.kind !== undefined;
-  return { measure: portionMeasure(first.portion), count: several ? (small ? 4 : 2) : 1 };
-}
 
 /** Grams in a millilitre, by the food's own cup or spoon where it has one. */
 function densityOf(food: Food, { region }: Catalog): number {
@@ -197,10 +153,16 @@ function guessed(
   if (amount.measured) return fromMeasured(food, item, amount, catalog);
   const { count = 1 } = amount;
   const counted = fromCount(food, item, amount, catalog, akin);
+  // "Une frite" is an order of them.
+  if (isArticle(amount) && amountOf(counted.quantity) < CRUMB_GRAMS)
+    return { quantity: usual(), fit: counted.fit };
   // "A few chips" are not three helpings.
   const crumbs = amountOf(counted.quantity) < SMALL_PIECE_GRAMS && count === 3;
-  if (amount.vague && !amount.noun && (counted.fit < 1 || crumbs))
-    return { quantity: times(usual(), 0.5), fit: 0.3 };
+  if (amount.vague && !amount.noun && (counted.fit < 1 || crumbs)) {
+    const half = times(usual(), 0.5);
+    const fewer = crumbs && amountOf(half) < amountOf(counted.quantity);
+    return { quantity: fewer ? counted.quantity : half, fit: 0.3 };
+  }
   if (amount.noun || amount.times || amount.vague || !mayBeWeight(count, amountOf(counted.quantity), item))
     return counted;
   return fromMeasured(food, item, { sizes: [], measured: { value: count, unit: GRAM } }, catalog);

@@ -18,7 +18,7 @@ const ASSUMED =
 const GENERAL =
   stems(`drink beverage dish food item product variety kind type style brand version mix mixture blend form flavored
   based made prepared added ready eat heat filled topped topping filling layer side half link patty fillet strip rod ear spear
-  drummette section chunk ball round pat sheet unit size sized inch cut store shop bought local place joint chain recipe
+  drummette section chunk ball round sheet unit size sized inch cut store shop bought local place joint chain recipe
   regular original natural organic real pure extra double other different various leftover commercially enriched style
   goodness taste texture crunch warmth craving thirst tooth burst fun way day time zing kick breath mouth family nutrient balance
   almost nearly presque fast restaurant piece amount occasion touch containing topped drizzled warmed chunky

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
@@ -67,4 +67,16 @@ test('imports a picked Windows-1252 spreadsheet, and deletes the picker’s copy
   await tap('Import 1 meal');
   await tap('Done');
   expect(await screen.findByRole('button', { name: 'Undo the import' })).toBeOnTheScreen();
+});
+
+test('installs a national table from picked files', async () => {
+  const copy = cached('table.csv', 'alim_code;alim_nom_fr;Glucides (g/100 g)\n99001;Crêpe zorblat;44,4\n');
+  const asset = { uri: copy.uri, name: copy.name, size: copy.size, lastModified: 0 };
+  jest.mocked(getDocumentAsync).mockResolvedValueOnce({ canceled: false, assets: [asset] });
+  await startOnDevice();
+  await open('/food-tables');
+  const choose = await screen.findAllByRole('button', { name: 'Choose the file' });
+  await fireEvent.press(choose[0]);
+  expect(await screen.findByText(/^1 food/)).toBeOnTheScreen();
+  expect(getDocumentAsync).toHaveBeenLastCalledWith(expect.objectContaining({ multiple: true }));
 });

@@ -39,12 +39,9 @@ it('finds a main meal that is already logged that day, at any hour', () => {
   const found = (fields) =>
     ids(alreadyLogged({ id: 'new', day: DAY, type: 'lunch', hypo: false, ...fields }, saved));
   expect(found({})).toEqual(['12:00']);
-  for (const other of [
-    { type: 'snack' },
-    { type: 'dinner' },
-    { hypo: true },
-    { day: '2026-06-13' },
-    { id: '12:00' },
-  ])
+  for (const other of [{ type: 'snack' }, { type: 'dinner' }, { hypo: true }, { day: '2026-06-13' }])
     expect(found(other)).toEqual([]);
+  // The other parent has confirmed the plan that this meal began as.
+  expect(found({ id: '12:00' })).toEqual(['12:00']);
+  expect(found({ id: '16:00', type: 'snack' })).toEqual(['16:00']);
 });

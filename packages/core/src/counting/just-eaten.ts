@@ -33,13 +33,16 @@ export function justEaten(meals: readonly Meal[], now: Date): JustEaten {
   };
 }
 
-/** What is already saved for the same breakfast, lunch or dinner. A day has any number of snacks. */
+/**
+ * What is already saved for the same breakfast, lunch or dinner. A day has any number of snacks.
+ * A new meal shares its id with a saved one when the other parent has confirmed the same plan.
+ */
 export function alreadyLogged(
   meal: Pick<Meal, 'id' | 'day' | 'type' | 'hypo'>,
   saved: readonly Meal[],
 ): Meal[] {
-  if (meal.hypo || meal.type === 'snack') return [];
+  const isMain = !meal.hypo && meal.type !== 'snack';
   return inOrder(saved).filter(
-    (other) => other.id !== meal.id && other.day === meal.day && countedType(other) === meal.type,
+    (other) => other.day === meal.day && countedType(other) === meal.type && (isMain || other.id === meal.id),
   );
 }

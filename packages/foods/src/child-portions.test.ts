@@ -3,12 +3,13 @@ import { join } from 'node:path';
 import { foodItem, snapshotOf } from '@carb-diary/core/counting/items';
 import { atCurrentValue, logAgain } from '@carb-diary/core/counting/log-again';
 import { portionMeasure } from '@carb-diary/core/counting/measures';
+import { correctionOf } from '@carb-diary/core/forms/food-form-targets';
 import { AGE_GROUPS } from '@carb-diary/core/records/age-group';
 import { sampleFood, sampleMeal } from '@carb-diary/samples/records';
 import { describe, expect, it } from 'vitest';
 import { bundledTables } from '@carb-diary/foods/bundled';
 import { createCatalog } from './catalog';
-import { catalogFor, CHILD_HELPINGS, foodFor } from './child-portions';
+import { catalogFor, CHILD_HELPINGS, foodFor, withHelpingsEstimated } from './child-portions';
 import { readMealLine } from './meal-line/read-line';
 import { openTables } from './tables/tables';
 import { referenceFile } from './test/reference-data';
@@ -62,6 +63,13 @@ describe('a child’s portions', () => {
     expect(foodFor(null, rice).portions).toEqual(adult.get(rice.id).portions);
     expect(catalogFor('nursery', adult)).toBe(nursery);
     expect(catalogFor(null, adult)).toBe(adult);
+  });
+
+  it('is the same once a food has been corrected', () => {
+    for (const id of adult.search({ text: '' })) {
+      const correction = correctionOf(withHelpingsEstimated(adult.get(id)), 'own', 'personal');
+      expect(sizes(foodFor('nursery', correction)), correction.name).toEqual(sizes(nursery.get(id)));
+    }
   });
 
   it('is what the meal line reads', () => {

@@ -48,6 +48,14 @@ function isHelping(portion: Portion, { scope }: Food): boolean {
   return isOurs === true && kind !== 'piece' && (HELPING.test(label) || SURVEY_DEFAULT.test(label));
 }
 
+/** For a table's food that is about to be corrected, so that the helpings that the user leaves alone still follow age. */
+export function withHelpingsEstimated(food: Food): Food {
+  const portions = food.portions.map((portion) =>
+    isHelping(portion, food) ? { ...portion, estimate: true } : portion,
+  );
+  return { ...food, portions };
+}
+
 function kindOf({ category, density, portions }: Food): HelpingKind {
   if (density === undefined) return category;
   if (category === 'dairy' && portions.some(({ kind }) => kind === 'glass')) return 'drink';

@@ -1,5 +1,6 @@
 import { correctionOf } from '@carb-diary/core/forms/food-form-targets';
 import type { Food, FoodRecord } from '@carb-diary/core/records/food';
+import { withHelpingsEstimated } from '@carb-diary/foods/child-portions';
 import { useState, type ReactNode } from 'react';
 import { commonStrings } from '@/i18n/common-strings';
 import { useStrings } from '@/i18n/strings';
@@ -17,7 +18,7 @@ function EditFood({ food, scope }: { food: Food; scope: FoodRecord['scope'] }): 
   const [correctionId] = useState(newId);
   // A personal food is never published by opening it with another scope.
   const own = isRecord(food) && (food.scope === scope || food.scope === 'personal');
-  const target = own ? food : correctionOf(food, correctionId, scope);
+  const target = own ? food : correctionOf(withHelpingsEstimated(food), correctionId, scope);
   const words =
     target.scope === 'shared'
       ? { title: own ? t.editSharedTitle : t.correctTitle, note: t.forEveryone }

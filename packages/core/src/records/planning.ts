@@ -1,5 +1,5 @@
 import { totalCarbs } from '../counting/carbs';
-import { recounted, withShareEaten } from '../counting/items';
+import { withShareEaten } from '../counting/items';
 import { countedType } from '../counting/meal-type';
 import { momentAt, momentOf, wallTime, type Day, type Moment } from './days';
 import { derivedId } from './derived-id';
@@ -46,12 +46,6 @@ export function planOfDraft(draft: OpenDraft, now: Date): OpenPlan | null {
   const id = derivedId('plan', mealId);
   const when = { day: moment.day, time: wallTime(moment), type: draftType(draft, now) };
   return { kind: 'plan', id, personId, mealId: derivedId(id), ...when, items, line, note, fibreInCarbs };
-}
-
-/** Like a draft, a plan follows its person's convention until it is eaten. */
-export function planInConvention<P extends OpenPlan>(plan: P, fibreInCarbs: boolean): P {
-  if (plan.fibreInCarbs === fibreInCarbs) return plan;
-  return { ...plan, fibreInCarbs, items: plan.items.map((item) => recounted(item, fibreInCarbs)) };
 }
 
 /** While there is any, the plan's total is too low and it cannot be confirmed as it stands. */

@@ -2,7 +2,8 @@ import { isDay } from '@carb-diary/core/records/days';
 import { LIMITS } from '@carb-diary/core/records/limits';
 import type { Person } from '@carb-diary/core/records/person';
 import { CLOCK_TIME, isPlannable, type Plan } from '@carb-diary/core/records/plan';
-import { planInConvention, rescheduled, type OpenPlan } from '@carb-diary/core/records/planning';
+import { rescheduled, type OpenPlan } from '@carb-diary/core/records/planning';
+import type { Catalog } from '@carb-diary/foods/catalog';
 import { useLocalSearchParams } from 'expo-router';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Trash from 'lucide-react-native/icons/trash';
@@ -10,11 +11,13 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useFormat } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
 import { RequirePerson } from '@/parts/persons/require-person';
+import { Recounts } from '@/parts/plans/recounts';
 import { planPartStrings } from '@/parts/plans/strings';
 import { useToday } from '@/platform/clock';
 import { newId } from '@/platform/ids';
+import { useCatalog } from '@/state/catalog/use-catalog';
 import { usePerson } from '@/state/diary/persons';
-import { usePlan } from '@/state/diary/plan-queries';
+import { planFor, usePlan } from '@/state/diary/plan-queries';
 import { useWrite } from '@/state/diary/use-write';
 import { usePlanPicking } from '@/state/navigation/to-plan-editor';
 import { Button, IconButton } from '@/ui/button';
@@ -25,17 +28,26 @@ import { goBack, Header, Screen } from '@/ui/screen';
 import { TextField } from '@/ui/text-field';
 import { showToast } from '@/ui/toast';
 import { useDiscardGuard } from '@/ui/use-discard-guard';
-import { WhenLoaded } from '@/ui/when-loaded';
+import { Loading, WhenLoaded } from '@/ui/when-loaded';
 import { MealChoice } from './meal-choice';
 import { PlanDishes, type ChangePlan } from './plan-dishes';
 import { planStrings } from './strings';
 
-function PlanEditor({ saved, person }: { saved: Plan; person: Person }): ReactNode {
+interface Props {
+  saved: Plan;
+  person: Person;
+  catalog: Catalog;
+}
+
+function PlanEditor({ saved, person, catalog }: Props): ReactNode {
   const t = useStrings(planStrings);
   const format = useFormat();
   const today = useToday();
   const write = useWrite();
-  const [opened] = useState(() => planInConvention(saved, person.fibreInCarbs));
+  const [{ opened, recounts }] = useState(() => {
+    const { recounts, ...opened } = planFor(person, saved, catalog);
+    return { opened, recounts };
+  });
   const [plan, setPlan] = useState<OpenPlan>(opened);
   const settled = useRef<OpenPlan | null>(null);
   const guard = useDiscardGuard(plan !== opened);
@@ -72,6 +84,7 @@ function PlanEditor({ saved, person }: { saved: Plan; person: Person }): ReactNo
   };
   return (
     <Screen header={header} footer={footer}>
+      <Recounts recounts={recounts} />
       <PlanDishes ref={settled} {...{ plan, person, change, heading }} />
       <MealChoice value={plan.type} onChange={(type) => change(() => ({ type }))} />
       <Field label={t.day} error={isDayAllowed ? undefined : t.dayRule(LIMITS.planDaysAhead)}>
@@ -106,11 +119,19 @@ function StoredPlan(): ReactNode {
   const t = useStrings(planStrings);
   const { plans } = useStrings(planPartStrings);
   const person = usePerson();
+  const catalog = useCatalog();
   const query = usePlan(useLocalSearchParams<{ id: string }>().id);
   // The editor stays open, with what was typed, if another device deletes the plan meanwhile.
   const [saved, setSaved] = useState<Plan | null>(null);
   if (!saved && query.data) setSaved(query.data);
-  if (saved?.personId === person.id) return <PlanEditor saved={saved} person={person} />;
+  if (saved?.personId === person.id)
+    return catalog ? (
+      <PlanEditor {...{ saved, person, catalog }} />
+    ) : (
+      <Screen header={<Header title={plans} />}>
+        <Loading />
+      </Screen>
+    );
   return (
     <Screen header={<Header title={plans} />}>
       <WhenLoaded query={query}>{() => <EmptyState alone glyph={CalendarX} title={t.gone} />}</WhenLoaded>

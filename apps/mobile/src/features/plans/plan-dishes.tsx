@@ -1,9 +1,11 @@
 import { totalCarbs } from '@carb-diary/core/counting/carbs';
+import { isDay } from '@carb-diary/core/records/days';
 import type { MealItem } from '@carb-diary/core/records/meal';
 import type { Person } from '@carb-diary/core/records/person';
 import type { OpenPlan } from '@carb-diary/core/records/planning';
 import Plus from 'lucide-react-native/icons/plus';
 import { useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
+import { useLanguage } from '@/i18n/language';
 import { useStrings } from '@/i18n/strings';
 import { ItemRow } from '@/parts/meal/item-row';
 import { LineField } from '@/parts/meal/line/line-field';
@@ -45,10 +47,11 @@ export function PlanDishes({ plan, person, change, ref, heading, children }: Pro
   const { atLeast } = useStrings(planPartStrings);
   const habits = useHabits(person.id);
   const history = useLineHistory(person.id);
-  const ageGroup = useAgeGroup(person);
+  const ageGroup = useAgeGroup(person, isDay(plan.day) ? plan.day : undefined);
   const line = useLine({
     purpose: 'meal',
     ageGroup,
+    menuLanguage: useLanguage(),
     line: text,
     items,
     fibreInCarbs,
@@ -64,7 +67,7 @@ export function PlanDishes({ plan, person, change, ref, heading, children }: Pro
   const isIncomplete = settled !== null && settled.line.trim() !== '';
   useImperativeHandle<OpenPlan | null, OpenPlan | null>(ref, () => settled);
 
-  const counting = { fibreInCarbs, person };
+  const counting = { fibreInCarbs, person, ageGroup };
   const replaceEdited = (by: MealItem[]): void => {
     change((now) => ({ items: now.items.flatMap((item) => (item.id === edited?.id ? by : item)) }));
     setEdited(null);

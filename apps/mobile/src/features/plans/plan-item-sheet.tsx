@@ -1,4 +1,5 @@
 import { pastItems } from '@carb-diary/core/counting/habits';
+import type { AgeGroup } from '@carb-diary/core/records/age-group';
 import type { FoodItem, MealItem } from '@carb-diary/core/records/meal';
 import type { Person } from '@carb-diary/core/records/person';
 import { foodFor } from '@carb-diary/foods/child-portions';
@@ -7,23 +8,24 @@ import type { AmountActions } from '@/parts/quantity/amount-sheet';
 import { DirectSheet } from '@/parts/quantity/direct-sheet';
 import { QuantitySheet, type QuantitySubject } from '@/parts/quantity/quantity-sheet';
 import { useCatalog } from '@/state/catalog/use-catalog';
-import { useAgeGroup } from '@/state/catalog/use-eater-catalog';
 import { useRecentMeals } from '@/state/diary/meal-queries';
 
 interface Eater {
   person: Person;
+  /** On the plan's day. */
+  ageGroup: AgeGroup | null;
   fibreInCarbs: boolean;
 }
 
 /** The quantity editor at the person's portions, which questions an amount far from their habit. */
 export function PlanQuantitySheet({
   person,
+  ageGroup,
   ...props
 }: Eater & QuantitySubject & AmountActions<FoodItem>): ReactNode {
-  const group = useAgeGroup(person);
   const { data: recent = [] } = useRecentMeals(person.id);
   const { food, item } = props;
-  const sized = food && { food: foodFor(group, food) };
+  const sized = food && { food: foodFor(ageGroup, food) };
   const past = pastItems(recent, item?.foodId ?? food?.id ?? '');
   return <QuantitySheet {...props} {...sized} personName={person.name} past={past} />;
 }

@@ -1,6 +1,6 @@
+import type { CurrentPlan } from '@carb-diary/core/counting/current-plan';
 import type { Meal } from '@carb-diary/core/records/meal';
 import type { Person } from '@carb-diary/core/records/person';
-import type { Plan } from '@carb-diary/core/records/plan';
 import { isLoggedOtherwise } from '@carb-diary/core/records/planning';
 import type { ReactNode } from 'react';
 import { useStrings } from '@/i18n/strings';
@@ -13,7 +13,7 @@ import { planPartStrings } from './strings';
 
 interface Props {
   person: Person;
-  plans: readonly Plan[];
+  plans: readonly CurrentPlan[];
   meals: readonly Meal[];
 }
 

@@ -1,6 +1,6 @@
 import { totalCarbs } from '@carb-diary/core/counting/carbs';
+import type { CurrentPlan } from '@carb-diary/core/counting/current-plan';
 import { momentAt } from '@carb-diary/core/records/days';
-import type { Plan } from '@carb-diary/core/records/plan';
 import { uncountedDishes } from '@carb-diary/core/records/planning';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -13,10 +13,11 @@ import { radius, space } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { useTheme } from '@/ui/use-theme';
 import { PlanHeading } from './plan-heading';
+import { Recounts } from './recounts';
 import { planPartStrings } from './strings';
 
 interface Props {
-  plan: Plan;
+  plan: CurrentPlan;
   /** The meal's name, by default. */
   title?: string;
   children?: ReactNode;
@@ -71,6 +72,7 @@ export function PlanCard({ plan, title, children }: Props): ReactNode {
           </Text>
         ))}
         {uncounted.length > 0 && <Text variant="label">{t.atLeast}</Text>}
+        <Recounts recounts={plan.recounts} />
         {plan.note && <Text variant="label">{plan.note}</Text>}
       </Touchable>
       {children}

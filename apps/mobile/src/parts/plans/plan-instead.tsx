@@ -30,13 +30,14 @@ export function PlanInstead({ draft, line }: { draft: OpenDraft; line: Line }): 
     showDiaryDay(plan.day);
     router.navigate('/diary');
   };
+  const isProposing = line.proposals.length > 0;
   return (
-    <Notice glyph={CalendarClock} message={t.hoursAhead}>
+    <Notice glyph={CalendarClock} message={isProposing ? `${t.hoursAhead} ${t.acceptFirst}` : t.hoursAhead}>
       <Button
         compact
         kind="secondary"
         label={t.keepAsPlan}
-        disabled={line.reading}
+        disabled={line.reading || line.behind || isProposing}
         onPress={() => void keep()}
       />
     </Notice>

@@ -1,5 +1,5 @@
+import type { CurrentPlan } from '@carb-diary/core/counting/current-plan';
 import type { Person } from '@carb-diary/core/records/person';
-import type { Plan } from '@carb-diary/core/records/plan';
 import { uncountedDishes } from '@carb-diary/core/records/planning';
 import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactNode } from 'react';
@@ -15,7 +15,7 @@ import { usePlanActions } from './use-plan-actions';
 const styles = StyleSheet.create({ button: { flexGrow: 1 } });
 
 /** A plan whose day has come. One with a dish that has no figure cannot be saved as it stands. */
-export function PlanOffer({ plan, person }: { plan: Plan; person: Person }): ReactNode {
+export function PlanOffer({ plan, person }: { plan: CurrentPlan; person: Person }): ReactNode {
   const t = useStrings(planPartStrings);
   const { confirm, openAsMeal } = usePlanActions(plan, person);
   const [asking, setAsking] = useState(false);

@@ -16,6 +16,10 @@ export const planPartStrings = defineStrings({
     allBut: 'Everything but…',
     somethingElse: 'Change it dish by dish',
     hoursAhead: 'This meal is hours ahead. A plan counts in no total until you confirm it.',
+    acceptFirst: 'Check the proposals first.',
+    recounted: (name: string, before: string, after: string) =>
+      `${name} has changed since it was planned: ${after} instead of ${before}.`,
+    reprint: 'A sheet that was printed earlier has the old figures.',
     keepAsPlan: 'Keep as a plan',
     keptAsPlan: 'Kept as a plan',
   },
@@ -35,6 +39,9 @@ export const planPartStrings = defineStrings({
     somethingElse: 'Modifier plat par plat',
     hoursAhead:
       'Ce repas est dans plusieurs heures. Un repas prévu ne compte dans aucun total avant d’être confirmé.',
+    acceptFirst: 'Vérifiez d’abord les propositions.',
+    recounted: (name, before, after) => `${name} a changé depuis\u00a0: ${after} au lieu de ${before}.`,
+    reprint: 'Une fiche déjà imprimée porte les anciens chiffres.',
     keepAsPlan: 'Garder comme prévu',
     keptAsPlan: 'Ajouté aux repas prévus',
   },

@@ -5,8 +5,10 @@ import type { AgeGroup } from '@carb-diary/core/records/age-group';
 import type { Food } from '@carb-diary/core/records/food';
 import type { FoodItem, Meal, MealItem } from '@carb-diary/core/records/meal';
 import type { NewId } from '@carb-diary/core/records/record';
+import type { Language } from '@carb-diary/core/text/language';
 import type { LineMatch, LinePart, UnsettledReason } from '@carb-diary/foods/meal-line/line-part';
 import { itemOfPart } from '@carb-diary/foods/meal-line/part-item';
+import { isLooseReading } from '@carb-diary/foods/menu/loose-reading';
 
 export type LineProblem = UnsettledReason | 'secondLook';
 
@@ -24,6 +26,8 @@ export interface Counting {
   hypo: boolean;
   /** Whose servings are read, when they are not an adult's. */
   ageGroup?: AgeGroup | null;
+  /** Set for a plan, whose dishes may have a school's own names. */
+  menuLanguage?: Language;
   history: readonly Meal[];
   newId: NewId;
 }
@@ -53,6 +57,8 @@ export function itemOfMatch({ food, quantity }: LineMatch, counting: Counting): 
 
 /** An odd amount is neither counted nor proposed, so that Looks right cannot accept it. */
 export function entryOf(part: LinePart, counting: Counting): LineEntry {
+  if (counting.menuLanguage && isLooseReading(part, counting.menuLanguage))
+    return { part, problem: 'unsureFood' };
   const problem = part.status === 'unsettled' ? part.reason : undefined;
   const item = itemOfPart(part, counting.newId(), counting.fibreInCarbs);
   if (!item) return { part, problem };

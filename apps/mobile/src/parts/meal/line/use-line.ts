@@ -22,7 +22,7 @@ export interface LineAndItems {
 
 /** The meal or recipe that a line fills. */
 export interface LineOwner
-  extends LineAndItems, Pick<Counting, 'purpose' | 'fibreInCarbs' | 'hypo' | 'ageGroup'> {
+  extends LineAndItems, Pick<Counting, 'purpose' | 'fibreInCarbs' | 'hypo' | 'ageGroup' | 'menuLanguage'> {
   /** Undefined while it loads. */
   history: readonly Meal[] | undefined;
   habits?: ReadonlyMap<string, number>;
@@ -65,14 +65,14 @@ const itemsOf = (entries: readonly LineEntry[]): MealItem[] => entries.flatMap((
 
 /** Reads what is typed as it is typed, and turns its parts into items. */
 export function useLine(owner: LineOwner): Line {
-  const { line, purpose, fibreInCarbs, hypo, ageGroup, history = NO_MEALS, change } = owner;
+  const { line, purpose, fibreInCarbs, hypo, ageGroup, menuLanguage, history = NO_MEALS, change } = owner;
   const t = useStrings(mealPartStrings);
   const { tooManyItems } = useStrings(draftStrings);
   const { accepted } = useStrings(lineStrings);
   const format = useFormat();
   const counting = useMemo(
-    () => ({ purpose, fibreInCarbs, hypo, ageGroup, history, newId }),
-    [purpose, fibreInCarbs, hypo, ageGroup, history],
+    () => ({ purpose, fibreInCarbs, hypo, ageGroup, menuLanguage, history, newId }),
+    [purpose, fibreInCarbs, hypo, ageGroup, menuLanguage, history],
   );
   const { entries: read, behind, readNow } = useLineEntries(owner, counting, owner.history !== undefined);
   const entries = read ?? [];

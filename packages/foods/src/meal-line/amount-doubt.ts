@@ -13,6 +13,7 @@ import type { TypedItem } from './split-line';
 const FAR_FROM_USUAL = 2.5;
 /** The grams of carbohydrate by which a portion that is counted unasked may well be out. */
 const MOST_LIKELY_ERROR = 7;
+const DRY_SERVING_OUNCES = 2;
 const DRAINED_SHARE = 0.6;
 /** Pieces of this weight are a helping each. */
 const HELPING_GRAMS = 100;
@@ -79,6 +80,10 @@ export function amountDoubt(
     /drained|égoutt/.test(food.name)
   )
     return { reason: 'badAmount', quantity: times(typed, DRAINED_SHARE) };
+  // An American box gives "2 oz" dry as one serving, which is three times as much once cooked.
+  const { unit, value = 0 } = item.amount?.measured ?? {};
+  if (unit?.ounce && value <= DRY_SERVING_OUNCES && food.category === 'starch' && /cooked|cuit/.test(food.name))
+    return { reason: 'badAmount' };
   const instead = doubtedWeight(food, item, typed, context) ?? smallerPieces(food, item, typed, context);
   if (instead) return { reason: 'badAmount', quantity: instead };
   const measured = item.amount?.measured ?? /^(cup|tbsp|tsp|pint)$/.test(item.amount?.noun ?? '');

@@ -38,13 +38,17 @@ function explains(
     reader.lineLanguage,
   );
   const lacked = new Set(match.unexplained.map(({ key }) => key));
-  return followers.every(({ link }, at) => {
+  return followers.every((follower, at) => {
+    const { link } = follower;
     const strong = terms.filter((term) => term.clause === at + 1 && term.strong);
     const held = strong.filter(({ key }) => !lacked.has(key));
     const last = at === followers.length - 1;
     if (link === 'madeWith' && !last) return true;
     // "Apple and juice" is no apple juice, and "yogurt, fruit" is two foods.
     if (link === 'comma' && at === 0 && strong.length > 0) return false;
+    // "Tomato and onion rings" are no tomato sauce with onions.
+    const partly = terms.some(({ clause, key }) => clause === at + 1 && lacked.has(key));
+    if (link === 'and' && partly && held.length > 0 && namedFood(follower, reader).choice?.sure) return false;
     const listed = link === 'and' && at === 0;
     if (
       !match.compound &&

@@ -44,7 +44,7 @@ export const NOUNS = phrases<string>([
   ['share', 'part|parts|pointe de|pointes de'],
   ['slice', 'slice*|tranche*|rondelle*|rasher*|ring|rings'],
   ['piece', 'piece*'],
-  ['lump', 'lump*|cube*|chunk*|morceau|morceaux|bout de|bouts de|hunk*'],
+  ['lump', 'lump*|cube*|chunk*|morceau|morceaux|bout de|bouts de|quignon*|hunk*'],
   ['wedge', 'wedge*|segment*|quartier*'],
   ['bunch', 'bunch*|grappe*'],
   ['knob', 'knob*'],

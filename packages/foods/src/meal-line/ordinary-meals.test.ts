@@ -14,6 +14,7 @@ describe('a size that varies enough to change a dose is proposed', () => {
     ['en-US', 'a bowl of frosted flakes', /^\?/],
     ['en-US', 'a pack of skittles', /^\?/],
     ['en-US', 'a yogurt', /^\?/],
+    ['en-US', '2 oz pasta', /^\?/],
     ['en-US', 'a gatorade', /^\?/],
     ['en-US', 'a medium coke', /^\?/],
     ['en-US', 'a slice of birthday cake', /^\?/],
@@ -53,6 +54,7 @@ describe('no food is taken for a word about its neighbour', () => {
     ['fr-CA', 'des pâtes sauce rosée', /^\?[^;]* = [5-7]\d/],
     ['fr-CA', 'un café avec 2 laits', /; \?Lait[^;]* 62 /],
     ['fr-CA', 'une rôtie au fromage', / = [1-3]\d/],
+    ['en-US', 'tomato and onion rings', /; \?Onion rings/],
     ['fr-FR', 'nuggets haricots verts', /Nuggets.*; \?Haricots verts/],
     ['fr-FR', '4 petits beurre', /Petit-beurre 33 /],
   ]);

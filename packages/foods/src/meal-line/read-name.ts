@@ -140,7 +140,7 @@ export function readName(
     const food = choice?.foods[0];
     // "Une tartine de chèvre" is bread too, and no slice of cheese.
     const onBread =
-      words.slices.includes((reading.amount?.noun ?? '').replace(/s$/, '')) && food?.category !== 'bread';
+      words.slices.map(stem).includes(stem(reading.amount?.noun ?? '')) && food?.category !== 'bread';
     if (food && !onBread && fits(food, reading)) return { item: reading, choice };
   }
   // The measure may belong to the misspelt name: "100 g bâtonnets de craabe".

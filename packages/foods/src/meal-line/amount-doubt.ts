@@ -82,7 +82,12 @@ export function amountDoubt(
     return { reason: 'badAmount', quantity: times(typed, DRAINED_SHARE) };
   // An American box gives "2 oz" dry as one serving, which is three times as much once cooked.
   const { unit, value = 0 } = item.amount?.measured ?? {};
-  if (unit?.ounce && value <= DRY_SERVING_OUNCES && food.category === 'starch' && /cooked|cuit/.test(food.name))
+  if (
+    unit?.ounce &&
+    value <= DRY_SERVING_OUNCES &&
+    food.category === 'starch' &&
+    /cooked|cuit/.test(food.name)
+  )
     return { reason: 'badAmount' };
   const instead = doubtedWeight(food, item, typed, context) ?? smallerPieces(food, item, typed, context);
   if (instead) return { reason: 'badAmount', quantity: instead };

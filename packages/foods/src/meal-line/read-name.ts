@@ -133,6 +133,11 @@ export function readName(
   };
   for (const reading of readings) {
     const choice = chooseMeasured(reading);
+    // "Rôties au jambon" have the words of "jambon rôti", and are toast.
+    const [head, link] = reading.name;
+    const toast = /^aux?$/.test(link?.word ?? '') && words.slices.map(stem).includes(stem(head?.word ?? ''));
+    if (choice && toast && choice.foods[0]?.category === 'other')
+      return { item: { ...reading, doubtful: true }, choice };
     if (choice) return { item: reading, choice };
   }
   for (const reading of readings.flatMap(withPortionLabelFromName)) {

@@ -82,8 +82,14 @@ export function usualQuantity(food: Food, { name }: Pick<TypedItem, 'name'>, cat
   if (shared && !helping) return inGrams(HELPING.vegetable / 2);
   const bite =
     name.length > 0 && food.category === 'dish' && size < (one ? BITE_GRAMS : SMALL_PIECE_GRAMS / 2);
-  const small = one && name.length > 0 && food.category !== 'sweet' && size < SMALL_PIECE_GRAMS && helping?.noun === 'serving';
-  if ((plural || shared || bite || small) && helping) return { measure: portionMeasure(helping.portion), count: 1 };
+  const small =
+    one &&
+    name.length > 0 &&
+    food.category !== 'sweet' &&
+    size < SMALL_PIECE_GRAMS &&
+    helping?.noun === 'serving';
+  if ((plural || shared || bite || small) && helping)
+    return { measure: portionMeasure(helping.portion), count: 1 };
 
   const measure = portionMeasure(first.portion);
   const adult = ageGroup || name.length === 0 ? null : adultCount(food, first, typed, catalog);

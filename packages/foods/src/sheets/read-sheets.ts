@@ -13,9 +13,8 @@ export async function readSheets(bytes: Uint8Array, onProgress?: OnProgress): Pr
   if (bytes.length === 0) throw new SheetError({ code: 'empty' });
   const zipped = bytes[0] === 0x50 && bytes[1] === 0x4b && bytes[2] === 3;
   // Loaded when needed: the readers are large, and most users never import a file.
-  const sheets = zipped
-    ? await (await import('./read-zip')).readZip(bytes, onProgress)
-    : [await (await import('./read-csv')).readCsv(bytes, onProgress)];
+  const { readCsv, readZip } = await import('./readers');
+  const sheets = zipped ? await readZip(bytes, onProgress) : [await readCsv(bytes, onProgress)];
   const filled = sheets.filter(({ rows }) => rows.length > 0);
   if (filled.length === 0) throw new SheetError({ code: 'empty' });
   return filled;
